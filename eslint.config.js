@@ -1,0 +1,83 @@
+const { defineConfig } = require('eslint/config');
+const expoConfig = require('eslint-config-expo/flat');
+
+// A directory of src/ may import only the directories after it. See docs/architecture.md.
+const LAYERS = [
+  'device',
+  'app',
+  'components',
+  'data',
+  'importer',
+  'playback',
+  'api',
+  'db',
+  'iptv',
+  'store',
+  'services',
+  'theme',
+  'i18n',
+  'utils',
+];
+const REACT_FREE_LAYERS = ['importer', 'playback', 'api', 'db', 'iptv'];
+const TEST_FILES = ['**/*.test.{ts,tsx}'];
+
+const layerZones = LAYERS.slice(1).map((layer, index) => ({
+  target: `./src/${layer}`,
+  from: LAYERS.slice(0, index + 1).map((upperLayer) => `./src/${upperLayer}`),
+}));
+
+const barrelImports = [
+  { name: 'lodash', message: 'Import lodash/<function>; Metro bundles the whole barrel.' },
+  { name: '@expo/vector-icons', message: 'Use ~/components/common/Icon.' },
+];
+
+module.exports = defineConfig([
+  { ignores: ['drizzle', 'dist', '**/.expo', 'dev/media', 'dev/.data', 'test-results'] },
+  expoConfig,
+  {
+    settings: { 'import/resolver': { typescript: { project: './tsconfig.json' } } },
+    rules: {
+      'import/order': [
+        'error',
+        {
+          alphabetize: { order: 'asc', caseInsensitive: true },
+          groups: ['builtin', 'external', 'internal', ['parent', 'sibling', 'index']],
+          pathGroups: [{ pattern: '~/**', group: 'internal' }],
+          'newlines-between': 'always',
+        },
+      ],
+    },
+  },
+  {
+    files: ['**/*.js'],
+    languageOptions: { globals: { __dirname: 'readonly' } },
+  },
+  {
+    files: ['{src,dev}/**/*.ts'],
+    ignores: TEST_FILES,
+    rules: { '@typescript-eslint/explicit-module-boundary-types': 'error' },
+  },
+  {
+    files: ['src/**/*.{ts,tsx}'],
+    ignores: TEST_FILES,
+    rules: {
+      // Errors and URLs can hold a password.
+      'no-console': 'error',
+      'no-restricted-globals': ['error', 'window', 'document', 'localStorage', 'Buffer', '__DEV__'],
+      'no-restricted-imports': ['error', { paths: barrelImports }],
+      'import/no-nodejs-modules': 'error',
+      'import/no-cycle': ['error', { ignoreExternal: true }],
+      'import/no-restricted-paths': [
+        'error',
+        { zones: [...layerZones, { target: './src', from: ['./dev', './test', './e2e'] }] },
+      ],
+    },
+  },
+  {
+    files: [`src/{${REACT_FREE_LAYERS.join(',')}}/**/*.ts`],
+    ignores: TEST_FILES,
+    rules: {
+      'no-restricted-imports': ['error', { paths: [...barrelImports, 'react', 'react-native'] }],
+    },
+  },
+]);

@@ -1,0 +1,43 @@
+// Keeps Node's fetch instead of the expo/fetch stub.
+process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
+process.env.TZ = 'Europe/Istanbul';
+
+// Packages that ship only ES modules or untranspiled React Native source.
+const TRANSFORMED_PACKAGES = [
+  'react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  'standard-navigation',
+  'nativewind',
+  'burnt',
+  'entities',
+];
+
+const sharedConfig = {
+  roots: ['<rootDir>/src', '<rootDir>/test', '<rootDir>/dev'],
+  moduleNameMapper: { '^~/(.*)$': '<rootDir>/src/$1' },
+  transformIgnorePatterns: [
+    `/node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')}))`,
+    '/node_modules/react-native-reanimated/plugin/',
+    '/node_modules/@react-native/babel-preset/',
+  ],
+};
+
+const createScreenProject = (platform) => ({
+  ...sharedConfig,
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  resolver: 'react-native-reanimated/jest/resolver',
+  testMatch: ['**/*.test.tsx'],
+  setupFilesAfterEnv: ['<rootDir>/test/setupScreens.ts'],
+});
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    { ...sharedConfig, displayName: 'node', testEnvironment: 'node', testMatch: ['**/*.test.ts'] },
+    createScreenProject('ios'),
+    createScreenProject('android'),
+  ],
+};

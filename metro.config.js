@@ -1,0 +1,10 @@
+// Metro calls Promise.withResolvers, which Node 20 lacks.
+require('promise.withresolvers/auto');
+
+const { getDefaultConfig } = require('expo/metro-config');
+const { withNativeWind } = require('nativewind/metro');
+
+module.exports = withNativeWind(getDefaultConfig(__dirname), {
+  input: './src/global.css',
+  inlineRem: 16,
+});
