@@ -1,0 +1,80 @@
+import escapeRegExp from 'lodash/escapeRegExp';
+
+import { decodePercentEncoding, splitOnce } from '~/utils/text';
+
+import type { Credentials } from './types';
+
+export const PASSWORD_PLACEHOLDER = '{password}';
+
+const USERINFO_PATTERN = /^([a-z]+:\/\/)([^/?#:]*):([^/?#]*)@/i;
+const PLAYLIST_PATH_PATTERN = /\/playlist\/([^/?#]+)\/([^/?#]+)\/m3u/i;
+
+export type MaskPassword = (text: string) => string;
+
+/** Separates `user:password@` from `url`. */
+export function splitUserinfo(url: string): { url: string; credentials: Credentials | null } {
+  const [, , username = '', password] = USERINFO_PATTERN.exec(url) ?? [];
+  if (!password) return { url, credentials: null };
+  return {
+    url: url.replace(USERINFO_PATTERN, '$1'),
+    credentials: decodeCredentials(username, password),
+  };
+}
+
+/** Reads the login from a playlist URL's query, `/playlist/U/P/m3u` path or userinfo. */
+export function findUrlCredentials(url: string): Credentials | null {
+  const [, query] = splitOnce(url, '?');
+  const parameters = new URLSearchParams(query);
+  const password = parameters.get('password') ?? parameters.get('pass');
+  if (password)
+    return { username: parameters.get('username') ?? parameters.get('user') ?? '', password };
+
+  const [, pathUsername, pathPassword] = PLAYLIST_PATH_PATTERN.exec(url) ?? [];
+  if (pathUsername && pathPassword) return decodeCredentials(pathUsername, pathPassword);
+  return splitUserinfo(url).credentials;
+}
+
+/**
+ * Returns a function that replaces the password with `PASSWORD_PLACEHOLDER` where it is the path
+ * segment after the username, a whole query value or the userinfo. Other occurrences stay, because
+ * a password can be `1` or `live`.
+ */
+export function createPasswordMasker(credentials: Credentials | null): MaskPassword {
+  if (!credentials) return (text) => text;
+  const username = createEncodingPattern(credentials.username);
+  const password = createEncodingPattern(credentials.password);
+  const pattern = new RegExp(
+    `(/${username}/)${password}(?=[/?#&]|$)|(=)${password}(?=[&#;]|$)|(//${username}:)${password}(?=@)` +
+      // A proxy URL holds the provider's URL as an encoded query value.
+      `|(%2[Ff]${username}%2[Ff]|%3[Dd])${password}(?=%2[Ff6]|&|$)`,
+    'g'
+  );
+  return (text) => {
+    const canHoldPassword =
+      text.includes(credentials.password) || text.includes('%') || text.includes('+');
+    return canHoldPassword ? text.replace(pattern, `$1$2$3$4${PASSWORD_PLACEHOLDER}`) : text;
+  };
+}
+
+export function unmaskPassword(text: string, password: string | null): string {
+  return password === null
+    ? text
+    : text.replaceAll(PASSWORD_PLACEHOLDER, encodeURIComponent(password));
+}
+
+function decodeCredentials(username: string, password: string): Credentials {
+  return { username: decodePercentEncoding(username), password: decodePercentEncoding(password) };
+}
+
+/** Returns a pattern that matches `value` with any of its characters percent-encoded. */
+function createEncodingPattern(value: string): string {
+  return Array.from(value, (character) => {
+    const encodedPattern = Array.from(
+      new TextEncoder().encode(character),
+      (byte) => `%${byte.toString(16).padStart(2, '0')}`
+    )
+      .join('')
+      .replace(/[a-f]/g, (digit) => `[${digit}${digit.toUpperCase()}]`);
+    return `(?:${character === ' ' ? '[ +]' : escapeRegExp(character)}|${encodedPattern})`;
+  }).join('');
+}

@@ -1,0 +1,35 @@
+import type { ContentKind } from './types';
+
+// Ids are natural keys. Favorites, history and locks store them, so their format must not change.
+// Parts are joined by ";", which no M3U group name contains.
+
+/** For API items, and for M3U entries whose URL holds the playlist's own credentials. */
+export function createStreamItemId(kind: ContentKind, streamId: string): string {
+  return `${kind}:${streamId}`;
+}
+
+/** Returns null for an id that `createStreamItemId` did not create. */
+export function getStreamId(itemId: string): string | null {
+  return /^[a-z]+:(.+)$/.exec(itemId)?.[1] ?? null;
+}
+
+export function createNamedItemId(kind: ContentKind, group: string | null, name: string): string {
+  return `${kind};${group ?? ''};${name}`;
+}
+
+export function createProviderCategoryId(kind: ContentKind, providerId: string): string {
+  return `${kind}:${providerId}`;
+}
+
+export function createNamedCategoryId(kind: ContentKind, name: string | null): string {
+  return `${kind};${name ?? ''}`;
+}
+
+export function createEpisodeId(seriesId: string, key: string): string {
+  return `${seriesId};${key}`;
+}
+
+export function parseEpisodeId(episodeId: string): { seriesId: string; key: string } {
+  const separatorIndex = episodeId.lastIndexOf(';');
+  return { seriesId: episodeId.slice(0, separatorIndex), key: episodeId.slice(separatorIndex + 1) };
+}

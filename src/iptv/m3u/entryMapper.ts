@@ -1,0 +1,147 @@
+import { decodePercentEncoding, foldText } from '~/utils/text';
+
+import type { MaskPassword } from '../credentials';
+import { parseEpisodeRemainder, splitSeasonSuffix, type EpisodeName } from '../episodeNames';
+import { createNamedItemId, createStreamItemId } from '../ids';
+import { isHeading } from '../keywords';
+import { normalizeName } from '../names';
+import { cleanTitle } from '../titles';
+import type { CatalogEntry, ItemRecord } from '../types';
+import type { Attributes } from './attributes';
+import { classifyEntry } from './classify';
+import { parseGroup, type Group } from './groups';
+import type { M3uEntry } from './parser';
+import { getChannelOptions, getStreamOptions } from './streamOptions';
+import { parseStreamUrl } from './streamUrls';
+
+/** Returns null for an entry that is no item, such as a heading. */
+export type MapM3uEntry = (entry: M3uEntry, headerAttributes: Attributes) => CatalogEntry | null;
+
+type SeriesSource = { seriesName: string; group: Group; episodeLanguage: string | null };
+type ParsedSeries = SeriesSource & { item: ItemRecord; season: number | null };
+
+const MAX_CACHED_GROUP_COUNT = 10_000;
+const MARKER_SEPARATOR_PATTERN = /[\s_([|:–-]*$|\.$/;
+
+export function createM3uEntryMapper(maskPassword: MaskPassword): MapM3uEntry {
+  const groupsByText = new Map<string, Group>();
+  // The episodes of a series are adjacent in most playlists, so its name is cleaned once.
+  let lastSeries: ParsedSeries | undefined;
+
+  function getGroup(groupText: string): Group {
+    let group = groupsByText.get(groupText);
+    if (!group) {
+      if (groupsByText.size === MAX_CACHED_GROUP_COUNT) groupsByText.clear();
+      group = parseGroup(groupText);
+      groupsByText.set(groupText, group);
+    }
+    return group;
+  }
+
+  function getImageUrl({ attributes }: M3uEntry): string | null {
+    const imageUrl = attributes['tvg-logo'] || attributes.logo;
+    return imageUrl ? maskPassword(imageUrl) : null;
+  }
+
+  function mapEpisode(entry: M3uEntry, group: Group, episodeName: EpisodeName): CatalogEntry {
+    const { seriesName, number } = episodeName;
+    const { title, languageLabel: episodeLanguage } = parseEpisodeRemainder(episodeName.remainder);
+    if (
+      lastSeries?.seriesName !== seriesName ||
+      lastSeries.group !== group ||
+      lastSeries.episodeLanguage !== episodeLanguage
+    ) {
+      lastSeries = parseSeries(
+        { seriesName, group, episodeLanguage },
+        entry.name,
+        getImageUrl(entry)
+      );
+    }
+    const season = episodeName.season ?? lastSeries.season ?? group.season ?? 1;
+    return {
+      item: lastSeries.item,
+      episode: {
+        seriesId: lastSeries.item.id,
+        key: `s${season}e${number}`,
+        season,
+        number,
+        title,
+        streamUrl: entry.url,
+        durationSec: entry.durationSec,
+        streamOptions: getStreamOptions(entry, maskPassword),
+      },
+    };
+  }
+
+  return (rawEntry, headerAttributes) => {
+    const url = maskPassword(rawEntry.url);
+    const urlInfo = parseStreamUrl(url);
+    // Players that export a playlist use the stream's URL as its title.
+    const name = normalizeName(
+      maskPassword(rawEntry.name) || decodePercentEncoding(urlInfo.fileName)
+    );
+    if (name === '' || isHeading(name)) return null;
+
+    const entry = { ...rawEntry, name, url };
+    const group = getGroup(entry.group);
+    const classification = classifyEntry(entry, urlInfo, group.isFilm);
+    if (classification.type === 'episode')
+      return mapEpisode(entry, group, classification.episodeName);
+
+    const kind = classification.type;
+    const category = group.categories[kind];
+    const movieTitle = kind === 'movie' ? cleanTitle(name) : null;
+    return {
+      item: {
+        id: urlInfo.streamId
+          ? createStreamItemId(kind, urlInfo.streamId)
+          : createNamedItemId(kind, category.name, name),
+        keepsRepeats: urlInfo.streamId === null,
+        category,
+        title: movieTitle?.title ?? name,
+        year: movieTitle?.year,
+        label: movieTitle?.label,
+        imageUrl: getImageUrl(entry),
+        streamUrl: url,
+        epgChannelId: (kind === 'live' && entry.attributes['tvg-id']) || null,
+        streamOptions:
+          kind === 'live'
+            ? getChannelOptions(entry, headerAttributes, maskPassword)
+            : getStreamOptions(entry, maskPassword),
+      },
+    };
+  };
+}
+
+function parseSeries(
+  source: SeriesSource,
+  entryName: string,
+  imageUrl: string | null
+): ParsedSeries {
+  const category = source.group.categories.series;
+  const { name, season } = splitSeasonSuffix(
+    source.seriesName.replace(MARKER_SEPARATOR_PATTERN, '')
+  );
+  // An entry named only "S01E02" belongs to the series that its group names.
+  const { title, year, languageLabel, label } = cleanTitle(name || category.name || entryName);
+  const language = languageLabel ?? source.episodeLanguage ?? '';
+  // The year and the language keep remakes and dubbed copies apart.
+  const id = createNamedItemId(
+    'series',
+    category.name,
+    foldText(`${title};${year ?? ''};${language}`)
+  );
+  return {
+    ...source,
+    season,
+    item: {
+      id,
+      keepsRepeats: false,
+      category,
+      title,
+      year,
+      label: languageLabel ? label : language || label,
+      imageUrl,
+    },
+  };
+}

@@ -1,0 +1,36 @@
+import { assertWithinLimit, type ImportLimits } from '../limits';
+
+export type TextSink = {
+  /** Accepts the next chunk of text, cut at any index. */
+  write(text: string): void;
+  end(): void;
+};
+
+/** Calls `onLine` with each trimmed, non-blank line. Lines end in LF, CRLF or CR. */
+export function createLineSplitter(limits: ImportLimits, onLine: (line: string) => void): TextSink {
+  let partialLine = '';
+
+  function emitLine(rawLine: string): void {
+    assertWithinLimit(limits, 'maxLineLength', rawLine.length);
+    // `trim` also removes a byte order mark.
+    const line = rawLine.trim();
+    if (line !== '') onLine(line);
+  }
+
+  return {
+    write(text) {
+      const lines = text
+        .replaceAll('\r\n', '\n')
+        .replaceAll('\r', '\n')
+        .replaceAll('\t', ' ')
+        .split('\n');
+      lines[0] = partialLine + lines[0];
+      partialLine = lines.pop() ?? '';
+      lines.forEach(emitLine);
+      assertWithinLimit(limits, 'maxLineLength', partialLine.length);
+    },
+    end() {
+      emitLine(partialLine);
+    },
+  };
+}

@@ -1,0 +1,151 @@
+export type CleanTitle = {
+  title: string;
+  year: number | null;
+  /** Language, dubbing and subtitle tags, such as `TR Dublaj`. */
+  languageLabel: string | null;
+  /** The language tags followed by the quality tags, such as `TR Dublaj 4K`. */
+  label: string | null;
+};
+
+const MIN_RELEASE_YEAR = 1900;
+const MAX_RELEASE_YEAR = new Date().getFullYear() + 1;
+
+type TagType = 'languageCode' | 'languageName' | 'translation' | 'quality' | 'encoding';
+
+const TAG_WORDS: Record<TagType, string> = {
+  languageCode: 'TR EN DE FR NL ES IT PT RU AR AZ PL GR KU UK US TUR ENG GER',
+  languageName:
+    'türkçe turkce turkish ingilizce i̇ngilizce english german french dual multi sub subs dub',
+  translation:
+    'dublaj dublajlı dublajli altyazı altyazi altyazılı altyazili dubbed subbed multisub vostfr',
+  quality: 'sd hd fhd uhd 4k 8k hdr hdr10 480p 576p 720p 1080p 1080i 2160p',
+  encoding:
+    'x264 x265 h264 h265 hevc xvid webrip webdl web-dl bluray blu-ray brrip bdrip dvdrip hdrip hdtv remux aac ac3 dts 10bit',
+};
+
+const TAG_TYPES = new Map(
+  (Object.keys(TAG_WORDS) as TagType[]).flatMap((type) =>
+    TAG_WORDS[type].split(' ').map((word) => [word, type] as const)
+  )
+);
+
+const FILE_EXTENSION_PATTERN = /\.(?:mkv|mp4|avi)$/i;
+const PREFIX_PATTERN =
+  /^(?:[[|(]([^\]|)]{2,24})[\]|)]\s*[-:|]?|([A-Z\d][A-Z\d -]{1,15}?)\s*(?:[:|]|\s[-–]\s))\s*/;
+const WORD_SEPARATOR_PATTERN = /[\s,/|+-]+/;
+const YEAR_PATTERN = /^\d{4}$/;
+const TRAILING_SEPARATORS = ' -–|:,_';
+
+type Tags = { year: number | null; languages: string[]; qualities: string[] };
+
+/** Removes the tags, quality marks and release year around a movie or series name. */
+export function cleanTitle(name: string): CleanTitle {
+  const tags: Tags = { year: null, languages: [], qualities: [] };
+  const title = removePrefixes(removeSuffixes(replaceFileNameDots(name), tags), tags);
+  const languageLabel = joinTags(tags.languages);
+  return {
+    title: title || name,
+    year: tags.year,
+    languageLabel,
+    label:
+      tags.qualities.length > 0 ? joinTags([...tags.languages, ...tags.qualities]) : languageLabel,
+  };
+}
+
+/** Returns true for text such as `[TR] 1080p`, which has no word but tags. */
+export function hasOnlyTags(text: string): boolean {
+  return text.split(/[\s.[\]()]+/).every((word) => word === '' || getTagType(word) !== undefined);
+}
+
+function joinTags(words: string[]): string | null {
+  return words.length > 0 ? [...new Set(words)].join(' ') : null;
+}
+
+function getTagType(word: string): TagType | undefined {
+  // Language codes match in upper case only: "It" and "Us" are titles.
+  return TAG_TYPES.get(word) ?? TAG_TYPES.get(word.toLowerCase());
+}
+
+function isReleaseYear(word: string): boolean {
+  return (
+    word.length === 4 &&
+    YEAR_PATTERN.test(word) &&
+    Number(word) >= MIN_RELEASE_YEAR &&
+    Number(word) <= MAX_RELEASE_YEAR
+  );
+}
+
+/** Turns `Son.Vapur.2019.x264.mkv` into words, and leaves `S.W.A.T.` and `Dr. No` as they are. */
+function replaceFileNameDots(name: string): string {
+  if (!name.includes('.')) return name;
+  const baseName = name.replace(FILE_EXTENSION_PATTERN, '');
+  const parts = baseName.split('.');
+  const hasDottedTag = parts.slice(1).some((part) => getTagType(part) !== undefined);
+  const hasDottedWords = !baseName.includes(' ') && /[a-zçğıöşü]{2}\.[A-ZÇĞİÖŞÜ\d]/.test(baseName);
+  // A release group follows the codec, as in `x264-GROUP`.
+  return hasDottedTag || hasDottedWords
+    ? parts.join(' ').replace(/\b([xh]26[45])-\w+$/i, '$1')
+    : baseName;
+}
+
+/** Adds the words of `text` to `tags` and returns true, if every word is a tag or the year. */
+function collectTags(text: string, tags: Tags): boolean {
+  const words =
+    isReleaseYear(text) || getTagType(text) ? [text] : text.trim().split(WORD_SEPARATOR_PATTERN);
+  const isTag = (word: string) =>
+    isReleaseYear(word) ? tags.year === null : getTagType(word) !== undefined;
+  if (!words.every(isTag)) return false;
+
+  // Suffixes are read from right to left, so each word goes before those already collected.
+  for (const word of words.reverse()) {
+    const type = getTagType(word);
+    if (type === undefined) tags.year = Number(word);
+    else if (type === 'quality') tags.qualities.unshift(word);
+    else if (type !== 'encoding') tags.languages.unshift(word);
+  }
+  return true;
+}
+
+function removePrefixes(text: string, tags: Tags): string {
+  const match = PREFIX_PATTERN.exec(text);
+  if (!match || match[0].length === text.length) return text;
+  const prefix = match[1] ?? match[2] ?? '';
+  // "2001: A Space Odyssey" starts with its title, not with a year.
+  if (isReleaseYear(prefix) || !collectTags(prefix, tags)) return text;
+  return removePrefixes(text.slice(match[0].length), tags);
+}
+
+function removeSuffixes(name: string, tags: Tags): string {
+  let text = trimSeparators(name);
+  for (;;) {
+    const lastCharacter = text[text.length - 1];
+    const isBracketed = lastCharacter === ')' || lastCharacter === ']';
+    const startIndex = text.lastIndexOf(isBracketed ? (lastCharacter === ')' ? '(' : '[') : ' ');
+    if (startIndex <= 0) return text;
+
+    const suffix = text.slice(startIndex + 1, isBracketed ? -1 : undefined);
+    const rest = text.slice(0, startIndex);
+    if (!isBracketed && isTitleWord(suffix, rest, tags)) return text;
+    // Square brackets always hold a provider's note; parentheses can belong to the title.
+    if (!collectTags(suffix, tags) && lastCharacter !== ']') return text;
+    text = trimSeparators(rest);
+  }
+}
+
+/** Tells the last word of `Johnny English`, `THIS IS US` or `TR - 1917` from a tag. */
+function isTitleWord(word: string, precedingText: string, tags: Tags): boolean {
+  const type = getTagType(word);
+  if (type === undefined && !isReleaseYear(word)) return true;
+  if (hasOnlyTags(precedingText.replace(/[-–:|]/g, ' '))) return true;
+  if (type !== 'languageCode' && type !== 'languageName') return false;
+  const followsSeparator =
+    '-–|)]'.includes(precedingText.slice(-1)) || isReleaseYear(precedingText.slice(-4));
+  const precedesTranslation = getTagType(tags.languages[0] ?? '') === 'translation';
+  return !followsSeparator && !precedesTranslation && word !== 'TR';
+}
+
+function trimSeparators(text: string): string {
+  let endIndex = text.length;
+  while (endIndex > 0 && TRAILING_SEPARATORS.includes(text.charAt(endIndex - 1))) endIndex--;
+  return text.slice(0, endIndex);
+}

@@ -1,0 +1,60 @@
+export type ImportErrorCode =
+  | 'refused'
+  | 'unauthorized'
+  | 'expired'
+  | 'timeout'
+  | 'unreachable'
+  | 'invalid-format'
+  | 'hls-manifest'
+  | 'empty-playlist'
+  | 'incomplete'
+  | 'size-limit-exceeded'
+  | 'storage-full'
+  | 'credentials-missing'
+  | 'cancelled'
+  | 'unexpected';
+
+export type ImportLimitName = 'maxEntryCount' | 'maxBodyBytes' | 'maxLineLength';
+
+/** The part of an `ImportError` that is stored and translated. It holds no provider text. */
+export type ImportFailure = {
+  code: ImportErrorCode;
+  httpStatus?: number;
+  limit?: { name: ImportLimitName; value: number };
+};
+
+export class ImportError extends Error {
+  readonly failure: ImportFailure;
+
+  /** `message` must hold no URL or credential. */
+  constructor(
+    readonly code: ImportErrorCode,
+    message: string,
+    details: Omit<ImportFailure, 'code'> = {}
+  ) {
+    super(message);
+    this.name = 'ImportError';
+    this.failure = { code, ...details };
+  }
+}
+
+export class HttpStatusError extends Error {
+  constructor(readonly status: number) {
+    super(`Response has status=${status}`);
+    this.name = 'HttpStatusError';
+  }
+}
+
+const STORAGE_FULL_PATTERN = /SQLITE_FULL|disk is full|ENOSPC|no space left|enough space/i;
+
+/** Drops the original message, because native errors quote the request URL. */
+export function toImportError(error: unknown, fallbackCode: ImportErrorCode): ImportError {
+  if (error instanceof ImportError) return error;
+  const code = STORAGE_FULL_PATTERN.test(String(error)) ? 'storage-full' : fallbackCode;
+  const errorName = error instanceof Error ? error.name : typeof error;
+  return new ImportError(code, `Import failed with code=${code}, errorName=${errorName}`);
+}
+
+export function throwIfCancelled(signal: AbortSignal | undefined): void {
+  if (signal?.aborted) throw new ImportError('cancelled', 'signal is aborted');
+}

@@ -1,0 +1,30 @@
+const NON_ASCII_PATTERN = /[^ -~]/;
+const COMBINING_MARK_PATTERN = /[\u0300-\u036f]/g;
+
+/** Removes letter case and diacritics, so that `IŞIK`, `ışık` and `isik` are equal. */
+export function foldText(text: string): string {
+  const lowerCaseText = text.toLowerCase();
+  // `normalize` costs a JNI call on Android.
+  if (!NON_ASCII_PATTERN.test(lowerCaseText)) return lowerCaseText;
+  return lowerCaseText.normalize('NFD').replace(COMBINING_MARK_PATTERN, '').replaceAll('ı', 'i');
+}
+
+/** Returns `text` unchanged when it is not valid percent-encoding, as in `100%`. */
+export function decodePercentEncoding(text: string): string {
+  try {
+    return decodeURIComponent(text);
+  } catch {
+    return text;
+  }
+}
+
+/** Splits at the first `separator`. The second part is empty when `separator` is absent. */
+export function splitOnce(text: string, separator: string): [string, string] {
+  const index = text.indexOf(separator);
+  return index === -1 ? [text, ''] : [text.slice(0, index), text.slice(index + separator.length)];
+}
+
+/** Joins the non-empty parts of a caption with a middle dot. */
+export function joinCaption(parts: (string | number | null | undefined | false)[]): string {
+  return parts.filter(Boolean).join(' · ');
+}
