@@ -1,0 +1,33 @@
+CREATE TABLE `category_preferences` (
+	`playlist_id` text NOT NULL,
+	`category_id` text NOT NULL,
+	`is_adult` integer,
+	`locked` integer,
+	`hidden` integer DEFAULT false NOT NULL,
+	`pinned` integer DEFAULT false NOT NULL,
+	PRIMARY KEY(`playlist_id`, `category_id`),
+	FOREIGN KEY (`playlist_id`) REFERENCES `playlists`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE TABLE `playlists` (
+	`id` text PRIMARY KEY NOT NULL,
+	`name` text NOT NULL,
+	`type` text NOT NULL,
+	`server_url` text,
+	`m3u_url` text,
+	`username` text,
+	`password_ref` text NOT NULL,
+	`status` text DEFAULT 'new' NOT NULL,
+	`item_count` integer DEFAULT 0 NOT NULL,
+	`last_refreshed_at` text,
+	`last_error` text,
+	`catalog_generation` text,
+	`epg_generation` text,
+	`epg_refreshed_at` text,
+	`epg_offset_minutes` integer DEFAULT 0 NOT NULL,
+	`custom_user_agent` text,
+	`working_user_agent` text,
+	`created_at` text NOT NULL
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `playlists_name_unique` ON `playlists` (`name`);

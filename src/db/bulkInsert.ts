@@ -1,0 +1,42 @@
+import type { Database } from './database';
+
+export type BulkInsert = {
+  /** `row` holds one JSON value per column. */
+  addRow(row: unknown[]): void;
+  /** Returns a function that inserts the rows added so far, and starts an empty batch. */
+  takeBatch(): () => Promise<void>;
+};
+
+// Bounds the duration of one JSON.stringify call and the size of one bound parameter.
+const ROWS_PER_STATEMENT = 250;
+
+/** Inserts rows through `json_each(?)`: one native call binds many rows. */
+export function createBulkInsert(
+  database: Database,
+  tableName: string,
+  columnNames: string[]
+): BulkInsert {
+  const values = columnNames.map((_, index) => `value->>${index}`);
+  const statement = `INSERT INTO ${tableName} (${columnNames.join()}) SELECT ${values.join()} FROM json_each(?)`;
+  let rows: unknown[][] = [];
+  let parameters: string[] = [];
+
+  function serializeRows(): void {
+    if (rows.length > 0) parameters.push(JSON.stringify(rows));
+    rows = [];
+  }
+
+  return {
+    addRow(row) {
+      if (rows.push(row) === ROWS_PER_STATEMENT) serializeRows();
+    },
+    takeBatch() {
+      serializeRows();
+      const batchParameters = parameters;
+      parameters = [];
+      return async () => {
+        for (const json of batchParameters) await database.executeSql(statement, [json]);
+      };
+    },
+  };
+}

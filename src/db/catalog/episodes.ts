@@ -1,0 +1,81 @@
+import { and, asc, count, eq, sql } from 'drizzle-orm';
+
+import { createEpisodeId, parseEpisodeId } from '~/iptv/ids';
+
+import { createPage, PAGE_SIZE, type Page } from '../paging';
+import { findItem, type CatalogScope, type Series } from './items';
+import { episodes } from './schema';
+
+type StoredEpisode = typeof episodes.$inferSelect;
+
+export type Episode = Omit<StoredEpisode, 'key'> & { id: string };
+export type Season = { season: number; episodeCount: number };
+export type EpisodeCursor = Pick<Episode, 'number' | 'position'>;
+
+export function toEpisode({ key, ...columns }: StoredEpisode): Episode {
+  return { id: createEpisodeId(columns.seriesId, key), ...columns };
+}
+
+export async function listSeasons(scope: CatalogScope, seriesId: string): Promise<Season[]> {
+  if (!(await findItem(scope, 'series', seriesId))) return [];
+  return scope.database
+    .select({ season: episodes.season, episodeCount: count() })
+    .from(episodes)
+    .where(eq(episodes.seriesId, seriesId))
+    .groupBy(episodes.season)
+    .orderBy(asc(episodes.season));
+}
+
+export async function listEpisodePage(
+  scope: CatalogScope,
+  { seriesId, season }: Pick<Episode, 'seriesId' | 'season'>,
+  cursor: EpisodeCursor | null
+): Promise<Page<Episode, EpisodeCursor>> {
+  if (!(await findItem(scope, 'series', seriesId))) return { items: [], nextCursor: null };
+  const isAfterCursor = cursor
+    ? sql`(${episodes.number}, ${episodes.position}) > (${cursor.number}, ${cursor.position})`
+    : undefined;
+  const rows = await scope.database
+    .select()
+    .from(episodes)
+    .where(and(eq(episodes.seriesId, seriesId), eq(episodes.season, season), isAfterCursor))
+    .orderBy(asc(episodes.number), asc(episodes.position))
+    .limit(PAGE_SIZE);
+  return createPage(rows.map(toEpisode), ({ number, position }) => ({ number, position }));
+}
+
+export async function findEpisode(
+  scope: CatalogScope,
+  episodeId: string
+): Promise<{ series: Series; episode: Episode } | null> {
+  const { seriesId, key } = parseEpisodeId(episodeId);
+  const series = await findItem(scope, 'series', seriesId);
+  if (!series) return null;
+  const row = await scope.database
+    .select()
+    .from(episodes)
+    .where(and(eq(episodes.seriesId, seriesId), eq(episodes.key, key)))
+    .get();
+  return row ? { series, episode: toEpisode(row) } : null;
+}
+
+/** Returns the next higher number, or the first episode of the next season. Gaps are skipped. */
+export async function findNextEpisode(
+  scope: CatalogScope,
+  { seriesId, season, number }: Pick<Episode, 'seriesId' | 'season' | 'number'>
+): Promise<Episode | null> {
+  if (!(await findItem(scope, 'series', seriesId))) return null;
+  const row = await scope.database
+    .select()
+    .from(episodes)
+    .where(
+      and(
+        eq(episodes.seriesId, seriesId),
+        sql`(${episodes.season}, ${episodes.number}) > (${season}, ${number})`
+      )
+    )
+    .orderBy(asc(episodes.season), asc(episodes.number), asc(episodes.position))
+    .limit(1)
+    .get();
+  return row ? toEpisode(row) : null;
+}

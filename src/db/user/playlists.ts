@@ -1,0 +1,35 @@
+import { asc, eq } from 'drizzle-orm';
+
+import type { Database } from '../database';
+import { playlists } from './schema.playlists';
+
+export type Playlist = typeof playlists.$inferSelect;
+export type NewPlaylist = typeof playlists.$inferInsert;
+
+export function listPlaylists(database: Database): Promise<Playlist[]> {
+  return database.select().from(playlists).orderBy(asc(playlists.createdAt)).all();
+}
+
+export function findPlaylist(
+  database: Database,
+  playlistId: string
+): Promise<Playlist | undefined> {
+  return database.select().from(playlists).where(eq(playlists.id, playlistId)).get();
+}
+
+export async function insertPlaylist(database: Database, playlist: NewPlaylist): Promise<void> {
+  await database.insert(playlists).values(playlist);
+}
+
+export async function updatePlaylist(
+  database: Database,
+  playlistId: string,
+  changes: Partial<NewPlaylist>
+): Promise<void> {
+  await database.update(playlists).set(changes).where(eq(playlists.id, playlistId));
+}
+
+/** Foreign keys delete the playlist's rows in every other table. */
+export async function deletePlaylistRow(database: Database, playlistId: string): Promise<void> {
+  await database.delete(playlists).where(eq(playlists.id, playlistId));
+}

@@ -1,0 +1,31 @@
+import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+
+import type { ImportFailure } from '~/utils/errors';
+
+export const playlists = sqliteTable('playlists', {
+  id: text().primaryKey(),
+  name: text().notNull().unique(),
+  type: text({ enum: ['api', 'm3u'] }).notNull(),
+  serverUrl: text(),
+  /** The link's origin only. The full link can hold a token, so it is in secure storage. */
+  m3uUrl: text(),
+  username: text(),
+  /** The secure-store key of the playlist's `PlaylistSecrets`. */
+  passwordRef: text().notNull(),
+  status: text({ enum: ['new', 'loading', 'ready', 'error'] })
+    .notNull()
+    .default('new'),
+  itemCount: integer().notNull().default(0),
+  lastRefreshedAt: text(),
+  lastError: text({ mode: 'json' }).$type<ImportFailure>(),
+  /** Names the active catalog file. Null until the first import succeeds. */
+  catalogGeneration: text(),
+  /** Names the active EPG file. Null while the playlist has no guide. */
+  epgGeneration: text(),
+  epgRefreshedAt: text(),
+  epgOffsetMinutes: integer().notNull().default(0),
+  customUserAgent: text(),
+  /** The user-agent that the provider accepted last. */
+  workingUserAgent: text(),
+  createdAt: text().notNull(),
+});

@@ -1,0 +1,20 @@
+import type { ConnectivityService } from './connectivity';
+import type { DialogService } from './dialogs';
+import type { FileService } from './files';
+import type { PlayerService } from './player';
+import type { CryptoService, SecretStore } from './secrets';
+import type { SqlService } from './sql';
+
+export type StorageServices = {
+  sql: SqlService;
+  files: FileService;
+  secrets: SecretStore;
+};
+
+/** Everything that cannot run off a phone, or must not reach the internet in a test. */
+export type Services = StorageServices & {
+  crypto: CryptoService;
+  connectivity: ConnectivityService;
+  dialogs: DialogService;
+  player: PlayerService;
+};
