@@ -1,0 +1,19 @@
+import { Alert, Appearance } from 'react-native';
+
+import type { DialogService } from '~/services/dialogs';
+
+export const deviceDialogService: DialogService = {
+  requestConfirmation: ({ title, message, confirmLabel, cancelLabel }) =>
+    new Promise((resolve) => {
+      Alert.alert(
+        title,
+        message,
+        [
+          { text: cancelLabel, style: 'cancel', onPress: () => resolve(false) },
+          { text: confirmLabel, style: 'destructive', onPress: () => resolve(true) },
+        ],
+        { cancelable: true, onDismiss: () => resolve(false) }
+      );
+    }),
+  setSystemTheme: (theme) => Appearance.setColorScheme(theme),
+};

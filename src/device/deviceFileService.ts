@@ -1,0 +1,70 @@
+import { File, FileMode } from 'expo-file-system';
+
+import {
+  READ_CHUNK_BYTES,
+  type DownloadRequest,
+  type FileLocation,
+  type FileService,
+} from '~/services/files';
+import { HttpStatusError } from '~/utils/errors';
+import { encodeUrl } from '~/utils/urls';
+
+import { getDirectory, getFile } from './directories';
+
+const HTTP_STATUS_PATTERN = /\bHTTP (\d{3})\b/;
+
+async function deleteFile(location: FileLocation): Promise<void> {
+  const file = getFile(location);
+  if (file.exists) file.delete();
+}
+
+async function downloadFile({
+  url,
+  headers,
+  destination,
+  signal,
+  onProgress,
+}: DownloadRequest): Promise<void> {
+  await deleteFile(destination);
+  const task = File.createDownloadTask(encodeUrl(url), getFile(destination), {
+    headers,
+    signal,
+    sessionType: 'foreground',
+    onProgress: ({ bytesWritten }) => onProgress(bytesWritten),
+  });
+  // On Android, the task's promise can stay pending after a cancel in the middle of the body.
+  const abortion = new Promise((_, reject) =>
+    signal.addEventListener('abort', () => reject(new Error('signal is aborted')))
+  );
+  try {
+    await Promise.race([task.downloadAsync(), abortion]);
+  } catch (error) {
+    const status = HTTP_STATUS_PATTERN.exec(String(error))?.[1];
+    throw status ? new HttpStatusError(Number(status)) : error;
+  }
+}
+
+async function* readChunks(location: FileLocation): AsyncGenerator<Uint8Array> {
+  const handle = getFile(location).open(FileMode.ReadOnly);
+  try {
+    for (;;) {
+      const chunk = await handle.readBytes(READ_CHUNK_BYTES);
+      if (chunk.length === 0) return;
+      yield chunk;
+    }
+  } finally {
+    handle.close();
+  }
+}
+
+export const deviceFileService: FileService = {
+  downloadFile,
+  readChunks,
+  deleteFile,
+  writeText: (location, text) => getFile(location).write(text),
+  getFileUri: (location) => getFile(location).uri,
+  listFileNames: async (directory) =>
+    getDirectory(directory)
+      .list()
+      .map(({ name }) => name),
+};
