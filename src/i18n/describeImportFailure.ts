@@ -1,0 +1,15 @@
+import type { ImportFailure } from '~/utils/errors';
+
+import type { Translator } from './translator';
+
+export function describeImportFailure(
+  { t, formatNumber, formatByteCount }: Translator,
+  { code, httpStatus, limit }: ImportFailure
+): { title: string; hint: string } {
+  const hint = t(`importError.${code}-hint`);
+  if (!limit) return { title: t(`importError.${code}`, { httpStatus: httpStatus ?? '' }), hint };
+
+  const limitText =
+    limit.name === 'maxEntryCount' ? formatNumber(limit.value) : formatByteCount(limit.value);
+  return { title: t(`importError.${limit.name}`, { limit: limitText }), hint };
+}

@@ -1,0 +1,86 @@
+import type { Texts } from '../types';
+
+export const importErrorTexts = {
+  refused: {
+    en: 'Provider refused the request ({{httpStatus}})',
+    tr: 'Sağlayıcı isteği reddetti ({{httpStatus}})',
+  },
+  'refused-hint': {
+    en: 'Check that your subscription is active and your details are correct.',
+    tr: 'Aboneliğinizin etkin, bilgilerinizin doğru olduğundan emin olun.',
+  },
+  unauthorized: { en: 'Wrong username or password', tr: 'Kullanıcı adı veya şifre yanlış' },
+  'unauthorized-hint': {
+    en: 'Compare them with the details that your provider sent you.',
+    tr: 'Sağlayıcınızın gönderdiği bilgilerle karşılaştırın.',
+  },
+  expired: { en: 'Your subscription has expired', tr: 'Aboneliğinizin süresi dolmuş' },
+  'expired-hint': {
+    en: 'Renew it with your provider, then try again.',
+    tr: 'Sağlayıcınızdan süreyi uzatıp yeniden deneyin.',
+  },
+  timeout: { en: 'The provider stopped responding', tr: 'Sağlayıcı yanıt vermiyor' },
+  'timeout-hint': {
+    en: 'Nothing arrived for 30 seconds. The server may be busy.',
+    tr: '30 saniye boyunca veri gelmedi. Sunucu yoğun olabilir.',
+  },
+  unreachable: { en: 'Could not reach the provider', tr: 'Sağlayıcıya ulaşılamadı' },
+  'unreachable-hint': {
+    en: 'Check your connection and the address.',
+    tr: 'İnternet bağlantınızı ve adresi kontrol edin.',
+  },
+  'invalid-format': { en: 'This is not a playlist', tr: 'Bu bir oynatma listesi değil' },
+  'invalid-format-hint': {
+    en: 'The address returned something else, such as a web page. Check it for typos.',
+    tr: 'Adresten web sayfası gibi başka bir içerik geldi. Yazımını kontrol edin.',
+  },
+  'hls-manifest': { en: 'This link is a single stream', tr: 'Bu bağlantı tek bir yayına ait' },
+  'hls-manifest-hint': {
+    en: 'Ask your provider for the link to your whole channel list.',
+    tr: 'Sağlayıcınızdan tüm kanal listenizin bağlantısını isteyin.',
+  },
+  'empty-playlist': { en: 'The playlist is empty', tr: 'Liste boş' },
+  'empty-playlist-hint': {
+    en: 'Your provider sent no channels, movies or series.',
+    tr: 'Sağlayıcınız hiç kanal, film veya dizi göndermedi.',
+  },
+  incomplete: { en: 'The playlist looks incomplete', tr: 'Liste eksik görünüyor' },
+  'incomplete-hint': {
+    en: 'Only part of it arrived, so your library was left as it was.',
+    tr: 'Yalnızca bir kısmı geldiği için kitaplığınız değiştirilmedi.',
+  },
+  'size-limit-exceeded': { en: 'The playlist is too large', tr: 'Liste çok büyük' },
+  'size-limit-exceeded-hint': {
+    en: 'Ask your provider for a list with fewer categories.',
+    tr: 'Sağlayıcınızdan daha az kategori içeren bir liste isteyin.',
+  },
+  maxEntryCount: {
+    en: 'The playlist has more than {{limit}} entries',
+    tr: 'Liste {{limit}} içerik sınırını aşıyor',
+  },
+  maxBodyBytes: {
+    en: 'The playlist is larger than {{limit}}',
+    tr: 'Liste {{limit}} sınırını aşıyor',
+  },
+  maxLineLength: {
+    en: 'One entry is larger than {{limit}}',
+    tr: 'Bir kayıt {{limit}} sınırını aşıyor',
+  },
+  'storage-full': { en: 'Your phone is out of space', tr: 'Telefonunuzda yer kalmadı' },
+  'storage-full-hint': {
+    en: 'Free up some space, then try again.',
+    tr: 'Biraz yer açıp yeniden deneyin.',
+  },
+  'credentials-missing': { en: 'Enter your details again', tr: 'Bilgilerinizi yeniden girin' },
+  'credentials-missing-hint': {
+    en: 'Passwords are not copied to a new phone. Your favorites and history are safe.',
+    tr: 'Şifreler yeni telefona aktarılmaz. Favorileriniz ve geçmişiniz yerinde duruyor.',
+  },
+  cancelled: { en: 'Loading was cancelled', tr: 'Yükleme iptal edildi' },
+  'cancelled-hint': { en: 'Your library was left as it was.', tr: 'Kitaplığınız değiştirilmedi.' },
+  unexpected: { en: 'The playlist could not be saved', tr: 'Liste kaydedilemedi' },
+  'unexpected-hint': {
+    en: 'Your library was left as it was. Try again.',
+    tr: 'Kitaplığınız değiştirilmedi. Yeniden deneyin.',
+  },
+} satisfies Texts;

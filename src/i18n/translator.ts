@@ -1,0 +1,51 @@
+import { I18n } from 'i18n-js';
+import mapValues from 'lodash/mapValues';
+
+import { TEXTS_BY_AREA } from './texts';
+import type { Language, Texts } from './types';
+
+type TextsByArea = typeof TEXTS_BY_AREA;
+
+export type TextKey = {
+  [Area in keyof TextsByArea]: `${Area}.${keyof TextsByArea[Area] & string}`;
+}[keyof TextsByArea];
+
+export type Translator = {
+  language: Language;
+  /** The parameter `count` selects the plural form, and is formatted with group separators. */
+  t(key: TextKey, parameters?: Record<string, string | number>): string;
+  formatNumber(value: number): string;
+  formatByteCount(byteCount: number): string;
+};
+
+const BYTE_UNITS = ['KB', 'MB', 'GB'];
+
+export function createTranslator(language: Language): Translator {
+  const translations = mapValues(TEXTS_BY_AREA, (texts: Texts) => mapValues(texts, language));
+  const i18n = new I18n({ [language]: translations }, { locale: language });
+  const numberFormat = new Intl.NumberFormat(language, { maximumFractionDigits: 2 });
+  const formatNumber = (value: number) => numberFormat.format(value);
+
+  const interpolate = i18n.interpolate;
+  i18n.interpolate = (instance, message, options) => {
+    const hasCount = options.count !== undefined;
+    return interpolate(
+      instance,
+      hasCount ? message.replaceAll('{{count}}', formatNumber(Number(options.count))) : message,
+      options
+    );
+  };
+
+  return {
+    language,
+    t: (key, parameters) => i18n.t(key, parameters),
+    formatNumber,
+    formatByteCount(byteCount) {
+      const unitIndex = Math.max(
+        0,
+        BYTE_UNITS.findLastIndex((_, index) => byteCount >= 1024 ** (index + 1))
+      );
+      return `${formatNumber(Math.ceil(byteCount / 1024 ** (unitIndex + 1)))} ${BYTE_UNITS[unitIndex]}`;
+    },
+  };
+}

@@ -1,0 +1,7 @@
+export type Language = 'tr' | 'en';
+
+/** The plural form is selected by the `count` parameter. */
+type Text = string | { one: string; other: string };
+
+/** A missing translation is a type error. */
+export type Texts = Record<string, Record<Language, Text>>;
