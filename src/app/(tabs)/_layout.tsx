@@ -1,0 +1,7 @@
+import { HomeTabs } from '~/components/navigation/HomeTabs';
+import { WelcomeScreen } from '~/components/welcome/WelcomeScreen';
+import { useHasPlaylist } from '~/data/query.playlists';
+
+export default function HomeLayout() {
+  return useHasPlaylist() ? <HomeTabs /> : <WelcomeScreen />;
+}

@@ -1,0 +1,10 @@
+import { LiveScreen } from '~/components/live/LiveScreen';
+import { TabScreen } from '~/components/navigation/TabScreen';
+
+export default function LiveRoute() {
+  return (
+    <TabScreen>
+      <LiveScreen />
+    </TabScreen>
+  );
+}

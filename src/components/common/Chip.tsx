@@ -1,0 +1,38 @@
+import { selectionAsync } from 'expo-haptics';
+import { Pressable } from 'react-native';
+
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+
+type Props = {
+  label: string;
+  isSelected: boolean;
+  onPress: () => void;
+  icon?: IconName;
+  /** Defaults to `label`. Pass it when `icon` carries meaning. */
+  accessibilityLabel?: string;
+};
+
+export function Chip({ label, isSelected, onPress, icon, accessibilityLabel = label }: Props) {
+  const color = isSelected ? 'onPrimary' : 'text';
+
+  function handlePress(): void {
+    void selectionAsync();
+    onPress();
+  }
+
+  return (
+    <Pressable
+      role="button"
+      aria-label={accessibilityLabel}
+      aria-selected={isSelected}
+      hitSlop={{ top: 6, bottom: 6 }}
+      onPress={handlePress}
+      className={`min-h-9 min-w-11 max-w-64 flex-row items-center justify-center gap-1.5 rounded-full px-3.5 active:opacity-70 ${isSelected ? 'bg-primary' : 'bg-surface'}`}>
+      {icon && <Icon name={icon} size={14} color={color} />}
+      <AppText variant="label" color={color} numberOfLines={1} className="shrink">
+        {label}
+      </AppText>
+    </Pressable>
+  );
+}

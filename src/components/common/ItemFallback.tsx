@@ -1,0 +1,28 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+
+import { useTranslator } from '~/i18n/useTranslator';
+
+import { Screen } from './Screen';
+import { RowSkeleton } from './Skeleton';
+import { StatusMessage } from './StatusMessage';
+import { TitleBar } from './TitleBar';
+import { CatalogError } from '../playlists/CatalogError';
+
+/** The screen of an item whose `query` is pending, has failed or has found nothing. */
+export function ItemFallback({ query }: { query: UseQueryResult }) {
+  const { t } = useTranslator();
+  return (
+    <Screen>
+      <TitleBar />
+      {query.isPending && <RowSkeleton />}
+      {query.isError && <CatalogError error={query.error} onRetry={query.refetch} />}
+      {query.isSuccess && (
+        <StatusMessage
+          icon="help-circle-outline"
+          title={t('common.unavailableTitle')}
+          hint={t('common.unavailableHint')}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,51 @@
+import { LegendList, type LegendListProps } from '@legendapp/list/react-native';
+import type { ReactElement } from 'react';
+
+import type { PagedItems } from '~/data/useCatalogQuery';
+
+import { useScrollBottomPadding } from './useScrollBottomPadding';
+
+type Props<Item> = Pick<
+  LegendListProps<Item>,
+  | 'numColumns'
+  | 'extraData'
+  | 'ListHeaderComponent'
+  | 'ListFooterComponent'
+  | 'ListEmptyComponent'
+  | 'onViewableItemsChanged'
+> & {
+  pages: Pick<PagedItems<Item>, 'items' | 'loadNextPage'>;
+  renderItem: (props: { item: Item; index: number }) => ReactElement;
+  estimatedItemSize: number;
+  horizontalPadding?: number;
+};
+
+const getItemKey = ({ id }: { id: string }) => id;
+
+/** A recycling list that loads the next page near its end. Cells must not keep per-item state. */
+export function PagedList<Item extends { id: string }>({
+  pages,
+  horizontalPadding = 0,
+  ...listProps
+}: Props<Item>) {
+  const paddingBottom = useScrollBottomPadding();
+  return (
+    <LegendList
+      {...listProps}
+      data={pages.items}
+      keyExtractor={getItemKey}
+      recycleItems
+      onEndReached={pages.loadNextPage}
+      onEndReachedThreshold={2}
+      contentInsetAdjustmentBehavior="automatic"
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      style={{ flex: 1 }}
+      contentContainerStyle={{
+        paddingLeft: horizontalPadding,
+        paddingRight: horizontalPadding,
+        paddingBottom,
+      }}
+    />
+  );
+}

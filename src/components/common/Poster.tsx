@@ -1,0 +1,21 @@
+import { View } from 'react-native';
+
+import { AppText } from './AppText';
+import { Artwork } from './Artwork';
+import { Icon } from './Icon';
+
+type Props = { title: string; posterUrl: string | null };
+
+/** Fills the width of its parent at 2:3. */
+export function Poster({ title, posterUrl }: Props) {
+  return (
+    <Artwork url={posterUrl} className="aspect-[2/3] w-full rounded-poster">
+      <View className="size-full justify-between p-3">
+        <Icon name="film-outline" color="textMuted" />
+        <AppText variant="tile" numberOfLines={4} allowFontScaling={false}>
+          {title}
+        </AppText>
+      </View>
+    </Artwork>
+  );
+}

@@ -1,0 +1,18 @@
+import { useTranslator } from '~/i18n/useTranslator';
+
+import { PillButton } from './PillButton';
+import { StatusMessage } from './StatusMessage';
+
+/** The error state of a local query. */
+export function ReadError({ onRetry }: { onRetry: () => void }) {
+  const { t } = useTranslator();
+  return (
+    <StatusMessage
+      icon="alert-circle-outline"
+      tone="danger"
+      title={t('common.readErrorTitle')}
+      hint={t('common.readErrorHint')}>
+      <PillButton icon="refresh" label={t('common.retry')} onPress={onRetry} />
+    </StatusMessage>
+  );
+}

@@ -1,0 +1,22 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { AppText } from './AppText';
+
+type Props = { title: string; detail?: string; children?: ReactNode };
+
+export function SectionHeading({ title, detail, children }: Props) {
+  return (
+    <View className="flex-row items-center gap-3 py-2">
+      <AppText role="heading" variant="section" numberOfLines={2} className="flex-1">
+        {title}
+      </AppText>
+      {detail !== undefined && (
+        <AppText variant="secondary" color="textMuted">
+          {detail}
+        </AppText>
+      )}
+      {children}
+    </View>
+  );
+}

@@ -1,0 +1,55 @@
+import { selectionAsync } from 'expo-haptics';
+import { Pressable, View } from 'react-native';
+
+import { AppText } from './AppText';
+
+type Props<Value extends string> = {
+  /** Names the group for screen readers. */
+  label: string;
+  options: readonly { value: Value; label: string }[];
+  value: Value;
+  onChange: (value: Value) => void;
+  /** The smaller form for a row of a `ListSection`. */
+  isCompact?: boolean;
+};
+
+export function SegmentPicker<Value extends string>({
+  label,
+  options,
+  value,
+  onChange,
+  isCompact = false,
+}: Props<Value>) {
+  function selectValue(newValue: Value): void {
+    void selectionAsync();
+    onChange(newValue);
+  }
+
+  return (
+    <View
+      role="radiogroup"
+      aria-label={label}
+      className={`flex-row rounded-full p-[3px] ${isCompact ? 'bg-background' : 'bg-surface'}`}>
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        return (
+          <Pressable
+            key={option.value}
+            role="radio"
+            aria-label={option.label}
+            aria-checked={isSelected}
+            hitSlop={{ top: 9, bottom: 9 }}
+            onPress={() => selectValue(option.value)}
+            className={`items-center justify-center rounded-full px-3 active:opacity-70 ${isCompact ? 'min-h-[30px] min-w-[72px]' : 'min-h-[38px] flex-1'} ${isSelected ? 'bg-primary' : isCompact ? 'bg-background' : 'bg-surface'}`}>
+            <AppText
+              variant="label"
+              color={isSelected ? 'onPrimary' : 'textMuted'}
+              className="text-center">
+              {option.label}
+            </AppText>
+          </Pressable>
+        );
+      })}
+    </View>
+  );
+}

@@ -1,0 +1,43 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { useTranslator } from '~/i18n/useTranslator';
+
+import { AppText } from './AppText';
+import { IconButton } from './IconButton';
+import { goBack } from '../navigation/goBack';
+
+type Props = {
+  title?: string;
+  leading?: 'back' | 'close' | 'none';
+  /** Defaults to going back. */
+  onLeadingPress?: () => void;
+  /** A trailing control. */
+  children?: ReactNode;
+};
+
+/** The header of a pushed or modal screen. */
+export function TitleBar({ title, leading = 'back', onLeadingPress = goBack, children }: Props) {
+  const { t } = useTranslator();
+  return (
+    <View className="min-h-[60px] flex-row items-center gap-2 px-4 py-2">
+      <View className="min-w-11">
+        {leading !== 'none' && (
+          <IconButton
+            icon={leading === 'back' ? 'chevron-back' : 'close'}
+            label={t(`common.${leading}`)}
+            onPress={onLeadingPress}
+          />
+        )}
+      </View>
+      <View className="flex-1">
+        {title !== undefined && (
+          <AppText role="heading" variant="headline" numberOfLines={2} className="text-center">
+            {title}
+          </AppText>
+        )}
+      </View>
+      <View className="min-w-11 items-end">{children}</View>
+    </View>
+  );
+}

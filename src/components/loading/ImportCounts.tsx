@@ -1,0 +1,56 @@
+import { useKeepAwake } from 'expo-keep-awake';
+import { View } from 'react-native';
+
+import { getTotalItemCount, type CatalogCounts } from '~/db/catalog/counts';
+import { useTranslator } from '~/i18n/useTranslator';
+
+import { AppText } from '../common/AppText';
+import { Icon, type IconName } from '../common/Icon';
+
+/** Displays the running counts of an import, and keeps the screen awake meanwhile. */
+export function ImportCounts({ counts }: { counts: CatalogCounts }) {
+  const { t, formatNumber } = useTranslator();
+  const itemCount = getTotalItemCount(counts);
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+
+  return (
+    <View className="gap-7 pt-6">
+      <View accessible className="items-center">
+        <View className="mb-4 size-[88px] items-center justify-center rounded-full bg-primarySoft">
+          <Icon name="cloud-download-outline" size={42} color="primary" />
+        </View>
+        <AppText variant="counter" maxFontSizeMultiplier={1.1}>
+          {formatNumber(itemCount)}
+        </AppText>
+        <AppText color="textMuted">{t('loading.itemsFound', { count: itemCount })}</AppText>
+      </View>
+      <View className="flex-row gap-3">
+        <CountTile icon="tv-outline" label={t('loading.channels')} count={counts.live} />
+        <CountTile icon="film-outline" label={t('loading.movies')} count={counts.movie} />
+        <CountTile
+          icon="albums-outline"
+          label={t(counts.episode > 0 ? 'loading.episodes' : 'loading.series')}
+          count={counts.episode || counts.series}
+        />
+      </View>
+    </View>
+  );
+}
+
+function CountTile({ icon, label, count }: { icon: IconName; label: string; count: number }) {
+  const { formatNumber } = useTranslator();
+  return (
+    <View
+      accessible
+      aria-label={`${label}: ${formatNumber(count)}`}
+      className="flex-1 items-center rounded-card bg-surface px-1 py-3.5">
+      <Icon name={icon} size={22} color="primary" />
+      <AppText variant="headline" maxFontSizeMultiplier={1.3} className="mt-2">
+        {formatNumber(count)}
+      </AppText>
+      <AppText variant="caption" color="textMuted" className="text-center">
+        {label}
+      </AppText>
+    </View>
+  );
+}

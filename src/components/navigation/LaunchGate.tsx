@@ -1,0 +1,39 @@
+import { useFonts } from 'expo-font';
+import { hide as hideSplashScreen } from 'expo-splash-screen';
+import { useEffect, type ReactNode } from 'react';
+
+import { useLaunch } from '~/data/query.launch';
+import { StorageContext } from '~/data/useStorage';
+import { useTranslator } from '~/i18n/useTranslator';
+import { FONT_ASSETS } from '~/theme/typography';
+
+import { ICON_FONT_ASSETS } from '../common/Icon';
+import { PillButton } from '../common/PillButton';
+import { Screen } from '../common/Screen';
+import { StatusMessage } from '../common/StatusMessage';
+
+/** Keeps the splash screen up until the fonts are loaded and the storage is open. */
+export function LaunchGate({ children }: { children: ReactNode }) {
+  const { t } = useTranslator();
+  const [areFontsLoaded, fontError] = useFonts({ ...FONT_ASSETS, ...ICON_FONT_ASSETS });
+  const launch = useLaunch();
+  const isSettled = (areFontsLoaded || fontError !== null) && !launch.isPending;
+
+  useEffect(() => {
+    if (isSettled) hideSplashScreen();
+  }, [isSettled]);
+
+  if (!isSettled) return <Screen />;
+  if (launch.data) return <StorageContext value={launch.data}>{children}</StorageContext>;
+  return (
+    <Screen>
+      <StatusMessage
+        icon="alert-circle-outline"
+        tone="danger"
+        title={t('common.storageErrorTitle')}
+        hint={t('common.storageErrorHint')}>
+        <PillButton icon="refresh" label={t('common.retry')} onPress={() => launch.refetch()} />
+      </StatusMessage>
+    </Screen>
+  );
+}

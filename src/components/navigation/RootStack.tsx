@@ -1,0 +1,55 @@
+import { DarkTheme, DefaultTheme, Stack, ThemeProvider, type Theme } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import { setBackgroundColorAsync } from 'expo-system-ui';
+import { useEffect, useMemo } from 'react';
+
+import { useHasPlaylist } from '~/data/query.playlists';
+import type { Colors, ThemeMode } from '~/theme/palettes';
+import { useTheme } from '~/theme/ThemeProvider';
+
+function createNavigationTheme(
+  mode: ThemeMode,
+  { primary, background, surface, text, border, live }: Colors
+): Theme {
+  const baseTheme = mode === 'dark' ? DarkTheme : DefaultTheme;
+  return {
+    ...baseTheme,
+    colors: { primary, background, card: surface, text, border, notification: live },
+  };
+}
+
+export function RootStack() {
+  const { mode, colors } = useTheme();
+  const hasPlaylist = useHasPlaylist();
+  const navigationTheme = useMemo(() => createNavigationTheme(mode, colors), [mode, colors]);
+
+  useEffect(() => {
+    // The root view is visible during a rotation.
+    void setBackgroundColorAsync(colors.background);
+  }, [colors]);
+
+  return (
+    <ThemeProvider value={navigationTheme}>
+      <StatusBar style={mode === 'dark' ? 'light' : 'dark'} />
+      <Stack screenOptions={{ headerShown: false, orientation: 'portrait_up' }}>
+        <Stack.Screen name="(tabs)" />
+        <Stack.Screen name="playlist-editor" options={{ presentation: 'modal' }} />
+        <Stack.Screen name="loading" options={{ gestureEnabled: false, animation: 'fade' }} />
+        <Stack.Protected guard={hasPlaylist}>
+          <Stack.Screen name="movie-detail" />
+          <Stack.Screen name="series-detail" />
+          <Stack.Screen
+            name="player"
+            options={{
+              orientation: 'default',
+              animation: 'fade',
+              gestureEnabled: false,
+              autoHideHomeIndicator: true,
+              navigationBarHidden: true,
+            }}
+          />
+        </Stack.Protected>
+      </Stack>
+    </ThemeProvider>
+  );
+}

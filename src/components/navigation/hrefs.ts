@@ -1,0 +1,35 @@
+import type { Href } from 'expo-router';
+
+import type { PlayableType } from '~/iptv/types';
+
+export type PlayerStart = {
+  /** Overrides the saved position. 0 starts over. */
+  startSec?: number;
+  /** With `catchupDurationSec`, plays a channel's archive from this Unix time. */
+  catchupStartSec?: number;
+  catchupDurationSec?: number;
+};
+
+// expo-router encodes a parameter once and decodes it twice, which would change an id with "%20".
+const encodeItemId = encodeURIComponent;
+
+export function getDetailHref(kind: 'movie' | 'series', itemId: string): Href {
+  return { pathname: `/${kind}-detail`, params: { itemId: encodeItemId(itemId) } };
+}
+
+export function getPlayerHref(
+  itemType: PlayableType,
+  itemId: string,
+  start: PlayerStart = {}
+): Href {
+  return { pathname: '/player', params: { itemType, itemId: encodeItemId(itemId), ...start } };
+}
+
+export function getLoadingHref(playlistId: string): Href {
+  return { pathname: '/loading', params: { playlistId } };
+}
+
+/** Without `playlistId`, the editor creates a playlist. */
+export function getEditorHref(playlistId?: string): Href {
+  return { pathname: '/playlist-editor', params: playlistId ? { playlistId } : {} };
+}

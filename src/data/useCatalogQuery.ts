@@ -1,0 +1,88 @@
+import {
+  useInfiniteQuery,
+  useQuery,
+  type InfiniteData,
+  type QueryKey,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
+import { useMemo } from 'react';
+
+import type { CatalogScope } from '~/db/catalog/items';
+import type { Page } from '~/db/paging';
+
+import type { QueryArea } from './queryKeys';
+import { useCatalogAccess } from './useCatalogAccess';
+
+type CatalogRead = {
+  area: QueryArea;
+  /** Must hold every input of the read, apart from the scope and the active playlist. */
+  keyParts: unknown[];
+  excludesHidden?: boolean;
+  enabled?: boolean;
+};
+
+export type PagedItems<Item> = {
+  items: Item[];
+  status: 'pending' | 'error' | 'success';
+  error: Error | null;
+  refetch(): void;
+  loadNextPage(): void;
+};
+
+/** Reads from the active playlist's catalog. A screen that is not focused runs no query. */
+export function useCatalogQuery<Result>({
+  area,
+  keyParts,
+  excludesHidden,
+  enabled,
+  read,
+}: CatalogRead & { read: (scope: CatalogScope) => Promise<Result> }): UseQueryResult<Result> {
+  const { getQueryOptions, openScope } = useCatalogAccess(excludesHidden);
+  return useQuery({
+    ...getQueryOptions(area, keyParts),
+    enabled,
+    subscribed: useIsFocused(),
+    queryFn: async () => read(await openScope()),
+  });
+}
+
+/** The keyset-paged form of `useCatalogQuery`. */
+export function useCatalogPages<Item, Cursor>({
+  area,
+  keyParts,
+  excludesHidden,
+  enabled,
+  readPage,
+}: CatalogRead & {
+  readPage: (scope: CatalogScope, cursor: Cursor | null) => Promise<Page<Item, Cursor>>;
+}): PagedItems<Item> {
+  const { getQueryOptions, openScope } = useCatalogAccess(excludesHidden);
+  const { data, status, error, hasNextPage, fetchNextPage, refetch } = useInfiniteQuery<
+    Page<Item, Cursor>,
+    Error,
+    InfiniteData<Page<Item, Cursor>>,
+    QueryKey,
+    { cursor: Cursor | null }
+  >({
+    ...getQueryOptions(area, keyParts),
+    enabled,
+    subscribed: useIsFocused(),
+    queryFn: async ({ pageParam }) => readPage(await openScope(), pageParam.cursor),
+    initialPageParam: { cursor: null },
+    getNextPageParam: ({ nextCursor }) => (nextCursor === null ? null : { cursor: nextCursor }),
+  });
+
+  return useMemo(
+    () => ({
+      items: data?.pages.flatMap((page) => page.items) ?? [],
+      status,
+      error,
+      refetch: () => void refetch(),
+      loadNextPage() {
+        if (hasNextPage) void fetchNextPage({ cancelRefetch: false });
+      },
+    }),
+    [data, status, error, hasNextPage, fetchNextPage, refetch]
+  );
+}
