@@ -1,0 +1,46 @@
+import { createReadStream } from 'node:fs';
+import { open, readdir, rm, writeFile } from 'node:fs/promises';
+import { fileURLToPath, pathToFileURL } from 'node:url';
+
+import { READ_CHUNK_BYTES, type DownloadRequest, type FileService } from '~/services/files';
+import { HttpStatusError } from '~/utils/errors';
+
+import { getDirectoryPath, getFilePath } from './filePaths';
+
+/** Also downloads `file:` URLs, so that a playlist on disk goes through the app's importer. */
+export function createNodeFileService(dataDirectory: string): FileService {
+  return {
+    async downloadFile(request) {
+      const body = await openBody(request);
+      const file = await open(getFilePath(dataDirectory, request.destination), 'w');
+      try {
+        let receivedBytes = 0;
+        for await (const chunk of body) {
+          if (request.signal.aborted) throw new Error('signal is aborted');
+          await file.appendFile(chunk);
+          receivedBytes += chunk.length;
+          request.onProgress(receivedBytes);
+        }
+      } finally {
+        await file.close();
+      }
+    },
+    readChunks: (location) =>
+      createReadStream(getFilePath(dataDirectory, location), { highWaterMark: READ_CHUNK_BYTES }),
+    writeText: (location, text) => writeFile(getFilePath(dataDirectory, location), text),
+    getFileUri: (location) => pathToFileURL(getFilePath(dataDirectory, location)).href,
+    listFileNames: (directory) => readdir(getDirectoryPath(dataDirectory, directory)),
+    deleteFile: (location) => rm(getFilePath(dataDirectory, location), { force: true }),
+  };
+}
+
+async function openBody({
+  url,
+  headers,
+  signal,
+}: DownloadRequest): Promise<AsyncIterable<Uint8Array> | Uint8Array[]> {
+  if (url.startsWith('file:')) return (await open(fileURLToPath(url))).createReadStream();
+  const response = await fetch(url, { headers, signal });
+  if (!response.ok) throw new HttpStatusError(response.status);
+  return response.body ?? [];
+}

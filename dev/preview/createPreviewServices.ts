@@ -1,0 +1,47 @@
+import type { ConnectivityService } from '~/services/connectivity';
+import type { DialogService } from '~/services/dialogs';
+import type { CryptoService } from '~/services/secrets';
+import type { Services } from '~/services/services';
+
+import { createPreviewStorageServices } from './createPreviewStorageServices';
+import { previewPlayerService } from './player/previewPlayerService';
+
+const ONLINE_STATE = { isConnected: true, isMetered: false };
+const OFFLINE_STATE = { isConnected: false, isMetered: false };
+
+const browserConnectivity: ConnectivityService = {
+  getState: () => (navigator.onLine ? ONLINE_STATE : OFFLINE_STATE),
+  subscribe(listener) {
+    const controller = new AbortController();
+    window.addEventListener('online', listener, { signal: controller.signal });
+    window.addEventListener('offline', listener, { signal: controller.signal });
+    return () => controller.abort();
+  },
+};
+
+const browserCrypto: CryptoService = {
+  createSalt: () => crypto.randomUUID(),
+  async hashText(text) {
+    const digest = await crypto.subtle.digest('SHA-256', new TextEncoder().encode(text));
+    return Array.from(new Uint8Array(digest), (byte) => byte.toString(16).padStart(2, '0')).join(
+      ''
+    );
+  },
+};
+
+const browserDialogs: DialogService = {
+  requestConfirmation: async ({ title, message }) => window.confirm(`${title}\n\n${message}`),
+  setSystemTheme(theme) {
+    document.documentElement.style.colorScheme = theme;
+  },
+};
+
+export function createPreviewServices(): Services {
+  return {
+    ...createPreviewStorageServices(),
+    crypto: browserCrypto,
+    connectivity: browserConnectivity,
+    dialogs: browserDialogs,
+    player: previewPlayerService,
+  };
+}

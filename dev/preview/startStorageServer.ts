@@ -1,0 +1,139 @@
+import path from 'node:path';
+
+import cors from 'cors';
+import express, { Router, type Request } from 'express';
+import type { DirectoryName, FileLocation, FileService } from '~/services/files';
+import type { SqlConnection, SqlService } from '~/services/sql';
+import { HttpStatusError } from '~/utils/errors';
+
+import type { DownloadEvent } from './storageProtocol';
+import { createNodeStorageServices } from '../node/createNodeStorageServices';
+import { getFilePath } from '../node/filePaths';
+import { startServer, type RunningServer } from '../node/startServer';
+
+type StorageServerOptions = { port?: number; allowedOrigins: string[]; dataDirectory: string };
+
+const PATH_SEGMENT_PATTERN = /^\w[\w.-]*$/;
+
+/** Runs the preview's SQL and file calls, because SQLite in the browser has no FTS5. */
+export function startStorageServer({
+  port,
+  allowedOrigins,
+  dataDirectory,
+}: StorageServerOptions): Promise<RunningServer> {
+  const routersByProfileId = new Map<string, Router>();
+
+  function createProfileRouter(profileId: string): Router {
+    const profileDirectory = path.join(dataDirectory, checkPathSegment(profileId));
+    const { sql, files } = createNodeStorageServices(profileDirectory);
+    const router = Router().use(createSqlRouter(sql), createFileRouter(files, profileDirectory));
+    routersByProfileId.set(profileId, router);
+    return router;
+  }
+
+  const app = express()
+    .use((request, response, next) =>
+      allowedOrigins.includes(request.get('Origin') ?? '') ? next() : response.sendStatus(403)
+    )
+    .use(
+      cors({ origin: allowedOrigins, maxAge: 7200 }),
+      express.json({ limit: '50mb', type: '*/*' })
+    )
+    .use('/:profileId', (request: Request<{ profileId: string }>, response, next) => {
+      const { profileId } = request.params;
+      const router = routersByProfileId.get(profileId) ?? createProfileRouter(profileId);
+      router(request, response, next);
+    })
+    .use(((error, _request, response, _next) =>
+      response.status(500).send(String(error))) satisfies express.ErrorRequestHandler);
+
+  return startServer(app, { port, host: '127.0.0.1' });
+}
+
+function checkPathSegment(segment: string): string {
+  if (!PATH_SEGMENT_PATTERN.test(segment)) throw new Error(`Invalid path segment=${segment}`);
+  return segment;
+}
+
+function toLocation({ directory, name }: { directory: string; name: string }): FileLocation {
+  return { directory: checkPathSegment(directory) as DirectoryName, name: checkPathSegment(name) };
+}
+
+function createSqlRouter(sql: SqlService): Router {
+  const connections = new Map<number, SqlConnection>();
+  let lastConnectionId = 0;
+
+  function getConnection(connectionId: number): SqlConnection {
+    const connection = connections.get(connectionId);
+    if (!connection) throw new Error(`No open connection has connectionId=${connectionId}`);
+    return connection;
+  }
+
+  return Router()
+    .post('/sql/open', async ({ body }, response) => {
+      const connection = await sql.openConnection(toLocation(body));
+      connections.set(++lastConnectionId, connection);
+      response.json(lastConnectionId);
+    })
+    .post('/sql/execute', async ({ body }, response) => {
+      response.json(await getConnection(body.connectionId).executeSql(body.sql, body.parameters));
+    })
+    .post('/sql/script', async ({ body }, response) => {
+      await getConnection(body.connectionId).executeScript(body.script);
+      response.end();
+    })
+    .post('/sql/close', async ({ body }, response) => {
+      await getConnection(body.connectionId).close();
+      connections.delete(body.connectionId);
+      response.end();
+    })
+    .post('/sql/rollback-all', async (_request, response) => {
+      // ROLLBACK fails on a connection that has no open transaction.
+      await Promise.allSettled(
+        [...connections.values()].map((connection) => connection.executeScript('ROLLBACK'))
+      );
+      response.end();
+    });
+}
+
+function createFileRouter(files: FileService, profileDirectory: string): Router {
+  return Router()
+    .get('/files/:directory', async ({ params }, response) => {
+      response.json(await files.listFileNames(checkPathSegment(params.directory) as DirectoryName));
+    })
+    .get('/files/:directory/:name', ({ params }, response) => {
+      response.sendFile(getFilePath(profileDirectory, toLocation(params)), {
+        dotfiles: 'allow',
+        headers: { 'Cache-Control': 'no-store' },
+      });
+    })
+    .put('/files/:directory/:name', async ({ params, body }, response) => {
+      await files.writeText(toLocation(params), body.text);
+      response.end();
+    })
+    .delete('/files/:directory/:name', async ({ params }, response) => {
+      await files.deleteFile(toLocation(params));
+      response.end();
+    })
+    .post('/files/:directory/:name', async ({ params, body: { url, headers } }, response) => {
+      const sendEvent = (event: DownloadEvent) => response.write(`${JSON.stringify(event)}\n`);
+      const controller = new AbortController();
+      response.on('close', () => controller.abort());
+      await files
+        .downloadFile({
+          url,
+          headers,
+          destination: toLocation(params),
+          signal: controller.signal,
+          onProgress: (receivedBytes) => sendEvent({ receivedBytes }),
+        })
+        .catch((error: unknown) =>
+          sendEvent(
+            error instanceof HttpStatusError
+              ? { httpStatus: error.status }
+              : { errorMessage: String(error) }
+          )
+        );
+      response.end();
+    });
+}

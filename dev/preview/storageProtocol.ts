@@ -1,0 +1,3 @@
+/** One line of the storage server's response to a download request. */
+export type DownloadEvent =
+  { receivedBytes: number } | { httpStatus: number } | { errorMessage: string };

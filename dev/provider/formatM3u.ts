@@ -1,0 +1,39 @@
+import type { ProviderAccount } from './accounts';
+import { getArtworkUrl, getStreamUrl } from './urls';
+
+const padNumber = (value: number) => String(value).padStart(2, '0');
+
+/** Yields the header, then one entry at a time, in the dialect of an Xtream `get.php`. */
+export function* formatM3u(origin: string, account: ProviderAccount): Generator<string> {
+  function formatEntry(
+    name: string,
+    { group, artwork }: { group: string; artwork: string | null },
+    url: string,
+    attributes = 'tvg-id=""'
+  ) {
+    const logoUrl = getArtworkUrl(origin, artwork);
+    return `#EXTINF:-1 ${attributes} tvg-name="${name}" tvg-logo="${logoUrl}" group-title="${group}",${name}\n${url}\n`;
+  }
+
+  yield '#EXTM3U\n';
+  for (const channel of account.library.listChannels()) {
+    const catchup =
+      channel.archiveDays > 0 ? ` catchup="xc" catchup-days="${channel.archiveDays}"` : '';
+    const url = getStreamUrl(origin, account, 'live', channel.streamId);
+    yield formatEntry(
+      channel.name,
+      channel,
+      url,
+      `tvg-id="${channel.epgChannelId ?? ''}"${catchup}`
+    );
+  }
+  for (const movie of account.library.listMovies()) {
+    yield formatEntry(movie.name, movie, getStreamUrl(origin, account, 'movie', movie.streamId));
+  }
+  for (const series of account.library.listSeries()) {
+    for (const { streamId, season, number, title } of series.episodes) {
+      const name = `${series.name} S${padNumber(season)}E${padNumber(number)} ${title}`.trim();
+      yield formatEntry(name, series, getStreamUrl(origin, account, 'series', streamId));
+    }
+  }
+}

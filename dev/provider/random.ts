@@ -1,0 +1,20 @@
+export type Random = {
+  /** Both bounds are inclusive. */
+  getInteger(min: number, max: number): number;
+  pickItem<Item>(items: readonly Item[]): Item;
+};
+
+const MODULUS = 2 ** 31 - 1;
+const MULTIPLIER = 48_271;
+
+/** Returns a Park-Miller generator. `seed` must be a positive integer. */
+export function createRandom(seed: number): Random {
+  let state = seed;
+
+  function getInteger(min: number, max: number): number {
+    state = (state * MULTIPLIER) % MODULUS;
+    return min + (state % (max - min + 1));
+  }
+
+  return { getInteger, pickItem: (items) => items[getInteger(0, items.length - 1)]! };
+}

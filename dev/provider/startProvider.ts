@@ -1,0 +1,57 @@
+import path from 'node:path';
+
+import cors from 'cors';
+import express from 'express';
+
+import { DEFAULT_ACCOUNTS, findAccount, type ProviderAccount } from './accounts';
+import { createFaultRouter, type Fault } from './faults';
+import { formatM3u } from './formatM3u';
+import { sendText } from './sendText';
+import { createStreamRouter } from './streams';
+import { getRequestOrigin } from './urls';
+import { startServer, type ListenOptions, type RunningServer } from '../node/startServer';
+
+/** Tests change the provider's behavior by mutating these collections. */
+export type ProviderState = {
+  accounts: ProviderAccount[];
+  faults: Fault[];
+  /** Fixed response bodies by path. They take precedence over the routes. */
+  bodiesByPath: Map<string, string | Buffer>;
+  requests: { url: string; userAgent: string | undefined }[];
+};
+
+export type Provider = RunningServer & ProviderState;
+
+export async function startProvider(options?: ListenOptions): Promise<Provider> {
+  const state: ProviderState = {
+    accounts: [...DEFAULT_ACCOUNTS],
+    faults: [],
+    bodiesByPath: new Map(),
+    requests: [],
+  };
+
+  const app = express()
+    .use(cors())
+    .use('/artwork', express.static(path.join(__dirname, '../artwork'), { maxAge: '1d' }))
+    .use((request, _response, next) => {
+      state.requests.push({ url: request.url, userAgent: request.get('User-Agent') });
+      next();
+    })
+    .use(createFaultRouter(state.faults))
+    .use((request, response, next) => {
+      const body = state.bodiesByPath.get(request.path);
+      if (body === undefined) next();
+      else response.end(body);
+    })
+    .get('/get.php', async (request, response) => {
+      const account = findAccount(state.accounts, request.query);
+      if (!account) return response.sendStatus(401);
+      await sendText(
+        response.type('audio/x-mpegurl'),
+        formatM3u(getRequestOrigin(request), account)
+      );
+    })
+    .use(createStreamRouter(state.accounts));
+
+  return { ...(await startServer(app, options)), ...state };
+}

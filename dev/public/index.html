@@ -1,0 +1,69 @@
+<!doctype html>
+<html lang="%LANG_ISO_CODE%">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1" />
+    <title>%WEB_TITLE%</title>
+    <link rel="icon" href="data:," />
+    <style>
+      html,
+      body,
+      #root {
+        height: 100%;
+      }
+      body {
+        overflow: hidden;
+      }
+      #root {
+        display: flex;
+      }
+      #root input {
+        outline: none;
+      }
+      #root * {
+        scrollbar-width: none;
+      }
+
+      /* In a browser, NativeTabs is a text bar at the top. These rules imitate the phone's bar. */
+      #root [class*='tabContent'] {
+        min-height: 0;
+      }
+      #root [class*='navigationMenuRoot'] {
+        position: static;
+        order: 1;
+        flex: 0 0 60px;
+        max-width: none;
+        border-radius: 0;
+        transform: none;
+      }
+      #root [class*='navigationMenuTrigger'] {
+        flex: 1;
+        padding: 0;
+        border-radius: 25px;
+      }
+      #root [class*='tabText']::before {
+        content: var(--icon) / '';
+        display: block;
+        font: 22px/24px ionicons;
+      }
+      #root [role='tab']:nth-child(1) {
+        --icon: '\f605';
+      }
+      #root [role='tab']:nth-child(2) {
+        --icon: '\f2ff';
+      }
+      #root [role='tab']:nth-child(3) {
+        --icon: '\f110';
+      }
+      #root [role='tab']:nth-child(4) {
+        --icon: '\f377';
+      }
+      #root [role='tab']:nth-child(5) {
+        --icon: '\f56c';
+      }
+    </style>
+  </head>
+  <body>
+    <div id="root"></div>
+  </body>
+</html>

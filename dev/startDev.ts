@@ -1,0 +1,71 @@
+import { spawn } from 'node:child_process';
+import { networkInterfaces } from 'node:os';
+import path from 'node:path';
+
+import { PORTS } from './ports';
+import { startStorageServer } from './preview/startStorageServer';
+import { DEFAULT_ACCOUNTS } from './provider/accounts';
+import { startProvider } from './provider/startProvider';
+import { getPlaylistUrl } from './provider/urls';
+
+const ALL_INTERFACES = '0.0.0.0';
+
+function findLanAddress(): string {
+  const addresses = Object.values(networkInterfaces()).flat();
+  return (
+    addresses.find((address) => address?.family === 'IPv4' && !address.internal)?.address ??
+    'localhost'
+  );
+}
+
+function printAddresses(): void {
+  const lanAddress = findLanAddress();
+  const providerUrl = `http://localhost:${PORTS.provider}`;
+  const accountLines = DEFAULT_ACCOUNTS.flatMap((account) => [
+    account.description,
+    `  M3U link  ${getPlaylistUrl(providerUrl, account)}`,
+    `  Login     ${providerUrl}  ${account.username}  ${account.password}`,
+  ]);
+  console.log(
+    [
+      '',
+      `Browser preview    http://localhost:${PORTS.metro}`,
+      `Development build  http://${lanAddress}:${PORTS.metro}`,
+      '',
+      ...accountLines,
+      '',
+      `On a phone, replace localhost with ${lanAddress}. Ctrl-C stops everything.`,
+      '',
+    ].join('\n')
+  );
+}
+
+function startMetro(): void {
+  const expoArguments = ['start', 'dev', '--dev-client', '--port', String(PORTS.metro)];
+  const metro = spawn(process.execPath, [require.resolve('expo/bin/cli'), ...expoArguments], {
+    cwd: path.dirname(__dirname),
+    env: {
+      ...process.env,
+      EXPO_OFFLINE: '1',
+      EXPO_NO_TELEMETRY: '1',
+      EXPO_NO_TYPESCRIPT_SETUP: '1',
+    },
+    stdio: 'inherit',
+  });
+  // The stand-in servers run in this process, so they end with Metro.
+  metro.on('exit', (exitCode) => process.exit(exitCode ?? 0));
+  for (const signal of ['SIGINT', 'SIGTERM'] as const) process.on(signal, () => metro.kill(signal));
+}
+
+async function main(): Promise<void> {
+  await startProvider({ port: PORTS.provider, host: ALL_INTERFACES });
+  await startStorageServer({
+    port: PORTS.previewStorage,
+    allowedOrigins: [`http://localhost:${PORTS.metro}`, `http://127.0.0.1:${PORTS.metro}`],
+    dataDirectory: path.join(__dirname, '.data'),
+  });
+  printAddresses();
+  startMetro();
+}
+
+void main();
