@@ -1,0 +1,19 @@
+import { createHash, randomUUID } from 'node:crypto';
+
+import { createFakeConnectivity } from './fakes/createFakeConnectivity';
+import { createFakePlayer } from './fakes/createFakePlayer';
+import { createDataDirectory } from './testStorage';
+import { createNodeStorageServices } from '../dev/node/createNodeStorageServices';
+
+export function createTestServices(dataDirectory = createDataDirectory()) {
+  return {
+    ...createNodeStorageServices(dataDirectory),
+    crypto: {
+      createSalt: randomUUID,
+      hashText: async (text) => createHash('sha256').update(text).digest('hex'),
+    },
+    connectivity: createFakeConnectivity(),
+    dialogs: { requestConfirmation: jest.fn(async () => true), setSystemTheme: jest.fn() },
+    player: createFakePlayer(),
+  };
+}

@@ -1,0 +1,84 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+
+import { formatPlaylist } from '../formatPlaylist';
+import { renderAppWithPlaylist } from '../renderApp';
+import { provider, serveBody } from '../testProvider';
+import { findButton, navigateTo, pressButton, queryButton } from '../userActions';
+
+it('acceptance check 3: an S01E02 entry is under Series, season 1, episode 2, and not under Live', async () => {
+  const playlistUrl = serveBody(
+    formatPlaylist([{ name: 'Kuzey News' }, { name: 'Ninety Pines S01E02' }])
+  );
+  await renderAppWithPlaylist({ playlistUrl });
+
+  await findButton(/^Kuzey News/);
+  expect(queryButton(/Ninety Pines/)).toBeNull();
+
+  await navigateTo('/series');
+  await pressButton(/^Ninety Pines/);
+  expect(await findButton('Season 1')).toBeSelected();
+  expect(await findButton(/^Episode 2/)).toBeOnTheScreen();
+});
+
+it('lists only the channels of the selected category', async () => {
+  await renderAppWithPlaylist();
+
+  await pressButton('Kids');
+
+  expect(await findButton(/^Pofuduk Kids/)).toBeOnTheScreen();
+  expect(queryButton(/^Kuzey News/)).toBeNull();
+});
+
+it('plays a channel with the password restored in its URL', async () => {
+  const { services } = await renderAppWithPlaylist();
+
+  await pressButton(/^Kuzey News/);
+
+  await waitFor(() =>
+    expect(services.player.props?.source.uri).toBe(`${provider.url}/live/demo/seyir-demo/101.m3u8`)
+  );
+});
+
+it("plays a channel with the entry's headers", async () => {
+  const attributes = 'http-user-agent="Box/1" http-referrer="http://site.example/"';
+  const playlistUrl = serveBody(formatPlaylist([{ name: 'Kuzey News', attributes }]));
+  const { services } = await renderAppWithPlaylist({ playlistUrl });
+
+  await pressButton(/^Kuzey News/);
+
+  await waitFor(() =>
+    expect(services.player.props?.source.headers).toEqual({
+      'User-Agent': 'Box/1',
+      Referer: 'http://site.example/',
+    })
+  );
+});
+
+it('opens a movie whose id has URL syntax', async () => {
+  const playlistUrl = serveBody(
+    formatPlaylist([{ name: 'Half%20Price / 100% + #1? & a=b', kind: 'movie' }])
+  );
+  await renderAppWithPlaylist({ playlistUrl, initialUrl: '/movies' });
+
+  await pressButton(/^Half/);
+
+  expect(await findButton('Play')).toBeOnTheScreen();
+});
+
+it('explains an empty tab', async () => {
+  await renderAppWithPlaylist({
+    playlistUrl: serveBody(formatPlaylist([{ name: 'Kuzey News' }])),
+    initialUrl: '/movies',
+  });
+
+  expect(await screen.findByText('No movies')).toBeOnTheScreen();
+});
+
+it('keeps the library browsable under a banner while offline', async () => {
+  const { services } = await renderAppWithPlaylist();
+
+  await act(() => services.connectivity.setState({ isConnected: false }));
+
+  expect(await screen.findByText('No connection')).toBeOnTheScreen();
+  expect(await findButton(/^Kuzey News/)).toBeOnTheScreen();
+});

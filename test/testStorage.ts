@@ -1,0 +1,32 @@
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+
+import { openStorage } from '~/db/storage';
+import { importPlaylist } from '~/importer/importPlaylist';
+import { savePlaylist } from '~/importer/savePlaylist';
+
+import { createNodeStorageServices } from '../dev/node/createNodeStorageServices';
+
+const rootDirectory = mkdtempSync(path.join(tmpdir(), 'seyir-test-'));
+
+afterAll(() => rmSync(rootDirectory, { recursive: true, force: true }));
+
+export function createDataDirectory() {
+  return mkdtempSync(path.join(rootDirectory, 'data-'));
+}
+
+export function createTestStorage(dataDirectory = createDataDirectory()) {
+  return openStorage(createNodeStorageServices(dataDirectory));
+}
+
+/** Saves and imports an M3U playlist, and returns its id. */
+export async function addM3uPlaylist(storage, m3uUrl, name = 'Home') {
+  const playlistId = await savePlaylist(storage, { name, type: 'm3u', m3uUrl });
+  await importPlaylist(storage, playlistId);
+  return playlistId;
+}
+
+export async function openScope(storage, playlistId, excludedCategoryIds = []) {
+  return { database: await storage.catalogs.getDatabase(playlistId), excludedCategoryIds };
+}
