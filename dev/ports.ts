@@ -5,4 +5,6 @@ export const PORTS = {
   metro: 8081 + PORT_OFFSET,
   provider: 8082 + PORT_OFFSET,
   previewStorage: 8083 + PORT_OFFSET,
+  tmdb: 8084 + PORT_OFFSET,
+  subtitles: 8085 + PORT_OFFSET,
 };

@@ -4,7 +4,7 @@ import { format } from 'node:util';
 
 import { timeoutManager } from '@tanstack/react-query';
 import { configure } from '@testing-library/react-native';
-import { ScrollView } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import { isUnlocked$ } from '~/store/store-lock';
 import { getDefaultSettings, settingsStore$ } from '~/store/store-settings';
@@ -17,10 +17,16 @@ process.env.EXPO_ROUTER_IMPORT_MODE = 'sync';
 
 configure({ asyncUtilTimeout: 15_000 });
 
-// Legend List renders rows only after a layout event.
-ScrollView.prototype.componentDidMount = function emitLayout() {
-  this.props.onLayout?.({ nativeEvent: { layout: { x: 0, y: 0, width: 390, height: 844 } } });
-};
+// Legend List renders rows, and accepts presses on them, only after layout events.
+function emitLayoutOnMount(Component, height) {
+  Component.prototype.componentDidMount = function emitLayout() {
+    const layout = { x: 0, y: 0, width: 390, height };
+    this.props.onLayout?.({ nativeEvent: { layout }, persist() {} });
+  };
+}
+
+emitLayoutOnMount(ScrollView, 844);
+emitLayoutOnMount(View, 76);
 
 // React Query's cache timers must not keep the Jest process alive.
 timeoutManager.setTimeoutProvider({

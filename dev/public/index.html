@@ -41,6 +41,9 @@
         padding: 0;
         border-radius: 25px;
       }
+      #root [class*='tabText'] {
+        font-size: 12px;
+      }
       #root [class*='tabText']::before {
         content: var(--icon) / '';
         display: block;

@@ -1,3 +1,6 @@
+import 'dayjs/locale/tr';
+
+import dayjs from 'dayjs';
 import { I18n } from 'i18n-js';
 import mapValues from 'lodash/mapValues';
 
@@ -16,6 +19,10 @@ export type Translator = {
   t(key: TextKey, parameters?: Record<string, string | number>): string;
   formatNumber(value: number): string;
   formatByteCount(byteCount: number): string;
+  /** Rounds to minutes, as in `1 h 26 min`. */
+  formatDuration(durationSec: number): string;
+  /** `pattern` is a Day.js format, such as `HH:mm` or `D MMM YYYY`. */
+  formatDate(date: Date | number | string, pattern: string): string;
 };
 
 const BYTE_UNITS = ['KB', 'MB', 'GB'];
@@ -40,6 +47,18 @@ export function createTranslator(language: Language): Translator {
     language,
     t: (key, parameters) => i18n.t(key, parameters),
     formatNumber,
+    formatDuration(durationSec) {
+      const totalMinutes = Math.max(1, Math.round(durationSec / 60));
+      const hours = Math.floor(totalMinutes / 60);
+      const minutes = totalMinutes % 60;
+      return [
+        hours > 0 && i18n.t('common.hours', { hours }),
+        minutes > 0 && i18n.t('common.minutes', { minutes }),
+      ]
+        .filter(Boolean)
+        .join(' ');
+    },
+    formatDate: (date, pattern) => dayjs(date).locale(language).format(pattern),
     formatByteCount(byteCount) {
       const unitIndex = Math.max(
         0,

@@ -1,5 +1,6 @@
 import { LegendList, type LegendListProps } from '@legendapp/list/react-native';
 import type { ReactElement } from 'react';
+import { Platform, type ScrollViewProps } from 'react-native';
 
 import type { PagedItems } from '~/data/useCatalogQuery';
 
@@ -20,6 +21,20 @@ type Props<Item> = Pick<
   horizontalPadding?: number;
 };
 
+type ListScrollProps = Pick<
+  ScrollViewProps,
+  'contentInsetAdjustmentBehavior' | 'keyboardDismissMode' | 'keyboardShouldPersistTaps'
+>;
+
+export const LIST_SCROLL_PROPS = Platform.select<ListScrollProps>({
+  ios: {
+    keyboardShouldPersistTaps: 'handled',
+    keyboardDismissMode: 'on-drag',
+    contentInsetAdjustmentBehavior: 'automatic',
+  },
+  android: { keyboardShouldPersistTaps: 'handled', keyboardDismissMode: 'on-drag' },
+});
+
 const getItemKey = ({ id }: { id: string }) => id;
 
 /** A recycling list that loads the next page near its end. Cells must not keep per-item state. */
@@ -37,9 +52,7 @@ export function PagedList<Item extends { id: string }>({
       recycleItems
       onEndReached={pages.loadNextPage}
       onEndReachedThreshold={2}
-      contentInsetAdjustmentBehavior="automatic"
-      keyboardDismissMode="on-drag"
-      keyboardShouldPersistTaps="handled"
+      {...LIST_SCROLL_PROPS}
       style={{ flex: 1 }}
       contentContainerStyle={{
         paddingLeft: horizontalPadding,

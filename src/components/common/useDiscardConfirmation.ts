@@ -17,10 +17,10 @@ export function useDiscardConfirmation(hasUnsavedText: boolean): () => void {
     hasUnsavedText && !isRemovalAllowed,
     async ({ repeat }) => {
       const isConfirmed = await dialogs.requestConfirmation({
-        title: t('editor.discardTitle'),
-        message: t('editor.discardMessage'),
-        confirmLabel: t('editor.discard'),
-        cancelLabel: t('editor.keepEditing'),
+        title: t('common.discardTitle'),
+        message: t('common.discardMessage'),
+        confirmLabel: t('common.discard'),
+        cancelLabel: t('common.keepEditing'),
       });
       if (!isConfirmed) return;
       setIsRemovalAllowed(true);

@@ -1,4 +1,11 @@
-import { DarkTheme, DefaultTheme, Stack, ThemeProvider, type Theme } from 'expo-router';
+import {
+  DarkTheme,
+  DefaultTheme,
+  Stack,
+  ThemeProvider,
+  type NativeStackNavigationOptions,
+  type Theme,
+} from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect, useMemo } from 'react';
@@ -6,6 +13,7 @@ import { useEffect, useMemo } from 'react';
 import { useHasPlaylist } from '~/data/query.playlists';
 import type { Colors, ThemeMode } from '~/theme/palettes';
 import { useTheme } from '~/theme/ThemeProvider';
+import { splitOnce } from '~/utils/text';
 
 function createNavigationTheme(
   mode: ThemeMode,
@@ -16,6 +24,22 @@ function createNavigationTheme(
     ...baseTheme,
     colors: { primary, background, card: surface, text, border, notification: live },
   };
+}
+
+const OPTIONS_BY_DIRECTORY: Record<string, NativeStackNavigationOptions> = {
+  modals: { presentation: 'modal' },
+  sheets: {
+    presentation: 'formSheet',
+    sheetAllowedDetents: [0.6, 0.95],
+    sheetGrabberVisible: true,
+    sheetCornerRadius: 28,
+  },
+};
+
+/** A route's directory selects its presentation. */
+function getScreenOptions(routeName: string): NativeStackNavigationOptions {
+  const [directory] = splitOnce(routeName, '/');
+  return { headerShown: false, orientation: 'portrait_up', ...OPTIONS_BY_DIRECTORY[directory] };
 }
 
 export function RootStack() {
@@ -31,9 +55,8 @@ export function RootStack() {
   return (
     <ThemeProvider value={navigationTheme}>
       <StatusBar style={mode === 'dark' ? 'light' : 'dark'} />
-      <Stack screenOptions={{ headerShown: false, orientation: 'portrait_up' }}>
+      <Stack screenOptions={({ route }) => getScreenOptions(route.name)}>
         <Stack.Screen name="(tabs)" />
-        <Stack.Screen name="playlist-editor" options={{ presentation: 'modal' }} />
         <Stack.Screen name="loading" options={{ gestureEnabled: false, animation: 'fade' }} />
         <Stack.Protected guard={hasPlaylist}>
           <Stack.Screen name="movie-detail" />

@@ -31,5 +31,5 @@ export function getLoadingHref(playlistId: string): Href {
 
 /** Without `playlistId`, the editor creates a playlist. */
 export function getEditorHref(playlistId?: string): Href {
-  return { pathname: '/playlist-editor', params: playlistId ? { playlistId } : {} };
+  return { pathname: '/modals/playlist-editor', params: playlistId ? { playlistId } : {} };
 }

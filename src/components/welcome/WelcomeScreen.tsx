@@ -35,7 +35,9 @@ export function WelcomeScreen() {
             locations={[0, 0.25, 0.6, 0.98]}
             style={StyleSheet.absoluteFill}
           />
-          <Image source={appIcon} style={{ width: 76, height: 76, borderRadius: 18 }} />
+          <View className="size-[76px] overflow-hidden rounded-card border border-border">
+            <Image source={appIcon} style={StyleSheet.absoluteFill} />
+          </View>
         </View>
         <View className="items-center gap-2 px-6 py-4">
           <AppText role="heading" variant="largeTitle" className="text-center">

@@ -5,7 +5,7 @@ import type { ContentKind } from '~/iptv/types';
 
 import type { Database } from '../database';
 import { listCategories } from './categories';
-import { episodes } from './schema';
+import { episodes } from './schema.episodes';
 
 export type CatalogCounts = Record<ContentKind | 'episode', number>;
 

@@ -4,7 +4,7 @@ import { createEpisodeId, parseEpisodeId } from '~/iptv/ids';
 
 import { createPage, PAGE_SIZE, type Page } from '../paging';
 import { findItem, type CatalogScope, type Series } from './items';
-import { episodes } from './schema';
+import { episodes } from './schema.episodes';
 
 type StoredEpisode = typeof episodes.$inferSelect;
 

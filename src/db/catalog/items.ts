@@ -3,7 +3,8 @@ import { and, eq, inArray, notInArray, sql, type SQL } from 'drizzle-orm';
 import type { ContentKind, StreamOptions } from '~/iptv/types';
 
 import { selectValues, type Database } from '../database';
-import { categories, episodes, items } from './schema';
+import { categories, items } from './schema';
+import { episodes } from './schema.episodes';
 
 /** Every catalog query requires a scope, so that no caller can omit the parental filter. */
 export type CatalogScope = { database: Database; excludedCategoryIds: readonly string[] };

@@ -42,22 +42,6 @@ export const items = sqliteTable(
   ]
 );
 
-export const episodes = sqliteTable(
-  'episodes',
-  {
-    position: integer().primaryKey(),
-    seriesId: text().notNull(),
-    key: text().notNull(),
-    season: integer().notNull(),
-    number: integer().notNull(),
-    title: text().notNull(),
-    streamUrl: text().notNull(),
-    durationSec: integer(),
-    streamOptions: text({ mode: 'json' }).$type<StreamOptions>(),
-  },
-  (table) => [index('episodes_by_series').on(table.seriesId, table.season, table.number)]
-);
-
 /** The `url-tvg` guides of an M3U playlist, with the password masked. */
 export const guideSources = sqliteTable('guide_sources', {
   position: integer().primaryKey(),

@@ -39,4 +39,14 @@ export const commonTexts = {
     en: 'Your provider may have removed or renamed it.',
     tr: 'Sağlayıcınız kaldırmış veya adını değiştirmiş olabilir.',
   },
+  discardTitle: { en: 'Discard your changes?', tr: 'Değişiklikler silinsin mi?' },
+  discardMessage: {
+    en: 'What you typed has not been saved.',
+    tr: 'Yazdıklarınız henüz kaydedilmedi.',
+  },
+  discard: { en: 'Discard', tr: 'Sil' },
+  keepEditing: { en: 'Keep editing', tr: 'Düzenlemeye dön' },
+  minutes: { en: '{{minutes}} min', tr: '{{minutes}} dk' },
+  hours: { en: '{{hours}} h', tr: '{{hours}} sa' },
+  timeLeft: { en: '{{duration}} left', tr: '{{duration}} kaldı' },
 } satisfies Texts;

@@ -22,11 +22,4 @@ export const editorTexts = {
     en: 'The playlist could not be saved. Try again.',
     tr: 'Liste kaydedilemedi. Yeniden deneyin.',
   },
-  discardTitle: { en: 'Discard your changes?', tr: 'Değişiklikler silinsin mi?' },
-  discardMessage: {
-    en: 'What you typed has not been saved.',
-    tr: 'Yazdıklarınız henüz kaydedilmedi.',
-  },
-  discard: { en: 'Discard', tr: 'Sil' },
-  keepEditing: { en: 'Keep editing', tr: 'Düzenlemeye dön' },
 } satisfies Texts;

@@ -1,21 +1,39 @@
+import { aboutTexts } from './about';
 import { catalogTexts } from './catalog';
+import { categoriesTexts } from './categories';
 import { commonTexts } from './common';
 import { detailsTexts } from './details';
 import { editorTexts } from './editor';
+import { epgTexts } from './epg';
+import { favoritesTexts } from './favorites';
+import { historyTexts } from './history';
 import { importErrorTexts } from './importError';
 import { loadingTexts } from './loading';
+import { parentalTexts } from './parental';
 import { playerTexts } from './player';
 import { playlistsTexts } from './playlists';
+import { searchTexts } from './search';
+import { settingsTexts } from './settings';
+import { subtitlesTexts } from './subtitles';
 import { welcomeTexts } from './welcome';
 
 export const TEXTS_BY_AREA = {
+  about: aboutTexts,
   catalog: catalogTexts,
+  categories: categoriesTexts,
   common: commonTexts,
   details: detailsTexts,
   editor: editorTexts,
+  epg: epgTexts,
+  favorites: favoritesTexts,
+  history: historyTexts,
   importError: importErrorTexts,
   loading: loadingTexts,
+  parental: parentalTexts,
   player: playerTexts,
   playlists: playlistsTexts,
+  search: searchTexts,
+  settings: settingsTexts,
+  subtitles: subtitlesTexts,
   welcome: welcomeTexts,
 };

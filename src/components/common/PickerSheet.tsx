@@ -1,0 +1,38 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { useTranslator } from '~/i18n/useTranslator';
+
+import { AppText } from './AppText';
+import { IconButton } from './IconButton';
+import { goBack } from '../navigation/goBack';
+
+type Props = {
+  title: string;
+  subtitle?: string;
+  /** Defaults to going back, which closes a route under `app/sheets`. */
+  onClose?: () => void;
+  children: ReactNode;
+};
+
+export function PickerSheet({ title, subtitle, onClose = goBack, children }: Props) {
+  const { t } = useTranslator();
+  return (
+    <View collapsable={false} className="flex-1 bg-background">
+      <View collapsable={false} className="flex-row items-center gap-3 px-4 pb-2 pt-6">
+        <View className="flex-1">
+          <AppText role="heading" variant="section" numberOfLines={3}>
+            {title}
+          </AppText>
+          {subtitle !== undefined && (
+            <AppText variant="secondary" color="textMuted">
+              {subtitle}
+            </AppText>
+          )}
+        </View>
+        <IconButton icon="close" label={t('common.close')} onPress={onClose} />
+      </View>
+      {children}
+    </View>
+  );
+}

@@ -1,0 +1,19 @@
+import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+
+import type { StreamOptions } from '~/iptv/types';
+
+export const episodes = sqliteTable(
+  'episodes',
+  {
+    position: integer().primaryKey(),
+    seriesId: text().notNull(),
+    key: text().notNull(),
+    season: integer().notNull(),
+    number: integer().notNull(),
+    title: text().notNull(),
+    streamUrl: text().notNull(),
+    durationSec: integer(),
+    streamOptions: text({ mode: 'json' }).$type<StreamOptions>(),
+  },
+  (table) => [index('episodes_by_series').on(table.seriesId, table.season, table.number)]
+);
