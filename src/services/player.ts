@@ -1,17 +1,76 @@
-import type { ComponentType } from 'react';
+import type { ComponentType, Ref } from 'react';
 
 export type EngineName = 'native' | 'alt';
 
 export type StreamSource = { uri: string; headers: Record<string, string> };
 
-export type PlayerEngineEvent = { type: 'started' } | { type: 'failed' };
+export type MediaTrack = {
+  /** Unique among the stream's tracks of one kind. */
+  id: string;
+  /** Empty when the stream does not name the track. */
+  label: string;
+  /** A language code or name, as the engine reports it. */
+  language: string | null;
+};
 
+/** An engine emits no event of a source that it has been told to close. */
+export type PlayerEngineEvent =
+  /** Once per source, when the stream is ready at `startPositionSec`, also while paused. */
+  | { type: 'started' }
+  /**
+   * Directly after `started`, then at least once a second while playing. `durationSec` is null
+   * when it is unknown.
+   */
+  | { type: 'progress'; positionSec: number; durationSec: number | null }
+  /** Replaces `progress` while no stream has started: Android suspends timers in the background. */
+  | { type: 'tick' }
+  /** `defaultAudioTrackId` is the track that plays while `audioTrackId` is null. */
+  | {
+      type: 'tracks-changed';
+      audioTracks: MediaTrack[];
+      subtitleTracks: MediaTrack[];
+      defaultAudioTrackId: string | null;
+    }
+  /** The system paused or resumed playback: lock screen, picture-in-picture, headphones, a call. */
+  | { type: 'paused-changed'; isPaused: boolean }
+  | { type: 'picture-in-picture-changed'; isActive: boolean }
+  | { type: 'ended' }
+  | { type: 'failed' }
+  /** Once after each change of `source` to null, when the connection is closed. */
+  | { type: 'released' };
+
+export type PlayerEngineHandle = {
+  /** The system reports no denial: `picture-in-picture-changed` just does not follow. */
+  startPictureInPicture(): void;
+};
+
+/** An engine fills its parent, and closes its stream when it unmounts. */
 export type PlayerEngineProps = {
-  source: StreamSource;
+  /** Each new object opens a stream. Two sources always have null and `released` between them. */
+  source: StreamSource | null;
+  /** Read when `source` opens. */
+  startPositionSec: number;
+  /** Each new object is one seek. Null until the current source has started. */
+  seekRequest: { positionSec: number } | null;
   isPaused: boolean;
+  rate: number;
+  /** Null keeps the stream's default track. */
+  audioTrackId: string | null;
+  /** Null turns embedded subtitles off. */
+  subtitleTrackId: string | null;
+  /** Alternate engine only: a subtitle file that is displayed instead of `subtitleTrackId`. */
+  subtitleUri: string | null;
+  /** Native engine only. Null turns off lock-screen controls and automatic picture-in-picture. */
+  nowPlaying: { title: string; subtitle: string | null } | null;
   onEvent: (event: PlayerEngineEvent) => void;
+  /** Native engine only. */
+  ref?: Ref<PlayerEngineHandle>;
 };
 
 export type PlayerService = {
-  engines: { native: ComponentType<PlayerEngineProps> };
+  engines: { native: ComponentType<PlayerEngineProps>; alt?: ComponentType<PlayerEngineProps> };
+  /** The system's route picker, which fills its parent. Absent on platforms without AirPlay. */
+  AirPlayButton?: ComponentType<{ color: string; activeColor: string }>;
+  /** Opens the system screen that allows picture-in-picture. */
+  openPictureInPictureSettings?(): Promise<void>;
 };

@@ -37,7 +37,18 @@ export function StreamPlayer({ title, source }: { title: string; source: StreamS
       ) : (
         <>
           <View className="flex-1 bg-black">
-            <Engine source={source} isPaused={isPaused} onEvent={({ type }) => setStatus(type)} />
+            <Engine
+              source={source}
+              startPositionSec={0}
+              seekRequest={null}
+              rate={1}
+              audioTrackId={null}
+              subtitleTrackId={null}
+              subtitleUri={null}
+              nowPlaying={null}
+              isPaused={isPaused}
+              onEvent={({ type }) => setStatus(type)}
+            />
           </View>
           <ScreenFooter>
             <PillButton
