@@ -9,6 +9,24 @@ CREATE TABLE `category_preferences` (
 	FOREIGN KEY (`playlist_id`) REFERENCES `playlists`(`id`) ON UPDATE no action ON DELETE cascade
 );
 --> statement-breakpoint
+CREATE TABLE `history` (
+	`playlist_id` text NOT NULL,
+	`item_type` text NOT NULL,
+	`item_id` text NOT NULL,
+	`position_sec` integer DEFAULT 0 NOT NULL,
+	`duration_sec` integer DEFAULT 0 NOT NULL,
+	`updated_at` text NOT NULL,
+	`finished` integer DEFAULT false NOT NULL,
+	`series_id` text,
+	`season` integer,
+	`number` integer,
+	`title` text,
+	PRIMARY KEY(`playlist_id`, `item_type`, `item_id`),
+	FOREIGN KEY (`playlist_id`) REFERENCES `playlists`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `history_by_time` ON `history` (`playlist_id`,`updated_at`,`item_id`);--> statement-breakpoint
+CREATE INDEX `history_by_series` ON `history` (`playlist_id`,`series_id`,`updated_at`);--> statement-breakpoint
 CREATE TABLE `playlists` (
 	`id` text PRIMARY KEY NOT NULL,
 	`name` text NOT NULL,

@@ -9,4 +9,5 @@ import m0000 from './0000_initial.sql';
       m0000
     }
   }
-  // SQL digest: 45ddb5580fe488be
+  
+// SQL digest: 2333d93193431064

@@ -1,0 +1,35 @@
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
+
+import { findHistoryEntry, listSeriesHistory, type HistoryEntry } from '~/db/user/history';
+import type { PlayableType } from '~/iptv/types';
+
+import { useActivePlaylistId } from './query.playlists';
+import { queryKeys } from './queryKeys';
+import { useStorage } from './useStorage';
+
+/** The result is null for an item that was never played. */
+export function useHistoryEntry(
+  itemType: PlayableType,
+  itemId: string
+): UseQueryResult<HistoryEntry | null> {
+  const { userDatabase } = useStorage();
+  const playlistId = useActivePlaylistId();
+  return useQuery({
+    queryKey: queryKeys.getAreaKey(playlistId, 'history', 'entry', itemType, itemId),
+    // An unobserved result is not refetched after a save, and would start playback too early.
+    gcTime: 0,
+    queryFn: () => findHistoryEntry(userDatabase, playlistId, itemType, itemId),
+  });
+}
+
+/** Returns the entries of the series' episodes, newest first. */
+export function useSeriesHistory(seriesId: string): UseQueryResult<HistoryEntry[]> {
+  const { userDatabase } = useStorage();
+  const playlistId = useActivePlaylistId();
+  return useQuery({
+    queryKey: queryKeys.getAreaKey(playlistId, 'history', 'series', seriesId),
+    subscribed: useIsFocused(),
+    queryFn: () => listSeriesHistory(userDatabase, playlistId, seriesId),
+  });
+}
