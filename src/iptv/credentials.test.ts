@@ -1,0 +1,31 @@
+import { createPasswordMasker, findUrlCredentials, unmaskPassword } from './credentials';
+
+it.each([
+  'http://a/get.php?username=deniz&password=p%26ss',
+  'http://a/list?user=deniz&pass=p%26ss',
+  'http://a/playlist/deniz/p%26ss/m3u_plus',
+  'http://deniz:p%26ss@a/list.m3u',
+])('finds the login in %s', (url) => {
+  expect(findUrlCredentials(url)).toEqual({ username: 'deniz', password: 'p&ss' });
+});
+
+it('finds no login in a link without one', () => {
+  expect(findUrlCredentials('http://a/list.m3u?token=1')).toBeNull();
+});
+
+it.each([
+  ['1', 'http://a1/live/deniz/1/1.ts', 'http://a1/live/deniz/{password}/1.ts'],
+  ['live', 'http://a/live/deniz/live/1.ts', 'http://a/live/deniz/{password}/1.ts'],
+  ['p&ş', 'http://a/deniz/p%26%c5%9F/1', 'http://a/deniz/{password}/1'],
+  ['abc', 'http://a/?p=abc&q=abcd', 'http://a/?p={password}&q=abcd'],
+  ['abc', 'http://deniz:abc@a/abc', 'http://deniz:{password}@a/abc'],
+  ['abc', 'http://b/?url=a%2Fdeniz%2Fabc%2F1', 'http://b/?url=a%2Fdeniz%2F{password}%2F1'],
+])('masks password %j by position in %s', (password, url, expectedUrl) => {
+  expect(createPasswordMasker({ username: 'deniz', password })(url)).toBe(expectedUrl);
+});
+
+it('percent-encodes the password that it restores', () => {
+  expect(unmaskPassword('http://a/deniz/{password}/1', '$&/#')).toBe(
+    'http://a/deniz/%24%26%2F%23/1'
+  );
+});
