@@ -25,8 +25,8 @@ export function createNodeFileService(dataDirectory: string): FileService {
         await file.close();
       }
     },
-    readChunks: (location) =>
-      createReadStream(getFilePath(dataDirectory, location), { highWaterMark: READ_CHUNK_BYTES }),
+    readChunks: (location, chunkBytes = READ_CHUNK_BYTES) =>
+      createReadStream(getFilePath(dataDirectory, location), { highWaterMark: chunkBytes }),
     writeText: (location, text) => writeFile(getFilePath(dataDirectory, location), text),
     getFileUri: (location) => pathToFileURL(getFilePath(dataDirectory, location)).href,
     listFileNames: (directory) => readdir(getDirectoryPath(dataDirectory, directory)),

@@ -79,10 +79,10 @@ function createFileService(sendRequest: SendRequest, baseUrl: string): FileServi
         }
       }
     },
-    async *readChunks(location) {
+    async *readChunks(location, chunkBytes = READ_CHUNK_BYTES) {
       const blob = await (await sendRequest('GET', getPath(location))).blob();
-      for (let offset = 0; offset < blob.size; offset += READ_CHUNK_BYTES) {
-        yield new Uint8Array(await blob.slice(offset, offset + READ_CHUNK_BYTES).arrayBuffer());
+      for (let offset = 0; offset < blob.size; offset += chunkBytes) {
+        yield new Uint8Array(await blob.slice(offset, offset + chunkBytes).arrayBuffer());
       }
     },
     writeText: async (location, text) =>

@@ -21,8 +21,8 @@ export const READ_CHUNK_BYTES = 64 * 1024;
 export type FileService = {
   /** Rejects with `HttpStatusError` for a status outside 200-299, and when `signal` aborts. */
   downloadFile(request: DownloadRequest): Promise<void>;
-  /** Yields chunks of at most `READ_CHUNK_BYTES`. */
-  readChunks(location: FileLocation): AsyncIterable<Uint8Array>;
+  /** Yields chunks of at most `chunkBytes`, which defaults to `READ_CHUNK_BYTES`. */
+  readChunks(location: FileLocation, chunkBytes?: number): AsyncIterable<Uint8Array>;
   writeText(location: FileLocation, text: string): Promise<void>;
   /** Returns a URI that a player engine can open. */
   getFileUri(location: FileLocation): string;
