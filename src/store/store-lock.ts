@@ -8,3 +8,6 @@ export const isUnlocked$ = observable(false);
 export const isLockActive$ = observable(
   () => settingsStore$.parentalEnabled.get() && !isUnlocked$.get()
 );
+
+/** The request that the PIN modal is open for, or null. */
+export const pinRequest$ = observable<{ subjectName: string | undefined } | null>(null);

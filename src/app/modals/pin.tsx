@@ -1,0 +1,5 @@
+import { PinRequestScreen } from '~/components/parental/PinRequestScreen';
+
+export default function PinRoute() {
+  return <PinRequestScreen />;
+}

@@ -1,0 +1,23 @@
+import { useValue } from '@legendapp/state/react';
+import type { ReactNode } from 'react';
+
+import { useProtectedItemCategory } from '~/data/query.parental';
+import { useTranslator } from '~/i18n/useTranslator';
+import type { ItemType } from '~/iptv/types';
+import { isLockActive$ } from '~/store/store-lock';
+
+import { PinPrompt } from './PinPrompt';
+
+type Props = { itemType: ItemType; itemId: string; children: ReactNode };
+
+/**
+ * Replaces the screen in `children` with the PIN prompt while the item is locked. It need not wait
+ * for the item's category, because no catalog query of `children` returns a locked item.
+ */
+export function ItemLockGate({ itemType, itemId, children }: Props) {
+  const { t } = useTranslator();
+  const isLockActive = useValue(isLockActive$);
+  const category = useProtectedItemCategory(itemType, itemId);
+  if (!isLockActive || !category) return children;
+  return <PinPrompt subjectName={category.name ?? t('common.uncategorized')} />;
+}

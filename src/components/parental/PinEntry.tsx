@@ -1,0 +1,112 @@
+import { NotificationFeedbackType, notificationAsync } from 'expo-haptics';
+import { useEffect, useState, type ReactNode } from 'react';
+import { Keyboard, ScrollView, useWindowDimensions, View } from 'react-native';
+
+import { PIN_LENGTH } from '~/db/user/pin';
+
+import { PinDots } from './PinDots';
+import { PinKeypad } from './PinKeypad';
+import { AppText } from '../common/AppText';
+import { Icon } from '../common/Icon';
+import { useAnnouncement } from '../common/useAnnouncement';
+import { useScrollBottomPadding } from '../common/useScrollBottomPadding';
+
+type Props = {
+  title: string;
+  hint: string;
+  errorMessage: string | undefined;
+  isLockedOut?: boolean;
+  /** Receives each complete PIN, and resolves to false to reject it. */
+  onSubmit: (pin: string) => Promise<boolean>;
+  /** A secondary action. */
+  children?: ReactNode;
+};
+
+const MIN_REGULAR_WINDOW_HEIGHT = 800;
+const REGULAR_KEY_SIZE = 72;
+const COMPACT_KEY_SIZE = 56;
+
+export function PinEntry({
+  title,
+  hint,
+  errorMessage,
+  isLockedOut = false,
+  onSubmit,
+  children,
+}: Props) {
+  const { width, height } = useWindowDimensions();
+  const paddingBottom = useScrollBottomPadding();
+  const [digits, setDigits] = useState('');
+  const [rejectionCount, setRejectionCount] = useState(0);
+  const isSubmitting = digits.length === PIN_LENGTH;
+  const isCompact = height < MIN_REGULAR_WINDOW_HEIGHT;
+  // The Player is the only screen that rotates, and its gate rotates with it.
+  const isLandscape = width > height;
+
+  // The message of a lockout changes every second.
+  useAnnouncement(isLockedOut ? title : (errorMessage ?? title));
+  useEffect(() => Keyboard.dismiss(), []);
+
+  async function appendDigit(digit: string): Promise<void> {
+    if (isSubmitting) return;
+    const newDigits = digits + digit;
+    setDigits(newDigits);
+    if (newDigits.length < PIN_LENGTH) return;
+
+    // The parent displays the cause of a failure through `errorMessage`.
+    const isAccepted = await onSubmit(newDigits).catch(() => false);
+    setDigits('');
+    if (isAccepted) return;
+    setRejectionCount(rejectionCount + 1);
+    void notificationAsync(NotificationFeedbackType.Error);
+  }
+
+  function deleteDigit(): void {
+    if (!isSubmitting) setDigits(digits.slice(0, -1));
+  }
+
+  return (
+    <ScrollView
+      alwaysBounceVertical={false}
+      contentInsetAdjustmentBehavior="automatic"
+      contentContainerStyle={{ paddingHorizontal: 16, paddingBottom }}>
+      <View
+        className={`items-center ${isLandscape ? 'flex-row px-8' : ''} ${isCompact ? 'gap-2' : 'gap-5'}`}>
+        <View className={`items-center gap-1 ${isLandscape ? 'flex-1' : ''}`}>
+          {!isCompact && <LockBadge isLockedOut={isLockedOut} />}
+          <AppText role="heading" variant="title" className="text-center">
+            {title}
+          </AppText>
+          <AppText color="textMuted" className="text-center">
+            {hint}
+          </AppText>
+          <PinDots digitCount={digits.length} rejectionCount={rejectionCount} />
+          <AppText variant="label" color="danger" className="min-h-5 text-center">
+            {errorMessage}
+          </AppText>
+          {isLandscape && children}
+        </View>
+        <PinKeypad
+          keySize={isCompact ? COMPACT_KEY_SIZE : REGULAR_KEY_SIZE}
+          isDisabled={isLockedOut}
+          onDigit={appendDigit}
+          onDelete={deleteDigit}
+        />
+        {!isLandscape && children}
+      </View>
+    </ScrollView>
+  );
+}
+
+function LockBadge({ isLockedOut }: { isLockedOut: boolean }) {
+  return (
+    <View
+      className={`mb-3 size-[72px] items-center justify-center rounded-full ${isLockedOut ? 'bg-surfaceRaised' : 'bg-primarySoft'}`}>
+      <Icon
+        name={isLockedOut ? 'hourglass-outline' : 'lock-closed'}
+        size={32}
+        color={isLockedOut ? 'danger' : 'primary'}
+      />
+    </View>
+  );
+}
