@@ -1,0 +1,125 @@
+import type { Language } from '~/i18n/types';
+import type { TmdbType } from '~/services/tmdb';
+
+import { MOVIE_RECORDS } from './movieRecords';
+import { GENRES, type TitleRecord } from './records';
+import { SERIES_RECORDS } from './seriesRecords';
+import { DEMO_SERIES } from '../provider/demoLibrary';
+
+export const RECORDS_BY_TYPE = { movie: MOVIE_RECORDS, tv: SERIES_RECORDS };
+
+const CAST = [
+  { name: 'Defne Aksoylu', profile_path: '/profile-1.webp' },
+  { name: 'Tomas Verrin', profile_path: '/profile-2.webp' },
+  { name: 'Imani Okoret', profile_path: '/profile-3.webp' },
+  { name: 'Maren Holtby', profile_path: '/profile-4.webp' },
+  { name: 'Baran Erdinçer', profile_path: '/profile-5.webp' },
+  { name: 'İlkay Sarpdere', profile_path: null },
+];
+
+const STILL_SLUGS = [...SERIES_RECORDS, ...MOVIE_RECORDS].flatMap(
+  ({ artworkSlug }) => artworkSlug ?? []
+);
+
+function formatTitle(type: TmdbType, record: TitleRecord, language: Language): object {
+  const { id, title, releaseDate, artworkSlug } = record;
+  const translatedTitle = title[language] || title.en;
+  return {
+    id,
+    adult: false,
+    ...(type === 'movie'
+      ? { title: translatedTitle, original_title: title.en, release_date: releaseDate }
+      : { name: translatedTitle, original_name: title.en, first_air_date: releaseDate }),
+    original_language: 'en',
+    overview: record.overview[language],
+    poster_path: artworkSlug && `/poster-${artworkSlug}.webp`,
+    backdrop_path: artworkSlug && `/backdrop-${artworkSlug}.webp`,
+    vote_average: record.rating,
+    vote_count: 1200,
+  };
+}
+
+export function formatTitleList(
+  type: TmdbType,
+  records: TitleRecord[],
+  language: Language
+): object {
+  return {
+    page: 1,
+    results: records.map((record) => formatTitle(type, record, language)),
+    total_pages: 1,
+    total_results: records.length,
+  };
+}
+
+export function formatDetails(type: TmdbType, record: TitleRecord, language: Language): object {
+  return {
+    ...formatTitle(type, record, language),
+    ...(type === 'movie'
+      ? { runtime: record.runtimeMinutes }
+      : { episode_run_time: [record.runtimeMinutes] }),
+    genres: record.genres.map((genre) => ({ id: GENRES[genre].id, name: GENRES[genre][language] })),
+  };
+}
+
+/** Returns every resource that `append_to_response` can name. */
+export function formatAppendedResources(
+  type: TmdbType,
+  record: TitleRecord,
+  language: Language
+): Record<string, object> {
+  const trailer = {
+    key: `seyir-${record.id}`,
+    name: 'Official Trailer',
+    site: 'YouTube',
+    type: 'Trailer',
+    official: true,
+    iso_639_1: 'en',
+  };
+  const otherRecords = RECORDS_BY_TYPE[type].filter(({ id }) => id !== record.id);
+  return {
+    credits: { cast: CAST.map((member, order) => ({ id: order + 1, order, ...member })), crew: [] },
+    // TMDB filters videos by the requested language.
+    videos: { results: language === trailer.iso_639_1 ? [trailer] : [] },
+    similar: formatTitleList(type, otherRecords, language),
+  };
+}
+
+export function formatTranslations(type: TmdbType, { id, title, overview }: TitleRecord): object {
+  const titleField = type === 'movie' ? 'title' : 'name';
+  return {
+    id,
+    translations: [
+      // TMDB leaves the title of the original language empty.
+      { iso_639_1: 'en', iso_3166_1: 'US', data: { [titleField]: '', overview: overview.en } },
+      {
+        iso_639_1: 'tr',
+        iso_3166_1: 'TR',
+        data: { [titleField]: title.tr, overview: overview.tr },
+      },
+    ],
+  };
+}
+
+/** Returns null when the demo playlist has no such season. */
+export function formatSeason(
+  record: TitleRecord,
+  season: number,
+  language: Language
+): object | null {
+  const series = DEMO_SERIES.find(({ name }) => name.startsWith(record.title.en));
+  const episodes = series?.episodes.filter((episode) => episode.season === season) ?? [];
+  if (episodes.length === 0) return null;
+  return {
+    season_number: season,
+    episodes: episodes.map(({ streamId, number, title }) => ({
+      id: streamId,
+      season_number: season,
+      episode_number: number,
+      name: language === 'en' ? title : `${number}. Bölüm`,
+      overview: '',
+      runtime: record.runtimeMinutes + (streamId % 4),
+      still_path: `/backdrop-${STILL_SLUGS[streamId % STILL_SLUGS.length]}.webp`,
+    })),
+  };
+}

@@ -1,0 +1,122 @@
+import type { TitleRecord } from './records';
+
+export const MOVIE_RECORDS: TitleRecord[] = [
+  {
+    id: 9201,
+    title: { en: 'The Last Harbor Light', tr: 'Son Fener' },
+    overview: {
+      en: 'On the eve of its closure, a lighthouse keeper’s daughter returns to the island and finds a logbook of ships that never arrived.',
+      tr: 'Fenerin kapanmasına bir gün kala adaya dönen fenercinin kızı, limana hiç varmamış gemilerin kayıtlı olduğu bir defter bulur.',
+    },
+    releaseDate: '2024-03-15',
+    rating: 7.9,
+    runtimeMinutes: 112,
+    genres: ['drama', 'mystery'],
+    artworkSlug: 'the-last-harbor-light',
+  },
+  {
+    id: 9202,
+    title: { en: 'Salt and Ember', tr: 'Tuz ve Kor' },
+    overview: {
+      en: 'A disgraced mapmaker joins the last salt caravan of the season to correct the error that ended her career. Nine days into the dunes, the wells on her map run dry, and the only guide who knows another route is the man whose brother trusted it. They have water for four days and a quarrel that is eleven years old.',
+      tr: 'Gözden düşmüş bir haritacı, meslek hayatını bitiren hatayı düzeltmek için mevsimin son tuz kervanına katılır. Çölde dokuzuncu gün, haritasındaki kuyular kurumuş çıkar. Başka bir yol bilen tek kılavuz ise kardeşini o harita yüzünden kaybetmiştir. Ellerinde dört günlük su ve on bir yıllık bir küslük vardır.',
+    },
+    releaseDate: '2022-09-02',
+    rating: 7.4,
+    runtimeMinutes: 128,
+    genres: ['adventure', 'drama'],
+    artworkSlug: 'salt-and-ember',
+  },
+  {
+    id: 9203,
+    title: { en: 'Deep Hush', tr: 'Derin Sükût' },
+    overview: {
+      en: 'For three winters, a sound recordist follows one whale whose song no other whale seems to answer.',
+      tr: '',
+    },
+    releaseDate: '2022-11-18',
+    rating: 8.2,
+    runtimeMinutes: 84,
+    genres: ['documentary'],
+    artworkSlug: 'deep-hush',
+  },
+  {
+    id: 9204,
+    title: { en: 'Above the Tuff', tr: 'Vadinin Üstü' },
+    overview: {
+      en: 'Two sisters inherit a patched balloon, a pile of debts and an entry in a race that their father never won.',
+      tr: 'İki kız kardeşe babalarından yamalı bir balon, bir yığın borç ve onun hiç kazanamadığı yarışa katılma hakkı kalır.',
+    },
+    releaseDate: '2024-06-07',
+    rating: 7.1,
+    runtimeMinutes: 101,
+    genres: ['adventure', 'family'],
+    artworkSlug: 'above-the-tuff',
+  },
+  {
+    id: 9205,
+    title: { en: 'Orbit of Ash', tr: 'Kül Yörüngesi' },
+    overview: {
+      en: 'A salvage crew boards a silent station and finds its own arrival already written in the log.',
+      tr: 'Bir kurtarma ekibi sessizliğe gömülmüş bir uzay istasyonuna girer ve kendi gelişlerinin kayıtlara çoktan geçtiğini görür.',
+    },
+    releaseDate: '2025-01-24',
+    rating: 6.8,
+    runtimeMinutes: 119,
+    genres: ['thriller', 'mystery'],
+    artworkSlug: 'orbit-of-ash',
+  },
+  {
+    id: 9206,
+    title: { en: 'A Borrowed Alibi', tr: 'Ödünç Tanık' },
+    overview: {
+      en: 'A court interpreter tells one small lie for a neighbor, then has to translate it under oath.',
+      tr: 'Bir mahkeme tercümanı komşusu için küçük bir yalan söyler, sonra da o yalanı yeminli olarak çevirmek zorunda kalır.',
+    },
+    releaseDate: '2020-10-09',
+    rating: 7.6,
+    runtimeMinutes: 97,
+    genres: ['thriller', 'crime'],
+    artworkSlug: 'a-borrowed-alibi',
+  },
+  {
+    id: 9207,
+    title: { en: 'Harbor Nocturne', tr: 'Limanda Gece' },
+    overview: {
+      en: 'A piano tuner and a crane operator, both on the night shift, leave each other notes in a dockside café.',
+      tr: 'İkisi de geceleri çalışan bir piyano akortçusu ile bir vinç operatörü, rıhtımdaki kahvede birbirlerine notlar bırakır.',
+    },
+    releaseDate: '2025-02-14',
+    rating: 7.3,
+    runtimeMinutes: 105,
+    genres: ['drama', 'romance'],
+    artworkSlug: 'harbor-nocturne',
+  },
+  {
+    id: 9208,
+    title: { en: 'No Harbor in June', tr: 'Haziranda Liman Yok' },
+    overview: {
+      en: 'Three retired teachers sail off to deliver a boat, and keep finding reasons not to arrive.',
+      tr: 'Üç emekli öğretmen bir tekneyi teslim etmek için denize açılır, ama varmamak için her gün yeni bir bahane bulur.',
+    },
+    releaseDate: '2021-06-18',
+    rating: 7,
+    runtimeMinutes: 94,
+    genres: ['comedy', 'drama'],
+    artworkSlug: 'no-harbor-in-june',
+  },
+  // The demo playlist has a 2022 movie of this name, which must not get these details.
+  {
+    id: 9290,
+    title: { en: 'The Tin Orchard', tr: 'Teneke Bahçe' },
+    overview: {
+      en: 'A tinsmith plants a metal tree for each neighbor who leaves the village.',
+      tr: 'Bir tenekeci, köyden göçen her komşusu için tenekeden bir ağaç diker.',
+    },
+    releaseDate: '1974-04-12',
+    rating: 6.9,
+    runtimeMinutes: 88,
+    genres: ['drama'],
+    artworkSlug: null,
+  },
+];

@@ -1,0 +1,73 @@
+import { create as createAxios } from 'axios';
+
+import type { Language } from '~/i18n/types';
+import type { TmdbClient } from '~/services/tmdb';
+import { HttpStatusError } from '~/utils/errors';
+
+import {
+  parseDetails,
+  parseEpisodes,
+  parseTitleList,
+  parseTranslatedTitles,
+} from './tmdbResponses';
+
+export type TmdbClientOptions = {
+  /** The v3 API key, not the read access token. */
+  apiKey: string;
+  apiBaseUrl?: string;
+  imageBaseUrl?: string;
+  timeoutMs?: number;
+};
+
+const LOCALES: Record<Language, string> = { en: 'en-US', tr: 'tr-TR' };
+const YEAR_PARAMETERS = { movie: 'primary_release_year', tv: 'first_air_date_year' };
+
+export function createTmdbClient({
+  apiKey,
+  apiBaseUrl = 'https://api.themoviedb.org/3',
+  imageBaseUrl = 'https://image.tmdb.org/t/p',
+  timeoutMs = 6000,
+}: TmdbClientOptions): TmdbClient {
+  const http = createAxios({
+    baseURL: apiBaseUrl,
+    params: { api_key: apiKey },
+    timeout: timeoutMs,
+    validateStatus: () => true,
+  });
+
+  /** Resolves to null for status 404. */
+  async function requestBody(path: string, params?: Record<string, unknown>): Promise<unknown> {
+    const { status, data } = await http.get<unknown>(path, { params });
+    if (status === 404) return null;
+    if (status !== 200) throw new HttpStatusError(status);
+    return data;
+  }
+
+  return {
+    async searchTitles({ type, query, year, language }) {
+      const body = await requestBody(`/search/${type}`, {
+        query,
+        [YEAR_PARAMETERS[type]]: year,
+        language: LOCALES[language],
+      });
+      return parseTitleList(body, imageBaseUrl);
+    },
+    async getDetails(type, tmdbId, language) {
+      const body = await requestBody(`/${type}/${tmdbId}`, {
+        language: LOCALES[language],
+        append_to_response: 'credits,videos,similar',
+      });
+      return body === null ? null : parseDetails(body, imageBaseUrl);
+    },
+    async listTranslatedTitles(type, tmdbId) {
+      const body = await requestBody(`/${type}/${tmdbId}/translations`);
+      return body === null ? [] : parseTranslatedTitles(body);
+    },
+    async listEpisodes(tmdbId, season, language) {
+      const body = await requestBody(`/tv/${tmdbId}/season/${season}`, {
+        language: LOCALES[language],
+      });
+      return body === null ? [] : parseEpisodes(body, imageBaseUrl);
+    },
+  };
+}

@@ -1,0 +1,50 @@
+import type { Language } from '~/i18n/types';
+
+/** Movie and TV ids are separate namespaces. */
+export type TmdbType = 'movie' | 'tv';
+
+export type TmdbTitle = {
+  id: number;
+  /** In the requested language, where TMDB has a translation. */
+  title: string;
+  originalTitle: string;
+  year: number | null;
+  voteCount: number;
+  posterUrl: string | null;
+};
+
+export type CastMember = { name: string; photoUrl: string | null };
+
+export type TmdbDetails = TmdbTitle & {
+  /** Null when TMDB has none in the requested language. */
+  synopsis: string | null;
+  /** From 0 to 10. Null without votes. */
+  rating: number | null;
+  durationSec: number | null;
+  genres: string[];
+  backdropUrl: string | null;
+  trailerUrl: string | null;
+  cast: CastMember[];
+  similarTitles: TmdbTitle[];
+};
+
+export type TmdbEpisode = {
+  number: number;
+  /** Null when TMDB has none in the requested language. */
+  title: string | null;
+  durationSec: number | null;
+  stillUrl: string | null;
+};
+
+export type TmdbSearch = { type: TmdbType; query: string; year: number | null; language: Language };
+
+/** Every call rejects on a timeout or a network failure, and with `HttpStatusError` on a refusal. */
+export type TmdbClient = {
+  searchTitles(search: TmdbSearch): Promise<TmdbTitle[]>;
+  /** Resolves to null for an unknown `tmdbId`. */
+  getDetails(type: TmdbType, tmdbId: number, language: Language): Promise<TmdbDetails | null>;
+  /** Returns the title in every language that has a translation. */
+  listTranslatedTitles(type: TmdbType, tmdbId: number): Promise<string[]>;
+  /** Resolves to an empty list for an unknown `season`. */
+  listEpisodes(tmdbId: number, season: number, language: Language): Promise<TmdbEpisode[]>;
+};

@@ -1,0 +1,32 @@
+export function createTmdbDetails(fields) {
+  return {
+    id: 1,
+    originalTitle: fields.title,
+    year: null,
+    voteCount: 100,
+    posterUrl: null,
+    synopsis: null,
+    rating: null,
+    durationSec: null,
+    genres: [],
+    backdropUrl: null,
+    trailerUrl: null,
+    cast: [],
+    similarTitles: [],
+    ...fields,
+  };
+}
+
+/** A `TmdbClient` that knows only the titles that a test adds. A search returns all of its type. */
+export function createFakeTmdb() {
+  const titlesByType = { movie: [], tv: [] };
+  return {
+    addTitle: (type, fields) => titlesByType[type].push(createTmdbDetails(fields)),
+    searchTitles: jest.fn(async ({ type }) => titlesByType[type]),
+    getDetails: jest.fn(
+      async (type, tmdbId) => titlesByType[type].find(({ id }) => id === tmdbId) ?? null
+    ),
+    listTranslatedTitles: jest.fn(async () => []),
+    listEpisodes: jest.fn(async () => []),
+  };
+}
