@@ -1,6 +1,7 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 
-import { listItemPage, type ItemCursor, type ItemFilter } from '~/db/catalog/itemPages';
+import type { ItemFilter } from '~/db/catalog/itemFilter';
+import { listItemPage, type ItemCursor } from '~/db/catalog/itemPages';
 import { findItem, type ItemByKind } from '~/db/catalog/items';
 import type { ContentKind } from '~/iptv/types';
 

@@ -1,48 +1,104 @@
-import { and, asc, eq, gt, sql, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, sql, type SQL } from 'drizzle-orm';
+import sortBy from 'lodash/sortBy';
 
-import { getSearchWords } from '~/iptv/searchText';
 import type { ContentKind } from '~/iptv/types';
+import type { SortOrder } from '~/store/store-browsing';
 
+import { selectValues } from '../database';
 import { createPage, PAGE_SIZE, type Page } from '../paging';
+import { matchCategories, type ItemFilter } from './itemFilter';
 import { selectItems, type CatalogScope, type ItemByKind } from './items';
-import { items } from './schema';
+import { categories, IS_SORTABLE, items } from './schema';
+import { listMatchPositions, MATCH_BATCH_SIZE } from './search';
 
-export type ItemFilter<Kind extends ContentKind> = {
-  kind: Kind;
-  /** Null selects every category of `kind`. */
-  categoryId: string | null;
-  /** Matches titles by word prefixes, in any order. */
-  search?: string;
+export type ItemCursor = {
+  /** The last item of the previous page, or the last match of the current batch. */
+  position: number;
+  /** The matches of the current batch that no page has returned yet. */
+  batch?: { positions: number[]; isLast: boolean };
 };
 
-export type ItemCursor = { position: number };
+type ItemPage<Kind extends ContentKind> = Page<ItemByKind[Kind], ItemCursor>;
 
-/** Returns the page after `cursor`, in provider order. */
-export async function listItemPage<Kind extends ContentKind>(
+/** Each key is unique, and follows `category_position` in an index. */
+const SORT_KEYS: Record<SortOrder, SQL> = {
+  provider: sql`${items.position}`,
+  title: sql`${items.searchText}, ${items.position}`,
+  year: sql`${items.yearSortKey}`,
+};
+
+/** Returns the page after `cursor`. */
+export function listItemPage<Kind extends ContentKind>(
   scope: CatalogScope,
-  { kind, categoryId, search = '' }: ItemFilter<Kind>,
+  filter: ItemFilter<Kind>,
   cursor: ItemCursor | null
-): Promise<Page<ItemByKind[Kind], ItemCursor>> {
-  const isInFilter =
-    categoryId === null
-      ? eq(items.kind, kind)
-      : eq(
-          items.categoryPosition,
-          sql`(SELECT position FROM categories WHERE id = ${categoryId} AND kind = ${kind})`
-        );
-  const pageItems = await selectItems(scope, kind, {
-    where: and(isInFilter, matchSearch(search), gt(items.position, cursor?.position ?? 0)),
-    orderBy: [asc(items.position)],
+): Promise<ItemPage<Kind>> {
+  return filter.search?.trim()
+    ? listMatchPage(scope, filter, cursor)
+    : listSortedPage(scope, filter, cursor);
+}
+
+/** Returns the first page of a search for `title`, which starts with the exact matches. */
+export async function findItemsByTitle<Kind extends ContentKind>(
+  scope: CatalogScope,
+  kind: Kind,
+  title: string
+): Promise<ItemByKind[Kind][]> {
+  const page = await listMatchPage(scope, { kind, categoryId: null, search: title }, null);
+  return page.items;
+}
+
+/**
+ * SQLite reads each category in index order, and leaves it at the first row that is past the page.
+ * So one index per order serves a category and All, and an excluded category is never read.
+ */
+async function listSortedPage<Kind extends ContentKind>(
+  scope: CatalogScope,
+  filter: ItemFilter<Kind>,
+  cursor: ItemCursor | null
+): Promise<ItemPage<Kind>> {
+  const sortOrder: SortOrder = filter.sortOrder ?? 'provider';
+  const sortKey = SORT_KEYS[sortOrder];
+  const isListed = and(
+    matchCategories(scope, filter),
+    eq(items.categoryPosition, categories.position),
+    sortOrder === 'provider' ? undefined : IS_SORTABLE,
+    cursor
+      ? sql`(${sortKey}) > (SELECT ${sortKey} FROM items WHERE position = ${cursor.position})`
+      : undefined
+  );
+  const pageItems = await selectItems(scope, filter.kind, {
+    where: sql`items.position IN (
+      SELECT items.position FROM categories CROSS JOIN items
+      WHERE ${isListed} ORDER BY ${sortKey} LIMIT ${PAGE_SIZE}
+    )`,
+    orderBy: [sortKey],
     limit: PAGE_SIZE,
   });
   return createPage(pageItems, ({ position }) => ({ position }));
 }
 
-function matchSearch(search: string): SQL | undefined {
-  if (search.trim() === '') return undefined;
-  const expression =
-    getSearchWords(search)
-      .map((word) => `"${word}"*`)
-      .join(' ') || '""';
-  return sql`${items.position} IN (SELECT rowid FROM item_search WHERE item_search MATCH ${expression})`;
+async function listMatchPage<Kind extends ContentKind>(
+  scope: CatalogScope,
+  filter: ItemFilter<Kind>,
+  cursor: ItemCursor | null
+): Promise<ItemPage<Kind>> {
+  let { position = 0, batch } = cursor ?? {};
+  if (!batch?.positions.length) {
+    const positions = await listMatchPositions(scope, filter, position);
+    batch = { positions, isLast: positions.length < MATCH_BATCH_SIZE };
+    position = Math.max(position, ...positions);
+  }
+
+  const pagePositions = batch.positions.slice(0, PAGE_SIZE);
+  const pageItems = await selectItems(scope, filter.kind, {
+    where: inArray(items.position, selectValues(pagePositions)),
+    limit: PAGE_SIZE,
+  });
+  const remainingBatch = { ...batch, positions: batch.positions.slice(PAGE_SIZE) };
+  const isLastPage = batch.isLast && remainingBatch.positions.length === 0;
+  return {
+    items: sortBy(pageItems, (item) => pagePositions.indexOf(item.position)),
+    nextCursor: isLastPage ? null : { position, batch: remainingBatch },
+  };
 }

@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import type { ContentKind, StreamOptions } from '~/iptv/types';
@@ -14,6 +15,9 @@ export const categories = sqliteTable('categories', {
   itemCount: integer().notNull().default(0),
 });
 
+/** The condition of the sort indexes. SQLite uses them only for a query that repeats it. */
+export const IS_SORTABLE = sql`items.kind <> 'live'`;
+
 /** Channels, movies and series. */
 export const items = sqliteTable(
   'items',
@@ -27,6 +31,8 @@ export const items = sqliteTable(
     title: text().notNull(),
     searchText: text().notNull(),
     year: integer(),
+    /** Ascends from the newest year to no year, and in provider order within a year. */
+    yearSortKey: integer().generatedAlwaysAs(sql`position - (coalesce(year, 0) << 32)`),
     label: text(),
     imageUrl: text(),
     /** Empty for a series. */
@@ -39,6 +45,8 @@ export const items = sqliteTable(
     index('items_by_id').on(table.id),
     index('items_by_kind').on(table.kind),
     index('items_by_category').on(table.categoryPosition),
+    index('items_by_title').on(table.categoryPosition, table.searchText).where(IS_SORTABLE),
+    index('items_by_year').on(table.categoryPosition, table.yearSortKey).where(IS_SORTABLE),
   ]
 );
 

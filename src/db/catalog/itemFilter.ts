@@ -1,0 +1,30 @@
+import { and, eq, notInArray, type SQL } from 'drizzle-orm';
+
+import type { ContentKind } from '~/iptv/types';
+import type { SortOrder } from '~/store/store-browsing';
+
+import { selectValues } from '../database';
+import type { CatalogScope } from './items';
+import { categories } from './schema';
+
+export type ItemFilter<Kind extends ContentKind = ContentKind> = {
+  kind: Kind;
+  /** Null selects every category of `kind`. */
+  categoryId: string | null;
+  /** Matches titles by word prefixes, in any order. Matches are ranked, whatever `sortOrder` is. */
+  search?: string;
+  /** Channels are always in provider order. */
+  sortOrder?: Kind extends 'live' ? never : SortOrder;
+};
+
+/** Returns the condition on `categories` that selects those whose items `filter` lists. */
+export function matchCategories(
+  { excludedCategoryIds }: CatalogScope,
+  { kind, categoryId }: Pick<ItemFilter, 'kind' | 'categoryId'>
+): SQL | undefined {
+  return and(
+    eq(categories.kind, kind),
+    categoryId === null ? undefined : eq(categories.id, categoryId),
+    notInArray(categories.id, selectValues(excludedCategoryIds))
+  );
+}
