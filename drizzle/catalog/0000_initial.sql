@@ -1,13 +1,3 @@
-CREATE TABLE `categories` (
-	`position` integer PRIMARY KEY NOT NULL,
-	`id` text NOT NULL,
-	`kind` text NOT NULL,
-	`name` text,
-	`is_adult` integer NOT NULL,
-	`item_count` integer DEFAULT 0 NOT NULL
-);
---> statement-breakpoint
-CREATE UNIQUE INDEX `categories_id_unique` ON `categories` (`id`);--> statement-breakpoint
 CREATE TABLE `episodes` (
 	`position` integer PRIMARY KEY NOT NULL,
 	`series_id` text NOT NULL,
@@ -21,6 +11,16 @@ CREATE TABLE `episodes` (
 );
 --> statement-breakpoint
 CREATE INDEX `episodes_by_series` ON `episodes` (`series_id`,`season`,`number`);--> statement-breakpoint
+CREATE TABLE `categories` (
+	`position` integer PRIMARY KEY NOT NULL,
+	`id` text NOT NULL,
+	`kind` text NOT NULL,
+	`name` text,
+	`is_adult` integer NOT NULL,
+	`item_count` integer DEFAULT 0 NOT NULL
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `categories_id_unique` ON `categories` (`id`);--> statement-breakpoint
 CREATE TABLE `guide_sources` (
 	`position` integer PRIMARY KEY NOT NULL,
 	`url` text NOT NULL
@@ -35,6 +35,7 @@ CREATE TABLE `items` (
 	`title` text NOT NULL,
 	`search_text` text NOT NULL,
 	`year` integer,
+	`year_sort_key` integer GENERATED ALWAYS AS (position - (coalesce(year, 0) << 32)) VIRTUAL,
 	`label` text,
 	`image_url` text,
 	`stream_url` text NOT NULL,
@@ -45,4 +46,6 @@ CREATE TABLE `items` (
 --> statement-breakpoint
 CREATE INDEX `items_by_id` ON `items` (`id`);--> statement-breakpoint
 CREATE INDEX `items_by_kind` ON `items` (`kind`);--> statement-breakpoint
-CREATE INDEX `items_by_category` ON `items` (`category_position`);
+CREATE INDEX `items_by_category` ON `items` (`category_position`);--> statement-breakpoint
+CREATE INDEX `items_by_title` ON `items` (`category_position`,`search_text`) WHERE items.kind <> 'live';--> statement-breakpoint
+CREATE INDEX `items_by_year` ON `items` (`category_position`,`year_sort_key`) WHERE items.kind <> 'live';

@@ -9,4 +9,5 @@ import m0001 from './0001_search_index.sql';
 m0001
     }
   }
-  // SQL digest: ac04dc85853da5d7
+  
+// SQL digest: 90995909d8c8af9e

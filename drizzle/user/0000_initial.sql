@@ -9,6 +9,17 @@ CREATE TABLE `category_preferences` (
 	FOREIGN KEY (`playlist_id`) REFERENCES `playlists`(`id`) ON UPDATE no action ON DELETE cascade
 );
 --> statement-breakpoint
+CREATE TABLE `favorites` (
+	`position` integer PRIMARY KEY NOT NULL,
+	`playlist_id` text NOT NULL,
+	`item_type` text NOT NULL,
+	`item_id` text NOT NULL,
+	`added_at` text NOT NULL,
+	`episode` text,
+	FOREIGN KEY (`playlist_id`) REFERENCES `playlists`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `favorites_by_item` ON `favorites` (`playlist_id`,`item_type`,`item_id`);--> statement-breakpoint
 CREATE TABLE `history` (
 	`playlist_id` text NOT NULL,
 	`item_type` text NOT NULL,

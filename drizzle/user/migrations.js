@@ -10,4 +10,4 @@ import m0000 from './0000_initial.sql';
     }
   }
   
-// SQL digest: 2333d93193431064
+// SQL digest: 0bc25ffaf2682a82

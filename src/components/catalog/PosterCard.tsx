@@ -1,37 +1,70 @@
-import { router } from 'expo-router';
-import { memo } from 'react';
-import { Pressable } from 'react-native';
+import { Link, type Href } from 'expo-router';
+import { memo, type ReactNode } from 'react';
+import { Pressable, View } from 'react-native';
 
 import type { Movie, Series } from '~/db/catalog/items';
+import type { Translator } from '~/i18n/translator';
 import { useTranslator } from '~/i18n/useTranslator';
+import { DarkScope } from '~/theme/ThemeProvider';
 import { joinCaption } from '~/utils/text';
 
+import { PosterOverlay, type PosterOverlayProps } from './PosterOverlay';
 import { AppText } from '../common/AppText';
 import { Poster } from '../common/Poster';
 import { getDetailHref } from '../navigation/hrefs';
+import { HighlightedText } from '../search/HighlightedText';
 
-export const PosterCard = memo(function PosterCard({ item }: { item: Movie | Series }) {
-  const { t } = useTranslator();
+type Props = PosterOverlayProps & {
+  item: Movie | Series;
+  /** Defaults to the year, the language label and the season count. */
+  caption?: string;
+  /** Defaults to the width of the parent. */
+  width?: number;
+  /** Defaults to the item's details, which iOS opens with a zoom. */
+  href?: Href;
+  /** A button in the poster's top right corner. */
+  heart?: ReactNode;
+  /** The query whose matches are highlighted in the title. */
+  search?: string;
+};
+
+function getDefaultCaption({ t }: Translator, item: Movie | Series): string {
   const seasonCount = item.kind === 'series' ? item.seasonCount : 0;
-  const caption = joinCaption([
+  return joinCaption([
     item.year,
     item.label,
     seasonCount > 0 && t('catalog.seasonCount', { count: seasonCount }),
   ]);
+}
+
+export const PosterCard = memo(function PosterCard(props: Props) {
+  const { item, badge, progressRatio, width, href, heart, search } = props;
+  const translator = useTranslator();
+  const caption = props.caption ?? getDefaultCaption(translator, item);
+  const opensDetails = href === undefined;
+  const poster = (
+    // The zoom source takes exactly one native child.
+    <View collapsable={false}>
+      <Poster title={item.title} posterUrl={item.posterUrl} />
+      <PosterOverlay badge={badge} progressRatio={progressRatio} />
+    </View>
+  );
 
   return (
-    <Pressable
-      role="button"
-      aria-label={joinCaption([item.title, caption])}
-      onPress={() => router.push(getDetailHref(item.kind, item.id))}
-      className="active:opacity-70">
-      <Poster title={item.title} posterUrl={item.posterUrl} />
-      <AppText variant="label" numberOfLines={1} className="mt-1.5">
-        {item.title}
-      </AppText>
-      <AppText variant="caption" color="textMuted" numberOfLines={1} className="min-h-4">
-        {caption}
-      </AppText>
-    </Pressable>
+    <View style={{ width }}>
+      <Link asChild push href={href ?? getDetailHref(item.kind, item.id)}>
+        <Pressable
+          role="button"
+          aria-label={joinCaption([item.title, caption, badge?.label])}
+          className="active:opacity-70">
+          {opensDetails ? <Link.AppleZoom>{poster}</Link.AppleZoom> : poster}
+          <HighlightedText variant="label" text={item.title} search={search} className="mt-1.5" />
+          <AppText variant="caption" color="textMuted" numberOfLines={1} className="min-h-4">
+            {caption}
+          </AppText>
+        </Pressable>
+      </Link>
+      {heart && <DarkScope className="absolute right-0 top-0">{heart}</DarkScope>}
+    </View>
   );
 });

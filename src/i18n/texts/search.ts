@@ -1,3 +1,25 @@
 import type { Texts } from '../types';
 
-export const searchTexts = {} satisfies Texts;
+export const searchTexts = {
+  title: { en: 'Search', tr: 'Ara' },
+  'field-all': { en: 'Search everything', tr: 'Her yerde ara' },
+  'field-live': { en: 'Search channels', tr: 'Kanal ara' },
+  'field-movie': { en: 'Search movies', tr: 'Film ara' },
+  'field-series': { en: 'Search series', tr: 'Dizi ara' },
+  fieldWithChannelCount: { en: 'Search {{count}} channels', tr: '{{count}} kanalda ara' },
+  everywhere: { en: 'Search everywhere for “{{query}}”', tr: 'Her yerde ara: “{{query}}”' },
+  promptTitle: { en: 'Search your library', tr: 'Kitaplığınızda arayın' },
+  promptHint: {
+    en: 'Type the start of any word in the name of a channel, movie or series.',
+    tr: 'Kanal, film veya dizi adındaki herhangi bir sözcüğün başını yazın.',
+  },
+  noResultsTitle: { en: 'No results', tr: 'Sonuç yok' },
+  noResultsHint: {
+    en: 'Check the spelling, or try fewer words.',
+    tr: 'Yazımı kontrol edin veya daha az sözcükle deneyin.',
+  },
+  'count-live': { en: { one: '1 channel', other: '{{total}} channels' }, tr: '{{total}} kanal' },
+  'count-movie': { en: { one: '1 movie', other: '{{total}} movies' }, tr: '{{total}} film' },
+  'count-series': { en: '{{total}} series', tr: '{{total}} dizi' },
+  showAll: { en: 'Show {{results}}', tr: 'Tümünü göster: {{results}}' },
+} satisfies Texts;

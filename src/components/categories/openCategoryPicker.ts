@@ -1,0 +1,7 @@
+import { router } from 'expo-router';
+
+import type { ContentKind } from '~/iptv/types';
+
+export function openCategoryPicker(kind: ContentKind): void {
+  router.navigate({ pathname: '/sheets/categories', params: { kind } });
+}

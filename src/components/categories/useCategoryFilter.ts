@@ -1,0 +1,90 @@
+import { useValue } from '@legendapp/state/react';
+import sortBy from 'lodash/sortBy';
+import sumBy from 'lodash/sumBy';
+import { useEffect, useMemo } from 'react';
+
+import { useCategories } from '~/data/query.categories';
+import { useActivePlaylistId } from '~/data/query.playlists';
+import type { Category } from '~/db/catalog/categories';
+import { useTranslator } from '~/i18n/useTranslator';
+import type { ContentKind } from '~/iptv/types';
+import { selectedCategoryIds$ } from '~/store/store-browsing';
+import { isLockActive$ } from '~/store/store-lock';
+
+export type CategoryOption = Category & { label: string; requiresPin: boolean };
+
+export type CategoryFilter = {
+  kind: ContentKind;
+  /** Every category of `kind` in provider order, hidden ones too. */
+  categories: CategoryOption[];
+  /** The categories that are not hidden, with the pinned ones first. */
+  visibleCategories: CategoryOption[];
+  /** Null for All. */
+  selectedCategory: CategoryOption | null;
+  categoryId: string | null;
+  /** The number of items under All, which omits hidden and locked categories. */
+  totalItemCount: number;
+  /** Asks for the PIN where `category` requires it, and resolves to false when it is not given. */
+  selectCategory: (category: CategoryOption | null) => Promise<boolean>;
+};
+
+/** All callers with the same `kind` share one selection. */
+export function useCategoryFilter(kind: ContentKind): CategoryFilter {
+  const selectionKey = `${useActivePlaylistId()}:${kind}`;
+  const selectedId = useValue(() => selectedCategoryIds$.get()[selectionKey]);
+  const categories = useCategoryOptions(kind);
+  const visibleCategories = useMemo(
+    () =>
+      sortBy(
+        categories.filter(({ hidden }) => !hidden),
+        ({ pinned }) => !pinned
+      ),
+    [categories]
+  );
+
+  const storedCategory = categories.find(({ id }) => id === selectedId) ?? null;
+  const isSelectionExcluded = storedCategory !== null && isExcluded(storedCategory);
+  const selectedCategory = isSelectionExcluded ? null : storedCategory;
+
+  useEffect(() => {
+    // Otherwise the next unlock, for any purpose, would reopen the locked category.
+    if (isSelectionExcluded) selectedCategoryIds$.assign({ [selectionKey]: null });
+  }, [isSelectionExcluded, selectionKey]);
+
+  async function selectCategory(category: CategoryOption | null): Promise<boolean> {
+    if (category?.requiresPin) return false;
+    selectedCategoryIds$.assign({ [selectionKey]: category?.id ?? null });
+    return true;
+  }
+
+  return {
+    kind,
+    categories,
+    visibleCategories,
+    selectedCategory,
+    categoryId: selectedCategory?.id ?? null,
+    totalItemCount: sumBy(categories, (category) =>
+      isExcluded(category) ? 0 : category.itemCount
+    ),
+    selectCategory,
+  };
+}
+
+const isExcluded = ({ hidden, requiresPin }: CategoryOption) => hidden || requiresPin;
+
+function useCategoryOptions(kind: ContentKind): CategoryOption[] {
+  const { t } = useTranslator();
+  const { data } = useCategories();
+  const isLockActive = useValue(isLockActive$);
+  return useMemo(
+    () =>
+      (data ?? [])
+        .filter((category) => category.kind === kind)
+        .map((category) => ({
+          ...category,
+          label: category.name ?? t('common.uncategorized'),
+          requiresPin: category.locked && isLockActive,
+        })),
+    [data, kind, isLockActive, t]
+  );
+}

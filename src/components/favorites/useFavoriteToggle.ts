@@ -1,0 +1,41 @@
+import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
+
+import { useSaveFavorite } from '~/data/actions.favorites';
+import { useIsFavorite } from '~/data/query.favorites';
+import type { FavoriteTarget } from '~/db/user/favorites';
+import { useTranslator } from '~/i18n/useTranslator';
+
+import { showToast } from '../common/showToast';
+
+type FavoriteToggle = {
+  isFavorite: boolean;
+  /** Names what `toggleFavorite` does, for a button or an accessibility action. */
+  actionLabel: string;
+  toggleFavorite: () => Promise<void>;
+};
+
+/** `showsConfirmation` adds a toast, for gestures without a button. A failure always shows one. */
+export function useFavoriteToggle(
+  target: FavoriteTarget,
+  { showsConfirmation = false } = {}
+): FavoriteToggle {
+  const { t } = useTranslator();
+  const isFavorite = useIsFavorite(target.itemType, target.itemId);
+  const saveFavorite = useSaveFavorite();
+
+  async function toggleFavorite(): Promise<void> {
+    void impactAsync(ImpactFeedbackStyle.Light);
+    try {
+      await saveFavorite(target, !isFavorite);
+      if (showsConfirmation) showToast(t(isFavorite ? 'favorites.removed' : 'favorites.added'));
+    } catch {
+      showToast(t('favorites.saveFailed'));
+    }
+  }
+
+  return {
+    isFavorite,
+    actionLabel: t(isFavorite ? 'favorites.remove' : 'favorites.add'),
+    toggleFavorite,
+  };
+}

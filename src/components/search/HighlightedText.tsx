@@ -1,0 +1,21 @@
+import { splitAtMatches } from '~/iptv/searchText';
+import type { TextVariant } from '~/theme/typography';
+
+import { AppText } from '../common/AppText';
+
+type Props = { text: string; search?: string; variant: TextVariant; className?: string };
+
+/** One line of `text`, with the word prefixes that `search` matches in the accent color. */
+export function HighlightedText({ text, search, variant, className }: Props) {
+  return (
+    <AppText variant={variant} numberOfLines={1} className={className}>
+      {search
+        ? splitAtMatches(text, search).map((segment, index) => (
+            <AppText key={index} variant={variant} color={segment.isMatch ? 'primary' : 'text'}>
+              {segment.text}
+            </AppText>
+          ))
+        : text}
+    </AppText>
+  );
+}
