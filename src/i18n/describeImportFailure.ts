@@ -4,8 +4,10 @@ import type { Translator } from './translator';
 
 export function describeImportFailure(
   { t, formatNumber, formatByteCount }: Translator,
-  { code, httpStatus, limit }: ImportFailure
+  { code, httpStatus, limit, isBanned }: ImportFailure
 ): { title: string; hint: string } {
+  if (isBanned) return { title: t('importError.banned'), hint: t('importError.banned-hint') };
+
   const hint = t(`importError.${code}-hint`);
   if (!limit) return { title: t(`importError.${code}`, { httpStatus: httpStatus ?? '' }), hint };
 

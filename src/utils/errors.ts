@@ -21,6 +21,10 @@ export type ImportFailure = {
   code: ImportErrorCode;
   httpStatus?: number;
   limit?: { name: ImportLimitName; value: number };
+  /** With `expired`: the provider ended the account, so renewing it does not help. */
+  isBanned?: boolean;
+  /** With `incomplete`: the body ends inside a JSON list, so no smaller library can be accepted. */
+  isTruncated?: boolean;
 };
 
 export class ImportError extends Error {

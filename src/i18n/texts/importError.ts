@@ -19,6 +19,11 @@ export const importErrorTexts = {
     en: 'Renew it with your provider, then try again.',
     tr: 'Sağlayıcınızdan süreyi uzatıp yeniden deneyin.',
   },
+  banned: { en: 'Your provider has disabled this account', tr: 'Sağlayıcınız bu hesabı kapatmış' },
+  'banned-hint': {
+    en: 'Contact your provider to have it turned back on.',
+    tr: 'Yeniden açtırmak için sağlayıcınızla görüşün.',
+  },
   timeout: { en: 'The provider stopped responding', tr: 'Sağlayıcı yanıt vermiyor' },
   'timeout-hint': {
     en: 'Nothing arrived for 30 seconds. The server may be busy.',
@@ -31,8 +36,8 @@ export const importErrorTexts = {
   },
   'invalid-format': { en: 'This is not a playlist', tr: 'Bu bir oynatma listesi değil' },
   'invalid-format-hint': {
-    en: 'The address returned something else, such as a web page. Check it for typos.',
-    tr: 'Adresten web sayfası gibi başka bir içerik geldi. Yazımını kontrol edin.',
+    en: 'The address returned something else, such as a web page. Check it for typos. If it is correct, your provider may be blocking the request.',
+    tr: 'Adresten web sayfası gibi başka bir içerik geldi. Yazımını kontrol edin. Adres doğruysa sağlayıcınız isteği engelliyor olabilir.',
   },
   'hls-manifest': { en: 'This link is a single stream', tr: 'Bu bağlantı tek bir yayına ait' },
   'hls-manifest-hint': {

@@ -1,0 +1,75 @@
+import { createPasswordMasker } from '../credentials';
+import { createStreamItemId } from '../ids';
+import { isHeading } from '../keywords';
+import { cleanTitle } from '../titles';
+import type { ContentKind, ItemRecord, StreamOptions } from '../types';
+import type { XtreamAccount } from './account';
+import type { CategoryIndex } from './categories';
+import { readImageUrl, readTmdbId, readYear } from './details';
+import {
+  readExtension,
+  readFlag,
+  readId,
+  readName,
+  readObject,
+  readPositiveInteger,
+  readText,
+  type JsonObject,
+} from './fields';
+import { getMaskedStreamUrlPrefix, type XtreamLogin } from './urls';
+
+type ItemSource = {
+  kind: ContentKind;
+  login: XtreamLogin;
+  liveExtension: XtreamAccount['liveExtension'];
+  categoryIndex: CategoryIndex;
+};
+
+/** Returns null for a heading, and for a row without an id or a name. */
+export type MapItemRow = (row: unknown) => ItemRecord | null;
+
+export function createItemMapper({
+  kind,
+  login,
+  liveExtension,
+  categoryIndex,
+}: ItemSource): MapItemRow {
+  const maskPassword = createPasswordMasker(login);
+  const urlPrefix = getMaskedStreamUrlPrefix(login, kind);
+
+  return (value) => {
+    const row = readObject(value);
+    const providerId = readId(kind === 'series' ? row.series_id : row.stream_id);
+    const name = readName(row.name) ?? readName(row.title);
+    if (providerId === null || name === null || isHeading(name)) return null;
+
+    const item: ItemRecord = {
+      id: createStreamItemId(kind, providerId),
+      keepsRepeats: false,
+      category: categoryIndex.getItemCategory(row),
+      title: maskPassword(name),
+      imageUrl: readImageUrl(kind === 'series' ? row.cover : row.stream_icon, maskPassword),
+    };
+    if (kind === 'live') {
+      item.streamUrl = `${urlPrefix}${providerId}.${liveExtension}`;
+      item.epgChannelId = readText(row.epg_channel_id);
+      item.streamOptions = readArchiveOptions(row);
+      return item;
+    }
+
+    const { title, year, label } = cleanTitle(item.title);
+    item.title = title;
+    item.year = year ?? readYear(row);
+    item.label = label;
+    item.tmdbId = readTmdbId(row);
+    if (kind === 'movie')
+      item.streamUrl = `${urlPrefix}${providerId}.${readExtension(row.container_extension)}`;
+    return item;
+  };
+}
+
+function readArchiveOptions(row: JsonObject): StreamOptions | null {
+  if (!readFlag(row.tv_archive)) return null;
+  const days = readPositiveInteger(row.tv_archive_duration) ?? undefined;
+  return { catchup: { mode: 'xc', days } };
+}
