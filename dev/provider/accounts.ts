@@ -4,7 +4,17 @@ import { demoLibrary } from './demoLibrary';
 import { generateLibrary } from './generateLibrary';
 import type { ProviderLibrary } from './library';
 
-export type ProviderAccount = Credentials & { description: string; library: ProviderLibrary };
+export type ProviderAccount = Credentials & {
+  description: string;
+  library: ProviderLibrary;
+  /** Absent for an active account. */
+  status?: 'Expired' | 'Banned';
+  remainingDays?: number;
+  /** Absent for an account without a limit. */
+  maxConnectionCount?: number;
+  /** With `ts`, the account offers raw MPEG-TS and no HLS. */
+  liveExtension?: 'm3u8' | 'ts';
+};
 
 export const DEMO_ACCOUNT: ProviderAccount = {
   description: 'Demo library',
@@ -20,7 +30,36 @@ export const LARGE_ACCOUNT: ProviderAccount = {
   library: generateLibrary(300_000),
 };
 
-export const DEFAULT_ACCOUNTS = [DEMO_ACCOUNT, LARGE_ACCOUNT];
+export const EXPIRED_ACCOUNT: ProviderAccount = {
+  ...DEMO_ACCOUNT,
+  description: 'Expired subscription',
+  username: 'expired',
+  status: 'Expired',
+  remainingDays: -3,
+};
+
+export const ONE_CONNECTION_ACCOUNT: ProviderAccount = {
+  ...DEMO_ACCOUNT,
+  description: 'One connection, expires in 5 days',
+  username: 'single',
+  remainingDays: 5,
+  maxConnectionCount: 1,
+};
+
+export const RAW_TS_ACCOUNT: ProviderAccount = {
+  ...DEMO_ACCOUNT,
+  description: 'Raw MPEG-TS channels, which need a phone',
+  username: 'rawts',
+  liveExtension: 'ts',
+};
+
+export const DEFAULT_ACCOUNTS = [
+  DEMO_ACCOUNT,
+  LARGE_ACCOUNT,
+  EXPIRED_ACCOUNT,
+  ONE_CONNECTION_ACCOUNT,
+  RAW_TS_ACCOUNT,
+];
 
 /** `login` is a request's query or path parameters. */
 export function findAccount(

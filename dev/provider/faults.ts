@@ -5,6 +5,7 @@ const PARTIAL_BODY = '#EXTM3U\n#EXTINF:-1,First channel\nhttp://127.0.0.1/1.ts\n
 const FAULT_RESPONSES = {
   '403': (response: Response) => response.sendStatus(403),
   '512': (response: Response) => response.status(512).end(),
+  '884': (response: Response) => response.status(884).end(),
   stall: (response: Response) => response.write(PARTIAL_BODY),
   cut: (response: Response) =>
     response

@@ -1,7 +1,6 @@
 import type { ProviderAccount } from './accounts';
+import { formatEpisodeName } from './library';
 import { getArtworkUrl, getStreamUrl } from './urls';
-
-const padNumber = (value: number) => String(value).padStart(2, '0');
 
 /** Yields the header, then one entry at a time, in the dialect of an Xtream `get.php`. */
 export function* formatM3u(origin: string, account: ProviderAccount): Generator<string> {
@@ -31,9 +30,9 @@ export function* formatM3u(origin: string, account: ProviderAccount): Generator<
     yield formatEntry(movie.name, movie, getStreamUrl(origin, account, 'movie', movie.streamId));
   }
   for (const series of account.library.listSeries()) {
-    for (const { streamId, season, number, title } of series.episodes) {
-      const name = `${series.name} S${padNumber(season)}E${padNumber(number)} ${title}`.trim();
-      yield formatEntry(name, series, getStreamUrl(origin, account, 'series', streamId));
+    for (const episode of series.episodes) {
+      const url = getStreamUrl(origin, account, 'series', episode.streamId);
+      yield formatEntry(formatEpisodeName(series, episode), series, url);
     }
   }
 }

@@ -33,3 +33,12 @@ export type ProviderLibrary = {
   listMovies(): Iterable<ProviderMovie>;
   listSeries(): Iterable<ProviderSeries>;
 };
+
+const padNumber = (value: number) => String(value).padStart(2, '0');
+
+export function formatEpisodeName(
+  series: ProviderSeries,
+  { season, number, title }: ProviderEpisode
+): string {
+  return `${series.name} S${padNumber(season)}E${padNumber(number)} ${title}`.trim();
+}

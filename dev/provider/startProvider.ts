@@ -6,8 +6,9 @@ import express from 'express';
 import { DEFAULT_ACCOUNTS, findAccount, type ProviderAccount } from './accounts';
 import { createFaultRouter, type Fault } from './faults';
 import { formatM3u } from './formatM3u';
+import { createPlayerApiRouter } from './playerApi';
 import { sendText } from './sendText';
-import { createStreamRouter } from './streams';
+import { createStreamRouter, type OpenStream } from './streams';
 import { getRequestOrigin } from './urls';
 import { startServer, type ListenOptions, type RunningServer } from '../node/startServer';
 
@@ -17,6 +18,10 @@ export type ProviderState = {
   faults: Fault[];
   /** Fixed response bodies by path. They take precedence over the routes. */
   bodiesByPath: Map<string, string | Buffer>;
+  /** Fixed `player_api.php` bodies by action. The key of the sign-in request is the empty string. */
+  bodiesByAction: Map<string, string>;
+  /** An added entry simulates another device that uses the account. */
+  openStreams: OpenStream[];
   requests: { url: string; userAgent: string | undefined }[];
 };
 
@@ -27,6 +32,8 @@ export async function startProvider(options?: ListenOptions): Promise<Provider> 
     accounts: [...DEFAULT_ACCOUNTS],
     faults: [],
     bodiesByPath: new Map(),
+    bodiesByAction: new Map(),
+    openStreams: [],
     requests: [],
   };
 
@@ -43,15 +50,22 @@ export async function startProvider(options?: ListenOptions): Promise<Provider> 
       if (body === undefined) next();
       else response.end(body);
     })
+    .get('/player_api.php', ({ query }, response, next) => {
+      const body = state.bodiesByAction.get(String(query.action ?? ''));
+      if (body === undefined) next();
+      else response.end(body);
+    })
     .get('/get.php', async (request, response) => {
       const account = findAccount(state.accounts, request.query);
       if (!account) return response.sendStatus(401);
+      if (account.status) return response.sendStatus(403);
       await sendText(
         response.type('audio/x-mpegurl'),
         formatM3u(getRequestOrigin(request), account)
       );
     })
-    .use(createStreamRouter(state.accounts));
+    .use(createPlayerApiRouter(state.accounts, state.openStreams))
+    .use(createStreamRouter(state.accounts, state.openStreams));
 
   return { ...(await startServer(app, options)), ...state };
 }

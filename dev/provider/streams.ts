@@ -1,6 +1,8 @@
+import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { Router } from 'express';
+import { Router, type Response } from 'express';
+import pull from 'lodash/pull';
 
 import { findAccount, type ProviderAccount } from './accounts';
 
@@ -9,24 +11,59 @@ export const MEDIA_DIRECTORY = path.join(__dirname, '../media');
 const SEGMENT_COUNT = 30;
 const SEGMENT_DURATION_SEC = 4;
 const WINDOW_SEGMENT_COUNT = 8;
+const CONNECTION_LIMIT_STATUS = 458;
+
+/** One response that is being sent. */
+export type OpenStream = { username: string; fileName: string };
+
+/** A player sends overlapping range requests for one file. They count as one connection. */
+export function countConnections(openStreams: OpenStream[], account: ProviderAccount): number {
+  const accountStreams = openStreams.filter(({ username }) => username === account.username);
+  return new Set(accountStreams.map(({ fileName }) => fileName)).size;
+}
 
 /** Serves the same live loop for every channel, one film for every movie, and one episode. */
-export function createStreamRouter(accounts: ProviderAccount[]): Router {
+export function createStreamRouter(accounts: ProviderAccount[], openStreams: OpenStream[]): Router {
   const sendOptions = { root: MEDIA_DIRECTORY };
   return Router()
     .get('/segments/:sequence.ts', ({ params }, response) => {
-      response
-        .type('video/mp2t')
-        .sendFile(`live/${Number(params.sequence) % SEGMENT_COUNT}.mpegts`, sendOptions);
+      response.type('video/mp2t').sendFile(getSegmentPath(Number(params.sequence)), sendOptions);
     })
     .get('/:kind/:username/:password/:fileName', ({ params }, response, next) => {
-      if (!findAccount(accounts, params)) response.sendStatus(401);
+      const account = findAccount(accounts, params);
+      if (!account) return response.sendStatus(401);
+      if (account.status) return response.sendStatus(403);
+
+      const stream = { username: account.username, fileName: params.fileName };
+      const connectionCount = countConnections([...openStreams, stream], account);
+      if (connectionCount > (account.maxConnectionCount ?? Infinity))
+        return response.status(CONNECTION_LIMIT_STATUS).end();
+      openStreams.push(stream);
+      response.on('close', () => pull(openStreams, stream));
+
+      if (params.kind === 'live' && params.fileName.endsWith('.ts')) sendRawLiveStream(response);
       else if (params.kind === 'live')
         response.type('application/vnd.apple.mpegurl').send(formatLiveManifest(Date.now()));
       else if (params.kind === 'movie') response.sendFile('film.mp4', sendOptions);
       else if (params.kind === 'series') response.sendFile('episode.mp4', sendOptions);
       else next();
     });
+}
+
+function getSegmentPath(sequence: number): string {
+  return `live/${sequence % SEGMENT_COUNT}.mpegts`;
+}
+
+/** Sends the looped segments as one endless response, at the rate of playback. */
+function sendRawLiveStream(response: Response): void {
+  let sequence = 0;
+  const sendSegment = () =>
+    response.write(readFileSync(path.join(MEDIA_DIRECTORY, getSegmentPath(sequence++))));
+
+  response.type('video/mp2t');
+  while (sequence < WINDOW_SEGMENT_COUNT) sendSegment();
+  const timer = setInterval(sendSegment, SEGMENT_DURATION_SEC * 1000);
+  response.on('close', () => clearInterval(timer));
 }
 
 /** Returns a sliding window over the looped segments, as a live encoder publishes it. */

@@ -1,6 +1,8 @@
 import type { Request } from 'express';
 import type { ContentKind, Credentials } from '~/iptv/types';
 
+import type { ProviderAccount } from './accounts';
+
 /** Returns the origin that the client used, so that a phone gets addresses that it can reach. */
 export function getRequestOrigin(request: Request): string {
   return `http://${request.headers.host}`;
@@ -12,11 +14,11 @@ export function getPlaylistUrl(origin: string, { username, password }: Credentia
 
 export function getStreamUrl(
   origin: string,
-  { username, password }: Credentials,
+  { username, password, liveExtension = 'm3u8' }: ProviderAccount,
   kind: ContentKind,
   streamId: number
 ): string {
-  const extension = kind === 'live' ? 'm3u8' : 'mp4';
+  const extension = kind === 'live' ? liveExtension : 'mp4';
   return `${origin}/${kind}/${encodeURIComponent(username)}/${encodeURIComponent(password)}/${streamId}.${extension}`;
 }
 
