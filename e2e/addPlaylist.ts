@@ -8,6 +8,7 @@ import { getPlaylistUrl } from '../dev/provider/urls';
 export async function addM3uPlaylist(page, account = DEMO_ACCOUNT) {
   await page.goto('/');
   await clickButton(page, 'Add playlist');
+  await page.getByRole('radio', { name: 'M3U link' }).click();
   await page.getByRole('textbox', { name: 'Name', exact: true }).fill('Home');
   await page.getByRole('textbox', { name: 'M3U URL' }).fill(getPlaylistUrl(PROVIDER_URL, account));
   await clickButton(page, 'Save');

@@ -1,8 +1,23 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
 import { pressButton, typeText } from './userActions';
+
+export async function selectPlaylistType(name) {
+  await fireEvent.press(await screen.findByRole('radio', { name }));
+}
 
 export async function submitM3uForm(m3uUrl, name = 'Home') {
   await pressButton('Add playlist');
+  await selectPlaylistType('M3U link');
   await typeText('Name', name);
   await typeText('M3U URL', m3uUrl);
   await pressButton('Save');
+}
+
+export async function fillApiForm(serverUrl, { username, password }, name = 'Home') {
+  await pressButton('Add playlist');
+  await typeText('Name', name);
+  await typeText('Server URL', serverUrl);
+  await typeText('Username', username);
+  await typeText('Password', password);
 }

@@ -27,6 +27,19 @@ export async function addM3uPlaylist(storage, m3uUrl, name = 'Home') {
   return playlistId;
 }
 
+/** Saves and imports an API playlist, and returns its id. */
+export async function addApiPlaylist(storage, serverUrl, { username, password }, name = 'Home') {
+  const playlistId = await savePlaylist(storage, {
+    name,
+    type: 'api',
+    serverUrl,
+    username,
+    password,
+  });
+  await importPlaylist(storage, playlistId);
+  return playlistId;
+}
+
 export async function openScope(storage, playlistId, excludedCategoryIds = []) {
   return { database: await storage.catalogs.getDatabase(playlistId), excludedCategoryIds };
 }

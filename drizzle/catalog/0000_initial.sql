@@ -7,10 +7,16 @@ CREATE TABLE `episodes` (
 	`title` text NOT NULL,
 	`stream_url` text NOT NULL,
 	`duration_sec` integer,
+	`image_url` text,
 	`stream_options` text
 );
 --> statement-breakpoint
 CREATE INDEX `episodes_by_series` ON `episodes` (`series_id`,`season`,`number`);--> statement-breakpoint
+CREATE TABLE `provider_details` (
+	`item_id` text PRIMARY KEY NOT NULL,
+	`details` text
+);
+--> statement-breakpoint
 CREATE TABLE `categories` (
 	`position` integer PRIMARY KEY NOT NULL,
 	`id` text NOT NULL,

@@ -10,4 +10,4 @@ m0001
     }
   }
   
-// SQL digest: 90995909d8c8af9e
+// SQL digest: 9880615e1aa02fb5

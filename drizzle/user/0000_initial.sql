@@ -56,6 +56,9 @@ CREATE TABLE `playlists` (
 	`epg_offset_minutes` integer DEFAULT 0 NOT NULL,
 	`custom_user_agent` text,
 	`working_user_agent` text,
+	`account_expires_at` text,
+	`server_time_zone` text,
+	`server_utc_offset_minutes` integer,
 	`created_at` text NOT NULL
 );
 --> statement-breakpoint

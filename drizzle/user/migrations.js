@@ -10,4 +10,4 @@ import m0000 from './0000_initial.sql';
     }
   }
   
-// SQL digest: 0bc25ffaf2682a82
+// SQL digest: 0e51ff7495330713

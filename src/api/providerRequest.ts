@@ -13,7 +13,7 @@ export type ProviderResponse<Result> = {
 };
 
 /**
- * Calls `sendRequest`, and once more with the alternate user-agent after status 403 or 512.
+ * Calls `sendRequest`, and once more with the alternate user-agent after a refusal.
  * `sendRequest` reports a status by throwing `HttpStatusError`. Rejects with `ImportError` only.
  */
 export async function requestFromProvider<Result>(
@@ -26,9 +26,7 @@ export async function requestFromProvider<Result>(
   });
   try {
     return await sendAs(userAgent).catch((error: unknown) => {
-      const isRefused =
-        error instanceof HttpStatusError && USER_AGENT_REFUSAL_STATUSES.includes(error.status);
-      if (!isRefused) throw error;
+      if (!isUserAgentRefusal(error)) throw error;
       return sendAs(getAlternateUserAgent(userAgent));
     });
   } catch (error) {
@@ -37,4 +35,10 @@ export async function requestFromProvider<Result>(
       httpStatus: error.status,
     });
   }
+}
+
+function isUserAgentRefusal(error: unknown): boolean {
+  if (error instanceof HttpStatusError) return USER_AGENT_REFUSAL_STATUSES.includes(error.status);
+  // Some filters answer with status 200 and an empty body, a web page or the word "Blocked".
+  return error instanceof ImportError && error.code === 'invalid-format';
 }

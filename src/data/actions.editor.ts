@@ -1,11 +1,22 @@
-import { useMutation, useQueryClient, type UseMutationResult } from '@tanstack/react-query';
+import {
+  useMutation,
+  useQueryClient,
+  type QueryClient,
+  type UseMutationResult,
+} from '@tanstack/react-query';
 
-import { savePlaylist } from '~/importer/savePlaylist';
+import { savePlaylist, switchToProviderApi } from '~/importer/savePlaylist';
 import type { PlaylistForm } from '~/iptv/playlistForm';
 
 import { reloadQueries } from './queryClient';
 import { queryKeys } from './queryKeys';
 import { useStorage } from './useStorage';
+
+async function reloadEditedQueries(queryClient: QueryClient, playlistId: string): Promise<void> {
+  await reloadQueries(queryClient, queryKeys.playlists);
+  await reloadQueries(queryClient, queryKeys.getAreaKey(playlistId, 'secrets'));
+  await reloadQueries(queryClient, queryKeys.getAreaKey(playlistId, 'epg'));
+}
 
 /** Resolves to the playlist's id. */
 export function useSavePlaylist(
@@ -16,9 +27,20 @@ export function useSavePlaylist(
   return useMutation({
     async mutationFn(form) {
       const playlistId = await savePlaylist(storage, form, editedPlaylistId);
-      await reloadQueries(queryClient, queryKeys.playlists);
-      await reloadQueries(queryClient, queryKeys.getAreaKey(playlistId, 'secrets'));
+      await reloadEditedQueries(queryClient, playlistId);
       return playlistId;
+    },
+  });
+}
+
+/** Takes the id of a playlist for which `canUseProviderApi` is true. It starts no import. */
+export function useSwitchToProviderApi(): UseMutationResult<void, Error, string> {
+  const queryClient = useQueryClient();
+  const storage = useStorage();
+  return useMutation({
+    async mutationFn(playlistId) {
+      await switchToProviderApi(storage, playlistId);
+      await reloadEditedQueries(queryClient, playlistId);
     },
   });
 }

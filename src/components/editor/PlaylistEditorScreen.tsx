@@ -1,7 +1,11 @@
 import { usePlaylist, usePlaylistSecrets } from '~/data/query.playlists';
+import type { Playlist } from '~/db/user/playlists';
 import { useTranslator } from '~/i18n/useTranslator';
+import { getFormValues } from '~/importer/savePlaylist';
+import { EMPTY_FORM_VALUES } from '~/iptv/playlistForm';
 
 import { PlaylistForm } from './PlaylistForm';
+import { ReadError } from '../common/ReadError';
 import { Screen } from '../common/Screen';
 import { RowSkeleton } from '../common/Skeleton';
 import { TitleBar } from '../common/TitleBar';
@@ -10,23 +14,31 @@ import { TitleBar } from '../common/TitleBar';
 export function PlaylistEditorScreen({ playlistId }: { playlistId?: string }) {
   const { t } = useTranslator();
   const playlist = usePlaylist(playlistId);
-  const secrets = usePlaylistSecrets(playlistId);
 
+  if (!playlist) {
+    return (
+      <Screen isModal>
+        <TitleBar leading="close" title={t('editor.newTitle')} />
+        <PlaylistForm defaultValues={EMPTY_FORM_VALUES} />
+      </Screen>
+    );
+  }
   return (
     <Screen isModal>
-      <TitleBar leading="close" title={t(playlist ? 'editor.editTitle' : 'editor.newTitle')} />
-      {secrets.isPending ? (
-        <RowSkeleton />
-      ) : (
-        <PlaylistForm
-          editedPlaylistId={playlist?.id}
-          defaultValues={{
-            name: playlist?.name ?? '',
-            type: 'm3u',
-            m3uUrl: secrets.data?.m3uUrl ?? '',
-          }}
-        />
-      )}
+      <TitleBar leading="close" title={t('editor.editTitle')} />
+      <StoredPlaylistForm playlist={playlist} />
     </Screen>
+  );
+}
+
+function StoredPlaylistForm({ playlist }: { playlist: Playlist }) {
+  const { data: secrets, isError, refetch } = usePlaylistSecrets(playlist.id);
+  if (secrets === undefined) return isError ? <ReadError onRetry={refetch} /> : <RowSkeleton />;
+  return (
+    <PlaylistForm
+      editedPlaylistId={playlist.id}
+      defaultValues={getFormValues(playlist, secrets)}
+      areSecretsMissing={secrets === null}
+    />
   );
 }

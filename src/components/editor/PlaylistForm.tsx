@@ -1,7 +1,8 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { router } from 'expo-router';
-import { useForm, useWatch } from 'react-hook-form';
+import { useState } from 'react';
+import { FormProvider, useForm, useWatch, type FieldErrors } from 'react-hook-form';
 
 import { useSavePlaylist } from '~/data/actions.editor';
 import { usePlaylists } from '~/data/query.playlists';
@@ -9,79 +10,105 @@ import { useTranslator } from '~/i18n/useTranslator';
 import {
   createPlaylistFormSchema,
   MAX_PLAYLIST_NAME_LENGTH,
-  type PlaylistForm as FormValues,
+  type PlaylistFormValues,
 } from '~/iptv/playlistForm';
 
+import { AdvancedSection } from './AdvancedSection';
 import { EditorField } from './EditorField';
+import { LinkField } from './LinkField';
+import { LoginFields } from './LoginFields';
 import { AppText } from '../common/AppText';
 import { InlineError, InlineNote } from '../common/InlineMessage';
 import { PillButton } from '../common/PillButton';
 import { ScreenFooter } from '../common/ScreenFooter';
 import { ScrollBody } from '../common/ScrollBody';
+import { SegmentPicker } from '../common/SegmentPicker';
 import { useDiscardConfirmation } from '../common/useDiscardConfirmation';
 import { getLoadingHref } from '../navigation/hrefs';
 
-type Props = { editedPlaylistId: string | undefined; defaultValues: FormValues };
+type Props = {
+  defaultValues: PlaylistFormValues;
+  editedPlaylistId?: string;
+  areSecretsMissing?: boolean;
+};
 
-export function PlaylistForm({ editedPlaylistId, defaultValues }: Props) {
+export function PlaylistForm({ defaultValues, editedPlaylistId, areSecretsMissing }: Props) {
   const { t } = useTranslator();
   const takenNames = usePlaylists()
     .filter(({ id }) => id !== editedPlaylistId)
     .map(({ name }) => name);
-  const {
-    control,
-    handleSubmit,
-    setFocus,
-    formState: { isDirty },
-  } = useForm({ defaultValues, resolver: zodResolver(createPlaylistFormSchema(takenNames)) });
-  const name = useWatch({ control, name: 'name' });
+  const form = useForm({
+    defaultValues,
+    resolver: zodResolver(createPlaylistFormSchema(takenNames)),
+  });
+  const [type, name] = useWatch({ control: form.control, name: ['type', 'name'] });
+  const [isAdvancedExpanded, setIsAdvancedExpanded] = useState(
+    Boolean(defaultValues.userAgent || defaultValues.epgUrl || defaultValues.epgOffsetMinutes)
+  );
   const { mutate: savePlaylist, isPending, isSuccess, isError } = useSavePlaylist(editedPlaylistId);
-
-  const allowRemoval = useDiscardConfirmation(isDirty);
+  const isSaving = form.formState.isSubmitting || isPending || isSuccess;
+  const allowRemoval = useDiscardConfirmation(form.formState.isDirty);
 
   function openLoading(playlistId: string): void {
     allowRemoval();
     router.replace(getLoadingHref(playlistId));
   }
 
-  const submitForm = handleSubmit(
-    (form) => savePlaylist(form, { onSuccess: openLoading }),
-    () => notificationAsync(NotificationFeedbackType.Error)
-  );
+  function revealErrors(errors: FieldErrors<PlaylistFormValues>): void {
+    void notificationAsync(NotificationFeedbackType.Error);
+    if (errors.userAgent || errors.epgUrl) setIsAdvancedExpanded(true);
+  }
+
+  function submitForm(): void {
+    // The keyboard's Go key stays enabled while the Save button is busy.
+    if (isSaving) return;
+    void form.handleSubmit(
+      (validForm) => savePlaylist(validForm, { onSuccess: openLoading }),
+      revealErrors
+    )();
+  }
 
   return (
-    <>
+    <FormProvider {...form}>
       <ScrollBody>
+        {areSecretsMissing && <InlineNote icon="key" message={t('editor.secretsMissing')} />}
+        <SegmentPicker
+          label={t('editor.type')}
+          options={[
+            { value: 'api', label: t('editor.api') },
+            { value: 'm3u', label: t('editor.m3u') },
+          ]}
+          value={type}
+          onChange={(newType) => form.setValue('type', newType)}
+        />
         <EditorField
-          control={control}
           name="name"
           label={t('editor.name')}
           placeholder={t('editor.namePlaceholder')}
           autoCapitalize="sentences"
           returnKeyType="next"
           submitBehavior="submit"
-          onSubmitEditing={() => setFocus('m3uUrl')}
+          onSubmitEditing={() => form.setFocus(type === 'api' ? 'serverUrl' : 'm3uUrl')}
           accessory={
             <AppText
               variant="caption"
               color="textMuted">{`${[...name.trim()].length}/${MAX_PLAYLIST_NAME_LENGTH}`}</AppText>
           }
         />
-        <EditorField
-          control={control}
-          name="m3uUrl"
-          label={t('editor.m3uUrl')}
-          placeholder="http://"
-          inputMode="url"
-          returnKeyType="go"
-          onSubmitEditing={() => submitForm()}
+        {type === 'api' ? (
+          <LoginFields onSubmit={submitForm} />
+        ) : (
+          <LinkField onSubmit={submitForm} />
+        )}
+        <AdvancedSection
+          isExpanded={isAdvancedExpanded}
+          onToggle={() => setIsAdvancedExpanded(!isAdvancedExpanded)}
         />
-        <InlineNote icon="lock-closed" message={t('editor.linkNote')} />
       </ScrollBody>
       <ScreenFooter>
         {isError && <InlineError message={t('editor.saveFailed')} />}
-        <PillButton label={t('common.save')} isBusy={isPending || isSuccess} onPress={submitForm} />
+        <PillButton label={t('common.save')} isBusy={isSaving} onPress={submitForm} />
       </ScreenFooter>
-    </>
+    </FormProvider>
   );
 }

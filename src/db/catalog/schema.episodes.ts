@@ -13,6 +13,8 @@ export const episodes = sqliteTable(
     title: text().notNull(),
     streamUrl: text().notNull(),
     durationSec: integer(),
+    /** A still, with the password masked. Only the provider API has these. */
+    imageUrl: text(),
     streamOptions: text({ mode: 'json' }).$type<StreamOptions>(),
   },
   (table) => [index('episodes_by_series').on(table.seriesId, table.season, table.number)]

@@ -27,5 +27,11 @@ export const playlists = sqliteTable('playlists', {
   customUserAgent: text(),
   /** The user-agent that the provider accepted last. */
   workingUserAgent: text(),
+  /** Null for an M3U playlist, and for an account that does not expire. */
+  accountExpiresAt: text(),
+  /** The zone of catch-up times, as the provider names it. */
+  serverTimeZone: text(),
+  /** The offset at the last sign-in, for a `serverTimeZone` that is absent or unknown. */
+  serverUtcOffsetMinutes: integer(),
   createdAt: text().notNull(),
 });

@@ -1,0 +1,97 @@
+import { AxiosError, create as createAxios, isAxiosError } from 'axios';
+
+import type { ProviderInfo } from '~/db/catalog/providerDetails';
+import { createPasswordMasker } from '~/iptv/credentials';
+import { assertAccountActive, parseAccount, type XtreamAccount } from '~/iptv/xtream/account';
+import { parseDetails, type ProviderDetails } from '~/iptv/xtream/details';
+import { parseEpisodes } from '~/iptv/xtream/episodes';
+import { parseJson, readObject } from '~/iptv/xtream/fields';
+import { parseShortEpg, type ShortEpgEntry } from '~/iptv/xtream/shortEpg';
+import { getApiUrl, type XtreamLogin } from '~/iptv/xtream/urls';
+import { HttpStatusError, ImportError, throwIfCancelled } from '~/utils/errors';
+
+import { PROVIDER_TIMEOUT_MS, requestFromProvider } from './providerRequest';
+
+/**
+ * The calls that have a small response. The importer downloads the lists to files instead.
+ * Every method rejects with `ImportError`.
+ */
+export type XtreamClient = {
+  getAccount(): Promise<XtreamAccount>;
+  getMovieDetails(streamId: string): Promise<ProviderDetails | null>;
+  getSeriesInfo(providerSeriesId: string): Promise<ProviderInfo>;
+  getShortEpg(streamId: string, limit: number): Promise<ShortEpgEntry[]>;
+};
+
+export type XtreamClientOptions = {
+  login: XtreamLogin;
+  userAgent: string;
+  /** Called when the provider refused `userAgent` and accepted the alternate one. */
+  onUserAgentChange: (userAgent: string) => void | Promise<void>;
+  timeoutMs?: number;
+  signal?: AbortSignal;
+};
+
+export function createXtreamClient({
+  login,
+  userAgent,
+  onUserAgentChange,
+  timeoutMs = PROVIDER_TIMEOUT_MS,
+  signal,
+}: XtreamClientOptions): XtreamClient {
+  const http = createAxios({
+    timeout: timeoutMs,
+    responseType: 'text',
+    transitional: { clarifyTimeoutError: true },
+  });
+
+  async function fetchJson(url: string, requestUserAgent: string): Promise<unknown> {
+    const { data } = await http
+      .get<string>(url, { headers: { 'User-Agent': requestUserAgent }, signal })
+      .catch((error: unknown) => {
+        throwIfCancelled(signal);
+        if (!isAxiosError(error)) throw error;
+        if (error.code === AxiosError.ETIMEDOUT)
+          throw new ImportError('timeout', `No response within timeoutMs=${timeoutMs}`);
+        // A body that is cut off also has a response, with status 200.
+        const status = error.response?.status ?? 0;
+        throw status >= 300 ? new HttpStatusError(status) : error;
+      });
+    // `trim` also removes a byte order mark.
+    const json = parseJson(data.trim());
+    if (json === undefined) throw new ImportError('invalid-format', 'Response is not JSON');
+    return json;
+  }
+
+  async function sendRequest(parameters?: Record<string, string | number>): Promise<unknown> {
+    const response = await requestFromProvider(userAgent, (requestUserAgent) =>
+      fetchJson(getApiUrl(login, parameters), requestUserAgent)
+    );
+    if (response.userAgent !== userAgent) await onUserAgentChange(response.userAgent);
+    return response.result;
+  }
+
+  async function sendAction(action: string, parameters: Record<string, string | number>) {
+    const response = await sendRequest({ action, ...parameters });
+    // A panel answers any action of an unusable account with the sign-in response.
+    if ('user_info' in readObject(response)) assertAccountActive(parseAccount(response));
+    return response;
+  }
+
+  return {
+    getAccount: async () => parseAccount(await sendRequest()),
+    async getMovieDetails(streamId) {
+      const response = await sendAction('get_vod_info', { vod_id: streamId });
+      return parseDetails(response, createPasswordMasker(login));
+    },
+    async getSeriesInfo(providerSeriesId) {
+      const response = await sendAction('get_series_info', { series_id: providerSeriesId });
+      return {
+        details: parseDetails(response, createPasswordMasker(login)),
+        episodes: parseEpisodes(response, login),
+      };
+    },
+    getShortEpg: async (streamId, limit) =>
+      parseShortEpg(await sendAction('get_short_epg', { stream_id: streamId, limit })),
+  };
+}

@@ -1,0 +1,92 @@
+import { getPlaylistLogin } from '~/api/xtreamAccount';
+import { createXtreamClient } from '~/api/xtreamClient';
+import { assertWithinLimit } from '~/iptv/limits';
+import { CONTENT_KINDS, type ContentKind } from '~/iptv/types';
+import { getUserAgent } from '~/iptv/userAgents';
+import { assertAccountActive } from '~/iptv/xtream/account';
+import { createCategoryIndex } from '~/iptv/xtream/categories';
+import { createItemMapper } from '~/iptv/xtream/itemMapper';
+import { createListParser } from '~/iptv/xtream/listParser';
+import { getApiUrl, getMaskedGuideUrl } from '~/iptv/xtream/urls';
+import { decodeChunks } from '~/utils/decodeChunks';
+
+import type { CatalogSourceContext, CatalogSourceResult } from './catalogSource';
+import { withDownloadedFile } from './download';
+
+const LIST_ACTIONS: Record<ContentKind, { categories: string; items: string }> = {
+  live: { categories: 'get_live_categories', items: 'get_live_streams' },
+  movie: { categories: 'get_vod_categories', items: 'get_vod_streams' },
+  series: { categories: 'get_series_categories', items: 'get_series' },
+};
+
+/** Signs in, then reads the categories and items of each kind. Episodes are fetched on demand. */
+export async function readXtreamSource(
+  context: CatalogSourceContext
+): Promise<CatalogSourceResult> {
+  const { files, playlist, writer, limits, timeoutMs, signal } = context;
+  const login = getPlaylistLogin(playlist, context.secrets);
+  let userAgent = getUserAgent(playlist);
+  let receivedBytes = 0;
+  let entryCount = 0;
+  let skippedCount = 0;
+
+  async function readList(action: string, onRow: (row: unknown) => void): Promise<void> {
+    const previousBytes = receivedBytes;
+    const onProgress = (listBytes: number) => {
+      receivedBytes = previousBytes + listBytes;
+      context.onDownloadProgress(receivedBytes);
+    };
+    const url = getApiUrl(login, { action });
+    const download = { url, userAgent, limits, timeoutMs, signal, onProgress };
+    await withDownloadedFile(files, download, async (file) => {
+      userAgent = file.userAgent;
+      const parser = createListParser(limits, onRow);
+      for await (const text of decodeChunks(files.readChunks(file.location))) {
+        parser.write(text);
+        await context.onChunkProcessed();
+      }
+      parser.end();
+    });
+  }
+
+  const account = await createXtreamClient({
+    login,
+    userAgent,
+    onUserAgentChange(acceptedUserAgent) {
+      userAgent = acceptedUserAgent;
+    },
+    timeoutMs,
+    signal,
+  }).getAccount();
+  assertAccountActive(account);
+
+  for (const kind of CONTENT_KINDS) {
+    const categoryIndex = createCategoryIndex(kind);
+    let categoryCount = 0;
+    await readList(LIST_ACTIONS[kind].categories, (row) => {
+      assertWithinLimit(limits, 'maxEntryCount', ++categoryCount);
+      const category = categoryIndex.addCategoryRow(row);
+      if (category) writer.addCategory(category);
+    });
+
+    const { liveExtension } = account;
+    const mapRow = createItemMapper({ kind, login, liveExtension, categoryIndex });
+    await readList(LIST_ACTIONS[kind].items, (row) => {
+      assertWithinLimit(limits, 'maxEntryCount', ++entryCount);
+      const item = mapRow(row);
+      if (item) writer.addEntry({ item });
+      else skippedCount++;
+    });
+  }
+
+  writer.addGuideUrl(getMaskedGuideUrl(login));
+  return {
+    skippedCount,
+    playlistChanges: {
+      workingUserAgent: userAgent,
+      accountExpiresAt: account.expiresAt,
+      serverTimeZone: account.serverTimeZone,
+      serverUtcOffsetMinutes: account.serverUtcOffsetMinutes,
+    },
+  };
+}
