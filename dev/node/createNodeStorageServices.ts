@@ -1,3 +1,4 @@
+import { createIndexedSecretStore } from '~/db/user/secretIndex';
 import type { SecretStore } from '~/services/secrets';
 import type { StorageServices } from '~/services/services';
 
@@ -17,6 +18,6 @@ export function createNodeStorageServices(dataDirectory: string): StorageService
   return {
     sql: createNodeSqlService(dataDirectory),
     files: createNodeFileService(dataDirectory),
-    secrets: createMemorySecretStore(),
+    secrets: createIndexedSecretStore(createMemorySecretStore()),
   };
 }

@@ -1,3 +1,4 @@
+import { createIndexedSecretStore } from '~/db/user/secretIndex';
 import { READ_CHUNK_BYTES, type FileLocation, type FileService } from '~/services/files';
 import type { SecretStore } from '~/services/secrets';
 import type { StorageServices } from '~/services/services';
@@ -41,7 +42,7 @@ export function createPreviewStorageServices(): StorageServices {
   return {
     sql: createSqlService(sendRequest),
     files: createFileService(sendRequest, baseUrl),
-    secrets: localStorageSecretStore,
+    secrets: createIndexedSecretStore(localStorageSecretStore),
   };
 }
 

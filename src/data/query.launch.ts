@@ -1,8 +1,10 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { openStorage, type Storage } from '~/db/storage';
+import { deleteStaleSecrets } from '~/db/user/secretIndex';
 import { recoverStorage } from '~/importer/recoverStorage';
 
+import { getNeedsNewPinQuery } from './query.parental';
 import { getPlaylistsQuery } from './query.playlists';
 import { queryKeys } from './queryKeys';
 import { useServices } from './useServices';
@@ -14,9 +16,12 @@ export function useLaunch(): UseQueryResult<Storage> {
     queryKey: queryKeys.launch,
     structuralSharing: false,
     async queryFn({ client }) {
+      await deleteStaleSecrets(services);
       const storage = await openStorage(services);
       await recoverStorage(storage);
       await client.fetchQuery(getPlaylistsQuery(storage));
+      // A prefetch never rejects, so a secure-store failure does not block the launch.
+      await client.prefetchQuery(getNeedsNewPinQuery(storage));
       return storage;
     },
   });

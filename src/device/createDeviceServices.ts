@@ -1,3 +1,4 @@
+import { createIndexedSecretStore } from '~/db/user/secretIndex';
 import type { Services } from '~/services/services';
 
 import { createDeviceConnectivity } from './createDeviceConnectivity';
@@ -11,7 +12,7 @@ export function createDeviceServices(): Services {
   return {
     sql: deviceSqlService,
     files: deviceFileService,
-    secrets: deviceSecretStore,
+    secrets: createIndexedSecretStore(deviceSecretStore),
     crypto: deviceCryptoService,
     connectivity: createDeviceConnectivity(),
     dialogs: deviceDialogService,

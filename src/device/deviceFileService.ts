@@ -44,11 +44,14 @@ async function downloadFile({
   }
 }
 
-async function* readChunks(location: FileLocation): AsyncGenerator<Uint8Array> {
+async function* readChunks(
+  location: FileLocation,
+  chunkBytes = READ_CHUNK_BYTES
+): AsyncGenerator<Uint8Array> {
   const handle = getFile(location).open(FileMode.ReadOnly);
   try {
     for (;;) {
-      const chunk = await handle.readBytes(READ_CHUNK_BYTES);
+      const chunk = await handle.readBytes(chunkBytes);
       if (chunk.length === 0) return;
       yield chunk;
     }
