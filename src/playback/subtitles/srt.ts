@@ -1,0 +1,28 @@
+const TIMESTAMP = String.raw`\d{1,2}:\d{2}:\d{2}[,.]\d{1,3}`;
+const CUE_TIMING_PATTERN = new RegExp(`^[ \t]*(${TIMESTAMP})[ \t]*-->[ \t]*(${TIMESTAMP})`, 'gm');
+
+export function hasSrtCues(srtText: string): boolean {
+  return srtText.search(CUE_TIMING_PATTERN) !== -1;
+}
+
+/** Moves every cue of a SubRip file by `offsetMs`. A time that would be negative becomes 0. */
+export function shiftSrt(srtText: string, offsetMs: number): string {
+  const shiftTimestamp = (timestamp: string) =>
+    formatSrtTimestamp(Math.max(0, parseTimestampMs(timestamp) + offsetMs));
+  return srtText.replace(
+    CUE_TIMING_PATTERN,
+    (_, start: string, end: string) => `${shiftTimestamp(start)} --> ${shiftTimestamp(end)}`
+  );
+}
+
+/** Formats a time below 24 hours as `01:02:03,450`. */
+export function formatSrtTimestamp(timeMs: number): string {
+  return new Date(timeMs).toISOString().slice(11, 23).replace('.', ',');
+}
+
+function parseTimestampMs(timestamp: string): number {
+  const [hours = 0, minutes = 0, seconds = 0, milliseconds = 0] = timestamp
+    .split(/[:,.]/)
+    .map(Number);
+  return ((hours * 60 + minutes) * 60 + seconds) * 1000 + milliseconds;
+}
