@@ -62,4 +62,27 @@ CREATE TABLE `playlists` (
 	`created_at` text NOT NULL
 );
 --> statement-breakpoint
-CREATE UNIQUE INDEX `playlists_name_unique` ON `playlists` (`name`);
+CREATE UNIQUE INDEX `playlists_name_unique` ON `playlists` (`name`);--> statement-breakpoint
+CREATE TABLE `subtitle_files` (
+	`playlist_id` text NOT NULL,
+	`item_type` text NOT NULL,
+	`item_id` text NOT NULL,
+	`file_id` integer NOT NULL,
+	`release_name` text NOT NULL,
+	`base_name` text NOT NULL,
+	`offset_ms` integer NOT NULL,
+	`is_applied` integer NOT NULL,
+	PRIMARY KEY(`playlist_id`, `item_type`, `item_id`, `file_id`),
+	FOREIGN KEY (`playlist_id`) REFERENCES `playlists`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE TABLE `subtitle_quota` (
+	`date` text PRIMARY KEY NOT NULL,
+	`used` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `subtitle_quota_reports` (
+	`signed_in` integer PRIMARY KEY NOT NULL,
+	`remaining` integer NOT NULL,
+	`reset_at` text NOT NULL
+);

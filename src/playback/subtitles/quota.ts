@@ -1,0 +1,42 @@
+import dayjs from 'dayjs';
+import clamp from 'lodash/clamp';
+
+import type { Storage } from '~/db/storage';
+import { readSubtitleAccount } from '~/db/user/subtitleAccount';
+import { findQuotaReport, getUsedDownloadCount } from '~/db/user/subtitleQuota';
+
+export const SIGNED_OUT_DAILY_LIMIT = 5;
+export const SIGNED_IN_DAILY_LIMIT = 200;
+
+export type SubtitleQuota = {
+  /** Null while signed out. */
+  username: string | null;
+  limit: number;
+  remaining: number;
+  /** Set while the service's own count is used up. The app's count resets at local midnight. */
+  serviceResetAt: string | null;
+};
+
+export function getQuotaDate(now: Date): string {
+  return dayjs(now).format('YYYY-MM-DD');
+}
+
+/** Where the app's count and the service's differ, the lower figure applies. */
+export async function readSubtitleQuota(
+  { userDatabase, secrets }: Storage,
+  now = new Date()
+): Promise<SubtitleQuota> {
+  const account = await readSubtitleAccount(secrets);
+  const usedCount = await getUsedDownloadCount(userDatabase, getQuotaDate(now));
+  const lastReport = await findQuotaReport(userDatabase, account !== null);
+  const report = lastReport && now < new Date(lastReport.resetAt) ? lastReport : null;
+
+  const localLimit = account ? SIGNED_IN_DAILY_LIMIT : SIGNED_OUT_DAILY_LIMIT;
+  const limit = Math.min(localLimit, account?.session.allowedDownloads ?? localLimit);
+  return {
+    username: account?.login.username ?? null,
+    limit,
+    remaining: clamp(Math.min(localLimit - usedCount, report?.remaining ?? limit), 0, limit),
+    serviceResetAt: report && report.remaining <= 0 ? report.resetAt : null,
+  };
+}

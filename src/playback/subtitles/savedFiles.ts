@@ -1,0 +1,111 @@
+import uuid from 'react-native-uuid';
+
+import type { Storage } from '~/db/storage';
+import {
+  listSubtitleFiles,
+  updateSubtitleOffset,
+  upsertSubtitleFile,
+  type SubtitledItem,
+  type SubtitleFile,
+} from '~/db/user/subtitleFiles';
+import type { FileLocation, FileService } from '~/services/files';
+import { SubtitleError, type SubtitleLink } from '~/services/subtitles';
+import { decodeChunks } from '~/utils/decodeChunks';
+
+import { hasSrtCues, shiftSrt } from './srt';
+
+export type SubtitleChoice = Pick<SubtitleFile, 'fileId' | 'releaseName'>;
+
+const DOWNLOAD_TIMEOUT_MS = 30_000;
+const MAX_FILE_BYTES = 5 * 1024 * 1024;
+
+/** Returns the download itself for an `offsetMs` of 0, and its shifted copy otherwise. */
+export function getSubtitleLocation({
+  baseName,
+  offsetMs,
+}: Pick<SubtitleFile, 'baseName' | 'offsetMs'>): FileLocation {
+  return { directory: 'subtitles', name: `${baseName}_${offsetMs}.srt` };
+}
+
+/** Omits a row whose file is gone, so that the viewer can download it again. */
+export async function listSavedSubtitles(
+  { userDatabase, files }: Storage,
+  item: SubtitledItem
+): Promise<SubtitleFile[]> {
+  const rows = await listSubtitleFiles(userDatabase, item);
+  if (rows.length === 0) return [];
+  const fileNames = await files.listFileNames('subtitles');
+  return rows.filter((row) => fileNames.includes(getSubtitleLocation(row).name));
+}
+
+export async function downloadSubtitle(
+  { userDatabase, files }: Storage,
+  subtitle: SubtitledItem & SubtitleChoice,
+  link: SubtitleLink
+): Promise<void> {
+  // Deleting a playlist deletes the files whose names start with its id.
+  const baseName = `${subtitle.playlistId}-${uuid.v4()}`;
+  const file: SubtitleFile = { ...subtitle, baseName, offsetMs: 0, isApplied: false };
+  const location = getSubtitleLocation(file);
+  try {
+    await fetchLink(files, link, location);
+    if (!hasSrtCues(await readText(files, location)))
+      throw new SubtitleError('invalid-file', `The file of fileId=${file.fileId} has no cue`);
+    await upsertSubtitleFile(userDatabase, file);
+  } catch (error) {
+    await files.deleteFile(location);
+    throw error;
+  }
+}
+
+/** The VLC library has no delay property, so the engine loads a copy with shifted times. */
+export async function shiftAppliedSubtitle(
+  storage: Storage,
+  item: SubtitledItem,
+  stepMs: number
+): Promise<void> {
+  const { userDatabase, files } = storage;
+  const file = (await listSavedSubtitles(storage, item)).find(({ isApplied }) => isApplied);
+  if (!file) return;
+
+  const shiftedFile = { ...file, offsetMs: file.offsetMs + stepMs };
+  if (shiftedFile.offsetMs !== 0) {
+    const originalText = await readText(files, getSubtitleLocation({ ...file, offsetMs: 0 }));
+    const shiftedText = shiftSrt(originalText, shiftedFile.offsetMs);
+    await files.writeText(getSubtitleLocation(shiftedFile), shiftedText);
+  }
+  await updateSubtitleOffset(userDatabase, shiftedFile);
+  if (file.offsetMs !== 0) await files.deleteFile(getSubtitleLocation(file));
+}
+
+async function fetchLink(
+  files: FileService,
+  { url, headers }: SubtitleLink,
+  destination: FileLocation
+): Promise<void> {
+  const controller = new AbortController();
+  const timer = setTimeout(() => controller.abort(), DOWNLOAD_TIMEOUT_MS);
+  let isTooLarge = false;
+
+  function handleProgress(receivedBytes: number): void {
+    isTooLarge = receivedBytes > MAX_FILE_BYTES;
+    if (isTooLarge) controller.abort();
+  }
+
+  try {
+    const { signal } = controller;
+    await files.downloadFile({ url, headers, destination, signal, onProgress: handleProgress });
+  } catch {
+    throw isTooLarge
+      ? new SubtitleError('invalid-file', `The file exceeds MAX_FILE_BYTES=${MAX_FILE_BYTES}`)
+      : new SubtitleError('unreachable', 'The download of link.url failed');
+  } finally {
+    clearTimeout(timer);
+  }
+}
+
+async function readText(files: FileService, location: FileLocation): Promise<string> {
+  let text = '';
+  for await (const part of decodeChunks(files.readChunks(location))) text += part;
+  return text;
+}
