@@ -1,4 +1,5 @@
 import { spawn } from 'node:child_process';
+import { existsSync } from 'node:fs';
 import { networkInterfaces } from 'node:os';
 import path from 'node:path';
 
@@ -7,6 +8,7 @@ import { startStorageServer } from './preview/startStorageServer';
 import { DEFAULT_ACCOUNTS } from './provider/accounts';
 import { startProvider } from './provider/startProvider';
 import { getPlaylistUrl } from './provider/urls';
+import { startTmdbServer } from './tmdb/startTmdbServer';
 
 const ALL_INTERFACES = '0.0.0.0';
 
@@ -41,6 +43,10 @@ function printAddresses(): void {
 }
 
 function startMetro(): void {
+  // Expo would look for .env in dev/, the project that it serves.
+  const envPath = path.join(__dirname, '../.env');
+  if (existsSync(envPath)) process.loadEnvFile(envPath);
+
   const expoArguments = ['start', 'dev', '--dev-client', '--port', String(PORTS.metro)];
   const metro = spawn(process.execPath, [require.resolve('expo/bin/cli'), ...expoArguments], {
     cwd: path.dirname(__dirname),
@@ -59,6 +65,7 @@ function startMetro(): void {
 
 async function main(): Promise<void> {
   await startProvider({ port: PORTS.provider, host: ALL_INTERFACES });
+  await startTmdbServer({ port: PORTS.tmdb, host: ALL_INTERFACES });
   await startStorageServer({
     port: PORTS.previewStorage,
     allowedOrigins: [`http://localhost:${PORTS.metro}`, `http://127.0.0.1:${PORTS.metro}`],

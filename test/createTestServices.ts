@@ -2,6 +2,7 @@ import { createHash, randomUUID } from 'node:crypto';
 
 import { createFakeConnectivity } from './fakes/createFakeConnectivity';
 import { createFakePlayer } from './fakes/createFakePlayer';
+import { createFakeTmdb } from './fakes/createFakeTmdb';
 import { createDataDirectory } from './testStorage';
 import { createNodeStorageServices } from '../dev/node/createNodeStorageServices';
 
@@ -15,5 +16,6 @@ export function createTestServices(dataDirectory = createDataDirectory()) {
     connectivity: createFakeConnectivity(),
     dialogs: { requestConfirmation: jest.fn(async () => true), setSystemTheme: jest.fn() },
     player: createFakePlayer(),
+    tmdb: createFakeTmdb(),
   };
 }

@@ -4,7 +4,9 @@ import type { CryptoService } from '~/services/secrets';
 import type { Services } from '~/services/services';
 
 import { createPreviewStorageServices } from './createPreviewStorageServices';
+import { PORTS } from '../ports';
 import { previewPlayerService } from './player/previewPlayerService';
+import { createStandInTmdbClient } from '../tmdb/createStandInTmdbClient';
 
 const ONLINE_STATE = { isConnected: true, isMetered: false };
 const OFFLINE_STATE = { isConnected: false, isMetered: false };
@@ -43,5 +45,6 @@ export function createPreviewServices(): Services {
     connectivity: browserConnectivity,
     dialogs: browserDialogs,
     player: previewPlayerService,
+    tmdb: createStandInTmdbClient(`http://localhost:${PORTS.tmdb}`),
   };
 }

@@ -1,3 +1,4 @@
+import { createTmdbClient } from '~/api/tmdbClient';
 import { createIndexedSecretStore } from '~/db/user/secretIndex';
 import type { Services } from '~/services/services';
 
@@ -9,6 +10,7 @@ import { deviceSqlService } from './deviceSqlService';
 import { devicePlayerService } from './player/devicePlayerService';
 
 export function createDeviceServices(): Services {
+  const tmdbApiKey = process.env.EXPO_PUBLIC_TMDB_API_KEY;
   return {
     sql: deviceSqlService,
     files: deviceFileService,
@@ -17,5 +19,6 @@ export function createDeviceServices(): Services {
     connectivity: createDeviceConnectivity(),
     dialogs: deviceDialogService,
     player: devicePlayerService,
+    tmdb: tmdbApiKey ? createTmdbClient({ apiKey: tmdbApiKey }) : null,
   };
 }

@@ -4,6 +4,7 @@ import type { FileService } from './files';
 import type { PlayerService } from './player';
 import type { CryptoService, SecretStore } from './secrets';
 import type { SqlService } from './sql';
+import type { TmdbClient } from './tmdb';
 
 export type StorageServices = {
   sql: SqlService;
@@ -17,4 +18,6 @@ export type Services = StorageServices & {
   connectivity: ConnectivityService;
   dialogs: DialogService;
   player: PlayerService;
+  /** Null in a build without a TMDB key. */
+  tmdb: TmdbClient | null;
 };

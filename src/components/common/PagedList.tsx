@@ -14,11 +14,15 @@ type Props<Item> = Pick<
   | 'ListFooterComponent'
   | 'ListEmptyComponent'
   | 'onViewableItemsChanged'
+  | 'onScroll'
+  | 'scrollEventThrottle'
 > & {
   pages: Pick<PagedItems<Item>, 'items' | 'loadNextPage'>;
   renderItem: (props: { item: Item; index: number }) => ReactElement;
   estimatedItemSize: number;
   horizontalPadding?: number;
+  /** Lets the header extend under the status bar. */
+  isEdgeToEdge?: boolean;
 };
 
 type ListScrollProps = Pick<
@@ -41,9 +45,10 @@ const getItemKey = ({ id }: { id: string }) => id;
 export function PagedList<Item extends { id: string }>({
   pages,
   horizontalPadding = 0,
+  isEdgeToEdge = false,
   ...listProps
 }: Props<Item>) {
-  const paddingBottom = useScrollBottomPadding();
+  const paddingBottom = useScrollBottomPadding(isEdgeToEdge);
   return (
     <LegendList
       {...listProps}
@@ -52,7 +57,7 @@ export function PagedList<Item extends { id: string }>({
       recycleItems
       onEndReached={pages.loadNextPage}
       onEndReachedThreshold={2}
-      {...LIST_SCROLL_PROPS}
+      {...(isEdgeToEdge ? {} : LIST_SCROLL_PROPS)}
       style={{ flex: 1 }}
       contentContainerStyle={{
         paddingLeft: horizontalPadding,

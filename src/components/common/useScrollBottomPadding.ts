@@ -10,9 +10,11 @@ const BOTTOM_MARGIN = 16;
  * Returns the bottom padding of scrolling content that has
  * `contentInsetAdjustmentBehavior="automatic"`. That prop clears the home indicator and the tab bar
  * on iOS. On Android, a tab ends above the tab bar, and any other screen needs the inset.
+ * Pass `isEdgeToEdge` for content without that prop.
  */
-export function useScrollBottomPadding(): number {
+export function useScrollBottomPadding(isEdgeToEdge = false): number {
   const { bottom } = useSafeAreaInsets();
   const isInTab = use(IsInTabContext);
-  return BOTTOM_MARGIN + (Platform.OS === 'ios' || isInTab ? 0 : bottom);
+  const isInsetApplied = !isEdgeToEdge && (Platform.OS === 'ios' || isInTab);
+  return BOTTOM_MARGIN + (isInsetApplied ? 0 : bottom);
 }
