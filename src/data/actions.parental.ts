@@ -1,6 +1,6 @@
 import { useMutation, useQueryClient, type UseMutationResult } from '@tanstack/react-query';
 
-import { savePin, verifyPin } from '~/db/user/pin';
+import { PIN_SECRET_KEY, savePin, verifyPin } from '~/db/user/pin';
 import { isUnlocked$ } from '~/store/store-lock';
 import { settingsStore$ } from '~/store/store-settings';
 
@@ -34,4 +34,13 @@ export function useSavePin(): UseMutationResult<void, Error, string> {
       await reloadQueries(queryClient, queryKeys.pin);
     },
   });
+}
+
+export function useDisableParentalControls(): () => void {
+  const { secrets } = useServices();
+  return () => {
+    settingsStore$.parentalEnabled.set(false);
+    // A record that remains has no effect, because turning the controls on sets a new PIN.
+    secrets.deleteSecret(PIN_SECRET_KEY).catch(() => undefined);
+  };
 }

@@ -39,4 +39,41 @@ export const parentalTexts = {
     en: 'The PIN could not be saved. Try again.',
     tr: 'PIN kaydedilemedi. Yeniden deneyin.',
   },
+  setupHint: { en: 'Use 4 digits that you will remember.', tr: 'Unutmayacağınız 4 rakam seçin.' },
+  pinSaved: { en: 'PIN saved', tr: 'PIN kaydedildi' },
+  requirePin: { en: 'Require PIN', tr: 'PIN iste' },
+  changePin: { en: 'Change PIN', tr: 'PIN’i değiştir' },
+  lockExplanation: {
+    en: 'Adult categories, and any others that you lock, stay out of lists and search until the PIN is entered. They lock again when you leave Seyir.',
+    tr: 'Yetişkin kategorileri ve kilitlediğiniz diğer kategoriler, PIN girilene kadar listelerde ve aramada görünmez. Seyir’den çıktığınızda yeniden kilitlenir.',
+  },
+  playlistExplanation: {
+    en: 'Editing or deleting a playlist needs the PIN too.',
+    tr: 'Liste düzenlemek veya silmek için de PIN gerekir.',
+  },
+  resetExplanation: {
+    en: 'A forgotten PIN can only be reset by erasing all playlists.',
+    tr: 'Unutulan PIN ancak tüm listeler silinerek sıfırlanabilir.',
+  },
+  lockedCategories: { en: 'Locked Categories', tr: 'Kilitli Kategoriler' },
+  lockedCount: { en: '{{count}} locked', tr: '{{count}} kilitli' },
+  categoriesHint: {
+    en: 'Adult categories are marked by their names. Tap “Adult” to correct one; use the switch to lock it.',
+    tr: 'Yetişkin kategorileri adlarına göre işaretlenir. Düzeltmek için “Yetişkin”e dokunun, kilitlemek için anahtarı açın.',
+  },
+  adult: { en: 'Adult', tr: 'Yetişkin' },
+  adultLabel: { en: 'Adult: {{name}}', tr: 'Yetişkin: {{name}}' },
+  lockLabel: { en: 'Lock {{name}}', tr: '{{name}} kategorisini kilitle' },
+  'count-live': { en: { one: '1 channel', other: '{{count}} channels' }, tr: '{{count}} kanal' },
+  'count-movie': { en: { one: '1 movie', other: '{{count}} movies' }, tr: '{{count}} film' },
+  'count-series': { en: '{{count}} series', tr: '{{count}} dizi' },
+  noCategories: { en: 'No categories', tr: 'Kategori yok' },
+  noCategoriesHint: {
+    en: 'This playlist has none of this type.',
+    tr: 'Bu listede bu türde kategori bulunmuyor.',
+  },
+  noMatchHint: {
+    en: 'Check the spelling, or look under another tab.',
+    tr: 'Yazımı kontrol edin veya başka bir sekmeye bakın.',
+  },
 } satisfies Texts;

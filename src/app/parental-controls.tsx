@@ -1,0 +1,5 @@
+import { ParentalControlsScreen } from '~/components/parental/ParentalControlsScreen';
+
+export default function ParentalControlsRoute() {
+  return <ParentalControlsScreen />;
+}
