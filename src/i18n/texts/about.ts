@@ -1,3 +1,52 @@
 import type { Texts } from '../types';
 
-export const aboutTexts = {} satisfies Texts;
+export const aboutTexts = {
+  title: { en: 'About Seyir', tr: 'Seyir Hakkında' },
+  version: { en: 'Version {{version}}', tr: 'Sürüm {{version}}' },
+  summary: {
+    en: 'A player for your own IPTV subscription. Seyir supplies no channels or content.',
+    tr: 'Kendi IPTV aboneliğiniz için bir oynatıcı. Seyir kanal veya içerik sunmaz.',
+  },
+  dataHeading: { en: 'What leaves your phone', tr: 'Telefonunuzdan çıkan veriler' },
+  nothingToUs: { en: 'Nothing goes to us', tr: 'Bize hiçbir şey gönderilmez' },
+  noAnalytics: {
+    en: 'Seyir has no accounts, servers, ads or analytics.',
+    tr: 'Seyir’de hesap, sunucu, reklam veya kullanım takibi yoktur.',
+  },
+  provider: { en: 'Your provider', tr: 'Sağlayıcınız' },
+  providerData: {
+    en: 'Receives your login or link, and sees what you open and play. Streams, pictures and guides load from the servers that your playlist names.',
+    tr: 'Giriş bilgilerinizi veya bağlantınızı alır; neyi açıp izlediğinizi görür. Yayınlar, görseller ve rehber, listenizde belirtilen sunuculardan yüklenir.',
+  },
+  tmdbData: {
+    en: 'Receives the title, year or TMDB number of a movie or series that you tap, and your language.',
+    tr: 'Dokunduğunuz film veya dizinin adını, yılını ya da TMDB numarasını ve dil tercihinizi alır.',
+  },
+  subtitleData: {
+    en: 'Receives the title, episode and language when you search for subtitles, and your OpenSubtitles login if you sign in.',
+    tr: 'Altyazı aradığınızda yapımın adını, bölümünü ve dili; giriş yaparsanız OpenSubtitles hesap bilgilerinizi alır.',
+  },
+  trailerData: {
+    en: 'Opens in your browser only when you play a trailer.',
+    tr: 'Yalnızca fragman izlemek istediğinizde tarayıcınızda açılır.',
+  },
+  ipAddressNote: {
+    en: 'Every server that Seyir contacts also sees your IP address.',
+    tr: 'Seyir’in bağlandığı her sunucu IP adresinizi de görür.',
+  },
+  creditsHeading: { en: 'Credits and licenses', tr: 'Kaynaklar ve lisanslar' },
+  // TMDB's API terms prescribe the English wording.
+  tmdbNotice: {
+    en: 'This application uses TMDB and the TMDB APIs but is not endorsed, certified, or otherwise approved by TMDB.',
+    tr: 'Bu uygulama TMDB’yi ve TMDB API’lerini kullanır; ancak TMDB tarafından desteklenmemiş, sertifikalandırılmamış veya başka bir şekilde onaylanmamıştır.',
+  },
+  vlcNotice: {
+    en: 'The VLC player engine uses libVLC, © VideoLAN and the VLC authors. View its source code.',
+    tr: 'VLC oynatıcısı libVLC’yi kullanır. © VideoLAN ve VLC geliştiricileri. Kaynak kodunu inceleyin.',
+  },
+  vlcLicense: {
+    en: 'libVLC is licensed under the GNU Lesser General Public License, version 2.1 or later.',
+    tr: 'libVLC, GNU Kısıtlı Genel Kamu Lisansı’nın 2.1 veya sonraki bir sürümüyle lisanslanmıştır.',
+  },
+  linkFailed: { en: 'The link could not be opened', tr: 'Bağlantı açılamadı' },
+} satisfies Texts;

@@ -1,3 +1,19 @@
 import type { Texts } from '../types';
 
-export const settingsTexts = {} satisfies Texts;
+export const settingsTexts = {
+  activePlaylist: { en: '{{name}} is active', tr: 'Etkin liste: {{name}}' },
+  playlistCount: { en: { one: '1 playlist', other: '{{count}} playlists' }, tr: '{{count}} liste' },
+  appearance: { en: 'Appearance', tr: 'Görünüm' },
+  theme: { en: 'Theme', tr: 'Tema' },
+  dark: { en: 'Dark', tr: 'Koyu' },
+  light: { en: 'Light', tr: 'Açık' },
+  palette: { en: 'Color palette', tr: 'Renk paleti' },
+  language: { en: 'Language', tr: 'Dil' },
+  playback: { en: 'Playback', tr: 'Oynatma' },
+  engine: { en: 'Player engine', tr: 'Oynatıcı' },
+  nativeEngine: { en: 'System', tr: 'Sistem' },
+  on: { en: 'On', tr: 'Açık' },
+  off: { en: 'Off', tr: 'Kapalı' },
+  lockNow: { en: 'Lock now', tr: 'Şimdi kilitle' },
+  unlocked: { en: 'Unlocked', tr: 'Kilit açık' },
+} satisfies Texts;

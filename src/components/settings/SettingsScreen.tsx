@@ -1,0 +1,54 @@
+import { useValue } from '@legendapp/state/react';
+import { router } from 'expo-router';
+
+import { useTranslator } from '~/i18n/useTranslator';
+import { isUnlocked$ } from '~/store/store-lock';
+import { settingsStore$ } from '~/store/store-settings';
+
+import { AppearanceSection } from './AppearanceSection';
+import { PlaybackSection } from './PlaybackSection';
+import { PlaylistsCard } from './PlaylistsCard';
+import { APP_VERSION } from '../about/appVersion';
+import { ListRow } from '../common/ListRow';
+import { ListSection } from '../common/ListSection';
+import { ScreenHeader } from '../common/ScreenHeader';
+import { ScrollBody } from '../common/ScrollBody';
+
+export function SettingsScreen() {
+  const { t } = useTranslator();
+  const parentalEnabled = useValue(settingsStore$.parentalEnabled);
+  const isUnlocked = useValue(isUnlocked$);
+
+  return (
+    <>
+      <ScreenHeader title={t('common.settings')} />
+      <ScrollBody>
+        <PlaylistsCard />
+        <AppearanceSection />
+        <PlaybackSection />
+        <ListSection>
+          <ListRow
+            icon="lock-closed-outline"
+            title={t('parental.title')}
+            value={t(parentalEnabled ? 'settings.on' : 'settings.off')}
+            onPress={() => router.navigate('/parental-controls')}
+          />
+          {parentalEnabled && isUnlocked && (
+            <ListRow
+              icon="lock-open-outline"
+              title={t('settings.lockNow')}
+              value={t('settings.unlocked')}
+              onPress={() => isUnlocked$.set(false)}
+            />
+          )}
+          <ListRow
+            icon="information-circle-outline"
+            title={t('about.title')}
+            value={APP_VERSION}
+            onPress={() => router.navigate('/about')}
+          />
+        </ListSection>
+      </ScrollBody>
+    </>
+  );
+}
