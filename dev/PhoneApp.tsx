@@ -5,6 +5,7 @@ import type { Services } from '~/services/services';
 import { splitOnce } from '~/utils/text';
 
 import { PORTS } from './ports';
+import { createStandInSubtitleClient } from './subtitles/createStandInSubtitleClient';
 import { createStandInTmdbClient } from './tmdb/createStandInTmdbClient';
 
 const [metroHost] = splitOnce(Constants.expoConfig?.hostUri ?? 'localhost', ':');
@@ -13,6 +14,9 @@ const deviceServices = createDeviceServices();
 const services: Services = {
   ...deviceServices,
   tmdb: deviceServices.tmdb ?? createStandInTmdbClient(`http://${metroHost}:${PORTS.tmdb}`),
+  subtitles:
+    deviceServices.subtitles ??
+    createStandInSubtitleClient(`http://${metroHost}:${PORTS.subtitles}`),
 };
 
 export function PhoneApp() {

@@ -8,6 +8,8 @@ import { startStorageServer } from './preview/startStorageServer';
 import { DEFAULT_ACCOUNTS } from './provider/accounts';
 import { startProvider } from './provider/startProvider';
 import { getPlaylistUrl } from './provider/urls';
+import { SUBTITLE_ACCOUNTS } from './subtitles/accounts';
+import { startSubtitleServer } from './subtitles/startSubtitleServer';
 import { startTmdbServer } from './tmdb/startTmdbServer';
 
 const ALL_INTERFACES = '0.0.0.0';
@@ -35,6 +37,11 @@ function printAddresses(): void {
       `Development build  http://${lanAddress}:${PORTS.metro}`,
       '',
       ...accountLines,
+      'Subtitle service',
+      ...SUBTITLE_ACCOUNTS.map(
+        ({ description, username, password }) =>
+          `  Login     ${username}  ${password}  (${description})`
+      ),
       '',
       `On a phone, replace localhost with ${lanAddress}. Ctrl-C stops everything.`,
       '',
@@ -66,6 +73,7 @@ function startMetro(): void {
 async function main(): Promise<void> {
   await startProvider({ port: PORTS.provider, host: ALL_INTERFACES });
   await startTmdbServer({ port: PORTS.tmdb, host: ALL_INTERFACES });
+  await startSubtitleServer({ port: PORTS.subtitles, host: ALL_INTERFACES });
   await startStorageServer({
     port: PORTS.previewStorage,
     allowedOrigins: [`http://localhost:${PORTS.metro}`, `http://127.0.0.1:${PORTS.metro}`],

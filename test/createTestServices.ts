@@ -2,6 +2,7 @@ import { createHash, randomUUID } from 'node:crypto';
 
 import { createFakeConnectivity } from './fakes/createFakeConnectivity';
 import { createFakePlayer } from './fakes/createFakePlayer';
+import { createFakeSubtitleClient } from './fakes/createFakeSubtitleClient';
 import { createFakeTmdb } from './fakes/createFakeTmdb';
 import { createDataDirectory } from './testStorage';
 import { createNodeStorageServices } from '../dev/node/createNodeStorageServices';
@@ -17,5 +18,6 @@ export function createTestServices(dataDirectory = createDataDirectory()) {
     dialogs: { requestConfirmation: jest.fn(async () => true), setSystemTheme: jest.fn() },
     player: createFakePlayer(),
     tmdb: createFakeTmdb(),
+    subtitles: createFakeSubtitleClient(),
   };
 }

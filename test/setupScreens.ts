@@ -8,6 +8,7 @@ import { ScrollView, View } from 'react-native';
 
 import { isUnlocked$ } from '~/store/store-lock';
 import { getDefaultSettings, settingsStore$ } from '~/store/store-settings';
+import { subtitleStore$ } from '~/store/store-subtitles';
 
 // An empty Nitro module selects MMKV's in-memory store.
 jest.mock('react-native-nitro-modules', () => ({}));
@@ -55,4 +56,5 @@ beforeEach(() => {
   jest.clearAllMocks();
   settingsStore$.set(getDefaultSettings());
   isUnlocked$.set(false);
+  subtitleStore$.language.set(null);
 });

@@ -6,6 +6,7 @@ import type { Services } from '~/services/services';
 import { createPreviewStorageServices } from './createPreviewStorageServices';
 import { PORTS } from '../ports';
 import { previewPlayerService } from './player/previewPlayerService';
+import { createStandInSubtitleClient } from '../subtitles/createStandInSubtitleClient';
 import { createStandInTmdbClient } from '../tmdb/createStandInTmdbClient';
 
 const ONLINE_STATE = { isConnected: true, isMetered: false };
@@ -46,5 +47,6 @@ export function createPreviewServices(): Services {
     dialogs: browserDialogs,
     player: previewPlayerService,
     tmdb: createStandInTmdbClient(`http://localhost:${PORTS.tmdb}`),
+    subtitles: createStandInSubtitleClient(`http://localhost:${PORTS.subtitles}`),
   };
 }

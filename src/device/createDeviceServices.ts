@@ -1,3 +1,4 @@
+import { createSubtitleClient } from '~/api/subtitleClient';
 import { createTmdbClient } from '~/api/tmdbClient';
 import { createIndexedSecretStore } from '~/db/user/secretIndex';
 import type { Services } from '~/services/services';
@@ -11,6 +12,7 @@ import { devicePlayerService } from './player/devicePlayerService';
 
 export function createDeviceServices(): Services {
   const tmdbApiKey = process.env.EXPO_PUBLIC_TMDB_API_KEY;
+  const subtitleApiKey = process.env.EXPO_PUBLIC_OPENSUBTITLES_API_KEY;
   return {
     sql: deviceSqlService,
     files: deviceFileService,
@@ -20,5 +22,6 @@ export function createDeviceServices(): Services {
     dialogs: deviceDialogService,
     player: devicePlayerService,
     tmdb: tmdbApiKey ? createTmdbClient({ apiKey: tmdbApiKey }) : null,
+    subtitles: subtitleApiKey ? createSubtitleClient({ apiKey: subtitleApiKey }) : null,
   };
 }

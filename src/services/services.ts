@@ -4,6 +4,7 @@ import type { FileService } from './files';
 import type { PlayerService } from './player';
 import type { CryptoService, SecretStore } from './secrets';
 import type { SqlService } from './sql';
+import type { SubtitleClient } from './subtitles';
 import type { TmdbClient } from './tmdb';
 
 export type StorageServices = {
@@ -20,4 +21,6 @@ export type Services = StorageServices & {
   player: PlayerService;
   /** Null in a build without a TMDB key. */
   tmdb: TmdbClient | null;
+  /** Null in a build without an OpenSubtitles key. */
+  subtitles: SubtitleClient | null;
 };

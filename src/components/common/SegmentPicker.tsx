@@ -40,10 +40,12 @@ export function SegmentPicker<Value extends string>({
             aria-checked={isSelected}
             hitSlop={{ top: 9, bottom: 9 }}
             onPress={() => selectValue(option.value)}
-            className={`items-center justify-center rounded-full px-3 active:opacity-70 ${isCompact ? 'min-h-[30px] min-w-[72px]' : 'min-h-[38px] flex-1'} ${isSelected ? 'bg-primary' : isCompact ? 'bg-background' : 'bg-surface'}`}>
+            className={`items-center justify-center rounded-full active:opacity-70 ${isCompact ? 'min-h-[30px] min-w-[72px] px-3' : 'min-h-[38px] flex-1 px-1'} ${isSelected ? 'bg-primary' : isCompact ? 'bg-background' : 'bg-surface'}`}>
             <AppText
               variant="label"
               color={isSelected ? 'onPrimary' : 'textMuted'}
+              numberOfLines={1}
+              adjustsFontSizeToFit
               className="text-center">
               {option.label}
             </AppText>

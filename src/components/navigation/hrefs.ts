@@ -25,6 +25,10 @@ export function getPlayerHref(
   return { pathname: '/player', params: { itemType, itemId: encodeItemId(itemId), ...start } };
 }
 
+export function getProgrammeHref(channelId: string, startSec: number): Href {
+  return { pathname: '/sheets/programme', params: { itemId: encodeItemId(channelId), startSec } };
+}
+
 export function getLoadingHref(playlistId: string): Href {
   return { pathname: '/loading', params: { playlistId } };
 }
