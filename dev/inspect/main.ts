@@ -5,6 +5,7 @@ import path from 'node:path';
 import { openStorage } from '~/db/storage';
 import { describeImportFailure } from '~/i18n/describeImportFailure';
 import { createTranslator } from '~/i18n/translator';
+import { importEpg } from '~/importer/epg/importEpg';
 import { recoverStorage } from '~/importer/recoverStorage';
 import { ImportError } from '~/utils/errors';
 
@@ -19,7 +20,14 @@ async function inspectPlaylist(options: InspectOptions): Promise<object> {
   try {
     const storage = await openStorage(createNodeStorageServices(dataDirectory));
     await recoverStorage(storage);
-    return await createReport(storage, await importSource(storage, options), options);
+    const playlist = await importSource(storage, options);
+    if (options.epgUrl)
+      await importEpg(storage, playlist.playlistId, {
+        urls: [options.epgUrl],
+        language: 'en',
+        nowSec: options.now.getTime() / 1000,
+      });
+    return await createReport(storage, playlist, options);
   } finally {
     if (!options.dataDirectory) await rm(dataDirectory, { recursive: true });
   }

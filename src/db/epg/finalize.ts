@@ -1,0 +1,62 @@
+import { DAY_SEC, HOUR_SEC } from '~/iptv/xmltv/programmes';
+
+import type { Database } from '../database';
+
+const LAST_PROGRAMME_DURATION_SEC = 2 * HOUR_SEC;
+const MAX_INFERRED_DURATION_SEC = DAY_SEC;
+
+const DELETE_KEYS_WITHOUT_PROGRAMMES = `
+  DELETE FROM channel_keys WHERE NOT EXISTS (
+    SELECT 1 FROM programmes WHERE channel_position = channel_keys.channel_position
+  )`;
+
+const DELETE_REPEATED_KEYS = `
+  DELETE FROM channel_keys WHERE rowid NOT IN (SELECT min(rowid) FROM channel_keys GROUP BY key)`;
+
+// With min(), SQLite takes channel_position from the row that has the lowest priority.
+const DELETE_UNMATCHED_CHANNELS = `
+  DELETE FROM channels WHERE position NOT IN (
+    SELECT channel_position FROM (
+      SELECT channel_position, min(priority)
+      FROM playlist_keys CROSS JOIN channel_keys USING (key) GROUP BY item_position
+    )
+  )`;
+
+const DELETE_UNMATCHED_KEYS =
+  'DELETE FROM channel_keys WHERE channel_position NOT IN (SELECT position FROM channels)';
+
+const DELETE_PLAYLIST_KEYS = 'DELETE FROM playlist_keys';
+
+// Of the programmes with one start time, the first that has a stop time stays.
+const DELETE_UNMATCHED_AND_REPEATED_PROGRAMMES = `
+  DELETE FROM programmes
+  WHERE channel_position NOT IN (SELECT position FROM channels) OR EXISTS (
+    SELECT 1 FROM programmes AS other
+    WHERE other.channel_position = programmes.channel_position
+      AND other.start_sec = programmes.start_sec
+      AND (other.end_sec = other.start_sec, other.rowid)
+        < (programmes.end_sec = programmes.start_sec, programmes.rowid)
+  )`;
+
+const NEXT_START_SEC = `(
+  SELECT min(start_sec) FROM programmes AS next
+  WHERE next.channel_position = programmes.channel_position AND next.start_sec > programmes.start_sec
+)`;
+
+const END_AT_NEXT_START = `
+  UPDATE programmes SET end_sec = min(
+    coalesce(${NEXT_START_SEC}, start_sec + ${LAST_PROGRAMME_DURATION_SEC}),
+    max(end_sec, start_sec + ${MAX_INFERRED_DURATION_SEC})
+  )
+  WHERE end_sec = start_sec OR end_sec > ${NEXT_START_SEC}`;
+
+/** Keeps the matched channels, and makes the programmes of each one a sequence without overlaps. */
+export async function finalizeEpg(database: Database): Promise<void> {
+  await database.executeSql(DELETE_KEYS_WITHOUT_PROGRAMMES);
+  await database.executeSql(DELETE_REPEATED_KEYS);
+  await database.executeSql(DELETE_UNMATCHED_CHANNELS);
+  await database.executeSql(DELETE_UNMATCHED_KEYS);
+  await database.executeSql(DELETE_PLAYLIST_KEYS);
+  await database.executeSql(DELETE_UNMATCHED_AND_REPEATED_PROGRAMMES);
+  await database.executeSql(END_AT_NEXT_START);
+}

@@ -1,0 +1,128 @@
+import uuid from 'react-native-uuid';
+
+import { deleteDatabaseFiles } from '~/db/database';
+import { countScheduledChannels } from '~/db/epg/programmes';
+import { findEpgDatabase, getEpgLocation, type Storage } from '~/db/storage';
+import { findPlaylist, updatePlaylist, type Playlist } from '~/db/user/playlists';
+import { readPlaylistSecrets } from '~/db/user/playlistSecrets';
+import { createPasswordMasker } from '~/iptv/credentials';
+import { DEFAULT_IMPORT_LIMITS, type ImportLimits } from '~/iptv/limits';
+import { getNowSec, HOUR_SEC } from '~/iptv/xmltv/programmes';
+import { ImportError, throwIfCancelled, toImportError } from '~/utils/errors';
+
+import { listGuideUrls } from './guideUrls';
+import { writeEpg, type WrittenEpg } from './writeEpg';
+
+export type EpgImportOptions = {
+  /** Selects among the translations of a title or description. */
+  language: string;
+  /** Replaces the playlist's own sources. */
+  urls?: string[];
+  /** The center of the stored time window. */
+  nowSec?: number;
+  limits?: ImportLimits;
+  signal?: AbortSignal;
+};
+
+const MAX_GUIDE_AGE_SEC = 12 * HOUR_SEC;
+
+/** True when the guide is older than the catalog, or than `MAX_GUIDE_AGE_SEC`. */
+export function isEpgStale(
+  { epgRefreshedAt, lastRefreshedAt }: Pick<Playlist, 'epgRefreshedAt' | 'lastRefreshedAt'>,
+  nowSec: number
+): boolean {
+  if (lastRefreshedAt === null) return false;
+  if (epgRefreshedAt === null || epgRefreshedAt < lastRefreshedAt) return true;
+  return nowSec - Date.parse(epgRefreshedAt) / 1000 > MAX_GUIDE_AGE_SEC;
+}
+
+/**
+ * Writes a new EPG file, and activates it with one update of the playlist's row. A failure leaves
+ * the previous guide as it was. Rejects with `ImportError`.
+ */
+export function importEpg(
+  storage: Storage,
+  playlistId: string,
+  options: EpgImportOptions
+): Promise<void> {
+  return storage.imports.runImport(
+    { playlistId, kind: 'epg', signal: options.signal },
+    async (signal) => {
+      try {
+        await replaceEpg(storage, playlistId, { ...options, signal });
+      } catch (cause) {
+        const error = toImportError(cause, 'unexpected');
+        // An early retry would download the same oversized guide.
+        if (error.code === 'size-limit-exceeded')
+          await updatePlaylist(storage.userDatabase, playlistId, {
+            epgRefreshedAt: new Date().toISOString(),
+          });
+        throw error;
+      }
+    }
+  );
+}
+
+async function replaceEpg(
+  storage: Storage,
+  playlistId: string,
+  options: EpgImportOptions
+): Promise<void> {
+  const { language, nowSec = getNowSec(), limits = DEFAULT_IMPORT_LIMITS, signal } = options;
+  const playlist = await findPlaylist(storage.userDatabase, playlistId);
+  if (!playlist) throw new ImportError('cancelled', `No playlist has playlistId=${playlistId}`);
+
+  const secrets = await readPlaylistSecrets(storage.secrets, playlist);
+  const urls = options.urls ?? (await listGuideUrls(storage, playlistId, secrets));
+  if (urls.length === 0) return activateEpg(storage, playlist, null);
+
+  const maskPassword = createPasswordMasker(
+    secrets?.password ? { username: playlist.username ?? '', password: secrets.password } : null
+  );
+  const generation = uuid.v4();
+  const location = getEpgLocation(playlistId, generation);
+  let activeGeneration: string | null = null;
+  try {
+    const writeOptions = { urls, language, nowSec, limits, maskPassword, signal };
+    const epg = await writeEpg(storage, playlist, location, writeOptions);
+    throwIfCancelled(signal);
+    if (await isWorseThanActiveEpg(storage, playlistId, epg, nowSec))
+      throw new ImportError(
+        'incomplete',
+        `Guide has scheduledChannelCount=${epg.scheduledChannelCount}`
+      );
+    if (epg.programmeCount > 0) activeGeneration = generation;
+    await activateEpg(storage, playlist, activeGeneration);
+  } finally {
+    if (activeGeneration === null) await deleteDatabaseFiles(storage.files, location);
+  }
+}
+
+/** A provider serves an empty guide while it rebuilds it, and one of several sources can be down. */
+async function isWorseThanActiveEpg(
+  storage: Storage,
+  playlistId: string,
+  { scheduledChannelCount, hasFailedSource }: WrittenEpg,
+  nowSec: number
+): Promise<boolean> {
+  if (scheduledChannelCount > 0 && !hasFailedSource) return false;
+  const database = await findEpgDatabase(storage, playlistId);
+  return (
+    database !== null && scheduledChannelCount < (await countScheduledChannels(database, nowSec))
+  );
+}
+
+/** A null `generation` records that the playlist has no guide. */
+async function activateEpg(
+  storage: Storage,
+  { id, epgGeneration: previousGeneration }: Playlist,
+  generation: string | null
+): Promise<void> {
+  await updatePlaylist(storage.userDatabase, id, {
+    epgGeneration: generation,
+    epgRefreshedAt: new Date().toISOString(),
+  });
+  await storage.guides.closeDatabase(id);
+  if (previousGeneration)
+    await deleteDatabaseFiles(storage.files, getEpgLocation(id, previousGeneration));
+}

@@ -1,0 +1,57 @@
+import type { Database } from '~/db/database';
+import { createEpgWriter } from '~/db/epg/writer';
+import type { MaskPassword } from '~/iptv/credentials';
+import { DAY_SEC, GUIDE_DAY_COUNT } from '~/iptv/xmltv/programmes';
+import { createXmltvScanner } from '~/iptv/xmltv/scanner';
+import type { FileService } from '~/services/files';
+import { throwIfCancelled } from '~/utils/errors';
+
+import { withDownloadedFile, type ProviderDownload } from '../download';
+import { readGuideText } from './readGuideText';
+
+export type XmltvSourceContext = {
+  files: FileService;
+  database: Database;
+  language: string;
+  nowSec: number;
+  maskPassword: MaskPassword;
+};
+
+/** Downloads one guide into `context.database`. After a failure, it has added no programme. */
+export async function readXmltvSource(
+  { files, database, language, nowSec, maskPassword }: XmltvSourceContext,
+  download: ProviderDownload
+): Promise<void> {
+  const { limits, signal } = download;
+  const minEndSec = nowSec - GUIDE_DAY_COUNT * DAY_SEC;
+  const maxStartSec = nowSec + GUIDE_DAY_COUNT * DAY_SEC;
+  const writer = await createEpgWriter(database, limits);
+  const scanner = createXmltvScanner({
+    limits,
+    language,
+    isChannelSkipped: writer.isChannelUnmatched,
+    onChannel: writer.addChannel,
+    onProgramme(programme) {
+      const { startSec, endSec, catchupId } = programme;
+      if (startSec >= maxStartSec || (endSec ?? startSec) <= minEndSec) return;
+      writer.addProgramme(
+        catchupId ? { ...programme, catchupId: maskPassword(catchupId) } : programme
+      );
+    },
+  });
+
+  try {
+    await withDownloadedFile(files, download, async ({ location }) => {
+      for await (const text of readGuideText(files, location, limits)) {
+        scanner.write(text);
+        await writer.flushIfNeeded();
+        throwIfCancelled(signal);
+      }
+    });
+    scanner.end();
+    await writer.flushRows();
+  } catch (error) {
+    await writer.deleteWrittenProgrammes();
+    throw error;
+  }
+}
