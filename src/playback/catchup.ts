@@ -1,0 +1,86 @@
+import type { LiveChannel } from '~/db/catalog/items';
+import { DAY_SEC, GUIDE_DAY_COUNT, HOUR_SEC } from '~/iptv/xmltv/programmes';
+import { splitOnce } from '~/utils/text';
+
+import { formatServerTime, type ServerClock } from './catchupServerTime';
+import { fillCatchupTemplate, type TemplateValues } from './catchupTemplate';
+
+export type CatchupRange = { startSec: number; durationSec: number };
+
+type CatchupChannel = Pick<LiveChannel, 'streamUrl' | 'streamOptions'>;
+
+const CATCHUP_ID_PLACEHOLDER = '{catchup-id}';
+const SERVER_TIME_PLACEHOLDER = '{server-time}';
+const XTREAM_URL_PATTERN =
+  /^(https?:\/\/[^/]+[^?]*?)(?:\/live)?\/([^/]+\/[^/]+)\/(\d+)(\.\w+)?(\?.*)?$/i;
+const FLUSSONIC_URL_PATTERN = /^(https?:\/\/[^?]+)\/([^/?]*?)(\.m3u8)?(\?.*)?$/i;
+
+/** True when the channel's archive holds the programme that begins at `startSec`. */
+export function isInArchive(channel: CatchupChannel, startSec: number, nowSec: number): boolean {
+  const retentionDays = channel.streamOptions?.catchup?.days ?? GUIDE_DAY_COUNT;
+  const isRetained = startSec <= nowSec && startSec >= nowSec - retentionDays * DAY_SEC;
+  return isRetained && getCatchupTemplate(channel) !== null;
+}
+
+/** Returns the archive URL with the password masked, or null when the channel has none. */
+export function getCatchupUrl(
+  channel: CatchupChannel,
+  values: TemplateValues,
+  serverClock: ServerClock
+): string | null {
+  const template = getCatchupTemplate(channel);
+  if (template === null) return null;
+  if (template.includes(CATCHUP_ID_PLACEHOLDER) && values.catchupId === null) return null;
+
+  // Kodi, which defines `catchup-correction`, subtracts it.
+  const correctionHours = channel.streamOptions?.catchup?.correctionHours ?? 0;
+  const startSec = values.startSec - Math.round(correctionHours * HOUR_SEC);
+  return fillCatchupTemplate(template, { ...values, startSec }).replace(
+    SERVER_TIME_PLACEHOLDER,
+    () => formatServerTime(startSec, serverClock)
+  );
+}
+
+function getCatchupTemplate({ streamUrl, streamOptions }: CatchupChannel): string | null {
+  // As in a stream URL, request headers can follow a pipe.
+  const [source] = splitOnce(streamOptions?.catchup?.source ?? '', '|');
+  switch (streamOptions?.catchup?.mode) {
+    case 'default':
+      return source.includes('://') ? source : appendTemplate(streamUrl, source);
+    case 'vod':
+      return source || CATCHUP_ID_PLACEHOLDER;
+    case 'append':
+      return appendTemplate(streamUrl, source);
+    case 'shift':
+    case 'timeshift':
+      return appendTemplate(streamUrl, '?utc={utc}&lutc={lutc}');
+    case 'fs':
+    case 'flussonic':
+    case 'flussonic-hls':
+    case 'flussonic-ts':
+      return getFlussonicTemplate(streamUrl);
+    case 'xc':
+      return getXtreamTemplate(streamUrl);
+    default:
+      return null;
+  }
+}
+
+function appendTemplate(streamUrl: string, template: string): string | null {
+  if (template === '') return null;
+  return streamUrl + template.replace(/^[?&]/, streamUrl.includes('?') ? '&' : '?');
+}
+
+function getFlussonicTemplate(streamUrl: string): string | null {
+  const [, baseUrl, name, hlsExtension, query = ''] = FLUSSONIC_URL_PATTERN.exec(streamUrl) ?? [];
+  if (!baseUrl) return null;
+  if (!hlsExtension) return `${baseUrl}/timeshift_abs-{utc}.ts${query}`;
+  return `${baseUrl}/${name === 'index' ? '' : `${name}-`}timeshift_rel-{offset}.m3u8${query}`;
+}
+
+function getXtreamTemplate(streamUrl: string): string | null {
+  const [, baseUrl, login, streamId, extension = '.ts', query = ''] =
+    XTREAM_URL_PATTERN.exec(streamUrl) ?? [];
+  if (!baseUrl) return null;
+  return `${baseUrl}/timeshift/${login}/{duration:60}/${SERVER_TIME_PLACEHOLDER}/${streamId}${extension}${query}`;
+}
