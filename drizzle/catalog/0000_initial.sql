@@ -51,6 +51,7 @@ CREATE TABLE `items` (
 );
 --> statement-breakpoint
 CREATE INDEX `items_by_id` ON `items` (`id`);--> statement-breakpoint
+CREATE INDEX `items_by_tmdb_id` ON `items` (`tmdb_id`) WHERE tmdb_id IS NOT NULL;--> statement-breakpoint
 CREATE INDEX `items_by_kind` ON `items` (`kind`);--> statement-breakpoint
 CREATE INDEX `items_by_category` ON `items` (`category_position`);--> statement-breakpoint
 CREATE INDEX `items_by_title` ON `items` (`category_position`,`search_text`) WHERE items.kind <> 'live';--> statement-breakpoint

@@ -10,4 +10,4 @@ m0001
     }
   }
   
-// SQL digest: 9880615e1aa02fb5
+// SQL digest: c27be8a6e7915177

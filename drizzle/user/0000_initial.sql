@@ -3,8 +3,8 @@ CREATE TABLE `category_preferences` (
 	`category_id` text NOT NULL,
 	`is_adult` integer,
 	`locked` integer,
-	`hidden` integer DEFAULT false NOT NULL,
-	`pinned` integer DEFAULT false NOT NULL,
+	`hidden` integer,
+	`pinned` integer,
 	PRIMARY KEY(`playlist_id`, `category_id`),
 	FOREIGN KEY (`playlist_id`) REFERENCES `playlists`(`id`) ON UPDATE no action ON DELETE cascade
 );

@@ -10,4 +10,4 @@ import m0000 from './0000_initial.sql';
     }
   }
   
-// SQL digest: 736ba8608086908b
+// SQL digest: dc9bc45d26aca215

@@ -11,6 +11,8 @@ import type { ContentKind } from '~/iptv/types';
 import { selectedCategoryIds$ } from '~/store/store-browsing';
 import { isLockActive$ } from '~/store/store-lock';
 
+import { useRequirePin } from '../parental/useRequirePin';
+
 export type CategoryOption = Category & { label: string; requiresPin: boolean };
 
 export type CategoryFilter = {
@@ -30,6 +32,7 @@ export type CategoryFilter = {
 
 /** All callers with the same `kind` share one selection. */
 export function useCategoryFilter(kind: ContentKind): CategoryFilter {
+  const requirePin = useRequirePin();
   const selectionKey = `${useActivePlaylistId()}:${kind}`;
   const selectedId = useValue(() => selectedCategoryIds$.get()[selectionKey]);
   const categories = useCategoryOptions(kind);
@@ -52,7 +55,7 @@ export function useCategoryFilter(kind: ContentKind): CategoryFilter {
   }, [isSelectionExcluded, selectionKey]);
 
   async function selectCategory(category: CategoryOption | null): Promise<boolean> {
-    if (category?.requiresPin) return false;
+    if (category?.requiresPin && !(await requirePin(category.label))) return false;
     selectedCategoryIds$.assign({ [selectionKey]: category?.id ?? null });
     return true;
   }

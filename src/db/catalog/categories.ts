@@ -1,5 +1,6 @@
 import { asc } from 'drizzle-orm';
 
+import { createNamedCategoryId } from '~/iptv/ids';
 import type { CategoryRecord } from '~/iptv/types';
 
 import type { Database } from '../database';
@@ -29,13 +30,15 @@ export function applyCategoryPreferences(
   );
   return catalogCategories.map((category) => {
     const preference = preferencesById.get(category.id);
-    const isAdult = preference?.isAdult ?? category.isAdult;
+    // Switching a playlist from M3U to the API changes its category ids, which must not unlock any.
+    const m3uPreference = preferencesById.get(createNamedCategoryId(category.kind, category.name));
+    const isAdult = preference?.isAdult ?? m3uPreference?.isAdult ?? category.isAdult;
     return {
       ...category,
       isAdult,
-      locked: preference?.locked ?? isAdult,
-      hidden: preference?.hidden ?? false,
-      pinned: preference?.pinned ?? false,
+      locked: preference?.locked ?? m3uPreference?.locked ?? isAdult,
+      hidden: preference?.hidden ?? m3uPreference?.hidden ?? false,
+      pinned: preference?.pinned ?? m3uPreference?.pinned ?? false,
     };
   });
 }

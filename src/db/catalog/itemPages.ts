@@ -1,4 +1,4 @@
-import { and, eq, inArray, sql, type SQL } from 'drizzle-orm';
+import { and, eq, gt, inArray, sql, type SQL } from 'drizzle-orm';
 import sortBy from 'lodash/sortBy';
 
 import type { ContentKind } from '~/iptv/types';
@@ -20,12 +20,15 @@ export type ItemCursor = {
 
 type ItemPage<Kind extends ContentKind> = Page<ItemByKind[Kind], ItemCursor>;
 
-/** Each key is unique, and follows `category_position` in an index. */
-const SORT_KEYS: Record<SortOrder, SQL> = {
-  provider: sql`${items.position}`,
-  title: sql`${items.searchText}, ${items.position}`,
-  year: sql`${items.yearSortKey}`,
+/** Each key is unique, and follows `category_position` in its index. */
+const SORT_ORDERS: Record<SortOrder, { sortKey: SQL; index: SQL }> = {
+  provider: { sortKey: sql`items.position`, index: sql`items_by_category` },
+  title: { sortKey: sql`items.search_text, items.position`, index: sql`items_by_title` },
+  year: { sortKey: sql`items.year_sort_key`, index: sql`items_by_year` },
 };
+
+// Up to this count, reading past the excluded items is cheaper than a lookup in every category.
+const MAX_SKIPPED_CATEGORY_COUNT = 8;
 
 /** Returns the page after `cursor`. */
 export function listItemPage<Kind extends ContentKind>(
@@ -48,34 +51,49 @@ export async function findItemsByTitle<Kind extends ContentKind>(
   return page.items;
 }
 
-/**
- * SQLite reads each category in index order, and leaves it at the first row that is past the page.
- * So one index per order serves a category and All, and an excluded category is never read.
- */
 async function listSortedPage<Kind extends ContentKind>(
   scope: CatalogScope,
   filter: ItemFilter<Kind>,
   cursor: ItemCursor | null
 ): Promise<ItemPage<Kind>> {
   const sortOrder: SortOrder = filter.sortOrder ?? 'provider';
-  const sortKey = SORT_KEYS[sortOrder];
-  const isListed = and(
-    matchCategories(scope, filter),
+  const usesKindIndex =
+    sortOrder === 'provider' &&
+    filter.categoryId === null &&
+    scope.excludedCategoryIds.length <= MAX_SKIPPED_CATEGORY_COUNT;
+  const pageItems = await selectItems(scope, filter.kind, {
+    where: usesKindIndex
+      ? and(eq(items.kind, filter.kind), gt(items.position, cursor?.position ?? 0))
+      : inArray(items.position, mergeCategories(matchCategories(scope, filter), sortOrder, cursor)),
+    orderBy: [SORT_ORDERS[sortOrder].sortKey],
+    limit: PAGE_SIZE,
+  });
+  return createPage(pageItems, ({ position }) => ({ position }));
+}
+
+/**
+ * Returns a subquery of the page's positions. SQLite reads each category in index order, and leaves
+ * it at the first row that is past the page. So one index serves both a category and All.
+ */
+function mergeCategories(
+  isListedCategory: SQL | undefined,
+  sortOrder: SortOrder,
+  cursor: ItemCursor | null
+): SQL {
+  const { sortKey, index } = SORT_ORDERS[sortOrder];
+  const isListedItem = and(
+    isListedCategory,
     eq(items.categoryPosition, categories.position),
     sortOrder === 'provider' ? undefined : IS_SORTABLE,
     cursor
       ? sql`(${sortKey}) > (SELECT ${sortKey} FROM items WHERE position = ${cursor.position})`
       : undefined
   );
-  const pageItems = await selectItems(scope, filter.kind, {
-    where: sql`items.position IN (
-      SELECT items.position FROM categories CROSS JOIN items
-      WHERE ${isListed} ORDER BY ${sortKey} LIMIT ${PAGE_SIZE}
-    )`,
-    orderBy: [sortKey],
-    limit: PAGE_SIZE,
-  });
-  return createPage(pageItems, ({ position }) => ({ position }));
+  // Without INDEXED BY, the planner sorts every item for the first page.
+  return sql`(
+    SELECT items.position FROM categories CROSS JOIN items INDEXED BY ${index}
+    WHERE ${isListedItem} ORDER BY ${sortKey} LIMIT ${PAGE_SIZE}
+  )`;
 }
 
 async function listMatchPage<Kind extends ContentKind>(

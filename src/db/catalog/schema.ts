@@ -43,6 +43,9 @@ export const items = sqliteTable(
   },
   (table) => [
     index('items_by_id').on(table.id),
+    index('items_by_tmdb_id')
+      .on(table.tmdbId)
+      .where(sql`tmdb_id IS NOT NULL`),
     index('items_by_kind').on(table.kind),
     index('items_by_category').on(table.categoryPosition),
     index('items_by_title').on(table.categoryPosition, table.searchText).where(IS_SORTABLE),

@@ -1,8 +1,10 @@
 import { sql } from 'drizzle-orm';
+import clamp from 'lodash/clamp';
 import uniq from 'lodash/uniq';
 
 import { FILTER_TOKEN_PREFIX, getSearchWords } from '~/iptv/searchText';
 
+import { selectValues } from '../database';
 import { matchCategories, type ItemFilter } from './itemFilter';
 import type { CatalogScope } from './items';
 import { categories } from './schema';
@@ -11,8 +13,7 @@ type SearchFilter = Pick<ItemFilter, 'kind' | 'categoryId' | 'search'>;
 
 export const MATCH_BATCH_SIZE = 500;
 
-// FTS5 compares every operand of an OR for each row, so a longer list is slower than the join.
-const MAX_CATEGORY_TOKEN_COUNT = 16;
+const MAX_CATEGORY_TOKEN_COUNT = 500;
 
 /**
  * Returns the positions of the next `MATCH_BATCH_SIZE` matches after `afterPosition`, in provider
@@ -39,24 +40,29 @@ export async function listMatchPositions(
       SELECT items.position, items.search_text
       FROM item_search
       CROSS JOIN items ON items.position = item_search.rowid
-      CROSS JOIN categories ON categories.position = items.category_position
       WHERE item_search MATCH ${createMatchExpression(words, filterTokens)}
         AND item_search.rowid > CAST(${afterPosition} AS INTEGER)
-        AND ${matchCategories(scope, filter)}
+        AND items.category_position NOT IN (
+          SELECT position FROM categories WHERE id IN ${selectValues(scope.excludedCategoryIds)}
+        )
       ORDER BY item_search.rowid
       LIMIT ${MATCH_BATCH_SIZE}
     )`);
   return JSON.parse(positionsJson);
 }
 
-/** Returns index tokens of which every item that `filter` lists has one. */
+/**
+ * Returns the tokens of the listed categories, which let FTS5 skip the excluded ones. Each token
+ * costs an index lookup, so the kind's token replaces them when fewer categories are excluded.
+ */
 async function listFilterTokens(scope: CatalogScope, filter: SearchFilter): Promise<string[]> {
+  const maxTokenCount = clamp(scope.excludedCategoryIds.length, 1, MAX_CATEGORY_TOKEN_COUNT);
   const rows = await scope.database
     .select({ position: categories.position })
     .from(categories)
     .where(matchCategories(scope, filter))
-    .limit(MAX_CATEGORY_TOKEN_COUNT + 1);
-  return rows.length > MAX_CATEGORY_TOKEN_COUNT
+    .limit(maxTokenCount + 1);
+  return rows.length > maxTokenCount
     ? [FILTER_TOKEN_PREFIX + filter.kind]
     : rows.map(({ position }) => FILTER_TOKEN_PREFIX + position);
 }

@@ -13,8 +13,8 @@ export const categoryPreferences = sqliteTable(
     isAdult: integer({ mode: 'boolean' }),
     /** Null follows `isAdult`. */
     locked: integer({ mode: 'boolean' }),
-    hidden: integer({ mode: 'boolean' }).notNull().default(false),
-    pinned: integer({ mode: 'boolean' }).notNull().default(false),
+    hidden: integer({ mode: 'boolean' }),
+    pinned: integer({ mode: 'boolean' }),
   },
   (table) => [primaryKey({ columns: [table.playlistId, table.categoryId] })]
 );
