@@ -64,6 +64,21 @@
       #root [role='tab']:nth-child(5) {
         --icon: '\f56c';
       }
+
+      /* Gives react-native-web's Switch the shape and thumb color that it has on a phone. */
+      div:has(> input[role='switch']) {
+        zoom: 1.3;
+      }
+      div:has(> input[role='switch']) > div:first-child {
+        height: 100%;
+      }
+      div:has(> input[role='switch']) > div:nth-child(2) {
+        scale: 0.8;
+        box-shadow: none;
+      }
+      div:has(> input[role='switch']:checked) > div:nth-child(2) {
+        background-color: var(--onPrimary) !important;
+      }
     </style>
   </head>
   <body>

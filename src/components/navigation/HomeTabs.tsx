@@ -23,6 +23,12 @@ const TABS = [
     sf: { default: 'rectangle.stack', selected: 'rectangle.stack.fill' },
     md: 'video_library',
   },
+  {
+    name: 'settings',
+    labelKey: 'common.settings',
+    sf: { default: 'gearshape', selected: 'gearshape.fill' },
+    md: 'settings',
+  },
 ] as const;
 
 export function HomeTabs() {

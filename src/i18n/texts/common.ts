@@ -34,6 +34,12 @@ export const commonTexts = {
     en: 'Nothing was deleted. Free up some space on your phone, then try again.',
     tr: 'Hiçbir şey silinmedi. Telefonunuzda yer açıp yeniden deneyin.',
   },
+  crashTitle: { en: 'Something went wrong', tr: 'Bir sorun oluştu' },
+  crashHint: {
+    en: 'Your playlists, favorites and history are safe.',
+    tr: 'Listeleriniz, favorileriniz ve geçmişiniz yerinde duruyor.',
+  },
+  backToHome: { en: 'Back to Home', tr: 'Ana ekrana dön' },
   unavailableTitle: { en: 'Not in this playlist', tr: 'Bu listede yok' },
   unavailableHint: {
     en: 'Your provider may have removed or renamed it.',
