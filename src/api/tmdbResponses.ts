@@ -74,7 +74,7 @@ export function parseDetails(body: unknown, imageBaseUrl: string): TmdbDetails {
     durationSec: toSeconds(details.runtime),
     genres: details.genres.flatMap(({ name }) => name || []),
     backdropUrl: getImageUrl(imageBaseUrl, 'w1280', details.backdrop_path),
-    trailerUrl: getTrailerUrl(details.videos.results),
+    trailerKey: getTrailerKey(details.videos.results),
     cast: uniqBy(details.credits.cast, 'name')
       .slice(0, MAX_CAST_COUNT)
       .map((member) => ({
@@ -130,8 +130,8 @@ function getImageUrl(
   return path ? `${baseUrl}/${size}${path}` : null;
 }
 
-function getTrailerUrl(videos: z.infer<typeof videoSchema>[]): string | null {
+function getTrailerKey(videos: z.infer<typeof videoSchema>[]): string | null {
   const trailers = videos.filter(({ site, type }) => site === 'YouTube' && type === 'Trailer');
   const trailer = trailers.find(({ official }) => official) ?? trailers[0];
-  return trailer ? `https://www.youtube.com/watch?v=${encodeURIComponent(trailer.key)}` : null;
+  return trailer?.key ?? null;
 }

@@ -23,7 +23,8 @@ export type TmdbDetails = TmdbTitle & {
   durationSec: number | null;
   genres: string[];
   backdropUrl: string | null;
-  trailerUrl: string | null;
+  /** A YouTube video id. */
+  trailerKey: string | null;
   cast: CastMember[];
   similarTitles: TmdbTitle[];
 };

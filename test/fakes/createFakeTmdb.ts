@@ -10,7 +10,7 @@ export function createTmdbDetails(fields) {
     durationSec: null,
     genres: [],
     backdropUrl: null,
-    trailerUrl: null,
+    trailerKey: null,
     cast: [],
     similarTitles: [],
     ...fields,
