@@ -86,3 +86,19 @@ CREATE TABLE `subtitle_quota_reports` (
 	`remaining` integer NOT NULL,
 	`reset_at` text NOT NULL
 );
+--> statement-breakpoint
+CREATE TABLE `tmdb_cache` (
+	`type` text NOT NULL,
+	`tmdb_id` integer NOT NULL,
+	`language` text NOT NULL,
+	`fetched_at` text NOT NULL,
+	`json` text NOT NULL,
+	PRIMARY KEY(`type`, `tmdb_id`, `language`)
+);
+--> statement-breakpoint
+CREATE INDEX `tmdb_cache_by_time` ON `tmdb_cache` (`fetched_at`);--> statement-breakpoint
+CREATE TABLE `tmdb_matches` (
+	`lookup_key` text PRIMARY KEY NOT NULL,
+	`tmdb_id` integer,
+	`fetched_at` text NOT NULL
+);

@@ -10,4 +10,4 @@ import m0000 from './0000_initial.sql';
     }
   }
   
-// SQL digest: dc9bc45d26aca215
+// SQL digest: 930ba4b2eee731b8

@@ -1,0 +1,109 @@
+import keyBy from 'lodash/keyBy';
+
+import { findEpisodesAfter, type EpisodeNumbering } from '~/db/catalog/episodeProgress';
+import type { Episode } from '~/db/catalog/episodes';
+import { findItems, type CatalogScope, type Movie, type Series } from '~/db/catalog/items';
+import type { Database } from '~/db/database';
+import type { HistoryEntry, Progress } from '~/db/user/history';
+import {
+  listLaterWatchedKeys,
+  listLatestEpisodeEntries,
+  listStartedMovieEntries,
+} from '~/db/user/recentHistory';
+
+import { getResumePositionSec, MIN_RESUME_POSITION_SEC } from './resume';
+
+/** The catalog and the history of one playlist. */
+export type WatchContext = { scope: CatalogScope; userDatabase: Database; playlistId: string };
+
+export type ContinueWatchingItem = {
+  item: Movie | Series;
+  /** The episode to play. Null for a movie. */
+  episode: (EpisodeNumbering & { id: string }) | null;
+  /** Null when playback starts from the beginning. */
+  progress: Progress | null;
+};
+
+export type ContinueWatching = {
+  items: ContinueWatchingItem[];
+  /** API series whose next episode is unknown, because a refresh has dropped their episodes. */
+  unresolvedSeriesIds: string[];
+};
+
+type LatestEntry = { series: Series; entry: HistoryEntry };
+
+const RECENT_TITLE_COUNT = 30;
+
+/** Returns null unless playback of `entry` resumes from a saved position. */
+export function getResumableProgress(entry: HistoryEntry | null | undefined): Progress | null {
+  if (!entry || entry.finished || getResumePositionSec(entry) === null) return null;
+  return { positionSec: entry.positionSec, durationSec: entry.durationSec };
+}
+
+/** Returns the most recently watched title first. */
+export function listContinueWatching(
+  context: WatchContext,
+  kind: 'movie' | 'series'
+): Promise<ContinueWatching> {
+  return kind === 'movie' ? listStartedMovies(context) : listStartedSeries(context);
+}
+
+/** Returns the first unwatched episode after each of `latestEntries`, where its series has one. */
+export async function findNextUnwatchedEpisodes(
+  { scope, userDatabase, playlistId }: WatchContext,
+  latestEntries: LatestEntry[]
+): Promise<Episode[]> {
+  const entries = latestEntries.map(({ entry }) => entry);
+  return findEpisodesAfter(
+    scope,
+    latestEntries.map(({ series, entry }) => ({ series, ...getNumbering(entry) })),
+    await listLaterWatchedKeys(userDatabase, playlistId, entries)
+  );
+}
+
+function getNumbering({ season, number }: HistoryEntry): EpisodeNumbering {
+  return { season: season ?? 0, number: number ?? 0 };
+}
+
+async function listStartedMovies(context: WatchContext): Promise<ContinueWatching> {
+  const entries = await listStartedMovieEntries(context.userDatabase, context.playlistId, {
+    minPositionSec: MIN_RESUME_POSITION_SEC,
+    limit: RECENT_TITLE_COUNT,
+  });
+  const movieIds = entries.map(({ itemId }) => itemId);
+  const moviesById = keyBy(await findItems(context.scope, 'movie', movieIds), 'id');
+  const items = entries.flatMap((entry) => {
+    const item = moviesById[entry.itemId];
+    const progress = getResumableProgress(entry);
+    return item && progress ? { item, episode: null, progress } : [];
+  });
+  return { items, unresolvedSeriesIds: [] };
+}
+
+async function listStartedSeries(context: WatchContext): Promise<ContinueWatching> {
+  const latestEntries = await listLatestEntries(context);
+  const finishedEntries = latestEntries.filter(({ entry }) => entry.finished);
+  const nextEpisodes = keyBy(await findNextUnwatchedEpisodes(context, finishedEntries), 'seriesId');
+  return {
+    items: latestEntries.flatMap(({ series, entry }) => {
+      const episode = entry.finished
+        ? nextEpisodes[series.id]
+        : { id: entry.itemId, ...getNumbering(entry) };
+      return episode ? { item: series, episode, progress: getResumableProgress(entry) } : [];
+    }),
+    unresolvedSeriesIds: finishedEntries
+      .filter(({ series }) => series.seasonCount === 0)
+      .map(({ series }) => series.id),
+  };
+}
+
+async function listLatestEntries(context: WatchContext): Promise<LatestEntry[]> {
+  const { scope, userDatabase, playlistId } = context;
+  const entries = await listLatestEpisodeEntries(userDatabase, playlistId, RECENT_TITLE_COUNT);
+  const seriesIds = entries.flatMap(({ seriesId }) => seriesId ?? []);
+  const recentSeries = await findItems(scope, 'series', seriesIds);
+  return entries.flatMap((entry) => {
+    const series = recentSeries.find(({ id }) => id === entry.seriesId);
+    return series ? { series, entry } : [];
+  });
+}

@@ -1,0 +1,52 @@
+import keyBy from 'lodash/keyBy';
+
+import { countEpisodesBySeason } from '~/db/catalog/episodeProgress';
+import { findEpisode, findNextEpisode, type Episode } from '~/db/catalog/episodes';
+import type { CatalogScope, Series } from '~/db/catalog/items';
+import { listSeriesHistory, type HistoryEntry } from '~/db/user/history';
+
+import { findNextUnwatchedEpisodes, type WatchContext } from './continueWatching';
+
+export type SeriesProgress = {
+  /** The episode to continue with. Null for a series without episodes. */
+  currentEpisode: Episode | null;
+  entriesByEpisodeId: Record<string, HistoryEntry>;
+  watchedCountsBySeason: Record<number, number>;
+};
+
+export async function getSeriesProgress(
+  context: WatchContext,
+  series: Series
+): Promise<SeriesProgress> {
+  const { scope, userDatabase, playlistId } = context;
+  const entries = await listSeriesHistory(userDatabase, playlistId, series.id);
+  const [latestEntry] = entries;
+  const watchedIds = entries.filter(({ finished }) => finished).map(({ itemId }) => itemId);
+  const continuedEpisode = latestEntry && (await findContinuation(context, series, latestEntry));
+  return {
+    currentEpisode: continuedEpisode ?? (await findFirstEpisode(scope, series.id)),
+    entriesByEpisodeId: keyBy(entries, 'itemId'),
+    watchedCountsBySeason: await countEpisodesBySeason(scope, series, watchedIds),
+  };
+}
+
+/** Resolves to null after the last episode. */
+async function findContinuation(
+  context: WatchContext,
+  series: Series,
+  entry: HistoryEntry
+): Promise<Episode | null> {
+  const latestEpisode = (await findEpisode(context.scope, entry.itemId))?.episode ?? null;
+  if (latestEpisode && !entry.finished) return latestEpisode;
+  const [unwatchedEpisode] = await findNextUnwatchedEpisodes(context, [{ series, entry }]);
+  // During a second viewing, every later episode is watched.
+  return unwatchedEpisode ?? (latestEpisode && findNextEpisode(context.scope, latestEpisode));
+}
+
+/** Season 0 holds the specials, so it is first only in a series that has no other season. */
+async function findFirstEpisode(scope: CatalogScope, seriesId: string): Promise<Episode | null> {
+  return (
+    (await findNextEpisode(scope, { seriesId, season: 1, number: -1 })) ??
+    findNextEpisode(scope, { seriesId, season: 0, number: -1 })
+  );
+}
