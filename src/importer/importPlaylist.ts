@@ -1,3 +1,4 @@
+import noop from 'lodash/noop';
 import uuid from 'react-native-uuid';
 
 import { countCatalog, getTotalItemCount, type CatalogCounts } from '~/db/catalog/counts';
@@ -11,8 +12,9 @@ import type { FileLocation } from '~/services/files';
 import { ImportError, throwIfCancelled, toImportError } from '~/utils/errors';
 
 import type { CatalogSourceResult } from './catalogSource';
-import { readM3uSource } from './readM3uSource';
+import { readCatalogSource } from './readCatalogSource';
 import { getIdleStatus } from './recoverStorage';
+import { assertLibraryComplete, countActiveCatalog } from './smallerLibrary';
 
 export type ImportProgress = {
   stage: 'downloading' | 'processing';
@@ -24,21 +26,47 @@ export type ImportOptions = {
   limits?: ImportLimits;
   timeoutMs?: number;
   signal?: AbortSignal;
+  /**
+   * The counts of a `SmallerLibraryError` that the viewer accepted. The new library is compared
+   * with them instead of the active catalog, because this download can be cut too.
+   */
+  acceptedCounts?: CatalogCounts;
+  /** Called when the playlist's status has become `loading`. */
+  onStart?: () => void;
   onProgress?: (progress: ImportProgress) => void;
+  /** Called when readers get the new catalog. Reads that began on the old one must restart. */
+  onActivate?: () => void;
 };
 
 export type ImportResult = { counts: CatalogCounts; skippedCount: number };
 
 /**
  * Writes a new catalog file, and activates it with one update of the playlist's row. A failure
- * before that update leaves the previous library as it was. Rejects with `ImportError`.
+ * before that update leaves the previous library as it was. Cancels a running import of the same
+ * playlist. Rejects with `ImportError`.
  */
 export async function importPlaylist(
   storage: Storage,
   playlistId: string,
   options: ImportOptions = {}
 ): Promise<ImportResult> {
+  try {
+    return await storage.imports.runImport(
+      { playlistId, kind: 'catalog', signal: options.signal },
+      (signal) => replaceCatalog(storage, playlistId, { ...options, signal })
+    );
+  } catch (error) {
+    throw toImportError(error, 'unexpected');
+  }
+}
+
+async function replaceCatalog(
+  storage: Storage,
+  playlistId: string,
+  options: ImportOptions
+): Promise<ImportResult> {
   const { userDatabase, files } = storage;
+  throwIfCancelled(options.signal);
   const playlist = await findPlaylist(userDatabase, playlistId);
   if (!playlist) throw new ImportError('cancelled', `No playlist has playlistId=${playlistId}`);
 
@@ -47,7 +75,10 @@ export async function importPlaylist(
   let catalog: ImportResult & CatalogSourceResult;
   try {
     await updatePlaylist(userDatabase, playlistId, { status: 'loading' });
+    options.onStart?.();
     catalog = await writeCatalog(storage, playlist, location, options);
+    const expectedCounts = options.acceptedCounts ?? (await countActiveCatalog(storage, playlist));
+    if (expectedCounts) assertLibraryComplete(catalog.counts, expectedCounts);
     throwIfCancelled(options.signal);
     await updatePlaylist(userDatabase, playlistId, {
       ...catalog.playlistChanges,
@@ -57,17 +88,21 @@ export async function importPlaylist(
       lastRefreshedAt: new Date().toISOString(),
       lastError: null,
     });
-  } catch (cause) {
-    const error = toImportError(cause, 'unexpected');
+  } catch (error) {
     // Deleting comes first: on a full disk, it frees the space that the update needs.
-    await deleteDatabaseFiles(files, location);
-    await recordFailure(storage, playlist, error);
+    // `recoverStorage` completes any cleanup of this function that fails.
+    await deleteDatabaseFiles(files, location).catch(noop);
+    await recordFailure(storage, playlist, toImportError(error, 'unexpected')).catch(noop);
     throw error;
   }
 
-  await storage.catalogs.closeDatabase(playlistId);
-  if (playlist.catalogGeneration)
-    await deleteDatabaseFiles(files, getCatalogLocation(playlistId, playlist.catalogGeneration));
+  const closing = storage.catalogs.closeDatabase(playlistId);
+  options.onActivate?.();
+  await closing.catch(noop);
+  if (playlist.catalogGeneration) {
+    const previousLocation = getCatalogLocation(playlistId, playlist.catalogGeneration);
+    await deleteDatabaseFiles(files, previousLocation).catch(noop);
+  }
   return { counts: catalog.counts, skippedCount: catalog.skippedCount };
 }
 
@@ -84,8 +119,11 @@ async function writeCatalog(
   const database = await openCatalogFile(storage, location);
   try {
     const writer = createCatalogWriter(database);
+    // An API import downloads its later lists during the `processing` stage.
+    let stage: ImportProgress['stage'] = 'downloading';
     let receivedBytes = 0;
-    const sourceResult = await readM3uSource({
+    const reportProgress = () => onProgress?.({ stage, receivedBytes, counts: writer.getCounts() });
+    const sourceResult = await readCatalogSource({
       files: storage.files,
       playlist,
       secrets,
@@ -95,10 +133,11 @@ async function writeCatalog(
       signal,
       onDownloadProgress(byteCount) {
         receivedBytes = byteCount;
-        onProgress?.({ stage: 'downloading', receivedBytes, counts: writer.getCounts() });
+        reportProgress();
       },
       async onChunkProcessed() {
-        onProgress?.({ stage: 'processing', receivedBytes, counts: writer.getCounts() });
+        stage = 'processing';
+        reportProgress();
         await writer.waitForCapacity();
         throwIfCancelled(signal);
       },
@@ -114,15 +153,8 @@ async function writeCatalog(
   }
 }
 
-async function recordFailure(
-  storage: Storage,
-  playlist: Playlist,
-  error: ImportError
-): Promise<void> {
+function recordFailure(storage: Storage, playlist: Playlist, error: ImportError): Promise<void> {
   const lastError = error.code === 'cancelled' ? playlist.lastError : error.failure;
   const status = getIdleStatus({ ...playlist, lastError });
-  // If this update fails too, the caller still receives `error`, and launch resets the status.
-  await updatePlaylist(storage.userDatabase, playlist.id, { status, lastError }).catch(
-    () => undefined
-  );
+  return updatePlaylist(storage.userDatabase, playlist.id, { status, lastError });
 }

@@ -3,12 +3,15 @@ import { router } from 'expo-router';
 import { useEffect, useState } from 'react';
 
 import { usePlaylistImport } from '~/data/actions.imports';
+import { activatePlaylist } from '~/data/actions.playlists';
+import { useActivePlaylistId } from '~/data/query.playlists';
+import type { CatalogCounts } from '~/db/catalog/counts';
 import type { Playlist } from '~/db/user/playlists';
-import { describeImportFailure } from '~/i18n/describeImportFailure';
 import { useTranslator } from '~/i18n/useTranslator';
-import { settingsStore$ } from '~/store/store-settings';
 
 import { ImportCounts } from './ImportCounts';
+import { ImportErrorActions } from './ImportErrorActions';
+import { ImportErrorMessage } from './ImportErrorMessage';
 import { ImportStages } from './ImportStages';
 import { AppText } from '../common/AppText';
 import { OfflineBanner } from '../common/OfflineBanner';
@@ -16,65 +19,61 @@ import { PillButton } from '../common/PillButton';
 import { Screen } from '../common/Screen';
 import { ScreenFooter } from '../common/ScreenFooter';
 import { ScrollBody } from '../common/ScrollBody';
-import { StatusMessage } from '../common/StatusMessage';
 import { TitleBar } from '../common/TitleBar';
 import { goBack } from '../navigation/goBack';
-import { getEditorHref } from '../navigation/hrefs';
+
+type Props = {
+  playlist: Playlist;
+  acceptedCounts: CatalogCounts | undefined;
+  onRetry: (acceptedCounts?: CatalogCounts) => void;
+};
 
 const DONE_DISPLAY_DURATION_MS = 600;
 
+const openHome = () => router.dismissTo('/');
+
 /** Runs one import of `playlist`. Leaving the screen cancels it. */
-export function ImportAttempt({ playlist, onRetry }: { playlist: Playlist; onRetry: () => void }) {
-  const translator = useTranslator();
-  const { t } = translator;
+export function ImportAttempt({ playlist, acceptedCounts, onRetry }: Props) {
+  const { t } = useTranslator();
   const [isFirstImport] = useState(playlist.catalogGeneration === null);
-  const importState = usePlaylistImport(playlist.id);
-  const { stage, counts, failure } = importState;
+  // After the refresh of an inactive playlist, Home would display another library.
+  const opensHome = useActivePlaylistId() === playlist.id || isFirstImport;
+  const importState = usePlaylistImport(playlist.id, acceptedCounts);
+  const { stage, counts, error } = importState;
 
   useEffect(() => {
     if (stage !== 'done') return;
     void notificationAsync(NotificationFeedbackType.Success);
-    if (isFirstImport) settingsStore$.activePlaylistId.set(playlist.id);
-    const timer = setTimeout(() => router.dismissTo('/'), DONE_DISPLAY_DURATION_MS);
+    if (isFirstImport) activatePlaylist(playlist.id);
+    const timer = setTimeout(opensHome ? openHome : goBack, DONE_DISPLAY_DURATION_MS);
     return () => clearTimeout(timer);
-  }, [stage, isFirstImport, playlist.id]);
+  }, [stage, isFirstImport, opensHome, playlist.id]);
 
   return (
     <Screen>
       <TitleBar
-        leading={failure ? 'close' : 'none'}
+        leading={error ? 'close' : 'none'}
         title={t(isFirstImport ? 'loading.addingTitle' : 'loading.refreshingTitle', {
           name: playlist.name,
         })}
       />
       {!isFirstImport && <OfflineBanner />}
       <ScrollBody>
-        {failure ? (
-          <StatusMessage
-            icon="alert-circle-outline"
-            tone="danger"
-            {...describeImportFailure(translator, failure)}
-          />
+        {error ? (
+          <ImportErrorMessage playlist={playlist} error={error} />
         ) : (
           <ImportCounts counts={counts} />
         )}
         <ImportStages {...importState} />
-        {!failure && (
+        {!error && (
           <AppText variant="secondary" color="textMuted" className="text-center">
             {t('loading.durationNote')}
           </AppText>
         )}
       </ScrollBody>
       <ScreenFooter>
-        {failure ? (
-          <>
-            <PillButton icon="refresh" label={t('common.retry')} onPress={onRetry} />
-            <PillButton
-              variant="secondary"
-              label={t('editor.editTitle')}
-              onPress={() => router.replace(getEditorHref(playlist.id))}
-            />
-          </>
+        {error ? (
+          <ImportErrorActions playlist={playlist} error={error} onRetry={onRetry} />
         ) : (
           <PillButton
             variant="secondary"

@@ -24,7 +24,7 @@ function getStageStatus(stage: ImportStage, state: ImportState): StageStatus {
   if (state.stage === 'done' || STAGES.indexOf(stage) < STAGES.indexOf(state.stage))
     return 'completed';
   if (stage !== state.stage) return 'pending';
-  return state.failure ? 'failed' : 'running';
+  return state.error ? 'failed' : 'running';
 }
 
 export function ImportStages(state: ImportState) {

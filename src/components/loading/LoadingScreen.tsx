@@ -2,19 +2,23 @@ import { Redirect } from 'expo-router';
 import { useState } from 'react';
 
 import { usePlaylist } from '~/data/query.playlists';
+import type { CatalogCounts } from '~/db/catalog/counts';
 
 import { ImportAttempt } from './ImportAttempt';
 
+type Attempt = { index: number; acceptedCounts?: CatalogCounts };
+
 export function LoadingScreen({ playlistId }: { playlistId: string }) {
   const playlist = usePlaylist(playlistId);
-  const [attemptIndex, setAttemptIndex] = useState(0);
+  const [attempt, setAttempt] = useState<Attempt>({ index: 0 });
 
   if (!playlist) return <Redirect href="/" />;
   return (
     <ImportAttempt
-      key={attemptIndex}
+      key={attempt.index}
       playlist={playlist}
-      onRetry={() => setAttemptIndex(attemptIndex + 1)}
+      acceptedCounts={attempt.acceptedCounts}
+      onRetry={(acceptedCounts) => setAttempt({ index: attempt.index + 1, acceptedCounts })}
     />
   );
 }

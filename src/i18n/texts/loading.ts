@@ -16,4 +16,18 @@ export const loadingTexts = {
     en: 'Large playlists can take a few minutes.',
     tr: 'Büyük listeler birkaç dakika sürebilir.',
   },
+  smallerLibraryHint: {
+    en: {
+      one: 'Only 1 item arrived, and your library has {{previousCount}}. Nothing was changed.',
+      other:
+        'Only {{count}} items arrived, and your library has {{previousCount}}. Nothing was changed.',
+    },
+    tr: 'Kitaplığınızda {{previousCount}} içerik var, ancak {{count}} içerik geldi. Hiçbir şey değiştirilmedi.',
+  },
+  missingKindHint: {
+    en: 'Nothing arrived for the {{tab}} tab. Your library was left as it was.',
+    tr: '{{tab}} sekmesi için hiç içerik gelmedi. Kitaplığınız değiştirilmedi.',
+  },
+  acceptSmallerLibrary: { en: 'Use the smaller library', tr: 'Eksik haliyle kullan' },
+  tryProviderApi: { en: 'Try the provider API instead', tr: 'Sağlayıcı API’si ile dene' },
 } satisfies Texts;

@@ -1,0 +1,29 @@
+import { useMutation, useQueryClient, type UseMutationResult } from '@tanstack/react-query';
+
+import { deletePlaylist } from '~/importer/deletePlaylist';
+import { settingsStore$ } from '~/store/store-settings';
+
+import { reloadQueries } from './queryClient';
+import { queryKeys } from './queryKeys';
+import { useStorage } from './useStorage';
+
+/** Every query key holds the playlist's id, so the next render has no row of the previous one. */
+export function activatePlaylist(playlistId: string): void {
+  settingsStore$.activePlaylistId.set(playlistId);
+}
+
+/** After the active playlist is deleted, `useActivePlaylistId` returns the oldest one left. */
+export function useDeletePlaylist(): UseMutationResult<void, Error, string> {
+  const queryClient = useQueryClient();
+  const storage = useStorage();
+  return useMutation({
+    async mutationFn(playlistId) {
+      try {
+        await deletePlaylist(storage, playlistId);
+      } finally {
+        await reloadQueries(queryClient, queryKeys.playlists);
+      }
+      queryClient.removeQueries({ queryKey: queryKeys.getPlaylistKey(playlistId) });
+    },
+  });
+}

@@ -1,0 +1,84 @@
+import { listFavoriteIds } from '~/db/user/favorites';
+import { findPlaylist } from '~/db/user/playlists';
+import { history } from '~/db/user/schema.history';
+
+import { deletePlaylist } from './deletePlaylist';
+import { importPlaylist } from './importPlaylist';
+import { recoverStorage } from './recoverStorage';
+import {
+  createSubscription,
+  listFiles,
+  pauseNextRead,
+  PLAYLIST_TYPES,
+  readViewerData,
+  VIEWER_DATA,
+} from '../../test/subscription';
+import { getDemoPlaylistUrl } from '../../test/testProvider';
+import { addM3uPlaylist } from '../../test/testStorage';
+
+function addSubtitleFile({ files }, playlistId) {
+  return files.writeText({ directory: 'subtitles', name: `${playlistId}-1.srt` }, '1\n');
+}
+
+it('deletes the catalog and the subtitle files', async () => {
+  const { storage, playlistId, dataDirectory } = await createSubscription('api');
+  await addSubtitleFile(storage, playlistId);
+
+  await deletePlaylist(storage, playlistId);
+
+  expect(listFiles(dataDirectory)).toEqual(['user/user.db']);
+});
+
+it('deletes favorites and history', async () => {
+  const { storage, playlistId } = await createSubscription('api');
+
+  await deletePlaylist(storage, playlistId);
+
+  expect(await listFavoriteIds(storage.userDatabase, playlistId, 'movie')).toEqual([]);
+  expect(await storage.userDatabase.select().from(history)).toEqual([]);
+});
+
+it('deletes the secrets', async () => {
+  const { storage, playlistId } = await createSubscription('api');
+  const { passwordRef } = await findPlaylist(storage.userDatabase, playlistId);
+
+  await deletePlaylist(storage, playlistId);
+
+  expect(await storage.secrets.getSecret(passwordRef)).toBeNull();
+});
+
+it("keeps another playlist's data and files", async () => {
+  const { storage, playlistId, dataDirectory } = await createSubscription('m3u');
+  await addSubtitleFile(storage, playlistId);
+  const previousFiles = listFiles(dataDirectory);
+
+  await deletePlaylist(storage, await addM3uPlaylist(storage, getDemoPlaylistUrl(), 'Travel'));
+
+  expect(await readViewerData(storage, playlistId)).toEqual(VIEWER_DATA);
+  expect(listFiles(dataDirectory)).toEqual(previousFiles);
+});
+
+it.each(PLAYLIST_TYPES)('leaves no file of a running %s refresh', async (type) => {
+  const { storage, playlistId, dataDirectory } = await createSubscription(type);
+  const pause = pauseNextRead(storage.files);
+  const refresh = importPlaylist(storage, playlistId).catch((error) => error);
+  await pause.paused;
+
+  const deletion = deletePlaylist(storage, playlistId);
+  pause.resume();
+  await deletion;
+
+  expect(listFiles(dataDirectory)).toEqual(['user/user.db']);
+  expect(await refresh).toMatchObject({ code: 'cancelled' });
+});
+
+it('leaves no file after an interrupted deletion and a launch', async () => {
+  const { storage, playlistId, dataDirectory } = await createSubscription('m3u');
+  await addSubtitleFile(storage, playlistId);
+  jest.spyOn(storage.files, 'deleteFile').mockRejectedValueOnce(new Error('EIO'));
+  await expect(deletePlaylist(storage, playlistId)).rejects.toThrow('EIO');
+
+  await recoverStorage(storage);
+
+  expect(listFiles(dataDirectory)).toEqual(['user/user.db']);
+});

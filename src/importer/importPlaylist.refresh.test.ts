@@ -1,0 +1,188 @@
+import { writeFileSync } from 'node:fs';
+import path from 'node:path';
+
+import range from 'lodash/range';
+
+import { findHistoryEntry } from '~/db/user/history';
+
+import { importPlaylist } from './importPlaylist';
+import { savePlaylist } from './savePlaylist';
+import {
+  DEMO_CHANNELS,
+  DEMO_MOVIES,
+  DEMO_SERIES,
+  demoLibrary,
+} from '../../dev/provider/demoLibrary';
+import { startProvider } from '../../dev/provider/startProvider';
+import { formatPlaylist } from '../../test/formatPlaylist';
+import {
+  countLibrary,
+  createPlaylistForm,
+  createSubscription,
+  findFirstEpisode,
+  listFilesContaining,
+  pauseNextRead,
+  PLAYLIST_TYPES,
+  readViewerData,
+  VIEWER_DATA,
+} from '../../test/subscription';
+import { serveBody } from '../../test/testProvider';
+import { addM3uPlaylist, createTestStorage } from '../../test/testStorage';
+
+/** Drops the last item, reverses the rest, and puts `newItem` first. */
+function rearrangeItems(items, newItem) {
+  return [{ ...items[0], ...newItem, group: 'New' }, ...items.slice(0, -1).reverse()];
+}
+
+const REARRANGED_LIBRARY = {
+  listChannels: () => [
+    ...rearrangeItems(DEMO_CHANNELS.slice(0, -1), { streamId: 901, name: 'New TV' }),
+    DEMO_CHANNELS.at(-1),
+  ],
+  listMovies: () => rearrangeItems(DEMO_MOVIES, { streamId: 902, name: 'New Movie' }),
+  listSeries: () =>
+    rearrangeItems(DEMO_SERIES, {
+      seriesId: 903,
+      name: 'New Series',
+      episodes: [{ streamId: 904, season: 1, number: 1, title: '' }],
+    }),
+};
+
+describe.each(PLAYLIST_TYPES)('refresh of an %s playlist', (type) => {
+  it('keeps favorites, progress and locks when items are reordered, added and removed', async () => {
+    const { storage, playlistId, account } = await createSubscription(type);
+    account.library = REARRANGED_LIBRARY;
+
+    await importPlaylist(storage, playlistId);
+
+    expect(await readViewerData(storage, playlistId)).toEqual(VIEWER_DATA);
+  });
+
+  it("keeps an episode's id, and with it its position", async () => {
+    const { storage, playlistId, account } = await createSubscription(type);
+    account.library = REARRANGED_LIBRARY;
+
+    await importPlaylist(storage, playlistId);
+
+    const { id } = await findFirstEpisode(storage, playlistId, 'Ninety Pines');
+    expect(await findHistoryEntry(storage.userDatabase, playlistId, 'episode', id)).toMatchObject({
+      positionSec: 120,
+    });
+  });
+
+  it('keeps favorites, progress and locks after an edit of the host and password', async () => {
+    const { storage, playlistId, account } = await createSubscription(type);
+    const newAccount = { ...account, password: 'new-password' };
+    const newProvider = await startProvider();
+    newProvider.accounts.push(newAccount);
+
+    await savePlaylist(storage, createPlaylistForm(type, newProvider.url, newAccount), playlistId);
+    await importPlaylist(storage, playlistId).finally(newProvider.close);
+
+    expect(await readViewerData(storage, playlistId)).toEqual(VIEWER_DATA);
+  });
+
+  it('restores the favorite and the progress of a movie that returns', async () => {
+    const { storage, playlistId, account } = await createSubscription(type);
+    const listMovies = () => DEMO_MOVIES.filter(({ name }) => !name.startsWith('Deep Hush'));
+    account.library = { ...demoLibrary, listMovies };
+    await importPlaylist(storage, playlistId);
+    account.library = demoLibrary;
+
+    await importPlaylist(storage, playlistId);
+
+    expect(await readViewerData(storage, playlistId)).toEqual(VIEWER_DATA);
+  });
+
+  it('fails as incomplete when it empties a kind', async () => {
+    const { storage, playlistId, account } = await createSubscription(type);
+    account.library = { ...demoLibrary, listMovies: () => [] };
+
+    await expect(importPlaylist(storage, playlistId)).rejects.toMatchObject({
+      code: 'incomplete',
+      emptiedKind: 'movie',
+    });
+  });
+
+  it('lets the newer of two concurrent refreshes replace the older', async () => {
+    const { storage, playlistId } = await createSubscription(type);
+    const pause = pauseNextRead(storage.files);
+    const olderRefresh = importPlaylist(storage, playlistId);
+    await pause.paused;
+
+    const newerRefresh = importPlaylist(storage, playlistId);
+    pause.resume();
+
+    await expect(olderRefresh).rejects.toMatchObject({ code: 'cancelled' });
+    await newerRefresh;
+    expect(await readViewerData(storage, playlistId)).toEqual(VIEWER_DATA);
+    expect(await storage.files.listFileNames('catalogs')).toHaveLength(1);
+  });
+
+  // Every percent-encoding of these passwords contains "Zx9".
+  it.each(['Zx9-secret', 'Zx9 &=/?#%+ş'])('writes the password %j to no file', async (password) => {
+    const { storage, playlistId, dataDirectory } = await createSubscription(type, password);
+
+    await importPlaylist(storage, playlistId);
+    await findFirstEpisode(storage, playlistId, 'Ninety Pines');
+
+    expect(listFilesContaining(dataDirectory, 'deniz')).toHaveLength(2);
+    expect(listFilesContaining(dataDirectory, 'Zx9')).toEqual([]);
+  });
+});
+
+it('replaces a damaged catalog', async () => {
+  const { storage, playlistId, dataDirectory } = await createSubscription('m3u');
+  await storage.catalogs.closeDatabase(playlistId);
+  const [fileName] = await storage.files.listFileNames('catalogs');
+  writeFileSync(path.join(dataDirectory, 'catalogs', fileName), 'not a database'.repeat(100));
+
+  await importPlaylist(storage, playlistId);
+
+  expect(await readViewerData(storage, playlistId)).toEqual(VIEWER_DATA);
+});
+
+describe('refresh of a playlist with 100 channels', () => {
+  let storage;
+  let playlistId;
+
+  const serveChannels = (channelCount) =>
+    serveBody(
+      formatPlaylist(range(channelCount).map((index) => ({ name: `Channel ${index}` }))),
+      '/channels.m3u'
+    );
+
+  function refreshWith(channelCount, acceptedCounts) {
+    serveChannels(channelCount);
+    return importPlaylist(storage, playlistId, { acceptedCounts });
+  }
+
+  beforeEach(async () => {
+    storage = await createTestStorage();
+    playlistId = await addM3uPlaylist(storage, serveChannels(100));
+  });
+
+  it('activates 51 channels', async () => {
+    await refreshWith(51);
+
+    expect(await countLibrary(storage, playlistId)).toMatchObject({ live: 51 });
+  });
+
+  it('fails as incomplete with 50 channels', async () => {
+    await expect(refreshWith(50)).rejects.toMatchObject({ code: 'incomplete' });
+  });
+
+  it('activates 40 channels after the viewer has accepted them', async () => {
+    const error = await refreshWith(40).catch((error) => error);
+
+    await refreshWith(40, error.counts);
+
+    expect(await countLibrary(storage, playlistId)).toMatchObject({ live: 40 });
+  });
+
+  it('fails as incomplete with 5 channels after the viewer has accepted 40', async () => {
+    const error = await refreshWith(40).catch((error) => error);
+
+    await expect(refreshWith(5, error.counts)).rejects.toMatchObject({ code: 'incomplete' });
+  });
+});

@@ -1,0 +1,146 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import path from 'node:path';
+
+import { applyCategoryPreferences, listCategories } from '~/db/catalog/categories';
+import { countCatalog } from '~/db/catalog/counts';
+import { listEpisodePage } from '~/db/catalog/episodes';
+import { findItemsByTitle } from '~/db/catalog/itemPages';
+import { findItems } from '~/db/catalog/items';
+import { listCategoryPreferences, updateCategoryPreferences } from '~/db/user/categoryPreferences';
+import { addFavorite, listFavoriteIds } from '~/db/user/favorites';
+import { getEpisodeTarget, saveHistoryEntry } from '~/db/user/history';
+import { listHistoryPage } from '~/db/user/historyPages';
+import { importPlaylist } from '~/importer/importPlaylist';
+import { ensureSeriesEpisodes } from '~/importer/providerInfo';
+import { savePlaylist } from '~/importer/savePlaylist';
+import { CONTENT_KINDS } from '~/iptv/types';
+
+import { provider } from './testProvider';
+import { createDataDirectory, createTestStorage, openScope } from './testStorage';
+import { DEMO_ACCOUNT } from '../dev/provider/accounts';
+import { getPlaylistUrl } from '../dev/provider/urls';
+
+export const PLAYLIST_TYPES = ['m3u', 'api'];
+
+/** What `readViewerData` returns for a new subscription. */
+export const VIEWER_DATA = {
+  favorites: ['Kuzey News', 'Deep Hush', 'Ninety Pines'],
+  history: ['Ninety Pines at 120 s', 'Deep Hush at 300 s'],
+  lockedChannelCategories: ['Adult 18+', 'Kids'],
+};
+
+export function createPlaylistForm(type, serverUrl, { username, password }, name = 'Home') {
+  return type === 'api'
+    ? { name, type, serverUrl, username, password }
+    : { name, type, m3uUrl: getPlaylistUrl(serverUrl, { username, password }) };
+}
+
+/** Imports the demo library, then adds favorites, progress and a category lock. */
+export async function createSubscription(type, password = 'Zx9-secret') {
+  const account = { ...DEMO_ACCOUNT, username: 'deniz', password };
+  provider.accounts.push(account);
+  const dataDirectory = createDataDirectory();
+  const storage = await createTestStorage(dataDirectory);
+  const playlistId = await savePlaylist(storage, createPlaylistForm(type, provider.url, account));
+  await importPlaylist(storage, playlistId);
+  await addViewerData(storage, playlistId);
+  return { storage, playlistId, account, dataDirectory };
+}
+
+export async function findByTitle(storage, playlistId, kind, title) {
+  const [item] = await findItemsByTitle(await openScope(storage, playlistId), kind, title);
+  return item;
+}
+
+export async function findFirstEpisode(storage, playlistId, seriesTitle) {
+  const { id: seriesId } = await findByTitle(storage, playlistId, 'series', seriesTitle);
+  await ensureSeriesEpisodes(storage, playlistId, seriesId);
+  const scope = await openScope(storage, playlistId);
+  return (await listEpisodePage(scope, { seriesId, season: 1 }, null)).items[0];
+}
+
+async function addViewerData(storage, playlistId) {
+  const { userDatabase } = storage;
+  const movie = await findByTitle(storage, playlistId, 'movie', 'Deep Hush');
+  const favoriteItems = [
+    await findByTitle(storage, playlistId, 'live', 'Kuzey News'),
+    movie,
+    await findByTitle(storage, playlistId, 'series', 'Ninety Pines'),
+  ];
+  for (const { kind, id } of favoriteItems)
+    await addFavorite(userDatabase, playlistId, { itemType: kind, itemId: id });
+
+  await saveHistoryEntry(
+    userDatabase,
+    playlistId,
+    { itemType: 'movie', itemId: movie.id },
+    { positionSec: 300, durationSec: 3600, updatedAt: '2027-01-05T18:00:00.000Z' }
+  );
+  await saveHistoryEntry(
+    userDatabase,
+    playlistId,
+    getEpisodeTarget(await findFirstEpisode(storage, playlistId, 'Ninety Pines')),
+    { positionSec: 120, durationSec: 2400, updatedAt: '2027-01-06T18:00:00.000Z' }
+  );
+
+  const { categoryId } = await findByTitle(storage, playlistId, 'live', 'Pofuduk Kids');
+  await updateCategoryPreferences(userDatabase, playlistId, [categoryId], { locked: true });
+}
+
+/** Resolves favorites, history and locks through the active catalog, as the screens do. */
+export async function readViewerData(storage, playlistId) {
+  const { userDatabase } = storage;
+  const scope = await openScope(storage, playlistId);
+  const favoriteItems = [];
+  for (const kind of CONTENT_KINDS) {
+    const itemIds = await listFavoriteIds(userDatabase, playlistId, kind);
+    favoriteItems.push(...(await findItems(scope, kind, itemIds)));
+  }
+  const historyPage = await listHistoryPage(userDatabase, playlistId, scope, null);
+  const categories = applyCategoryPreferences(
+    await listCategories(scope.database),
+    await listCategoryPreferences(userDatabase, playlistId)
+  );
+  return {
+    favorites: favoriteItems.map((item) => item.name ?? item.title),
+    history: historyPage.items.map(({ item, entry }) => `${item.title} at ${entry.positionSec} s`),
+    lockedChannelCategories: categories
+      .filter(({ kind, locked }) => kind === 'live' && locked)
+      .map(({ name }) => name)
+      .sort(),
+  };
+}
+
+export async function countLibrary(storage, playlistId) {
+  return countCatalog(await storage.catalogs.getDatabase(playlistId));
+}
+
+/** Returns the paths of all files, relative to `dataDirectory`. */
+export function listFiles(dataDirectory) {
+  return readdirSync(dataDirectory, { recursive: true, withFileTypes: true })
+    .filter((entry) => entry.isFile())
+    .map((entry) => path.relative(dataDirectory, path.join(entry.parentPath, entry.name)))
+    .sort();
+}
+
+export function listFilesContaining(dataDirectory, text) {
+  return listFiles(dataDirectory).filter((filePath) =>
+    readFileSync(path.join(dataDirectory, filePath)).includes(text)
+  );
+}
+
+/** Pauses the next import before it reads its download. `paused` resolves at that point. */
+export function pauseNextRead(files) {
+  const { readChunks } = files;
+  const pause = {};
+  const resumed = new Promise((resolve) => (pause.resume = resolve));
+  pause.paused = new Promise((resolve) => {
+    files.readChunks = async function* readAfterPause(...inputs) {
+      files.readChunks = readChunks;
+      resolve();
+      await resumed;
+      yield* readChunks(...inputs);
+    };
+  });
+  return pause;
+}
