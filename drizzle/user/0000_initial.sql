@@ -37,6 +37,7 @@ CREATE TABLE `history` (
 );
 --> statement-breakpoint
 CREATE INDEX `history_by_time` ON `history` (`playlist_id`,`updated_at`,`item_id`);--> statement-breakpoint
+CREATE INDEX `history_by_type` ON `history` (`playlist_id`,`item_type`,`updated_at`);--> statement-breakpoint
 CREATE INDEX `history_by_series` ON `history` (`playlist_id`,`series_id`,`updated_at`);--> statement-breakpoint
 CREATE TABLE `playlists` (
 	`id` text PRIMARY KEY NOT NULL,

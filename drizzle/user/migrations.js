@@ -10,4 +10,4 @@ import m0000 from './0000_initial.sql';
     }
   }
   
-// SQL digest: 930ba4b2eee731b8
+// SQL digest: 961cd00c079b9bf4

@@ -3,6 +3,7 @@ import { useCallback } from 'react';
 
 import type { Database } from '~/db/database';
 import {
+  clearHistory,
   deleteHistoryEntries,
   markWatched,
   saveHistoryEntry,
@@ -59,4 +60,12 @@ export function useRecordChannel(): (channelId: string) => Promise<void> {
 
 export function useMarkWatched(): UseMutationResult<void, Error, WatchedUpdate> {
   return useMutation({ mutationFn: useHistoryWrite(updateWatched) });
+}
+
+export function useDeleteHistoryEntries(): (itemIds: string[]) => Promise<void> {
+  return useHistoryWrite(deleteHistoryEntries);
+}
+
+export function useClearHistory(): () => Promise<void> {
+  return useHistoryWrite(clearHistory);
 }

@@ -2,10 +2,12 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 
 import { findHistoryEntry, listSeriesHistory, type HistoryEntry } from '~/db/user/history';
+import { listHistoryPage, type HistoryCursor, type HistoryItem } from '~/db/user/historyPages';
 import type { PlayableType } from '~/iptv/types';
 
 import { useActivePlaylistId } from './query.playlists';
 import { queryKeys } from './queryKeys';
+import { useCatalogPages, type PagedItems } from './useCatalogQuery';
 import { useStorage } from './useStorage';
 
 /** The result is null for an item that was never played. */
@@ -31,5 +33,16 @@ export function useSeriesHistory(seriesId: string): UseQueryResult<HistoryEntry[
     queryKey: queryKeys.getAreaKey(playlistId, 'history', 'series', seriesId),
     subscribed: useIsFocused(),
     queryFn: () => listSeriesHistory(userDatabase, playlistId, seriesId),
+  });
+}
+
+export function useHistoryPages(): PagedItems<HistoryItem> {
+  const { userDatabase } = useStorage();
+  const playlistId = useActivePlaylistId();
+  return useCatalogPages({
+    area: 'history',
+    keyParts: ['pages'],
+    readPage: (scope, cursor: HistoryCursor | null) =>
+      listHistoryPage(userDatabase, playlistId, scope, cursor),
   });
 }

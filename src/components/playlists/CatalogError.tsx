@@ -1,6 +1,7 @@
 import { CatalogMissingError } from '~/db/storage';
 import { useTranslator } from '~/i18n/useTranslator';
 
+import { MissingCatalog } from './MissingCatalog';
 import { RefreshPlaylistButton } from './RefreshPlaylistButton';
 import { PillButton } from '../common/PillButton';
 import { StatusMessage } from '../common/StatusMessage';
@@ -8,16 +9,7 @@ import { StatusMessage } from '../common/StatusMessage';
 /** The error state of a catalog query. A refresh replaces a missing or damaged catalog. */
 export function CatalogError({ error, onRetry }: { error: Error | null; onRetry: () => void }) {
   const { t } = useTranslator();
-  if (error instanceof CatalogMissingError) {
-    return (
-      <StatusMessage
-        icon="cloud-download-outline"
-        title={t('playlists.missingTitle')}
-        hint={t('playlists.missingHint')}>
-        <RefreshPlaylistButton />
-      </StatusMessage>
-    );
-  }
+  if (error instanceof CatalogMissingError) return <MissingCatalog />;
   return (
     <StatusMessage
       icon="alert-circle-outline"

@@ -26,6 +26,7 @@ export const history = sqliteTable(
   (table) => [
     primaryKey({ columns: [table.playlistId, table.itemType, table.itemId] }),
     index('history_by_time').on(table.playlistId, table.updatedAt, table.itemId),
+    index('history_by_type').on(table.playlistId, table.itemType, table.updatedAt),
     index('history_by_series').on(table.playlistId, table.seriesId, table.updatedAt),
   ]
 );

@@ -1,0 +1,5 @@
+import { PlaylistsScreen } from '~/components/playlists/PlaylistsScreen';
+
+export default function PlaylistsRoute() {
+  return <PlaylistsScreen />;
+}

@@ -1,0 +1,60 @@
+import { useMemo } from 'react';
+import { View } from 'react-native';
+
+import type { PagedItems } from '~/data/useCatalogQuery';
+import type { HistoryItem } from '~/db/user/historyPages';
+import { useTranslator } from '~/i18n/useTranslator';
+
+import { addDayHeadings, type DatedHistoryItem } from './describeHistory';
+import { HISTORY_ROW_HEIGHT, HistoryRow } from './HistoryRow';
+import { PagedList } from '../common/PagedList';
+import { PillButton } from '../common/PillButton';
+import { SectionHeading } from '../common/SectionHeading';
+import { RowSkeleton } from '../common/Skeleton';
+import { StatusMessage } from '../common/StatusMessage';
+import { goBack } from '../navigation/goBack';
+import { CatalogError } from '../playlists/CatalogError';
+
+function renderHistoryItem({ item: { entry, item, dayHeading } }: { item: DatedHistoryItem }) {
+  return (
+    <View>
+      {dayHeading === null ? (
+        <View className="ml-[84px] h-px bg-border" />
+      ) : (
+        <View className="-mb-2 px-4 pt-1">
+          <SectionHeading title={dayHeading} />
+        </View>
+      )}
+      <HistoryRow entry={entry} item={item} />
+    </View>
+  );
+}
+
+export function HistoryList({ pages }: { pages: PagedItems<HistoryItem> }) {
+  const translator = useTranslator();
+  const { t } = translator;
+  const items = useMemo(
+    () => addDayHeadings(translator, pages.items, new Date()),
+    [translator, pages.items]
+  );
+
+  if (pages.status === 'pending') return <RowSkeleton />;
+  if (pages.status === 'error') return <CatalogError error={pages.error} onRetry={pages.refetch} />;
+  if (items.length === 0) {
+    return (
+      <StatusMessage
+        icon="time-outline"
+        title={t('history.emptyTitle')}
+        hint={t('history.emptyHint')}>
+        <PillButton label={t('history.browse')} onPress={goBack} />
+      </StatusMessage>
+    );
+  }
+  return (
+    <PagedList
+      pages={{ items, loadNextPage: pages.loadNextPage }}
+      estimatedItemSize={HISTORY_ROW_HEIGHT}
+      renderItem={renderHistoryItem}
+    />
+  );
+}

@@ -1,0 +1,84 @@
+import { router } from 'expo-router';
+import { Pressable, View } from 'react-native';
+
+import { useDeletePlaylist } from '~/data/actions.playlists';
+import type { Playlist } from '~/db/user/playlists';
+import { useTranslator } from '~/i18n/useTranslator';
+import type { ColorToken } from '~/theme/palettes';
+
+import { AppText } from '../common/AppText';
+import { Icon, type IconName } from '../common/Icon';
+import { useConfirmedDeletion } from '../common/useConfirmedDeletion';
+import { getEditorHref, getLoadingHref } from '../navigation/hrefs';
+import { useRequirePin } from '../parental/useRequirePin';
+
+export function PlaylistActions({ playlist: { id, name } }: { playlist: Playlist }) {
+  const { t } = useTranslator();
+  const requirePin = useRequirePin();
+  const confirmAndDelete = useConfirmedDeletion();
+  const { mutateAsync: deletePlaylist } = useDeletePlaylist();
+
+  async function requestDeletion(): Promise<void> {
+    if (!(await requirePin())) return;
+    const confirmation = {
+      title: t('playlists.deleteTitle', { name }),
+      message: t('playlists.deleteMessage'),
+      confirmLabel: t('playlists.delete'),
+    };
+    await confirmAndDelete(confirmation, () => deletePlaylist(id));
+  }
+
+  return (
+    <View className="flex-row flex-wrap border-t border-border">
+      <ActionButton
+        icon="refresh"
+        label={t('playlists.refresh')}
+        playlistName={name}
+        onPress={() => router.navigate(getLoadingHref(id))}
+      />
+      <ActionButton
+        icon="create-outline"
+        label={t('playlists.edit')}
+        playlistName={name}
+        // The editor asks for the PIN itself.
+        onPress={() => router.navigate(getEditorHref(id))}
+      />
+      <ActionButton
+        icon="trash-outline"
+        label={t('playlists.delete')}
+        playlistName={name}
+        color="danger"
+        onPress={requestDeletion}
+      />
+    </View>
+  );
+}
+
+type ActionButtonProps = {
+  icon: IconName;
+  label: string;
+  playlistName: string;
+  color?: ColorToken;
+  onPress: () => void;
+};
+
+function ActionButton({
+  icon,
+  label,
+  playlistName,
+  color = 'primary',
+  onPress,
+}: ActionButtonProps) {
+  return (
+    <Pressable
+      role="button"
+      aria-label={`${label}: ${playlistName}`}
+      onPress={() => onPress()}
+      className="min-h-12 grow flex-row items-center justify-center gap-1.5 px-2 active:opacity-70">
+      <Icon name={icon} size={18} color={color} />
+      <AppText variant="label" color={color}>
+        {label}
+      </AppText>
+    </Pressable>
+  );
+}

@@ -1,0 +1,81 @@
+import { selectionAsync } from 'expo-haptics';
+import { Pressable, View } from 'react-native';
+
+import { activatePlaylist } from '~/data/actions.playlists';
+import type { Playlist } from '~/db/user/playlists';
+import { useTranslator } from '~/i18n/useTranslator';
+
+import { describePlaylist, listPlaylistFacts, type PlaylistFact } from './describePlaylist';
+import { PlaylistActions } from './PlaylistActions';
+import { PlaylistAvatar } from './PlaylistAvatar';
+import { AppText } from '../common/AppText';
+import { Icon } from '../common/Icon';
+
+type Props = { playlist: Playlist; isActive: boolean };
+
+export function PlaylistCard({ playlist, isActive }: Props) {
+  const translator = useTranslator();
+  const summary = describePlaylist(translator, playlist);
+  const facts = listPlaylistFacts(translator, playlist, new Date());
+
+  function selectPlaylist(): void {
+    void selectionAsync();
+    activatePlaylist(playlist.id);
+  }
+
+  return (
+    <View
+      className={`rounded-card border-2 bg-surface ${isActive ? 'border-primary' : 'border-surface'}`}>
+      <Pressable
+        role="radio"
+        aria-checked={isActive}
+        aria-label={[playlist.name, summary, ...facts.map(({ text }) => text)].join(', ')}
+        onPress={selectPlaylist}
+        className="flex-row gap-3 p-3.5 active:opacity-70">
+        <PlaylistAvatar name={playlist.name} isActive={isActive} />
+        <View className="flex-1 gap-1">
+          <View className="mb-1.5 flex-row items-center gap-2">
+            <View className="flex-1">
+              <AppText variant="headline">{playlist.name}</AppText>
+              <AppText variant="secondary" color="textMuted">
+                {summary}
+              </AppText>
+            </View>
+            {isActive ? (
+              <ActiveBadge />
+            ) : (
+              <Icon name="ellipse-outline" size={24} color="textMuted" />
+            )}
+          </View>
+          {facts.map((fact) => (
+            <FactLine key={fact.icon} {...fact} />
+          ))}
+        </View>
+      </Pressable>
+      <PlaylistActions playlist={playlist} />
+    </View>
+  );
+}
+
+function ActiveBadge() {
+  const { t } = useTranslator();
+  return (
+    <View className="min-h-7 flex-row items-center gap-1 rounded-full bg-primarySoft px-2">
+      <Icon name="checkmark-circle" size={16} color="primary" />
+      <AppText variant="badge" color="primary" maxFontSizeMultiplier={1.3}>
+        {t('playlists.active')}
+      </AppText>
+    </View>
+  );
+}
+
+function FactLine({ icon, text, color }: PlaylistFact) {
+  return (
+    <View className="flex-row items-center gap-2">
+      <Icon name={icon} size={16} color={color} />
+      <AppText variant="secondary" color={color} className="flex-1">
+        {text}
+      </AppText>
+    </View>
+  );
+}
