@@ -1,0 +1,5 @@
+import { SubtitleAccountScreen } from '~/components/subtitles/SubtitleAccountScreen';
+
+export default function SubtitleAccountRoute() {
+  return <SubtitleAccountScreen />;
+}

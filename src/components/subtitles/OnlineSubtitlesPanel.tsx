@@ -1,0 +1,96 @@
+import { useValue } from '@legendapp/state/react';
+import { useState } from 'react';
+
+import { useSubtitleQuota, useSubtitleSubject, type SubtitleTarget } from '~/data/query.subtitles';
+import { SUBTITLE_LANGUAGE_NAMES } from '~/i18n/subtitleLanguages';
+import { useTranslator } from '~/i18n/useTranslator';
+import type { SubtitleQuota } from '~/playback/subtitles/quota';
+import type { SubtitleSubject } from '~/services/subtitles';
+import { subtitleStore$ } from '~/store/store-subtitles';
+
+import { SubtitleLanguageList } from './SubtitleLanguageList';
+import { SubtitlePanelPage } from './SubtitlePanelPage';
+import { SubtitleResults } from './SubtitleResults';
+import { SubtitleSignInForm } from './SubtitleSignInForm';
+import { SubtitleTitleRow } from './SubtitleTitleRow';
+import { ListRow } from '../common/ListRow';
+import { ListSection } from '../common/ListSection';
+import { ReadError } from '../common/ReadError';
+import { RowSkeleton } from '../common/Skeleton';
+
+/** The body of the Player's sheet. It never navigates, so playback continues behind it. */
+export function OnlineSubtitlesPanel(target: SubtitleTarget) {
+  const subject = useSubtitleSubject(target);
+  const quota = useSubtitleQuota();
+
+  if (subject.isPending || quota.isPending) return <RowSkeleton />;
+  if (!subject.data) return <ReadError onRetry={subject.refetch} />;
+  if (!quota.data) return <ReadError onRetry={quota.refetch} />;
+  return (
+    <PanelPages
+      key={target.itemId}
+      target={target}
+      detectedSubject={subject.data}
+      quota={quota.data}
+    />
+  );
+}
+
+type PanelPagesProps = {
+  target: SubtitleTarget;
+  detectedSubject: SubtitleSubject;
+  quota: SubtitleQuota;
+};
+
+function PanelPages({ target, detectedSubject, quota }: PanelPagesProps) {
+  const { t, language: interfaceLanguage } = useTranslator();
+  const language = useValue(subtitleStore$.language) ?? interfaceLanguage;
+  const [page, setPage] = useState<'results' | 'language' | 'signIn'>('results');
+  const [title, setTitle] = useState(detectedSubject.title);
+  const isCorrected = title !== detectedSubject.title;
+  const subject = isCorrected ? { ...detectedSubject, title, tmdbId: null } : detectedSubject;
+  const showResults = () => setPage('results');
+
+  if (page === 'language')
+    return (
+      <SubtitlePanelPage title={t('subtitles.language')} onBack={showResults}>
+        <SubtitleLanguageList
+          selectedLanguage={language}
+          onSelect={(selectedLanguage) => {
+            subtitleStore$.language.set(selectedLanguage);
+            showResults();
+          }}
+        />
+      </SubtitlePanelPage>
+    );
+
+  if (page === 'signIn' && quota.username === null)
+    return (
+      <SubtitlePanelPage title={t('subtitles.serviceName')} onBack={showResults}>
+        <SubtitleSignInForm />
+      </SubtitlePanelPage>
+    );
+
+  return (
+    <SubtitleResults
+      target={target}
+      subject={subject}
+      language={language}
+      quota={quota}
+      onSignInPress={() => setPage('signIn')}>
+      <ListSection>
+        <SubtitleTitleRow
+          subject={subject}
+          isCorrected={isCorrected}
+          onSubmit={(typedTitle) => setTitle(typedTitle || detectedSubject.title)}
+        />
+        <ListRow
+          icon="language-outline"
+          title={t('subtitles.language')}
+          value={SUBTITLE_LANGUAGE_NAMES[language][interfaceLanguage]}
+          onPress={() => setPage('language')}
+        />
+      </ListSection>
+    </SubtitleResults>
+  );
+}

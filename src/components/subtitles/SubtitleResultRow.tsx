@@ -1,0 +1,67 @@
+import { memo } from 'react';
+import { Pressable, View } from 'react-native';
+
+import { useTranslator } from '~/i18n/useTranslator';
+import { joinCaption } from '~/utils/text';
+
+import type { SubtitleRow } from './subtitleRows';
+import { AppText } from '../common/AppText';
+import { Icon, type IconName } from '../common/Icon';
+import { Spinner } from '../common/Spinner';
+
+type Props = {
+  row: SubtitleRow;
+  isFirst: boolean;
+  isLast: boolean;
+  isBusy: boolean;
+  isDisabled: boolean;
+  onPress: (row: SubtitleRow) => void;
+};
+
+const STATUS_ICONS: Record<SubtitleRow['status'], IconName> = {
+  available: 'arrow-down-circle-outline',
+  saved: 'ellipse-outline',
+  applied: 'checkmark-circle',
+};
+
+export const SubtitleResultRow = memo(function SubtitleResultRow({
+  row,
+  isFirst,
+  isLast,
+  isBusy,
+  isDisabled,
+  onPress,
+}: Props) {
+  const { t } = useTranslator();
+  const { releaseName, downloadCount, isHearingImpaired, status } = row;
+  const caption = joinCaption([
+    downloadCount !== undefined && t('subtitles.downloadCount', { count: downloadCount }),
+    isHearingImpaired && t('subtitles.hearingImpaired'),
+    status !== 'available' && t(`subtitles.${status}`),
+  ]);
+
+  return (
+    <View
+      className={`bg-surface ${isFirst ? 'rounded-t-card' : ''} ${isLast ? 'rounded-b-card' : ''}`}>
+      {!isFirst && <View className="ml-4 h-px bg-border" />}
+      <Pressable
+        role="button"
+        aria-label={`${releaseName}, ${caption}`}
+        aria-selected={status === 'applied'}
+        aria-busy={isBusy}
+        disabled={isDisabled}
+        onPress={() => onPress(row)}
+        className="min-h-16 flex-row items-center gap-3 px-4 py-2.5 active:opacity-70">
+        <View className="flex-1 gap-0.5">
+          <AppText variant="label" numberOfLines={3}>
+            {releaseName}
+          </AppText>
+          <AppText variant="caption" color={status === 'applied' ? 'primary' : 'textMuted'}>
+            {caption}
+          </AppText>
+        </View>
+        {isBusy ? <Spinner /> : <Icon name={STATUS_ICONS[status]} size={26} color="primary" />}
+      </Pressable>
+    </View>
+  );
+});

@@ -1,0 +1,96 @@
+import { useMemo, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { useApplyOnlineSubtitle } from '~/data/actions.subtitles';
+import { useSavedSubtitles, useSubtitleSearch, type SubtitleTarget } from '~/data/query.subtitles';
+import { useNetworkState } from '~/data/useNetworkState';
+import { useTranslator } from '~/i18n/useTranslator';
+import type { SubtitleQuota } from '~/playback/subtitles/quota';
+import type { SubtitleSubject } from '~/services/subtitles';
+
+import { describeSubtitleError } from './describeSubtitleError';
+import { SubtitleLimitNotice } from './SubtitleLimitNotice';
+import { SubtitleQuotaHeading } from './SubtitleQuotaHeading';
+import { SubtitleResultRow } from './SubtitleResultRow';
+import { createSubtitleRows } from './subtitleRows';
+import { SubtitleSearchStatus } from './SubtitleSearchStatus';
+import { SubtitleTimingBar } from './SubtitleTimingBar';
+import { InlineError } from '../common/InlineMessage';
+import { PagedList } from '../common/PagedList';
+
+type Props = {
+  target: SubtitleTarget;
+  subject: SubtitleSubject;
+  language: string;
+  quota: SubtitleQuota;
+  onSignInPress: () => void;
+  /** The search controls, which scroll with the list. */
+  children: ReactNode;
+};
+
+const ESTIMATED_ROW_HEIGHT = 64;
+
+export function SubtitleResults({
+  target,
+  subject,
+  language,
+  quota,
+  onSignInPress,
+  children,
+}: Props) {
+  const { t } = useTranslator();
+  const { isConnected } = useNetworkState();
+  const isLimitReached = quota.remaining === 0;
+  const search = useSubtitleSearch(subject, { language, enabled: isConnected && !isLimitReached });
+  const savedFiles = useSavedSubtitles(target).data;
+  const { mutate: applySubtitle, isPending, variables, error } = useApplyOnlineSubtitle(target);
+
+  const rows = useMemo(
+    () => createSubtitleRows(search.results, savedFiles),
+    [search.results, savedFiles]
+  );
+  const pendingFileId = isPending ? variables.fileId : null;
+  const appliedFile = savedFiles?.find(({ isApplied }) => isApplied);
+
+  return (
+    <>
+      <PagedList
+        pages={{ items: rows, loadNextPage: search.loadNextPage }}
+        estimatedItemSize={ESTIMATED_ROW_HEIGHT}
+        horizontalPadding={16}
+        extraData={pendingFileId}
+        renderItem={({ item, index }) => (
+          <SubtitleResultRow
+            row={item}
+            isFirst={index === 0}
+            isLast={index === rows.length - 1}
+            isBusy={item.fileId === pendingFileId}
+            isDisabled={isPending}
+            onPress={applySubtitle}
+          />
+        )}
+        ListHeaderComponent={
+          <View className="gap-4 pb-2 pt-1">
+            {children}
+            <SubtitleQuotaHeading resultCount={search.totalCount} quota={quota} />
+          </View>
+        }
+        ListFooterComponent={
+          <View className={rows.length > 0 ? 'pt-3' : 'pt-0'}>
+            {isLimitReached ? (
+              <SubtitleLimitNotice quota={quota} onSignInPress={onSignInPress} />
+            ) : (
+              <SubtitleSearchStatus search={search} isConnected={isConnected} />
+            )}
+          </View>
+        }
+      />
+      {error && (
+        <View className="px-4 py-2">
+          <InlineError message={describeSubtitleError(t, error)} />
+        </View>
+      )}
+      {appliedFile && <SubtitleTimingBar target={target} offsetMs={appliedFile.offsetMs} />}
+    </>
+  );
+}

@@ -1,0 +1,27 @@
+import type { SubtitleFile } from '~/db/user/subtitleFiles';
+import type { SubtitleChoice } from '~/playback/subtitles/savedFiles';
+import type { SubtitleResult } from '~/services/subtitles';
+
+export type SubtitleRow = SubtitleChoice &
+  Partial<SubtitleResult> & { id: string; status: 'available' | 'saved' | 'applied' };
+
+/** Saved files that `results` lack come first, so they stay usable offline and at the limit. */
+export function createSubtitleRows(
+  results: SubtitleResult[],
+  savedFiles: SubtitleFile[] = []
+): SubtitleRow[] {
+  function getStatus(fileId: number): SubtitleRow['status'] {
+    const savedFile = savedFiles.find((file) => file.fileId === fileId);
+    if (!savedFile) return 'available';
+    return savedFile.isApplied ? 'applied' : 'saved';
+  }
+
+  const unlistedFiles = savedFiles.filter(
+    (file) => !results.some(({ fileId }) => fileId === file.fileId)
+  );
+  return [...unlistedFiles, ...results].map((choice) => ({
+    ...choice,
+    id: String(choice.fileId),
+    status: getStatus(choice.fileId),
+  }));
+}

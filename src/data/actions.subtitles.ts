@@ -1,0 +1,114 @@
+import { useMutation, useQueryClient, type UseMutationResult } from '@tanstack/react-query';
+
+import { setAppliedSubtitleFile, type SubtitledItem } from '~/db/user/subtitleFiles';
+import { requestSubtitleLink } from '~/playback/subtitles/requests';
+import {
+  downloadSubtitle,
+  listSavedSubtitles,
+  shiftAppliedSubtitle,
+  type SubtitleChoice,
+} from '~/playback/subtitles/savedFiles';
+import { signInToSubtitles, signOutOfSubtitles } from '~/playback/subtitles/session';
+import type { SubtitleLogin } from '~/services/subtitles';
+
+import { useActivePlaylistId } from './query.playlists';
+import {
+  getSavedSubtitlesKey,
+  SUBTITLE_QUOTA_KEY,
+  useSubtitleContext,
+  type SubtitleTarget,
+} from './query.subtitles';
+import { reloadQueries } from './queryClient';
+import { queryKeys } from './queryKeys';
+import { useStorage } from './useStorage';
+
+// The service keeps a link valid for three hours.
+const LINK_REUSE_MS = 2 * 60 * 60 * 1000;
+
+/** Mutations with the same `scopeId` run one at a time, so each reads what the previous wrote. */
+function useSavedSubtitleMutation<Variables>(
+  { itemType, itemId }: SubtitleTarget,
+  scopeId: string,
+  changeFiles: (item: SubtitledItem, variables: Variables) => Promise<void>
+): UseMutationResult<void, Error, Variables> {
+  const queryClient = useQueryClient();
+  const item = { playlistId: useActivePlaylistId(), itemType, itemId };
+  const queryKey = getSavedSubtitlesKey(item);
+  return useMutation({
+    // A new key detaches a queued mutation, which would otherwise run for the next episode.
+    mutationKey: queryKey,
+    scope: { id: scopeId },
+    mutationFn: (variables) =>
+      changeFiles(item, variables).finally(() => reloadQueries(queryClient, queryKey)),
+  });
+}
+
+/** Downloads the chosen file unless it is saved, and applies it. */
+export function useApplyOnlineSubtitle(
+  target: SubtitleTarget
+): UseMutationResult<void, Error, SubtitleChoice> {
+  const queryClient = useQueryClient();
+  const context = useSubtitleContext();
+  const { storage } = context;
+
+  // The link is cached, so that a retry after a failed transfer spends no second download.
+  const fetchLink = (fileId: number) =>
+    queryClient.fetchQuery({
+      queryKey: queryKeys.getSubtitleServiceKey('link', fileId),
+      staleTime: LINK_REUSE_MS,
+      gcTime: LINK_REUSE_MS,
+      queryFn: () =>
+        requestSubtitleLink(context, fileId).finally(() =>
+          reloadQueries(queryClient, SUBTITLE_QUOTA_KEY)
+        ),
+    });
+
+  return useSavedSubtitleMutation(
+    target,
+    'applySubtitle',
+    async (item, { fileId, releaseName }: SubtitleChoice) => {
+      const savedFiles = await listSavedSubtitles(storage, item);
+      if (!savedFiles.some((file) => file.fileId === fileId))
+        await downloadSubtitle(storage, { ...item, fileId, releaseName }, await fetchLink(fileId));
+      await setAppliedSubtitleFile(storage.userDatabase, item, fileId);
+    }
+  );
+}
+
+/** Keeps the file, so that applying it again spends no download. */
+export function useTurnOffOnlineSubtitle(
+  target: SubtitleTarget
+): UseMutationResult<void, Error, void> {
+  const { userDatabase } = useStorage();
+  return useSavedSubtitleMutation<void>(target, 'turnOffSubtitle', (item) =>
+    setAppliedSubtitleFile(userDatabase, item, null)
+  );
+}
+
+/** The variable is the step in milliseconds. Positive steps display the subtitles later. */
+export function useShiftOnlineSubtitle(
+  target: SubtitleTarget
+): UseMutationResult<void, Error, number> {
+  const storage = useStorage();
+  return useSavedSubtitleMutation(target, 'shiftSubtitle', (item, stepMs: number) =>
+    shiftAppliedSubtitle(storage, item, stepMs)
+  );
+}
+
+export function useSubtitleSignIn(): UseMutationResult<void, Error, SubtitleLogin> {
+  const queryClient = useQueryClient();
+  const context = useSubtitleContext();
+  return useMutation({
+    mutationFn: (login) => signInToSubtitles(context, login),
+    onSuccess: () => reloadQueries(queryClient, SUBTITLE_QUOTA_KEY),
+  });
+}
+
+export function useSubtitleSignOut(): UseMutationResult<void, Error, void> {
+  const queryClient = useQueryClient();
+  const context = useSubtitleContext();
+  return useMutation({
+    mutationFn: () => signOutOfSubtitles(context),
+    onSuccess: () => reloadQueries(queryClient, SUBTITLE_QUOTA_KEY),
+  });
+}

@@ -1,0 +1,153 @@
+import {
+  useInfiniteQuery,
+  useQuery,
+  type QueryKey,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import uniqBy from 'lodash/uniqBy';
+import { useMemo } from 'react';
+
+import { findEpisode } from '~/db/catalog/episodes';
+import { findItem } from '~/db/catalog/items';
+import type { SubtitledItem, SubtitleFile } from '~/db/user/subtitleFiles';
+import { readSubtitleQuota, type SubtitleQuota } from '~/playback/subtitles/quota';
+import { searchSubtitlePage } from '~/playback/subtitles/requests';
+import { getSubtitleLocation, listSavedSubtitles } from '~/playback/subtitles/savedFiles';
+import type { SubtitleContext } from '~/playback/subtitles/session';
+import type { SubtitleQuery, SubtitleResult, SubtitleSubject } from '~/services/subtitles';
+
+import { useActivePlaylistId } from './query.playlists';
+import { reloadQueries } from './queryClient';
+import { queryKeys } from './queryKeys';
+import { useCatalogQuery } from './useCatalogQuery';
+import { useServices } from './useServices';
+import { useStorage } from './useStorage';
+
+/** An item of the active playlist. */
+export type SubtitleTarget = Omit<SubtitledItem, 'playlistId'>;
+
+export type SubtitleSearch = {
+  results: SubtitleResult[];
+  /** Null until the first page has loaded. */
+  totalCount: number | null;
+  isLoading: boolean;
+  error: Error | null;
+  loadNextPage(): void;
+  retry(): void;
+};
+
+export const SUBTITLE_QUOTA_KEY = queryKeys.getSubtitleServiceKey('quota');
+
+// The quota also changes without a write: at midnight, and at the service's reset time.
+const QUOTA_REFRESH_INTERVAL_MS = 30_000;
+
+export function getSavedSubtitlesKey({ playlistId, itemType, itemId }: SubtitledItem): QueryKey {
+  return queryKeys.getAreaKey(playlistId, 'subtitles', itemType, itemId);
+}
+
+export function useSubtitleContext(): SubtitleContext {
+  const storage = useStorage();
+  const client = useServices().subtitles;
+  if (!client) throw new Error('useSubtitleContext requires services.subtitles');
+  return { storage, client };
+}
+
+export function useSubtitleQuota(): UseQueryResult<SubtitleQuota> {
+  const storage = useStorage();
+  return useQuery({
+    queryKey: SUBTITLE_QUOTA_KEY,
+    queryFn: () => readSubtitleQuota(storage),
+    staleTime: 0,
+    gcTime: 0,
+    refetchInterval: QUOTA_REFRESH_INTERVAL_MS,
+  });
+}
+
+export function useSavedSubtitles(target: SubtitleTarget): UseQueryResult<SubtitleFile[]> {
+  const storage = useStorage();
+  const item = { ...target, playlistId: useActivePlaylistId() };
+  return useQuery({
+    queryKey: getSavedSubtitlesKey(item),
+    queryFn: () => listSavedSubtitles(storage, item),
+    enabled: useServices().subtitles !== null && target.itemType !== 'live',
+  });
+}
+
+/** `subtitleUri` is the item's applied file, with its time shift. */
+export function useOnlineSubtitle(target: SubtitleTarget): {
+  isAvailable: boolean;
+  isPending: boolean;
+  subtitleUri: string | null;
+} {
+  const { files } = useStorage();
+  const { data, isEnabled, isLoading } = useSavedSubtitles(target);
+  const appliedFile = data?.find(({ isApplied }) => isApplied);
+  const subtitleUri = useMemo(
+    () => (appliedFile ? files.getFileUri(getSubtitleLocation(appliedFile)) : null),
+    [files, appliedFile]
+  );
+  return { isAvailable: isEnabled, isPending: isLoading, subtitleUri };
+}
+
+/** The importer has removed tags, quality marks and the year from catalog titles. */
+export function useSubtitleSubject({
+  itemType,
+  itemId,
+}: SubtitleTarget): UseQueryResult<SubtitleSubject | null> {
+  return useCatalogQuery({
+    area: 'items',
+    keyParts: ['subtitleSubject', itemType, itemId],
+    async read(scope) {
+      if (itemType === 'movie') {
+        const movie = await findItem(scope, 'movie', itemId);
+        return movie && { title: movie.title, tmdbId: movie.tmdbId, episode: null };
+      }
+      const match = await findEpisode(scope, itemId);
+      if (!match) return null;
+      const { season, number } = match.episode;
+      const { title, tmdbId } = match.series;
+      return { title, tmdbId, episode: { season, number } };
+    },
+  });
+}
+
+export function useSubtitleSearch(
+  subject: SubtitleSubject,
+  { language, enabled }: { language: string; enabled: boolean }
+): SubtitleSearch {
+  const context = useSubtitleContext();
+  const firstQuery: SubtitleQuery = { ...subject, language, page: 1 };
+  const { data, error, isFetching, hasNextPage, fetchNextPage, refetch } = useInfiniteQuery({
+    queryKey: queryKeys.getSubtitleServiceKey('search', firstQuery),
+    enabled,
+    initialPageParam: firstQuery,
+    // Renewing the session can change the limit, or end the sign-in.
+    queryFn: ({ pageParam, client }) =>
+      searchSubtitlePage(context, pageParam).finally(() =>
+        reloadQueries(client, SUBTITLE_QUOTA_KEY)
+      ),
+    getNextPageParam: ({ nextQuery }) => nextQuery,
+  });
+
+  const pages = enabled ? data?.pages : undefined;
+  const results = useMemo(
+    () =>
+      uniqBy(
+        pages?.flatMap((page) => page.results),
+        'fileId'
+      ),
+    [pages]
+  );
+  // The service's total includes the results that the client omits.
+  const totalCount = hasNextPage ? pages?.[0]?.totalCount : pages && results.length;
+  return {
+    results,
+    totalCount: totalCount ?? null,
+    isLoading: isFetching,
+    error,
+    loadNextPage() {
+      if (enabled && hasNextPage && !error) void fetchNextPage({ cancelRefetch: false });
+    },
+    retry: () => void (hasNextPage ? fetchNextPage() : refetch()),
+  };
+}
