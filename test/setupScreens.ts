@@ -6,6 +6,7 @@ import { timeoutManager } from '@tanstack/react-query';
 import { configure } from '@testing-library/react-native';
 import { ScrollView, View } from 'react-native';
 
+import { getDefaultSortOrders, sortOrders$ } from '~/store/store-browsing';
 import { isUnlocked$ } from '~/store/store-lock';
 import { getDefaultSettings, settingsStore$ } from '~/store/store-settings';
 import { subtitleStore$ } from '~/store/store-subtitles';
@@ -56,5 +57,6 @@ beforeEach(() => {
   jest.clearAllMocks();
   settingsStore$.set(getDefaultSettings());
   isUnlocked$.set(false);
+  sortOrders$.set(getDefaultSortOrders());
   subtitleStore$.language.set(null);
 });

@@ -1,11 +1,17 @@
 import { ArtworkPasswordProvider } from '~/components/common/ArtworkPasswordProvider';
+import { CrashScreen } from '~/components/navigation/CrashScreen';
 import { LaunchGate } from '~/components/navigation/LaunchGate';
 import { RootStack } from '~/components/navigation/RootStack';
 import { NewPinGate } from '~/components/parental/NewPinGate';
 import { useRelockInBackground } from '~/components/parental/useRelockInBackground';
 
-// Puts the tabs under a screen that a deep link opens, so that Back has a destination.
-export const unstable_settings = { anchor: '(tabs)' };
+export const unstable_settings = {
+  // Puts the tabs under a screen that a deep link opens, so that Back has a destination.
+  anchor: '(tabs)',
+  screenErrorBoundary: CrashScreen,
+};
+
+export const ErrorBoundary = CrashScreen;
 
 export default function RootLayout() {
   useRelockInBackground();

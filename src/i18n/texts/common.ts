@@ -39,7 +39,6 @@ export const commonTexts = {
     en: 'Your playlists, favorites and history are safe.',
     tr: 'Listeleriniz, favorileriniz ve geçmişiniz yerinde duruyor.',
   },
-  backToHome: { en: 'Back to Home', tr: 'Ana ekrana dön' },
   unavailableTitle: { en: 'Not in this playlist', tr: 'Bu listede yok' },
   unavailableHint: {
     en: 'Your provider may have removed or renamed it.',

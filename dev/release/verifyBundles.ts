@@ -1,0 +1,41 @@
+import assert from 'node:assert/strict';
+import { readFileSync, statSync } from 'node:fs';
+import path from 'node:path';
+
+import { createTemporaryDirectory, PROJECT_DIRECTORY, runExpo } from './runExpo';
+
+type ExportMetadata = { fileMetadata: Record<string, { bundle: string }> };
+
+const FORBIDDEN_SOURCE_PATTERN = /^\/(?:dev|test|e2e)\/|\.test\.tsx?$|\/lodash\/lodash\.js$/;
+
+const outputDirectory = createTemporaryDirectory();
+const readJson = (filePath: string) =>
+  JSON.parse(readFileSync(path.join(outputDirectory, filePath), 'utf8'));
+
+runExpo(PROJECT_DIRECTORY, [
+  'export',
+  '--platform',
+  'ios',
+  '--platform',
+  'android',
+  '--source-maps',
+  '--output-dir',
+  outputDirectory,
+]);
+
+const { fileMetadata }: ExportMetadata = readJson('metadata.json');
+assert.deepEqual(Object.keys(fileMetadata).sort(), ['android', 'ios']);
+
+for (const [platform, { bundle }] of Object.entries(fileMetadata)) {
+  const { sources }: { sources: string[] } = readJson(`${bundle}.map`);
+  assert.ok(sources.includes('/src/App.tsx'), `platform=${platform} has no source /src/App.tsx`);
+  assert.deepEqual(
+    sources.filter((source) => FORBIDDEN_SOURCE_PATTERN.test(source)),
+    []
+  );
+
+  const megabytes = statSync(path.join(outputDirectory, bundle)).size / 1024 ** 2;
+  console.log(
+    `${platform}: ${megabytes.toFixed(1)} MB of Hermes bytecode, with no development code.`
+  );
+}

@@ -1,0 +1,61 @@
+import assert from 'node:assert/strict';
+import { cpSync, readFileSync, symlinkSync } from 'node:fs';
+import path from 'node:path';
+
+import { createTemporaryDirectory, PROJECT_DIRECTORY, runExpo } from './runExpo';
+
+const EXPECTED_ANDROID_PERMISSIONS = [
+  'FOREGROUND_SERVICE',
+  'FOREGROUND_SERVICE_MEDIA_PLAYBACK',
+  'INTERNET',
+  'VIBRATE',
+];
+
+function listMatches(text: string, pattern: RegExp): (string | undefined)[] {
+  return Array.from(text.matchAll(pattern), (match) => match[1]);
+}
+
+function verifyAndroidProject(manifest: string, gradleProperties: string): void {
+  assert.match(manifest, /android:usesCleartextTraffic="true"/);
+  assert.match(manifest, /android:supportsPictureInPicture="true"/);
+  assert.match(manifest, /android:screenOrientation="unspecified"/);
+  assert.match(manifest, /android:allowBackup="false"/);
+  // Android 12 ignores allowBackup for device-to-device transfers; these rules cover them.
+  assert.match(manifest, /android:dataExtractionRules="@xml\/secure_store_data_extraction_rules"/);
+  assert.match(gradleProperties, /^android\.minSdkVersion=26$/m);
+  assert.deepEqual(
+    listMatches(manifest, /<uses-permission android:name="[\w.]*\.(\w+)"\/>/g),
+    EXPECTED_ANDROID_PERMISSIONS
+  );
+}
+
+function verifyIosProject(infoPlist: string): void {
+  const plist = infoPlist.replace(/>\s+</g, '><');
+  // Any other key in this dictionary cancels NSAllowsArbitraryLoads.
+  assert.match(
+    plist,
+    /NSAppTransportSecurity<\/key><dict><key>NSAllowsArbitraryLoads<\/key><true\/><\/dict>/
+  );
+  // Picture-in-picture requires the audio background mode.
+  assert.match(plist, /UIBackgroundModes<\/key><array><string>audio<\/string><\/array>/);
+  for (const orientation of ['Portrait', 'LandscapeLeft', 'LandscapeRight']) {
+    assert.match(plist, new RegExp(`<string>UIInterfaceOrientation${orientation}</string>`));
+  }
+  assert.deepEqual(listMatches(plist, /<key>(\w+)UsageDescription</g), ['NSLocalNetwork']);
+}
+
+const directory = createTemporaryDirectory();
+for (const name of ['app.json', 'package.json', 'assets']) {
+  cpSync(path.join(PROJECT_DIRECTORY, name), path.join(directory, name), { recursive: true });
+}
+symlinkSync(path.join(PROJECT_DIRECTORY, 'node_modules'), path.join(directory, 'node_modules'));
+runExpo(directory, ['prebuild', '--no-install']);
+
+const readGeneratedFile = (filePath: string) =>
+  readFileSync(path.join(directory, filePath), 'utf8');
+verifyAndroidProject(
+  readGeneratedFile('android/app/src/main/AndroidManifest.xml'),
+  readGeneratedFile('android/gradle.properties')
+);
+verifyIosProject(readGeneratedFile('ios/Seyir/Info.plist'));
+console.log('The generated Android and iOS projects have the expected settings.');

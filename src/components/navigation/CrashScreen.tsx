@@ -1,0 +1,26 @@
+import { router, type ErrorBoundaryProps } from 'expo-router';
+
+import { useTranslator } from '~/i18n/useTranslator';
+
+import { PillButton } from '../common/PillButton';
+import { Screen } from '../common/Screen';
+import { StatusMessage } from '../common/StatusMessage';
+
+/** Replaces a screen that threw while rendering. It omits the error, which can quote a URL. */
+export function CrashScreen({ retry }: ErrorBoundaryProps) {
+  const { t } = useTranslator();
+  return (
+    <Screen>
+      <StatusMessage
+        icon="alert-circle-outline"
+        tone="danger"
+        title={t('common.crashTitle')}
+        hint={t('common.crashHint')}>
+        <PillButton icon="refresh" label={t('common.retry')} onPress={retry} />
+        {router.canGoBack() && (
+          <PillButton variant="secondary" label={t('common.back')} onPress={router.back} />
+        )}
+      </StatusMessage>
+    </Screen>
+  );
+}
