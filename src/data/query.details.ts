@@ -3,6 +3,7 @@ import { resolveSimilarTitles, type SimilarTitle } from '~/db/catalog/similarTit
 import { mergeDetails, type TitleDetails } from '~/iptv/titleDetails';
 import type { TmdbTitle } from '~/services/tmdb';
 
+import { useActivePlaylist } from './query.playlists';
 import { useProviderDetails } from './query.providerDetails';
 import { useTmdbDetails } from './query.tmdb';
 import { useCatalogQuery } from './useCatalogQuery';
@@ -11,9 +12,11 @@ type DetailsState = {
   /** Null until TMDB or the provider has answered with details. A failure is not reported. */
   details: TitleDetails | null;
   isLoading: boolean;
+  refetch: () => void;
 };
 
 export function useTitleDetails(item: Movie | Series): DetailsState {
+  const hasProviderApi = useActivePlaylist()?.type === 'api';
   const provider = useProviderDetails(item.kind, item.id);
   const tmdb = useTmdbDetails({
     ...item,
@@ -22,7 +25,11 @@ export function useTitleDetails(item: Movie | Series): DetailsState {
   });
   return {
     details: mergeDetails(tmdb.data ?? null, provider.data ?? null),
-    isLoading: provider.isPending || tmdb.isFetching,
+    isLoading: (hasProviderApi && provider.isPending) || tmdb.isFetching,
+    refetch() {
+      void provider.refetch();
+      void tmdb.refetch();
+    },
   };
 }
 

@@ -14,6 +14,8 @@ export type SeriesProgress = {
   watchedCountsBySeason: Record<number, number>;
 };
 
+export const SPECIALS_SEASON = 0;
+
 export async function getSeriesProgress(
   context: WatchContext,
   series: Series
@@ -43,10 +45,10 @@ async function findContinuation(
   return unwatchedEpisode ?? (latestEpisode && findNextEpisode(context.scope, latestEpisode));
 }
 
-/** Season 0 holds the specials, so it is first only in a series that has no other season. */
+/** The specials come first only in a series that has no other season. */
 async function findFirstEpisode(scope: CatalogScope, seriesId: string): Promise<Episode | null> {
   return (
     (await findNextEpisode(scope, { seriesId, season: 1, number: -1 })) ??
-    findNextEpisode(scope, { seriesId, season: 0, number: -1 })
+    findNextEpisode(scope, { seriesId, season: SPECIALS_SEASON, number: -1 })
   );
 }

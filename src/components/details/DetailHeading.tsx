@@ -1,25 +1,71 @@
 import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { Movie, Series } from '~/db/catalog/items';
+import { useTranslator } from '~/i18n/useTranslator';
+import type { TitleDetails } from '~/iptv/titleDetails';
 import { joinCaption } from '~/utils/text';
 
+import { Backdrop } from './Backdrop';
+import { TOP_BAR_HEIGHT } from './DetailTopBar';
 import { AppText } from '../common/AppText';
+import { Icon } from '../common/Icon';
 import { Poster } from '../common/Poster';
 
-export function DetailHeading({ item }: { item: Movie | Series }) {
+type Props = {
+  item: Movie | Series;
+  details: TitleDetails | null;
+  hasBackdrop: boolean;
+  /** The running time or the season count. */
+  lengthText: string | null;
+};
+
+const POSTER_OFFSET_ON_BACKDROP = 140;
+const MAX_GENRE_COUNT = 3;
+
+export function DetailHeading({ item, details, hasBackdrop, lengthText }: Props) {
+  const { top } = useSafeAreaInsets();
+  const posterUrl = item.posterUrl ?? details?.posterUrl ?? null;
+  const genreText = details?.genres.slice(0, MAX_GENRE_COUNT).join(', ') || item.categoryName;
+  const paddingTop = top + (hasBackdrop ? POSTER_OFFSET_ON_BACKDROP : TOP_BAR_HEIGHT + 8);
+
   return (
-    <View className="flex-row items-end gap-4">
-      <View className="w-[104px]">
-        <Poster title={item.title} posterUrl={item.posterUrl} />
+    <View style={{ paddingTop }}>
+      {hasBackdrop && <Backdrop backdropUrl={details?.backdropUrl ?? null} posterUrl={posterUrl} />}
+      <View className="flex-row gap-4 px-4">
+        <View className="w-[104px]">
+          <Poster title={item.title} posterUrl={posterUrl} />
+        </View>
+        {/* The padding keeps a long title off the backdrop. */}
+        <View className={`flex-1 justify-end gap-1 ${hasBackdrop ? 'pt-11' : 'pt-0'}`}>
+          <AppText role="heading" variant="title" maxFontSizeMultiplier={1.3}>
+            {item.title}
+          </AppText>
+          <AppText variant="secondary" color="textMuted">
+            {joinCaption([genreText, item.label])}
+          </AppText>
+          <View className="flex-row flex-wrap items-center gap-x-2">
+            {details?.rating ? <Rating rating={details.rating} /> : null}
+            <AppText variant="secondary" color="textMuted" className="shrink">
+              {joinCaption([item.year ?? details?.year, lengthText])}
+            </AppText>
+          </View>
+        </View>
       </View>
-      <View className="flex-1 gap-1">
-        <AppText role="heading" variant="title">
-          {item.title}
-        </AppText>
-        <AppText variant="secondary" color="textMuted">
-          {joinCaption([item.categoryName, item.year, item.label])}
-        </AppText>
-      </View>
+    </View>
+  );
+}
+
+function Rating({ rating }: { rating: number }) {
+  const { t } = useTranslator();
+  const ratingText = rating.toFixed(1);
+  return (
+    <View
+      accessible
+      aria-label={t('details.rating', { rating: ratingText })}
+      className="flex-row items-center gap-1">
+      <Icon name="star" size={14} color="warning" />
+      <AppText variant="label">{ratingText}</AppText>
     </View>
   );
 }

@@ -1,37 +1,117 @@
 import { router } from 'expo-router';
 import { memo } from 'react';
-import { Pressable } from 'react-native';
+import { Pressable, View } from 'react-native';
 
+import type { WatchedChange } from '~/data/actions.episodes';
 import type { Episode } from '~/db/catalog/episodes';
+import type { HistoryEntry } from '~/db/user/history';
+import type { Translator } from '~/i18n/translator';
 import { useTranslator } from '~/i18n/useTranslator';
+import { getResumableProgress } from '~/playback/continueWatching';
+import type { TmdbEpisode } from '~/services/tmdb';
+import { DarkScope } from '~/theme/ThemeProvider';
+import { joinCaption } from '~/utils/text';
 
+import { describeProgress } from './describeProgress';
 import { AppText } from '../common/AppText';
 import { Artwork } from '../common/Artwork';
-import { Icon } from '../common/Icon';
+import { IconButton } from '../common/IconButton';
+import { ProgressBar } from '../common/ProgressBar';
+import { useFavoriteToggle } from '../favorites/useFavoriteToggle';
 import { getPlayerHref } from '../navigation/hrefs';
+
+type Props = {
+  episode: Episode;
+  tmdbEpisode: TmdbEpisode | undefined;
+  entry: HistoryEntry | undefined;
+  /** A series without details has no stills, and displays square number tiles. */
+  hasWideStill: boolean;
+  onSetWatched: (change: WatchedChange) => void;
+};
 
 export const EPISODE_CELL_HEIGHT = 80;
 
-export const EpisodeCell = memo(function EpisodeCell({ episode }: { episode: Episode }) {
-  const { t } = useTranslator();
-  const title = episode.title
-    ? `${episode.number}. ${episode.title}`
-    : t('details.episode', { number: episode.number });
+export const EpisodeCell = memo(function EpisodeCell(props: Props) {
+  const { episode, tmdbEpisode, entry, hasWideStill, onSetWatched } = props;
+  const translator = useTranslator();
+  const { t } = translator;
+  const { season, number } = episode;
+  const name = episode.title || tmdbEpisode?.title;
+  const title = name ? `${number}. ${name}` : t('details.episode', { number });
+  const isWatched = entry?.finished ?? false;
+  const progress = getResumableProgress(entry);
+  const description = progress && describeProgress(translator, progress);
+  const durationSec = episode.durationSec ?? tmdbEpisode?.durationSec ?? null;
+  const status = description?.timeLeft ?? getStatusText(translator, isWatched, durationSec);
+
   return (
-    <Pressable
-      role="button"
-      aria-label={title}
-      onPress={() => router.navigate(getPlayerHref('episode', episode.id))}
-      className="min-h-20 flex-row items-center gap-3 px-4 py-2 active:opacity-70">
-      <Artwork url={null} className="h-[63px] w-28 rounded-still">
-        <AppText variant="section" color="textMuted">
-          {episode.number}
-        </AppText>
-      </Artwork>
-      <AppText variant="rowTitle" numberOfLines={2} className="flex-1">
-        {title}
-      </AppText>
-      <Icon name="play-circle-outline" size={24} color="textMuted" />
-    </Pressable>
+    <View className="ml-4 min-h-20 flex-row items-center border-b border-surface pr-1.5">
+      <Pressable
+        role="button"
+        aria-label={joinCaption([title, status])}
+        onPress={() => router.navigate(getPlayerHref('episode', episode.id))}
+        className="flex-1 flex-row items-center gap-3 py-2 active:opacity-70">
+        <View className={hasWideStill ? 'aspect-video w-2/5 max-w-28' : 'size-[63px]'}>
+          <Artwork
+            url={tmdbEpisode?.stillUrl ?? episode.imageUrl}
+            className="size-full rounded-still">
+            <AppText variant="headline" color="textMuted" allowFontScaling={false}>
+              {number}
+            </AppText>
+          </Artwork>
+          {description && (
+            <DarkScope className="absolute inset-x-2 bottom-1.5">
+              <ProgressBar ratio={description.ratio} />
+            </DarkScope>
+          )}
+        </View>
+        <View className="flex-1">
+          <AppText variant="rowTitle" numberOfLines={3}>
+            {title}
+          </AppText>
+          <AppText variant="secondary" color={description ? 'primary' : 'textMuted'}>
+            {status}
+          </AppText>
+        </View>
+      </Pressable>
+      <EpisodeHeart episode={episode} />
+      <IconButton
+        icon={isWatched ? 'checkmark-circle' : 'checkmark-circle-outline'}
+        label={t(isWatched ? 'details.markEpisodeUnwatched' : 'details.markEpisodeWatched', {
+          number,
+        })}
+        color={isWatched ? 'primary' : 'textMuted'}
+        background="none"
+        onPress={() => onSetWatched({ season, episode, isWatched: !isWatched })}
+      />
+    </View>
   );
 });
+
+function EpisodeHeart({ episode }: { episode: Episode }) {
+  const { t } = useTranslator();
+  const { isFavorite, actionLabel, toggleFavorite } = useFavoriteToggle({
+    itemType: 'episode',
+    itemId: episode.id,
+    episode,
+  });
+  return (
+    <IconButton
+      icon={isFavorite ? 'heart' : 'heart-outline'}
+      label={joinCaption([actionLabel, t('details.episode', { number: episode.number })])}
+      color={isFavorite ? 'primary' : 'textMuted'}
+      background="none"
+      onPress={toggleFavorite}
+    />
+  );
+}
+
+function getStatusText(
+  { t, formatDuration }: Translator,
+  isWatched: boolean,
+  durationSec: number | null
+): string {
+  const watchedText = isWatched && t('details.watched');
+  const durationText = durationSec && formatDuration(durationSec);
+  return joinCaption([watchedText, durationText]) || t('details.notWatched');
+}

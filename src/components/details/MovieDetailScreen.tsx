@@ -1,34 +1,89 @@
-import { router } from 'expo-router';
+import { ScrollView, View } from 'react-native';
 
+import { useTitleDetails } from '~/data/query.details';
+import { useHistoryEntry } from '~/data/query.history';
 import { useItem } from '~/data/query.items';
+import type { Movie } from '~/db/catalog/items';
+import type { HistoryEntry } from '~/db/user/history';
+import type { Translator } from '~/i18n/translator';
 import { useTranslator } from '~/i18n/useTranslator';
+import { getResumableProgress } from '~/playback/continueWatching';
+import { formatTimecode } from '~/utils/formatTimecode';
 
 import { DetailHeading } from './DetailHeading';
+import { DetailSections } from './DetailSections';
+import { DetailTopBar } from './DetailTopBar';
+import { PlayActions } from './PlayActions';
+import { PosterHeading } from './PosterHeading';
+import { Synopsis } from './Synopsis';
+import { useIsScrolled } from './useIsScrolled';
 import { ItemFallback } from '../common/ItemFallback';
 import { OfflineBanner } from '../common/OfflineBanner';
-import { PillButton } from '../common/PillButton';
-import { Screen } from '../common/Screen';
-import { ScrollBody } from '../common/ScrollBody';
-import { TitleBar } from '../common/TitleBar';
-import { getPlayerHref } from '../navigation/hrefs';
+import { useScrollBottomPadding } from '../common/useScrollBottomPadding';
+import { ItemLockGate } from '../parental/ItemLockGate';
+
+const COLLAPSED_SYNOPSIS_LENGTH = 200;
 
 export function MovieDetailScreen({ movieId }: { movieId: string }) {
-  const { t } = useTranslator();
   const movie = useItem('movie', movieId);
-
-  if (!movie.data) return <ItemFallback query={movie} />;
   return (
-    <Screen>
-      <TitleBar />
-      <OfflineBanner />
-      <ScrollBody>
-        <DetailHeading item={movie.data} />
-        <PillButton
-          icon="play"
-          label={t('details.play')}
-          onPress={() => router.navigate(getPlayerHref('movie', movieId))}
-        />
-      </ScrollBody>
-    </Screen>
+    <ItemLockGate itemType="movie" itemId={movieId}>
+      {movie.data ? (
+        <MovieDetail key={movieId} movie={movie.data} />
+      ) : (
+        <ItemFallback query={movie} />
+      )}
+    </ItemLockGate>
   );
+}
+
+function MovieDetail({ movie }: { movie: Movie }) {
+  const translator = useTranslator();
+  const { details, isLoading } = useTitleDetails(movie);
+  const entry = useHistoryEntry('movie', movie.id).data ?? null;
+  const { isScrolled, onScroll } = useIsScrolled();
+  const paddingBottom = useScrollBottomPadding(true);
+  // Most movies get details, so that layout is used while they load, and Play does not move.
+  const hasBackdrop = details !== null || isLoading;
+
+  return (
+    <View className="flex-1 bg-background">
+      <DetailTopBar item={movie} hasBackdrop={hasBackdrop} isScrolled={isScrolled} />
+      <ScrollView
+        onScroll={onScroll}
+        scrollEventThrottle={16}
+        contentContainerStyle={{ paddingBottom }}>
+        {hasBackdrop ? (
+          <DetailHeading
+            item={movie}
+            details={details}
+            hasBackdrop
+            lengthText={
+              details?.durationSec ? translator.formatDuration(details.durationSec) : null
+            }
+          />
+        ) : (
+          <PosterHeading movie={movie} />
+        )}
+        <PlayActions
+          label={getPlayLabel(translator, entry)}
+          itemType="movie"
+          itemId={movie.id}
+          progress={getResumableProgress(entry)}
+          trailerKey={details?.trailerKey}
+        />
+        <OfflineBanner />
+        {details?.synopsis ? (
+          <Synopsis text={details.synopsis} collapsedLength={COLLAPSED_SYNOPSIS_LENGTH} />
+        ) : null}
+        {details && <DetailSections item={movie} details={details} />}
+      </ScrollView>
+    </View>
+  );
+}
+
+function getPlayLabel({ t }: Translator, entry: HistoryEntry | null): string {
+  const progress = getResumableProgress(entry);
+  if (progress) return t('details.resumeAt', { timecode: formatTimecode(progress.positionSec) });
+  return t(entry?.finished ? 'details.watchAgain' : 'details.play');
 }

@@ -1,62 +1,118 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { View } from 'react-native';
 
+import { useSeriesProgress } from '~/data/query.continueWatching';
+import { useTitleDetails } from '~/data/query.details';
 import { useEpisodePages, useSeasons } from '~/data/query.episodes';
 import { useItem } from '~/data/query.items';
+import { useTmdbEpisodes } from '~/data/query.tmdb';
 import type { Episode } from '~/db/catalog/episodes';
-import { useTranslator } from '~/i18n/useTranslator';
+import type { Series } from '~/db/catalog/items';
 
-import { DetailHeading } from './DetailHeading';
+import { DetailSections } from './DetailSections';
+import { DetailTopBar } from './DetailTopBar';
 import { EPISODE_CELL_HEIGHT, EpisodeCell } from './EpisodeCell';
-import { Chip } from '../common/Chip';
-import { ChipRow } from '../common/ChipRow';
+import { EpisodeListStatus } from './EpisodeListStatus';
+import { SeasonPicker } from './SeasonPicker';
+import { SeriesSummary } from './SeriesSummary';
+import { useIsScrolled } from './useIsScrolled';
+import { useWatchedToggle } from './useWatchedToggle';
 import { ItemFallback } from '../common/ItemFallback';
-import { OfflineBanner } from '../common/OfflineBanner';
 import { PagedList } from '../common/PagedList';
-import { Screen } from '../common/Screen';
-import { TitleBar } from '../common/TitleBar';
-
-function renderEpisode({ item }: { item: Episode }) {
-  return <EpisodeCell episode={item} />;
-}
+import { ItemLockGate } from '../parental/ItemLockGate';
 
 export function SeriesDetailScreen({ seriesId }: { seriesId: string }) {
-  const { t } = useTranslator();
   const series = useItem('series', seriesId);
-  const seasons = useSeasons(seriesId).data ?? [];
-  const [chosenSeason, setChosenSeason] = useState<number>();
-  const selectedSeason = chosenSeason ?? seasons[0]?.season;
-  const pages = useEpisodePages(seriesId, selectedSeason);
+  return (
+    <ItemLockGate itemType="series" itemId={seriesId}>
+      {series.data ? (
+        <SeriesDetail key={seriesId} series={series.data} />
+      ) : (
+        <ItemFallback query={series} />
+      )}
+    </ItemLockGate>
+  );
+}
 
-  if (!series.data) return <ItemFallback query={series} />;
-  const header = (
-    <View className="gap-3 py-2">
-      <View className="px-4">
-        <DetailHeading item={series.data} />
-      </View>
-      <ChipRow
-        options={seasons}
-        getKey={({ season }) => String(season)}
-        renderChip={({ season }) => (
-          <Chip
-            label={t('details.season', { season })}
-            isSelected={season === selectedSeason}
-            onPress={() => setChosenSeason(season)}
-          />
-        )}
+function SeriesDetail({ series }: { series: Series }) {
+  const { details, isLoading, refetch: refetchDetails } = useTitleDetails(series);
+  const seasonsQuery = useSeasons(series.id);
+  const progressQuery = useSeriesProgress(series);
+  const seasons = seasonsQuery.data ?? [];
+  const progress = progressQuery.data;
+
+  const [chosenSeason, setChosenSeason] = useState<number>();
+  const selectedSeason =
+    seasons.find(({ season }) => season === chosenSeason) ??
+    seasons.find(({ season }) => season === progress?.currentEpisode?.season);
+  const pages = useEpisodePages(series.id, selectedSeason?.season);
+  const tmdbEpisodes = useTmdbEpisodes(details?.tmdbId, selectedSeason?.season);
+  // Marking can move the current episode to another season, and the list must not follow it.
+  const setWatched = useWatchedToggle(series, setChosenSeason);
+  const { isScrolled, onScroll } = useIsScrolled();
+  const hasBackdrop = details !== null || isLoading;
+
+  const renderEpisode = useCallback(
+    ({ item }: { item: Episode }) => (
+      <EpisodeCell
+        episode={item}
+        tmdbEpisode={tmdbEpisodes?.[item.number]}
+        entry={progress?.entriesByEpisodeId[item.id]}
+        hasWideStill={hasBackdrop}
+        onSetWatched={setWatched}
       />
-    </View>
+    ),
+    [tmdbEpisodes, progress, hasBackdrop, setWatched]
+  );
+
+  function refetchSeries(): void {
+    refetchDetails();
+    void seasonsQuery.refetch();
+    void progressQuery.refetch();
+    if (selectedSeason) pages.refetch();
+  }
+
+  const header = (
+    <>
+      <SeriesSummary
+        series={series}
+        details={details}
+        hasBackdrop={hasBackdrop}
+        seasons={seasons}
+        progressQuery={progressQuery}
+      />
+      {selectedSeason && (
+        <SeasonPicker
+          seasons={seasons}
+          selectedSeason={selectedSeason}
+          watchedCount={progress?.watchedCountsBySeason[selectedSeason.season] ?? 0}
+          onSelect={setChosenSeason}
+          onSetWatched={setWatched}
+        />
+      )}
+    </>
   );
   return (
-    <Screen>
-      <TitleBar />
-      <OfflineBanner />
+    <View className="flex-1 bg-background">
+      <DetailTopBar item={series} hasBackdrop={hasBackdrop} isScrolled={isScrolled} />
       <PagedList
+        isEdgeToEdge
         pages={pages}
         estimatedItemSize={EPISODE_CELL_HEIGHT}
         renderItem={renderEpisode}
+        extraData={renderEpisode}
+        onScroll={onScroll}
         ListHeaderComponent={header}
+        ListEmptyComponent={
+          <EpisodeListStatus
+            error={seasonsQuery.error ?? progressQuery.error ?? pages.error}
+            isEmpty={seasons.length === 0 && !seasonsQuery.isFetching}
+            episodeCount={selectedSeason?.episodeCount}
+            onRetry={refetchSeries}
+          />
+        }
+        ListFooterComponent={details && <DetailSections item={series} details={details} />}
       />
-    </Screen>
+    </View>
   );
 }

@@ -1,0 +1,62 @@
+import { useIsFocused } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import { StyleSheet, View } from 'react-native';
+import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import type { Movie, Series } from '~/db/catalog/items';
+import { useTranslator } from '~/i18n/useTranslator';
+import { ThemeProvider, useTheme } from '~/theme/ThemeProvider';
+
+import { AppText } from '../common/AppText';
+import { IconButton } from '../common/IconButton';
+import { FavoriteButton } from '../favorites/FavoriteButton';
+import { goBack } from '../navigation/goBack';
+
+type Props = { item: Movie | Series; hasBackdrop: boolean; isScrolled: boolean };
+
+export const TOP_BAR_HEIGHT = 60;
+
+/** Floats over the backdrop, and gains a background and the title once the screen is scrolled. */
+export function DetailTopBar({ item, hasBackdrop, isScrolled }: Props) {
+  const { t } = useTranslator();
+  const { mode, palette, colors } = useTheme();
+  const { top } = useSafeAreaInsets();
+  const isFocused = useIsFocused();
+  const isOverArtwork = hasBackdrop && !isScrolled;
+  const buttonBackground = isOverArtwork ? 'scrim' : 'surface';
+
+  return (
+    <View className="absolute inset-x-0 top-0 z-10" style={{ paddingTop: top }}>
+      {isOverArtwork && isFocused && <StatusBar style="light" />}
+      {!isOverArtwork && (
+        <Animated.View
+          entering={FadeIn}
+          exiting={FadeOut}
+          style={[StyleSheet.absoluteFill, { backgroundColor: colors.background }]}
+        />
+      )}
+      <ThemeProvider mode={isOverArtwork ? 'dark' : mode} palette={palette}>
+        <View className="flex-row items-center gap-2 px-4" style={{ height: TOP_BAR_HEIGHT }}>
+          <IconButton
+            icon="chevron-back"
+            label={t('common.back')}
+            background={buttonBackground}
+            onPress={goBack}
+          />
+          <View className="flex-1">
+            {isScrolled && (
+              <AppText variant="headline" numberOfLines={1} className="text-center">
+                {item.title}
+              </AppText>
+            )}
+          </View>
+          <FavoriteButton
+            target={{ itemType: item.kind, itemId: item.id }}
+            background={buttonBackground}
+          />
+        </View>
+      </ThemeProvider>
+    </View>
+  );
+}

@@ -1,0 +1,56 @@
+import { View } from 'react-native';
+
+import type { WatchedChange } from '~/data/actions.episodes';
+import type { Season } from '~/db/catalog/episodes';
+import { useTranslator } from '~/i18n/useTranslator';
+import { SPECIALS_SEASON } from '~/playback/seriesProgress';
+
+import { TextButton } from './TextButton';
+import { AppText } from '../common/AppText';
+import { Chip } from '../common/Chip';
+import { ChipRow } from '../common/ChipRow';
+
+type Props = {
+  seasons: Season[];
+  selectedSeason: Season;
+  /** The number of watched episodes in `selectedSeason`. */
+  watchedCount: number;
+  onSelect: (season: number) => void;
+  onSetWatched: (change: WatchedChange) => void;
+};
+
+export function SeasonPicker(props: Props) {
+  const { seasons, selectedSeason, watchedCount, onSelect, onSetWatched } = props;
+  const { t, formatNumber } = useTranslator();
+  const isWatched = watchedCount === selectedSeason.episodeCount;
+  return (
+    <>
+      <ChipRow
+        options={seasons}
+        selectedIndex={seasons.indexOf(selectedSeason)}
+        getKey={({ season }) => String(season)}
+        renderChip={({ season }) => (
+          <Chip
+            label={t(season === SPECIALS_SEASON ? 'details.specials' : 'details.season', {
+              season,
+            })}
+            isSelected={season === selectedSeason.season}
+            onPress={() => onSelect(season)}
+          />
+        )}
+      />
+      <View className="flex-row items-center justify-between gap-3 px-4">
+        <AppText variant="caption" color="textMuted" className="shrink">
+          {t('details.watchedCount', {
+            watchedCount: formatNumber(watchedCount),
+            count: selectedSeason.episodeCount,
+          })}
+        </AppText>
+        <TextButton
+          label={t(isWatched ? 'details.markSeasonUnwatched' : 'details.markSeasonWatched')}
+          onPress={() => onSetWatched({ season: selectedSeason.season, isWatched: !isWatched })}
+        />
+      </View>
+    </>
+  );
+}
