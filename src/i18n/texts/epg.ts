@@ -1,3 +1,45 @@
 import type { Texts } from '../types';
 
-export const epgTexts = {} satisfies Texts;
+export const epgTexts = {
+  guide: { en: 'Guide', tr: 'Rehber' },
+  now: { en: 'Now', tr: 'Şimdi' },
+  today: { en: 'Today', tr: 'Bugün' },
+  yesterday: { en: 'Yesterday', tr: 'Dün' },
+  tomorrow: { en: 'Tomorrow', tr: 'Yarın' },
+  /** A Day.js format. */
+  dayFormat: { en: 'ddd D', tr: 'D ddd' },
+  chooseDay: { en: 'Choose a day', tr: 'Gün seç' },
+  onNow: { en: 'On now', tr: 'Şimdi yayında' },
+  next: { en: 'Next: {{title}}', tr: 'Sonraki: {{title}}' },
+  noProgramme: { en: 'No programme information', tr: 'Program bilgisi yok' },
+  noDescription: {
+    en: 'Your provider has no description for this programme.',
+    tr: 'Sağlayıcınız bu program için açıklama sunmuyor.',
+  },
+  details: { en: 'Programme details', tr: 'Program ayrıntıları' },
+  inArchive: { en: 'Available to replay', tr: 'Tekrar izlenebilir' },
+  notInArchive: {
+    en: 'This programme has ended and cannot be replayed.',
+    tr: 'Bu program sona erdi ve tekrar izlenemiyor.',
+  },
+  replay: { en: 'Play programme', tr: 'Programı izle' },
+  startOver: { en: 'Start over', tr: 'Baştan izle' },
+  watchLive: { en: 'Watch channel live', tr: 'Kanalı canlı izle' },
+  noGuideTitle: { en: 'No guide yet', tr: 'Henüz rehber yok' },
+  noGuideHint: {
+    en: 'If your provider gave you a guide link, add it under Advanced in the playlist.',
+    tr: 'Sağlayıcınız bir rehber bağlantısı verdiyse listenin Gelişmiş bölümüne ekleyin.',
+  },
+  editPlaylist: { en: 'Edit playlist', tr: 'Listeyi düzenle' },
+  noFavoritesTitle: { en: 'No favorite channels', tr: 'Favori kanal yok' },
+  noFavoritesHint: {
+    en: 'Touch and hold a channel to add it to your favorites.',
+    tr: 'Favorilerinize eklemek için bir kanala basılı tutun.',
+  },
+  showChannels: { en: 'Show channels', tr: 'Kanalları göster' },
+  programmeMissingTitle: { en: 'No longer in the guide', tr: 'Artık rehberde yok' },
+  programmeMissingHint: {
+    en: 'Your provider has changed the schedule.',
+    tr: 'Sağlayıcınız yayın akışını değiştirdi.',
+  },
+} satisfies Texts;

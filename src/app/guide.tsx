@@ -1,0 +1,5 @@
+import { GuideScreen } from '~/components/epg/GuideScreen';
+
+export default function GuideRoute() {
+  return <GuideScreen />;
+}

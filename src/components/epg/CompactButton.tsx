@@ -1,0 +1,35 @@
+import { Pressable } from 'react-native';
+
+import { MAX_FONT_SCALE } from './guideLayout';
+import { AppText } from '../common/AppText';
+import { Icon, type IconName } from '../common/Icon';
+
+const VARIANTS = {
+  surface: { className: 'bg-surface', color: 'text' },
+  soft: { className: 'bg-primarySoft', color: 'primary' },
+} as const;
+
+type Props = {
+  label: string;
+  onPress: () => void;
+  icon?: IconName;
+  variant?: keyof typeof VARIANTS;
+};
+
+/** A labelled pill with the height of an icon button. */
+export function CompactButton({ label, onPress, icon, variant = 'surface' }: Props) {
+  const { className, color } = VARIANTS[variant];
+  return (
+    <Pressable
+      role="button"
+      aria-label={label}
+      hitSlop={2}
+      onPress={() => onPress()}
+      className={`h-11 flex-row items-center gap-2 rounded-full px-4 active:opacity-70 ${className}`}>
+      {icon && <Icon name={icon} size={18} color={color} />}
+      <AppText variant="label" color={color} maxFontSizeMultiplier={MAX_FONT_SCALE}>
+        {label}
+      </AppText>
+    </Pressable>
+  );
+}

@@ -1,0 +1,20 @@
+import { router } from 'expo-router';
+
+import { useHasGuide } from '~/data/query.epg';
+import { useTranslator } from '~/i18n/useTranslator';
+
+import { CompactButton } from './CompactButton';
+
+/** Renders nothing while the playlist has no guide. */
+export function GuideButton() {
+  const { t } = useTranslator();
+  const hasGuide = useHasGuide();
+  if (!hasGuide) return null;
+  return (
+    <CompactButton
+      icon="calendar-outline"
+      label={t('epg.guide')}
+      onPress={() => router.navigate('/guide')}
+    />
+  );
+}

@@ -1,0 +1,80 @@
+import { useRef } from 'react';
+import { Animated, View } from 'react-native';
+
+import { useClock } from '~/data/useClock';
+import { useTranslator } from '~/i18n/useTranslator';
+import type { TimeRange } from '~/iptv/xmltv/programmes';
+
+import { CompactButton } from './CompactButton';
+import { DayMenu } from './DayMenu';
+import { CHANNEL_COLUMN_WIDTH, convertToPoints } from './guideLayout';
+import { GuideRows } from './GuideRows';
+import { GuideStatus } from './GuideStatus';
+import { TimeRuler } from './TimeRuler';
+import { useGuideChannels } from './useGuideChannels';
+import { useGuideScroll } from './useGuideScroll';
+import { CategoryChips } from '../categories/CategoryChips';
+import { OfflineBanner } from '../common/OfflineBanner';
+import { TitleBar } from '../common/TitleBar';
+
+/** A vertical list inside a horizontal scroll view. Both scroll natively. */
+export function GuideGrid({ timeline }: { timeline: TimeRange }) {
+  const { t } = useTranslator();
+  const { nowSec } = useClock();
+  const channels = useGuideChannels();
+  const { viewport, slotStartSec, scrollViewRef, handleScroll, scrollToTime, scrollToNow } =
+    useGuideScroll(timeline);
+  const hasContentSize = useRef(false);
+  const hasRows = channels.pages.items.length > 0;
+  const width = CHANNEL_COLUMN_WIDTH + convertToPoints(timeline.endSec - timeline.startSec);
+
+  function handleContentSizeChange(): void {
+    if (!hasContentSize.current) scrollToNow();
+    hasContentSize.current = true;
+  }
+
+  return (
+    <>
+      <TitleBar title={t('epg.guide')}>
+        <CompactButton variant="soft" label={t('epg.now')} onPress={scrollToNow} />
+      </TitleBar>
+      <CategoryChips filter={channels.categoryFilter} favorites={channels.favoritesFilter} />
+      <OfflineBanner />
+      <View className="flex-1">
+        <Animated.ScrollView
+          ref={scrollViewRef}
+          horizontal
+          bounces={false}
+          overScrollMode="never"
+          showsHorizontalScrollIndicator={false}
+          scrollEventThrottle={1}
+          onScroll={handleScroll}
+          onContentSizeChange={handleContentSizeChange}>
+          <View style={{ width }}>
+            <TimeRuler viewport={viewport} nowSec={nowSec} />
+            {hasRows && (
+              <GuideRows
+                key={channels.listKey}
+                pages={channels.pages}
+                viewport={viewport}
+                nowSec={nowSec}
+              />
+            )}
+          </View>
+        </Animated.ScrollView>
+        {hasRows ? (
+          <DayMenu
+            timeline={timeline}
+            selectedSec={slotStartSec}
+            nowSec={nowSec}
+            onSelect={scrollToTime}
+          />
+        ) : (
+          <View className="absolute inset-0 bg-background">
+            <GuideStatus channels={channels} />
+          </View>
+        )}
+      </View>
+    </>
+  );
+}

@@ -1,0 +1,42 @@
+import { LegendList } from '@legendapp/list/react-native';
+import { useMemo } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import type { PagedItems } from '~/data/useCatalogQuery';
+import type { LiveChannel } from '~/db/catalog/items';
+
+import { EpgPageProvider } from './EpgPageProvider';
+import { ROW_HEIGHT } from './guideLayout';
+import { GuideRow } from './GuideRow';
+import type { GuideViewport } from './useGuideScroll';
+
+type Props = { pages: PagedItems<LiveChannel>; viewport: GuideViewport; nowSec: number };
+
+const getChannelKey = ({ id }: LiveChannel) => id;
+const getRowHeight = () => ROW_HEIGHT;
+
+/** The vertical list of the grid. It is as wide as the timeline. */
+export function GuideRows({ pages, viewport, nowSec }: Props) {
+  const { bottom } = useSafeAreaInsets();
+  const rowProps = useMemo(() => ({ viewport, nowSec }), [viewport, nowSec]);
+  return (
+    <EpgPageProvider channels={pages.items}>
+      <LegendList
+        data={pages.items}
+        extraData={rowProps}
+        renderItem={({ item }) => <GuideRow channel={item} {...rowProps} />}
+        keyExtractor={getChannelKey}
+        getFixedItemSize={getRowHeight}
+        estimatedItemSize={ROW_HEIGHT}
+        recycleItems
+        onEndReached={pages.loadNextPage}
+        onEndReachedThreshold={2}
+        showsVerticalScrollIndicator={false}
+        // Android's stretch effect draws the list into a texture, which cannot be this wide.
+        overScrollMode="never"
+        style={{ flex: 1 }}
+        contentContainerStyle={{ paddingBottom: bottom }}
+      />
+    </EpgPageProvider>
+  );
+}

@@ -1,0 +1,56 @@
+import { router } from 'expo-router';
+import { useMemo, useState } from 'react';
+
+import { useGuideRange, useHasGuide } from '~/data/query.epg';
+import { useActivePlaylistId } from '~/data/query.playlists';
+import { useTranslator } from '~/i18n/useTranslator';
+import { getNowSec } from '~/iptv/xmltv/programmes';
+
+import { GuideGrid } from './GuideGrid';
+import { getTimeline, MAX_FONT_SCALE } from './guideLayout';
+import { MaxFontScaleContext } from '../common/AppText';
+import { PillButton } from '../common/PillButton';
+import { ReadError } from '../common/ReadError';
+import { Screen } from '../common/Screen';
+import { RowSkeleton } from '../common/Skeleton';
+import { StatusMessage } from '../common/StatusMessage';
+import { TitleBar } from '../common/TitleBar';
+import { getEditorHref } from '../navigation/hrefs';
+
+export function GuideScreen() {
+  const { t } = useTranslator();
+  const playlistId = useActivePlaylistId();
+  const hasGuide = useHasGuide();
+  const { data: guideRange = null, status, refetch } = useGuideRange();
+  const [openedAtSec] = useState(getNowSec);
+  const timeline = useMemo(() => getTimeline(guideRange, openedAtSec), [guideRange, openedAtSec]);
+
+  if (hasGuide) {
+    return (
+      <Screen>
+        <MaxFontScaleContext value={MAX_FONT_SCALE}>
+          <GuideGrid key={timeline.startSec} timeline={timeline} />
+        </MaxFontScaleContext>
+      </Screen>
+    );
+  }
+  return (
+    <Screen>
+      <TitleBar title={t('epg.guide')} />
+      {status === 'pending' && <RowSkeleton />}
+      {status === 'error' && <ReadError onRetry={refetch} />}
+      {status === 'success' && (
+        <StatusMessage
+          icon="calendar-outline"
+          title={t('epg.noGuideTitle')}
+          hint={t('epg.noGuideHint')}>
+          <PillButton
+            variant="soft"
+            label={t('epg.editPlaylist')}
+            onPress={() => router.navigate(getEditorHref(playlistId))}
+          />
+        </StatusMessage>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,75 @@
+import { router } from 'expo-router';
+import { memo } from 'react';
+import { View, type Animated } from 'react-native';
+
+import type { LiveChannel } from '~/db/catalog/items';
+import { useTranslator } from '~/i18n/useTranslator';
+import { includesTime, type Programme, type TimeRange } from '~/iptv/xmltv/programmes';
+import { isInArchive } from '~/playback/catchup';
+import { joinCaption } from '~/utils/text';
+
+import { formatTimeRange } from './formatGuideTime';
+import { GuideCell } from './GuideCell';
+import { AppText } from '../common/AppText';
+import { Icon } from '../common/Icon';
+import { getPlayerHref, getProgrammeHref } from '../navigation/hrefs';
+
+type Props = Programme & {
+  channel: LiveChannel;
+  timeline: TimeRange;
+  scrollX: Animated.Value;
+  nowSec: number;
+};
+
+/** The current programme plays its channel, and opens its details on a long press. */
+export const ProgrammeCell = memo(function ProgrammeCell({
+  channel,
+  title,
+  startSec,
+  endSec,
+  timeline,
+  scrollX,
+  nowSec,
+}: Props) {
+  const translator = useTranslator();
+  const { t } = translator;
+  const range = { startSec, endSec };
+  const timeText = formatTimeRange(translator, range);
+  const isCurrent = includesTime(range, nowSec);
+  const canReplay = !isCurrent && isInArchive(channel, startSec, nowSec);
+  const playChannel = () => router.navigate(getPlayerHref('live', channel.id));
+  const openDetails = () => router.navigate(getProgrammeHref(channel.id, startSec));
+
+  return (
+    <GuideCell
+      range={range}
+      timeline={timeline}
+      scrollX={scrollX}
+      isHighlighted={isCurrent}
+      aria-label={joinCaption([
+        title,
+        channel.name,
+        timeText,
+        isCurrent && t('epg.onNow'),
+        canReplay && t('epg.inArchive'),
+      ])}
+      accessibilityActions={[{ name: 'longpress', label: t('epg.details') }]}
+      onAccessibilityAction={openDetails}
+      onPress={isCurrent ? playChannel : openDetails}
+      onLongPress={openDetails}>
+      <AppText variant="label" numberOfLines={1}>
+        {title}
+      </AppText>
+      <View className="flex-row items-center gap-1">
+        {canReplay && <Icon name="play-circle" size={14} color="primary" />}
+        <AppText
+          variant="caption"
+          color={isCurrent ? 'primary' : 'textMuted'}
+          className="shrink"
+          numberOfLines={1}>
+          {timeText}
+        </AppText>
+      </View>
+    </GuideCell>
+  );
+});

@@ -1,0 +1,64 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+
+import { useProgrammeDetails } from '~/data/query.epg';
+import { useItem } from '~/data/query.items';
+import { useClock } from '~/data/useClock';
+import type { LiveChannel } from '~/db/catalog/items';
+import { useTranslator } from '~/i18n/useTranslator';
+import { joinCaption } from '~/utils/text';
+
+import { formatDay, formatTimeRange } from './formatGuideTime';
+import { ProgrammeActions } from './ProgrammeActions';
+import { AppText } from '../common/AppText';
+import { PickerSheet } from '../common/PickerSheet';
+import { ReadError } from '../common/ReadError';
+import { ScrollBody } from '../common/ScrollBody';
+import { RowSkeleton } from '../common/Skeleton';
+import { StatusMessage } from '../common/StatusMessage';
+
+export function ProgrammeSheet({ channelId, startSec }: { channelId: string; startSec: number }) {
+  const channelQuery = useItem('live', channelId);
+  if (!channelQuery.data) return <ProgrammeFallback query={channelQuery} />;
+  return <ProgrammeContent channel={channelQuery.data} startSec={startSec} />;
+}
+
+function ProgrammeContent({ channel, startSec }: { channel: LiveChannel; startSec: number }) {
+  const translator = useTranslator();
+  const { nowSec } = useClock();
+  const query = useProgrammeDetails(channel, startSec);
+  const programme = query.data;
+  if (!programme) return <ProgrammeFallback query={query} />;
+
+  const subtitle = joinCaption([
+    channel.name,
+    formatDay(translator, startSec, nowSec),
+    formatTimeRange(translator, programme),
+  ]);
+  return (
+    <PickerSheet title={programme.title} subtitle={subtitle}>
+      <ScrollBody>
+        <AppText color={programme.description ? 'text' : 'textMuted'}>
+          {programme.description ?? translator.t('epg.noDescription')}
+        </AppText>
+        <ProgrammeActions channel={channel} programme={programme} nowSec={nowSec} />
+      </ScrollBody>
+    </PickerSheet>
+  );
+}
+
+function ProgrammeFallback({ query }: { query: UseQueryResult }) {
+  const { t } = useTranslator();
+  return (
+    <PickerSheet title={t('epg.details')}>
+      {query.isPending && <RowSkeleton />}
+      {query.isError && <ReadError onRetry={query.refetch} />}
+      {query.isSuccess && (
+        <StatusMessage
+          icon="calendar-outline"
+          title={t('epg.programmeMissingTitle')}
+          hint={t('epg.programmeMissingHint')}
+        />
+      )}
+    </PickerSheet>
+  );
+}

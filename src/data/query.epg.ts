@@ -1,0 +1,100 @@
+import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
+import { createContext, use, useEffect } from 'react';
+
+import type { LiveChannel } from '~/db/catalog/items';
+import { findGuideRange, findProgrammeDetails, listProgrammes } from '~/db/epg/programmes';
+import {
+  DAY_SEC,
+  findNowNext,
+  floorTime,
+  GUIDE_DAY_COUNT,
+  type NowNext,
+  type Programme,
+  type ProgrammeDetails,
+  type TimeRange,
+} from '~/iptv/xmltv/programmes';
+
+import { getCachedShortEpg, useHasShortEpg, useShortEpg } from './query.shortEpg';
+import { useClock } from './useClock';
+import { useEpgAccess } from './useEpgAccess';
+
+/** `key` identifies `channels` in a query key. */
+export type EpgPage = { key: string; channels: LiveChannel[] };
+
+/** Maps a channel id to its page. The rows of one page share one query. */
+export const EpgPagesContext = createContext<ReadonlyMap<string, EpgPage>>(new Map());
+
+const NOW_NEXT_WINDOW_SEC = 30 * 60;
+const NO_PROGRAMMES: Programme[] = [];
+
+/** The result is null when the playlist has no XMLTV guide. */
+export function useGuideRange(): UseQueryResult<TimeRange | null> {
+  const { getQueryKey, openScope } = useEpgAccess();
+  return useQuery({
+    queryKey: getQueryKey('range'),
+    async queryFn() {
+      const scope = await openScope();
+      return scope && findGuideRange(scope);
+    },
+  });
+}
+
+export function useHasGuide(): boolean {
+  const { nowSec } = useClock();
+  const guideEndSec = useGuideRange().data?.endSec ?? 0;
+  return useHasShortEpg(useEpgAccess()) || guideEndSec > nowSec - GUIDE_DAY_COUNT * DAY_SEC;
+}
+
+/** Returns the programmes that overlap `range` and the one after them, or undefined while loading. */
+export function useProgrammes(channel: LiveChannel, range: TimeRange): Programme[] | undefined {
+  const access = useEpgAccess();
+  const page = use(EpgPagesContext).get(channel.id) ?? { key: channel.id, channels: [channel] };
+  const { data, isError } = useQuery({
+    queryKey: access.getQueryKey('programmes', range, page.key),
+    subscribed: useIsFocused(),
+    placeholderData: keepPreviousData,
+    async queryFn() {
+      const scope = await access.openScope();
+      return scope && { range, byChannelId: await listProgrammes(scope, page.channels, range) };
+    },
+  });
+  const shortEpg = useShortEpg(access, channel, data === null);
+
+  if (isError) return NO_PROGRAMMES;
+  if (data === null) return shortEpg === null ? NO_PROGRAMMES : shortEpg;
+  // The previous result bridges the move to an adjacent range, but not a jump to a distant one.
+  const isAdjacent =
+    data && data.range.startSec <= range.endSec && data.range.endSec >= range.startSec;
+  return isAdjacent ? data.byChannelId[channel.id] : undefined;
+}
+
+/** Re-renders on each minute, and when the programme changes. */
+export function useNowNext(channel: LiveChannel): NowNext & { nowSec: number } {
+  const { nowSec, scheduleUpdate } = useClock();
+  const startSec = floorTime(nowSec, NOW_NEXT_WINDOW_SEC);
+  const endSec = startSec + NOW_NEXT_WINDOW_SEC;
+  const programmes = useProgrammes(channel, { startSec, endSec });
+  const { current, next } = findNowNext(programmes ?? NO_PROGRAMMES, nowSec);
+
+  const changeSec = Math.min(current?.endSec ?? next?.startSec ?? endSec, endSec);
+  useEffect(() => scheduleUpdate(changeSec), [scheduleUpdate, changeSec]);
+
+  return { current, next, nowSec };
+}
+
+export function useProgrammeDetails(
+  channel: LiveChannel,
+  startSec: number
+): UseQueryResult<ProgrammeDetails | null> {
+  const access = useEpgAccess();
+  return useQuery({
+    queryKey: access.getQueryKey('details', channel.id, startSec),
+    async queryFn({ client }) {
+      const scope = await access.openScope();
+      if (scope) return findProgrammeDetails(scope, channel, startSec);
+      const listings = getCachedShortEpg(client, access, channel.id);
+      return listings.find((listing) => listing.startSec === startSec) ?? null;
+    },
+  });
+}

@@ -1,0 +1,77 @@
+import { skipToken, useQuery, type QueryClient } from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
+
+import { openXtreamClient } from '~/api/xtreamAccount';
+import type { LiveChannel } from '~/db/catalog/items';
+import { getStreamId } from '~/iptv/ids';
+import { removeOverlaps, shiftRange, type ProgrammeDetails } from '~/iptv/xmltv/programmes';
+import { createRateLimiter } from '~/utils/createRateLimiter';
+
+import type { EpgAccess } from './useEpgAccess';
+import { useNetworkState } from './useNetworkState';
+import { useStorage } from './useStorage';
+
+const LISTING_COUNT = 12;
+const CACHE_DURATION_MS = 30 * 60_000;
+const REQUEST_DELAY_MS = 200;
+
+// Providers ban by address, so every screen and playlist shares one limiter.
+const runRateLimited = createRateLimiter(REQUEST_DELAY_MS);
+
+export function getCachedShortEpg(
+  queryClient: QueryClient,
+  access: EpgAccess,
+  channelId: string
+): ProgrammeDetails[] {
+  return queryClient.getQueryData(access.getQueryKey('short', channelId)) ?? [];
+}
+
+/**
+ * Requests the next programmes of one channel from the provider's API. Unmounting cancels the
+ * request, so only visible channels cause one. The result is undefined while it is pending, and
+ * null when there is nothing to request.
+ */
+export function useShortEpg(
+  access: EpgAccess,
+  channel: LiveChannel,
+  isNeeded: boolean
+): ProgrammeDetails[] | null | undefined {
+  const storage = useStorage();
+  const { isConnected } = useNetworkState();
+  const streamId = getStreamId(channel.id) ?? '';
+  // A panel has listings only for channels that it has linked to a guide channel.
+  const isEnabled =
+    isNeeded && isConnected && access.isApiPlaylist && channel.epgChannelId !== null;
+
+  async function fetchProgrammes(signal: AbortSignal): Promise<ProgrammeDetails[]> {
+    const xtreamClient = await openXtreamClient(storage, access.playlistId, signal);
+    const listings = removeOverlaps(await xtreamClient.getShortEpg(streamId, LISTING_COUNT));
+    return listings.map((listing) =>
+      shiftRange({ ...listing, catchupId: null }, access.offsetMinutes * 60)
+    );
+  }
+
+  const { data } = useQuery({
+    queryKey: access.getQueryKey('short', channel.id),
+    enabled: isEnabled,
+    subscribed: useIsFocused(),
+    staleTime: CACHE_DURATION_MS,
+    gcTime: CACHE_DURATION_MS,
+    refetchInterval: CACHE_DURATION_MS,
+    async queryFn({ client, signal }) {
+      // A failure is cached like a result, so that scrolling does not repeat a refused request.
+      const programmes = await runRateLimited(() => fetchProgrammes(signal), signal).catch(() =>
+        getCachedShortEpg(client, access, channel.id)
+      );
+      if (programmes.length > 0) client.setQueryData(access.getQueryKey('hasShortEpg'), true);
+      return programmes;
+    },
+  });
+  return isEnabled ? data : (data ?? null);
+}
+
+/** True once the provider has returned a listing for any channel. */
+export function useHasShortEpg(access: EpgAccess): boolean {
+  const queryKey = access.getQueryKey('hasShortEpg');
+  return useQuery({ queryKey, queryFn: skipToken, gcTime: Infinity }).data === true;
+}

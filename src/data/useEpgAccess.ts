@@ -1,0 +1,36 @@
+import type { QueryKey } from '@tanstack/react-query';
+
+import type { EpgScope } from '~/db/epg/programmes';
+import { findEpgDatabase } from '~/db/storage';
+
+import { useActivePlaylistId, usePlaylist } from './query.playlists';
+import { queryKeys } from './queryKeys';
+import { useStorage } from './useStorage';
+
+export type EpgAccess = {
+  playlistId: string;
+  isApiPlaylist: boolean;
+  offsetMinutes: number;
+  getQueryKey(...keyParts: unknown[]): QueryKey;
+  /** Resolves to null when the playlist has no XMLTV guide. */
+  openScope(): Promise<EpgScope | null>;
+};
+
+/** The guide of the active playlist. Its queries take channels that a `CatalogScope` has returned. */
+export function useEpgAccess(): EpgAccess {
+  const storage = useStorage();
+  const playlistId = useActivePlaylistId();
+  const playlist = usePlaylist(playlistId);
+  const offsetMinutes = playlist?.epgOffsetMinutes ?? 0;
+  return {
+    playlistId,
+    isApiPlaylist: playlist?.type === 'api',
+    offsetMinutes,
+    getQueryKey: (...keyParts) =>
+      queryKeys.getAreaKey(playlistId, 'epg', offsetMinutes, ...keyParts),
+    async openScope() {
+      const database = await findEpgDatabase(storage, playlistId);
+      return database && { database, offsetMinutes };
+    },
+  };
+}

@@ -1,0 +1,51 @@
+import { useQuery } from '@tanstack/react-query';
+import { usePathname } from 'expo-router';
+
+import { importEpg, isEpgStale } from '~/importer/epg/importEpg';
+import { settingsStore$ } from '~/store/store-settings';
+
+import { useGuideRange } from './query.epg';
+import { useActivePlaylistId, usePlaylist } from './query.playlists';
+import { reloadQueries } from './queryClient';
+import { queryKeys } from './queryKeys';
+import { useClock } from './useClock';
+import { useNetworkState } from './useNetworkState';
+import { useStorage } from './useStorage';
+
+const RETRY_INTERVAL_MS = 15 * 60_000;
+
+/** No import starts under these routes, which need the connection for themselves. */
+const BUSY_PATHNAMES = ['/player', '/loading'];
+
+/** Keeps the active playlist's guide current. Switching or refreshing the playlist cancels an import. */
+export function useEpgRefresh(): void {
+  const storage = useStorage();
+  const playlistId = useActivePlaylistId();
+  const playlist = usePlaylist(playlistId);
+  const { nowSec } = useClock();
+  const { isConnected } = useNetworkState();
+  const guideRange = useGuideRange();
+  const isBusy = BUSY_PATHNAMES.includes(usePathname()) || playlist?.status === 'loading';
+
+  const isFileLost = Boolean(playlist?.epgGeneration) && !guideRange.isFetching && !guideRange.data;
+  const isDue = playlist !== undefined && (isEpgStale(playlist, nowSec) || isFileLost);
+
+  useQuery({
+    queryKey: queryKeys.getEpgTaskKey('refresh', playlistId, playlist?.catalogGeneration),
+    enabled: isDue && isConnected && !isBusy,
+    staleTime: RETRY_INTERVAL_MS,
+    gcTime: RETRY_INTERVAL_MS,
+    refetchInterval: RETRY_INTERVAL_MS,
+    async queryFn({ client, signal }) {
+      try {
+        await importEpg(storage, playlistId, { language: settingsStore$.language.peek(), signal });
+      } catch {
+        // As a result, unlike as an error, a failure suppresses attempts for `staleTime`.
+        return 'failed';
+      }
+      void reloadQueries(client, queryKeys.getAreaKey(playlistId, 'epg'));
+      await reloadQueries(client, queryKeys.playlists);
+      return 'imported';
+    },
+  });
+}
