@@ -1,4 +1,5 @@
 import { ArtworkPasswordProvider } from '~/components/common/ArtworkPasswordProvider';
+import { BackgroundTasks } from '~/components/navigation/BackgroundTasks';
 import { CrashScreen } from '~/components/navigation/CrashScreen';
 import { LaunchGate } from '~/components/navigation/LaunchGate';
 import { RootStack } from '~/components/navigation/RootStack';
@@ -20,6 +21,7 @@ export default function RootLayout() {
       <ArtworkPasswordProvider>
         <NewPinGate>
           <RootStack />
+          <BackgroundTasks />
         </NewPinGate>
       </ArtworkPasswordProvider>
     </LaunchGate>

@@ -2,6 +2,7 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { openStorage, type Storage } from '~/db/storage';
 import { deleteStaleSecrets } from '~/db/user/secretIndex';
+import { deleteExpiredTmdbEntries } from '~/db/user/tmdbCache';
 import { recoverStorage } from '~/importer/recoverStorage';
 
 import { getNeedsNewPinQuery } from './query.parental';
@@ -22,6 +23,8 @@ export function useLaunch(): UseQueryResult<Storage> {
       await client.fetchQuery(getPlaylistsQuery(storage));
       // A prefetch never rejects, so a secure-store failure does not block the launch.
       await client.prefetchQuery(getNeedsNewPinQuery(storage));
+      // A failed cleanup, as on a full disk, is repeated at the next launch.
+      deleteExpiredTmdbEntries(storage.userDatabase).catch(() => undefined);
       return storage;
     },
   });

@@ -59,6 +59,8 @@ export function RootStack() {
         <Stack.Screen name="(tabs)" />
         <Stack.Screen name="loading" options={{ gestureEnabled: false, animation: 'fade' }} />
         <Stack.Protected guard={hasPlaylist}>
+          <Stack.Screen name="playlists" />
+          <Stack.Screen name="history" />
           <Stack.Screen name="movie-detail" />
           <Stack.Screen name="series-detail" />
           <Stack.Screen

@@ -7,7 +7,7 @@ export const commonTexts = {
   favorites: { en: 'Favorites', tr: 'Favoriler' },
   settings: { en: 'Settings', tr: 'Ayarlar' },
   history: { en: 'History', tr: 'Geçmiş' },
-  playlists: { en: 'Playlists', tr: 'Listeler' },
+  playlists: { en: 'Playlists', tr: 'Oynatma listeleri' },
   back: { en: 'Back', tr: 'Geri' },
   close: { en: 'Close', tr: 'Kapat' },
   cancel: { en: 'Cancel', tr: 'Vazgeç' },
