@@ -1,0 +1,6 @@
+module.exports = {
+  dependencies: {
+    // Only the VLC package's sample controls use it, and the patch removes them from its entry point.
+    'react-native-vector-icons': { platforms: { android: null, ios: null } },
+  },
+};
