@@ -68,9 +68,10 @@ export type PlayerEngineProps = {
 };
 
 export type PlayerService = {
-  engines: { native: ComponentType<PlayerEngineProps>; alt?: ComponentType<PlayerEngineProps> };
+  engines: Record<EngineName, ComponentType<PlayerEngineProps>>;
   /** The system's route picker, which fills its parent. Absent on platforms without AirPlay. */
   AirPlayButton?: ComponentType<{ color: string; activeColor: string }>;
   /** Opens the system screen that allows picture-in-picture. */
-  openPictureInPictureSettings?(): Promise<void>;
+  openPictureInPictureSettings(): Promise<void>;
+  isScreenReaderEnabled(): Promise<boolean>;
 };

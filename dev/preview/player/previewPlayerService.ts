@@ -1,4 +1,16 @@
-import { ExpoVideoEngine } from '~/device/player/ExpoVideoEngine';
+import { ExpoVideoEngine } from '~/device/player/expoVideo/ExpoVideoEngine';
+import { createVlcEngine } from '~/device/player/vlc/createVlcEngine';
 import type { PlayerService } from '~/services/player';
 
-export const previewPlayerService: PlayerService = { engines: { native: ExpoVideoEngine } };
+import { adaptVideoElement } from './adaptVideoElement';
+import { HtmlVlcView } from './HtmlVlcView';
+
+adaptVideoElement();
+
+export const previewPlayerService: PlayerService = {
+  engines: { native: ExpoVideoEngine, alt: createVlcEngine(HtmlVlcView) },
+  openPictureInPictureSettings: async () =>
+    window.alert('On a phone, this opens the system settings.'),
+  // react-native-web always reports a screen reader, which would keep the controls visible.
+  isScreenReaderEnabled: async () => false,
+};

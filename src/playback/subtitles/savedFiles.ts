@@ -38,6 +38,13 @@ export async function listSavedSubtitles(
   return rows.filter((row) => fileNames.includes(getSubtitleLocation(row).name));
 }
 
+export async function findAppliedSubtitle(
+  storage: Storage,
+  item: SubtitledItem
+): Promise<SubtitleFile | undefined> {
+  return (await listSavedSubtitles(storage, item)).find(({ isApplied }) => isApplied);
+}
+
 export async function downloadSubtitle(
   { userDatabase, files }: Storage,
   subtitle: SubtitledItem & SubtitleChoice,
@@ -65,7 +72,7 @@ export async function shiftAppliedSubtitle(
   stepMs: number
 ): Promise<void> {
   const { userDatabase, files } = storage;
-  const file = (await listSavedSubtitles(storage, item)).find(({ isApplied }) => isApplied);
+  const file = await findAppliedSubtitle(storage, item);
   if (!file) return;
 
   const shiftedFile = { ...file, offsetMs: file.offsetMs + stepMs };

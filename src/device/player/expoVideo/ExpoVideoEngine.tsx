@@ -1,0 +1,92 @@
+import { useVideoPlayer, VideoView } from 'expo-video';
+import { useEffect, useEffectEvent, useImperativeHandle, useRef } from 'react';
+
+import type { PlayerEngineProps, StreamSource } from '~/services/player';
+
+import { openVideoStream, type VideoStream } from './openVideoStream';
+import { clearPlayer, configurePlayer, setLockScreenControls } from './playerSetup';
+import { createVideoSource } from './videoSource';
+
+/** One player serves every source, so that picture-in-picture survives a change of stream. */
+export function ExpoVideoEngine({
+  source,
+  startPositionSec,
+  seekRequest,
+  isPaused,
+  rate,
+  audioTrackId,
+  subtitleTrackId,
+  nowPlaying,
+  onEvent,
+  ref,
+}: PlayerEngineProps) {
+  const player = useVideoPlayer(null, configurePlayer);
+  const viewRef = useRef<VideoView>(null);
+  const streamRef = useRef<VideoStream>(null);
+  const allowsBackgroundPlayback = nowPlaying !== null;
+
+  const emitEvent = useEffectEvent(onEvent);
+  const openStream = useEffectEvent((streamSource: StreamSource) => {
+    const videoSource = createVideoSource(streamSource, nowPlaying);
+    if (videoSource)
+      return openVideoStream(player, {
+        videoSource,
+        startPositionSec,
+        onEvent: (event) => emitEvent(event),
+      });
+    emitEvent({ type: 'failed' });
+    return null;
+  });
+
+  useEffect(() => {
+    setLockScreenControls(player, allowsBackgroundPlayback);
+  }, [player, allowsBackgroundPlayback]);
+
+  useEffect(() => {
+    if (!source) return clearPlayer(player, (event) => emitEvent(event));
+    const stream = openStream(source);
+    streamRef.current = stream;
+    return () => {
+      streamRef.current = null;
+      stream?.stop();
+    };
+  }, [player, source]);
+
+  useEffect(() => {
+    streamRef.current?.setTransport({ isPaused, rate });
+  }, [source, isPaused, rate]);
+
+  useEffect(() => {
+    streamRef.current?.selectTracks({ audioTrackId, subtitleTrackId });
+  }, [source, audioTrackId, subtitleTrackId]);
+
+  useEffect(() => {
+    if (seekRequest) streamRef.current?.seekTo(seekRequest.positionSec);
+  }, [seekRequest]);
+
+  useImperativeHandle(ref, () => ({
+    startPictureInPicture() {
+      // A device without picture-in-picture rejects. As after a denial, no event follows.
+      viewRef.current?.startPictureInPicture().catch(() => undefined);
+    },
+  }));
+
+  return (
+    <VideoView
+      ref={viewRef}
+      player={player}
+      nativeControls={false}
+      contentFit="contain"
+      allowsVideoFrameAnalysis={false}
+      allowsPictureInPicture
+      startsPictureInPictureAutomatically={allowsBackgroundPlayback && !isPaused}
+      onPictureInPictureStart={() =>
+        onEvent({ type: 'picture-in-picture-changed', isActive: true })
+      }
+      onPictureInPictureStop={() =>
+        onEvent({ type: 'picture-in-picture-changed', isActive: false })
+      }
+      style={{ width: '100%', height: '100%' }}
+    />
+  );
+}

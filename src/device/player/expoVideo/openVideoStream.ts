@@ -1,0 +1,115 @@
+import type { VideoPlayer, VideoSource } from 'expo-video';
+
+import type { PlayerEngineEvent, PlayerEngineProps } from '~/services/player';
+
+import { watchPauseState } from './watchPauseState';
+import { watchTracks, type TrackSelection } from './watchTracks';
+import { createStartChecker, createTimeline } from '../timeline';
+
+type Transport = Pick<PlayerEngineProps, 'isPaused' | 'rate'>;
+
+type StreamOptions = {
+  videoSource: VideoSource;
+  startPositionSec: number;
+  onEvent: (event: PlayerEngineEvent) => void;
+};
+
+export type VideoStream = {
+  setTransport(transport: Transport): void;
+  selectTracks(selection: TrackSelection): void;
+  seekTo(positionSec: number): void;
+  /** Stops playback and events. Clearing or releasing the player closes the connection. */
+  stop(): void;
+};
+
+/** Plays one source on an empty `player`, and translates the player's events. */
+export function openVideoStream(
+  player: VideoPlayer,
+  { videoSource, startPositionSec, onEvent }: StreamOptions
+): VideoStream {
+  const checkStart = createStartChecker(startPositionSec);
+  let phase: 'replacing' | 'starting' | 'started' | 'ended' | 'stopped' = 'replacing';
+  let isReady = false;
+  let transport: Transport = { isPaused: true, rate: 1 };
+
+  function applyTransport(): void {
+    if (transport.isPaused) return player.pause();
+    // On iOS, assigning the rate starts a paused player.
+    player.playbackRate = transport.rate;
+    player.play();
+  }
+
+  function reportPosition(positionSec: number): void {
+    const timeline = createTimeline(positionSec, player.duration);
+    const startCheck = phase === 'starting' && isReady ? checkStart(timeline) : 'waiting';
+    if (startCheck === 'seek-needed') player.currentTime = startPositionSec;
+    if (startCheck === 'reached') {
+      phase = 'started';
+      onEvent({ type: 'started' });
+    }
+    onEvent(phase === 'started' ? { type: 'progress', ...timeline } : { type: 'tick' });
+  }
+
+  function reportFailure(): void {
+    if (phase === 'stopped') return;
+    phase = 'stopped';
+    onEvent({ type: 'failed' });
+  }
+
+  function handleReplaced(): void {
+    // `replaceAsync` also resolves for a source that failed or was superseded.
+    if (phase !== 'replacing') return;
+    phase = 'starting';
+    // Seeking a live stream to 0 would leave the live edge.
+    if (startPositionSec > 0) player.currentTime = startPositionSec;
+    applyTransport();
+    if (isReady) reportPosition(player.currentTime);
+  }
+
+  const trackWatcher = watchTracks(player, onEvent);
+  const pauseWatcher = watchPauseState(player, (isPaused) => {
+    if (phase === 'started' && isPaused !== transport.isPaused)
+      onEvent({ type: 'paused-changed', isPaused });
+  });
+  const subscriptions = [
+    trackWatcher,
+    pauseWatcher,
+    player.addListener('statusChange', ({ status }) => {
+      isReady = status === 'readyToPlay';
+      if (status === 'error') reportFailure();
+      if (isReady) reportPosition(player.currentTime);
+    }),
+    player.addListener('timeUpdate', ({ currentTime }) => {
+      // iOS reports NaN while it has no item.
+      if (Number.isFinite(currentTime)) reportPosition(currentTime);
+    }),
+    player.addListener('playToEnd', () => {
+      // Android also emits `playToEnd` for the null source that closed the previous stream.
+      if (phase !== 'started') return;
+      phase = 'ended';
+      onEvent({ type: 'ended' });
+    }),
+  ];
+  player.replaceAsync(videoSource).then(handleReplaced, reportFailure);
+
+  return {
+    selectTracks: trackWatcher.selectTracks,
+    setTransport(newTransport) {
+      transport = newTransport;
+      pauseWatcher.discardPendingChange();
+      if (phase === 'starting' || phase === 'started') applyTransport();
+    },
+    seekTo(positionSec) {
+      player.currentTime = positionSec;
+      if (phase !== 'ended') return;
+      phase = 'started';
+      // iOS pauses at the end of an item.
+      applyTransport();
+    },
+    stop() {
+      phase = 'stopped';
+      subscriptions.forEach((subscription) => subscription.remove());
+      player.pause();
+    },
+  };
+}

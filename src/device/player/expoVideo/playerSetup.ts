@@ -1,0 +1,38 @@
+import type { VideoPlayer } from 'expo-video';
+
+import type { PlayerEngineEvent } from '~/services/player';
+
+const PROGRESS_INTERVAL_SEC = 0.5;
+
+export function configurePlayer(player: VideoPlayer): void {
+  player.timeUpdateEventInterval = PROGRESS_INTERVAL_SEC;
+  // Android's default is false, contrary to the typings.
+  player.preservesPitch = true;
+}
+
+export function setLockScreenControls(player: VideoPlayer, isEnabled: boolean): void {
+  player.staysActiveInBackground = isEnabled;
+  player.showNowPlayingNotification = isEnabled;
+}
+
+/**
+ * Closes the connection: iOS would load the next source while the previous one still plays. Emits
+ * `released` and `tick` events until the returned function is called.
+ */
+export function clearPlayer(
+  player: VideoPlayer,
+  onEvent: (event: PlayerEngineEvent) => void
+): () => void {
+  let isSubscribed = true;
+  const subscription = player.addListener('timeUpdate', () => onEvent({ type: 'tick' }));
+
+  function reportRelease(): void {
+    if (isSubscribed) onEvent({ type: 'released' });
+  }
+  player.replaceAsync(null).then(reportRelease, reportRelease);
+
+  return () => {
+    isSubscribed = false;
+    subscription.remove();
+  };
+}
