@@ -61,6 +61,8 @@ export function RootStack() {
         <Stack.Protected guard={hasPlaylist}>
           <Stack.Screen name="playlists" />
           <Stack.Screen name="history" />
+          <Stack.Screen name="guide" />
+          <Stack.Screen name="sheets/programme" />
           <Stack.Screen name="movie-detail" />
           <Stack.Screen name="series-detail" />
           <Stack.Screen
