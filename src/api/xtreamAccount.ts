@@ -19,8 +19,8 @@ export function getPlaylistLogin(
   { id, serverUrl, username }: Playlist,
   secrets: PlaylistSecrets | null
 ): XtreamLogin {
-  if (serverUrl && username && secrets?.password)
-    return { serverUrl, username, password: secrets.password };
+  if (serverUrl && username && secrets?.loginPassword)
+    return { serverUrl, username, password: secrets.loginPassword };
   const login = findLinkLogin(secrets?.m3uUrl ?? '');
   if (!login) throw new ImportError('credentials-missing', `No login exists for playlistId=${id}`);
   return login;

@@ -39,11 +39,14 @@ export async function savePlaylist(
     accountExpiresAt: null,
   };
 
-  const previousSecrets = await readPlaylistSecrets(secrets, columns);
+  const previousSecrets = playlist && (await readPlaylistSecrets(secrets, playlist));
   await writePlaylistSecrets(secrets, columns, {
-    password: credentials?.password ?? null,
+    loginPassword: credentials?.password ?? null,
     m3uUrl: form.type === 'm3u' ? form.m3uUrl : null,
     epgUrl: form.epgUrl || null,
+    replacedAccount: previousSecrets
+      ? getReplacedAccount(playlist, previousSecrets, columns)
+      : undefined,
   });
   try {
     if (playlist) await updatePlaylist(userDatabase, id, columns);
@@ -58,6 +61,17 @@ export async function savePlaylist(
   return id;
 }
 
+function getReplacedAccount(
+  playlist: Playlist,
+  { password, replacedAccount }: PlaylistSecrets,
+  edited: Pick<Playlist, 'serverUrl' | 'm3uUrl' | 'username'>
+): PlaylistSecrets['replacedAccount'] {
+  const { serverUrl, m3uUrl, username, catalogGeneration } = playlist;
+  const isSameAccount =
+    (serverUrl ?? m3uUrl) === (edited.serverUrl ?? edited.m3uUrl) && username === edited.username;
+  return isSameAccount || !catalogGeneration ? replacedAccount : { catalogGeneration, password };
+}
+
 /** The inverse of `savePlaylist`. A `get.php` link also fills the API fields. */
 export function getFormValues(
   playlist: Playlist,
@@ -69,7 +83,7 @@ export function getFormValues(
     type: playlist.type,
     serverUrl: playlist.serverUrl ?? findLinkLogin(m3uUrl)?.serverUrl ?? '',
     username: playlist.username ?? '',
-    password: secrets?.password ?? '',
+    password: secrets?.loginPassword ?? '',
     m3uUrl,
     userAgent: playlist.customUserAgent ?? '',
     epgUrl: secrets?.epgUrl ?? '',
