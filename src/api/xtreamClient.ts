@@ -1,8 +1,8 @@
-import { AxiosError, create as createAxios, isAxiosError } from 'axios';
+import { create as createAxios, isAxiosError } from 'axios';
 
 import type { ProviderInfo } from '~/db/catalog/providerDetails';
 import { createPasswordMasker } from '~/iptv/credentials';
-import { assertAccountActive, parseAccount, type XtreamAccount } from '~/iptv/xtream/account';
+import { assertNoAccountError, parseAccount, type XtreamAccount } from '~/iptv/xtream/account';
 import { parseDetails, type ProviderDetails } from '~/iptv/xtream/details';
 import { parseEpisodes } from '~/iptv/xtream/episodes';
 import { parseJson, readObject } from '~/iptv/xtream/fields';
@@ -40,22 +40,26 @@ export function createXtreamClient({
   signal,
 }: XtreamClientOptions): XtreamClient {
   const http = createAxios({
-    timeout: timeoutMs,
     responseType: 'text',
-    transitional: { clarifyTimeoutError: true },
+    // Each URL holds the password, and React Native's HTTP clients have a disk cache.
+    headers: { 'Cache-Control': 'no-store' },
   });
 
   async function fetchJson(url: string, requestUserAgent: string): Promise<unknown> {
+    // On Android, the `timeout` option of axios fails like any other network error.
+    const timeoutSignal = AbortSignal.timeout(timeoutMs);
     const { data } = await http
-      .get<string>(url, { headers: { 'User-Agent': requestUserAgent }, signal })
+      .get<string>(url, {
+        headers: { 'User-Agent': requestUserAgent },
+        signal: signal ? AbortSignal.any([signal, timeoutSignal]) : timeoutSignal,
+      })
       .catch((error: unknown) => {
         throwIfCancelled(signal);
-        if (!isAxiosError(error)) throw error;
-        if (error.code === AxiosError.ETIMEDOUT)
+        if (timeoutSignal.aborted)
           throw new ImportError('timeout', `No response within timeoutMs=${timeoutMs}`);
+        const status = isAxiosError(error) ? error.response?.status : undefined;
         // A body that is cut off also has a response, with status 200.
-        const status = error.response?.status ?? 0;
-        throw status >= 300 ? new HttpStatusError(status) : error;
+        throw status && status !== 200 ? new HttpStatusError(status) : error;
       });
     // `trim` also removes a byte order mark.
     const json = parseJson(data.trim());
@@ -73,8 +77,7 @@ export function createXtreamClient({
 
   async function sendAction(action: string, parameters: Record<string, string | number>) {
     const response = await sendRequest({ action, ...parameters });
-    // A panel answers any action of an unusable account with the sign-in response.
-    if ('user_info' in readObject(response)) assertAccountActive(parseAccount(response));
+    assertNoAccountError(readObject(response).user_info);
     return response;
   }
 

@@ -3,7 +3,7 @@ import { createXtreamClient } from '~/api/xtreamClient';
 import { assertWithinLimit } from '~/iptv/limits';
 import { CONTENT_KINDS, type ContentKind } from '~/iptv/types';
 import { getUserAgent } from '~/iptv/userAgents';
-import { assertAccountActive } from '~/iptv/xtream/account';
+import { assertAccountActive, assertNoAccountError } from '~/iptv/xtream/account';
 import { createCategoryIndex } from '~/iptv/xtream/categories';
 import { createItemMapper } from '~/iptv/xtream/itemMapper';
 import { createListParser } from '~/iptv/xtream/listParser';
@@ -74,8 +74,9 @@ export async function readXtreamSource(
     await readList(LIST_ACTIONS[kind].items, (row) => {
       assertWithinLimit(limits, 'maxEntryCount', ++entryCount);
       const item = mapRow(row);
-      if (item) writer.addEntry({ item });
-      else skippedCount++;
+      if (item) return writer.addEntry({ item });
+      assertNoAccountError(row);
+      skippedCount++;
     });
   }
 

@@ -50,6 +50,14 @@ export function assertAccountActive({ status }: XtreamAccount): void {
   if (status === 'banned') throw new ImportError('expired', message, { isBanned: true });
 }
 
+/**
+ * A panel can answer any action of an unusable account with the sign-in response. Throws when
+ * `value` is the `user_info` of such a response.
+ */
+export function assertNoAccountError(value: unknown): void {
+  if ('auth' in readObject(value)) assertAccountActive(parseAccount({ user_info: value }));
+}
+
 function readStatus(user: JsonObject): XtreamAccount['status'] {
   const status = readText(user.status)?.toLowerCase();
   if (status === 'expired') return 'expired';
