@@ -83,7 +83,8 @@ function createRequiredCheck(code: PlaylistFormErrorCode) {
 
 function hasValidHost(url: string): boolean {
   try {
-    return new URL(url).hostname !== '';
+    // A link that is pasted after a typed "http://" has a scheme as its host.
+    return !['', 'http', 'https'].includes(new URL(url).hostname);
   } catch {
     return false;
   }

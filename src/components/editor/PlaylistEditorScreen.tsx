@@ -9,6 +9,7 @@ import { ReadError } from '../common/ReadError';
 import { Screen } from '../common/Screen';
 import { RowSkeleton } from '../common/Skeleton';
 import { TitleBar } from '../common/TitleBar';
+import { PinGate } from '../parental/PinGate';
 
 /** Without `playlistId`, creates a playlist. */
 export function PlaylistEditorScreen({ playlistId }: { playlistId?: string }) {
@@ -24,10 +25,12 @@ export function PlaylistEditorScreen({ playlistId }: { playlistId?: string }) {
     );
   }
   return (
-    <Screen isModal>
-      <TitleBar leading="close" title={t('editor.editTitle')} />
-      <StoredPlaylistForm playlist={playlist} />
-    </Screen>
+    <PinGate isModal>
+      <Screen isModal>
+        <TitleBar leading="close" title={t('editor.editTitle')} />
+        <StoredPlaylistForm playlist={playlist} />
+      </Screen>
+    </PinGate>
   );
 }
 
