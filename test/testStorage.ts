@@ -27,15 +27,14 @@ export async function addM3uPlaylist(storage, m3uUrl, name = 'Home') {
   return playlistId;
 }
 
+/** Saves an API playlist without importing it, and returns its id. */
+export function saveApiPlaylist(storage, serverUrl, { username, password }, name = 'Home') {
+  return savePlaylist(storage, { name, type: 'api', serverUrl, username, password });
+}
+
 /** Saves and imports an API playlist, and returns its id. */
-export async function addApiPlaylist(storage, serverUrl, { username, password }, name = 'Home') {
-  const playlistId = await savePlaylist(storage, {
-    name,
-    type: 'api',
-    serverUrl,
-    username,
-    password,
-  });
+export async function addApiPlaylist(storage, serverUrl, credentials, name = 'Home') {
+  const playlistId = await saveApiPlaylist(storage, serverUrl, credentials, name);
   await importPlaylist(storage, playlistId);
   return playlistId;
 }

@@ -6,6 +6,7 @@ const FAULT_RESPONSES = {
   '403': (response: Response) => response.sendStatus(403),
   '512': (response: Response) => response.status(512).end(),
   '884': (response: Response) => response.status(884).end(),
+  blocked: (response: Response) => response.send('Blocked'),
   stall: (response: Response) => response.write(PARTIAL_BODY),
   cut: (response: Response) =>
     response

@@ -6,7 +6,7 @@ import { sendText } from './sendText';
 import { countConnections, type OpenStream } from './streams';
 import { getRequestOrigin } from './urls';
 
-export const SERVER_TIME_ZONE = 'Europe/Istanbul';
+const SERVER_TIME_ZONE = 'Europe/Istanbul';
 
 const DAY_SEC = 24 * 60 * 60;
 const DEFAULT_REMAINING_DAYS = 180;

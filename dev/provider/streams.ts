@@ -9,7 +9,7 @@ import { findAccount, type ProviderAccount } from './accounts';
 export const MEDIA_DIRECTORY = path.join(__dirname, '../media');
 
 const SEGMENT_COUNT = 30;
-const SEGMENT_DURATION_SEC = 4;
+export const SEGMENT_DURATION_SEC = 4;
 const WINDOW_SEGMENT_COUNT = 8;
 const CONNECTION_LIMIT_STATUS = 458;
 
@@ -75,11 +75,17 @@ function formatLiveManifest(nowMs: number): string {
     `#EXT-X-TARGETDURATION:${SEGMENT_DURATION_SEC}`,
     `#EXT-X-MEDIA-SEQUENCE:${firstSequence}`,
     `#EXT-X-DISCONTINUITY-SEQUENCE:${Math.floor(firstSequence / SEGMENT_COUNT)}`,
+    ...formatSegmentLines(firstSequence, WINDOW_SEGMENT_COUNT),
   ];
-  for (let sequence = firstSequence; sequence < firstSequence + WINDOW_SEGMENT_COUNT; sequence++) {
+  return `${lines.join('\n')}\n`;
+}
+
+export function formatSegmentLines(firstSequence: number, segmentCount: number): string[] {
+  const lines = [];
+  for (let sequence = firstSequence; sequence < firstSequence + segmentCount; sequence++) {
     if (sequence > firstSequence && sequence % SEGMENT_COUNT === 0)
       lines.push('#EXT-X-DISCONTINUITY');
     lines.push(`#EXTINF:${SEGMENT_DURATION_SEC}.000,`, `/segments/${sequence}.ts`);
   }
-  return `${lines.join('\n')}\n`;
+  return lines;
 }

@@ -1,0 +1,75 @@
+import { findPlaylist } from '~/db/user/playlists';
+import { savePlaylist } from '~/importer/savePlaylist';
+import { ALTERNATE_USER_AGENT } from '~/iptv/userAgents';
+
+import { canUseProviderApi, diagnoseAccount, openXtreamClient } from './xtreamAccount';
+import { DEMO_ACCOUNT, EXPIRED_ACCOUNT, ONE_CONNECTION_ACCOUNT } from '../../dev/provider/accounts';
+import { getPlaylistUrl, getStreamUrl } from '../../dev/provider/urls';
+import { provider } from '../../test/testProvider';
+import { createTestStorage, saveApiPlaylist } from '../../test/testStorage';
+
+let storage;
+
+beforeEach(async () => {
+  storage = await createTestStorage();
+});
+
+async function diagnoseLogin(account) {
+  return diagnoseAccount(storage, await saveApiPlaylist(storage, provider.url, account));
+}
+
+async function diagnoseLink(m3uUrl) {
+  return diagnoseAccount(storage, await savePlaylist(storage, { name: 'A', type: 'm3u', m3uUrl }));
+}
+
+it('diagnoses an expired account', async () => {
+  expect(await diagnoseLogin(EXPIRED_ACCOUNT)).toBe('expired');
+});
+
+it('diagnoses the account of a get.php link', async () => {
+  expect(await diagnoseLink(getPlaylistUrl(provider.url, EXPIRED_ACCOUNT))).toBe('expired');
+});
+
+it('diagnoses a one-connection account as in use while another device streams', async () => {
+  await fetch(
+    getStreamUrl(provider.url, { ...ONE_CONNECTION_ACCOUNT, liveExtension: 'ts' }, 'live', 101)
+  );
+
+  expect(await diagnoseLogin(ONE_CONNECTION_ACCOUNT)).toBe('in-use');
+});
+
+it('finds no problem in an idle one-connection account', async () => {
+  expect(await diagnoseLogin(ONE_CONNECTION_ACCOUNT)).toBeNull();
+});
+
+it('finds no problem when the provider is unreachable', async () => {
+  await provider.close();
+
+  expect(await diagnoseLogin(EXPIRED_ACCOUNT)).toBeNull();
+});
+
+it('sends no request to diagnose a link without a login', async () => {
+  await diagnoseLink(`${provider.url}/list.m3u`);
+
+  expect(provider.requests).toEqual([]);
+});
+
+it('stores the alternate user-agent when the provider accepts only that one', async () => {
+  const playlistId = await saveApiPlaylist(storage, provider.url, DEMO_ACCOUNT);
+  const client = await openXtreamClient(storage, playlistId);
+  provider.faults.push('403');
+
+  await client.getMovieDetails('201');
+
+  const playlist = await findPlaylist(storage.userDatabase, playlistId);
+  expect(playlist.workingUserAgent).toBe(ALTERNATE_USER_AGENT);
+});
+
+it.each([
+  ['http://tv.example/get.php?username=a&password=b', true],
+  ['http://tv.example/get.php?token=a', false],
+  ['http://tv.example/list.m3u?username=a&password=b', false],
+  [null, false],
+])('for the M3U URL %j, canUseProviderApi returns %j', (m3uUrl, expected) => {
+  expect(canUseProviderApi({ m3uUrl })).toBe(expected);
+});
