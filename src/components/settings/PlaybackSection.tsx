@@ -1,15 +1,18 @@
 import { useValue } from '@legendapp/state/react';
 import { router } from 'expo-router';
 
+import { useServices } from '~/data/useServices';
 import { useTranslator } from '~/i18n/useTranslator';
 import { settingsStore$ } from '~/store/store-settings';
 
 import { ListRow } from '../common/ListRow';
 import { ListSection } from '../common/ListSection';
 import { SegmentPicker } from '../common/SegmentPicker';
+import { SubtitleAccountRow } from '../subtitles/SubtitleAccountRow';
 
 export function PlaybackSection() {
   const { t } = useTranslator();
+  const { subtitles } = useServices();
   const engine = useValue(settingsStore$.engine);
 
   return (
@@ -26,6 +29,7 @@ export function PlaybackSection() {
           onChange={(value) => settingsStore$.engine.set(value)}
         />
       </ListRow>
+      {subtitles && <SubtitleAccountRow />}
       <ListRow
         icon="time-outline"
         title={t('common.history')}
