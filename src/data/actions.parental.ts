@@ -1,12 +1,16 @@
 import { useMutation, useQueryClient, type UseMutationResult } from '@tanstack/react-query';
 
 import { PIN_SECRET_KEY, savePin, verifyPin } from '~/db/user/pin';
+import { listPlaylists } from '~/db/user/playlists';
+import { deleteAllSecrets } from '~/db/user/secretIndex';
 import { isUnlocked$ } from '~/store/store-lock';
 import { settingsStore$ } from '~/store/store-settings';
 
+import { useDeletePlaylist } from './actions.playlists';
 import { reloadQueries } from './queryClient';
 import { queryKeys } from './queryKeys';
 import { useServices } from './useServices';
+import { useStorage } from './useStorage';
 
 /** Resolves to true, and unlocks, when the PIN is correct. */
 export function useUnlock(): UseMutationResult<boolean, Error, string> {
@@ -43,4 +47,19 @@ export function useDisableParentalControls(): () => void {
     // A record that remains has no effect, because turning the controls on sets a new PIN.
     secrets.deleteSecret(PIN_SECRET_KEY).catch(() => undefined);
   };
+}
+
+/** Erases every playlist and secret. The lock stays on until nothing that it protects is left. */
+export function useResetPin(): UseMutationResult<void, Error, void> {
+  const queryClient = useQueryClient();
+  const { userDatabase, secrets } = useStorage();
+  const { mutateAsync: deletePlaylist } = useDeletePlaylist();
+  return useMutation({
+    async mutationFn() {
+      for (const { id } of await listPlaylists(userDatabase)) await deletePlaylist(id);
+      await deleteAllSecrets(secrets);
+      settingsStore$.parentalEnabled.set(false);
+      queryClient.removeQueries({ queryKey: queryKeys.getSubtitleServiceKey() });
+    },
+  });
 }

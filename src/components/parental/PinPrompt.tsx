@@ -3,6 +3,7 @@ import { usePinAttempts } from '~/data/query.parental';
 import { MAX_ATTEMPT_COUNT, type PinAttempts } from '~/db/user/pin';
 import { useTranslator } from '~/i18n/useTranslator';
 
+import { ForgotPinButton } from './ForgotPinButton';
 import { PinEntry } from './PinEntry';
 import { useRemainingSeconds } from './useRemainingSeconds';
 import { PillButton } from '../common/PillButton';
@@ -36,6 +37,7 @@ export function PinPrompt({ subjectName, isModal, onUnlocked }: Props) {
             title={t('parental.readErrorTitle')}
             hint={t('parental.readErrorHint')}>
             <PillButton icon="refresh" label={t('common.retry')} onPress={attempts.refetch} />
+            <ForgotPinButton />
           </StatusMessage>
         </ScrollBody>
       )}
@@ -73,7 +75,8 @@ function UnlockForm({ attempts, subjectName, onUnlocked }: Props & { attempts: P
       }
       errorMessage={getErrorMessage()}
       isLockedOut={isLockedOut}
-      onSubmit={submitPin}
-    />
+      onSubmit={submitPin}>
+      <ForgotPinButton />
+    </PinEntry>
   );
 }

@@ -2,7 +2,7 @@ import { when } from '@legendapp/state';
 import { useRouter } from 'expo-router';
 import { useCallback } from 'react';
 
-import { isLockActive$, pinRequest$ } from '~/store/store-lock';
+import { isLockActive$, isUnlocked$, pinRequest$ } from '~/store/store-lock';
 
 /**
  * Returns a function that opens the PIN modal while the lock is active. It resolves after the modal
@@ -19,7 +19,7 @@ export function useRequirePin(): (subjectName?: string) => Promise<boolean> {
       pinRequest$.set({ subjectName });
       router.push('/modals/pin');
       await when(() => pinRequest$.get() === null);
-      return !isLockActive$.peek();
+      return isUnlocked$.peek();
     },
     [router]
   );

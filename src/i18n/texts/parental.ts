@@ -25,6 +25,14 @@ export const parentalTexts = {
     en: 'Everything stays locked. Try again, or restart your phone.',
     tr: 'Her şey kilitli kalacak. Yeniden deneyin veya telefonunuzu kapatıp açın.',
   },
+  forgotPin: { en: 'Forgot PIN?', tr: 'PIN’imi unuttum' },
+  resetTitle: { en: 'Erase all playlists?', tr: 'Tüm listeler silinsin mi?' },
+  resetMessage: {
+    en: 'Resetting the PIN erases all playlists, saved logins, favorites and history from this phone. You will need your provider’s details to start again. This cannot be undone.',
+    tr: 'PIN’i sıfırlarsanız tüm listeler, kayıtlı giriş bilgileri, favoriler ve geçmiş bu telefondan silinir. Yeniden başlamak için sağlayıcınızın verdiği bilgiler gerekir. Bu işlem geri alınamaz.',
+  },
+  resetConfirm: { en: 'Erase and reset', tr: 'Sil ve sıfırla' },
+  resetFailed: { en: 'The PIN could not be reset', tr: 'PIN sıfırlanamadı' },
   choosePin: { en: 'Choose a new PIN', tr: 'Yeni bir PIN belirleyin' },
   repeatPin: { en: 'Enter it again', tr: 'PIN’i tekrar girin' },
   restoredHint: {
