@@ -1,0 +1,42 @@
+const mockStoredValues = new Map();
+let mockLanguageCode;
+
+jest.mock('expo-localization', () => ({ getLocales: () => [{ languageCode: mockLanguageCode }] }));
+jest.mock('react-native-mmkv', () => ({
+  createMMKV: () => ({
+    getString: (key) => mockStoredValues.get(key),
+    set: (key, value) => mockStoredValues.set(key, value),
+  }),
+}));
+
+/** Evaluates the store's module again, as a launch does. */
+function launchStore(languageCode) {
+  mockLanguageCode = languageCode;
+  jest.resetModules();
+  return jest.requireActual('./store-settings').settingsStore$;
+}
+
+beforeEach(() => mockStoredValues.clear());
+
+it.each([
+  ['tr', 'tr'],
+  ['en', 'en'],
+  ['de', 'en'],
+])('on a first launch with device language %s, selects %s', (languageCode, expected) => {
+  expect(launchStore(languageCode).language.peek()).toBe(expected);
+});
+
+it('has the stored settings before any asynchronous step of the next launch', async () => {
+  const changes = {
+    theme: 'light',
+    palette: 5,
+    language: 'en',
+    engine: 'alt',
+    parentalEnabled: true,
+  };
+  launchStore('tr').assign(changes);
+  // Legend State writes after the current task.
+  await new Promise((resolve) => setTimeout(resolve));
+
+  expect(launchStore('tr').peek()).toMatchObject(changes);
+});
