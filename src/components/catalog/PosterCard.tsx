@@ -2,12 +2,13 @@ import { Link, type Href } from 'expo-router';
 import { memo, type ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 
+import { usePrefetchDetails } from '~/data/query.details';
 import type { Movie, Series } from '~/db/catalog/items';
-import type { Translator } from '~/i18n/translator';
 import { useTranslator } from '~/i18n/useTranslator';
 import { DarkScope } from '~/theme/ThemeProvider';
 import { joinCaption } from '~/utils/text';
 
+import { formatItemCaption } from './formatItemCaption';
 import { PosterOverlay, type PosterOverlayProps } from './PosterOverlay';
 import { AppText } from '../common/AppText';
 import { Poster } from '../common/Poster';
@@ -28,19 +29,11 @@ type Props = PosterOverlayProps & {
   search?: string;
 };
 
-function getDefaultCaption({ t }: Translator, item: Movie | Series): string {
-  const seasonCount = item.kind === 'series' ? item.seasonCount : 0;
-  return joinCaption([
-    item.year,
-    item.label,
-    seasonCount > 0 && t('catalog.seasonCount', { count: seasonCount }),
-  ]);
-}
-
 export const PosterCard = memo(function PosterCard(props: Props) {
   const { item, badge, progressRatio, width, href, heart, search } = props;
   const translator = useTranslator();
-  const caption = props.caption ?? getDefaultCaption(translator, item);
+  const prefetchDetails = usePrefetchDetails();
+  const caption = props.caption ?? formatItemCaption(translator, item);
   const opensDetails = href === undefined;
   const poster = (
     // The zoom source takes exactly one native child.
@@ -56,6 +49,7 @@ export const PosterCard = memo(function PosterCard(props: Props) {
         <Pressable
           role="button"
           aria-label={joinCaption([item.title, caption, badge?.label])}
+          onPressIn={opensDetails ? () => prefetchDetails(item) : undefined}
           className="active:opacity-70">
           {opensDetails ? <Link.AppleZoom>{poster}</Link.AppleZoom> : poster}
           <HighlightedText variant="label" text={item.title} search={search} className="mt-1.5" />

@@ -1,43 +1,50 @@
 import type { ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import type { PagedItems } from '~/data/useCatalogQuery';
-import type { Movie, Series } from '~/db/catalog/items';
 
-import { PosterCard } from './PosterCard';
+import { ListStatus } from './ListStatus';
+import { useColumnCount } from './useColumnCount';
 import { PagedList } from '../common/PagedList';
 import { GridSkeleton } from '../common/Skeleton';
-import { CatalogError } from '../playlists/CatalogError';
 
-type Props = { pages: PagedItems<Movie | Series>; header?: ReactElement; emptyState: ReactElement };
+type Props<Item> = {
+  pages: PagedItems<Item>;
+  /** Remount the grid when its result changes for the same item. */
+  renderCard: (item: Item) => ReactElement;
+  /** Spans the width of the screen. */
+  header?: ReactElement;
+  emptyState: ReactElement;
+};
 
-const LARGE_FONT_SCALE = 1.5;
 // With the cells' own padding of 6, this gives a screen margin of 16 and a gap of 12.
 const GRID_PADDING = 10;
+const ESTIMATED_ROW_HEIGHT = 226;
 
-function renderPoster({ item }: { item: Movie | Series }) {
+export function PosterGrid<Item extends { id: string }>({
+  pages,
+  renderCard,
+  header,
+  emptyState,
+}: Props<Item>) {
+  const columnCount = useColumnCount();
   return (
-    <View className="px-1.5 pb-4">
-      <PosterCard item={item} />
-    </View>
-  );
-}
-
-export function PosterGrid({ pages, header, emptyState }: Props) {
-  const { width, fontScale } = useWindowDimensions();
-  const columnCount = fontScale >= LARGE_FONT_SCALE ? 2 : 3;
-
-  if (pages.status === 'pending') return <GridSkeleton columnCount={columnCount} />;
-  if (pages.status === 'error') return <CatalogError error={pages.error} onRetry={pages.refetch} />;
-  if (pages.items.length === 0) return emptyState;
-  return (
-    <PagedList
+    <ListStatus
       pages={pages}
-      numColumns={columnCount}
-      horizontalPadding={GRID_PADDING}
-      estimatedItemSize={(width / columnCount) * 1.5 + 30 * fontScale}
-      renderItem={renderPoster}
-      ListHeaderComponent={<View className="px-1.5">{header}</View>}
-    />
+      skeleton={<GridSkeleton columnCount={columnCount} />}
+      emptyState={emptyState}>
+      <PagedList
+        pages={pages}
+        numColumns={columnCount}
+        horizontalPadding={GRID_PADDING}
+        estimatedItemSize={ESTIMATED_ROW_HEIGHT}
+        renderItem={({ item }) => <View className="px-1.5 pb-4">{renderCard(item)}</View>}
+        ListHeaderComponent={
+          <View className="min-h-2" style={{ marginHorizontal: -GRID_PADDING }}>
+            {header}
+          </View>
+        }
+      />
+    </ListStatus>
   );
 }

@@ -1,34 +1,52 @@
+import { useValue } from '@legendapp/state/react';
+import { useState } from 'react';
+import { View } from 'react-native';
+
 import { useItemPages } from '~/data/query.items';
 import { useTranslator } from '~/i18n/useTranslator';
+import { sortOrders$ } from '~/store/store-browsing';
 
 import { CatalogEmpty } from './CatalogEmpty';
+import { CatalogHeader } from './CatalogHeader';
+import { CatalogPoster } from './CatalogPoster';
 import { PosterGrid } from './PosterGrid';
-import { CategoryChips } from '../categories/CategoryChips';
+import { SortButton } from './SortButton';
 import { useCategoryFilter } from '../categories/useCategoryFilter';
-import { OfflineBanner } from '../common/OfflineBanner';
-import { ScreenHeader } from '../common/ScreenHeader';
 import { SectionHeading } from '../common/SectionHeading';
+import { ContinueWatchingRow } from '../continueWatching/ContinueWatchingRow';
+import { SearchEverywhereRow } from '../search/SearchEverywhereRow';
 
 export function PosterGridScreen({ kind }: { kind: 'movie' | 'series' }) {
   const { t, formatNumber } = useTranslator();
+  const [search, setSearch] = useState('');
+  const sortOrder = useValue(sortOrders$[kind]);
   const filter = useCategoryFilter(kind);
-  const { categoryId, selectedCategory } = filter;
-  const pages = useItemPages({ kind, categoryId });
-  const title = selectedCategory
-    ? (selectedCategory.name ?? t('common.uncategorized'))
-    : t(`catalog.all-${kind}`);
-  const itemCount = selectedCategory?.itemCount ?? filter.totalItemCount;
+  const { categoryId, selectedCategory, totalItemCount } = filter;
+  const pages = useItemPages({ kind, categoryId, search, sortOrder });
+
+  const browsingHeader = (
+    <>
+      {categoryId === null && <ContinueWatchingRow kind={kind} />}
+      <View className="px-4">
+        <SectionHeading
+          title={selectedCategory?.label ?? t(`catalog.all-${kind}`)}
+          detail={formatNumber(selectedCategory?.itemCount ?? totalItemCount)}>
+          <SortButton kind={kind} sortOrder={sortOrder} />
+        </SectionHeading>
+      </View>
+    </>
+  );
 
   return (
     <>
-      <ScreenHeader title={t(`common.${kind}`)} />
-      <CategoryChips filter={filter} />
-      <OfflineBanner />
+      <CatalogHeader filter={filter} onSearch={setSearch} />
       <PosterGrid
-        key={categoryId}
+        // Each filter starts at the top of its list.
+        key={[categoryId, search, sortOrder].join()}
         pages={pages}
-        header={<SectionHeading title={title} detail={formatNumber(itemCount)} />}
-        emptyState={<CatalogEmpty kind={kind} />}
+        renderCard={(item) => <CatalogPoster item={item} search={search} />}
+        header={search === '' ? browsingHeader : <SearchEverywhereRow query={search} />}
+        emptyState={<CatalogEmpty filter={filter} search={search} />}
       />
     </>
   );

@@ -3,22 +3,32 @@ import type { ReactElement } from 'react';
 import type { PagedItems } from '~/data/useCatalogQuery';
 import type { LiveChannel } from '~/db/catalog/items';
 
-import { CHANNEL_ROW_HEIGHT, ChannelRow } from './ChannelRow';
+import { ListStatus } from '../catalog/ListStatus';
 import { PagedList } from '../common/PagedList';
 import { RowSkeleton } from '../common/Skeleton';
-import { CatalogError } from '../playlists/CatalogError';
+import { EpgPageProvider } from '../epg/EpgPageProvider';
 
-type Props = { pages: PagedItems<LiveChannel>; emptyState: ReactElement };
+type Props = {
+  pages: PagedItems<LiveChannel>;
+  /** Remount the list when its result changes for the same channel. */
+  renderChannel: (channel: LiveChannel) => ReactElement;
+  header?: ReactElement;
+  emptyState: ReactElement;
+};
 
-function renderChannel({ item }: { item: LiveChannel }) {
-  return <ChannelRow channel={item} />;
-}
+const ESTIMATED_ROW_HEIGHT = 76;
 
-export function ChannelList({ pages, emptyState }: Props) {
-  if (pages.status === 'pending') return <RowSkeleton />;
-  if (pages.status === 'error') return <CatalogError error={pages.error} onRetry={pages.refetch} />;
-  if (pages.items.length === 0) return emptyState;
+export function ChannelList({ pages, renderChannel, header, emptyState }: Props) {
   return (
-    <PagedList pages={pages} estimatedItemSize={CHANNEL_ROW_HEIGHT} renderItem={renderChannel} />
+    <ListStatus pages={pages} skeleton={<RowSkeleton />} emptyState={emptyState}>
+      <EpgPageProvider channels={pages.items}>
+        <PagedList
+          pages={pages}
+          estimatedItemSize={ESTIMATED_ROW_HEIGHT}
+          renderItem={({ item }) => renderChannel(item)}
+          ListHeaderComponent={header}
+        />
+      </EpgPageProvider>
+    </ListStatus>
   );
 }

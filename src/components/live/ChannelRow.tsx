@@ -1,33 +1,26 @@
-import { router } from 'expo-router';
 import { memo } from 'react';
-import { Pressable, View } from 'react-native';
 
 import type { LiveChannel } from '~/db/catalog/items';
 
-import { AppText } from '../common/AppText';
-import { ChannelLogo } from '../common/ChannelLogo';
-import { getPlayerHref } from '../navigation/hrefs';
+import { ChannelButton } from './ChannelButton';
+import { useFavoriteToggle } from '../favorites/useFavoriteToggle';
 
-export const CHANNEL_ROW_HEIGHT = 76;
+type Props = { channel: LiveChannel; search: string };
 
-export const ChannelRow = memo(function ChannelRow({ channel }: { channel: LiveChannel }) {
+/** A long press toggles the channel's favorite. */
+export const ChannelRow = memo(function ChannelRow({ channel, search }: Props) {
+  const { isFavorite, actionLabel, toggleFavorite } = useFavoriteToggle(
+    { itemType: 'live', itemId: channel.id },
+    { showsConfirmation: true }
+  );
   return (
-    <Pressable
-      role="button"
-      aria-label={channel.name}
-      onPress={() => router.navigate(getPlayerHref('live', channel.id))}
-      className="min-h-[76px] flex-row items-center gap-3 px-4 py-2 active:opacity-70">
-      <ChannelLogo name={channel.name} logoUrl={channel.logoUrl} />
-      <View className="flex-1">
-        <AppText variant="rowTitle" numberOfLines={1}>
-          {channel.name}
-        </AppText>
-        {channel.categoryName !== null && (
-          <AppText variant="secondary" color="textMuted" numberOfLines={1}>
-            {channel.categoryName}
-          </AppText>
-        )}
-      </View>
-    </Pressable>
+    <ChannelButton
+      channel={channel}
+      search={search}
+      hasFavoriteMark={isFavorite}
+      onLongPress={toggleFavorite}
+      accessibilityActions={[{ name: 'longpress', label: actionLabel }]}
+      onAccessibilityAction={toggleFavorite}
+    />
   );
 });

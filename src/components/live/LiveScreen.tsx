@@ -1,25 +1,31 @@
+import { useState } from 'react';
+
 import { useItemPages } from '~/data/query.items';
-import { useTranslator } from '~/i18n/useTranslator';
 
 import { ChannelList } from './ChannelList';
+import { ChannelRow } from './ChannelRow';
 import { CatalogEmpty } from '../catalog/CatalogEmpty';
-import { CategoryChips } from '../categories/CategoryChips';
+import { CatalogHeader } from '../catalog/CatalogHeader';
 import { useCategoryFilter } from '../categories/useCategoryFilter';
-import { OfflineBanner } from '../common/OfflineBanner';
-import { ScreenHeader } from '../common/ScreenHeader';
+import { SearchEverywhereRow } from '../search/SearchEverywhereRow';
 
 export function LiveScreen() {
-  const { t } = useTranslator();
+  const [search, setSearch] = useState('');
   const filter = useCategoryFilter('live');
   const { categoryId } = filter;
-  const pages = useItemPages({ kind: 'live', categoryId });
+  const pages = useItemPages({ kind: 'live', categoryId, search });
 
   return (
     <>
-      <ScreenHeader title={t('common.live')} />
-      <CategoryChips filter={filter} />
-      <OfflineBanner />
-      <ChannelList key={categoryId} pages={pages} emptyState={<CatalogEmpty kind="live" />} />
+      <CatalogHeader filter={filter} onSearch={setSearch} />
+      <ChannelList
+        // Each filter starts at the top of its list.
+        key={[categoryId, search].join()}
+        pages={pages}
+        renderChannel={(channel) => <ChannelRow channel={channel} search={search} />}
+        header={search === '' ? undefined : <SearchEverywhereRow query={search} />}
+        emptyState={<CatalogEmpty filter={filter} search={search} />}
+      />
     </>
   );
 }

@@ -1,15 +1,13 @@
 import { and, eq, gt, inArray, sql, type SQL } from 'drizzle-orm';
-import sortBy from 'lodash/sortBy';
 
 import type { ContentKind } from '~/iptv/types';
 import type { SortOrder } from '~/store/store-browsing';
 
-import { selectValues } from '../database';
 import { createPage, PAGE_SIZE, type Page } from '../paging';
 import { matchCategories, type ItemFilter } from './itemFilter';
 import { selectItems, type CatalogScope, type ItemByKind } from './items';
 import { categories, IS_SORTABLE, items } from './schema';
-import { listMatchPositions, MATCH_BATCH_SIZE } from './search';
+import { listItemsAt, listMatchPositions, MATCH_BATCH_SIZE } from './search';
 
 export type ItemCursor = {
   /** The last item of the previous page, or the last match of the current batch. */
@@ -108,15 +106,10 @@ async function listMatchPage<Kind extends ContentKind>(
     position = Math.max(position, ...positions);
   }
 
-  const pagePositions = batch.positions.slice(0, PAGE_SIZE);
-  const pageItems = await selectItems(scope, filter.kind, {
-    where: inArray(items.position, selectValues(pagePositions)),
-    limit: PAGE_SIZE,
-  });
   const remainingBatch = { ...batch, positions: batch.positions.slice(PAGE_SIZE) };
   const isLastPage = batch.isLast && remainingBatch.positions.length === 0;
   return {
-    items: sortBy(pageItems, (item) => pagePositions.indexOf(item.position)),
+    items: await listItemsAt(scope, filter.kind, batch.positions.slice(0, PAGE_SIZE)),
     nextCursor: isLastPage ? null : { position, batch: remainingBatch },
   };
 }

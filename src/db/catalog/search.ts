@@ -1,18 +1,28 @@
-import { sql } from 'drizzle-orm';
+import { inArray, sql } from 'drizzle-orm';
 import clamp from 'lodash/clamp';
+import sortBy from 'lodash/sortBy';
 import uniq from 'lodash/uniq';
 
 import { FILTER_TOKEN_PREFIX, getSearchWords } from '~/iptv/searchText';
+import type { ContentKind } from '~/iptv/types';
 
 import { selectValues } from '../database';
 import { matchCategories, type ItemFilter } from './itemFilter';
-import type { CatalogScope } from './items';
-import { categories } from './schema';
+import { selectItems, type CatalogScope, type ItemByKind } from './items';
+import { categories, items } from './schema';
 
 type SearchFilter = Pick<ItemFilter, 'kind' | 'categoryId' | 'search'>;
 
+export type SearchPreview<Kind extends ContentKind> = {
+  /** The best matches. */
+  items: ItemByKind[Kind][];
+  /** At most `MATCH_BATCH_SIZE`. */
+  matchCount: number;
+};
+
 export const MATCH_BATCH_SIZE = 500;
 
+const PREVIEW_SIZE = 3;
 const MAX_CATEGORY_TOKEN_COUNT = 500;
 
 /**
@@ -49,6 +59,31 @@ export async function listMatchPositions(
       LIMIT ${MATCH_BATCH_SIZE}
     )`);
   return JSON.parse(positionsJson);
+}
+
+/** Returns the items in the order of `positions`. */
+export async function listItemsAt<Kind extends ContentKind>(
+  scope: CatalogScope,
+  kind: Kind,
+  positions: number[]
+): Promise<ItemByKind[Kind][]> {
+  const foundItems = await selectItems(scope, kind, {
+    where: inArray(items.position, selectValues(positions)),
+    limit: positions.length,
+  });
+  return sortBy(foundItems, ({ position }) => positions.indexOf(position));
+}
+
+export async function readSearchPreview<Kind extends ContentKind>(
+  scope: CatalogScope,
+  kind: Kind,
+  search: string
+): Promise<SearchPreview<Kind>> {
+  const positions = await listMatchPositions(scope, { kind, categoryId: null, search });
+  return {
+    items: await listItemsAt(scope, kind, positions.slice(0, PREVIEW_SIZE)),
+    matchCount: positions.length,
+  };
 }
 
 /**

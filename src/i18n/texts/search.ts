@@ -7,6 +7,7 @@ export const searchTexts = {
   'field-movie': { en: 'Search movies', tr: 'Film ara' },
   'field-series': { en: 'Search series', tr: 'Dizi ara' },
   fieldWithChannelCount: { en: 'Search {{count}} channels', tr: '{{count}} kanalda ara' },
+  fieldInCategory: { en: 'Search in {{name}}', tr: '{{name}} içinde ara' },
   everywhere: { en: 'Search everywhere for “{{query}}”', tr: 'Her yerde ara: “{{query}}”' },
   promptTitle: { en: 'Search your library', tr: 'Kitaplığınızda arayın' },
   promptHint: {

@@ -1,0 +1,10 @@
+import { FavoritesScreen } from '~/components/favorites/FavoritesScreen';
+import { TabScreen } from '~/components/navigation/TabScreen';
+
+export default function FavoritesRoute() {
+  return (
+    <TabScreen>
+      <FavoritesScreen />
+    </TabScreen>
+  );
+}

@@ -1,0 +1,12 @@
+import type { Movie, Series } from '~/db/catalog/items';
+import type { Translator } from '~/i18n/translator';
+import { joinCaption } from '~/utils/text';
+
+export function formatItemCaption({ t }: Translator, item: Movie | Series): string {
+  const seasonCount = item.kind === 'series' ? item.seasonCount : 0;
+  return joinCaption([
+    item.year,
+    item.label,
+    seasonCount > 0 && t('catalog.seasonCount', { count: seasonCount }),
+  ]);
+}

@@ -1,0 +1,46 @@
+import { memo } from 'react';
+import { Pressable, View } from 'react-native';
+import Animated from 'react-native-reanimated';
+
+import type { FavoriteItem } from '~/db/user/favoriteItems';
+import { useTranslator } from '~/i18n/useTranslator';
+import { joinCaption } from '~/utils/text';
+
+import { useFavoriteRemoval } from './useFavoriteRemoval';
+import { PosterCard } from '../catalog/PosterCard';
+import { Icon } from '../common/Icon';
+import { getPlayerHref } from '../navigation/hrefs';
+
+type Props = { favorite: FavoriteItem<'movie' | 'series'> };
+
+/** An episode has the poster of its series, and plays instead of opening details. */
+export const FavoritePosterCard = memo(function FavoritePosterCard({ favorite }: Props) {
+  const { t } = useTranslator();
+  const { item, target } = favorite;
+  const { episode } = target;
+  const { fadeStyle, startRemoval } = useFavoriteRemoval(target);
+  const episodeCode = episode && t('common.episodeCode', episode);
+
+  const heart = (
+    <Pressable
+      role="button"
+      aria-label={t('favorites.removeItem', { title: joinCaption([item.title, episodeCode]) })}
+      onPress={startRemoval}
+      className="size-12 items-end p-1.5 active:opacity-70">
+      <View className="size-8 items-center justify-center rounded-full bg-scrim">
+        <Icon name="heart" size={18} color="primary" />
+      </View>
+    </Pressable>
+  );
+
+  return (
+    <Animated.View style={fadeStyle}>
+      <PosterCard
+        item={item}
+        caption={episode && joinCaption([episodeCode, episode.title])}
+        href={episode && getPlayerHref('episode', target.itemId)}
+        heart={heart}
+      />
+    </Animated.View>
+  );
+});

@@ -1,0 +1,55 @@
+import { router } from 'expo-router';
+import { Pressable, View, type PressableProps } from 'react-native';
+
+import { useNowNext } from '~/data/query.epg';
+import type { LiveChannel } from '~/db/catalog/items';
+import { useTranslator } from '~/i18n/useTranslator';
+import { joinCaption } from '~/utils/text';
+
+import { ChannelLogo } from '../common/ChannelLogo';
+import { Icon } from '../common/Icon';
+import { ProgrammeSummary } from '../epg/ProgrammeSummary';
+import { getPlayerHref } from '../navigation/hrefs';
+import { HighlightedText } from '../search/HighlightedText';
+
+type Props = Pick<
+  PressableProps,
+  'onLongPress' | 'accessibilityActions' | 'onAccessibilityAction'
+> & {
+  channel: LiveChannel;
+  /** The query whose matches are highlighted in the name. */
+  search?: string;
+  hasFavoriteMark?: boolean;
+};
+
+/** Displays a channel with its current programme, and plays it. */
+export function ChannelButton({ channel, search, hasFavoriteMark, ...pressableProps }: Props) {
+  const { t } = useTranslator();
+  const { current, nowSec } = useNowNext(channel);
+  return (
+    <Pressable
+      {...pressableProps}
+      role="button"
+      aria-label={joinCaption([
+        channel.name,
+        hasFavoriteMark && t('favorites.favorite'),
+        current?.title,
+      ])}
+      onPress={() => router.navigate(getPlayerHref('live', channel.id))}
+      className="min-h-[76px] flex-row items-center gap-3 px-4 py-2 active:opacity-70">
+      <ChannelLogo name={channel.name} logoUrl={channel.logoUrl} />
+      <View className="flex-1">
+        <View className="flex-row items-center gap-1.5">
+          <HighlightedText
+            variant="rowTitle"
+            text={channel.name}
+            search={search}
+            className="shrink"
+          />
+          {hasFavoriteMark && <Icon name="heart" size={15} color="primary" />}
+        </View>
+        {current && <ProgrammeSummary programme={current} nowSec={nowSec} />}
+      </View>
+    </Pressable>
+  );
+}

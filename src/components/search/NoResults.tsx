@@ -1,0 +1,16 @@
+import { useTranslator } from '~/i18n/useTranslator';
+
+import { ScrollingStatus } from '../catalog/ScrollingStatus';
+import { StatusMessage } from '../common/StatusMessage';
+import { useAnnouncement } from '../common/useAnnouncement';
+
+export function NoResults() {
+  const { t } = useTranslator();
+  const title = t('search.noResultsTitle');
+  useAnnouncement(title);
+  return (
+    <ScrollingStatus isAboveKeyboard>
+      <StatusMessage icon="search" title={title} hint={t('search.noResultsHint')} />
+    </ScrollingStatus>
+  );
+}

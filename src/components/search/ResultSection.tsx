@@ -1,0 +1,51 @@
+import type { ReactElement } from 'react';
+import { Pressable, View } from 'react-native';
+
+import { useTranslator } from '~/i18n/useTranslator';
+import type { ContentKind } from '~/iptv/types';
+
+import { formatMatchCount } from './formatMatchCount';
+import { Icon } from '../common/Icon';
+import { SectionHeading } from '../common/SectionHeading';
+
+type Props = {
+  kind: ContentKind;
+  matchCount: number;
+  onShowAll: (kind: ContentKind) => void;
+  /** Lays out `children`. */
+  className?: string;
+  /** One element per displayed match. */
+  children: ReactElement[];
+};
+
+/** Its heading is a button while there are more matches than `children`. */
+export function ResultSection({ kind, matchCount, onShowAll, className, children }: Props) {
+  const { t } = useTranslator();
+  if (matchCount === 0) return null;
+
+  const title = t(`common.${kind}`);
+  const results = t(`search.count-${kind}`, {
+    count: matchCount,
+    total: formatMatchCount(matchCount),
+  });
+  return (
+    <View className="pt-2">
+      {matchCount > children.length ? (
+        <Pressable
+          role="button"
+          aria-label={t('search.showAll', { results })}
+          onPress={() => onShowAll(kind)}
+          className="px-4 active:opacity-70">
+          <SectionHeading title={title} detail={results}>
+            <Icon name="chevron-forward" size={18} color="textMuted" />
+          </SectionHeading>
+        </Pressable>
+      ) : (
+        <View className="px-4">
+          <SectionHeading title={title} detail={results} />
+        </View>
+      )}
+      <View className={className}>{children}</View>
+    </View>
+  );
+}

@@ -1,0 +1,20 @@
+import { View } from 'react-native';
+
+import { useTranslator } from '~/i18n/useTranslator';
+
+import { openSearch } from './openSearch';
+import { ListRow } from '../common/ListRow';
+
+/** Leads the results of a tab's search box, and opens Search with the same query. */
+export function SearchEverywhereRow({ query }: { query: string }) {
+  const { t } = useTranslator();
+  return (
+    <View className="mx-4 mb-3 mt-1.5 rounded-poster bg-surface">
+      <ListRow
+        icon="search"
+        title={t('search.everywhere', { query })}
+        onPress={() => openSearch(query)}
+      />
+    </View>
+  );
+}

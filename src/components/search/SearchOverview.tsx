@@ -1,0 +1,62 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import { ScrollView, View } from 'react-native';
+
+import type { SearchPreviews } from '~/data/query.items';
+import { CONTENT_KINDS, type ContentKind } from '~/iptv/types';
+
+import { NoResults } from './NoResults';
+import { ResultSection } from './ResultSection';
+import { SeriesResultRow } from './SeriesResultRow';
+import { CatalogPoster } from '../catalog/CatalogPoster';
+import { useColumnCount } from '../catalog/useColumnCount';
+import { LIST_SCROLL_PROPS } from '../common/PagedList';
+import { RowSkeleton } from '../common/Skeleton';
+import { useScrollBottomPadding } from '../common/useScrollBottomPadding';
+import { EpgPageProvider } from '../epg/EpgPageProvider';
+import { ChannelRow } from '../live/ChannelRow';
+import { CatalogError } from '../playlists/CatalogError';
+
+type Props = {
+  search: string;
+  previews: UseQueryResult<SearchPreviews>;
+  onShowAll: (kind: ContentKind) => void;
+};
+
+/** The best matches of each kind. */
+export function SearchOverview({ search, previews, onShowAll }: Props) {
+  const paddingBottom = useScrollBottomPadding();
+  const columnCount = useColumnCount();
+
+  if (previews.isPending) return <RowSkeleton />;
+  if (previews.isError) return <CatalogError error={previews.error} onRetry={previews.refetch} />;
+  if (CONTENT_KINDS.every((kind) => previews.data[kind].matchCount === 0)) return <NoResults />;
+
+  const { live, movie, series } = previews.data;
+  return (
+    <ScrollView {...LIST_SCROLL_PROPS} style={{ flex: 1 }} contentContainerStyle={{ paddingBottom }}>
+      <EpgPageProvider channels={live.items}>
+        <ResultSection kind="live" matchCount={live.matchCount} onShowAll={onShowAll}>
+          {live.items.map((channel) => (
+            <ChannelRow key={channel.id} channel={channel} search={search} />
+          ))}
+        </ResultSection>
+      </EpgPageProvider>
+      <ResultSection
+        kind="movie"
+        matchCount={movie.matchCount}
+        onShowAll={onShowAll}
+        className="flex-row px-2.5">
+        {movie.items.slice(0, columnCount).map((item) => (
+          <View key={item.id} className="px-1.5" style={{ width: `${100 / columnCount}%` }}>
+            <CatalogPoster item={item} search={search} />
+          </View>
+        ))}
+      </ResultSection>
+      <ResultSection kind="series" matchCount={series.matchCount} onShowAll={onShowAll}>
+        {series.items.map((item) => (
+          <SeriesResultRow key={item.id} series={item} search={search} />
+        ))}
+      </ResultSection>
+    </ScrollView>
+  );
+}
