@@ -1,3 +1,4 @@
+import pick from 'lodash/pick';
 import sortBy from 'lodash/sortBy';
 import { listCategories } from '~/db/catalog/categories';
 import { countCatalog } from '~/db/catalog/counts';
@@ -10,8 +11,10 @@ import {
 import { listItemPage, type ItemCursor } from '~/db/catalog/itemPages';
 import type { CatalogScope, ItemByKind, Series } from '~/db/catalog/items';
 import type { Storage } from '~/db/storage';
+import { ensureSeriesEpisodes } from '~/importer/providerInfo';
 import type { ContentKind } from '~/iptv/types';
 
+import { createGuideReport, type GuideReport } from './guideReport';
 import type { InspectedPlaylist } from './importSource';
 import type { InspectOptions } from './options';
 import { readAllPages } from './readAllPages';
@@ -19,74 +22,74 @@ import { readAllPages } from './readAllPages';
 export async function createReport(
   storage: Storage,
   { playlistId, skippedCount }: InspectedPlaylist,
-  options: InspectOptions
+  { isSummary, search, now }: InspectOptions
 ): Promise<object> {
   const database = await storage.catalogs.getDatabase(playlistId);
-  const lists = options.isSummary
-    ? {}
-    : await readLists({ database, excludedCategoryIds: [] }, options);
+  const scope = { database, excludedCategoryIds: [] };
+  if (!isSummary) {
+    for (const { id } of await listItems(scope, 'series'))
+      await ensureSeriesEpisodes(storage, playlistId, id);
+  }
+
+  const guide = await createGuideReport(storage, playlistId, now);
   const { live, movie, series, episode } = await countCatalog(database);
-  return {
-    counts: {
-      live,
-      movies: movie,
-      series,
-      episodes: episode,
-      epgEntries: 0,
-      skipped: skippedCount,
-    },
-    ...lists,
+  const counts = {
+    live,
+    movies: movie,
+    series,
+    episodes: episode,
+    epgEntries: guide.entryCount,
+    skipped: skippedCount,
   };
+  return isSummary ? { counts } : { counts, ...(await readLists(scope, guide, search)) };
 }
 
-async function readLists(scope: CatalogScope, { search = '' }: InspectOptions): Promise<object> {
-  const listItems = <Kind extends ContentKind>(kind: Kind) =>
-    readAllPages<ItemByKind[Kind], ItemCursor>((cursor) =>
-      listItemPage(scope, { kind, categoryId: null, search }, cursor)
-    ).then((items) => sortBy(items, 'position'));
-
-  const seriesList = await listItems('series');
+async function readLists(
+  scope: CatalogScope,
+  guide: GuideReport,
+  search?: string
+): Promise<object> {
+  const channels = await listItems(scope, 'live', search);
+  const movies = await listItems(scope, 'movie', search);
+  const seriesList = await listItems(scope, 'series', search);
+  const currentTitles = await guide.getCurrentTitles(channels);
   return {
     categories: (await listCategories(scope.database))
       .filter(({ name }) => name !== null)
-      .map(({ kind, name, isAdult }) => ({ kind, name, isAdult })),
-    live: (await listItems('live')).map(
-      ({ id, name, categoryName, streamUrl, logoUrl, epgChannelId, streamOptions }) => ({
-        id,
-        name,
-        category: categoryName,
-        streamUrl,
-        logoUrl,
-        epgChannelId,
-        headers: streamOptions?.headers ?? {},
-        currentTitle: null,
-      })
-    ),
-    movies: (await listItems('movie')).map(({ id, title, year, categoryName, streamUrl }) => ({
-      id,
-      title,
-      year,
-      category: categoryName,
-      streamUrl,
+      .map((category) => pick(category, ['kind', 'name', 'isAdult'])),
+    live: channels.map((channel) => ({
+      ...pick(channel, ['id', 'name']),
+      category: channel.categoryName,
+      ...pick(channel, ['streamUrl', 'logoUrl', 'epgChannelId']),
+      headers: channel.streamOptions?.headers ?? {},
+      currentTitle: currentTitles.get(channel.id) ?? null,
     })),
-    series: seriesList.map(({ id, title, year, categoryName }) => ({
-      id,
-      title,
-      year,
-      category: categoryName,
+    movies: movies.map((movie) => ({
+      ...pick(movie, ['id', 'title', 'year']),
+      category: movie.categoryName,
+      streamUrl: movie.streamUrl,
     })),
-    episodes: (await listEpisodes(scope, seriesList)).map(
-      ({ id, seriesTitle, season, number, durationSec, streamUrl }) => ({
-        id,
-        seriesTitle,
-        season,
-        number,
-        durationSec,
-        streamUrl,
-      })
+    series: seriesList.map((series) => ({
+      ...pick(series, ['id', 'title', 'year']),
+      category: series.categoryName,
+    })),
+    episodes: (await listEpisodes(scope, seriesList)).map((episode) =>
+      pick(episode, ['id', 'seriesTitle', 'season', 'number', 'durationSec', 'streamUrl'])
     ),
-    epgEntries: [],
+    epgEntries: await guide.listEntries(),
   };
+}
+
+/** Returns the items in provider order, which a search replaces with its ranking. */
+async function listItems<Kind extends ContentKind>(
+  scope: CatalogScope,
+  kind: Kind,
+  search?: string
+): Promise<ItemByKind[Kind][]> {
+  const items = await readAllPages<ItemByKind[Kind], ItemCursor>((cursor) =>
+    listItemPage(scope, { kind, categoryId: null, search }, cursor)
+  );
+  return sortBy(items, 'position');
 }
 
 async function listEpisodes(

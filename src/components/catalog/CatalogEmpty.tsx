@@ -1,20 +1,22 @@
 import { useTranslator } from '~/i18n/useTranslator';
+import type { ContentKind } from '~/iptv/types';
 
 import { ScrollingStatus } from './ScrollingStatus';
 import { openCategoryPicker } from '../categories/openCategoryPicker';
-import type { CategoryFilter } from '../categories/useCategoryFilter';
+import { useCategoryFilter } from '../categories/useCategoryFilter';
 import { PillButton } from '../common/PillButton';
 import { StatusMessage } from '../common/StatusMessage';
 import { RefreshPlaylistButton } from '../playlists/RefreshPlaylistButton';
 import { NoResults } from '../search/NoResults';
 import { SearchEverywhereRow } from '../search/SearchEverywhereRow';
 
-type Props = { filter: CategoryFilter; search: string };
+type Props = { kind: ContentKind; search?: string };
 
 const ICONS = { live: 'tv-outline', movie: 'film-outline', series: 'albums-outline' } as const;
 
-export function CatalogEmpty({ filter: { kind, categories }, search }: Props) {
+export function CatalogEmpty({ kind, search = '' }: Props) {
   const { t } = useTranslator();
+  const { categories } = useCategoryFilter(kind);
   if (search !== '') {
     return (
       <>

@@ -8,6 +8,7 @@ import { OfflineBanner } from '../common/OfflineBanner';
 import { ScreenHeader } from '../common/ScreenHeader';
 import { GuideButton } from '../epg/GuideButton';
 import { HistoryButton } from '../history/HistoryButton';
+import { MissingSecretsBanner } from '../playlists/MissingSecretsBanner';
 import { PlaylistButton } from '../playlists/PlaylistButton';
 import { DebouncedSearchField } from '../search/DebouncedSearchField';
 
@@ -37,6 +38,7 @@ export function CatalogHeader({ filter, onSearch }: Props) {
       </View>
       <CategoryChips filter={filter} />
       <OfflineBanner />
+      <MissingSecretsBanner />
     </>
   );
 }

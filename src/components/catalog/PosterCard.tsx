@@ -2,7 +2,7 @@ import { Link, type Href } from 'expo-router';
 import { memo, type ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 
-import { usePrefetchDetails } from '~/data/query.details';
+import { usePrefetchDetails } from '~/data/query.tmdb';
 import type { Movie, Series } from '~/db/catalog/items';
 import { useTranslator } from '~/i18n/useTranslator';
 import { DarkScope } from '~/theme/ThemeProvider';

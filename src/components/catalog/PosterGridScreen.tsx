@@ -25,16 +25,14 @@ export function PosterGridScreen({ kind }: { kind: 'movie' | 'series' }) {
   const pages = useItemPages({ kind, categoryId, search, sortOrder });
 
   const browsingHeader = (
-    <>
+    <View className="px-4">
       {categoryId === null && <ContinueWatchingRow kind={kind} />}
-      <View className="px-4">
-        <SectionHeading
-          title={selectedCategory?.label ?? t(`catalog.all-${kind}`)}
-          detail={formatNumber(selectedCategory?.itemCount ?? totalItemCount)}>
-          <SortButton kind={kind} sortOrder={sortOrder} />
-        </SectionHeading>
-      </View>
-    </>
+      <SectionHeading
+        title={selectedCategory?.label ?? t(`catalog.all-${kind}`)}
+        detail={formatNumber(selectedCategory?.itemCount ?? totalItemCount)}>
+        <SortButton kind={kind} sortOrder={sortOrder} />
+      </SectionHeading>
+    </View>
   );
 
   return (
@@ -46,7 +44,7 @@ export function PosterGridScreen({ kind }: { kind: 'movie' | 'series' }) {
         pages={pages}
         renderCard={(item) => <CatalogPoster item={item} search={search} />}
         header={search === '' ? browsingHeader : <SearchEverywhereRow query={search} />}
-        emptyState={<CatalogEmpty filter={filter} search={search} />}
+        emptyState={<CatalogEmpty kind={kind} search={search} />}
       />
     </>
   );

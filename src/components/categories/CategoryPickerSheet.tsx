@@ -72,7 +72,11 @@ export function CategoryPickerSheet({ kind }: { kind: ContentKind }) {
       ])}>
       <View className="flex-row items-center gap-2 px-4 pb-3 pt-1">
         <View className="flex-1">
-          <SearchField label={t('categories.find')} value={filterText} onChangeText={setFilterText} />
+          <SearchField
+            label={t('categories.find')}
+            value={filterText}
+            onChangeText={setFilterText}
+          />
         </View>
         <Chip
           label={t(isEditing ? 'categories.done' : 'categories.edit')}

@@ -24,7 +24,7 @@ export function LiveScreen() {
         pages={pages}
         renderChannel={(channel) => <ChannelRow channel={channel} search={search} />}
         header={search === '' ? undefined : <SearchEverywhereRow query={search} />}
-        emptyState={<CatalogEmpty filter={filter} search={search} />}
+        emptyState={<CatalogEmpty kind="live" search={search} />}
       />
     </>
   );

@@ -33,7 +33,10 @@ export function SearchOverview({ search, previews, onShowAll }: Props) {
 
   const { live, movie, series } = previews.data;
   return (
-    <ScrollView {...LIST_SCROLL_PROPS} style={{ flex: 1 }} contentContainerStyle={{ paddingBottom }}>
+    <ScrollView
+      {...LIST_SCROLL_PROPS}
+      style={{ flex: 1 }}
+      contentContainerStyle={{ paddingBottom }}>
       <EpgPageProvider channels={live.items}>
         <ResultSection kind="live" matchCount={live.matchCount} onShowAll={onShowAll}>
           {live.items.map((channel) => (

@@ -1,7 +1,7 @@
 import { Link } from 'expo-router';
 import { Pressable, View } from 'react-native';
 
-import { usePrefetchDetails } from '~/data/query.details';
+import { usePrefetchDetails } from '~/data/query.tmdb';
 import type { Series } from '~/db/catalog/items';
 import { useTranslator } from '~/i18n/useTranslator';
 import { joinCaption } from '~/utils/text';

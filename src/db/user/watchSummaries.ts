@@ -8,7 +8,10 @@ type MovieSummary = Pick<HistoryEntry, 'itemId' | 'positionSec' | 'durationSec' 
 /** `season` and `number` are those of the episode that was played last. */
 type SeriesSummary = { seriesId: string; season: number; number: number; finishedCount: number };
 
-export function listMovieSummaries(database: Database, playlistId: string): Promise<MovieSummary[]> {
+export function listMovieSummaries(
+  database: Database,
+  playlistId: string
+): Promise<MovieSummary[]> {
   const { itemId, positionSec, durationSec, finished } = history;
   return database
     .select({ itemId, positionSec, durationSec, finished })

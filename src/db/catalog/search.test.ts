@@ -1,0 +1,174 @@
+import * as fc from 'fast-check';
+import range from 'lodash/range';
+
+import { listItemPage } from './itemPages';
+import { readSearchPreview } from './search';
+import { readAllPages } from '../../../dev/inspect/readAllPages';
+import { importEntries } from '../../../test/importEntries';
+
+async function importChannels(names) {
+  const { scope } = await importEntries(names.map((name) => ({ name })));
+  return scope;
+}
+
+async function searchChannels(scope, search, categoryId = null) {
+  const channels = await readAllPages((cursor) =>
+    listItemPage(scope, { kind: 'live', categoryId, search }, cursor)
+  );
+  return channels.map(({ name }) => name);
+}
+
+describe('matching', () => {
+  it('matches word prefixes in any order', async () => {
+    const scope = await importChannels(['Volta Sport Extra', 'Volta Motor', 'Kuzey Sport']);
+
+    expect(await searchChannels(scope, 'spo vol')).toEqual(['Volta Sport Extra']);
+  });
+
+  it('does not match the middle of a word', async () => {
+    expect(await searchChannels(await importChannels(['Harborview']), 'view')).toEqual([]);
+  });
+
+  it.each(['isik', 'IŞIK', 'ışık', 'İŞİK'])('folds the Turkish letters of %s', async (query) => {
+    const scope = await importChannels(['Işık TV', 'ISIK 2', 'Kuzey']);
+
+    expect(await searchChannels(scope, query)).toEqual(['Işık TV', 'ISIK 2']);
+  });
+
+  it.each(['keepers', "keeper's", 'keeper’s'])('ignores the apostrophe in %s', async (query) => {
+    const names = ['Keeper’s Log', "Keeper's Map", 'Keepers Inn'];
+
+    expect(await searchChannels(await importChannels(names), query)).toEqual(names);
+  });
+
+  it.each([
+    ['"salt', 'Salt & Ember'],
+    ['salt & ember', 'Salt & Ember'],
+    ['M*A*P', 'M*A*P'],
+    ['-ray', 'X-Ray'],
+    ['NEAR(dark', 'Near Dark'],
+    ['OR NOT', 'Like It or Not'],
+    ['tokens: one', 'Tokens: One'],
+  ])('reads %s as text instead of FTS5 syntax', async (query, expectedName) => {
+    const scope = await importChannels([expectedName, 'Kuzey']);
+
+    expect(await searchChannels(scope, query)).toEqual([expectedName]);
+  });
+
+  it.each(['Первый', 'ΕΙΔΗΣΕΙΣ', 'الأولى', 'समाचार', '뉴스'])(
+    'finds the title %s',
+    async (name) => {
+      const scope = await importChannels([name, 'Kuzey']);
+
+      expect(await searchChannels(scope, name.toLowerCase())).toEqual([name]);
+    }
+  );
+
+  it.each(['"', '*', '\ue000live', 'live', '1'])('finds nothing for %j', async (query) => {
+    expect(await searchChannels(await importChannels(['Kuzey']), query)).toEqual([]);
+  });
+
+  it('accepts any query text', async () => {
+    const scope = await importChannels(['Kuzey']);
+    const syntax = fc.constantFrom('"', '*', '-', '+', '^', ':', '(', ')', ' ', '\0', 'NEAR', 'OR');
+    const query = fc.string({ unit: fc.oneof(syntax, fc.string({ unit: 'binary' })) });
+
+    await fc.assert(
+      fc.asyncProperty(query, async (text) => (await searchChannels(scope, text)).length <= 1),
+      { seed: 1, numRuns: 300 }
+    );
+  });
+
+  it('accepts a word of every letter and digit in the Basic Multilingual Plane', async () => {
+    const letters = range(0x10000)
+      .map((codePoint) => String.fromCharCode(codePoint))
+      .filter((character) => /[\p{L}\p{N}]/u.test(character));
+
+    expect(await searchChannels(await importChannels(['Kuzey']), letters.join(''))).toEqual([]);
+  });
+});
+
+describe('ranking', () => {
+  const createInnerMatches = (count) => range(count).map((index) => `Old Harbor ${index}`);
+
+  it('lists exact matches, then leading matches, then the rest in provider order', async () => {
+    const scope = await importChannels(['Old Harbor', 'Harborview', 'New Harbor', 'Harbor']);
+
+    expect(await searchChannels(scope, 'harbor')).toEqual([
+      'Harbor',
+      'Harborview',
+      'Old Harbor',
+      'New Harbor',
+    ]);
+  });
+
+  it('ignores punctuation in an exact match', async () => {
+    const scope = await importChannels(['Volta Sport 2', 'Volta: Sport!']);
+
+    expect(await searchChannels(scope, 'volta sport')).toEqual(['Volta: Sport!', 'Volta Sport 2']);
+  });
+
+  it('ranks the 500th match', async () => {
+    const scope = await importChannels([...createInnerMatches(499), 'Harbor']);
+
+    expect(await searchChannels(scope, 'harbor')).toEqual(['Harbor', ...createInnerMatches(499)]);
+  });
+
+  it('lists every match after the 500th once, in provider order', async () => {
+    const names = [...createInnerMatches(1100), 'Harbor'];
+
+    expect(await searchChannels(await importChannels(names), 'harbor')).toEqual(names);
+  });
+
+  it('previews the three best matches with the match count', async () => {
+    const scope = await importChannels([...createInnerMatches(4), 'Harbor']);
+
+    expect(await readSearchPreview(scope, 'live', 'harbor')).toMatchObject({
+      items: [{ name: 'Harbor' }, { name: 'Old Harbor 0' }, { name: 'Old Harbor 1' }],
+      matchCount: 5,
+    });
+  });
+});
+
+describe('filters', () => {
+  const entries = [
+    { name: 'Harbor News', group: 'News' },
+    { name: 'Harbor Kids', group: 'Kids' },
+    { name: 'Harbor Music', group: 'Music' },
+    { name: 'Harbor Light', kind: 'movie' },
+  ];
+
+  it('omits other kinds', async () => {
+    const { scope } = await importEntries(entries);
+
+    expect(await searchChannels(scope, 'light')).toEqual([]);
+  });
+
+  it('omits other categories', async () => {
+    const { scope } = await importEntries(entries);
+
+    expect(await searchChannels(scope, 'harbor', 'live;Kids')).toEqual(['Harbor Kids']);
+  });
+
+  it.each([
+    [['live;News'], ['Harbor Kids', 'Harbor Music']],
+    [['live;News', 'live;Kids'], ['Harbor Music']],
+    [['live;News', 'live;Kids', 'live;Music'], []],
+  ])('omits the excluded categories %j', async (excludedCategoryIds, expectedNames) => {
+    const { scope } = await importEntries(entries);
+
+    expect(await searchChannels({ ...scope, excludedCategoryIds }, 'harbor')).toEqual(
+      expectedNames
+    );
+  });
+
+  it('does not count the matches of an excluded category', async () => {
+    const { scope } = await importEntries(entries);
+    const lockedScope = { ...scope, excludedCategoryIds: ['live;News'] };
+
+    expect(await readSearchPreview(lockedScope, 'live', 'news')).toEqual({
+      items: [],
+      matchCount: 0,
+    });
+  });
+});
