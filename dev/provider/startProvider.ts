@@ -6,6 +6,7 @@ import express from 'express';
 import { DEFAULT_ACCOUNTS, findAccount, type ProviderAccount } from './accounts';
 import { createFaultRouter, type Fault } from './faults';
 import { formatM3u } from './formatM3u';
+import { createGuideRouter } from './guide/guideRouter';
 import { createPlayerApiRouter } from './playerApi';
 import { sendText } from './sendText';
 import { createStreamRouter, type OpenStream } from './streams';
@@ -37,12 +38,18 @@ export async function startProvider(options?: ListenOptions): Promise<Provider> 
     requests: [],
   };
 
+  const guideRouter = createGuideRouter(state.accounts);
   const app = express()
     .use(cors())
     .use('/artwork', express.static(path.join(__dirname, '../artwork'), { maxAge: '1d' }))
     .use((request, _response, next) => {
       state.requests.push({ url: request.url, userAgent: request.get('User-Agent') });
       next();
+    })
+    // The app requests the guide in the background, where it must not consume a fault.
+    .use((request, response, next) => {
+      if (state.bodiesByPath.has(request.path)) next();
+      else guideRouter(request, response, next);
     })
     .use(createFaultRouter(state.faults))
     .use((request, response, next) => {
