@@ -78,7 +78,8 @@ export function useNowNext(channel: LiveChannel): NowNext & { nowSec: number } {
   const { current, next } = findNowNext(programmes ?? NO_PROGRAMMES, nowSec);
 
   const changeSec = Math.min(current?.endSec ?? next?.startSec ?? endSec, endSec);
-  useEffect(() => scheduleUpdate(changeSec), [scheduleUpdate, changeSec]);
+  // Timers do not count the time that the phone sleeps, so each update schedules a new one.
+  useEffect(() => scheduleUpdate(changeSec), [scheduleUpdate, changeSec, nowSec]);
 
   return { current, next, nowSec };
 }

@@ -13,7 +13,7 @@ const COMMENT_START = '<!--';
 const COMMENT_END = '-->';
 const CDATA_START = '<![CDATA[';
 const CDATA_END = ']]>';
-const NAME_TERMINATORS = ' >/\n\r\t';
+export const NAME_TERMINATORS = ' >/\n\r\t';
 
 /**
  * Removes comments and rewrites CDATA sections as escaped text, so that every `<` in `markup`

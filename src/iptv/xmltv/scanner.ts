@@ -65,13 +65,14 @@ export function createXmltvScanner(options: XmltvScannerOptions): XmltvScanner {
       endSec: endSec !== null && endSec > startSec ? endSec : null,
       title,
       description: findChildText(content, DESCRIPTION_TAG, language),
-      catchupId: catchupId ? decodeText(catchupId) : null,
+      catchupId: (catchupId && decodeText(catchupId)) || null,
     });
   }
 
   function emitChannel({ attributes, content }: XmlElement): void {
     const id = decodeText(attributes.id ?? '');
-    if (id !== '') onChannel({ id, displayNames: listChildTexts(content, NAME_TAG) });
+    const displayNames = listChildTexts(content, NAME_TAG).map(({ text }) => text);
+    if (id !== '') onChannel({ id, displayNames });
   }
 
   /** Returns the index after the tag or element at `index`, or null when `markup` ends inside it. */

@@ -1,0 +1,32 @@
+import { findNowNext, removeOverlaps } from './programmes';
+
+const PROGRAMMES = [
+  { title: 'First', startSec: 100, endSec: 200 },
+  { title: 'Second', startSec: 200, endSec: 300 },
+  { title: 'Third', startSec: 400, endSec: 500 },
+];
+
+it.each([
+  [99, undefined, 'First'],
+  [199, 'First', 'Second'],
+  [200, 'Second', 'Third'],
+  [300, undefined, 'Third'],
+  [400, 'Third', undefined],
+])('at nowSec=%i, finds current=%s and next=%s', (nowSec, currentTitle, nextTitle) => {
+  const { current, next } = findNowNext(PROGRAMMES, nowSec);
+
+  expect([current?.title, next?.title]).toEqual([currentTitle, nextTitle]);
+});
+
+it('turns unordered, repeated and overlapping ranges into a sequence', () => {
+  const ranges = [
+    { startSec: 200, endSec: 300 },
+    { startSec: 100, endSec: 250 },
+    { startSec: 200, endSec: 900 },
+  ];
+
+  expect(removeOverlaps(ranges)).toEqual([
+    { startSec: 100, endSec: 200 },
+    { startSec: 200, endSec: 300 },
+  ]);
+});

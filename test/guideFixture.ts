@@ -1,0 +1,68 @@
+import { listItemPage } from '~/db/catalog/itemPages';
+import { listEpgEntries, listProgrammes } from '~/db/epg/programmes';
+import { findEpgDatabase } from '~/db/storage';
+import { importEpg } from '~/importer/epg/importEpg';
+import { findNowNext } from '~/iptv/xmltv/programmes';
+
+import { formatProgramme } from './formatGuide';
+import { formatPlaylist } from './formatPlaylist';
+import { serveBody } from './testProvider';
+import { addM3uPlaylist, createTestStorage, openScope } from './testStorage';
+
+export const NOW_SEC = Date.parse('2030-03-10T12:00:00Z') / 1000;
+export const KUZEY_ENTRY = { name: 'Kuzey News', attributes: 'tvg-id="kuzey.tr"' };
+
+export const getTimeSec = (hoursFromNow) => NOW_SEC + hoursFromNow * 3600;
+const getHoursFromNow = (timeSec) => (timeSec - NOW_SEC) / 3600;
+
+/** Converts a programme to `[title, startHour, endHour]`, with hours relative to `NOW_SEC`. */
+export function toScheduleRow({ title, startSec, endSec }) {
+  return [title, getHoursFromNow(startSec), getHoursFromNow(endSec)];
+}
+
+export function formatScheduleRow([title, startHour, endHour]) {
+  const endSec = endHour === undefined ? undefined : getTimeSec(endHour);
+  return formatProgramme({ title, startSec: getTimeSec(startHour), endSec });
+}
+
+export function formatCurrentProgramme(channelId, title = channelId) {
+  return formatProgramme({ channelId, title, startSec: NOW_SEC, endSec: getTimeSec(1) });
+}
+
+/** Imports a playlist of `entries`, and returns functions that import and read its guide. */
+export async function createGuideFixture(entries = [KUZEY_ENTRY], query = '') {
+  const storage = await createTestStorage();
+  const playlistId = await addM3uPlaylist(storage, serveBody(formatPlaylist(entries)) + query);
+  const filter = { kind: 'live', categoryId: null };
+  const { items: channels } = await listItemPage(
+    await openScope(storage, playlistId),
+    filter,
+    null
+  );
+  const openEpgScope = async (offsetMinutes = 0) => ({
+    database: await findEpgDatabase(storage, playlistId),
+    offsetMinutes,
+  });
+
+  return {
+    storage,
+    playlistId,
+    channels,
+    openEpgScope,
+    importGuides: (bodies, options = {}) =>
+      importEpg(storage, playlistId, {
+        urls: bodies.map((body) => serveBody(body)),
+        language: 'en',
+        nowSec: NOW_SEC,
+        ...options,
+      }),
+    async readSchedule() {
+      return (await listEpgEntries((await openEpgScope()).database)).map(toScheduleRow);
+    },
+    async readCurrentTitles() {
+      const range = { startSec: NOW_SEC, endSec: NOW_SEC };
+      const programmes = await listProgrammes(await openEpgScope(), channels, range);
+      return channels.map(({ id }) => findNowNext(programmes[id], NOW_SEC).current?.title ?? null);
+    },
+  };
+}
