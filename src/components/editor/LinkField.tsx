@@ -10,7 +10,7 @@ export function LinkField({ onSubmit }: { onSubmit: () => void }) {
       <EditorField
         name="m3uUrl"
         label={t('editor.m3uUrl')}
-        placeholder="http://tv.example.com/list.m3u"
+        placeholder="http://…"
         inputMode="url"
         returnKeyType="go"
         onSubmitEditing={onSubmit}

@@ -24,7 +24,7 @@ export function LoginFields({ onSubmit }: { onSubmit: () => void }) {
       <EditorField
         name="serverUrl"
         label={t('editor.serverUrl')}
-        placeholder="http://tv.example.com:8080"
+        placeholder="http://…"
         inputMode="url"
         returnKeyType="next"
         submitBehavior="submit"

@@ -7,7 +7,7 @@ export const editorTexts = {
   api: { en: 'Provider API', tr: 'Sağlayıcı API' },
   m3u: { en: 'M3U link', tr: 'M3U bağlantısı' },
   name: { en: 'Name', tr: 'Ad' },
-  namePlaceholder: { en: 'Home', tr: 'Ev' },
+  namePlaceholder: { en: 'e.g. Home', tr: 'Örn. Ev' },
   serverUrl: { en: 'Server URL', tr: 'Sunucu adresi' },
   username: { en: 'Username', tr: 'Kullanıcı adı' },
   password: { en: 'Password', tr: 'Şifre' },

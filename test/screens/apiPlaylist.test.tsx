@@ -1,6 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { getEditorHref } from '~/components/navigation/hrefs';
+import { getDetailHref, getEditorHref } from '~/components/navigation/hrefs';
 import { openStorage } from '~/db/storage';
 import { listPlaylists } from '~/db/user/playlists';
 
@@ -109,6 +109,15 @@ describe('a stored playlist', () => {
     await findButton(/^Kuzey News/);
     await navigateTo(getEditorHref(playlistId));
   }
+
+  it('lists the episodes of an API series when it opens', async () => {
+    await renderApp({ services });
+    await findButton(/^Kuzey News/);
+
+    await navigateTo(getDetailHref('series', 'series:301'));
+
+    expect(await findButton(/Slack Water/)).toBeOnTheScreen();
+  });
 
   it('asks for the password alone when its secrets are missing', async () => {
     await services.secrets.deleteSecret(`playlist.${playlistId}`);
