@@ -1,5 +1,6 @@
 import { createReadStream } from 'node:fs';
 import { open, readdir, rm, writeFile } from 'node:fs/promises';
+import { Readable } from 'node:stream';
 import { fileURLToPath, pathToFileURL } from 'node:url';
 
 import { READ_CHUNK_BYTES, type DownloadRequest, type FileService } from '~/services/files';
@@ -15,8 +16,8 @@ export function createNodeFileService(dataDirectory: string): FileService {
       const file = await open(getFilePath(dataDirectory, request.destination), 'w');
       try {
         let receivedBytes = 0;
-        for await (const chunk of body) {
-          if (request.signal.aborted) throw new Error('signal is aborted');
+        // Node 20 never settles a read of a fetch body whose signal aborts after the last chunk.
+        for await (const chunk of Readable.from(body, { signal: request.signal })) {
           await file.appendFile(chunk);
           receivedBytes += chunk.length;
           request.onProgress(receivedBytes);
