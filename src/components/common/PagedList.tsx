@@ -27,7 +27,10 @@ type Props<Item> = Pick<
 
 type ListScrollProps = Pick<
   ScrollViewProps,
-  'contentInsetAdjustmentBehavior' | 'keyboardDismissMode' | 'keyboardShouldPersistTaps'
+  | 'contentInsetAdjustmentBehavior'
+  | 'keyboardDismissMode'
+  | 'keyboardShouldPersistTaps'
+  | 'nestedScrollEnabled'
 >;
 
 export const LIST_SCROLL_PROPS = Platform.select<ListScrollProps>({
@@ -36,7 +39,12 @@ export const LIST_SCROLL_PROPS = Platform.select<ListScrollProps>({
     keyboardDismissMode: 'on-drag',
     contentInsetAdjustmentBehavior: 'automatic',
   },
-  android: { keyboardShouldPersistTaps: 'handled', keyboardDismissMode: 'on-drag' },
+  // Inside an Android form sheet, only a nested-scrolling list takes the drag from the sheet.
+  android: {
+    nestedScrollEnabled: true,
+    keyboardShouldPersistTaps: 'handled',
+    keyboardDismissMode: 'on-drag',
+  },
 });
 
 const getItemKey = ({ id }: { id: string }) => id;

@@ -13,6 +13,7 @@ export function ScrollBody({ children }: { children: ReactNode }) {
       enabled={Platform.OS === 'android'}
       style={{ flex: 1 }}>
       <ScrollView
+        nestedScrollEnabled
         automaticallyAdjustKeyboardInsets
         contentInsetAdjustmentBehavior="automatic"
         keyboardShouldPersistTaps="handled"

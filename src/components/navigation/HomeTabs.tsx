@@ -24,6 +24,12 @@ const TABS = [
     md: 'video_library',
   },
   {
+    name: 'favorites',
+    labelKey: 'common.favorites',
+    sf: { default: 'heart', selected: 'heart.fill' },
+    md: 'favorite',
+  },
+  {
     name: 'settings',
     labelKey: 'common.settings',
     sf: { default: 'gearshape', selected: 'gearshape.fill' },

@@ -63,6 +63,9 @@ export function RootStack() {
           <Stack.Screen name="history" />
           <Stack.Screen name="guide" />
           <Stack.Screen name="sheets/programme" />
+          <Stack.Screen name="search" />
+          <Stack.Screen name="sheets/categories" />
+          <Stack.Screen name="sheets/sort-order" />
           <Stack.Screen name="movie-detail" />
           <Stack.Screen name="series-detail" />
           <Stack.Screen
