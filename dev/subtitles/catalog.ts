@@ -3,8 +3,11 @@ import { formatSrtTimestamp } from '~/playback/subtitles/srt';
 import { formatTimecode } from '~/utils/formatTimecode';
 
 import { DEMO_MOVIES, DEMO_SERIES } from '../provider/demoLibrary';
+import { MOVIE_RECORDS } from '../tmdb/movieRecords';
+import type { TitleRecord } from '../tmdb/records';
+import { SERIES_RECORDS } from '../tmdb/seriesRecords';
 
-type Feature = { title: string; tmdbId: number; season?: number; number?: number };
+type Feature = { title: string; tmdbId?: number; season?: number; number?: number };
 
 export type CatalogFile = Feature & {
   fileId: number;
@@ -28,12 +31,20 @@ const RELEASE_COUNTS = [
   ['tr', 12],
 ] as const;
 
+function createFeature(name: string, tmdbRecords: TitleRecord[]): Feature {
+  const { title } = cleanTitle(name);
+  return { title, tmdbId: tmdbRecords.find((record) => record.title.en === title)?.id };
+}
+
 const FEATURES: Feature[] = [
-  ...DEMO_MOVIES.map(({ name, streamId }) => ({ title: cleanTitle(name).title, tmdbId: streamId })),
-  ...DEMO_SERIES.flatMap(({ name, seriesId, episodes }) => {
-    const { title } = cleanTitle(name);
-    return episodes.map(({ season, number }) => ({ title, tmdbId: seriesId, season, number }));
-  }),
+  ...DEMO_MOVIES.map(({ name }) => createFeature(name, MOVIE_RECORDS)),
+  ...DEMO_SERIES.flatMap(({ name, episodes }) =>
+    episodes.map(({ season, number }) => ({
+      ...createFeature(name, SERIES_RECORDS),
+      season,
+      number,
+    }))
+  ),
 ];
 
 function formatRelease({ title, season, number }: Feature, index: number): string {

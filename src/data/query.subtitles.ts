@@ -7,8 +7,6 @@ import {
 import uniqBy from 'lodash/uniqBy';
 import { useMemo } from 'react';
 
-import { findEpisode } from '~/db/catalog/episodes';
-import { findItem } from '~/db/catalog/items';
 import type { SubtitledItem, SubtitleFile } from '~/db/user/subtitleFiles';
 import { readSubtitleQuota, type SubtitleQuota } from '~/playback/subtitles/quota';
 import { searchSubtitlePage } from '~/playback/subtitles/requests';
@@ -19,7 +17,6 @@ import type { SubtitleQuery, SubtitleResult, SubtitleSubject } from '~/services/
 import { useActivePlaylistId } from './query.playlists';
 import { reloadQueries } from './queryClient';
 import { queryKeys } from './queryKeys';
-import { useCatalogQuery } from './useCatalogQuery';
 import { useServices } from './useServices';
 import { useStorage } from './useStorage';
 
@@ -87,28 +84,6 @@ export function useOnlineSubtitle(target: SubtitleTarget): {
     [files, appliedFile]
   );
   return { isAvailable: isEnabled, isPending: isLoading, subtitleUri };
-}
-
-/** The importer has removed tags, quality marks and the year from catalog titles. */
-export function useSubtitleSubject({
-  itemType,
-  itemId,
-}: SubtitleTarget): UseQueryResult<SubtitleSubject | null> {
-  return useCatalogQuery({
-    area: 'items',
-    keyParts: ['subtitleSubject', itemType, itemId],
-    async read(scope) {
-      if (itemType === 'movie') {
-        const movie = await findItem(scope, 'movie', itemId);
-        return movie && { title: movie.title, tmdbId: movie.tmdbId, episode: null };
-      }
-      const match = await findEpisode(scope, itemId);
-      if (!match) return null;
-      const { season, number } = match.episode;
-      const { title, tmdbId } = match.series;
-      return { title, tmdbId, episode: { season, number } };
-    },
-  });
 }
 
 export function useSubtitleSearch(

@@ -1,11 +1,15 @@
 import { useValue } from '@legendapp/state/react';
 import { useState } from 'react';
 
-import { useSubtitleQuota, useSubtitleSubject, type SubtitleTarget } from '~/data/query.subtitles';
+import { useSubtitleQuota, type SubtitleTarget } from '~/data/query.subtitles';
+import {
+  useDetectedSubject,
+  useSubtitledTitle,
+  type SubtitledTitle,
+} from '~/data/query.subtitleSubject';
 import { SUBTITLE_LANGUAGE_NAMES } from '~/i18n/subtitleLanguages';
 import { useTranslator } from '~/i18n/useTranslator';
 import type { SubtitleQuota } from '~/playback/subtitles/quota';
-import type { SubtitleSubject } from '~/services/subtitles';
 import { subtitleStore$ } from '~/store/store-subtitles';
 
 import { SubtitleLanguageList } from './SubtitleLanguageList';
@@ -20,17 +24,17 @@ import { RowSkeleton } from '../common/Skeleton';
 
 /** The body of the Player's sheet. It never navigates, so playback continues behind it. */
 export function OnlineSubtitlesPanel(target: SubtitleTarget) {
-  const subject = useSubtitleSubject(target);
+  const title = useSubtitledTitle(target);
   const quota = useSubtitleQuota();
 
-  if (subject.isPending || quota.isPending) return <RowSkeleton />;
-  if (!subject.data) return <ReadError onRetry={subject.refetch} />;
+  if (title.isPending || quota.isPending) return <RowSkeleton />;
+  if (!title.data) return <ReadError onRetry={title.refetch} />;
   if (!quota.data) return <ReadError onRetry={quota.refetch} />;
   return (
     <PanelPages
       key={target.itemId}
       target={target}
-      detectedSubject={subject.data}
+      subtitledTitle={title.data}
       quota={quota.data}
     />
   );
@@ -38,11 +42,12 @@ export function OnlineSubtitlesPanel(target: SubtitleTarget) {
 
 type PanelPagesProps = {
   target: SubtitleTarget;
-  detectedSubject: SubtitleSubject;
+  subtitledTitle: SubtitledTitle;
   quota: SubtitleQuota;
 };
 
-function PanelPages({ target, detectedSubject, quota }: PanelPagesProps) {
+function PanelPages({ target, subtitledTitle, quota }: PanelPagesProps) {
+  const detectedSubject = useDetectedSubject(subtitledTitle);
   const { t, language: interfaceLanguage } = useTranslator();
   const language = useValue(subtitleStore$.language) ?? interfaceLanguage;
   const [page, setPage] = useState<'results' | 'language' | 'signIn'>('results');

@@ -79,7 +79,7 @@ export function ExpoVideoEngine({
       contentFit="contain"
       allowsVideoFrameAnalysis={false}
       allowsPictureInPicture
-      startsPictureInPictureAutomatically={allowsBackgroundPlayback && !isPaused}
+      startsPictureInPictureAutomatically={allowsBackgroundPlayback}
       onPictureInPictureStart={() =>
         onEvent({ type: 'picture-in-picture-changed', isActive: true })
       }

@@ -15,8 +15,6 @@ type TimelineProps = Pick<
 const MAX_SEEK_FRACTION = 0.9999;
 // An unchanged prop is not sent to the native view, so a repeated seek differs by this amount.
 const SEEK_FRACTION_EPSILON = 1e-7;
-// VLC estimates the duration of a container without an index.
-const END_TOLERANCE_SEC = 30;
 
 /** Follows one stream from its start position to its end, and seeks in it. */
 export function useVlcTimeline({ startPositionSec, seekRequest, onEvent }: PlayerEngineProps): {
@@ -68,12 +66,8 @@ export function useVlcTimeline({ startPositionSec, seekRequest, onEvent }: Playe
     onEvent({ type });
   }
 
-  // VLC reports a dropped connection as the end of the stream.
-  function handleEnd(): void {
-    const { positionSec, durationSec } = timelineRef.current;
-    const isAtEnd = durationSec === null || positionSec >= durationSec - END_TOLERANCE_SEC;
-    finishStream(phaseRef.current === 'started' && isAtEnd ? 'ended' : 'failed');
-  }
+  // VLC also ends or stops a stream that it could not open.
+  const handleEnd = () => finishStream(phaseRef.current === 'started' ? 'ended' : 'failed');
 
   return {
     hasStarted,

@@ -1,0 +1,256 @@
+import { act } from '@testing-library/react-native';
+import { VLCPlayer } from 'react-native-vlc-media-player';
+
+import { createVlcEngine } from './createVlcEngine';
+import { nativeVlc } from '../../../../test/doubles/NativeVlcView';
+import { createSource, renderEngine } from '../../../../test/renderEngine';
+
+jest.mock('react-native-vlc-media-player', () => {
+  const { NativeVlcView } = jest.requireActual('../../../../test/doubles/NativeVlcView');
+  const spy = jest
+    .spyOn(jest.requireActual('react-native'), 'requireNativeComponent', 'get')
+    .mockReturnValue(() => NativeVlcView);
+  const library = jest.requireActual('react-native-vlc-media-player');
+  spy.mockRestore();
+  return library;
+});
+
+const VlcEngine = createVlcEngine(VLCPlayer);
+
+const SUBTITLE_URI = 'file:///data/My%20App/subtitles/a.srt';
+const SUBTITLE_PATH = '/data/My App/subtitles/a.srt';
+const TRACKS = {
+  audioTracks: [
+    { id: 257, name: 'Track 1 - [Turkish]' },
+    { id: 258, name: 'Commentary - [English]' },
+  ],
+  textTracks: [{ id: 3, name: 'Track 1' }],
+};
+
+const emitNativeEvent = (...event) => act(async () => nativeVlc.view.emit(...event));
+const emitProgress = (currentTime, duration = 960_000) =>
+  emitNativeEvent('Progress', { currentTime, duration });
+
+async function openStream(props) {
+  nativeVlc.players = [];
+  return { ...(await renderEngine(VlcEngine, props)), player: nativeVlc.players[0] };
+}
+
+/** Returns a started stream with an empty list of events. */
+async function startStream(props) {
+  const engine = await openStream(props);
+  nativeVlc.view.emitLoad(TRACKS);
+  await emitProgress(250);
+  const [tracks] = engine.events.splice(0);
+  return { ...engine, tracks };
+}
+
+describe('opening', () => {
+  it('passes the headers and the start position as options', async () => {
+    const source = createSource(undefined, { Referer: 'http://site.example/' });
+
+    const { player } = await openStream({ source, startPositionSec: 720.4 });
+
+    expect(player.options).toEqual(
+      expect.arrayContaining([
+        '--http-user-agent=Box/1',
+        '--http-referrer=http://site.example/',
+        '--start-time=720',
+      ])
+    );
+  });
+
+  it('decodes in hardware', async () => {
+    const { player } = await openStream();
+
+    expect(player.hasHardwareDecoder).toBe(true);
+  });
+
+  it('encodes the characters that NSURL rejects', async () => {
+    const { player } = await openStream({ source: createSource('http://tv.example/Kış 1.mkv') });
+
+    expect(player.uri).toBe('http://tv.example/K%C4%B1%C5%9F%201.mkv');
+  });
+
+  it('keeps one native player across renders', async () => {
+    const { setProps } = await startStream();
+
+    await setProps({ rate: 2, startPositionSec: 300 });
+
+    expect(nativeVlc.players).toHaveLength(1);
+  });
+});
+
+describe('starting', () => {
+  it('emits started, then progress in seconds', async () => {
+    const { events } = await openStream({ startPositionSec: 720 });
+
+    await emitProgress(720_250);
+
+    expect(events).toEqual([
+      { type: 'started' },
+      { type: 'progress', positionSec: 720.25, durationSec: 960 },
+    ]);
+  });
+
+  it.each([0, -1])('ignores progress at %d ms, which precedes playback', async (currentTime) => {
+    const { events } = await openStream();
+
+    await emitProgress(currentTime, 0);
+
+    expect(events).toEqual([]);
+  });
+
+  it('seeks, and reports no position, when the stream ignored the start time', async () => {
+    const { player, events } = await openStream({ startPositionSec: 720 });
+
+    await emitProgress(250);
+    await emitProgress(500);
+
+    expect(player.seekFractions).toEqual([0.75]);
+    expect(events).toEqual([]);
+  });
+
+  it('applies the initial pause, rate, audio track and subtitle file after the start', async () => {
+    const props = { isPaused: true, rate: 1.5, audioTrackId: '258', subtitleUri: SUBTITLE_URI };
+
+    const { player } = await startStream(props);
+
+    expect(player).toMatchObject({
+      isPaused: true,
+      rate: 1.5,
+      audioTrackId: 258,
+      textTrack: { path: SUBTITLE_PATH },
+    });
+  });
+
+  it.each(['Error', 'Stopped', 'End'])('emits failed for %s before the start', async (name) => {
+    const { events } = await openStream();
+
+    await emitNativeEvent(name);
+
+    expect(events).toEqual([{ type: 'failed' }]);
+  });
+});
+
+describe('seeking', () => {
+  it('sends each of three seeks to the same position as a fraction', async () => {
+    const { player, setProps } = await startStream();
+
+    for (let count = 0; count < 3; count++) await setProps({ seekRequest: { positionSec: 240 } });
+
+    expect(player.seekFractions).toEqual([0.25, expect.closeTo(0.25, 5), 0.25]);
+  });
+
+  it('does not seek again when other props change', async () => {
+    const { player, setProps } = await startStream();
+    await setProps({ seekRequest: { positionSec: 240 } });
+
+    await setProps({ isPaused: true, seekRequest: null });
+
+    expect(player.seekFractions).toEqual([0.25]);
+  });
+
+  it('limits a seek beyond the end', async () => {
+    const { player, setProps } = await startStream();
+
+    await setProps({ seekRequest: { positionSec: 970 } });
+
+    expect(player.seekFractions).toEqual([0.9999]);
+  });
+});
+
+describe('tracks', () => {
+  it('reports ids, labels and languages, without the Disable entry', async () => {
+    const { tracks } = await startStream();
+
+    expect(tracks).toEqual({
+      type: 'tracks-changed',
+      audioTracks: [
+        { id: '257', label: 'Turkish', language: 'Turkish' },
+        { id: '258', label: 'Commentary', language: 'English' },
+      ],
+      subtitleTracks: [{ id: '3', label: '', language: null }],
+      defaultAudioTrackId: '257',
+    });
+  });
+
+  it('reports absent track arrays as empty', async () => {
+    const { events } = await openStream();
+
+    nativeVlc.view.emitLoad();
+
+    expect(events).toMatchObject([{ audioTracks: [], subtitleTracks: [] }]);
+  });
+
+  it('does not list a subtitle file as an embedded track', async () => {
+    const { events } = await startStream({ subtitleUri: SUBTITLE_URI });
+
+    nativeVlc.view.emitLoad();
+
+    expect(events[0].subtitleTracks).toMatchObject([{ id: '3' }]);
+  });
+
+  it.each([
+    [null, null],
+    ['3', { id: 3, name: 'Track 1' }],
+  ])('returns from a subtitle file to subtitleTrackId=%s', async (subtitleTrackId, expected) => {
+    const { player, setProps } = await startStream({ subtitleTrackId });
+    await setProps({ subtitleUri: SUBTITLE_URI });
+
+    await setProps({ subtitleUri: null });
+
+    expect(player.textTrack).toEqual(expected);
+  });
+
+  it('displays the same subtitle file again after it was turned off', async () => {
+    const { player, setProps } = await startStream({ subtitleUri: SUBTITLE_URI });
+    await setProps({ subtitleUri: null });
+
+    await setProps({ subtitleUri: SUBTITLE_URI });
+
+    expect(player.textTrack).toMatchObject({ path: SUBTITLE_PATH });
+  });
+});
+
+describe('stopping', () => {
+  it('reports a pause by the system', async () => {
+    const { events } = await startStream();
+
+    await emitNativeEvent('Paused');
+
+    expect(events).toEqual([{ type: 'paused-changed', isPaused: true }]);
+  });
+
+  it('emits ended once for End followed by Stopped', async () => {
+    const { events } = await startStream();
+
+    await emitNativeEvent('End');
+    await emitNativeEvent('Stopped');
+
+    expect(events).toEqual([{ type: 'ended' }]);
+  });
+
+  it('emits released only after the native player had time to stop', async () => {
+    const { player, events, setProps } = await startStream();
+    jest.useFakeTimers();
+
+    await setProps({ source: null });
+    const eventsAfterUnmount = [...events];
+    jest.advanceTimersByTime(300);
+    jest.useRealTimers();
+
+    expect(player.isReleased).toBe(true);
+    expect([eventsAfterUnmount, events]).toEqual([[], [{ type: 'released' }]]);
+  });
+
+  it('plays the next source after Stopped has paused the view', async () => {
+    const { setProps } = await startStream();
+    await emitNativeEvent('Stopped');
+
+    await setProps({ source: null });
+    await setProps({ source: createSource() });
+
+    expect(nativeVlc.players).toMatchObject([{ isReleased: true }, { isPaused: false }]);
+  });
+});

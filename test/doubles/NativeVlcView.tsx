@@ -1,0 +1,95 @@
+import isEqual from 'lodash/isEqual';
+import { Component } from 'react';
+import { Platform } from 'react-native';
+
+const isIos = Platform.OS === 'ios';
+const DISABLE_TRACK = { id: -1, name: 'Disable' };
+
+/** `players` lists every native player that was created. `view` is null while none is mounted. */
+export const nativeVlc = { view: null, players: [] };
+
+function createPlayer({ uri, initType, initOptions, hwDecoderEnabled, hwDecoderForced }) {
+  const options = isIos ? initOptions : initOptions.slice(0, -1);
+  return {
+    uri,
+    options: initType === 2 ? options : [],
+    hasHardwareDecoder: isIos || (hwDecoderEnabled === 1 && hwDecoderForced !== undefined),
+    isPaused: false,
+    isReleased: false,
+    rate: 1,
+    seekFractions: [],
+    audioTracks: [],
+    textTracks: [],
+    audioTrackId: null,
+    textTrack: null,
+  };
+}
+
+const PROP_SETTERS = {
+  paused: (player, isPaused) => Object.assign(player, { isPaused }),
+  rate: (player, rate = 0) => Object.assign(player, { rate }),
+  audioTrack: (player, audioTrackId = 0) => Object.assign(player, { audioTrackId }),
+  seek(player, fraction = 0) {
+    if (fraction >= 0 && fraction <= 1) player.seekFractions.push(fraction);
+  },
+  textTrack(player, trackId = 0) {
+    if (trackId === DISABLE_TRACK.id) player.textTrack = null;
+    else player.textTrack = player.textTracks.find(({ id }) => id === trackId) ?? player.textTrack;
+  },
+  subtitleUri(player, location) {
+    if (!isIos && location === undefined) throw new Error('addSlave received null');
+    if (!location?.startsWith(isIos ? 'file://' : '/')) return;
+    const path = isIos ? decodeURIComponent(location.slice('file://'.length)) : location;
+    const id = 100 + player.textTracks.length;
+    player.textTrack = { id, name: `Track ${id}`, path: path.replace('/./', '/') };
+    player.textTracks.push(player.textTrack);
+  },
+};
+
+/** Reproduces RCTVLCPlayer.m or ReactVlcPlayerView.java, below the library's own VLCPlayer.js. */
+export class NativeVlcView extends Component {
+  componentDidMount() {
+    nativeVlc.view = this;
+    // The other initial props are lost, as when they precede the player.
+    this.openSource();
+  }
+
+  componentDidUpdate(previousProps) {
+    if (!isEqual(previousProps.source, this.props.source)) this.openSource();
+    for (const [name, setProp] of Object.entries(PROP_SETTERS)) {
+      if (previousProps[name] !== this.props[name]) setProp(this.player, this.props[name]);
+    }
+  }
+
+  componentWillUnmount() {
+    nativeVlc.view = null;
+    this.player.isReleased = true;
+  }
+
+  setNativeProps(props) {
+    for (const [name, value] of Object.entries(props)) PROP_SETTERS[name](this.player, value);
+  }
+
+  openSource() {
+    this.player = createPlayer(this.props.source);
+    nativeVlc.players.push(this.player);
+  }
+
+  emit(eventName, nativeEvent = {}) {
+    this.props[`onVideo${eventName}`]({ nativeEvent });
+  }
+
+  emitLoad(tracks = {}) {
+    const { audioTracks, textTracks } = Object.assign(this.player, structuredClone(tracks));
+    this.emit('Load', {
+      ...(audioTracks.length > 0 && { audioTracks: [DISABLE_TRACK, ...audioTracks] }),
+      ...(textTracks.length > 0 && { textTracks: [DISABLE_TRACK, ...textTracks] }),
+    });
+  }
+
+  render() {
+    // Development builds of React Native freeze the props of a native view.
+    Object.freeze(this.props.source);
+    return null;
+  }
+}

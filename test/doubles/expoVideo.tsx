@@ -1,0 +1,116 @@
+import { useEffect, useImperativeHandle, useState } from 'react';
+import { Platform } from 'react-native';
+
+const isIos = Platform.OS === 'ios';
+const UNKNOWN_DURATION = isIos ? 0 : -9.223372e15;
+
+/** Reproduces VideoPlayer.swift or VideoPlayer.kt, according to the Jest preset. */
+class NativePlayer {
+  source = null;
+  playing = false;
+  currentTime = 0;
+  duration = 0;
+  preservesPitch = isIos;
+  timeUpdateEventInterval = 0;
+  subtitleTrack = null;
+  isAudioEnabled = true;
+  isReleased = false;
+  /** The number of sources that were loaded while another one was still open. */
+  overlapCount = 0;
+  #rate = 1;
+  #audioTrack = null;
+  #subscriptions = new Set();
+
+  get playbackRate() {
+    return this.#rate;
+  }
+
+  set playbackRate(rate) {
+    this.#rate = rate;
+    if (isIos) this.playing = true;
+  }
+
+  get audioTrack() {
+    return this.#audioTrack;
+  }
+
+  set audioTrack(track) {
+    this.#audioTrack = track;
+    this.isAudioEnabled = isIos || track !== null;
+  }
+
+  play() {
+    if (this.isReleased) throw new Error('The shared object is released');
+    this.playing = true;
+  }
+
+  pause() {
+    if (this.isReleased) throw new Error('The shared object is released');
+    this.playing = false;
+  }
+
+  async replaceAsync(source) {
+    if (source && this.source) this.overlapCount++;
+    Object.assign(this, { source, currentTime: 0, duration: 0, subtitleTrack: null });
+    await Promise.resolve();
+    this.emit('statusChange', { status: source ? 'loading' : 'idle' });
+    if (!source && !isIos) this.emit('playToEnd');
+  }
+
+  addListener(eventName, listener) {
+    const subscription = { eventName, listener };
+    this.#subscriptions.add(subscription);
+    return { remove: () => this.#subscriptions.delete(subscription) };
+  }
+
+  emit(eventName, payload) {
+    for (const subscription of this.#subscriptions) {
+      if (subscription.eventName === eventName) subscription.listener(payload);
+    }
+  }
+
+  finishLoading({ durationSec = UNKNOWN_DURATION, audioTracks = [], subtitleTracks = [] } = {}) {
+    const toNativeTrack = ({ id, ...fields }) => (isIos ? fields : { id, ...fields });
+    this.duration = durationSec;
+    this.emit('sourceLoad', {
+      videoSource: this.source,
+      availableAudioTracks: audioTracks.map(toNativeTrack),
+      availableSubtitleTracks: subtitleTracks.map(toNativeTrack),
+    });
+    this.emit('statusChange', { status: 'readyToPlay' });
+  }
+
+  advanceTo(currentTime) {
+    this.currentTime = currentTime;
+    if (this.timeUpdateEventInterval > 0) this.emit('timeUpdate', { currentTime });
+  }
+}
+
+/** The mounted player and view. `pictureInPicture` is `allowed`, `denied` or `unsupported`. */
+export const nativeVideo = { player: null, viewProps: null, pictureInPicture: 'allowed' };
+
+export function useVideoPlayer(_source, setup) {
+  const [player] = useState(() => {
+    const newPlayer = new NativePlayer();
+    setup(newPlayer);
+    return newPlayer;
+  });
+  useEffect(() => {
+    nativeVideo.player = player;
+    return () => void Promise.resolve().then(() => Object.assign(player, { isReleased: true }));
+  }, [player]);
+  return player;
+}
+
+export function VideoView({ ref, ...props }) {
+  useEffect(() => {
+    nativeVideo.viewProps = props;
+  });
+  useImperativeHandle(ref, () => ({
+    async startPictureInPicture() {
+      if (nativeVideo.pictureInPicture === 'unsupported') throw new Error('Unsupported');
+      if (nativeVideo.pictureInPicture === 'allowed') props.onPictureInPictureStart();
+    },
+  }));
+  return null;
+}
