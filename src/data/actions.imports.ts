@@ -4,12 +4,8 @@ import { useEffect, useState } from 'react';
 
 import { EMPTY_COUNTS, type CatalogCounts } from '~/db/catalog/counts';
 import type { Storage } from '~/db/storage';
-import {
-  importPlaylist,
-  type ImportOptions,
-  type ImportProgress,
-  type ImportResult,
-} from '~/importer/importPlaylist';
+import type { ImportProgress } from '~/importer/buildCatalog';
+import { importPlaylist, type ImportOptions, type ImportResult } from '~/importer/importPlaylist';
 import type { ImportError } from '~/utils/errors';
 
 import { reloadQueries } from './queryClient';

@@ -1,7 +1,6 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { useIsFocused } from 'expo-router';
 
-import { findHistoryEntry, listSeriesHistory, type HistoryEntry } from '~/db/user/history';
+import { findHistoryEntry, type HistoryEntry } from '~/db/user/history';
 import { listHistoryPage, type HistoryCursor, type HistoryItem } from '~/db/user/historyPages';
 import type { PlayableType } from '~/iptv/types';
 
@@ -22,17 +21,6 @@ export function useHistoryEntry(
     // An unobserved result is not refetched after a save, and would start playback too early.
     gcTime: 0,
     queryFn: () => findHistoryEntry(userDatabase, playlistId, itemType, itemId),
-  });
-}
-
-/** Returns the entries of the series' episodes, newest first. */
-export function useSeriesHistory(seriesId: string): UseQueryResult<HistoryEntry[]> {
-  const { userDatabase } = useStorage();
-  const playlistId = useActivePlaylistId();
-  return useQuery({
-    queryKey: queryKeys.getAreaKey(playlistId, 'history', 'series', seriesId),
-    subscribed: useIsFocused(),
-    queryFn: () => listSeriesHistory(userDatabase, playlistId, seriesId),
   });
 }
 

@@ -1,39 +1,19 @@
 import noop from 'lodash/noop';
 import uuid from 'react-native-uuid';
 
-import { countCatalog, getTotalItemCount, type CatalogCounts } from '~/db/catalog/counts';
-import { createCatalogWriter } from '~/db/catalog/writer';
+import { getTotalItemCount, type CatalogCounts } from '~/db/catalog/counts';
 import { deleteDatabaseFiles } from '~/db/database';
-import { getCatalogLocation, openCatalogFile, type Storage } from '~/db/storage';
-import { findPlaylist, updatePlaylist, type Playlist } from '~/db/user/playlists';
-import { readPlaylistSecrets } from '~/db/user/playlistSecrets';
-import { DEFAULT_IMPORT_LIMITS, type ImportLimits } from '~/iptv/limits';
-import type { FileLocation } from '~/services/files';
+import { getCatalogLocation, type Storage } from '~/db/storage';
+import { activateCatalog } from '~/db/user/catalogReferences';
+import { findPlaylist, updatePlaylist, type NewPlaylist, type Playlist } from '~/db/user/playlists';
 import { ImportError, throwIfCancelled, toImportError } from '~/utils/errors';
 
-import type { CatalogSourceResult } from './catalogSource';
-import { readCatalogSource } from './readCatalogSource';
+import { buildCatalog, type BuildOptions, type BuiltCatalog } from './buildCatalog';
 import { getIdleStatus } from './recoverStorage';
-import { assertLibraryComplete, countActiveCatalog } from './smallerLibrary';
 
-export type ImportProgress = {
-  stage: 'downloading' | 'processing';
-  receivedBytes: number;
-  counts: CatalogCounts;
-};
-
-export type ImportOptions = {
-  limits?: ImportLimits;
-  timeoutMs?: number;
-  signal?: AbortSignal;
-  /**
-   * The counts of a `SmallerLibraryError` that the viewer accepted. The new library is compared
-   * with them instead of the active catalog, because this download can be cut too.
-   */
-  acceptedCounts?: CatalogCounts;
+export type ImportOptions = BuildOptions & {
   /** Called when the playlist's status has become `loading`. */
   onStart?: () => void;
-  onProgress?: (progress: ImportProgress) => void;
   /** Called when readers get the new catalog. Reads that began on the old one must restart. */
   onActivate?: () => void;
 };
@@ -41,9 +21,9 @@ export type ImportOptions = {
 export type ImportResult = { counts: CatalogCounts; skippedCount: number };
 
 /**
- * Writes a new catalog file, and activates it with one update of the playlist's row. A failure
- * before that update leaves the previous library as it was. Cancels a running import of the same
- * playlist. Rejects with `ImportError`.
+ * Writes a new catalog file, and activates it in one transaction. A failure before that leaves the
+ * previous library as it was. Cancels a running import of the same playlist.
+ * Rejects with `ImportError`.
  */
 export async function importPlaylist(
   storage: Storage,
@@ -72,22 +52,21 @@ async function replaceCatalog(
 
   const generation = uuid.v4();
   const location = getCatalogLocation(playlistId, generation);
-  let catalog: ImportResult & CatalogSourceResult;
+  let catalog: BuiltCatalog;
   try {
     await updatePlaylist(userDatabase, playlistId, { status: 'loading' });
     options.onStart?.();
-    catalog = await writeCatalog(storage, playlist, location, options);
-    const expectedCounts = options.acceptedCounts ?? (await countActiveCatalog(storage, playlist));
-    if (expectedCounts) assertLibraryComplete(catalog.counts, expectedCounts);
+    catalog = await buildCatalog(storage, playlist, location, options);
     throwIfCancelled(options.signal);
-    await updatePlaylist(userDatabase, playlistId, {
+    const playlistChanges: Partial<NewPlaylist> = {
       ...catalog.playlistChanges,
       catalogGeneration: generation,
       status: 'ready',
       itemCount: getTotalItemCount(catalog.counts),
       lastRefreshedAt: new Date().toISOString(),
       lastError: null,
-    });
+    };
+    await activateCatalog(userDatabase, playlistId, playlistChanges, catalog.idChanges);
   } catch (error) {
     // Deleting comes first: on a full disk, it frees the space that the update needs.
     // `recoverStorage` completes any cleanup of this function that fails.
@@ -104,53 +83,6 @@ async function replaceCatalog(
     await deleteDatabaseFiles(files, previousLocation).catch(noop);
   }
   return { counts: catalog.counts, skippedCount: catalog.skippedCount };
-}
-
-async function writeCatalog(
-  storage: Storage,
-  playlist: Playlist,
-  location: FileLocation,
-  { limits = DEFAULT_IMPORT_LIMITS, timeoutMs, signal, onProgress }: ImportOptions
-): Promise<ImportResult & CatalogSourceResult> {
-  const secrets = await readPlaylistSecrets(storage.secrets, playlist);
-  if (!secrets)
-    throw new ImportError('credentials-missing', `No secrets exist for playlistId=${playlist.id}`);
-
-  const database = await openCatalogFile(storage, location);
-  try {
-    const writer = createCatalogWriter(database);
-    // An API import downloads its later lists during the `processing` stage.
-    let stage: ImportProgress['stage'] = 'downloading';
-    let receivedBytes = 0;
-    const reportProgress = () => onProgress?.({ stage, receivedBytes, counts: writer.getCounts() });
-    const sourceResult = await readCatalogSource({
-      files: storage.files,
-      playlist,
-      secrets,
-      writer,
-      limits,
-      timeoutMs,
-      signal,
-      onDownloadProgress(byteCount) {
-        receivedBytes = byteCount;
-        reportProgress();
-      },
-      async onChunkProcessed() {
-        stage = 'processing';
-        reportProgress();
-        await writer.waitForCapacity();
-        throwIfCancelled(signal);
-      },
-    });
-    await writer.finishWriting();
-
-    const counts = await countCatalog(database);
-    if (getTotalItemCount(counts) === 0)
-      throw new ImportError('empty-playlist', 'Catalog has itemCount=0');
-    return { ...sourceResult, counts };
-  } finally {
-    await database.close();
-  }
 }
 
 function recordFailure(storage: Storage, playlist: Playlist, error: ImportError): Promise<void> {

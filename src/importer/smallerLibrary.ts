@@ -1,6 +1,4 @@
-import { countCatalog, getTotalItemCount, type CatalogCounts } from '~/db/catalog/counts';
-import type { Storage } from '~/db/storage';
-import type { Playlist } from '~/db/user/playlists';
+import { getTotalItemCount, type CatalogCounts } from '~/db/catalog/counts';
 import { CONTENT_KINDS, type ContentKind } from '~/iptv/types';
 import { ImportError } from '~/utils/errors';
 
@@ -22,18 +20,4 @@ export function assertLibraryComplete(counts: CatalogCounts, expectedCounts: Cat
   const emptiedKind = CONTENT_KINDS.find((kind) => expectedCounts[kind] > 0 && counts[kind] === 0);
   const isHalved = getTotalItemCount(counts) * 2 <= getTotalItemCount(expectedCounts);
   if (emptiedKind || isHalved) throw new SmallerLibraryError(counts, emptiedKind);
-}
-
-/** Returns null when the active catalog is missing or damaged, and so has nothing to lose. */
-export async function countActiveCatalog(
-  { catalogs }: Storage,
-  playlist: Playlist
-): Promise<CatalogCounts | null> {
-  try {
-    const counts = await countCatalog(await catalogs.getDatabase(playlist.id));
-    // An API import lists no episodes; those in the active catalog were fetched on demand.
-    return playlist.type === 'api' ? { ...counts, episode: 0 } : counts;
-  } catch {
-    return null;
-  }
 }

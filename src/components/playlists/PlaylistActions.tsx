@@ -48,7 +48,7 @@ export function PlaylistActions({ playlist: { id, name } }: { playlist: Playlist
         label={t('playlists.delete')}
         playlistName={name}
         color="danger"
-        onPress={requestDeletion}
+        onPress={() => void requestDeletion()}
       />
     </View>
   );

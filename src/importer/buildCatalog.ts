@@ -1,0 +1,115 @@
+import { countCatalog, getTotalItemCount, type CatalogCounts } from '~/db/catalog/counts';
+import { findIdChanges } from '~/db/catalog/idChanges';
+import { createCatalogWriter } from '~/db/catalog/writer';
+import type { Database } from '~/db/database';
+import { openCatalogFile, type Storage } from '~/db/storage';
+import { listItemReferences, type IdChange } from '~/db/user/catalogReferences';
+import type { Playlist } from '~/db/user/playlists';
+import { readPlaylistSecrets } from '~/db/user/playlistSecrets';
+import { DEFAULT_IMPORT_LIMITS, type ImportLimits } from '~/iptv/limits';
+import type { FileLocation } from '~/services/files';
+import { ImportError, throwIfCancelled } from '~/utils/errors';
+
+import type { CatalogSourceResult } from './catalogSource';
+import { readCatalogSource } from './readCatalogSource';
+import { assertLibraryComplete } from './smallerLibrary';
+
+export type ImportProgress = {
+  stage: 'downloading' | 'processing';
+  receivedBytes: number;
+  counts: CatalogCounts;
+};
+
+export type BuildOptions = {
+  limits?: ImportLimits;
+  timeoutMs?: number;
+  signal?: AbortSignal;
+  /**
+   * The counts of a `SmallerLibraryError` that the viewer accepted. The new library is compared
+   * with them instead of the active catalog, because this download can be cut too.
+   */
+  acceptedCounts?: CatalogCounts;
+  onProgress?: (progress: ImportProgress) => void;
+};
+
+export type BuiltCatalog = CatalogSourceResult & { counts: CatalogCounts; idChanges: IdChange[] };
+
+/** Writes the provider's library to `location`, and checks that it can replace the active one. */
+export async function buildCatalog(
+  storage: Storage,
+  playlist: Playlist,
+  location: FileLocation,
+  options: BuildOptions
+): Promise<BuiltCatalog> {
+  const database = await openCatalogFile(storage, location);
+  try {
+    const sourceResult = await writeCatalog(storage, playlist, database, options);
+    const counts = await countCatalog(database);
+    if (getTotalItemCount(counts) === 0)
+      throw new ImportError('empty-playlist', 'Catalog has itemCount=0');
+
+    // A missing or damaged catalog must not prevent its own replacement.
+    const comparison = await compareWithActiveCatalog(storage, playlist, database).catch(
+      () => null
+    );
+    const expectedCounts = options.acceptedCounts ?? comparison?.previousCounts;
+    if (expectedCounts) assertLibraryComplete(counts, expectedCounts);
+    return { ...sourceResult, counts, idChanges: comparison?.idChanges ?? [] };
+  } finally {
+    await database.close();
+  }
+}
+
+async function writeCatalog(
+  storage: Storage,
+  playlist: Playlist,
+  database: Database,
+  { limits = DEFAULT_IMPORT_LIMITS, timeoutMs, signal, onProgress }: BuildOptions
+): Promise<CatalogSourceResult> {
+  const secrets = await readPlaylistSecrets(storage.secrets, playlist);
+  if (!secrets)
+    throw new ImportError('credentials-missing', `No secrets exist for playlistId=${playlist.id}`);
+
+  const writer = createCatalogWriter(database);
+  // An API import downloads its later lists during the `processing` stage.
+  let stage: ImportProgress['stage'] = 'downloading';
+  let receivedBytes = 0;
+  const reportProgress = () => onProgress?.({ stage, receivedBytes, counts: writer.getCounts() });
+
+  const sourceResult = await readCatalogSource({
+    files: storage.files,
+    playlist,
+    secrets,
+    writer,
+    limits,
+    timeoutMs,
+    signal,
+    onDownloadProgress(byteCount) {
+      receivedBytes = byteCount;
+      reportProgress();
+    },
+    async onChunkProcessed() {
+      stage = 'processing';
+      reportProgress();
+      await writer.waitForCapacity();
+      throwIfCancelled(signal);
+    },
+  });
+  await writer.finishWriting();
+  return sourceResult;
+}
+
+async function compareWithActiveCatalog(
+  { catalogs, userDatabase }: Storage,
+  playlist: Playlist,
+  newCatalog: Database
+): Promise<{ previousCounts: CatalogCounts; idChanges: IdChange[] }> {
+  const previousCatalog = await catalogs.getDatabase(playlist.id);
+  const counts = await countCatalog(previousCatalog);
+  const references = await listItemReferences(userDatabase, playlist.id);
+  return {
+    // An API import lists no episodes, so the previous catalog's episodes are not comparable.
+    previousCounts: playlist.type === 'api' ? { ...counts, episode: 0 } : counts,
+    idChanges: await findIdChanges({ previousCatalog, newCatalog }, references),
+  };
+}
