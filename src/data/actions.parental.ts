@@ -26,14 +26,13 @@ export function useUnlock(): UseMutationResult<boolean, Error, string> {
   });
 }
 
-/** Sets or replaces the PIN, and turns parental controls on. The guardian stays unlocked. */
+/** Sets or replaces the PIN, and turns parental controls on. */
 export function useSavePin(): UseMutationResult<void, Error, string> {
   const queryClient = useQueryClient();
   const services = useServices();
   return useMutation({
     async mutationFn(pin) {
       await savePin(services, pin);
-      isUnlocked$.set(true);
       settingsStore$.parentalEnabled.set(true);
       await reloadQueries(queryClient, queryKeys.pin);
     },

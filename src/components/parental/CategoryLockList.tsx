@@ -18,13 +18,13 @@ import { StatusMessage } from '../common/StatusMessage';
 import { useIsKeyboardVisible } from '../common/useIsKeyboardVisible';
 import { CatalogError } from '../playlists/CatalogError';
 
-const ROW_HEIGHT = 60;
+const ROW_HEIGHT = 64;
 
 /** The active playlist's categories with their locks. `header` scrolls with them. */
 export function CategoryLockList({ header }: { header: ReactNode }) {
   const { t } = useTranslator();
   const query = useCategories();
-  const { categories, changeLock } = useCategoryLocks(query.data ?? []);
+  const { categories, changeLock } = useCategoryLocks(query.data);
   const [kind, setKind] = useState<ContentKind>('live');
   const [search, setSearch] = useState('');
   // Without the upper half of the header, the search field and its results clear the keyboard.

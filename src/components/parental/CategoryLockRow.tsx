@@ -1,6 +1,6 @@
 import { selectionAsync } from 'expo-haptics';
 import { memo } from 'react';
-import { Pressable, View } from 'react-native';
+import { Pressable, useWindowDimensions, View } from 'react-native';
 
 import type { Category } from '~/db/catalog/categories';
 import { useTranslator } from '~/i18n/useTranslator';
@@ -18,6 +18,11 @@ type Props = {
   onChange: (categoryId: string, changes: LockChanges) => void;
 };
 
+type AdultFlagProps = { name: string; isAdult: boolean; onChange: (isAdult: boolean) => void };
+
+// With less width than this for the name, the controls move to a second line.
+const MIN_NAME_WIDTH = 120;
+
 export const CategoryLockRow = memo(function CategoryLockRow({
   category,
   isFirst,
@@ -25,21 +30,19 @@ export const CategoryLockRow = memo(function CategoryLockRow({
   onChange,
 }: Props) {
   const { t } = useTranslator();
+  const { fontScale } = useWindowDimensions();
   const { id, kind, itemCount, isAdult, locked } = category;
   const name = category.name ?? t('common.uncategorized');
-  const flagColor = isAdult ? 'primary' : 'textMuted';
-
-  function toggleAdultFlag(): void {
-    void selectionAsync();
-    onChange(id, { isAdult: !isAdult, locked: !isAdult });
-  }
 
   return (
     <View
       className={`bg-surface pl-4 ${isFirst ? 'rounded-t-card' : ''} ${isLast ? 'rounded-b-card' : ''}`}>
       {!isFirst && <View className="h-px bg-border" />}
-      <View className="min-h-[60px] flex-row items-center gap-3 py-2 pr-4">
-        <View accessible className="flex-1 gap-0.5">
+      <View className="flex-row flex-wrap items-center justify-end gap-x-3 py-2.5 pr-4">
+        <View
+          accessible
+          className="shrink grow gap-0.5"
+          style={{ flexBasis: MIN_NAME_WIDTH * fontScale }}>
           <AppText numberOfLines={3}>{name}</AppText>
           <AppText variant="caption" color="textMuted">
             {joinCaption([
@@ -48,26 +51,46 @@ export const CategoryLockRow = memo(function CategoryLockRow({
             ])}
           </AppText>
         </View>
-        <Pressable
-          role="checkbox"
-          aria-label={t('parental.adultLabel', { name })}
-          aria-checked={isAdult}
-          hitSlop={{ top: 8, bottom: 8 }}
-          onPress={toggleAdultFlag}
-          className={`min-h-8 flex-row items-center gap-1 rounded-full border px-2.5 active:opacity-70 ${isAdult ? 'border-primarySoft bg-primarySoft' : 'border-border bg-surface'}`}>
-          <Icon name={isAdult ? 'checkmark' : 'add'} size={14} color={flagColor} />
-          <AppText variant="badge" color={flagColor} maxFontSizeMultiplier={1.3}>
-            {t('parental.adult')}
-          </AppText>
-        </Pressable>
-        <AppSwitch
-          // A recycled switch would animate to the next category's value.
-          key={id}
-          label={t('parental.lockLabel', { name })}
-          value={locked}
-          onChange={(value) => onChange(id, { locked: value })}
-        />
+        <View className="min-h-11 flex-row items-center gap-3">
+          <AdultFlag
+            name={name}
+            isAdult={isAdult}
+            onChange={(value) => onChange(id, { isAdult: value, locked: value })}
+          />
+          <AppSwitch
+            // A recycled switch would animate to the next category's value.
+            key={id}
+            label={t('parental.lockLabel', { name })}
+            value={locked}
+            onChange={(value) => onChange(id, { locked: value })}
+          />
+        </View>
       </View>
     </View>
   );
 });
+
+function AdultFlag({ name, isAdult, onChange }: AdultFlagProps) {
+  const { t } = useTranslator();
+  const color = isAdult ? 'primary' : 'textMuted';
+
+  function handlePress(): void {
+    void selectionAsync();
+    onChange(!isAdult);
+  }
+
+  return (
+    <Pressable
+      role="checkbox"
+      aria-label={t('parental.adultLabel', { name })}
+      aria-checked={isAdult}
+      hitSlop={{ top: 8, bottom: 8 }}
+      onPress={handlePress}
+      className={`min-h-8 flex-row items-center gap-1 rounded-full border px-2.5 active:opacity-70 ${isAdult ? 'border-primarySoft bg-primarySoft' : 'border-border bg-surface'}`}>
+      <Icon name={isAdult ? 'checkmark' : 'add'} size={14} color={color} />
+      <AppText variant="badge" color={color} maxFontSizeMultiplier={1.3}>
+        {t('parental.adult')}
+      </AppText>
+    </Pressable>
+  );
+}

@@ -35,6 +35,12 @@ function GuardianControls() {
   // PIN setup is not a route, because a deep link could open a route without the current PIN.
   const [isSettingPin, setIsSettingPin] = useState(false);
 
+  function openPinSetup(): void {
+    // Otherwise saving the first PIN would lock this screen.
+    isUnlocked$.set(true);
+    setIsSettingPin(true);
+  }
+
   function handlePinSaved(): void {
     setIsSettingPin(false);
     showToast(t('parental.pinSaved'));
@@ -49,7 +55,7 @@ function GuardianControls() {
     );
   }
 
-  const pinSection = <PinSection onSetPin={() => setIsSettingPin(true)} />;
+  const pinSection = <PinSection onSetPin={openPinSetup} />;
   return (
     <Screen>
       <TitleBar title={t('parental.title')} />

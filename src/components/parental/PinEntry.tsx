@@ -22,7 +22,7 @@ type Props = {
   children?: ReactNode;
 };
 
-const MIN_REGULAR_WINDOW_HEIGHT = 800;
+const MIN_REGULAR_WINDOW_HEIGHT = 760;
 const REGULAR_KEY_SIZE = 72;
 const COMPACT_KEY_SIZE = 56;
 

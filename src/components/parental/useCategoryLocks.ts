@@ -1,4 +1,5 @@
-import { startTransition, useCallback, useOptimistic } from 'react';
+import sortBy from 'lodash/sortBy';
+import { startTransition, useCallback, useOptimistic, useState } from 'react';
 
 import { useUpdateCategories } from '~/data/actions.categories';
 import type { Category } from '~/db/catalog/categories';
@@ -9,15 +10,19 @@ import { showToast } from '../common/showToast';
 export type LockChanges = Partial<Pick<Category, 'isAdult' | 'locked'>>;
 
 type CategoryLocks = {
-  /** Includes the changes that are still being saved. */
+  /** Locked categories first. Includes the changes that are still being saved. */
   categories: Category[];
   changeLock: (categoryId: string, changes: LockChanges) => void;
 };
 
-export function useCategoryLocks(storedCategories: Category[]): CategoryLocks {
+export function useCategoryLocks(storedCategories: Category[] | undefined): CategoryLocks {
   const { t } = useTranslator();
   const { mutateAsync: updateCategories } = useUpdateCategories();
-  const [categories, setCategories] = useOptimistic(storedCategories);
+  const [categories, setCategories] = useOptimistic(storedCategories ?? []);
+  // The order follows the first read, so that a row does not move when its switch changes.
+  const [leadingIds, setLeadingIds] = useState<Set<string>>();
+  if (storedCategories && !leadingIds)
+    setLeadingIds(new Set(storedCategories.filter(({ locked }) => locked).map(({ id }) => id)));
 
   const changeLock = useCallback(
     (categoryId: string, changes: LockChanges) =>
@@ -36,5 +41,5 @@ export function useCategoryLocks(storedCategories: Category[]): CategoryLocks {
     [setCategories, updateCategories, t]
   );
 
-  return { categories, changeLock };
+  return { categories: sortBy(categories, ({ id }) => !leadingIds?.has(id)), changeLock };
 }

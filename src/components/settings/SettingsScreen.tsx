@@ -11,6 +11,7 @@ import { PlaylistsCard } from './PlaylistsCard';
 import { APP_VERSION } from '../about/appVersion';
 import { ListRow } from '../common/ListRow';
 import { ListSection } from '../common/ListSection';
+import { PillButton } from '../common/PillButton';
 import { ScreenHeader } from '../common/ScreenHeader';
 import { ScrollBody } from '../common/ScrollBody';
 
@@ -23,6 +24,14 @@ export function SettingsScreen() {
     <>
       <ScreenHeader title={t('common.settings')} />
       <ScrollBody>
+        {parentalEnabled && isUnlocked && (
+          <PillButton
+            variant="soft"
+            icon="lock-closed"
+            label={t('settings.lockNow')}
+            onPress={() => isUnlocked$.set(false)}
+          />
+        )}
         <PlaylistsCard />
         <AppearanceSection />
         <PlaybackSection />
@@ -33,14 +42,6 @@ export function SettingsScreen() {
             value={t(parentalEnabled ? 'settings.on' : 'settings.off')}
             onPress={() => router.navigate('/parental-controls')}
           />
-          {parentalEnabled && isUnlocked && (
-            <ListRow
-              icon="lock-open-outline"
-              title={t('settings.lockNow')}
-              value={t('settings.unlocked')}
-              onPress={() => isUnlocked$.set(false)}
-            />
-          )}
           <ListRow
             icon="information-circle-outline"
             title={t('about.title')}

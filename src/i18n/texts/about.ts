@@ -41,8 +41,8 @@ export const aboutTexts = {
     tr: 'Bu uygulama TMDB’yi ve TMDB API’lerini kullanır; ancak TMDB tarafından desteklenmemiş, sertifikalandırılmamış veya başka bir şekilde onaylanmamıştır.',
   },
   vlcNotice: {
-    en: 'The VLC player engine uses libVLC, © VideoLAN and the VLC authors. View its source code.',
-    tr: 'VLC oynatıcısı libVLC’yi kullanır. © VideoLAN ve VLC geliştiricileri. Kaynak kodunu inceleyin.',
+    en: 'The VLC player engine uses libVLC, ©\u00a0VideoLAN and the VLC authors. View its source code.',
+    tr: 'VLC oynatıcısı libVLC’yi kullanır. ©\u00a0VideoLAN ve VLC geliştiricileri. Kaynak kodunu inceleyin.',
   },
   vlcLicense: {
     en: 'libVLC is licensed under the GNU Lesser General Public License, version 2.1 or later.',

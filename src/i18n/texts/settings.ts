@@ -14,6 +14,5 @@ export const settingsTexts = {
   nativeEngine: { en: 'System', tr: 'Sistem' },
   on: { en: 'On', tr: 'Açık' },
   off: { en: 'Off', tr: 'Kapalı' },
-  lockNow: { en: 'Lock now', tr: 'Şimdi kilitle' },
-  unlocked: { en: 'Unlocked', tr: 'Kilit açık' },
+  lockNow: { en: 'Lock categories again', tr: 'Kategorileri yeniden kilitle' },
 } satisfies Texts;
