@@ -23,8 +23,6 @@ export type ImportFailure = {
   limit?: { name: ImportLimitName; value: number };
   /** With `expired`: the provider ended the account, so renewing it does not help. */
   isBanned?: boolean;
-  /** With `incomplete`: the body ends inside a JSON list, so no smaller library can be accepted. */
-  isTruncated?: boolean;
 };
 
 export class ImportError extends Error {

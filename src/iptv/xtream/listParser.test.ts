@@ -108,11 +108,11 @@ describe('properties', () => {
     );
   });
 
-  it('rejects a list that is cut at any index as truncated', () => {
+  it('rejects a list that is cut at any index as incomplete', () => {
     fc.assert(
       fc.property(listText, fc.nat(), (text, index) => {
         const prefix = text.slice(0, 1 + (index % (text.length - 1)));
-        expect(getOutcome([prefix])).toEqual({ code: 'incomplete', isTruncated: true });
+        expect(getOutcome([prefix])).toEqual({ code: 'incomplete' });
       }),
       PROPERTY_OPTIONS
     );

@@ -88,8 +88,7 @@ export function createListParser(limits: ImportLimits, onRow: (row: unknown) => 
     end() {
       if (state === 'start') throw new ImportError('invalid-format', 'Response has no JSON list');
       if (isOpen()) scanRows();
-      if (isOpen())
-        throw new ImportError('incomplete', 'JSON list is unterminated', { isTruncated: true });
+      if (isOpen()) throw new ImportError('incomplete', 'JSON list is unterminated');
     },
   };
 }
