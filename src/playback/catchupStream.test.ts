@@ -1,6 +1,10 @@
+import { findItem } from '~/db/catalog/items';
+
 import { findCatchupStream } from './catchupStream';
 import { formatGuide, formatProgramme } from '../../test/formatGuide';
 import { createGuideFixture, NOW_SEC } from '../../test/guideFixture';
+import { getDemoPlaylistUrl, provider } from '../../test/testProvider';
+import { addM3uPlaylist, createTestStorage, openScope } from '../../test/testStorage';
 
 it("resolves the programme's catchup-id, with the password masked", async () => {
   const entry = { name: 'Kuzey News', attributes: 'tvg-id="kuzey.tr" catchup="vod"' };
@@ -22,4 +26,25 @@ it("resolves the programme's catchup-id, with the password masked", async () => 
     streamUrl: 'http://tv.example/movie/ada/{password}/9.mp4',
     programmeTitle: 'Bulletin',
   });
+});
+
+it.each([
+  [
+    "the server's time zone",
+    '{"user_info":{"auth":1},"server_info":{"timezone":"Asia/Tokyo"}}',
+    '21-00',
+  ],
+  ["the device's time zone when the API fails", 'Blocked', '15-00'],
+])('for a get.php link, uses %s', async (_, accountBody, expectedTime) => {
+  const storage = await createTestStorage();
+  const playlistId = await addM3uPlaylist(storage, getDemoPlaylistUrl());
+  const channel = await findItem(await openScope(storage, playlistId), 'live', 'live:101');
+  provider.bodiesByAction.set('', accountBody);
+
+  const stream = await findCatchupStream(storage, playlistId, channel, {
+    startSec: NOW_SEC,
+    durationSec: 60,
+  });
+
+  expect(stream.streamUrl).toContain(`/2030-03-10:${expectedTime}/`);
 });

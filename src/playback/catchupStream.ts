@@ -1,10 +1,12 @@
+import { openXtreamClient } from '~/api/xtreamAccount';
 import type { LiveChannel } from '~/db/catalog/items';
 import { findProgrammeDetails } from '~/db/epg/programmes';
 import { findEpgDatabase, type Storage } from '~/db/storage';
-import { findPlaylist } from '~/db/user/playlists';
+import { findPlaylist, type Playlist } from '~/db/user/playlists';
 import { getNowSec } from '~/iptv/xmltv/programmes';
 
 import { getCatchupUrl, type CatchupRange } from './catchup';
+import type { ServerClock } from './catchupServerTime';
 
 /** `streamUrl` has the password masked. */
 export type CatchupStream = { streamUrl: string; programmeTitle: string | null };
@@ -23,6 +25,25 @@ export async function findCatchupStream(
   const scope = database && { database, offsetMinutes: playlist.epgOffsetMinutes };
   const programme = scope && (await findProgrammeDetails(scope, channel, range.startSec));
   const values = { ...range, nowSec: getNowSec(), catchupId: programme?.catchupId ?? null };
-  const streamUrl = getCatchupUrl(channel, values, playlist);
+  const streamUrl = getCatchupUrl(
+    channel,
+    values,
+    await readServerClock(storage, playlist, channel)
+  );
   return streamUrl === null ? null : { streamUrl, programmeTitle: programme?.title ?? null };
+}
+
+/** An M3U playlist names no time zone, but the server of a `get.php` link does through its API. */
+async function readServerClock(
+  storage: Storage,
+  playlist: Playlist,
+  channel: LiveChannel
+): Promise<ServerClock> {
+  if (playlist.type === 'api' || channel.streamOptions?.catchup?.mode !== 'xc') return playlist;
+  try {
+    const client = await openXtreamClient(storage, playlist.id);
+    return await client.getAccount();
+  } catch {
+    return playlist;
+  }
 }

@@ -37,9 +37,9 @@ export const epgTexts = {
     tr: 'Favorilerinize eklemek için bir kanala basılı tutun.',
   },
   showChannels: { en: 'Show channels', tr: 'Kanalları göster' },
-  programmeMissingTitle: { en: 'No longer in the guide', tr: 'Artık rehberde yok' },
+  programmeMissingTitle: { en: 'Programme not available', tr: 'Program gösterilemiyor' },
   programmeMissingHint: {
-    en: 'Your provider has changed the schedule.',
-    tr: 'Sağlayıcınız yayın akışını değiştirdi.',
+    en: 'The schedule has changed, or the channel is locked.',
+    tr: 'Yayın akışı değişmiş veya kanal kilitlenmiş olabilir.',
   },
 } satisfies Texts;
