@@ -23,6 +23,7 @@ export function createLineSplitter(limits: ImportLimits, onLine: (line: string) 
         .replaceAll('\r\n', '\n')
         .replaceAll('\r', '\n')
         .replaceAll('\t', ' ')
+        .replaceAll('\u00a0', ' ')
         .split('\n');
       lines[0] = partialLine + lines[0];
       partialLine = lines.pop() ?? '';

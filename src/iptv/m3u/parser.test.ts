@@ -20,6 +20,7 @@ it.each([
   '#EXTINF:-1 group-title="News",A',
   "#EXTINF:-1 group-title='News',A",
   '#EXTINF:-1 group-title=News,A',
+  '#EXTINF:-1\u00a0group-title="News",A',
   '#EXTINF:-1 GROUP-TITLE="News",A',
   '#EXTINF:-1 group-title="News,A',
   '#EXTINF:-1\tgroup-title=" News ",A',
