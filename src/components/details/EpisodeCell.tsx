@@ -45,7 +45,7 @@ export const EpisodeCell = memo(function EpisodeCell(props: Props) {
   const status = description?.timeLeft ?? getStatusText(translator, isWatched, durationSec);
 
   return (
-    <View className="ml-4 min-h-20 flex-row items-center border-b border-surface pr-1.5">
+    <View className="ml-4 min-h-20 flex-row items-center border-b border-surfaceRaised pr-1.5">
       <Pressable
         role="button"
         aria-label={joinCaption([title, status])}
@@ -60,7 +60,7 @@ export const EpisodeCell = memo(function EpisodeCell(props: Props) {
             </AppText>
           </Artwork>
           {description && (
-            <DarkScope className="absolute inset-x-2 bottom-1.5">
+            <DarkScope className="absolute inset-x-1.5 bottom-1.5 rounded-full bg-scrim p-0.5">
               <ProgressBar ratio={description.ratio} />
             </DarkScope>
           )}
