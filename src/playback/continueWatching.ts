@@ -32,7 +32,7 @@ export type ContinueWatching = {
 
 type LatestEntry = { series: Series; entry: HistoryEntry };
 
-const RECENT_TITLE_COUNT = 30;
+const RECENT_TITLE_COUNT = 20;
 
 /** Returns null unless playback of `entry` resumes from a saved position. */
 export function getResumableProgress(entry: HistoryEntry | null | undefined): Progress | null {

@@ -42,8 +42,8 @@ export async function resolveSimilarTitles(
     return null;
   }
 
-  const similarTitles = await Promise.all(
-    titles.map(async (title) => ({ ...title, item: await findTitleItem(title) }))
-  );
+  // One search at a time, so that a query of the player does not wait for all of them.
+  const similarTitles: SimilarTitle[] = [];
+  for (const title of titles) similarTitles.push({ ...title, item: await findTitleItem(title) });
   return sortBy(similarTitles, ({ item }) => item === null);
 }

@@ -33,6 +33,8 @@ export function listLatestEpisodeEntries(
   playlistId: string,
   limit: number
 ): Promise<HistoryEntry[]> {
+  // In the order of `history_by_time`, DISTINCT keeps the newest row of a series. Unlike GROUP BY,
+  // it stops reading at `limit`.
   return database
     .select()
     .from(history)
@@ -43,8 +45,9 @@ export function listLatestEpisodeEntries(
           WHERE playlist_id = ${playlistId} AND series_id = recent.series_id
           ORDER BY updated_at DESC, season DESC, number DESC LIMIT 1
         ) FROM (
-          SELECT series_id FROM history WHERE playlist_id = ${playlistId} AND series_id IS NOT NULL
-          GROUP BY series_id ORDER BY max(updated_at) DESC LIMIT ${limit}
+          SELECT DISTINCT series_id FROM history INDEXED BY history_by_time
+          WHERE playlist_id = ${playlistId} AND series_id IS NOT NULL
+          ORDER BY updated_at DESC LIMIT ${limit}
         ) AS recent
       )`
     )
