@@ -35,7 +35,7 @@ export function DetailHeading({ item, details, hasBackdrop, lengthText }: Props)
       <View className="flex-row gap-4 px-4">
         <View className="w-[104px]">
           <Poster title={item.title} posterUrl={posterUrl} />
-<View className="absolute inset-x-0 top-0 aspect-[2/3] rounded-poster border border-border" />
+          <View className="absolute inset-x-0 top-0 aspect-[2/3] rounded-poster border border-border" />
         </View>
         {/* The padding keeps a long title off the backdrop. */}
         <View className={`flex-1 justify-end gap-1 ${hasBackdrop ? 'pt-11' : 'pt-0'}`}>

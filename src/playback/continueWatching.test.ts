@@ -1,0 +1,97 @@
+import { listContinueWatching } from './continueWatching';
+import { getDemoPlaylistUrl } from '../../test/testProvider';
+import { addM3uPlaylist, createTestStorage } from '../../test/testStorage';
+import { openWatchHistory } from '../../test/watchHistory';
+
+let storage;
+let history;
+
+async function addDemoHistory(name) {
+  const playlistId = await addM3uPlaylist(storage, getDemoPlaylistUrl(), name);
+  return openWatchHistory({ storage, playlistId });
+}
+
+async function listItems(kind) {
+  return (await listContinueWatching(history.context, kind)).items;
+}
+
+beforeEach(async () => {
+  storage = await createTestStorage();
+  history = await addDemoHistory('Home');
+});
+
+describe('movies', () => {
+  it('lists the most recent movie first, with its position', async () => {
+    await history.playMovie('Deep Hush', 30);
+    await history.playMovie('Orbit of Ash', 600);
+
+    expect(await listItems('movie')).toMatchObject([
+      { item: { title: 'Orbit of Ash' }, progress: { positionSec: 600 } },
+      { item: { title: 'Deep Hush' }, progress: { positionSec: 30 } },
+    ]);
+  });
+
+  it.each([29, 3420])('omits a movie at positionSec=%d of 3600', async (positionSec) => {
+    await history.playMovie('Deep Hush', positionSec);
+
+    expect(await listItems('movie')).toEqual([]);
+  });
+
+  it('omits a movie of an excluded category', async () => {
+    await history.playMovie('Deep Hush', 600);
+    const { categoryId } = await history.findByTitle('movie', 'Deep Hush');
+    history.context.scope.excludedCategoryIds = [categoryId];
+
+    expect(await listItems('movie')).toEqual([]);
+  });
+});
+
+describe('series', () => {
+  it('lists each series once, with its most recent episode', async () => {
+    await history.playEpisode('Ninety Pines', { season: 2, number: 1, positionSec: 100 });
+    await history.playEpisode('Polar Static', { season: 1, number: 1, positionSec: 200 });
+    await history.playEpisode('Ninety Pines', { season: 1, number: 3, positionSec: 300 });
+
+    expect(await listItems('series')).toMatchObject([
+      { item: { title: 'Ninety Pines' }, episode: { number: 3 }, progress: { positionSec: 300 } },
+      { item: { title: 'Polar Static' }, episode: { number: 1 }, progress: { positionSec: 200 } },
+    ]);
+  });
+
+  it('offers the next unwatched episode after a finished one', async () => {
+    await history.playEpisode('Ninety Pines', { season: 1, number: 3 });
+    await history.playEpisode('Ninety Pines', { season: 1, number: 2 });
+
+    expect(await listItems('series')).toMatchObject([
+      { episode: { season: 1, number: 4 }, progress: null },
+    ]);
+  });
+
+  it('offers the next season after a season is marked as watched', async () => {
+    await history.markSeasonWatched('Ninety Pines', 1);
+
+    expect(await listItems('series')).toMatchObject([{ episode: { season: 2, number: 1 } }]);
+  });
+
+  it('omits a series whose last episode is finished', async () => {
+    await history.playEpisode('Ninety Pines', { season: 2, number: 6 });
+
+    expect(await listItems('series')).toEqual([]);
+  });
+
+  it('omits a series of an excluded category', async () => {
+    await history.playEpisode('Ninety Pines', { season: 1, number: 1 });
+    const { categoryId } = await history.findByTitle('series', 'Ninety Pines');
+    history.context.scope.excludedCategoryIds = [categoryId];
+
+    expect(await listItems('series')).toEqual([]);
+  });
+});
+
+it.each(['movie', 'series'])("omits another playlist's %s", async (kind) => {
+  const otherHistory = await addDemoHistory('Other');
+  await otherHistory.playMovie('Deep Hush', 600);
+  await otherHistory.playEpisode('Ninety Pines', { season: 1, number: 1 });
+
+  expect(await listItems(kind)).toEqual([]);
+});
