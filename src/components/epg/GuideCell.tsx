@@ -14,7 +14,8 @@ type Props = Omit<PressableProps, 'children'> & {
 };
 
 const CELL_GAP = 4;
-const CONTENT_PADDING = 10;
+// `maxWidth` bounds the bitmap that iOS allocates for the text of a day-long programme.
+const CONTENT_STYLE = { gap: 2, paddingHorizontal: 10, maxWidth: 400 };
 
 /** A button that spans `range`. Its content stays beside the channel column while it scrolls under it. */
 export function GuideCell({
@@ -45,8 +46,7 @@ export function GuideCell({
       {...pressableProps}
       style={{ left: CHANNEL_COLUMN_WIDTH + offset, width }}
       className={`absolute bottom-0.5 top-0.5 justify-center overflow-hidden rounded-still active:opacity-70 ${isHighlighted ? 'bg-primarySoft' : 'bg-surface'}`}>
-      <Animated.View
-        style={{ gap: 2, paddingHorizontal: CONTENT_PADDING, transform: [{ translateX }] }}>
+      <Animated.View style={{ ...CONTENT_STYLE, transform: [{ translateX }] }}>
         {children}
       </Animated.View>
     </Pressable>

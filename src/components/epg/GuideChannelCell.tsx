@@ -1,5 +1,4 @@
 import { router } from 'expo-router';
-import { memo } from 'react';
 import { Animated, Pressable, View } from 'react-native';
 
 import type { LiveChannel } from '~/db/catalog/items';
@@ -12,8 +11,11 @@ import { getPlayerHref } from '../navigation/hrefs';
 
 type Props = { channel: LiveChannel; scrollX: Animated.Value };
 
-/** Moves with the horizontal scroll offset, which pins it to the left edge. */
-export const GuideChannelCell = memo(function GuideChannelCell({ channel, scrollX }: Props) {
+/**
+ * Moves with the horizontal scroll offset, which pins it to the left edge. It is not memoized,
+ * because a render is what commits the offset after a programmatic scroll.
+ */
+export function GuideChannelCell({ channel, scrollX }: Props) {
   const { actionLabel, toggleFavorite } = useFavoriteToggle(
     { itemType: 'live', itemId: channel.id },
     { showsConfirmation: true }
@@ -47,4 +49,4 @@ export const GuideChannelCell = memo(function GuideChannelCell({ channel, scroll
       </View>
     </Animated.View>
   );
-});
+}

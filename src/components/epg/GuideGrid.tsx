@@ -51,6 +51,8 @@ export function GuideGrid({ timeline }: { timeline: TimeRange }) {
           onScroll={handleScroll}
           onContentSizeChange={handleContentSizeChange}>
           <View style={{ width }}>
+            {/* A value that loses its last view drops its native node, and with it the scroll events. */}
+            <Animated.View style={{ transform: [{ translateX: viewport.scrollX }] }} />
             <TimeRuler viewport={viewport} nowSec={nowSec} />
             {hasRows && (
               <GuideRows

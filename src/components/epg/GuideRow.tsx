@@ -44,7 +44,7 @@ export const GuideRow = memo(function GuideRow({ channel, viewport, nowSec }: Pr
           scrollX={scrollX}
           aria-label={joinCaption([t('epg.noProgramme'), channel.name])}
           onPress={() => router.navigate(getPlayerHref('live', channel.id))}>
-          <AppText variant="secondary" color="textMuted" className="self-start" numberOfLines={1}>
+          <AppText variant="secondary" color="textMuted" numberOfLines={1}>
             {t('epg.noProgramme')}
           </AppText>
         </GuideCell>

@@ -1,5 +1,6 @@
 import { LegendList } from '@legendapp/list/react-native';
 import { useMemo } from 'react';
+import { Platform } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { PagedItems } from '~/data/useCatalogQuery';
@@ -11,6 +12,9 @@ import { GuideRow } from './GuideRow';
 import type { GuideViewport } from './useGuideScroll';
 
 type Props = { pages: PagedItems<LiveChannel>; viewport: GuideViewport; nowSec: number };
+
+// Android's stretch effect draws the list into a texture, which cannot be this wide.
+const OVERSCROLL_PROPS = Platform.select({ android: { overScrollMode: 'never' } as const });
 
 const getChannelKey = ({ id }: LiveChannel) => id;
 const getRowHeight = () => ROW_HEIGHT;
@@ -32,8 +36,7 @@ export function GuideRows({ pages, viewport, nowSec }: Props) {
         onEndReached={pages.loadNextPage}
         onEndReachedThreshold={2}
         showsVerticalScrollIndicator={false}
-        // Android's stretch effect draws the list into a texture, which cannot be this wide.
-        overScrollMode="never"
+        {...OVERSCROLL_PROPS}
         style={{ flex: 1 }}
         contentContainerStyle={{ paddingBottom: bottom }}
       />

@@ -1,3 +1,4 @@
+import clamp from 'lodash/clamp';
 import { useMemo, useRef, useState, type RefObject } from 'react';
 import {
   Animated,
@@ -9,7 +10,13 @@ import {
 
 import { floorTime, getNowSec, type TimeRange } from '~/iptv/xmltv/programmes';
 
-import { convertToPoints, convertToSeconds, getRenderedRange, SLOT_SEC } from './guideLayout';
+import {
+  CHANNEL_COLUMN_WIDTH,
+  convertToPoints,
+  convertToSeconds,
+  getRenderedRange,
+  SLOT_SEC,
+} from './guideLayout';
 
 /** The horizontal state that the ruler and every row share. */
 export type GuideViewport = {
@@ -35,7 +42,11 @@ const NOW_INSET_SEC = 20 * 60;
 export function useGuideScroll(timeline: TimeRange): GuideScroll {
   const { width } = useWindowDimensions();
   const scrollViewRef = useRef<ScrollViewInstance>(null);
-  const [scrollX] = useState(() => new Animated.Value(0));
+  const maxOffset =
+    convertToPoints(timeline.endSec - timeline.startSec) + CHANNEL_COLUMN_WIDTH - width;
+  const getOffset = (timeSec: number) =>
+    clamp(convertToPoints(timeSec - timeline.startSec), 0, maxOffset);
+  const [scrollX] = useState(() => new Animated.Value(getOffset(getNowSec() - NOW_INSET_SEC)));
   const [slotStartSec, setSlotStartSec] = useState(() =>
     getSlotStartSec(timeline, getNowSec() - NOW_INSET_SEC)
   );
@@ -59,7 +70,10 @@ export function useGuideScroll(timeline: TimeRange): GuideScroll {
   );
 
   function scrollToTime(timeSec: number): void {
-    const x = Math.max(0, convertToPoints(timeSec - timeline.startSec));
+    const x = getOffset(timeSec);
+    // Android reports no end of a programmatic scroll. Without the new value in the next render,
+    // Pressable would measure the pinned cells at their previous position and cancel a tap.
+    scrollX.setValue(x);
     setSlotStartSec(getSlotStartSec(timeline, timeSec));
     scrollViewRef.current?.scrollTo({ x, animated: false });
   }
