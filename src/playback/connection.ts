@@ -1,0 +1,111 @@
+import { listAttempts, type AttemptOptions } from './attempts';
+import {
+  getCurrentAttempt,
+  INITIAL_STATE,
+  isConnecting,
+  isLive,
+  isPlaying,
+  type PlaybackState,
+} from './playbackState';
+
+const ATTEMPT_LIST_TIMEOUT_MS = 30_000;
+const LIVE_ATTEMPT_TIMEOUT_MS = 8000;
+const FILE_ATTEMPT_TIMEOUT_MS = 15_000;
+const BUFFERING_DELAY_MS = 2000;
+const STALL_TIMEOUT_MS = 12_000;
+const STABLE_PLAYBACK_MS = 5000;
+const RELEASE_TIMEOUT_MS = 2000;
+// A native player closes its socket after it reports the release.
+const RELEASE_DELAY_MS = 300;
+
+export function closeStream(state: PlaybackState, nowMs: number): PlaybackState {
+  if (state.source === null) return state;
+  return {
+    ...state,
+    source: null,
+    seekRequest: null,
+    isBuffering: false,
+    tracks: INITIAL_STATE.tracks,
+    connectionFreeAtMs: nowMs + RELEASE_TIMEOUT_MS,
+  };
+}
+
+export function confirmRelease(state: PlaybackState, nowMs: number): PlaybackState {
+  return {
+    ...state,
+    connectionFreeAtMs: Math.min(state.connectionFreeAtMs, nowMs + RELEASE_DELAY_MS),
+  };
+}
+
+/** Closes the stream and schedules the attempt at `attemptIndex`, if it may still run. */
+function scheduleAttempt(state: PlaybackState, attemptIndex: number, nowMs: number): PlaybackState {
+  const closedState = closeStream(state, nowMs);
+  const attempt = state.attempts[attemptIndex];
+  // Index 0 makes a retry begin with the same attempt as this list did.
+  if (!state.isOnline) return { ...closedState, status: 'offline', attemptIndex: 0 };
+  if (!attempt || hasListTimedOut(state, nowMs))
+    return { ...closedState, status: 'failed', attemptIndex: 0 };
+  return {
+    ...closedState,
+    status: state.isReconnect ? 'reconnecting' : 'loading',
+    attemptIndex,
+    attemptAtMs: nowMs + attempt.delayMs,
+  };
+}
+
+function hasListTimedOut(state: PlaybackState, nowMs: number): boolean {
+  return nowMs - state.attemptsListedAtMs >= ATTEMPT_LIST_TIMEOUT_MS;
+}
+
+export function startAttempts(
+  state: PlaybackState,
+  nowMs: number,
+  { first = getCurrentAttempt(state), isReconnect = false }: AttemptOptions = {}
+): PlaybackState {
+  const attempts = listAttempts(state.item?.streams ?? [], { first, isReconnect });
+  return scheduleAttempt({ ...state, attempts, isReconnect, attemptsListedAtMs: nowMs }, 0, nowMs);
+}
+
+/** Handles a stream that failed, stalled, timed out or ended early. */
+export function recoverStream(state: PlaybackState, nowMs: number): PlaybackState {
+  // A stream that drops right after each reconnect continues its list, so that the list runs out.
+  const isUnstable =
+    state.isReconnect && state.advancedAtMs - state.startedAtMs < STABLE_PLAYBACK_MS;
+  return isConnecting(state) || isUnstable
+    ? scheduleAttempt(state, state.attemptIndex + 1, nowMs)
+    : startAttempts(state, nowMs, { isReconnect: true });
+}
+
+/** Applies the attempt and stall timeouts, and opens an attempt that is due. */
+export function updateConnection(state: PlaybackState, nowMs: number): PlaybackState {
+  if (isPlaying(state)) return detectStall(state, nowMs);
+  if (!isConnecting(state)) return state;
+  if (!state.isOnline || hasListTimedOut(state, nowMs)) return recoverStream(state, nowMs);
+  if (state.source === null) return openDueAttempt(state, nowMs);
+
+  const timeoutMs = isLive(state) ? LIVE_ATTEMPT_TIMEOUT_MS : FILE_ATTEMPT_TIMEOUT_MS;
+  const isLastAttempt = state.attemptIndex === state.attempts.length - 1;
+  const hasTimedOut = !isLastAttempt && nowMs - state.attemptAtMs >= timeoutMs;
+  return hasTimedOut ? recoverStream(state, nowMs) : state;
+}
+
+function detectStall(state: PlaybackState, nowMs: number): PlaybackState {
+  const stalledMs = nowMs - state.advancedAtMs;
+  const isBuffering = stalledMs >= BUFFERING_DELAY_MS;
+  if (stalledMs >= STALL_TIMEOUT_MS || (isBuffering && !state.isOnline))
+    return recoverStream(state, nowMs);
+  return isBuffering === state.isBuffering ? state : { ...state, isBuffering };
+}
+
+function openDueAttempt(state: PlaybackState, nowMs: number): PlaybackState {
+  const attempt = getCurrentAttempt(state);
+  if (!attempt || nowMs < Math.max(state.attemptAtMs, state.connectionFreeAtMs)) return state;
+  return {
+    ...state,
+    engine: attempt.engine,
+    source: { ...attempt.stream.source },
+    startPositionSec: isLive(state) ? 0 : state.positionSec,
+    attemptAtMs: nowMs,
+    isPictureInPicture: state.isPictureInPicture && attempt.engine === 'native',
+  };
+}

@@ -1,0 +1,96 @@
+import type { PlayerEngineEvent } from '~/services/player';
+
+import { confirmRelease, recoverStream } from './connection';
+import { isConnecting, isLive, type PlaybackState } from './playbackState';
+
+const SEEK_TIMEOUT_MS = 3000;
+const SEEK_TOLERANCE_SEC = 5;
+const END_TOLERANCE_SEC = 15;
+// Leaving picture-in-picture for the full screen reports the foreground within this time.
+const FOREGROUND_TIMEOUT_MS = 1000;
+
+type ProgressEvent = Extract<PlayerEngineEvent, { type: 'progress' }>;
+
+export function setPaused(state: PlaybackState, isPaused: boolean, nowMs: number): PlaybackState {
+  return { ...state, isPaused, isBuffering: false, advancedAtMs: nowMs };
+}
+
+export function applyEngineEvent(
+  state: PlaybackState,
+  event: PlayerEngineEvent,
+  nowMs: number
+): PlaybackState {
+  if (event.type === 'released') return confirmRelease(state, nowMs);
+  if (event.type === 'picture-in-picture-changed') {
+    const mayBeDismissed = !event.isActive && state.isInBackground;
+    return {
+      ...state,
+      isPictureInPicture: event.isActive,
+      backgroundPauseAtMs: mayBeDismissed ? nowMs + FOREGROUND_TIMEOUT_MS : null,
+    };
+  }
+  if (state.source === null || state.status === 'ended') return state;
+
+  switch (event.type) {
+    case 'started':
+      return isConnecting(state) ? markStarted(state, nowMs) : state;
+    case 'progress':
+      return state.status === 'started' ? applyProgress(state, event, nowMs) : state;
+    case 'tracks-changed': {
+      const { audioTracks, subtitleTracks, defaultAudioTrackId } = event;
+      return {
+        ...state,
+        tracks: { audio: audioTracks, subtitle: subtitleTracks, defaultAudioTrackId },
+      };
+    }
+    case 'paused-changed':
+      return setPaused(state, event.isPaused, nowMs);
+    case 'ended':
+      return isAtEnd(state) ? markEnded(state) : recoverStream(state, nowMs);
+    case 'failed':
+      return recoverStream(state, nowMs);
+    case 'tick':
+      return state;
+  }
+}
+
+function markStarted(state: PlaybackState, nowMs: number): PlaybackState {
+  const { positionSec, startPositionSec } = state;
+  const hasDeferredSeek = !isLive(state) && positionSec !== startPositionSec;
+  return {
+    ...state,
+    status: 'started',
+    startedAtMs: nowMs,
+    advancedAtMs: nowMs,
+    seekRequest: hasDeferredSeek ? { positionSec, requestedAtMs: nowMs } : null,
+  };
+}
+
+function applyProgress(state: PlaybackState, event: ProgressEvent, nowMs: number): PlaybackState {
+  const isJump = Math.abs(event.positionSec - state.positionSec) > SEEK_TOLERANCE_SEC;
+  const isSeeking =
+    state.seekRequest !== null && nowMs - state.seekRequest.requestedAtMs < SEEK_TIMEOUT_MS;
+  // An engine reports the old position during a seek, and position 0 once it has lost its stream.
+  if (isJump && (isSeeking || event.positionSec === 0)) return state;
+  return {
+    ...state,
+    positionSec: event.positionSec,
+    durationSec: event.durationSec ?? state.durationSec,
+    advancedAtMs: event.positionSec > state.positionSec ? nowMs : state.advancedAtMs,
+  };
+}
+
+/** An engine also reports `ended` when the server closes the connection. */
+function isAtEnd(state: PlaybackState): boolean {
+  if (state.status !== 'started' || isLive(state)) return false;
+  return state.durationSec === null || state.durationSec - state.positionSec <= END_TOLERANCE_SEC;
+}
+
+function markEnded(state: PlaybackState): PlaybackState {
+  return {
+    ...state,
+    status: 'ended',
+    isBuffering: false,
+    positionSec: state.durationSec ?? state.positionSec,
+  };
+}

@@ -1,0 +1,44 @@
+import type { Episode } from '~/db/catalog/episodes';
+import type { LiveChannel, Movie, Series } from '~/db/catalog/items';
+import { getEpisodeTarget, type HistoryTarget } from '~/db/user/history';
+import type { PlayableType } from '~/iptv/types';
+import type { EngineName, StreamSource } from '~/services/player';
+
+export type PlaybackRequest = {
+  itemType: PlayableType;
+  itemId: string;
+  /** Overrides the saved position. */
+  startSec?: number;
+  /** Plays this part of a channel's archive. Its `startSec` is a Unix time. */
+  catchup?: { startSec: number; durationSec: number };
+};
+
+export type PlaybackContent =
+  | { kind: 'live'; channel: LiveChannel }
+  | { kind: 'catchup'; channel: LiveChannel; programmeTitle: string | null }
+  | { kind: 'movie'; movie: Movie }
+  | { kind: 'episode'; series: Series; episode: Episode; nextEpisode: Episode | null };
+
+export type Stream = {
+  source: StreamSource;
+  /** The result of `listEngines`. */
+  engines: EngineName[];
+  hasDrm: boolean;
+  /** The name of a channel variant. Null for the item's own stream. */
+  variantName: string | null;
+};
+
+export type PlaybackItem = PlaybackContent & {
+  request: PlaybackRequest;
+  categoryId: string;
+  /** The item's own stream, then a channel's variants. */
+  streams: Stream[];
+  startPositionSec: number;
+};
+
+/** Returns null for content that has no saved position. */
+export function getProgressTarget(content: PlaybackContent): HistoryTarget | null {
+  if (content.kind === 'movie') return { itemType: 'movie', itemId: content.movie.id };
+  if (content.kind === 'episode') return getEpisodeTarget(content.episode);
+  return null;
+}

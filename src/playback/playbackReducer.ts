@@ -1,0 +1,163 @@
+import clamp from 'lodash/clamp';
+
+import type { EngineName } from '~/services/player';
+
+import { updateCheckpoint } from './checkpoints';
+import { closeStream, startAttempts, updateConnection } from './connection';
+import { updateCountdown } from './countdown';
+import { applyEngineEvent, setPaused } from './engineEvents';
+import type { PlaybackItem } from './playbackItem';
+import {
+  getCurrentAttempt,
+  INITIAL_STATE,
+  isLive,
+  type PlaybackAction,
+  type PlaybackState,
+} from './playbackState';
+
+export const SKIP_SEC = 15;
+// An engine cannot start at, or seek to, the very end of a file.
+const END_MARGIN_SEC = 1;
+
+/** Every action also applies the timers that are due at `nowMs`. */
+export function reducePlayback(
+  state: PlaybackState,
+  action: PlaybackAction,
+  nowMs: number
+): PlaybackState {
+  let nextState = applyAction(state, action, nowMs);
+  nextState = updateSleepTimer(nextState, nowMs);
+  nextState = updateBackgroundPause(nextState, nowMs);
+  nextState = updateConnection(nextState, nowMs);
+  nextState = updateCountdown(nextState, nowMs);
+  return updateCheckpoint(state, nextState, nowMs);
+}
+
+function applyAction(state: PlaybackState, action: PlaybackAction, nowMs: number): PlaybackState {
+  switch (action.type) {
+    case 'load':
+      return loadItem(state, action.item, nowMs);
+    case 'close':
+      return { ...closeStream(state, nowMs), status: 'idle', attempts: [] };
+    case 'retry':
+      return startAttempts(
+        { ...state, isPaused: false, positionSec: clampPosition(state, state.positionSec) },
+        nowMs
+      );
+    case 'switch-engine':
+      return switchEngine(state, action.engine, nowMs);
+    case 'set-paused':
+      return setPaused(state, action.isPaused, nowMs);
+    case 'seek':
+      return seekTo(state, action.positionSec, nowMs);
+    case 'skip':
+      return seekTo(state, state.positionSec + action.direction * SKIP_SEC, nowMs);
+    case 'set-rate':
+      return { ...state, rate: action.rate };
+    case 'choose-track':
+      return { ...state, chosenTracks: { ...state.chosenTracks, [action.kind]: action.track } };
+    case 'set-sleep-timer': {
+      const { durationMinutes } = action;
+      if (durationMinutes === null) return { ...state, sleepTimer: null };
+      return {
+        ...state,
+        sleepTimer: { durationMinutes, endsAtMs: nowMs + durationMinutes * 60_000 },
+      };
+    }
+    case 'cancel-countdown':
+      return { ...state, isCountdownCancelled: true };
+    case 'network-changed':
+      return setOnline(state, action.isOnline, nowMs);
+    case 'app-state-changed':
+      return action.isInBackground
+        ? { ...state, isInBackground: true }
+        : enterForeground(state, nowMs);
+    case 'engine-event':
+      return applyEngineEvent(state, action.event, nowMs);
+    case 'tick':
+      return state;
+  }
+}
+
+function loadItem(state: PlaybackState, item: PlaybackItem, nowMs: number): PlaybackState {
+  const resetState: PlaybackState = {
+    ...state,
+    item,
+    attempts: [],
+    isPaused: false,
+    rate: item.kind === 'live' ? 1 : state.rate,
+    positionSec: item.startPositionSec,
+    durationSec: null,
+    chosenTracks: INITIAL_STATE.chosenTracks,
+    isCountdownCancelled: false,
+  };
+  return startAttempts(resetState, nowMs);
+}
+
+function switchEngine(state: PlaybackState, engine: EngineName, nowMs: number): PlaybackState {
+  const attempt = getCurrentAttempt(state);
+  if (!attempt || attempt.engine === engine || !attempt.stream.engines.includes(engine))
+    return state;
+  const positionSec = clampPosition(state, state.positionSec);
+  return startAttempts({ ...state, chosenEngine: engine, positionSec }, nowMs, {
+    first: { stream: attempt.stream, engine },
+  });
+}
+
+function clampPosition({ durationSec }: PlaybackState, positionSec: number): number {
+  return clamp(positionSec, 0, (durationSec ?? Infinity) - END_MARGIN_SEC);
+}
+
+function seekTo(state: PlaybackState, targetSec: number, nowMs: number): PlaybackState {
+  if (isLive(state)) return state;
+  const positionSec = clampPosition(state, targetSec);
+  // VLC cannot seek in a file that has ended.
+  if (state.status === 'ended')
+    return startAttempts(
+      { ...state, positionSec, isPaused: false, isCountdownCancelled: false },
+      nowMs
+    );
+  if (state.status !== 'started') return { ...state, positionSec };
+  return {
+    ...state,
+    positionSec,
+    seekRequest: { positionSec, requestedAtMs: nowMs },
+    advancedAtMs: nowMs,
+  };
+}
+
+function setOnline(state: PlaybackState, isOnline: boolean, nowMs: number): PlaybackState {
+  const needsRetry = state.status === 'offline' || state.status === 'failed';
+  if (!isOnline || state.isOnline || !needsRetry) return { ...state, isOnline };
+  // The first requests on a new network often fail, so these attempts have a backoff.
+  return startAttempts({ ...state, isOnline }, nowMs, { isReconnect: true });
+}
+
+/** Restarts the timeouts, because the process may have been suspended. */
+function enterForeground(state: PlaybackState, nowMs: number): PlaybackState {
+  if (!state.isInBackground) return state;
+  return {
+    ...state,
+    isInBackground: false,
+    backgroundPauseAtMs: null,
+    advancedAtMs: nowMs,
+    attemptAtMs: nowMs,
+    attemptsListedAtMs: nowMs,
+  };
+}
+
+function updateSleepTimer(state: PlaybackState, nowMs: number): PlaybackState {
+  const isDue = state.sleepTimer !== null && nowMs >= state.sleepTimer.endsAtMs;
+  // While `idle`, the item that is being read would start after the stop.
+  if (!isDue || state.status === 'idle') return state;
+  return { ...closeStream(state, nowMs), status: 'stopped', sleepTimer: null };
+}
+
+function updateBackgroundPause(state: PlaybackState, nowMs: number): PlaybackState {
+  const isWindowDismissed =
+    state.backgroundPauseAtMs !== null && nowMs >= state.backgroundPauseAtMs;
+  // VLC has no lock-screen controls with which the viewer could stop it.
+  const lacksControls = state.isInBackground && state.engine === 'alt' && !state.isPaused;
+  if (!isWindowDismissed && !lacksControls) return state;
+  return { ...setPaused(state, true, nowMs), backgroundPauseAtMs: null };
+}
