@@ -1,12 +1,9 @@
 import { useLocalSearchParams } from 'expo-router';
 
 import { PlayerScreen } from '~/components/player/PlayerScreen';
-import type { PlayableType } from '~/iptv/types';
+import { parsePlaybackRequest } from '~/playback/playbackRequest';
 
 export default function PlayerRoute() {
-  const { itemType = 'live', itemId = '' } = useLocalSearchParams<{
-    itemType?: PlayableType;
-    itemId?: string;
-  }>();
-  return <PlayerScreen itemType={itemType} itemId={itemId} />;
+  const request = parsePlaybackRequest(useLocalSearchParams());
+  return <PlayerScreen key={JSON.stringify(request)} initialRequest={request} />;
 }

@@ -1,35 +1,63 @@
-import type { UseQueryResult } from '@tanstack/react-query';
+import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { Platform } from 'react-native';
 
-import { findEpisode } from '~/db/catalog/episodes';
-import { findItem, type CatalogScope } from '~/db/catalog/items';
-import type { PlayableType } from '~/iptv/types';
-import type { StoredStream } from '~/playback/streamSource';
+import { diagnoseAccount, type AccountProblem } from '~/api/xtreamAccount';
+import type { PlaybackItem, PlaybackRequest } from '~/playback/playbackItem';
+import type { EngineName } from '~/services/player';
+import { settingsStore$ } from '~/store/store-settings';
 
-import { useCatalogQuery } from './useCatalogQuery';
+import { getCategoriesQuery } from './query.categories';
+import { useActivePlaylistId } from './query.playlists';
+import { queryKeys } from './queryKeys';
+import { readPlaybackItem } from './readPlaybackItem';
+import { useCatalogAccess } from './useCatalogAccess';
+import { useStorage } from './useStorage';
 
-export type PlayableItem = StoredStream & { title: string };
+type PlaybackItemReader = (
+  request: PlaybackRequest,
+  chosenEngine: EngineName | null
+) => Promise<PlaybackItem | null>;
 
-async function findPlayableItem(
-  scope: CatalogScope,
-  itemType: PlayableType,
-  itemId: string
-): Promise<PlayableItem | null> {
-  if (itemType === 'movie') return findItem(scope, 'movie', itemId);
-  if (itemType === 'live') {
-    const channel = await findItem(scope, 'live', itemId);
-    return channel && { ...channel, title: channel.name };
-  }
-  const match = await findEpisode(scope, itemId);
-  return match && { ...match.episode, title: match.series.title };
+/**
+ * Not a query, for two reasons: a refresh or a relock must not restart playback, and React Query
+ * notifies through timers, which Android suspends in picture-in-picture.
+ */
+export function usePlaybackItemReader(): PlaybackItemReader {
+  const queryClient = useQueryClient();
+  const storage = useStorage();
+  const playlistId = useActivePlaylistId();
+  const { openScope } = useCatalogAccess();
+
+  return async (request, chosenEngine) => {
+    const { engine, parentalEnabled } = settingsStore$.peek();
+    const scope = await openScope();
+    const categories = await queryClient.fetchQuery(getCategoriesQuery(storage, playlistId));
+    // A variant opens without the viewer's choice, so an unlock does not apply to it.
+    const excludedCategoryIds = categories
+      .filter(({ locked, hidden }) => (locked && parentalEnabled) || hidden)
+      .map(({ id }) => id);
+    return readPlaybackItem(
+      {
+        storage,
+        playlistId,
+        scope,
+        variantScope: { ...scope, excludedCategoryIds },
+        preferredEngine: chosenEngine ?? engine,
+        platform: Platform.OS,
+      },
+      request
+    );
+  };
 }
 
-export function usePlayableItem(
-  itemType: PlayableType,
-  itemId: string
-): UseQueryResult<PlayableItem | null> {
-  return useCatalogQuery({
-    area: 'items',
-    keyParts: ['playable', itemType, itemId],
-    read: (scope) => findPlayableItem(scope, itemType, itemId),
+/** Asks the provider, once per mount, why it refuses streams. */
+export function useAccountProblem(): AccountProblem | null {
+  const storage = useStorage();
+  const playlistId = useActivePlaylistId();
+  const { data = null } = useQuery({
+    queryKey: queryKeys.getAreaKey(playlistId, 'details', 'accountProblem'),
+    gcTime: 0,
+    queryFn: () => diagnoseAccount(storage, playlistId),
   });
+  return data;
 }

@@ -1,34 +1,36 @@
-import { useMemo } from 'react';
+import { useIsFocused } from 'expo-router';
+import { useMemo, useRef, useState } from 'react';
 
-import { usePlayableItem } from '~/data/query.playback';
-import { useActivePlaylist, usePlaylistSecrets } from '~/data/query.playlists';
-import type { PlayableType } from '~/iptv/types';
-import { createStreamSource } from '~/playback/streamSource';
+import type { PlaybackRequest } from '~/playback/playbackItem';
+import { createPlaybackStore } from '~/playback/playbackStore';
+import type { PlayerEngineHandle } from '~/services/player';
 import { DarkScope } from '~/theme/ThemeProvider';
 
-import { StreamPlayer } from './StreamPlayer';
-import { ItemFallback } from '../common/ItemFallback';
+import { Player } from './Player';
+import { PlayerContext } from './usePlayback';
+import { MaxFontScaleContext } from '../common/AppText';
+import { ItemLockGate } from '../parental/ItemLockGate';
 
-export function PlayerScreen({ itemType, itemId }: { itemType: PlayableType; itemId: string }) {
-  const playlist = useActivePlaylist();
-  const secrets = usePlaylistSecrets(playlist?.id);
-  const item = usePlayableItem(itemType, itemId);
-  const source = useMemo(
-    () =>
-      item.data &&
-      playlist &&
-      secrets.data &&
-      createStreamSource(item.data, playlist, secrets.data.password),
-    [item.data, playlist, secrets.data]
-  );
+const MAX_FONT_SCALE = 1.3;
+
+/** A channel change or the next episode replaces `request`, so that the engine stays mounted. */
+export function PlayerScreen({ initialRequest }: { initialRequest: PlaybackRequest }) {
+  const [store] = useState(createPlaybackStore);
+  const [request, playRequest] = useState(initialRequest);
+  const engineRef = useRef<PlayerEngineHandle>(null);
+  const context = useMemo(() => ({ store, request, playRequest, engineRef }), [store, request]);
+  // A deep link can open another screen, and another stream, above this one.
+  const isFocused = useIsFocused();
 
   return (
-    <DarkScope className="flex-1">
-      {item.data && source ? (
-        <StreamPlayer title={item.data.title} source={source} />
-      ) : (
-        <ItemFallback query={item.data ? secrets : item} />
-      )}
+    <DarkScope className="flex-1 bg-black">
+      <ItemLockGate itemType={request.itemType} itemId={request.itemId}>
+        <PlayerContext value={context}>
+          <MaxFontScaleContext value={MAX_FONT_SCALE}>
+            {isFocused && <Player />}
+          </MaxFontScaleContext>
+        </PlayerContext>
+      </ItemLockGate>
     </DarkScope>
   );
 }

@@ -1,0 +1,97 @@
+import { StatusBar } from 'expo-status-bar';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useTranslator } from '~/i18n/useTranslator';
+
+import { PlayerControls } from './controls/PlayerControls';
+import { EngineView } from './EngineView';
+import { GestureSurface } from './GestureSurface';
+import { ItemError } from './ItemError';
+import { KeepAwake } from './KeepAwake';
+import { layerStyles, usePlayerLayout, type PanelName } from './layout';
+import { ChannelPanel } from './panels/ChannelPanel';
+import { PlaybackPanel } from './panels/PlaybackPanel';
+import { PlayerPanel } from './panels/PlayerPanel';
+import { PlayerToastProvider } from './PlayerToast';
+import { useAutoAdvance } from './useAutoAdvance';
+import { useChannelStepping } from './useChannelStepping';
+import { useControlsVisibility } from './useControlsVisibility';
+import { useHistoryRecording } from './useHistoryRecording';
+import { useItemLoading } from './useItemLoading';
+import { usePlayer } from './usePlayback';
+import { usePlaybackInputs } from './usePlaybackInputs';
+import { WaitingIndicator } from './WaitingIndicator';
+import { OnlineSubtitlesPanel } from '../subtitles/OnlineSubtitlesPanel';
+
+export function Player() {
+  usePlaybackInputs();
+  useHistoryRecording();
+  useAutoAdvance();
+  const itemFailure = useItemLoading();
+  if (itemFailure) return <ItemError error={itemFailure.error} />;
+  return (
+    <PlayerToastProvider>
+      <PlayerLayers />
+    </PlayerToastProvider>
+  );
+}
+
+function PlayerLayers() {
+  const { t } = useTranslator();
+  const { store, request } = usePlayer();
+  const { isLandscape, isCompact, insets, videoHeight, getPanelWidth } = usePlayerLayout();
+  const [panelName, setPanelName] = useState<PanelName | null>(null);
+  const controls = useControlsVisibility(panelName !== null);
+  const stepChannel = useChannelStepping();
+
+  const closePanel = () => setPanelName(null);
+  function openSubtitleSearch(): void {
+    store.dispatch({ type: 'switch-engine', engine: 'alt' });
+    setPanelName('subtitles');
+  }
+
+  const hasRoomForControls =
+    panelName === null || (panelName === 'channels' && isLandscape && !isCompact);
+  const videoFrame =
+    panelName && !isLandscape
+      ? { marginTop: insets.top, height: videoHeight }
+      : StyleSheet.absoluteFill;
+  const overlayFrame = { right: panelName && isLandscape ? getPanelWidth(panelName) : 0 };
+
+  return (
+    <View className="flex-1 overflow-hidden">
+      <StatusBar style="light" hidden={isLandscape} />
+      <KeepAwake />
+      <View style={videoFrame}>
+        <EngineView />
+        <GestureSurface
+          label={t(controls.isVisible ? 'player.hideControls' : 'player.showControls')}
+          onTap={panelName ? closePanel : controls.toggleVisibility}
+          onSwipe={stepChannel}
+        />
+        <View style={[StyleSheet.absoluteFill, layerStyles.transparent, overlayFrame]}>
+          <PlayerControls
+            isVisible={controls.isVisible && hasRoomForControls}
+            panelName={panelName}
+            onInteraction={controls.restartTimeout}
+            onPanelChange={setPanelName}
+            onSubtitleSearch={openSubtitleSearch}
+            onChannelStep={stepChannel}
+          />
+          <WaitingIndicator hasSpinner={!controls.isVisible || !hasRoomForControls} />
+        </View>
+      </View>
+
+      {panelName === 'playback' && (
+        <PlaybackPanel onClose={closePanel} onSubtitleSearch={openSubtitleSearch} />
+      )}
+      {panelName === 'channels' && <ChannelPanel onClose={closePanel} />}
+      {panelName === 'subtitles' && (
+        <PlayerPanel name="subtitles" title={t('subtitles.title')} onClose={closePanel}>
+          <OnlineSubtitlesPanel itemType={request.itemType} itemId={request.itemId} />
+        </PlayerPanel>
+      )}
+    </View>
+  );
+}

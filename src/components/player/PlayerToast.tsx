@@ -1,0 +1,91 @@
+import { createContext, use, useEffect, useState, type ReactNode } from 'react';
+import { Pressable, View } from 'react-native';
+
+import { useTranslator } from '~/i18n/useTranslator';
+import { getCurrentAttempt } from '~/playback/playbackState';
+
+import { Fade } from './Fade';
+import { usePlayerLayout } from './layout';
+import { usePlayer } from './usePlayback';
+import { AppText } from '../common/AppText';
+import { useAnnouncement } from '../common/useAnnouncement';
+
+type Toast = { message: string; action?: { label: string; onPress: () => void } };
+
+const TOAST_DURATION_MS = 6000;
+const HEADER_HEIGHT = 68;
+
+const ShowToastContext = createContext<((toast: Toast) => void) | null>(null);
+
+/** Unlike the system's toast, this one has room for two sentences and a button. */
+export function useShowPlayerToast(): (toast: Toast) => void {
+  const showToast = use(ShowToastContext);
+  if (!showToast) throw new Error('useShowPlayerToast requires PlayerToastProvider');
+  return showToast;
+}
+
+/** Also tells the viewer when a variant plays in place of the channel. */
+export function PlayerToastProvider({ children }: { children: ReactNode }) {
+  const { t } = useTranslator();
+  const { store } = usePlayer();
+  const [toast, setToast] = useState<Toast | null>(null);
+
+  useEffect(
+    () =>
+      store.subscribe((state, previousState) => {
+        const name = getCurrentAttempt(state)?.stream.variantName;
+        const hasStarted = state.status === 'started' && previousState.status !== 'started';
+        if (name && hasStarted) setToast({ message: t('player.variantNotice', { name }) });
+      }),
+    [store, t]
+  );
+
+  useEffect(() => {
+    if (!toast) return;
+    const timeout = setTimeout(() => setToast(null), TOAST_DURATION_MS);
+    return () => clearTimeout(timeout);
+  }, [toast]);
+
+  return (
+    <ShowToastContext value={setToast}>
+      {children}
+      {toast && <ToastCard toast={toast} onDismiss={() => setToast(null)} />}
+    </ShowToastContext>
+  );
+}
+
+function ToastCard({ toast, onDismiss }: { toast: Toast; onDismiss: () => void }) {
+  const { insets } = usePlayerLayout();
+  const { message, action } = toast;
+  useAnnouncement(message);
+  return (
+    <Fade
+      style={{
+        position: 'absolute',
+        top: insets.top + HEADER_HEIGHT,
+        left: insets.left,
+        right: insets.right,
+        alignItems: 'center',
+        paddingHorizontal: 16,
+      }}>
+      <View className="max-w-full flex-row items-center gap-4 rounded-card bg-surfaceRaised px-4">
+        <AppText role="alert" variant="secondary" className="shrink py-3">
+          {message}
+        </AppText>
+        {action && (
+          <Pressable
+            role="button"
+            onPress={() => {
+              onDismiss();
+              action.onPress();
+            }}
+            className="min-h-12 justify-center active:opacity-70">
+            <AppText variant="label" color="primary">
+              {action.label}
+            </AppText>
+          </Pressable>
+        )}
+      </View>
+    </Fade>
+  );
+}

@@ -1,0 +1,51 @@
+import { View } from 'react-native';
+
+import type { Translator } from '~/i18n/translator';
+import { useTranslator } from '~/i18n/useTranslator';
+import {
+  getCurrentAttempt,
+  isConnecting,
+  isWaitingForVideo,
+  type PlaybackState,
+} from '~/playback/playbackState';
+
+import { layerStyles } from './layout';
+import { usePlayback } from './usePlayback';
+import { AppText } from '../common/AppText';
+import { Spinner } from '../common/Spinner';
+import { useAnnouncement } from '../common/useAnnouncement';
+
+function describeAttempt({ t }: Translator, state: PlaybackState): string | undefined {
+  if (!isConnecting(state)) return undefined;
+  const name = getCurrentAttempt(state)?.stream.variantName;
+  if (name) return t('player.tryingVariant', { name });
+  if (state.isReconnect) return t('player.reconnecting');
+  return state.attemptIndex > 0 ? t('player.tryingOtherEngine') : undefined;
+}
+
+/** While the controls are visible, the spinner is in their play button. */
+export function WaitingIndicator({ hasSpinner }: { hasSpinner: boolean }) {
+  const translator = useTranslator();
+  const isWaiting = usePlayback(isWaitingForVideo);
+  const description = usePlayback((state) => describeAttempt(translator, state));
+  useAnnouncement(description);
+  if (!isWaiting) return null;
+
+  return (
+    <View className="absolute inset-0 items-center px-4" style={layerStyles.inert}>
+      <View className="flex-1" />
+      <View className="size-[76px] items-center justify-center">
+        {hasSpinner && <Spinner size="large" color="text" />}
+      </View>
+      <View className="max-w-full flex-1">
+        {description !== undefined && (
+          <View className="mt-2 rounded-full bg-scrim px-3 py-1">
+            <AppText variant="label" numberOfLines={1}>
+              {description}
+            </AppText>
+          </View>
+        )}
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,108 @@
+import { ScrollView, View } from 'react-native';
+
+import { useOnlineSubtitle } from '~/data/query.subtitles';
+import { useTranslator } from '~/i18n/useTranslator';
+import { getNextEpisode } from '~/playback/playbackState';
+
+import { ControlPill } from './ControlPill';
+import { usePlayerLayout, type PanelName } from '../layout';
+import { usePlayback, usePlayer } from '../usePlayback';
+
+type Props = {
+  panelName: PanelName | null;
+  onPanelChange: (panelName: PanelName | null) => void;
+  onSubtitleSearch: () => void;
+};
+
+/** The pills below the seek bar. They wrap in portrait and scroll in landscape. */
+export function ActionRow({ panelName, onPanelChange, onSubtitleSearch }: Props) {
+  const { t } = useTranslator();
+  const { isLandscape } = usePlayerLayout();
+  const { itemType, itemId } = usePlayer().request;
+  const kind = usePlayback((state) => state.item?.kind);
+  const rateLabel = t('player.rate', { count: usePlayback((state) => state.rate) });
+  const onlineSubtitle = useOnlineSubtitle({ itemType, itemId });
+  const isChannelListOpen = panelName === 'channels';
+  const openPlaybackPanel = () => onPanelChange('playback');
+
+  const optionPills = (
+    <>
+      {kind !== 'live' && (
+        <ControlPill
+          icon="speedometer-outline"
+          label={rateLabel}
+          accessibilityLabel={`${t('player.speed')} ${rateLabel}`}
+          onPress={openPlaybackPanel}
+        />
+      )}
+      <ControlPill
+        icon="volume-medium-outline"
+        label={t('player.audio')}
+        onPress={openPlaybackPanel}
+      />
+      <ControlPill
+        icon="chatbox-ellipses-outline"
+        label={t('player.subtitles')}
+        onPress={openPlaybackPanel}
+      />
+      {onlineSubtitle.isAvailable && (
+        <ControlPill icon="search" label={t('player.searchSubtitles')} onPress={onSubtitleSearch} />
+      )}
+      {kind === 'live' && (
+        <ControlPill
+          icon="list"
+          label={t('player.channels')}
+          isPrimary={isChannelListOpen}
+          onPress={() => onPanelChange(isChannelListOpen ? null : 'channels')}
+        />
+      )}
+    </>
+  );
+
+  if (!isLandscape)
+    return (
+      <View className="flex-row flex-wrap gap-2">
+        {optionPills}
+        <ContinuationPill />
+      </View>
+    );
+  return (
+    <View className="flex-row gap-2">
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        contentContainerClassName="gap-2">
+        {optionPills}
+      </ScrollView>
+      <View>
+        <ContinuationPill />
+      </View>
+    </View>
+  );
+}
+
+/** Leads from an episode to the next one, or from a channel's archive to its live stream. */
+function ContinuationPill() {
+  const { t } = useTranslator();
+  const { request, playRequest } = usePlayer();
+  const nextEpisode = usePlayback(getNextEpisode);
+
+  if (request.catchup)
+    return (
+      <ControlPill
+        icon="radio-outline"
+        label={t('player.backToLive')}
+        onPress={() => playRequest({ itemType: 'live', itemId: request.itemId })}
+      />
+    );
+  return (
+    nextEpisode && (
+      <ControlPill
+        icon="play-skip-forward"
+        label={t('player.next')}
+        accessibilityLabel={t('player.nextEpisode')}
+        onPress={() => playRequest({ itemType: 'episode', itemId: nextEpisode.id })}
+      />
+    )
+  );
+}

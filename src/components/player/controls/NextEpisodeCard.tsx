@@ -1,0 +1,56 @@
+import { View } from 'react-native';
+
+import { useTranslator } from '~/i18n/useTranslator';
+import { COUNTDOWN_SEC } from '~/playback/countdown';
+
+import { ControlPill } from './ControlPill';
+import { AppText } from '../../common/AppText';
+import { Artwork } from '../../common/Artwork';
+import { ProgressBar } from '../../common/ProgressBar';
+import { useAnnouncement } from '../../common/useAnnouncement';
+import { describeEpisode } from '../describeItem';
+import { usePlayback, usePlayer } from '../usePlayback';
+
+export function NextEpisodeCard() {
+  const translator = useTranslator();
+  const { t } = translator;
+  const { store, playRequest } = usePlayer();
+  const item = usePlayback((state) => state.item);
+  const remainingSec = usePlayback((state) => state.countdown?.remainingSec);
+  useAnnouncement(remainingSec ? t('player.countdown', { seconds: COUNTDOWN_SEC }) : undefined);
+  if (!remainingSec || item?.kind !== 'episode' || !item.nextEpisode) return null;
+
+  const { series, nextEpisode } = item;
+  return (
+    <View className="w-[250px] max-w-full gap-2 rounded-card border border-border bg-surface p-2.5">
+      <View className="flex-row items-center gap-2.5">
+        <Artwork
+          url={nextEpisode.imageUrl ?? series.posterUrl}
+          className="h-11 w-14 rounded-thumbnail">
+          <AppText variant="headline" color="textMuted">
+            {nextEpisode.number}
+          </AppText>
+        </Artwork>
+        <View className="flex-1">
+          <AppText variant="label">{t('player.countdown', { seconds: remainingSec })}</AppText>
+          <AppText variant="caption" color="textMuted" numberOfLines={1}>
+            {describeEpisode(translator, nextEpisode)}
+          </AppText>
+        </View>
+      </View>
+      <ProgressBar ratio={remainingSec / COUNTDOWN_SEC} />
+      <View className="flex-row flex-wrap gap-2">
+        <ControlPill
+          label={t('common.cancel')}
+          onPress={() => store.dispatch({ type: 'cancel-countdown' })}
+        />
+        <ControlPill
+          isPrimary
+          icon="play"
+          label={t('player.playNow')}
+          onPress={() => playRequest({ itemType: 'episode', itemId: nextEpisode.id })}
+        />
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,117 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import { StyleSheet, View } from 'react-native';
+
+import { isInterrupted, isLive } from '~/playback/playbackState';
+
+import { ActionRow } from './ActionRow';
+import { ChannelSummary } from './ChannelSummary';
+import { NextEpisodeCard } from './NextEpisodeCard';
+import { OutputButtons } from './OutputButtons';
+import { PlayerHeader } from './PlayerHeader';
+import { SeekBar } from './SeekBar';
+import { ToolButtons } from './ToolButtons';
+import { TransportButtons } from './TransportButtons';
+import { ZappingRow } from './ZappingRow';
+import { Fade } from '../Fade';
+import { layerStyles, usePlayerLayout, type PanelName } from '../layout';
+import { PlaybackInterruption } from '../PlaybackInterruption';
+import type { StepChannel } from '../useChannelStepping';
+import { usePlayback } from '../usePlayback';
+
+type Props = {
+  isVisible: boolean;
+  panelName: PanelName | null;
+  onInteraction: () => void;
+  onPanelChange: (panelName: PanelName | null) => void;
+  onSubtitleSearch: () => void;
+  onChannelStep: StepChannel;
+};
+
+const MARGIN = 16;
+const SCRIM_COLORS = ['#000000cc', '#00000026', '#00000026', '#000000e6'] as const;
+const SCRIM_LOCATIONS = [0.1, 0.35, 0.5, 0.8] as const;
+
+export function PlayerControls({
+  isVisible,
+  panelName,
+  onInteraction,
+  onPanelChange,
+  onSubtitleSearch,
+  onChannelStep,
+}: Props) {
+  const { isLandscape, isCompact, insets } = usePlayerLayout();
+  const hasItem = usePlayback((state) => state.item !== null);
+  const isChannel = usePlayback(isLive);
+  const hasInterruption = usePlayback(isInterrupted);
+  const isAbovePanel = panelName !== null && !isLandscape;
+  const padding = {
+    paddingTop: isAbovePanel ? 0 : Math.max(insets.top + 8, MARGIN),
+    paddingBottom: isAbovePanel ? 0 : Math.max(insets.bottom + 8, MARGIN),
+    paddingLeft: Math.max(insets.left, MARGIN),
+    paddingRight: panelName ? MARGIN : Math.max(insets.right, MARGIN),
+  };
+
+  if (hasInterruption)
+    return (
+      <View className="flex-1 bg-black" style={padding}>
+        {!isAbovePanel && <PlayerHeader />}
+        <PlaybackInterruption isBesidePanel={panelName !== null} />
+        {isChannel && panelName === null && (
+          <ZappingRow onChannelStep={onChannelStep} onListPress={() => onPanelChange('channels')} />
+        )}
+      </View>
+    );
+
+  function observeTouch(): boolean {
+    onInteraction();
+    return false;
+  }
+
+  const toolButtons = <ToolButtons onOptionsPress={() => onPanelChange('playback')} />;
+  const hasControls = isVisible && hasItem;
+  return (
+    <View
+      className="flex-1"
+      style={[layerStyles.transparent, padding]}
+      onStartShouldSetResponderCapture={observeTouch}>
+      {isVisible && (
+        <>
+          <Fade style={[StyleSheet.absoluteFill, layerStyles.inert]}>
+            <LinearGradient
+              colors={SCRIM_COLORS}
+              locations={SCRIM_LOCATIONS}
+              style={StyleSheet.absoluteFill}
+            />
+          </Fade>
+          <Fade>
+            <PlayerHeader>
+              {isLandscape && panelName === null && toolButtons}
+              <OutputButtons />
+            </PlayerHeader>
+          </Fade>
+        </>
+      )}
+      {hasControls && (
+        <Fade style={StyleSheet.absoluteFill}>
+          <TransportButtons onChannelStep={onChannelStep} />
+        </Fade>
+      )}
+      <View
+        className={`flex-1 items-end ${isCompact && !isLandscape ? 'justify-start pt-2' : 'justify-end'}`}
+        style={layerStyles.transparent}>
+        <NextEpisodeCard />
+      </View>
+      {hasControls && (
+        <Fade>
+          {!isLandscape && <View className="mt-2 flex-row gap-2 self-end">{toolButtons}</View>}
+          {isChannel ? <ChannelSummary /> : <SeekBar onInteraction={onInteraction} />}
+          <ActionRow
+            panelName={panelName}
+            onPanelChange={onPanelChange}
+            onSubtitleSearch={onSubtitleSearch}
+          />
+        </Fade>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,45 @@
+import { useNavigation } from 'expo-router';
+
+import { useTranslator } from '~/i18n/useTranslator';
+import { getLiveChannel } from '~/playback/playbackState';
+
+import { IconButton } from '../../common/IconButton';
+import { FavoriteButton } from '../../favorites/FavoriteButton';
+import { usePlayerLayout } from '../layout';
+import { usePlayback } from '../usePlayback';
+
+export function ToolButtons({ onOptionsPress }: { onOptionsPress: () => void }) {
+  const { t } = useTranslator();
+  const navigation = useNavigation();
+  const { isLandscape } = usePlayerLayout();
+  const channel = usePlayback(getLiveChannel);
+  const hasSleepTimer = usePlayback((state) => state.sleepTimer !== null);
+
+  // The screen follows the device until this is pressed, which also overrides a rotation lock.
+  const rotateScreen = () =>
+    navigation.setOptions({ orientation: isLandscape ? 'portrait_up' : 'landscape' });
+
+  return (
+    <>
+      {channel && <FavoriteButton target={{ itemType: 'live', itemId: channel.id }} />}
+      {hasSleepTimer && (
+        <IconButton
+          icon="moon"
+          color="primary"
+          label={t('player.sleepTimer')}
+          onPress={onOptionsPress}
+        />
+      )}
+      <IconButton
+        icon="options-outline"
+        label={t('player.playbackOptions')}
+        onPress={onOptionsPress}
+      />
+      <IconButton
+        icon={isLandscape ? 'contract-outline' : 'expand-outline'}
+        label={t('player.rotate')}
+        onPress={rotateScreen}
+      />
+    </>
+  );
+}

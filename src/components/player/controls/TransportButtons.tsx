@@ -1,0 +1,114 @@
+import type { ReactNode } from 'react';
+import { Pressable, View } from 'react-native';
+
+import { useTranslator } from '~/i18n/useTranslator';
+import { SKIP_SEC } from '~/playback/playbackReducer';
+import { isLive, isWaitingForVideo } from '~/playback/playbackState';
+
+import { AppText } from '../../common/AppText';
+import { Icon } from '../../common/Icon';
+import { Spinner } from '../../common/Spinner';
+import { layerStyles } from '../layout';
+import type { StepChannel } from '../useChannelStepping';
+import { usePlayback, usePlayer } from '../usePlayback';
+
+type Direction = 1 | -1;
+
+/** Play and pause, between the skip buttons of a file or the channel buttons of a live stream. */
+export function TransportButtons({ onChannelStep }: { onChannelStep: StepChannel }) {
+  const isChannel = usePlayback(isLive);
+  const renderSideButton = (direction: Direction) =>
+    isChannel ? (
+      <ChannelButton direction={direction} onPress={() => onChannelStep(direction)} />
+    ) : (
+      <SkipButton direction={direction} />
+    );
+  return (
+    <View
+      className="flex-1 flex-row items-center justify-center gap-7"
+      style={layerStyles.transparent}>
+      {renderSideButton(-1)}
+      <PlayButton />
+      {renderSideButton(1)}
+    </View>
+  );
+}
+
+function PlayButton() {
+  const { t } = useTranslator();
+  const { store } = usePlayer();
+  const isPaused = usePlayback((state) => state.isPaused);
+  const hasEnded = usePlayback((state) => state.status === 'ended');
+  const isWaiting = usePlayback(isWaitingForVideo);
+
+  if (hasEnded)
+    return (
+      <RoundButton
+        isLarge
+        label={t('player.replay')}
+        onPress={() => store.dispatch({ type: 'seek', positionSec: 0 })}>
+        <Icon name="reload" size={34} />
+      </RoundButton>
+    );
+  return (
+    <RoundButton
+      isLarge
+      label={t(isPaused ? 'player.play' : 'player.pause')}
+      onPress={() => store.dispatch({ type: 'set-paused', isPaused: !isPaused })}>
+      {isWaiting && !isPaused ? (
+        <Spinner size="large" color="text" />
+      ) : (
+        <View className={isPaused ? 'pl-1' : 'pl-0'}>
+          <Icon name={isPaused ? 'play' : 'pause'} size={38} />
+        </View>
+      )}
+    </RoundButton>
+  );
+}
+
+function SkipButton({ direction }: { direction: Direction }) {
+  const { t } = useTranslator();
+  const { store } = usePlayer();
+  return (
+    <RoundButton
+      label={t(direction === 1 ? 'player.skipForward' : 'player.skipBack')}
+      onPress={() => store.dispatch({ type: 'skip', direction })}>
+      <View className="absolute pb-1.5" style={{ transform: [{ scaleX: direction }] }}>
+        <Icon name="refresh-outline" size={42} />
+      </View>
+      <AppText variant="badge" allowFontScaling={false}>
+        {SKIP_SEC}
+      </AppText>
+    </RoundButton>
+  );
+}
+
+function ChannelButton({ direction, onPress }: { direction: Direction; onPress: () => void }) {
+  const { t } = useTranslator();
+  return (
+    <RoundButton
+      label={t(direction === 1 ? 'player.nextChannel' : 'player.previousChannel')}
+      onPress={onPress}>
+      <Icon name={direction === 1 ? 'chevron-down' : 'chevron-up'} size={26} />
+    </RoundButton>
+  );
+}
+
+type RoundButtonProps = {
+  label: string;
+  onPress: () => void;
+  isLarge?: boolean;
+  children: ReactNode;
+};
+
+function RoundButton({ label, onPress, isLarge = false, children }: RoundButtonProps) {
+  return (
+    <Pressable
+      role="button"
+      aria-label={label}
+      onPress={() => onPress()}
+      className={`items-center justify-center rounded-full bg-scrim active:opacity-70 ${isLarge ? 'size-[76px]' : 'size-14'}`}>
+      {children}
+    </Pressable>
+  );
+}

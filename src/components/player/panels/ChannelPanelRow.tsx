@@ -1,0 +1,63 @@
+import { memo } from 'react';
+import { Pressable, View } from 'react-native';
+
+import { useNowNext } from '~/data/query.epg';
+import type { LiveChannel } from '~/db/catalog/items';
+import { joinCaption } from '~/utils/text';
+
+import { AppText } from '../../common/AppText';
+import { ChannelLogo } from '../../common/ChannelLogo';
+import { Icon } from '../../common/Icon';
+import { ProgressBar } from '../../common/ProgressBar';
+import { usePlayer } from '../usePlayback';
+
+export const ROW_HEIGHT = 60;
+
+export const ChannelPanelRow = memo(function ChannelPanelRow({
+  channel,
+}: {
+  channel: LiveChannel;
+}) {
+  const { request, playRequest } = usePlayer();
+  const { current: programme, nowSec } = useNowNext(channel);
+  const isPlaying = channel.id === request.itemId;
+
+  function playChannel(): void {
+    if (!isPlaying) playRequest({ itemType: 'live', itemId: channel.id });
+  }
+
+  return (
+    <Pressable
+      role="button"
+      aria-label={joinCaption([channel.name, programme?.title])}
+      aria-selected={isPlaying}
+      onPress={playChannel}
+      className={`flex-row items-center gap-3 rounded-poster p-2 active:opacity-70 ${isPlaying ? 'bg-primarySoft' : 'bg-background'}`}>
+      <ChannelLogo
+        name={channel.name}
+        logoUrl={channel.logoUrl}
+        className="size-11 rounded-still"
+      />
+      <View className="flex-1">
+        <AppText variant="rowTitle" color={isPlaying ? 'primary' : 'text'} numberOfLines={1}>
+          {channel.name}
+        </AppText>
+        {programme && (
+          <AppText variant="caption" color="textMuted" numberOfLines={1}>
+            {programme.title}
+          </AppText>
+        )}
+      </View>
+      <View className="w-11 items-center">
+        {isPlaying && <Icon name="volume-high" color="primary" />}
+        {!isPlaying && programme && (
+          <View className="self-stretch">
+            <ProgressBar
+              ratio={(nowSec - programme.startSec) / (programme.endSec - programme.startSec)}
+            />
+          </View>
+        )}
+      </View>
+    </Pressable>
+  );
+});

@@ -1,0 +1,83 @@
+import { useEffect, type ReactNode } from 'react';
+import { BackHandler, KeyboardAvoidingView, Platform, StyleSheet, View } from 'react-native';
+import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
+import Animated, { FadeInDown, FadeInRight } from 'react-native-reanimated';
+
+import { useTranslator } from '~/i18n/useTranslator';
+
+import { AppText } from '../../common/AppText';
+import { IconButton } from '../../common/IconButton';
+import { useIsKeyboardVisible } from '../../common/useIsKeyboardVisible';
+import { layerStyles, usePlayerLayout, type PanelName } from '../layout';
+
+type Props = {
+  name: PanelName;
+  /** A string is displayed as the heading. */
+  title: ReactNode;
+  onClose: () => void;
+  children: ReactNode;
+};
+
+const DISMISS_DISTANCE = 40;
+
+/** A sheet below the video in portrait, and a panel on the right in landscape. */
+export function PlayerPanel({ name, title, onClose, children }: Props) {
+  const { t } = useTranslator();
+  const { isLandscape, insets, videoHeight, getPanelWidth } = usePlayerLayout();
+  const isKeyboardVisible = useIsKeyboardVisible();
+  const dismissSwipe = usePanGesture({
+    disableReanimated: true,
+    activeOffsetY: DISMISS_DISTANCE,
+    onActivate: onClose,
+  });
+
+  useEffect(() => {
+    if (Platform.OS !== 'android') return;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      onClose();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [onClose]);
+
+  const frame = isLandscape
+    ? ({ width: getPanelWidth(name), alignSelf: 'flex-end' } as const)
+    : { marginTop: insets.top + (isKeyboardVisible ? 0 : videoHeight) };
+  const padding = {
+    paddingTop: isLandscape ? insets.top : 0,
+    paddingRight: insets.right,
+    paddingBottom: isKeyboardVisible ? 0 : insets.bottom,
+  };
+
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={[StyleSheet.absoluteFill, layerStyles.transparent]}>
+      <Animated.View entering={isLandscape ? FadeInRight : FadeInDown} style={[{ flex: 1 }, frame]}>
+        <View
+          onAccessibilityEscape={onClose}
+          style={padding}
+          className={`flex-1 overflow-hidden bg-background ${isLandscape ? 'rounded-l-sheet' : 'rounded-t-sheet'}`}>
+          <GestureDetector gesture={dismissSwipe}>
+            <View collapsable={false} className="px-4 pb-2 pt-4">
+              {!isLandscape && (
+                <View className="absolute top-1.5 h-[5px] w-9 self-center rounded-full bg-border" />
+              )}
+              <View className="flex-row items-center justify-between gap-3">
+                {typeof title === 'string' ? (
+                  <AppText role="heading" variant="section" className="flex-1">
+                    {title}
+                  </AppText>
+                ) : (
+                  title
+                )}
+                <IconButton icon="close" label={t('common.close')} onPress={onClose} />
+              </View>
+            </View>
+          </GestureDetector>
+          {children}
+        </View>
+      </Animated.View>
+    </KeyboardAvoidingView>
+  );
+}

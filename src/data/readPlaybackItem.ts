@@ -1,0 +1,143 @@
+import { findEpisode, findNextEpisode } from '~/db/catalog/episodes';
+import { findItem, type CatalogScope } from '~/db/catalog/items';
+import type { Storage } from '~/db/storage';
+import { findHistoryEntry } from '~/db/user/history';
+import { findPlaylist } from '~/db/user/playlists';
+import { readPlaylistSecrets } from '~/db/user/playlistSecrets';
+import { ensureSeriesEpisodes } from '~/importer/providerInfo';
+import { parseEpisodeId } from '~/iptv/ids';
+import { findCatchupStream } from '~/playback/catchupStream';
+import { findChannelVariants } from '~/playback/channelVariants';
+import { listEngines } from '~/playback/engineChoice';
+import type { PlaybackContent, PlaybackItem, PlaybackRequest } from '~/playback/playbackItem';
+import { getResumePositionSec } from '~/playback/resume';
+import { createStreamSource, type StoredStream } from '~/playback/streamSource';
+import { findAppliedSubtitle } from '~/playback/subtitles/savedFiles';
+import type { EngineName } from '~/services/player';
+import { ImportError } from '~/utils/errors';
+
+type ReadContext = {
+  storage: Storage;
+  playlistId: string;
+  scope: CatalogScope;
+  /** The scope in which a channel's variants are searched. */
+  variantScope: CatalogScope;
+  preferredEngine: EngineName;
+  platform: string;
+};
+
+type StoredContent = {
+  content: PlaybackContent;
+  categoryId: string;
+  streams: (StoredStream & { variantName?: string })[];
+};
+
+/** Resolves to null when the item is absent or locked. */
+export async function readPlaybackItem(
+  context: ReadContext,
+  request: PlaybackRequest
+): Promise<PlaybackItem | null> {
+  const { storage, playlistId, platform } = context;
+  const playlist = await findPlaylist(storage.userDatabase, playlistId);
+  const stored = await findContent(context, request);
+  if (!playlist || !stored) return null;
+  const secrets = await readPlaylistSecrets(storage.secrets, playlist);
+  if (!secrets)
+    throw new ImportError('credentials-missing', `playlistId=${playlistId} has no secrets`);
+
+  const engine = await readStartEngine(context, request);
+  return {
+    ...stored.content,
+    request,
+    categoryId: stored.categoryId,
+    startPositionSec: request.startSec ?? (await readResumePositionSec(context, request)),
+    streams: stored.streams.map((stream) => {
+      const source = createStreamSource(stream, playlist, secrets.password);
+      return {
+        source,
+        engines: listEngines(source.uri, engine, platform),
+        hasDrm: stream.streamOptions?.hasDrm ?? false,
+        variantName: stream.variantName ?? null,
+      };
+    }),
+  };
+}
+
+function findContent(
+  context: ReadContext,
+  request: PlaybackRequest
+): Promise<StoredContent | null> {
+  if (request.itemType === 'movie') return findMovieContent(context, request);
+  if (request.itemType === 'episode') return findEpisodeContent(context, request);
+  return findChannelContent(context, request);
+}
+
+async function findMovieContent(
+  { scope }: ReadContext,
+  { itemId }: PlaybackRequest
+): Promise<StoredContent | null> {
+  const movie = await findItem(scope, 'movie', itemId);
+  return (
+    movie && { content: { kind: 'movie', movie }, categoryId: movie.categoryId, streams: [movie] }
+  );
+}
+
+async function findEpisodeContent(
+  { storage, playlistId, scope }: ReadContext,
+  { itemId }: PlaybackRequest
+): Promise<StoredContent | null> {
+  const { seriesId } = parseEpisodeId(itemId);
+  if (!(await findItem(scope, 'series', seriesId))) return null;
+  await ensureSeriesEpisodes(storage, playlistId, seriesId);
+  const match = await findEpisode(scope, itemId);
+  if (!match) return null;
+  const nextEpisode = await findNextEpisode(scope, match.episode);
+  return {
+    content: { kind: 'episode', ...match, nextEpisode },
+    categoryId: match.series.categoryId,
+    streams: [match.episode],
+  };
+}
+
+async function findChannelContent(
+  { storage, playlistId, scope, variantScope }: ReadContext,
+  { itemId, catchup }: PlaybackRequest
+): Promise<StoredContent | null> {
+  const channel = await findItem(scope, 'live', itemId);
+  if (!channel) return null;
+  const { categoryId, streamOptions } = channel;
+
+  if (catchup) {
+    const archive = await findCatchupStream(storage, playlistId, channel, catchup);
+    if (!archive) return null;
+    return {
+      content: { kind: 'catchup', channel, programmeTitle: archive.programmeTitle },
+      categoryId,
+      streams: [{ streamUrl: archive.streamUrl, streamOptions }],
+    };
+  }
+
+  const variants = await findChannelVariants(variantScope, channel);
+  return {
+    content: { kind: 'live', channel },
+    categoryId,
+    streams: [channel, ...variants.map((variant) => ({ ...variant, variantName: variant.name }))],
+  };
+}
+
+/** Only the alternate engine can display a downloaded subtitle file. */
+async function readStartEngine(
+  { storage, playlistId, preferredEngine }: ReadContext,
+  { itemType, itemId }: PlaybackRequest
+): Promise<EngineName> {
+  const subtitleFile = await findAppliedSubtitle(storage, { playlistId, itemType, itemId });
+  return subtitleFile ? 'alt' : preferredEngine;
+}
+
+async function readResumePositionSec(
+  { storage, playlistId }: ReadContext,
+  { itemType, itemId }: PlaybackRequest
+): Promise<number> {
+  const entry = await findHistoryEntry(storage.userDatabase, playlistId, itemType, itemId);
+  return (entry && getResumePositionSec(entry)) ?? 0;
+}

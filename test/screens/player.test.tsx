@@ -1,0 +1,156 @@
+import { fireEvent, screen, within } from '@testing-library/react-native';
+
+import { useTranslator } from '~/i18n/useTranslator';
+
+import { performGesture } from '../performGesture';
+import { advanceClock, playEpisode, playItem, waitForConnection } from '../playerActions';
+import { renderAppWithPlaylist } from '../renderApp';
+import { findButton, pressButton, queryButton } from '../userActions';
+
+// Every component with a text calls this hook, so its call count is a render count.
+jest.mock('~/i18n/useTranslator', () => {
+  const actualModule = jest.requireActual('~/i18n/useTranslator');
+  return { ...actualModule, useTranslator: jest.fn(actualModule.useTranslator) };
+});
+
+const playMovie = async () => playItem(await renderAppWithPlaylist(), 'movie', 'Deep Hush', 3600);
+const playChannel = async () => playItem(await renderAppWithPlaylist(), 'live', 'Kuzey News');
+const playThirdEpisode = async () =>
+  playEpisode(await renderAppWithPlaylist(), 'Harbor Crossing', {
+    season: 1,
+    number: 3,
+    durationSec: 90,
+  });
+
+async function selectOption(groupLabel, name) {
+  const group = (await screen.findAllByLabelText(groupLabel)).at(-1);
+  await fireEvent.press(within(group).getByRole('radio', { name }));
+}
+
+function emitAudioTracks(player, audioTracks) {
+  return player.emitEvent({
+    type: 'tracks-changed',
+    audioTracks,
+    subtitleTracks: [],
+    defaultAudioTrackId: null,
+  });
+}
+
+it('acceptance check 6: a movie stopped at 5:00 resumes at 5:00', async () => {
+  const { player } = (await renderAppWithPlaylist({ initialUrl: '/movies' })).services;
+  await pressButton(/^Deep Hush/);
+  await pressButton('Play');
+  await waitForConnection(player, 1);
+  await player.startStream(3600);
+  await player.emitProgress(300, 3600);
+
+  await pressButton('Back');
+  await pressButton(/^Resume/);
+
+  expect(await waitForConnection(player, 2)).toMatchObject({ startPositionSec: 300 });
+  expect(screen.getByText('5:00')).toBeOnTheScreen();
+});
+
+it('acceptance check 7: the countdown appears at the end of S1E3, and S1E4 plays', async () => {
+  const player = await playThirdEpisode();
+
+  await player.emitProgress(80, 90);
+  expect(screen.getByText('Next episode in 10 s')).toBeOnTheScreen();
+  advanceClock(10_000);
+  await player.emitEvent({ type: 'ended' });
+
+  expect((await waitForConnection(player, 2)).uri).toMatch(/\/30103\.mp4$/);
+  expect(screen.getByText('S1 E4 · Fog Signal')).toBeOnTheScreen();
+});
+
+it('acceptance check 8: 2x and +15 set the rate to 2 and add 15 s to the position', async () => {
+  const player = await playMovie();
+  await player.emitProgress(100, 3600);
+
+  await pressButton('Speed 1x');
+  await selectOption('Speed', '2x');
+  await pressButton('Close');
+  await pressButton('Forward 15 seconds');
+
+  expect(player.props).toMatchObject({ rate: 2, seekRequest: { positionSec: 115 } });
+  expect(screen.getByText('1:55')).toBeOnTheScreen();
+});
+
+it('re-renders only the seek bar on a progress event', async () => {
+  const player = await playMovie();
+  await findButton('Search online subtitles');
+
+  useTranslator.mockClear();
+  await player.emitProgress(1, 3600);
+
+  expect(screen.getByText('0:01')).toBeOnTheScreen();
+  expect(useTranslator).toHaveBeenCalledTimes(1);
+});
+
+it('skips back on a double tap on the left half', async () => {
+  const player = await playMovie();
+  await player.emitProgress(100, 3600);
+
+  await performGesture('video-double-tap', { absoluteX: 20 });
+
+  expect(player.props.seekRequest).toMatchObject({ positionSec: 85 });
+});
+
+it('selects the remembered audio language in the next episode', async () => {
+  const player = await playThirdEpisode();
+  await emitAudioTracks(player, [
+    { id: '1', label: '', language: 'en' },
+    { id: '2', label: '', language: 'tr' },
+  ]);
+  await pressButton('Audio');
+  await selectOption('Audio', 'Türkçe');
+  await pressButton('Close');
+
+  await pressButton('Next episode');
+  await waitForConnection(player, 2);
+  await emitAudioTracks(player, [
+    { id: '7', label: '', language: 'English' },
+    { id: '8', label: '', language: 'Turkish' },
+  ]);
+
+  expect(player.props.audioTrackId).toBe('8');
+});
+
+it('points to the system setting when picture-in-picture is denied', async () => {
+  const player = await playMovie();
+  player.isPictureInPictureAllowed = false;
+
+  await pressButton('Picture-in-picture');
+  await pressButton('Open settings');
+
+  expect(player.openPictureInPictureSettings).toHaveBeenCalled();
+});
+
+it('says that VLC has no picture-in-picture', async () => {
+  const player = await playMovie();
+  await pressButton('Playback options');
+  await selectOption('Player engine', 'VLC');
+  await pressButton('Close');
+  await waitForConnection(player, 2);
+  await player.startStream(3600);
+
+  await pressButton('Picture-in-picture');
+
+  expect(screen.getByText('VLC has no picture-in-picture.')).toBeOnTheScreen();
+});
+
+it('hides the seek and speed controls for a live stream', async () => {
+  await playChannel();
+
+  expect(await findButton('Next channel')).toBeOnTheScreen();
+  expect(screen.queryByRole('slider')).toBeNull();
+  expect(queryButton(/^Speed|15 seconds/)).toBeNull();
+});
+
+it('plays the next channel on a swipe up', async () => {
+  const player = await playChannel();
+
+  await performGesture('video-swipe', { translationX: 0, translationY: -120 });
+
+  expect((await waitForConnection(player, 2)).uri).toMatch(/\/102\.m3u8$/);
+});
