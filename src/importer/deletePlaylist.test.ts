@@ -3,6 +3,7 @@ import { findPlaylist } from '~/db/user/playlists';
 import { history } from '~/db/user/schema.history';
 
 import { deletePlaylist } from './deletePlaylist';
+import { importEpg } from './epg/importEpg';
 import { importPlaylist } from './importPlaylist';
 import { recoverStorage } from './recoverStorage';
 import {
@@ -20,9 +21,11 @@ function addSubtitleFile({ files }, playlistId) {
   return files.writeText({ directory: 'subtitles', name: `${playlistId}-1.srt` }, '1\n');
 }
 
-it('deletes the catalog and the subtitle files', async () => {
+it('deletes the catalog, the guide and the subtitle files', async () => {
   const { storage, playlistId, dataDirectory } = await createSubscription('api');
+  await importEpg(storage, playlistId, { language: 'en' });
   await addSubtitleFile(storage, playlistId);
+  expect(listFiles(dataDirectory)).toHaveLength(4);
 
   await deletePlaylist(storage, playlistId);
 
@@ -70,6 +73,20 @@ it.each(PLAYLIST_TYPES)('leaves no file of a running %s refresh', async (type) =
 
   expect(listFiles(dataDirectory)).toEqual(['user/user.db']);
   expect(await refresh).toMatchObject({ code: 'cancelled' });
+});
+
+it('leaves no file of a running EPG import', async () => {
+  const { storage, playlistId, dataDirectory } = await createSubscription('api');
+  const pause = pauseNextRead(storage.files);
+  const epgImport = importEpg(storage, playlistId, { language: 'en' }).catch((error) => error);
+  await pause.paused;
+
+  const deletion = deletePlaylist(storage, playlistId);
+  pause.resume();
+  await deletion;
+
+  expect(listFiles(dataDirectory)).toEqual(['user/user.db']);
+  expect(await epgImport).toMatchObject({ code: 'cancelled' });
 });
 
 it('leaves no file after an interrupted deletion and a launch', async () => {

@@ -5,6 +5,7 @@ import { useTranslator } from '~/i18n/useTranslator';
 
 import { InlineError } from '../common/InlineMessage';
 import { PillButton } from '../common/PillButton';
+import { useRequirePin } from '../parental/useRequirePin';
 
 type Props = { playlistId: string; onSwitched: () => void };
 
@@ -13,6 +14,11 @@ export function ProviderApiOffer({ playlistId, onSwitched }: Props) {
   const { t } = useTranslator();
   const secrets = usePlaylistSecrets(playlistId).data;
   const { mutate: switchToApi, isPending, isError } = useSwitchToProviderApi();
+  const requirePin = useRequirePin();
+
+  async function acceptOffer(): Promise<void> {
+    if (await requirePin()) switchToApi(playlistId, { onSuccess: () => onSwitched() });
+  }
 
   if (!secrets || !canUseProviderApi(secrets)) return null;
   return (
@@ -21,7 +27,7 @@ export function ProviderApiOffer({ playlistId, onSwitched }: Props) {
         variant="soft"
         label={t('loading.tryProviderApi')}
         isBusy={isPending}
-        onPress={() => switchToApi(playlistId, { onSuccess: () => onSwitched() })}
+        onPress={() => void acceptOffer()}
       />
       {isError && <InlineError message={t('editor.saveFailed')} />}
     </>

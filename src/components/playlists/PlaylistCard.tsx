@@ -34,18 +34,20 @@ export function PlaylistCard({ playlist, isActive }: Props) {
         className="flex-row gap-3 p-3.5 active:opacity-70">
         <PlaylistAvatar name={playlist.name} isActive={isActive} />
         <View className="flex-1 gap-1">
-          <View className="mb-1.5 flex-row items-center gap-2">
-            <View className="flex-1">
-              <AppText variant="headline">{playlist.name}</AppText>
-              <AppText variant="secondary" color="textMuted">
-                {summary}
+          <View className="mb-1">
+            <View className="min-h-7 flex-row items-center gap-2">
+              <AppText variant="headline" className="flex-1">
+                {playlist.name}
               </AppText>
+              {isActive ? (
+                <ActiveBadge />
+              ) : (
+                <Icon name="ellipse-outline" size={24} color="textMuted" />
+              )}
             </View>
-            {isActive ? (
-              <ActiveBadge />
-            ) : (
-              <Icon name="ellipse-outline" size={24} color="textMuted" />
-            )}
+            <AppText variant="secondary" color="textMuted">
+              {summary}
+            </AppText>
           </View>
           {facts.map((fact) => (
             <FactLine key={fact.icon} {...fact} />
