@@ -8,6 +8,7 @@ import { ScrollView, View } from 'react-native';
 
 import { getDefaultSortOrders, sortOrders$ } from '~/store/store-browsing';
 import { isUnlocked$ } from '~/store/store-lock';
+import { getDefaultPlayerPreferences, playerStore$ } from '~/store/store-player';
 import { getDefaultSettings, settingsStore$ } from '~/store/store-settings';
 import { subtitleStore$ } from '~/store/store-subtitles';
 
@@ -57,6 +58,7 @@ beforeEach(() => {
   jest.clearAllMocks();
   settingsStore$.set(getDefaultSettings());
   isUnlocked$.set(false);
+  playerStore$.set(getDefaultPlayerPreferences());
   sortOrders$.set(getDefaultSortOrders());
   subtitleStore$.language.set(null);
 });
