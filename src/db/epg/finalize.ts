@@ -27,15 +27,21 @@ const DELETE_UNMATCHED_KEYS =
 
 const DELETE_PLAYLIST_KEYS = 'DELETE FROM playlist_keys';
 
+const DELETE_UNMATCHED_PROGRAMMES =
+  'DELETE FROM programmes WHERE channel_position NOT IN (SELECT position FROM channels)';
+
 // Of the programmes with one start time, the first that has a stop time stays.
-const DELETE_UNMATCHED_AND_REPEATED_PROGRAMMES = `
-  DELETE FROM programmes
-  WHERE channel_position NOT IN (SELECT position FROM channels) OR EXISTS (
-    SELECT 1 FROM programmes AS other
-    WHERE other.channel_position = programmes.channel_position
-      AND other.start_sec = programmes.start_sec
-      AND (other.end_sec = other.start_sec, other.rowid)
-        < (programmes.end_sec = programmes.start_sec, programmes.rowid)
+const DELETE_REPEATED_PROGRAMMES = `
+  DELETE FROM programmes WHERE rowid IN (
+    SELECT position FROM (
+      SELECT rowid AS position, row_number() OVER (
+        PARTITION BY channel_position, start_sec ORDER BY end_sec = start_sec, rowid
+      ) AS ordinal
+      FROM programmes WHERE (channel_position, start_sec) IN (
+        SELECT channel_position, start_sec FROM programmes
+        GROUP BY channel_position, start_sec HAVING count(*) > 1
+      )
+    ) WHERE ordinal > 1
   )`;
 
 const NEXT_START_SEC = `(
@@ -57,6 +63,7 @@ export async function finalizeEpg(database: Database): Promise<void> {
   await database.executeSql(DELETE_UNMATCHED_CHANNELS);
   await database.executeSql(DELETE_UNMATCHED_KEYS);
   await database.executeSql(DELETE_PLAYLIST_KEYS);
-  await database.executeSql(DELETE_UNMATCHED_AND_REPEATED_PROGRAMMES);
+  await database.executeSql(DELETE_UNMATCHED_PROGRAMMES);
+  await database.executeSql(DELETE_REPEATED_PROGRAMMES);
   await database.executeSql(END_AT_NEXT_START);
 }
