@@ -5,10 +5,10 @@ import path from 'node:path';
 import { openStorage } from '~/db/storage';
 import { describeImportFailure } from '~/i18n/describeImportFailure';
 import { createTranslator } from '~/i18n/translator';
-import { importEpg } from '~/importer/epg/importEpg';
 import { recoverStorage } from '~/importer/recoverStorage';
 import { ImportError } from '~/utils/errors';
 
+import { GuideImportError, importGuide } from './importGuide';
 import { importSource } from './importSource';
 import { parseOptions, UsageError, type InspectOptions } from './options';
 import { createReport } from './report';
@@ -21,12 +21,7 @@ async function inspectPlaylist(options: InspectOptions): Promise<object> {
     const storage = await openStorage(createNodeStorageServices(dataDirectory));
     await recoverStorage(storage);
     const playlist = await importSource(storage, options);
-    if (options.epgUrl)
-      await importEpg(storage, playlist.playlistId, {
-        urls: [options.epgUrl],
-        language: 'en',
-        nowSec: options.now.getTime() / 1000,
-      });
+    await importGuide(storage, playlist.playlistId, options);
     return await createReport(storage, playlist, options);
   } finally {
     if (!options.dataDirectory) await rm(dataDirectory, { recursive: true });
@@ -35,6 +30,7 @@ async function inspectPlaylist(options: InspectOptions): Promise<object> {
 
 function describeError(error: unknown): { error: string; message: string } {
   if (error instanceof UsageError) return { error: 'invalid-format', message: error.message };
+  if (error instanceof GuideImportError) return { error: error.code, message: error.message };
   if (!(error instanceof ImportError)) throw error;
   return {
     error: error.code,
