@@ -48,9 +48,9 @@ it.each([
   expect(await resolveItemTitles(title)).toEqual([null]);
 });
 
-it('does not resolve to an item of an excluded category', async () => {
+it('omits a title whose only item is in an excluded category', async () => {
   const [movie] = await findItemsByTitle(scope, 'movie', 'Deep Hush');
   scope.excludedCategoryIds = [movie.categoryId];
 
-  expect(await resolveItemTitles({ title: 'Deep Hush', year: 2023 })).toEqual([null]);
+  expect(await resolveItemTitles({ title: 'Deep Hush', year: 2023 })).toEqual([]);
 });
