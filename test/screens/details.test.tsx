@@ -1,0 +1,239 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { toast } from 'burnt';
+import { openBrowserAsync } from 'expo-web-browser';
+
+import { getDetailHref } from '~/components/navigation/hrefs';
+import { openStorage } from '~/db/storage';
+import { importPlaylist } from '~/importer/importPlaylist';
+
+import { DEMO_ACCOUNT } from '../../dev/provider/accounts';
+import { createTestServices } from '../createTestServices';
+import { createTmdbDetails } from '../fakes/createFakeTmdb';
+import { enableParentalControls, enterPin } from '../parentalActions';
+import { installPlaylist, renderApp } from '../renderApp';
+import { provider } from '../testProvider';
+import { addApiPlaylist } from '../testStorage';
+import { findButton, navigateTo, pressButton, queryButton } from '../userActions';
+import { openWatchHistory } from '../watchHistory';
+
+jest.mock('expo-web-browser', () => ({ openBrowserAsync: jest.fn() }));
+
+const TMDB_MOVIE = {
+  title: 'Deep Hush',
+  year: 2023,
+  synopsis: 'A recordist follows one whale.',
+  rating: 8.24,
+  durationSec: 5040,
+  trailerKey: 'abc',
+  cast: [{ name: 'Defne Aksoylu', photoUrl: null }],
+  similarTitles: [
+    createTmdbDetails({ id: 2, title: 'Orbit of Ash', year: 2025 }),
+    createTmdbDetails({ id: 3, title: 'Shallow Noise', year: 2020 }),
+  ],
+};
+
+async function installApiPlaylist() {
+  const services = createTestServices();
+  const storage = await openStorage(services);
+  const playlistId = await addApiPlaylist(storage, provider.url, DEMO_ACCOUNT);
+  return { services, storage, playlistId };
+}
+
+async function openDetails(installation, kind, title) {
+  const item = await (await openWatchHistory(installation)).findByTitle(kind, title);
+  await renderApp({ services: installation.services, initialUrl: '/favorites' });
+  await screen.findByRole('heading', { name: 'Favorites' });
+  await navigateTo(getDetailHref(kind, item.id));
+}
+
+async function openTmdbMovie() {
+  const installation = await installPlaylist();
+  installation.services.tmdb.addTitle('movie', TMDB_MOVIE);
+  await openDetails(installation, 'movie', 'Deep Hush');
+}
+
+async function expectPlayback({ services }, fileName, startPositionSec) {
+  await waitFor(() =>
+    expect(services.player.connections).toMatchObject([
+      { uri: expect.stringContaining(`/${fileName}`), startPositionSec },
+    ])
+  );
+}
+
+describe('Movie Detail', () => {
+  it('displays the synopsis, rating, running time and cast from TMDB', async () => {
+    await openTmdbMovie();
+
+    expect(await screen.findByText('A recordist follows one whale.')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Rated 8.2 out of 10')).toBeOnTheScreen();
+    expect(screen.getByText('2023 · 1 h 24 min')).toBeOnTheScreen();
+    expect(screen.getByText('Defne Aksoylu')).toBeOnTheScreen();
+  });
+
+  it('opens the trailer in the browser', async () => {
+    await openTmdbMovie();
+
+    await pressButton('Trailer');
+
+    expect(openBrowserAsync).toHaveBeenCalledWith('https://www.youtube.com/watch?v=abc');
+  });
+
+  it('opens a similar title only when the playlist has it', async () => {
+    await openTmdbMovie();
+    await screen.findByLabelText('Shallow Noise · Unavailable');
+    expect(queryButton(/^Shallow Noise/)).toBeNull();
+
+    await pressButton(/^Orbit of Ash/);
+
+    expect(await screen.findByRole('heading', { name: 'Orbit of Ash' })).toBeOnTheScreen();
+  });
+
+  it('plays while TMDB has not answered', async () => {
+    const installation = await installPlaylist();
+    installation.services.tmdb.searchTitles.mockReturnValue(new Promise(() => {}));
+    await openDetails(installation, 'movie', 'Deep Hush');
+
+    await pressButton('Play');
+
+    await expectPlayback(installation, '203.mp4', 0);
+  });
+
+  it("displays the provider's synopsis when TMDB fails", async () => {
+    const installation = await installApiPlaylist();
+    installation.services.tmdb.searchTitles.mockRejectedValue(new Error('Network Error'));
+    await openDetails(installation, 'movie', 'Deep Hush');
+
+    expect(await screen.findByText(/^A stranger arrives/)).toBeOnTheScreen();
+    expect(screen.queryByText('Details from TMDB')).toBeNull();
+  });
+
+  it('has no sections without a TMDB key when the provider sends an empty info array', async () => {
+    const installation = await installApiPlaylist();
+    installation.services.tmdb = null;
+    provider.bodiesByAction.set('get_vod_info', '{"info":[]}');
+    await openDetails(installation, 'movie', 'Deep Hush');
+
+    await screen.findByText('2023 · Documentary');
+
+    expect(screen.getByRole('heading')).toHaveTextContent('Deep Hush');
+    expect(await findButton('Play')).toBeEnabled();
+  });
+
+  it.each([
+    ['Resume at 5:00', 300],
+    ['Start over', 0],
+  ])('%s starts playback at second %d', async (label, startPositionSec) => {
+    const installation = await installPlaylist();
+    await (await openWatchHistory(installation)).playMovie('Deep Hush', 300);
+    await openDetails(installation, 'movie', 'Deep Hush');
+
+    await pressButton(label);
+
+    await expectPlayback(installation, '203.mp4', startPositionSec);
+  });
+
+  it('does not send the title of an unlocked adult movie to TMDB', async () => {
+    const installation = await installPlaylist();
+    await enableParentalControls(installation.services);
+    await openDetails(installation, 'movie', 'Tax Returns Explained');
+
+    await enterPin();
+
+    await screen.findByText('2021 · Adult 18+');
+    expect(installation.services.tmdb.searchTitles).not.toHaveBeenCalled();
+  });
+});
+
+describe('Series Detail', () => {
+  it('opens on the season in progress, and resumes its episode', async () => {
+    const installation = await installPlaylist();
+    const history = await openWatchHistory(installation);
+    await history.playEpisode('Polar Static', { season: 2, number: 2, positionSec: 2460 });
+    await openDetails(installation, 'series', 'Polar Static');
+    await findButton('2. Last Departure · 19 min left');
+
+    await pressButton('Resume S2 E2');
+
+    await expectPlayback(installation, '30405.mp4', 2460);
+  });
+
+  it('marks an episode as watched', async () => {
+    await openDetails(await installPlaylist(), 'series', 'Polar Static');
+
+    await pressButton('Mark episode 1 as watched');
+
+    expect(await findButton('1. Low Season · Watched')).toBeOnTheScreen();
+    expect(screen.getByText('1 of 4 episodes watched')).toBeOnTheScreen();
+    expect(queryButton('Play S1 E2')).toBeOnTheScreen();
+  });
+
+  it('toggles the watched status of a season without leaving it', async () => {
+    await openDetails(await installPlaylist(), 'series', 'Polar Static');
+
+    await pressButton('Mark season watched');
+    await findButton('Play S2 E1');
+    expect(screen.getByText('4 of 4 episodes watched')).toBeOnTheScreen();
+
+    await pressButton('Mark season unwatched');
+    expect(await screen.findByText('0 of 4 episodes watched')).toBeOnTheScreen();
+  });
+
+  it('reports a watched status that could not be saved', async () => {
+    const installation = await installPlaylist();
+    await installation.storage.userDatabase.executeSql(
+      "CREATE TRIGGER full_disk BEFORE INSERT ON history BEGIN SELECT RAISE(FAIL, 'full'); END"
+    );
+    await openDetails(installation, 'series', 'Polar Static');
+
+    await pressButton('Mark season watched');
+
+    await waitFor(() =>
+      expect(toast.mock.calls).toMatchObject([[{ title: 'The change could not be saved' }]])
+    );
+  });
+
+  it('adds an episode to Favorites', async () => {
+    await openDetails(await installPlaylist(), 'series', 'Polar Static');
+
+    await pressButton('Add to Favorites · Episode 2');
+    await pressButton('Back');
+    await fireEvent.press(await screen.findByRole('radio', { name: 'Series' }));
+
+    expect(await findButton(/^Polar Static · S1 E2/)).toBeOnTheScreen();
+  });
+
+  it('lists the episodes on Retry after the provider failed to send them', async () => {
+    const installation = await installApiPlaylist();
+    provider.bodiesByPath.set('/player_api.php', '<html>Maintenance</html>');
+    await openDetails(installation, 'series', 'Polar Static');
+    await screen.findByText('Episodes could not be loaded');
+    provider.bodiesByPath.clear();
+
+    await pressButton('Retry');
+
+    expect(await findButton(/^1\. Low Season/)).toBeOnTheScreen();
+  });
+});
+
+describe('Continue Watching', () => {
+  it('resumes a movie', async () => {
+    const installation = await installPlaylist();
+    await (await openWatchHistory(installation)).playMovie('Deep Hush', 1080);
+    await renderApp({ services: installation.services, initialUrl: '/movies' });
+
+    await pressButton('Deep Hush · 2023 · 42 min left');
+
+    await expectPlayback(installation, '203.mp4', 1080);
+  });
+
+  it('plays the next episode of an API series after a refresh', async () => {
+    const installation = await installApiPlaylist();
+    await (await openWatchHistory(installation)).markSeasonWatched('Polar Static', 1);
+    await importPlaylist(installation.storage, installation.playlistId);
+    await renderApp({ services: installation.services, initialUrl: '/series' });
+
+    await pressButton('Polar Static · S2 E1 · Up next');
+
+    await expectPlayback(installation, '30404.mp4', 0);
+  });
+});
