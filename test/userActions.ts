@@ -21,3 +21,7 @@ export async function typeText(label, text) {
 export async function navigateTo(href) {
   await act(() => router.navigate(href));
 }
+
+export async function selectOption(name) {
+  await fireEvent.press(await screen.findByRole('radio', { name }));
+}
