@@ -1,0 +1,29 @@
+import { listEngines } from './engineChoice';
+
+it.each([
+  ['native', ['native', 'alt']],
+  ['alt', ['alt', 'native']],
+])('starts HLS on preferredEngine=%s', (preferredEngine, expectedEngines) => {
+  expect(listEngines('http://tv.example/1.m3u8', preferredEngine, 'ios')).toEqual(expectedEngines);
+});
+
+it.each([
+  ['ios', '/movie/1.MKV', 'alt'],
+  ['ios', '/movie/1.avi?token=a.mp4', 'alt'],
+  ['ios', '/live/user/secret/1.ts', 'alt'],
+  ['ios', '/user/secret/101', 'alt'],
+  ['ios', '/movie/1.mp4?name=a.mkv', 'native'],
+  ['ios', '/news.isml/index.m3u8', 'native'],
+  ['android', '/movie/1.mkv', 'native'],
+  ['android', '/live/user/secret/1.ts', 'native'],
+])('on %s, starts %s on %s', (platform, path, expectedEngine) => {
+  expect(listEngines(`http://tv.example${path}`, 'native', platform)[0]).toBe(expectedEngine);
+});
+
+it.each([
+  'rtsp://tv.example/1',
+  'rtmp://tv.example/live/a',
+  'http://tv.example/news.isml/Manifest',
+])('gives %s only to the alternate engine', (uri) => {
+  expect(listEngines(uri, 'native', 'android')).toEqual(['alt']);
+});

@@ -1,0 +1,158 @@
+import {
+  createChannel,
+  createEpisode,
+  createMovie,
+  loadItem,
+  startItem,
+} from '../../test/playbackDriver';
+
+it('keeps the position, rate and pause state across an engine switch', () => {
+  const driver = startItem(createMovie());
+  driver.emitProgress(720);
+  driver.dispatch({ type: 'set-rate', rate: 1.5 });
+  driver.dispatch({ type: 'set-paused', isPaused: true });
+
+  driver.dispatch({ type: 'switch-engine', engine: 'alt' });
+  driver.advanceTime(300);
+
+  expect(driver.state).toMatchObject({
+    engine: 'alt',
+    startPositionSec: 720,
+    rate: 1.5,
+    isPaused: true,
+  });
+});
+
+it.each([
+  ['an episode', createEpisode(), 2],
+  ['a channel', createChannel(), 1],
+])('after rate=2, loads %s with the expected rate', (_, item, expectedRate) => {
+  const driver = startItem(createEpisode());
+  driver.dispatch({ type: 'set-rate', rate: 2 });
+
+  driver.dispatch({ type: 'load', item });
+
+  expect(driver.state.rate).toBe(expectedRate);
+});
+
+describe('seeking', () => {
+  it.each([
+    [100, 1, 115],
+    [100, -1, 85],
+    [5, -1, 0],
+    [3595, 1, 3599],
+  ])('skips from %i s in direction %i to %i s', (startPositionSec, direction, positionSec) => {
+    const driver = startItem(createMovie({ startPositionSec }));
+
+    driver.dispatch({ type: 'skip', direction });
+
+    expect(driver.state.seekRequest).toMatchObject({ positionSec });
+  });
+
+  it('adds up two skips although the engine reports the old position between them', () => {
+    const driver = startItem(createMovie({ startPositionSec: 100 }));
+
+    driver.dispatch({ type: 'skip', direction: 1 });
+    driver.emitProgress(100.5);
+    driver.dispatch({ type: 'skip', direction: 1 });
+
+    expect(driver.state.positionSec).toBe(130);
+  });
+
+  it('applies a skip that was made while loading once the stream starts', () => {
+    const driver = loadItem(createMovie());
+
+    driver.dispatch({ type: 'skip', direction: 1 });
+    driver.startStream();
+
+    expect(driver.state.seekRequest).toMatchObject({ positionSec: 15 });
+  });
+
+  it('reopens a file that has ended', () => {
+    const driver = startItem(createMovie({ startPositionSec: 3599 }));
+    driver.emitEvent('ended');
+
+    driver.dispatch({ type: 'seek', positionSec: 60 });
+    driver.advanceTime(300);
+
+    expect(driver.connections[1]).toMatchObject({ startPositionSec: 60 });
+  });
+});
+
+describe('the sleep timer', () => {
+  it.each([
+    [899, 'started'],
+    [900, 'stopped'],
+  ])('of 15 minutes gives, after %i s of progress events, status=%s', (elapsedSec, status) => {
+    const driver = startItem(createMovie());
+
+    driver.dispatch({ type: 'set-sleep-timer', durationMinutes: 15 });
+    driver.playSeconds(elapsedSec);
+
+    expect(driver.state.status).toBe(status);
+  });
+
+  it('keeps running across a channel change', () => {
+    const driver = startItem(createChannel());
+    driver.dispatch({ type: 'set-sleep-timer', durationMinutes: 15 });
+
+    driver.playSeconds(60);
+    driver.dispatch({ type: 'load', item: createChannel() });
+
+    expect(driver.state.sleepTimer.endsAtMs).toBe(900_000);
+  });
+});
+
+describe('in the background', () => {
+  function startInBackground(engine) {
+    const driver = loadItem(createMovie());
+    driver.dispatch({ type: 'switch-engine', engine });
+    driver.advanceTime(300);
+    driver.startStream();
+    driver.dispatch({ type: 'app-state-changed', isInBackground: true });
+    return driver;
+  }
+
+  it.each([
+    ['native', false],
+    ['alt', true],
+  ])('engine=%s has isPaused=%s', (engine, isPaused) => {
+    expect(startInBackground(engine).state.isPaused).toBe(isPaused);
+  });
+
+  it('follows a pause from the lock screen', () => {
+    const driver = startInBackground('native');
+
+    driver.emitEvent('paused-changed', { isPaused: true });
+
+    expect(driver.state.isPaused).toBe(true);
+  });
+
+  it('pauses when the picture-in-picture window is dismissed', () => {
+    const driver = startInBackground('native');
+
+    driver.emitEvent('picture-in-picture-changed', { isActive: false });
+    driver.playSeconds(1);
+
+    expect(driver.state.isPaused).toBe(true);
+  });
+
+  it('keeps playing when the picture-in-picture window returns to the full screen', () => {
+    const driver = startInBackground('native');
+
+    driver.emitEvent('picture-in-picture-changed', { isActive: false });
+    driver.dispatch({ type: 'app-state-changed', isInBackground: false });
+    driver.playSeconds(1);
+
+    expect(driver.state.isPaused).toBe(false);
+  });
+
+  it('does not count a suspension of the process as a stall', () => {
+    const driver = startInBackground('native');
+
+    driver.nowMs += 600_000;
+    driver.dispatch({ type: 'app-state-changed', isInBackground: false });
+
+    expect(driver.state.status).toBe('started');
+  });
+});
