@@ -76,11 +76,11 @@ export function PlayerControls({
       onStartShouldSetResponderCapture={observeTouch}>
       {isVisible && (
         <>
-          <Fade style={[StyleSheet.absoluteFill, layerStyles.inert]}>
+          <Fade style={StyleSheet.absoluteFill}>
             <LinearGradient
               colors={SCRIM_COLORS}
               locations={SCRIM_LOCATIONS}
-              style={StyleSheet.absoluteFill}
+              style={[StyleSheet.absoluteFill, layerStyles.inert]}
             />
           </Fade>
           <Fade>
