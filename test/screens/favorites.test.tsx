@@ -1,0 +1,123 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { toast } from 'burnt';
+
+import * as channelLogoModule from '~/components/common/ChannelLogo';
+import { updateCategoryPreferences } from '~/db/user/categoryPreferences';
+import { addFavorite } from '~/db/user/favorites';
+
+import { formatPlaylist } from '../formatPlaylist';
+import { installPlaylist, renderApp, renderAppWithPlaylist } from '../renderApp';
+import { getDemoPlaylistUrl, serveBody } from '../testProvider';
+import { addM3uPlaylist } from '../testStorage';
+import { findButton, navigateTo, pressButton, queryButton } from '../userActions';
+
+const KUZEY_NEWS = { itemType: 'live', itemId: 'live:101' };
+const DEEP_HUSH = { itemType: 'movie', itemId: 'movie:203' };
+
+async function selectOption(name) {
+  await fireEvent.press(await screen.findByRole('radio', { name }));
+}
+
+async function openFavorites(subTabName) {
+  await navigateTo('/favorites');
+  await selectOption(subTabName);
+}
+
+async function switchPlaylist(name) {
+  await navigateTo('/playlists');
+  await selectOption(name);
+  await pressButton('Back');
+}
+
+function waitForToast(title) {
+  return waitFor(() => expect(toast).toHaveBeenCalledWith(expect.objectContaining({ title })));
+}
+
+it('acceptance check 4: a favorite of playlist A is absent in B, and returns with A', async () => {
+  const { services, storage } = await installPlaylist();
+  await addM3uPlaylist(storage, getDemoPlaylistUrl(), 'Travel');
+  await renderApp({ services, initialUrl: '/movies' });
+  await pressButton(/^Deep Hush/);
+  await pressButton('Add to Favorites');
+  await pressButton('Back');
+
+  await switchPlaylist(/^Travel/);
+  await openFavorites('Movies');
+  expect(await screen.findByText('No favorites yet')).toBeOnTheScreen();
+
+  await switchPlaylist(/^Home/);
+  await openFavorites('Movies');
+  expect(await findButton(/^Deep Hush/)).toBeOnTheScreen();
+});
+
+it('acceptance check 5: tapping the heart of the only favorite removes its card', async () => {
+  const { services, storage, playlistId } = await installPlaylist();
+  await addFavorite(storage.userDatabase, playlistId, DEEP_HUSH);
+  await renderApp({ services, initialUrl: '/favorites' });
+  await selectOption('Movies');
+
+  await pressButton('Remove Deep Hush from Favorites');
+
+  expect(await screen.findByText('No favorites yet')).toBeOnTheScreen();
+  expect(queryButton(/Deep Hush/)).toBeNull();
+});
+
+it('adds a long-pressed channel to a Favorites tab that was already open', async () => {
+  await renderAppWithPlaylist({ initialUrl: '/favorites' });
+  await pressButton('Browse channels');
+
+  await fireEvent(await findButton(/^Kuzey News/), 'longPress');
+  await navigateTo('/favorites');
+
+  expect(await findButton('Remove Kuzey News from Favorites')).toBeOnTheScreen();
+});
+
+it('re-renders only the row whose favorite is toggled', async () => {
+  const renderLogo = jest.spyOn(channelLogoModule, 'ChannelLogo');
+  await renderAppWithPlaylist({
+    playlistUrl: serveBody(formatPlaylist([{ name: 'Kuzey' }, { name: 'Volta' }, { name: 'Yaban' }])),
+  });
+  await fireEvent(await findButton('Kuzey'), 'longPress');
+  await findButton('Kuzey · Favorite');
+  renderLogo.mockClear();
+
+  await fireEvent(await findButton('Volta'), 'longPress');
+  await findButton('Volta · Favorite');
+
+  expect(renderLogo.mock.calls.map(([{ name }]) => name)).toEqual(['Volta']);
+});
+
+it('reports a failed save, and restores the heart', async () => {
+  const { storage } = await renderAppWithPlaylist();
+  const row = await findButton(/^Kuzey News/);
+  await storage.userDatabase.executeSql(
+    "CREATE TRIGGER fail_insert BEFORE INSERT ON favorites BEGIN SELECT RAISE(FAIL, 'disk full'); END"
+  );
+
+  await fireEvent(row, 'longPress');
+
+  await waitForToast('Could not update Favorites');
+  await waitFor(() => expect(queryButton(/^Kuzey News · Favorite/)).not.toBeOnTheScreen());
+});
+
+it('plays a favorite episode from the Series sub-tab', async () => {
+  const { services } = await renderAppWithPlaylist({ initialUrl: '/series' });
+  await pressButton(/^Harbor Crossing/);
+  await fireEvent(await findButton(/^2\. Slack Water/), 'longPress');
+  await pressButton('Back');
+  await openFavorites('Series');
+
+  await pressButton('Harbor Crossing · S1 E2 · Slack Water');
+
+  await waitFor(() => expect(services.player.props?.source.uri).toContain('/30101.'));
+});
+
+it('lists a favorite whose category is hidden', async () => {
+  const { services, storage, playlistId } = await installPlaylist();
+  await addFavorite(storage.userDatabase, playlistId, KUZEY_NEWS);
+  await updateCategoryPreferences(storage.userDatabase, playlistId, ['live;News'], { hidden: true });
+
+  await renderApp({ services, initialUrl: '/favorites' });
+
+  expect(await findButton(/^Kuzey News/)).toBeOnTheScreen();
+});
