@@ -75,7 +75,9 @@ it('adds a long-pressed channel to a Favorites tab that was already open', async
 it('re-renders only the row whose favorite is toggled', async () => {
   const renderLogo = jest.spyOn(channelLogoModule, 'ChannelLogo');
   await renderAppWithPlaylist({
-    playlistUrl: serveBody(formatPlaylist([{ name: 'Kuzey' }, { name: 'Volta' }, { name: 'Yaban' }])),
+    playlistUrl: serveBody(
+      formatPlaylist([{ name: 'Kuzey' }, { name: 'Volta' }, { name: 'Yaban' }])
+    ),
   });
   await fireEvent(await findButton('Kuzey'), 'longPress');
   await findButton('Kuzey · Favorite');
@@ -103,7 +105,7 @@ it('reports a failed save, and restores the heart', async () => {
 it('plays a favorite episode from the Series sub-tab', async () => {
   const { services } = await renderAppWithPlaylist({ initialUrl: '/series' });
   await pressButton(/^Harbor Crossing/);
-  await fireEvent(await findButton(/^2\. Slack Water/), 'longPress');
+  await pressButton('Add to Favorites · Episode 2');
   await pressButton('Back');
   await openFavorites('Series');
 
@@ -115,7 +117,9 @@ it('plays a favorite episode from the Series sub-tab', async () => {
 it('lists a favorite whose category is hidden', async () => {
   const { services, storage, playlistId } = await installPlaylist();
   await addFavorite(storage.userDatabase, playlistId, KUZEY_NEWS);
-  await updateCategoryPreferences(storage.userDatabase, playlistId, ['live;News'], { hidden: true });
+  await updateCategoryPreferences(storage.userDatabase, playlistId, ['live;News'], {
+    hidden: true,
+  });
 
   await renderApp({ services, initialUrl: '/favorites' });
 

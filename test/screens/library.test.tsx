@@ -73,7 +73,9 @@ describe('search', () => {
 
   it('omits a hidden category', async () => {
     const { services, storage, playlistId } = await installPlaylist();
-    await updateCategoryPreferences(storage.userDatabase, playlistId, ['live;News'], { hidden: true });
+    await updateCategoryPreferences(storage.userDatabase, playlistId, ['live;News'], {
+      hidden: true,
+    });
 
     await renderApp({ services, initialUrl: '/search?query=kuzey' });
 

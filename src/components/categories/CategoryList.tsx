@@ -42,8 +42,6 @@ export function CategoryList({ categories, header, renderRow }: Props) {
         </AppText>
       }
       {...LIST_SCROLL_PROPS}
-      // Android's sheet takes every vertical drag from a list that does not report nested scrolls.
-      nestedScrollEnabled
       style={{ flex: 1 }}
       contentContainerStyle={{ paddingLeft: 16, paddingRight: 16, paddingBottom }}
     />

@@ -54,7 +54,7 @@ export function CategoryPickerSheet({ kind }: { kind: ContentKind }) {
           label={t(`categories.all-${kind}`)}
           itemCount={totalItemCount}
           isSelected={categoryId === null}
-          onPress={() => chooseCategory(null)}
+          onPress={() => void chooseCategory(null)}
         />
       </View>
       <AppText role="heading" variant="label" color="textMuted" className="px-4">
@@ -108,7 +108,7 @@ export function CategoryPickerSheet({ kind }: { kind: ContentKind }) {
             <CategoryRow
               {...category}
               isSelected={category.id === categoryId}
-              onPress={() => chooseCategory(category)}
+              onPress={() => void chooseCategory(category)}
             />
           )}
         />

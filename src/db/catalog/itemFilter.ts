@@ -17,6 +17,16 @@ export type ItemFilter<Kind extends ContentKind = ContentKind> = {
   sortOrder?: Kind extends 'live' ? never : SortOrder;
 };
 
+// Up to this count, reading past the excluded items is cheaper than a lookup in every category.
+const MAX_SKIPPED_CATEGORY_COUNT = 8;
+
+export function excludesFewCategories(
+  { excludedCategoryIds }: CatalogScope,
+  { categoryId }: Pick<ItemFilter, 'categoryId'>
+): boolean {
+  return categoryId === null && excludedCategoryIds.length <= MAX_SKIPPED_CATEGORY_COUNT;
+}
+
 /** Returns the condition on `categories` that selects those whose items `filter` lists. */
 export function matchCategories(
   { excludedCategoryIds }: CatalogScope,

@@ -4,7 +4,7 @@ import type { ContentKind } from '~/iptv/types';
 import type { SortOrder } from '~/store/store-browsing';
 
 import { createPage, PAGE_SIZE, type Page } from '../paging';
-import { matchCategories, type ItemFilter } from './itemFilter';
+import { excludesFewCategories, matchCategories, type ItemFilter } from './itemFilter';
 import { selectItems, type CatalogScope, type ItemByKind } from './items';
 import { categories, IS_SORTABLE, items } from './schema';
 import { listItemsAt, listMatchPositions, MATCH_BATCH_SIZE } from './search';
@@ -24,9 +24,6 @@ const SORT_ORDERS: Record<SortOrder, { sortKey: SQL; index: SQL }> = {
   title: { sortKey: sql`items.search_text, items.position`, index: sql`items_by_title` },
   year: { sortKey: sql`items.year_sort_key`, index: sql`items_by_year` },
 };
-
-// Up to this count, reading past the excluded items is cheaper than a lookup in every category.
-const MAX_SKIPPED_CATEGORY_COUNT = 8;
 
 /** Returns the page after `cursor`. */
 export function listItemPage<Kind extends ContentKind>(
@@ -55,10 +52,7 @@ async function listSortedPage<Kind extends ContentKind>(
   cursor: ItemCursor | null
 ): Promise<ItemPage<Kind>> {
   const sortOrder: SortOrder = filter.sortOrder ?? 'provider';
-  const usesKindIndex =
-    sortOrder === 'provider' &&
-    filter.categoryId === null &&
-    scope.excludedCategoryIds.length <= MAX_SKIPPED_CATEGORY_COUNT;
+  const usesKindIndex = sortOrder === 'provider' && excludesFewCategories(scope, filter);
   const pageItems = await selectItems(scope, filter.kind, {
     where: usesKindIndex
       ? and(eq(items.kind, filter.kind), gt(items.position, cursor?.position ?? 0))

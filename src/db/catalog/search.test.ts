@@ -150,16 +150,14 @@ describe('filters', () => {
     expect(await searchChannels(scope, 'harbor', 'live;Kids')).toEqual(['Harbor Kids']);
   });
 
-  it.each([
-    [['live;News'], ['Harbor Kids', 'Harbor Music']],
-    [['live;News', 'live;Kids'], ['Harbor Music']],
-    [['live;News', 'live;Kids', 'live;Music'], []],
-  ])('omits the excluded categories %j', async (excludedCategoryIds, expectedNames) => {
-    const { scope } = await importEntries(entries);
+  it.each([1, 9, 15, 20])('omits %i excluded categories of 20', async (excludedCount) => {
+    const names = range(20).map((index) => `Harbor ${index}`);
+    const { scope } = await importEntries(names.map((name) => ({ name, group: name })));
+    const excludedCategoryIds = names.slice(0, excludedCount).map((name) => `live;${name}`);
 
-    expect(await searchChannels({ ...scope, excludedCategoryIds }, 'harbor')).toEqual(
-      expectedNames
-    );
+    const foundNames = await searchChannels({ ...scope, excludedCategoryIds }, 'harbor');
+
+    expect(foundNames).toEqual(names.slice(excludedCount));
   });
 
   it('does not count the matches of an excluded category', async () => {

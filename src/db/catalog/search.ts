@@ -1,5 +1,4 @@
 import { inArray, sql } from 'drizzle-orm';
-import clamp from 'lodash/clamp';
 import sortBy from 'lodash/sortBy';
 import uniq from 'lodash/uniq';
 
@@ -7,7 +6,7 @@ import { FILTER_TOKEN_PREFIX, getSearchWords } from '~/iptv/searchText';
 import type { ContentKind } from '~/iptv/types';
 
 import { selectValues } from '../database';
-import { matchCategories, type ItemFilter } from './itemFilter';
+import { excludesFewCategories, matchCategories, type ItemFilter } from './itemFilter';
 import { selectItems, type CatalogScope, type ItemByKind } from './items';
 import { categories, items } from './schema';
 
@@ -40,14 +39,19 @@ export async function listMatchPositions(
   if (filterTokens.length === 0) return [];
 
   const query = words.join(' ');
-  const order =
+  const rank =
     afterPosition === 0
-      ? sql`search_text <> ${query}, instr(search_text, ${query}) <> 1, position`
-      : sql`position`;
-  // iOS binds every number as REAL, and FTS5 ignores a rowid constraint that is not an INTEGER.
-  const [positionsJson] = await scope.database.get<[string]>(sql`
-    SELECT json_group_array(position ORDER BY ${order}) FROM (
-      SELECT items.position, items.search_text
+      ? sql`CASE WHEN search_text = ${query} THEN 1 WHEN instr(search_text, ${query}) = 1 THEN 2 ELSE 3 END`
+      : sql`3`;
+  // One array per rank takes half the time of a sort. The CAST is for iOS, which binds every number
+  // as REAL: FTS5 ignores a rowid constraint that is not an INTEGER.
+  const positionArrays = await scope.database.get<string[]>(sql`
+    SELECT
+      json_group_array(position) FILTER (WHERE match_rank = 1),
+      json_group_array(position) FILTER (WHERE match_rank = 2),
+      json_group_array(position) FILTER (WHERE match_rank = 3)
+    FROM (
+      SELECT items.position, ${rank} AS match_rank
       FROM item_search
       CROSS JOIN items ON items.position = item_search.rowid
       WHERE item_search MATCH ${createMatchExpression(words, filterTokens)}
@@ -58,7 +62,7 @@ export async function listMatchPositions(
       ORDER BY item_search.rowid
       LIMIT ${MATCH_BATCH_SIZE}
     )`);
-  return JSON.parse(positionsJson);
+  return positionArrays.flatMap((json): number[] => JSON.parse(json));
 }
 
 /** Returns the items in the order of `positions`. */
@@ -91,14 +95,17 @@ export async function readSearchPreview<Kind extends ContentKind>(
  * costs an index lookup, so the kind's token replaces them when fewer categories are excluded.
  */
 async function listFilterTokens(scope: CatalogScope, filter: SearchFilter): Promise<string[]> {
-  const maxTokenCount = clamp(scope.excludedCategoryIds.length, 1, MAX_CATEGORY_TOKEN_COUNT);
+  const kindTokens = [FILTER_TOKEN_PREFIX + filter.kind];
+  if (excludesFewCategories(scope, filter)) return kindTokens;
+
+  const maxTokenCount = Math.min(scope.excludedCategoryIds.length + 1, MAX_CATEGORY_TOKEN_COUNT);
   const rows = await scope.database
     .select({ position: categories.position })
     .from(categories)
     .where(matchCategories(scope, filter))
     .limit(maxTokenCount + 1);
   return rows.length > maxTokenCount
-    ? [FILTER_TOKEN_PREFIX + filter.kind]
+    ? kindTokens
     : rows.map(({ position }) => FILTER_TOKEN_PREFIX + position);
 }
 
