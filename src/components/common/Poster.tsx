@@ -10,9 +10,9 @@ type Props = { title: string; posterUrl: string | null };
 export function Poster({ title, posterUrl }: Props) {
   return (
     <Artwork url={posterUrl} className="aspect-[2/3] w-full rounded-poster">
-      <View className="size-full justify-between p-3">
+      <View className="size-full justify-between p-2.5">
         <Icon name="film-outline" color="textMuted" />
-        <AppText variant="tile" numberOfLines={4} allowFontScaling={false}>
+        <AppText variant="tile" numberOfLines={4} adjustsFontSizeToFit allowFontScaling={false}>
           {title}
         </AppText>
       </View>

@@ -11,6 +11,7 @@ export function ScreenHeader({ title, children }: { title: string; children?: Re
         role="heading"
         variant="largeTitle"
         numberOfLines={1}
+        adjustsFontSizeToFit
         maxFontSizeMultiplier={1.3}
         className="flex-1">
         {title}
