@@ -20,6 +20,7 @@ CREATE TABLE `favorites` (
 );
 --> statement-breakpoint
 CREATE UNIQUE INDEX `favorites_by_item` ON `favorites` (`playlist_id`,`item_type`,`item_id`);--> statement-breakpoint
+CREATE INDEX `favorites_by_type` ON `favorites` (`playlist_id`,`item_type`);--> statement-breakpoint
 CREATE TABLE `history` (
 	`playlist_id` text NOT NULL,
 	`item_type` text NOT NULL,

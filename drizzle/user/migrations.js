@@ -10,4 +10,4 @@ import m0000 from './0000_initial.sql';
     }
   }
   
-// SQL digest: 961cd00c079b9bf4
+// SQL digest: 6e991c95162fdc99

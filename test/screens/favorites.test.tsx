@@ -9,14 +9,10 @@ import { formatPlaylist } from '../formatPlaylist';
 import { installPlaylist, renderApp, renderAppWithPlaylist } from '../renderApp';
 import { getDemoPlaylistUrl, serveBody } from '../testProvider';
 import { addM3uPlaylist } from '../testStorage';
-import { findButton, navigateTo, pressButton, queryButton } from '../userActions';
+import { findButton, navigateTo, pressButton, queryButton, selectOption } from '../userActions';
 
 const KUZEY_NEWS = { itemType: 'live', itemId: 'live:101' };
 const DEEP_HUSH = { itemType: 'movie', itemId: 'movie:203' };
-
-async function selectOption(name) {
-  await fireEvent.press(await screen.findByRole('radio', { name }));
-}
 
 async function openFavorites(subTabName) {
   await navigateTo('/favorites');

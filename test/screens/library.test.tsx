@@ -8,11 +8,7 @@ import { formatPlaylist } from '../formatPlaylist';
 import { enableParentalControls, enterPin } from '../parentalActions';
 import { installPlaylist, renderApp, renderAppWithPlaylist } from '../renderApp';
 import { serveBody } from '../testProvider';
-import { findButton, pressButton, queryButton, typeText } from '../userActions';
-
-async function selectOption(name) {
-  await fireEvent.press(await screen.findByRole('radio', { name }));
-}
+import { findButton, pressButton, queryButton, selectOption, typeText } from '../userActions';
 
 function listButtonLabels(name) {
   return screen.queryAllByRole('button', { name }).map(({ props }) => props.accessibilityLabel);

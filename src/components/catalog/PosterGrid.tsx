@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import type { PagedItems } from '~/data/useCatalogQuery';
 
 import { ListStatus } from './ListStatus';
-import { useColumnCount } from './useColumnCount';
+import { useColumnCount } from './useTextScaleLayout';
 import { PagedList } from '../common/PagedList';
 import { GridSkeleton } from '../common/Skeleton';
 

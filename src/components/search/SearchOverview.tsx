@@ -8,7 +8,7 @@ import { NoResults } from './NoResults';
 import { ResultSection } from './ResultSection';
 import { SeriesResultRow } from './SeriesResultRow';
 import { CatalogPoster } from '../catalog/CatalogPoster';
-import { useColumnCount } from '../catalog/useColumnCount';
+import { useColumnCount } from '../catalog/useTextScaleLayout';
 import { LIST_SCROLL_PROPS } from '../common/PagedList';
 import { RowSkeleton } from '../common/Skeleton';
 import { useScrollBottomPadding } from '../common/useScrollBottomPadding';

@@ -1,4 +1,4 @@
-import { integer, sqliteTable, text, uniqueIndex } from 'drizzle-orm/sqlite-core';
+import { index, integer, sqliteTable, text, uniqueIndex } from 'drizzle-orm/sqlite-core';
 
 import type { ItemType } from '~/iptv/types';
 
@@ -20,5 +20,9 @@ export const favorites = sqliteTable(
     addedAt: text().notNull(),
     episode: text({ mode: 'json' }).$type<FavoriteEpisode>(),
   },
-  (table) => [uniqueIndex('favorites_by_item').on(table.playlistId, table.itemType, table.itemId)]
+  (table) => [
+    uniqueIndex('favorites_by_item').on(table.playlistId, table.itemType, table.itemId),
+    // An index ends with the rowid, so this one provides the order of a page.
+    index('favorites_by_type').on(table.playlistId, table.itemType),
+  ]
 );
