@@ -1,13 +1,17 @@
-import { Pressable } from 'react-native';
+import { Pressable, useWindowDimensions } from 'react-native';
 
 import { MAX_FONT_SCALE } from './guideLayout';
 import { AppText } from '../common/AppText';
 import { Icon, type IconName } from '../common/Icon';
+import { IconButton } from '../common/IconButton';
 
 const VARIANTS = {
   surface: { className: 'bg-surface', color: 'text' },
   soft: { className: 'bg-primarySoft', color: 'primary' },
 } as const;
+
+/** On a narrower screen, an icon and a label together would truncate the title beside them. */
+const MIN_LABELLED_SCREEN_WIDTH = 350;
 
 type Props = {
   label: string;
@@ -18,6 +22,10 @@ type Props = {
 
 /** A labelled pill with the height of an icon button. */
 export function CompactButton({ label, onPress, icon, variant = 'surface' }: Props) {
+  const { width, fontScale } = useWindowDimensions();
+  if (icon && width / fontScale < MIN_LABELLED_SCREEN_WIDTH)
+    return <IconButton icon={icon} label={label} background={variant} onPress={onPress} />;
+
   const { className, color } = VARIANTS[variant];
   return (
     <Pressable
