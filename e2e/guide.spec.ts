@@ -1,0 +1,31 @@
+import { expect } from '@playwright/test';
+
+import { addM3uPlaylist } from './addPlaylist';
+import { clickButton, expectVideoToAdvance, test } from './fixtures';
+
+test.beforeEach(async ({ page }) => {
+  await addM3uPlaylist(page);
+  await clickButton(page, 'Guide');
+});
+
+test('a current programme plays its channel', async ({ page }) => {
+  await clickButton(page, /· Kuzey News · .* · On now$/);
+
+  await expect(page.getByText(/· Next: /)).toBeAttached();
+  await expectVideoToAdvance(page);
+});
+
+test('a past programme plays from the archive', async ({ page }) => {
+  await clickButton(page, 'Choose a day');
+  await clickButton(page, 'Yesterday');
+  await page
+    .getByRole('button', { name: /· Kuzey News · .* · Available to replay$/ })
+    .first()
+    .click();
+
+  await clickButton(page, 'Play programme');
+
+  await expect(page.getByRole('slider', { name: 'Position' })).toBeAttached();
+  await expect(page.locator('video')).toHaveAttribute('src', /\/timeshift\//);
+  await expectVideoToAdvance(page);
+});

@@ -1,0 +1,315 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import range from 'lodash/range';
+import { AppState } from 'react-native';
+
+import { getProgrammeHref } from '~/components/navigation/hrefs';
+import { getEpgLocation, openStorage } from '~/db/storage';
+import { findPlaylist, updatePlaylist } from '~/db/user/playlists';
+import { importEpg } from '~/importer/epg/importEpg';
+
+import { DEMO_ACCOUNT } from '../../dev/provider/accounts';
+import { createTestServices } from '../createTestServices';
+import { formatGuide, formatProgramme } from '../formatGuide';
+import { formatPlaylist } from '../formatPlaylist';
+import { enableParentalControls } from '../parentalActions';
+import { installPlaylist, renderApp, renderAppWithPlaylist } from '../renderApp';
+import { provider, serveBody } from '../testProvider';
+import { addApiPlaylist } from '../testStorage';
+import { findButton, navigateTo, pressButton, queryButton } from '../userActions';
+
+const TIMER_NAMES = [
+  'setTimeout',
+  'clearTimeout',
+  'setInterval',
+  'clearInterval',
+  'setImmediate',
+  'clearImmediate',
+  'requestAnimationFrame',
+  'cancelAnimationFrame',
+  'nextTick',
+  'queueMicrotask',
+  'performance',
+  'hrtime',
+];
+
+const ENTRIES = [
+  {
+    name: 'Kuzey News',
+    group: 'News',
+    attributes:
+      'tvg-id="kuzey.tr" catchup="append" catchup-source="?from={H}{M}&minutes={duration:60}"',
+  },
+  { name: 'Volta Sport', group: 'Sports', attributes: 'tvg-id="volta.tr"' },
+  { name: 'Midnight Chess', group: 'Adult 18+', attributes: 'tvg-id="chess.tr"' },
+];
+const SCHEDULE = [
+  ['kuzey.tr', 'Tide Tables', '10T20:15', '10T21:00'],
+  ['kuzey.tr', 'Evening Bulletin', '10T21:00', '10T21:25:30'],
+  ['kuzey.tr', 'Market Watch', '10T21:25:30', '10T23:00'],
+  ['kuzey.tr', 'Monday Debate', '11T20:00', '11T22:00'],
+  ['volta.tr', 'Warm-up', '10T20:00', '10T21:00'],
+  ['volta.tr', 'Cup Final', '10T21:00', '10T23:00'],
+  ['chess.tr', 'Endgame', '10T21:00', '10T23:00'],
+];
+
+const parseTimeMs = (dayAndTime) => Date.parse(`2030-03-${dayAndTime}+03:00`);
+const countRequests = (text) => provider.requests.filter(({ url }) => url.includes(text)).length;
+
+function servePlaylistWithGuide(entries = ENTRIES) {
+  const programmes = SCHEDULE.map(([channelId, title, start, end]) =>
+    formatProgramme({
+      channelId,
+      title,
+      startSec: parseTimeMs(start) / 1000,
+      endSec: parseTimeMs(end) / 1000,
+      description: `All about ${title}.`,
+    })
+  );
+  const guideUrl = serveBody(formatGuide(programmes), '/guide.xml');
+  return serveBody(formatPlaylist(entries).replace('#EXTM3U', `#EXTM3U url-tvg="${guideUrl}"`));
+}
+
+function renderWithGuide(initialUrl, entries) {
+  return renderAppWithPlaylist({ playlistUrl: servePlaylistWithGuide(entries), initialUrl });
+}
+
+async function installImportedGuide(entries) {
+  const installation = await installPlaylist(servePlaylistWithGuide(entries));
+  await importEpg(installation.storage, installation.playlistId, { language: 'en' });
+  return installation;
+}
+
+async function renderWithApiPlaylist(initialUrl) {
+  const services = createTestServices();
+  await addApiPlaylist(await openStorage(services), provider.url, DEMO_ACCOUNT);
+  return renderApp({ services, initialUrl });
+}
+
+async function returnToForeground(dayAndTime) {
+  jest.setSystemTime(parseTimeMs(dayAndTime));
+  const listeners = AppState.addEventListener.mock.calls.map(([, listener]) => listener);
+  await act(() => listeners.forEach((listener) => listener('active')));
+}
+
+function expectStreamUri({ player }, expectedUri) {
+  return waitFor(() => expect(player.props?.source.uri).toBe(expectedUri));
+}
+
+const createCopies = (count) =>
+  range(count).map((index) => ({ ...ENTRIES[0], name: `Copy ${index}` }));
+
+// Only the date is faked: SQLite and HTTP need real timers.
+beforeEach(() => {
+  jest.useFakeTimers({ now: parseTimeMs('10T21:18'), advanceTimers: true, doNotFake: TIMER_NAMES });
+});
+afterEach(() => jest.useRealTimers());
+
+describe('Live', () => {
+  it('displays the current programme after a background import', async () => {
+    await renderWithGuide('/');
+
+    expect(await findButton(/^Kuzey News.*Evening Bulletin/)).toBeOnTheScreen();
+  });
+
+  it('changes the title when the programme ends', async () => {
+    await renderWithGuide('/');
+    await screen.findByText('Evening Bulletin');
+
+    await returnToForeground('10T21:25:29.500');
+
+    expect(await screen.findByText('Market Watch')).toBeOnTheScreen();
+  });
+
+  it('reads the programmes of a page with one query', async () => {
+    const { services } = await installImportedGuide(createCopies(60));
+    const { openConnection } = services.sql;
+    const executeSpies = [];
+    services.sql.openConnection = async (location) => {
+      const connection = await openConnection(location);
+      executeSpies.push(jest.spyOn(connection, 'executeSql'));
+      return connection;
+    };
+
+    await renderApp({ services });
+    await screen.findAllByText('Evening Bulletin');
+
+    const statements = executeSpies.flatMap(({ mock }) => mock.calls.map(([sql]) => sql));
+    expect(statements.filter((sql) => sql.includes('channel_keys'))).toHaveLength(1);
+  });
+
+  it('has no Guide button without a guide', async () => {
+    await renderAppWithPlaylist({ playlistUrl: serveBody(formatPlaylist(ENTRIES)) });
+
+    await findButton(/^Kuzey News/);
+
+    expect(queryButton('Guide')).toBeNull();
+  });
+
+  it('falls back to one cached short-EPG request per channel without XMLTV', async () => {
+    serveBody('', '/xmltv.php');
+    await renderWithApiPlaylist('/');
+
+    await pressButton('Guide');
+
+    await findButton(/· Kuzey News · .* · On now$/);
+    expect(countRequests('get_short_epg&stream_id=101')).toBe(1);
+  });
+});
+
+describe('Player', () => {
+  it('displays now and next', async () => {
+    await renderWithGuide('/');
+
+    await pressButton(/^Kuzey News.*Evening Bulletin/);
+
+    expect(await screen.findByText('21:00 – 21:25 · Next: Market Watch')).toBeOnTheScreen();
+  });
+
+  it('starts the current programme over', async () => {
+    const { services } = await renderWithGuide('/');
+    await pressButton(/^Kuzey News.*Evening Bulletin/);
+
+    await pressButton('Start over');
+
+    await expectStreamUri(services, 'http://tv.example/live/0.m3u8?from=2100&minutes=26');
+  });
+});
+
+describe('refresh', () => {
+  it('imports a guide that is over 12 hours old', async () => {
+    const { services, storage, playlistId } = await installImportedGuide();
+    await updatePlaylist(storage.userDatabase, playlistId, {
+      lastRefreshedAt: '2030-03-10T05:00:00Z',
+      epgRefreshedAt: '2030-03-10T06:00:00Z',
+    });
+    serveBody(
+      formatGuide([
+        formatProgramme({ title: 'Breaking News', startSec: parseTimeMs('10T21:00') / 1000 }),
+      ]),
+      '/guide.xml'
+    );
+
+    await renderApp({ services });
+
+    expect(await screen.findByText('Breaking News')).toBeOnTheScreen();
+  });
+
+  it('imports the guide again after the system purged its file', async () => {
+    const { services, storage, playlistId } = await installImportedGuide();
+    const { epgGeneration } = await findPlaylist(storage.userDatabase, playlistId);
+    await storage.files.deleteFile(getEpgLocation(playlistId, epgGeneration));
+
+    await renderApp({ services });
+
+    expect(await screen.findByText('Evening Bulletin')).toBeOnTheScreen();
+  });
+
+  it('starts no import during playback', async () => {
+    const { services } = await renderWithGuide('/player?itemType=live&itemId=live;News;Kuzey News');
+
+    await expectStreamUri(services, 'http://tv.example/live/0.m3u8');
+
+    expect(countRequests('/guide.xml')).toBe(0);
+  });
+});
+
+describe('Guide', () => {
+  it('plays the channel of a current programme', async () => {
+    const { services } = await renderWithGuide('/');
+    await pressButton('Guide');
+
+    await pressButton('Cup Final · Volta Sport · 21:00 – 23:00 · On now');
+
+    await expectStreamUri(services, 'http://tv.example/live/1.m3u8');
+  });
+
+  it('describes a past programme without an archive, and offers no replay', async () => {
+    await renderWithGuide('/guide');
+
+    await pressButton(/^Warm-up/);
+
+    expect(await screen.findByText('All about Warm-up.')).toBeOnTheScreen();
+    expect(queryButton('Play programme')).toBeNull();
+  });
+
+  it('plays a past programme from the archive', async () => {
+    const { services } = await renderWithGuide('/guide');
+
+    await pressButton(/^Tide Tables/);
+    await pressButton('Play programme');
+
+    await expectStreamUri(services, 'http://tv.example/live/0.m3u8?from=2015&minutes=45');
+  });
+
+  it("starts the current programme over at the provider's timeshift URL", async () => {
+    const { player } = await renderWithApiPlaylist('/guide');
+
+    await fireEvent(await findButton(/· Kuzey News · .* · On now$/), 'longPress');
+    await pressButton('Start over');
+
+    await waitFor(() => expect(player.props?.source.uri).toContain('/timeshift/'));
+    expect(await (await fetch(player.props.source.uri)).text()).toContain('#EXT-X-ENDLIST');
+  });
+
+  it('moves to a chosen day, and back with Now', async () => {
+    await renderWithGuide('/guide');
+
+    await pressButton('Choose a day');
+    await pressButton('Tomorrow');
+    await findButton(/^Monday Debate/);
+    await pressButton('Now');
+
+    await findButton(/^Evening Bulletin/);
+    expect(queryButton(/^Monday Debate/)).toBeNull();
+  });
+
+  it('lists only the channels of the selected category', async () => {
+    await renderWithGuide('/guide');
+
+    await pressButton('Sports');
+
+    await findButton(/^Cup Final/);
+    expect(queryButton(/^Evening Bulletin/)).toBeNull();
+  });
+
+  it('lists only favorite channels under Favorites', async () => {
+    await renderWithGuide('/guide');
+    await fireEvent(await findButton('Volta Sport'), 'longPress');
+
+    await pressButton('Favorites');
+
+    await findButton(/^Cup Final/);
+    expect(queryButton(/^Evening Bulletin/)).toBeNull();
+  });
+
+  it('omits a locked channel', async () => {
+    const { services } = await installImportedGuide();
+    await enableParentalControls(services);
+
+    await renderApp({ services, initialUrl: '/guide' });
+
+    await findButton(/^Cup Final/);
+    expect(queryButton(/Endgame|Midnight Chess/)).toBeNull();
+  });
+
+  it("does not open a locked channel's programme from a link", async () => {
+    const { services } = await installImportedGuide();
+    await enableParentalControls(services);
+    await renderApp({ services });
+    await findButton(/^Kuzey News/);
+
+    await navigateTo(
+      getProgrammeHref('live;Adult 18+;Midnight Chess', parseTimeMs('10T21:00') / 1000)
+    );
+
+    expect(await screen.findByText('Programme not available')).toBeOnTheScreen();
+  });
+
+  it('mounts fewer than 100 cells for 10,000 channels', async () => {
+    await renderWithGuide('/guide', createCopies(10_000));
+
+    await findButton(/^Evening Bulletin · Copy 10 ·/);
+
+    expect(screen.getAllByLabelText(/Copy \d/).length).toBeLessThan(100);
+  });
+});
