@@ -3,7 +3,7 @@ import { findIdChanges } from '~/db/catalog/idChanges';
 import { createCatalogWriter } from '~/db/catalog/writer';
 import type { Database } from '~/db/database';
 import { openCatalogFile, type Storage } from '~/db/storage';
-import { listItemReferences, type IdChange } from '~/db/user/catalogReferences';
+import type { IdChange } from '~/db/user/catalogReferences';
 import type { Playlist } from '~/db/user/playlists';
 import { readPlaylistSecrets } from '~/db/user/playlistSecrets';
 import { DEFAULT_IMPORT_LIMITS, type ImportLimits } from '~/iptv/limits';
@@ -106,10 +106,9 @@ async function compareWithActiveCatalog(
 ): Promise<{ previousCounts: CatalogCounts; idChanges: IdChange[] }> {
   const previousCatalog = await catalogs.getDatabase(playlist.id);
   const counts = await countCatalog(previousCatalog);
-  const references = await listItemReferences(userDatabase, playlist.id);
   return {
     // An API import lists no episodes, so the previous catalog's episodes are not comparable.
     previousCounts: playlist.type === 'api' ? { ...counts, episode: 0 } : counts,
-    idChanges: await findIdChanges({ previousCatalog, newCatalog }, references),
+    idChanges: await findIdChanges(userDatabase, playlist.id, { previousCatalog, newCatalog }),
   };
 }

@@ -13,7 +13,12 @@ import { findItemsByTitle } from './itemPages';
 import { findItems, type CatalogScope, type ItemByKind } from './items';
 import { items } from './schema';
 import { episodes } from './schema.episodes';
-import type { EpisodeReference, IdChange, ItemReference } from '../user/catalogReferences';
+import {
+  listReferencedEpisodes,
+  listReferencedItemIds,
+  type EpisodeReference,
+  type IdChange,
+} from '../user/catalogReferences';
 
 type Item = ItemByKind[ContentKind];
 type CatalogPair = { previousCatalog: Database; newCatalog: Database };
@@ -23,20 +28,22 @@ type CatalogPair = { previousCatalog: Database; newCatalog: Database };
  * A removed id is paired with an added one only when exactly one of those has the same name.
  */
 export async function findIdChanges(
-  catalogs: CatalogPair,
-  references: ItemReference[]
+  userDatabase: Database,
+  playlistId: string,
+  catalogs: CatalogPair
 ): Promise<IdChange[]> {
   const idChanges = await findCategoryChanges(catalogs);
-  const referencesByItemId = groupBy(references, 'itemId');
-  const removedIds = await listAbsentIds(catalogs.newCatalog, Object.keys(referencesByItemId));
+  const referencedIds = await listReferencedItemIds(userDatabase, playlistId);
+  const removedIds = await listAbsentIds(catalogs.newCatalog, referencedIds);
 
   for (const kind of CONTENT_KINDS) {
     for (const item of await findItems(getFullScope(catalogs.previousCatalog), kind, removedIds)) {
       const newId = await findNewItemId(catalogs, item);
       if (newId === undefined) continue;
       idChanges.push({ type: kind, previousId: item.id, newId });
-      for (const { episode } of referencesByItemId[item.id] ?? []) {
-        if (episode) idChanges.push(await findEpisodeChange(catalogs, episode, newId));
+      if (kind !== 'series') continue;
+      for (const episode of await listReferencedEpisodes(userDatabase, playlistId, item.id)) {
+        idChanges.push(await findEpisodeChange(catalogs, episode, newId));
       }
     }
   }

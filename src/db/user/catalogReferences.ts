@@ -1,7 +1,7 @@
 import { and, eq, sql } from 'drizzle-orm';
 import type { BatchItem } from 'drizzle-orm/batch';
 
-import type { ContentKind, ItemType } from '~/iptv/types';
+import type { ItemType } from '~/iptv/types';
 
 import type { Database } from '../database';
 import type { NewPlaylist } from './playlists';
@@ -11,8 +11,6 @@ import { history } from './schema.history';
 import { playlists } from './schema.playlists';
 import { subtitleFiles } from './schema.subtitles';
 
-/** A catalog item that a favorite or a history entry names. An episode names its series. */
-export type ItemReference = { kind: ContentKind; itemId: string; episode?: EpisodeReference };
 export type EpisodeReference = { id: string; season: number; number: number };
 
 export type IdChange = {
@@ -23,37 +21,28 @@ export type IdChange = {
   newSeriesId?: string;
 };
 
-export async function listItemReferences(
+/** Lists the catalog items that favorites and history name. An episode names its series. */
+export async function listReferencedItemIds(
   database: Database,
   playlistId: string
-): Promise<ItemReference[]> {
-  const favoriteRows = database
-    .select({
-      itemType: favorites.itemType,
-      itemId: favorites.itemId,
-      seriesId: sql<string>`${favorites.episode} ->> 'seriesId'`,
-      season: sql<number>`${favorites.episode} ->> 'season'`,
-      number: sql<number>`${favorites.episode} ->> 'number'`,
-    })
-    .from(favorites)
-    .where(eq(favorites.playlistId, playlistId));
-  const historyRows = database
-    .select({
-      itemType: history.itemType,
-      itemId: history.itemId,
-      seriesId: sql<string>`${history.seriesId}`,
-      season: sql<number>`${history.season}`,
-      number: sql<number>`${history.number}`,
-    })
-    .from(history)
-    .where(eq(history.playlistId, playlistId));
+): Promise<string[]> {
+  const rows = await database.values<[string]>(sql`
+    SELECT coalesce(episode ->> 'seriesId', item_id) FROM ${favorites} WHERE playlist_id = ${playlistId}
+    UNION SELECT coalesce(series_id, item_id) FROM ${history} WHERE playlist_id = ${playlistId}`);
+  return rows.flat();
+}
 
-  const rows = await favoriteRows.union(historyRows);
-  return rows.map(({ itemType, itemId, seriesId, season, number }) =>
-    itemType === 'episode'
-      ? { kind: 'series', itemId: seriesId, episode: { id: itemId, season, number } }
-      : { kind: itemType, itemId }
-  );
+export async function listReferencedEpisodes(
+  database: Database,
+  playlistId: string,
+  seriesId: string
+): Promise<EpisodeReference[]> {
+  const rows = await database.values<[string, number, number]>(sql`
+    SELECT item_id, episode ->> 'season', episode ->> 'number' FROM ${favorites}
+    WHERE playlist_id = ${playlistId} AND item_type = 'episode' AND episode ->> 'seriesId' = ${seriesId}
+    UNION SELECT item_id, season, number FROM ${history}
+    WHERE playlist_id = ${playlistId} AND series_id = ${seriesId}`);
+  return rows.map(([id, season, number]) => ({ id, season, number }));
 }
 
 /** Updates the playlist's row and moves the viewer's data to the new ids, in one transaction. */
