@@ -1,0 +1,86 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { saveHistoryEntry } from '~/db/user/history';
+
+import { enableParentalControls } from '../parentalActions';
+import { installPlaylist, renderApp, renderAppWithPlaylist } from '../renderApp';
+import { findByTitle } from '../subscription';
+import { findButton, navigateTo, pressButton, queryButton } from '../userActions';
+
+/** Saves the position 5:00 of two movies. The second is in an adult category. */
+async function installHistory() {
+  const { services, storage, playlistId } = await installPlaylist();
+  for (const title of ['Deep Hush', 'Tax Returns Explained']) {
+    const { id } = await findByTitle(storage, playlistId, 'movie', title);
+    await saveHistoryEntry(
+      storage.userDatabase,
+      playlistId,
+      { itemType: 'movie', itemId: id },
+      { positionSec: 300, durationSec: 3600 }
+    );
+  }
+  return services;
+}
+
+async function renderHistory() {
+  return renderApp({ services: await installHistory(), initialUrl: '/history' });
+}
+
+it('resumes a movie at its saved position', async () => {
+  const { player } = await renderHistory();
+
+  await pressButton('Deep Hush, 55 min left, Resume');
+
+  await waitFor(() => expect(player.connections).toMatchObject([{ startPositionSec: 300 }]));
+});
+
+it('lists a channel after it has played', async () => {
+  const { services } = await renderAppWithPlaylist();
+  await pressButton(/^Kuzey News/);
+  await waitFor(() => expect(services.player.props).not.toBeNull());
+  await services.player.startStream();
+
+  await navigateTo('/history');
+
+  expect(await findButton(/^Kuzey News, Live TV · \d\d:\d\d, Watch$/)).toBeOnTheScreen();
+});
+
+it('removes one row', async () => {
+  await renderHistory();
+
+  await pressButton('Remove from history: Deep Hush');
+
+  await waitFor(() => expect(queryButton(/^Deep Hush/)).not.toBeOnTheScreen());
+  expect(queryButton(/^Tax Returns Explained/)).toBeOnTheScreen();
+});
+
+it('clears every row after a confirmation', async () => {
+  await renderHistory();
+
+  await pressButton('Clear history');
+
+  expect(await screen.findByText('Nothing watched yet')).toBeOnTheScreen();
+});
+
+it('clears nothing when the viewer cancels the confirmation', async () => {
+  const { dialogs } = await renderHistory();
+  dialogs.requestConfirmation.mockResolvedValueOnce(false);
+
+  await pressButton('Clear history');
+
+  // The removal of another row makes the list read the database again.
+  await pressButton('Remove from history: Tax Returns Explained');
+  await waitFor(() => expect(queryButton(/^Tax Returns Explained/)).not.toBeOnTheScreen());
+  expect(queryButton(/^Deep Hush/)).toBeOnTheScreen();
+});
+
+it('omits an item of a locked category', async () => {
+  const services = await installHistory();
+  await enableParentalControls(services);
+  await renderApp({ services });
+
+  await pressButton('History');
+
+  await findButton(/^Deep Hush/);
+  expect(screen.queryByText('Tax Returns Explained')).toBeNull();
+});
