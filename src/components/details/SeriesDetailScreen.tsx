@@ -73,7 +73,7 @@ function SeriesDetail({ series }: { series: Series }) {
   }
 
   const header = (
-    <>
+    <View>
       <SeriesSummary
         series={series}
         details={details}
@@ -90,7 +90,7 @@ function SeriesDetail({ series }: { series: Series }) {
           onSetWatched={setWatched}
         />
       )}
-    </>
+    </View>
   );
   return (
     <View className="flex-1 bg-background">
