@@ -5,15 +5,16 @@ import { openBrowserAsync } from 'expo-web-browser';
 import { getDetailHref } from '~/components/navigation/hrefs';
 import { openStorage } from '~/db/storage';
 import { importPlaylist } from '~/importer/importPlaylist';
+import { HttpStatusError } from '~/utils/errors';
 
 import { DEMO_ACCOUNT } from '../../dev/provider/accounts';
 import { createTestServices } from '../createTestServices';
 import { createTmdbDetails } from '../fakes/createFakeTmdb';
 import { enableParentalControls, enterPin } from '../parentalActions';
-import { installPlaylist, renderApp } from '../renderApp';
+import { installPlaylist, renderApp, renderAppWithPlaylist } from '../renderApp';
 import { provider } from '../testProvider';
 import { addApiPlaylist } from '../testStorage';
-import { findButton, navigateTo, pressButton, queryButton } from '../userActions';
+import { findButton, navigateTo, pressButton, queryButton, selectOption } from '../userActions';
 import { openWatchHistory } from '../watchHistory';
 
 jest.mock('expo-web-browser', () => ({ openBrowserAsync: jest.fn() }));
@@ -86,6 +87,31 @@ describe('Movie Detail', () => {
     await pressButton(/^Orbit of Ash/);
 
     expect(await screen.findByRole('heading', { name: 'Orbit of Ash' })).toBeOnTheScreen();
+  });
+
+  it('requests the details on press-in of a poster', async () => {
+    const { services } = await renderAppWithPlaylist({ initialUrl: '/movies' });
+
+    await fireEvent(await findButton(/^Deep Hush/), 'pressIn');
+
+    await waitFor(() =>
+      expect(services.tmdb.searchTitles).toHaveBeenCalledWith({
+        type: 'movie',
+        query: 'Deep Hush',
+        year: 2023,
+        language: 'en',
+      })
+    );
+  });
+
+  it('retries a request that TMDB throttled', async () => {
+    const installation = await installPlaylist();
+    installation.services.tmdb.addTitle('movie', TMDB_MOVIE);
+    installation.services.tmdb.searchTitles.mockRejectedValueOnce(new HttpStatusError(429));
+
+    await openDetails(installation, 'movie', 'Deep Hush');
+
+    expect(await screen.findByText('A recordist follows one whale.')).toBeOnTheScreen();
   });
 
   it('plays while TMDB has not answered', async () => {
@@ -197,7 +223,7 @@ describe('Series Detail', () => {
 
     await pressButton('Add to Favorites · Episode 2');
     await pressButton('Back');
-    await fireEvent.press(await screen.findByRole('radio', { name: 'Series' }));
+    await selectOption('Series');
 
     expect(await findButton(/^Polar Static · S1 E2/)).toBeOnTheScreen();
   });
