@@ -1,0 +1,102 @@
+import { screen } from '@testing-library/react-native';
+
+import { listEpisodePage } from '~/db/catalog/episodes';
+import { listItemPage } from '~/db/catalog/itemPages';
+import { addFavorite } from '~/db/user/favorites';
+import { getEpisodeTarget, saveHistoryEntry } from '~/db/user/history';
+import { importEpg } from '~/importer/epg/importEpg';
+import { CONTENT_KINDS } from '~/iptv/types';
+
+import { createTmdbDetails } from './fakes/createFakeTmdb';
+import { formatGuide, formatProgramme } from './formatGuide';
+import { formatPlaylist } from './formatPlaylist';
+import { enableParentalControls } from './parentalActions';
+import { installPlaylist } from './renderApp';
+import { serveBody } from './testProvider';
+import { openScope } from './testStorage';
+
+// Every title and image URL of a locked category contains "Midnight", and no other one does.
+const LOCKED_PATTERN = /Midnight/;
+
+const ENTRIES = [
+  { name: 'Harbor TV', group: 'News' },
+  { name: 'Midnight Harbor TV', group: 'XXX' },
+  { name: 'Kuzey News', group: 'News' },
+  { name: 'Harbor Film', group: 'Drama', kind: 'movie' },
+  { name: 'Quince Summer', group: 'Drama', kind: 'movie' },
+  { name: 'Midnight Harbor Film', group: 'YETİŞKİN', kind: 'movie' },
+  { name: 'Harbor Show S01E01', group: 'Drama', kind: 'series' },
+  { name: 'Midnight Harbor Show S01E01', group: '+18', kind: 'series' },
+  { name: 'Midnight Harbor Show S01E02', group: '+18', kind: 'series' },
+].map((entry) => {
+  const key = entry.name.replaceAll(' ', '');
+  return { ...entry, attributes: `tvg-id="${key}" tvg-logo="http://tv.example/${key}.png"` };
+});
+
+/**
+ * Installs a library with parental controls on, whose open and locked items are all in Favorites,
+ * History, the guide and similar titles. `ids` maps a title, or `<series> E<number>`, to its id.
+ */
+export async function installLockedLibrary() {
+  const playlistUrl = serveBody(formatPlaylist(ENTRIES));
+  const installation = await installPlaylist(playlistUrl);
+  const ids = await addFavoritesAndHistory(installation);
+  await importGuide(installation);
+  addSimilarTitles(installation.services.tmdb);
+  await enableParentalControls(installation.services);
+  return { ...installation, playlistUrl, ids };
+}
+
+/** Returns the locked titles, labels and image URLs that are mounted, on covered screens too. */
+export function listLockedContent() {
+  return screen.container
+    .queryAll(() => true)
+    .flatMap(({ props, children }) => [
+      ...children,
+      props['aria-label'] ?? props.accessibilityLabel,
+      JSON.stringify(props.source),
+    ])
+    .filter((value) => typeof value === 'string' && LOCKED_PATTERN.test(value));
+}
+
+async function addFavoritesAndHistory({ storage, playlistId }) {
+  const { userDatabase } = storage;
+  const scope = await openScope(storage, playlistId);
+  const saveProgress = (target) =>
+    saveHistoryEntry(userDatabase, playlistId, target, { positionSec: 300, durationSec: 3600 });
+  const ids = {};
+
+  for (const kind of CONTENT_KINDS) {
+    const { items } = await listItemPage(scope, { kind, categoryId: null }, null);
+    for (const { id, title, name } of items) {
+      const target = { itemType: kind, itemId: id };
+      ids[title ?? name] = id;
+      await addFavorite(userDatabase, playlistId, target);
+      if (kind === 'series') {
+        const { items: episodes } = await listEpisodePage(scope, { seriesId: id, season: 1 }, null);
+        for (const episode of episodes) ids[`${title} E${episode.number}`] = episode.id;
+        await saveProgress(getEpisodeTarget(episodes[0]));
+      } else {
+        await saveProgress(target);
+      }
+    }
+  }
+  return ids;
+}
+
+async function importGuide({ storage, playlistId }) {
+  const nowSec = Math.floor(Date.now() / 1000);
+  const timeRange = { startSec: nowSec - 600, endSec: nowSec + 3000 };
+  const guide = formatGuide([
+    formatProgramme({ channelId: 'HarborTV', title: 'Morning Report', ...timeRange }),
+    formatProgramme({ channelId: 'MidnightHarborTV', title: 'Midnight Report', ...timeRange }),
+  ]);
+  await importEpg(storage, playlistId, { urls: [serveBody(guide)], language: 'en', nowSec });
+}
+
+function addSimilarTitles(tmdb) {
+  const similarTitles = ['Harbor Film', 'Midnight Harbor Film'].map((title, index) =>
+    createTmdbDetails({ id: 2 + index, title })
+  );
+  tmdb.addTitle('movie', { id: 1, title: 'Quince Summer', similarTitles });
+}
