@@ -14,6 +14,7 @@ type Props<Item> = Pick<
   | 'ListFooterComponent'
   | 'ListEmptyComponent'
   | 'onViewableItemsChanged'
+  | 'maintainVisibleContentPosition'
   | 'onScroll'
   | 'scrollEventThrottle'
 > & {

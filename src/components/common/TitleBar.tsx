@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useTranslator } from '~/i18n/useTranslator';
@@ -19,9 +19,11 @@ type Props = {
 /** The header of a pushed or modal screen. */
 export function TitleBar({ title, leading = 'back', onLeadingPress = goBack, children }: Props) {
   const { t } = useTranslator();
+  // Equal sides keep the title centered.
+  const [trailingWidth, setTrailingWidth] = useState(0);
   return (
     <View className="min-h-[60px] flex-row items-center gap-2 px-4 py-2">
-      <View className="min-w-11">
+      <View className="min-w-11" style={{ width: trailingWidth }}>
         {leading !== 'none' && (
           <IconButton
             icon={leading === 'back' ? 'chevron-back' : 'close'}
@@ -37,7 +39,11 @@ export function TitleBar({ title, leading = 'back', onLeadingPress = goBack, chi
           </AppText>
         )}
       </View>
-      <View className="min-w-11 items-end">{children}</View>
+      <View
+        className="min-w-11 items-end"
+        onLayout={({ nativeEvent }) => setTrailingWidth(nativeEvent.layout.width)}>
+        {children}
+      </View>
     </View>
   );
 }
