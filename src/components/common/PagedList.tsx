@@ -15,6 +15,7 @@ type Props<Item> = Pick<
   | 'ListEmptyComponent'
   | 'onViewableItemsChanged'
   | 'maintainVisibleContentPosition'
+  | 'initialScrollIndex'
   | 'onScroll'
   | 'scrollEventThrottle'
 > & {
