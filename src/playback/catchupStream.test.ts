@@ -48,3 +48,16 @@ it.each([
 
   expect(stream.streamUrl).toContain(`/2030-03-10:${expectedTime}/`);
 });
+
+it('requests the remainder of the same programme from offsetSec', async () => {
+  const attributes = 'tvg-id="kuzey.tr" catchup-source="http://tv.example/{H}{M}/{duration:60}"';
+  const { storage, playlistId, channels, importGuides } = await createGuideFixture([
+    { name: 'Kuzey News', attributes },
+  ]);
+  await importGuides([formatGuide([formatProgramme({ title: 'Bulletin', startSec: NOW_SEC })])]);
+  const range = { startSec: NOW_SEC, durationSec: 3600 };
+
+  const stream = await findCatchupStream(storage, playlistId, channels[0], range, 600);
+
+  expect(stream).toEqual({ streamUrl: 'http://tv.example/1510/50', programmeTitle: 'Bulletin' });
+});

@@ -11,12 +11,13 @@ import type { ServerClock } from './catchupServerTime';
 /** `streamUrl` has the password masked. */
 export type CatchupStream = { streamUrl: string; programmeTitle: string | null };
 
-/** Returns null when `channel` has no archive. */
+/** The stream begins `offsetSec` into `range`. Returns null when `channel` has no archive. */
 export async function findCatchupStream(
   storage: Storage,
   playlistId: string,
   channel: LiveChannel,
-  range: CatchupRange
+  range: CatchupRange,
+  offsetSec = 0
 ): Promise<CatchupStream | null> {
   const playlist = await findPlaylist(storage.userDatabase, playlistId);
   if (!playlist) return null;
@@ -24,7 +25,12 @@ export async function findCatchupStream(
   const database = await findEpgDatabase(storage, playlistId);
   const scope = database && { database, offsetMinutes: playlist.epgOffsetMinutes };
   const programme = scope && (await findProgrammeDetails(scope, channel, range.startSec));
-  const values = { ...range, nowSec: getNowSec(), catchupId: programme?.catchupId ?? null };
+  const values = {
+    startSec: range.startSec + offsetSec,
+    durationSec: range.durationSec - offsetSec,
+    nowSec: getNowSec(),
+    catchupId: programme?.catchupId ?? null,
+  };
   const streamUrl = getCatchupUrl(
     channel,
     values,
