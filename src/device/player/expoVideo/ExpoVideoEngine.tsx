@@ -23,32 +23,32 @@ export function ExpoVideoEngine({
   const player = useVideoPlayer(null, configurePlayer);
   const viewRef = useRef<VideoView>(null);
   const streamRef = useRef<VideoStream>(null);
+  const hasHadSourceRef = useRef(false);
   const allowsBackgroundPlayback = nowPlaying !== null;
 
   const emitEvent = useEffectEvent(onEvent);
-  const openStream = useEffectEvent((streamSource: StreamSource) => {
-    const videoSource = createVideoSource(streamSource, nowPlaying);
-    if (videoSource)
-      return openVideoStream(player, {
-        videoSource,
-        startPositionSec,
-        onEvent: (event) => emitEvent(event),
-      });
-    emitEvent({ type: 'failed' });
-    return null;
-  });
+  const openStream = useEffectEvent((streamSource: StreamSource) =>
+    openVideoStream(player, {
+      videoSource: createVideoSource(streamSource, nowPlaying),
+      startPositionSec,
+      onEvent: (event) => emitEvent(event),
+    })
+  );
 
   useEffect(() => {
     setLockScreenControls(player, allowsBackgroundPlayback);
   }, [player, allowsBackgroundPlayback]);
 
   useEffect(() => {
+    // Nothing awaits the clearing of a new player, and on iOS it could cancel the first source.
+    if (!source && !hasHadSourceRef.current) return;
     if (!source) return clearPlayer(player, (event) => emitEvent(event));
+    hasHadSourceRef.current = true;
     const stream = openStream(source);
     streamRef.current = stream;
     return () => {
       streamRef.current = null;
-      stream?.stop();
+      stream.stop();
     };
   }, [player, source]);
 
