@@ -73,17 +73,16 @@ export function useSavedSubtitles(target: SubtitleTarget): UseQueryResult<Subtit
 /** `subtitleUri` is the item's applied file, with its time shift. */
 export function useOnlineSubtitle(target: SubtitleTarget): {
   isAvailable: boolean;
-  isPending: boolean;
   subtitleUri: string | null;
 } {
   const { files } = useStorage();
-  const { data, isEnabled, isLoading } = useSavedSubtitles(target);
+  const { data, isEnabled } = useSavedSubtitles(target);
   const appliedFile = data?.find(({ isApplied }) => isApplied);
   const subtitleUri = useMemo(
     () => (appliedFile ? files.getFileUri(getSubtitleLocation(appliedFile)) : null),
     [files, appliedFile]
   );
-  return { isAvailable: isEnabled, isPending: isLoading, subtitleUri };
+  return { isAvailable: isEnabled, subtitleUri };
 }
 
 export function useSubtitleSearch(

@@ -13,7 +13,7 @@ import { SUBTITLE_ACCOUNT } from '../../dev/subtitles/accounts';
 import { FAKE_SRT } from '../fakes/createFakeSubtitleClient';
 import { openItem, playEpisode, playItem, waitForConnection } from '../playerActions';
 import { installPlaylist, renderApp, renderAppWithPlaylist } from '../renderApp';
-import { findButton, pressButton, queryButton, typeText } from '../userActions';
+import { findButton, pressButton, queryButton, selectOption, typeText } from '../userActions';
 
 const MOVIE_TITLE = 'Harbor Nocturne';
 const FIRST_RESULT = /^Release\.1080p\.WEB/;
@@ -102,7 +102,7 @@ describe('searching', () => {
   it('remembers the chosen language', async () => {
     const { client } = await openPanel();
     await pressButton('Language');
-    await fireEvent.press(await screen.findByRole('radio', { name: 'German' }));
+    await selectOption('German');
 
     await pressButton('Close');
     await pressButton('Search online subtitles');

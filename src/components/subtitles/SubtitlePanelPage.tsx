@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { ScrollView } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import { TitleBar } from '../common/TitleBar';
 
@@ -8,14 +8,9 @@ type Props = { title: string; onBack: () => void; children: ReactNode };
 /** A page that replaces the results inside the panel. */
 export function SubtitlePanelPage({ title, onBack, children }: Props) {
   return (
-    <>
+    <ScrollView keyboardShouldPersistTaps="handled" style={{ flex: 1 }}>
       <TitleBar title={title} onLeadingPress={onBack} />
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
-        style={{ flex: 1 }}
-        contentContainerStyle={{ gap: 16, paddingHorizontal: 16, paddingBottom: 16 }}>
-        {children}
-      </ScrollView>
-    </>
+      <View className="gap-4 px-4 pb-4">{children}</View>
+    </ScrollView>
   );
 }

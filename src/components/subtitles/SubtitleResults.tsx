@@ -1,4 +1,4 @@
-import { useMemo, type ReactNode } from 'react';
+import { useEffect, useMemo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useApplyOnlineSubtitle } from '~/data/actions.subtitles';
@@ -17,6 +17,7 @@ import { SubtitleSearchStatus } from './SubtitleSearchStatus';
 import { SubtitleTimingBar } from './SubtitleTimingBar';
 import { InlineError } from '../common/InlineMessage';
 import { PagedList } from '../common/PagedList';
+import { useIsKeyboardVisible } from '../common/useIsKeyboardVisible';
 
 type Props = {
   target: SubtitleTarget;
@@ -40,10 +41,20 @@ export function SubtitleResults({
 }: Props) {
   const { t } = useTranslator();
   const { isConnected } = useNetworkState();
+  const isKeyboardVisible = useIsKeyboardVisible();
   const isLimitReached = quota.remaining === 0;
   const search = useSubtitleSearch(subject, { language, enabled: isConnected && !isLimitReached });
   const savedFiles = useSavedSubtitles(target).data;
-  const { mutate: applySubtitle, isPending, variables, error } = useApplyOnlineSubtitle(target);
+  const {
+    mutate: applySubtitle,
+    isPending,
+    variables,
+    error,
+    reset,
+  } = useApplyOnlineSubtitle(target);
+
+  // A download error belongs to the results that it occurred in.
+  useEffect(() => reset, [reset, subject.title]);
 
   const rows = useMemo(
     () => createSubtitleRows(search.results, savedFiles),
@@ -90,7 +101,9 @@ export function SubtitleResults({
           <InlineError message={describeSubtitleError(t, error)} />
         </View>
       )}
-      {appliedFile && <SubtitleTimingBar target={target} offsetMs={appliedFile.offsetMs} />}
+      {appliedFile && !isKeyboardVisible && (
+        <SubtitleTimingBar target={target} offsetMs={appliedFile.offsetMs} />
+      )}
     </>
   );
 }

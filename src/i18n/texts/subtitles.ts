@@ -67,7 +67,7 @@ export const subtitlesTexts = {
 
   signInTitle: { en: 'More subtitles each day', tr: 'Her gün daha fazla altyazı' },
   signInHint: {
-    en: 'Signing in is optional. It raises your daily downloads from {{signedOutLimit}} to up to {{signedInLimit}}, depending on your OpenSubtitles account.',
+    en: 'Signing in is optional. Depending on your OpenSubtitles account, you get up to {{signedInLimit}} downloads a day instead of {{signedOutLimit}}.',
     tr: 'Giriş yapmak isteğe bağlıdır. OpenSubtitles hesabınıza bağlı olarak günde {{signedOutLimit}} yerine {{signedInLimit}} altyazıya kadar indirebilirsiniz.',
   },
   signedInTitle: { en: 'Signed in as {{username}}', tr: '{{username}} olarak giriş yapıldı' },
