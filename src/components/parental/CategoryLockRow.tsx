@@ -21,7 +21,7 @@ type Props = {
 type AdultFlagProps = { name: string; isAdult: boolean; onChange: (isAdult: boolean) => void };
 
 // With less width than this for the name, the controls move to a second line.
-const MIN_NAME_WIDTH = 120;
+const MIN_NAME_WIDTH = 108;
 
 export const CategoryLockRow = memo(function CategoryLockRow({
   category,
