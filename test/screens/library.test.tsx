@@ -2,6 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import * as pagedListModule from '~/components/common/PagedList';
 import { updateCategoryPreferences } from '~/db/user/categoryPreferences';
+import { saveProgress } from '~/playback/resume';
 import { isUnlocked$ } from '~/store/store-lock';
 
 import { formatPlaylist } from '../formatPlaylist';
@@ -140,6 +141,24 @@ it('sorts the grid by the chosen order', async () => {
   await selectOption('Title');
 
   await waitFor(() => expect(listButtonLabels(/^Film/)).toEqual(['Film A', 'Film B']));
+});
+
+it("prefetches a poster's details on press-in", async () => {
+  const { services } = await renderAppWithPlaylist({ initialUrl: '/movies' });
+
+  await fireEvent(await findButton(/^Deep Hush/), 'pressIn');
+
+  await waitFor(() => expect(services.tmdb.searchTitles).toHaveBeenCalled());
+});
+
+it('marks the poster of a watched movie', async () => {
+  const { services, storage, playlistId } = await installPlaylist();
+  const movie = { itemType: 'movie', itemId: 'movie:203' };
+  await saveProgress(storage.userDatabase, playlistId, movie, { positionSec: 99, durationSec: 100 });
+
+  await renderApp({ services, initialUrl: '/movies' });
+
+  expect(await findButton('Deep Hush · 2023 · Watched')).toBeOnTheScreen();
 });
 
 describe('a locked category that was opened with the PIN', () => {
