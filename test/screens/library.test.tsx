@@ -154,7 +154,10 @@ it("prefetches a poster's details on press-in", async () => {
 it('marks the poster of a watched movie', async () => {
   const { services, storage, playlistId } = await installPlaylist();
   const movie = { itemType: 'movie', itemId: 'movie:203' };
-  await saveProgress(storage.userDatabase, playlistId, movie, { positionSec: 99, durationSec: 100 });
+  await saveProgress(storage.userDatabase, playlistId, movie, {
+    positionSec: 99,
+    durationSec: 100,
+  });
 
   await renderApp({ services, initialUrl: '/movies' });
 

@@ -45,7 +45,8 @@ export const PosterCard = memo(function PosterCard(props: Props) {
 
   return (
     <View style={{ width }}>
-      <Link asChild push href={href ?? getDetailHref(item.kind, item.id)}>
+      {/* Details stack for similar titles. A double tap must not stack two players. */}
+      <Link asChild push={opensDetails} href={href ?? getDetailHref(item.kind, item.id)}>
         <Pressable
           role="button"
           aria-label={joinCaption([item.title, caption, badge?.label])}

@@ -14,16 +14,19 @@ type Props = {
   renderChannel: (channel: LiveChannel) => ReactElement;
   header?: ReactElement;
   emptyState: ReactElement;
+  /** Keeps the visible rows in view when a refresh inserts rows above them. */
+  keepsVisibleRows?: boolean;
 };
 
 const ESTIMATED_ROW_HEIGHT = 76;
 
-export function ChannelList({ pages, renderChannel, header, emptyState }: Props) {
+export function ChannelList({ pages, renderChannel, header, emptyState, keepsVisibleRows }: Props) {
   return (
     <ListStatus pages={pages} skeleton={<RowSkeleton />} emptyState={emptyState}>
       <EpgPageProvider channels={pages.items}>
         <PagedList
           pages={pages}
+          maintainVisibleContentPosition={keepsVisibleRows}
           estimatedItemSize={ESTIMATED_ROW_HEIGHT}
           renderItem={({ item }) => renderChannel(item)}
           ListHeaderComponent={header}
