@@ -24,6 +24,7 @@ it.each([
   'rtsp://tv.example/1',
   'rtmp://tv.example/live/a',
   'http://tv.example/news.isml/Manifest',
+  'http://tv.example/news.ism/Manifest(filter=a)',
 ])('gives %s only to the alternate engine', (uri) => {
   expect(listEngines(uri, 'native', 'android')).toEqual(['alt']);
 });

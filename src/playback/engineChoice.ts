@@ -1,7 +1,7 @@
 import type { EngineName } from '~/services/player';
 
 const HTTP_URL_PATTERN = /^https?:\/\//i;
-const SMOOTH_STREAMING_PATTERN = /\.isml?(?:\/|\/manifest)?$/i;
+const SMOOTH_STREAMING_PATTERN = /\.isml?(?:\/|\/manifest[^/]*)?$/i;
 // A path that ends in a bare stream id is an Xtream channel in raw MPEG-TS.
 const IOS_UNSUPPORTED_PATH_PATTERN = /(?:\.(?:mkv|avi|ts|m2ts|mpe?g|flv|wmv|webm|mpd)|\/\d+)$/i;
 
