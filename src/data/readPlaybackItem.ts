@@ -101,14 +101,20 @@ async function findEpisodeContent(
 
 async function findChannelContent(
   { storage, playlistId, scope, variantScope }: ReadContext,
-  { itemId, catchup }: PlaybackRequest
+  { itemId, catchup, archiveOffsetSec }: PlaybackRequest
 ): Promise<StoredContent | null> {
   const channel = await findItem(scope, 'live', itemId);
   if (!channel) return null;
   const { categoryId, streamOptions } = channel;
 
   if (catchup) {
-    const archive = await findCatchupStream(storage, playlistId, channel, catchup);
+    const archive = await findCatchupStream(
+      storage,
+      playlistId,
+      channel,
+      catchup,
+      archiveOffsetSec
+    );
     if (!archive) return null;
     return {
       content: { kind: 'catchup', channel, programmeTitle: archive.programmeTitle },

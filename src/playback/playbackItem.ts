@@ -4,13 +4,17 @@ import { getEpisodeTarget, type HistoryTarget } from '~/db/user/history';
 import type { PlayableType } from '~/iptv/types';
 import type { EngineName, StreamSource } from '~/services/player';
 
+import type { CatchupRange } from './catchup';
+
 export type PlaybackRequest = {
   itemType: PlayableType;
   itemId: string;
   /** Overrides the saved position. */
   startSec?: number;
   /** Plays this part of a channel's archive. Its `startSec` is a Unix time. */
-  catchup?: { startSec: number; durationSec: number };
+  catchup?: CatchupRange;
+  /** Leaves out this much of the beginning of `catchup`. */
+  archiveOffsetSec?: number;
 };
 
 export type PlaybackContent =

@@ -15,7 +15,6 @@ import {
   type PlaybackState,
 } from './playbackState';
 
-export const SKIP_SEC = 15;
 // An engine cannot start at, or seek to, the very end of a file.
 const END_MARGIN_SEC = 1;
 
@@ -50,8 +49,6 @@ function applyAction(state: PlaybackState, action: PlaybackAction, nowMs: number
       return setPaused(state, action.isPaused, nowMs);
     case 'seek':
       return seekTo(state, action.positionSec, nowMs);
-    case 'skip':
-      return seekTo(state, state.positionSec + action.direction * SKIP_SEC, nowMs);
     case 'set-rate':
       return { ...state, rate: action.rate };
     case 'choose-track':

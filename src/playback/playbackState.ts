@@ -70,7 +70,6 @@ export type PlaybackAction =
   | { type: 'switch-engine'; engine: EngineName }
   | { type: 'set-paused'; isPaused: boolean }
   | { type: 'seek'; positionSec: number }
-  | { type: 'skip'; direction: 1 | -1 }
   | { type: 'set-rate'; rate: number }
   | { type: 'choose-track'; kind: TrackKind; track: MediaTrack | null }
   | { type: 'set-sleep-timer'; durationMinutes: number | null }

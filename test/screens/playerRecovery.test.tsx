@@ -97,3 +97,32 @@ it('reopens a locked movie at its position after the background and the PIN', as
 
   expect(await waitForConnection(player, 2)).toMatchObject({ startPositionSec: 200 });
 });
+
+it('says that a DRM entry is protected', async () => {
+  const url =
+    '#KODIPROP:inputstream.adaptive.license_type=com.widevine.alpha\nhttp://tv.example/1.mpd';
+  const playlistUrl = serveBody(formatPlaylist([{ name: 'Kuzey News', url }]));
+
+  await openItem(await renderAppWithPlaylist({ playlistUrl }), 'live', 'Kuzey News');
+
+  expect(await screen.findByText('This stream is protected')).toBeOnTheScreen();
+});
+
+it('skips in an archive without a duration by requesting it from the next minute', async () => {
+  const attributes = 'catchup="append" catchup-source="?from={utc}&duration={duration}"';
+  const playlistUrl = serveBody(formatPlaylist([{ name: 'Kuzey News', attributes }]));
+  const start = { catchupStartSec: 1_700_000_000, catchupDurationSec: 3600 };
+  const player = await openItem(
+    await renderAppWithPlaylist({ playlistUrl }),
+    'live',
+    'Kuzey News',
+    start
+  );
+  await waitForConnection(player, 1);
+  await player.startStream();
+
+  await pressButton('Forward 15 seconds');
+
+  expect((await waitForConnection(player, 2)).uri).toMatch(/from=1700000060&duration=3540$/);
+  expect(screen.getByText('1:00')).toBeOnTheScreen();
+});

@@ -9,10 +9,10 @@ import {
 } from 'react-native-gesture-handler';
 
 import { useTranslator } from '~/i18n/useTranslator';
-import { SKIP_SEC } from '~/playback/playbackReducer';
 import { isLive } from '~/playback/playbackState';
 
-import { usePlayback, usePlayer } from './usePlayback';
+import { usePlayback } from './usePlayback';
+import { SKIP_SEC, useSeeking } from './useSeeking';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 
@@ -27,11 +27,13 @@ type Props = {
 const TAP_MAX_DISTANCE = 16;
 const DOUBLE_TAP_MAX_DELAY_MS = 250;
 const SWIPE_MIN_DISTANCE = 60;
+// A swipe from the edge of the screen reveals the system bars.
+const SYSTEM_GESTURE_MARGIN = 32;
 const SKIP_FEEDBACK_MS = 800;
 
 /** Covers the video: a tap, a double tap to skip, and a swipe to change the channel. */
 export function GestureSurface({ label, onTap, onSwipe }: Props) {
-  const { store } = usePlayer();
+  const { skipTime } = useSeeking();
   const { width } = useWindowDimensions();
   const isChannel = usePlayback(isLive);
   const [skippedSec, setSkippedSec] = useState(0);
@@ -43,7 +45,6 @@ export function GestureSurface({ label, onTap, onSwipe }: Props) {
   }, [skippedSec]);
 
   const singleTap = useTapGesture({
-    testID: 'video-tap',
     disableReanimated: true,
     maxDistance: TAP_MAX_DISTANCE,
     onActivate: onTap,
@@ -56,7 +57,7 @@ export function GestureSurface({ label, onTap, onSwipe }: Props) {
     maxDelay: DOUBLE_TAP_MAX_DELAY_MS,
     onActivate({ absoluteX }) {
       const direction = absoluteX < width / 2 ? -1 : 1;
-      store.dispatch({ type: 'skip', direction });
+      skipTime(direction);
       setSkippedSec((totalSec) => totalSec + direction * SKIP_SEC);
     },
   });
@@ -64,6 +65,7 @@ export function GestureSurface({ label, onTap, onSwipe }: Props) {
     testID: 'video-swipe',
     disableReanimated: true,
     enabled: isChannel,
+    hitSlop: -SYSTEM_GESTURE_MARGIN,
     minDistance: TAP_MAX_DISTANCE,
     onDeactivate({ translationX, translationY, canceled }) {
       const distance =
@@ -97,7 +99,9 @@ function SkipFeedback({ skippedSec }: { skippedSec: number }) {
     <View
       className={`h-11 flex-row items-center gap-2 rounded-full bg-scrim px-4 ${isForward ? 'self-end' : 'self-start'}`}>
       <Icon name={isForward ? 'play-forward' : 'play-back'} />
-      <AppText variant="label">{t('player.seconds', { seconds: Math.abs(skippedSec) })}</AppText>
+      <AppText variant="label" selectable={false}>
+        {t('player.seconds', { seconds: Math.abs(skippedSec) })}
+      </AppText>
     </View>
   );
 }

@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { Pressable, useWindowDimensions, View } from 'react-native';
 
 import { useTranslator } from '~/i18n/useTranslator';
-import { SKIP_SEC } from '~/playback/playbackReducer';
 import { isLive, isWaitingForVideo } from '~/playback/playbackState';
 
 import { AppText } from '../../common/AppText';
@@ -11,12 +10,19 @@ import { Spinner } from '../../common/Spinner';
 import { layerStyles } from '../layout';
 import type { StepChannel } from '../useChannelStepping';
 import { usePlayback, usePlayer } from '../usePlayback';
+import { SKIP_SEC, useSeeking } from '../useSeeking';
 
 type Direction = 1 | -1;
 
+// In a narrower landscape, the next episode's card would cover centered buttons.
+const MIN_WIDTH_BESIDE_CARD = 790;
+
 /** Play and pause, between the skip buttons of a file or the channel buttons of a live stream. */
 export function TransportButtons({ onChannelStep }: { onChannelStep: StepChannel }) {
+  const { width, height } = useWindowDimensions();
   const isChannel = usePlayback(isLive);
+  const hasCountdown = usePlayback((state) => state.countdown !== null);
+  const avoidsCard = hasCountdown && width > height && width < MIN_WIDTH_BESIDE_CARD;
   const renderSideButton = (direction: Direction) =>
     isChannel ? (
       <ChannelButton direction={direction} onPress={() => onChannelStep(direction)} />
@@ -25,7 +31,7 @@ export function TransportButtons({ onChannelStep }: { onChannelStep: StepChannel
     );
   return (
     <View
-      className="flex-1 flex-row items-center justify-center gap-7"
+      className={`flex-1 flex-row items-center justify-center gap-6 ${avoidsCard ? 'pr-64' : 'pr-0'}`}
       style={layerStyles.transparent}>
       {renderSideButton(-1)}
       <PlayButton />
@@ -37,16 +43,14 @@ export function TransportButtons({ onChannelStep }: { onChannelStep: StepChannel
 function PlayButton() {
   const { t } = useTranslator();
   const { store } = usePlayer();
+  const { seekTo } = useSeeking();
   const isPaused = usePlayback((state) => state.isPaused);
   const hasEnded = usePlayback((state) => state.status === 'ended');
   const isWaiting = usePlayback(isWaitingForVideo);
 
   if (hasEnded)
     return (
-      <RoundButton
-        isLarge
-        label={t('player.replay')}
-        onPress={() => store.dispatch({ type: 'seek', positionSec: 0 })}>
+      <RoundButton isLarge label={t('player.replay')} onPress={() => seekTo(0)}>
         <Icon name="reload" size={34} />
       </RoundButton>
     );
@@ -68,15 +72,15 @@ function PlayButton() {
 
 function SkipButton({ direction }: { direction: Direction }) {
   const { t } = useTranslator();
-  const { store } = usePlayer();
+  const { skipTime } = useSeeking();
   return (
     <RoundButton
       label={t(direction === 1 ? 'player.skipForward' : 'player.skipBack')}
-      onPress={() => store.dispatch({ type: 'skip', direction })}>
-      <View className="absolute pb-1.5" style={{ transform: [{ scaleX: direction }] }}>
+      onPress={() => skipTime(direction)}>
+      <View className="absolute pb-1" style={{ transform: [{ scaleX: direction }] }}>
         <Icon name="refresh-outline" size={42} />
       </View>
-      <AppText variant="badge" allowFontScaling={false}>
+      <AppText variant="badge" allowFontScaling={false} className="mt-1.5">
         {SKIP_SEC}
       </AppText>
     </RoundButton>
