@@ -13,6 +13,9 @@ import { readPlaybackItem } from './readPlaybackItem';
 import { useCatalogAccess } from './useCatalogAccess';
 import { useStorage } from './useStorage';
 
+// The provider would count the stream that has just been closed as another device.
+const DIAGNOSIS_DELAY_MS = 800;
+
 type PlaybackItemReader = (
   request: PlaybackRequest,
   chosenEngine: EngineName | null
@@ -57,7 +60,10 @@ export function useAccountProblem(): AccountProblem | null {
   const { data = null } = useQuery({
     queryKey: queryKeys.getAreaKey(playlistId, 'details', 'accountProblem'),
     gcTime: 0,
-    queryFn: () => diagnoseAccount(storage, playlistId),
+    async queryFn() {
+      await new Promise<void>((resolve) => setTimeout(resolve, DIAGNOSIS_DELAY_MS));
+      return diagnoseAccount(storage, playlistId);
+    },
   });
   return data;
 }
