@@ -53,24 +53,24 @@ function PlayerLayers() {
 
   const hasRoomForControls =
     panelName === null || (panelName === 'channels' && isLandscape && !isCompact);
-  const videoFrame =
-    panelName && !isLandscape
-      ? { marginTop: insets.top, height: videoHeight }
-      : StyleSheet.absoluteFill;
-  const overlayFrame = { right: panelName && isLandscape ? getPanelWidth(panelName) : 0 };
+  const besidePanelFrame = { right: panelName && isLandscape ? getPanelWidth(panelName) : 0 };
+  const abovePanelFrame = { marginTop: insets.top, height: videoHeight };
 
   return (
     <View className="flex-1 overflow-hidden">
       <StatusBar style="light" hidden={isLandscape} />
       <KeepAwake />
-      <View style={videoFrame}>
-        <EngineView />
+      <View style={panelName && !isLandscape ? abovePanelFrame : StyleSheet.absoluteFill}>
+        {/* The viewer needs the whole subtitle line while shifting its time. */}
+        <View style={[StyleSheet.absoluteFill, panelName === 'subtitles' && besidePanelFrame]}>
+          <EngineView />
+        </View>
         <GestureSurface
           label={t(controls.isVisible ? 'player.hideControls' : 'player.showControls')}
           onTap={panelName ? closePanel : controls.toggleVisibility}
           onSwipe={stepChannel}
         />
-        <View style={[StyleSheet.absoluteFill, layerStyles.transparent, overlayFrame]}>
+        <View style={[StyleSheet.absoluteFill, layerStyles.transparent, besidePanelFrame]}>
           <PlayerControls
             isVisible={controls.isVisible && hasRoomForControls}
             panelName={panelName}

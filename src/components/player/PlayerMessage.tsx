@@ -42,7 +42,8 @@ export function PlayerMessage({ icon, tone, title, hint, isBesidePanel, children
         </AppText>
       )}
       {children !== undefined && (
-        <View className="mt-2 flex-row flex-wrap justify-center gap-3 self-stretch">
+        <View
+          className={`mt-2 max-w-full gap-3 ${isLandscape ? 'flex-row flex-wrap justify-center' : 'flex-col'}`}>
           {children}
         </View>
       )}

@@ -22,7 +22,7 @@ export function NextEpisodeCard() {
 
   const { series, nextEpisode } = item;
   return (
-    <View className="w-[250px] max-w-full gap-2 rounded-card border border-border bg-surface p-2.5">
+    <View className="w-60 max-w-full gap-2 rounded-card border border-border bg-surface p-2.5">
       <View className="flex-row items-center gap-2.5">
         <Artwork
           url={nextEpisode.imageUrl ?? series.posterUrl}

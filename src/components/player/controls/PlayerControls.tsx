@@ -28,8 +28,10 @@ type Props = {
 };
 
 const MARGIN = 16;
-const SCRIM_COLORS = ['#000000cc', '#00000026', '#00000026', '#000000e6'] as const;
-const SCRIM_LOCATIONS = [0.1, 0.35, 0.5, 0.8] as const;
+// The scrim continues behind the rounded corners of a panel.
+const SCRIM_FRAME = [StyleSheet.absoluteFill, { right: -28 }];
+const SCRIM_COLORS = ['#000000b3', '#0000001a', '#0000001a', '#000000b3'] as const;
+const SCRIM_LOCATIONS = [0.12, 0.38, 0.5, 0.75] as const;
 
 export function PlayerControls({
   isVisible,
@@ -68,6 +70,9 @@ export function PlayerControls({
   }
 
   const toolButtons = <ToolButtons onOptionsPress={() => onPanelChange('playback')} />;
+  const toolRow = <View className="mt-2 flex-row gap-2 self-end">{toolButtons}</View>;
+  // A small phone in portrait has more room above the play button than below it.
+  const usesUpperHalf = isCompact && !isLandscape;
   const hasControls = isVisible && hasItem;
   return (
     <View
@@ -76,7 +81,7 @@ export function PlayerControls({
       onStartShouldSetResponderCapture={observeTouch}>
       {isVisible && (
         <>
-          <Fade style={StyleSheet.absoluteFill}>
+          <Fade style={SCRIM_FRAME}>
             <LinearGradient
               colors={SCRIM_COLORS}
               locations={SCRIM_LOCATIONS}
@@ -88,6 +93,7 @@ export function PlayerControls({
               {isLandscape && panelName === null && toolButtons}
               <OutputButtons />
             </PlayerHeader>
+            {usesUpperHalf && toolRow}
           </Fade>
         </>
       )}
@@ -97,13 +103,13 @@ export function PlayerControls({
         </Fade>
       )}
       <View
-        className={`flex-1 items-end ${isCompact && !isLandscape ? 'justify-start pt-2' : 'justify-end'}`}
+        className={`flex-1 items-end ${usesUpperHalf ? 'justify-start pt-1' : 'justify-end'}`}
         style={layerStyles.transparent}>
         <NextEpisodeCard />
       </View>
       {hasControls && (
         <Fade>
-          {!isLandscape && <View className="mt-2 flex-row gap-2 self-end">{toolButtons}</View>}
+          {!isLandscape && !usesUpperHalf && toolRow}
           {isChannel ? <ChannelSummary /> : <SeekBar onInteraction={onInteraction} />}
           <ActionRow
             panelName={panelName}

@@ -18,7 +18,9 @@ export function ZappingRow({ onChannelStep, onListPress }: Props) {
         label={t('player.previousChannel')}
         onPress={() => onChannelStep(-1)}
       />
-      <ControlPill icon="list" label={t('player.channels')} onPress={onListPress} />
+      <View>
+        <ControlPill icon="list" label={t('player.channels')} onPress={onListPress} />
+      </View>
       <IconButton
         icon="chevron-down"
         label={t('player.nextChannel')}

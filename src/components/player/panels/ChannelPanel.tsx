@@ -14,6 +14,9 @@ import { PagedList } from '../../common/PagedList';
 import { ReadError } from '../../common/ReadError';
 import { RowSkeleton } from '../../common/Skeleton';
 import { EpgPageProvider } from '../../epg/EpgPageProvider';
+import { usePlayer } from '../usePlayback';
+
+const LEADING_ROW_COUNT = 2;
 
 /** Shares its category with the Live tab. It offers no category that needs the PIN. */
 export function ChannelPanel({ onClose }: { onClose: () => void }) {
@@ -62,7 +65,9 @@ export function ChannelPanel({ onClose }: { onClose: () => void }) {
 
 function ChannelRows({ categoryId }: { categoryId: string | null }) {
   const { t } = useTranslator();
-  const pages = useItemPages({ kind: 'live', categoryId });
+  const { request } = usePlayer();
+  // The Live tab's filter, so that the pages which the viewer has scrolled through are loaded.
+  const pages = useItemPages({ kind: 'live', categoryId, search: '' });
   if (pages.status === 'pending') return <RowSkeleton />;
   if (pages.status === 'error')
     return (
@@ -76,11 +81,13 @@ function ChannelRows({ categoryId }: { categoryId: string | null }) {
         {t('categories.allExcludedHint')}
       </AppText>
     );
+  const playingIndex = pages.items.findIndex(({ id }) => id === request.itemId);
   return (
     <EpgPageProvider channels={pages.items}>
       <PagedList
         pages={pages}
         estimatedItemSize={ROW_HEIGHT}
+        initialScrollIndex={Math.max(0, playingIndex - LEADING_ROW_COUNT)}
         horizontalPadding={8}
         renderItem={({ item }) => <ChannelPanelRow channel={item} />}
       />
