@@ -8,11 +8,14 @@ const DISABLE_TRACK = { id: -1, name: 'Disable' };
 /** `players` lists every native player that was created. `view` is null while none is mounted. */
 export const nativeVlc = { view: null, players: [] };
 
-function createPlayer({ uri, initType, initOptions, hwDecoderEnabled, hwDecoderForced }) {
-  const options = isIos ? initOptions : initOptions.slice(0, -1);
+function createPlayer({ uri, initType, initOptions, mediaOptions, ...decoderFields }) {
+  const { hwDecoderEnabled, hwDecoderForced } = decoderFields;
+  if (isIos && initOptions.some((option) => /\P{ASCII}/u.test(option)))
+    throw new Error('VLCLibrary passes a non-ASCII option to libvlc_new as NULL');
   return {
     uri,
-    options: initType === 2 ? options : [],
+    initOptions: initType === 2 ? initOptions : [],
+    mediaOptions,
     hasHardwareDecoder: isIos || (hwDecoderEnabled === 1 && hwDecoderForced !== undefined),
     isPaused: false,
     isReleased: false,
@@ -28,7 +31,9 @@ function createPlayer({ uri, initType, initOptions, hwDecoderEnabled, hwDecoderF
 const PROP_SETTERS = {
   paused: (player, isPaused) => Object.assign(player, { isPaused }),
   rate: (player, rate = 0) => Object.assign(player, { rate }),
-  audioTrack: (player, audioTrackId = 0) => Object.assign(player, { audioTrackId }),
+  audioTrack(player, trackId = 0) {
+    if (player.audioTracks.some(({ id }) => id === trackId)) player.audioTrackId = trackId;
+  },
   seek(player, fraction = 0) {
     if (fraction >= 0 && fraction <= 1) player.seekFractions.push(fraction);
   },
@@ -37,16 +42,15 @@ const PROP_SETTERS = {
     else player.textTrack = player.textTracks.find(({ id }) => id === trackId) ?? player.textTrack;
   },
   subtitleUri(player, location) {
-    if (!isIos && location === undefined) throw new Error('addSlave received null');
     if (!location?.startsWith(isIos ? 'file://' : '/')) return;
     const path = isIos ? decodeURIComponent(location.slice('file://'.length)) : location;
     const id = 100 + player.textTracks.length;
-    player.textTrack = { id, name: `Track ${id}`, path: path.replace('/./', '/') };
+    player.textTrack = { id, name: `Track ${id}`, path };
     player.textTracks.push(player.textTrack);
   },
 };
 
-/** Reproduces RCTVLCPlayer.m or ReactVlcPlayerView.java, below the library's own VLCPlayer.js. */
+/** Reproduces the patched RCTVLCPlayer.m or ReactVlcPlayerView.java, below VLCPlayer.js. */
 export class NativeVlcView extends Component {
   componentDidMount() {
     nativeVlc.view = this;
@@ -80,9 +84,15 @@ export class NativeVlcView extends Component {
   }
 
   emitLoad(tracks = {}) {
-    const { audioTracks, textTracks } = Object.assign(this.player, structuredClone(tracks));
+    const { audioTracks, audioTrackId, textTracks } = Object.assign(
+      this.player,
+      structuredClone(tracks)
+    );
     this.emit('Load', {
-      ...(audioTracks.length > 0 && { audioTracks: [DISABLE_TRACK, ...audioTracks] }),
+      ...(audioTracks.length > 0 && {
+        audioTracks: [DISABLE_TRACK, ...audioTracks],
+        audioTrack: audioTrackId,
+      }),
       ...(textTracks.length > 0 && { textTracks: [DISABLE_TRACK, ...textTracks] }),
     });
   }

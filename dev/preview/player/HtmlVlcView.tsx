@@ -1,11 +1,12 @@
 import { useEffect, useRef, useState, type CSSProperties } from 'react';
 import type { VLCPlayerProps } from 'react-native-vlc-media-player';
+import type { VlcSource } from '~/device/player/vlc/vlcSource';
 
 import { useSubtitleTrackUrl } from './useSubtitleTrackUrl';
 
 const EVENT = { target: 0 };
 const DISABLED_TRACK_ID = -1;
-const START_TIME_OPTION = '--start-time=';
+const START_TIME_OPTION = ':start-time=';
 
 const FILL_STYLE: CSSProperties = { display: 'block', width: '100%', height: '100%' };
 const CUE_STYLE: CSSProperties = {
@@ -35,8 +36,9 @@ export function HtmlVlcView({
   const videoRef = useRef<HTMLVideoElement>(null);
   const trackUrl = useSubtitleTrackUrl(subtitleUri);
   const [cueText, setCueText] = useState('');
-  const startOption = source.initOptions?.find((option) => option.startsWith(START_TIME_OPTION));
-  const videoUrl = source.uri + (startOption?.replace(START_TIME_OPTION, '#t=') ?? '');
+  const { uri, mediaOptions } = source as VlcSource;
+  const startOption = mediaOptions.find((option) => option.startsWith(START_TIME_OPTION));
+  const videoUrl = uri + (startOption?.replace(START_TIME_OPTION, '#t=') ?? '');
 
   useEffect(() => {
     const video = videoRef.current!;

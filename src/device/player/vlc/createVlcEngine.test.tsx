@@ -21,9 +21,10 @@ const SUBTITLE_URI = 'file:///data/My%20App/subtitles/a.srt';
 const SUBTITLE_PATH = '/data/My App/subtitles/a.srt';
 const TRACKS = {
   audioTracks: [
-    { id: 257, name: 'Track 1 - [Turkish]' },
+    { id: 0, name: 'Track 1 - [Turkish]' },
     { id: 258, name: 'Commentary - [English]' },
   ],
+  audioTrackId: 258,
   textTracks: [{ id: 3, name: 'Track 1' }],
 };
 
@@ -46,18 +47,22 @@ async function startStream(props) {
 }
 
 describe('opening', () => {
-  it('passes the headers and the start position as options', async () => {
-    const source = createSource(undefined, { Referer: 'http://site.example/' });
+  it('passes the headers and the start position as media options', async () => {
+    const source = createSource(undefined, { Referer: 'http://site.example/canlı' });
 
     const { player } = await openStream({ source, startPositionSec: 720.4 });
 
-    expect(player.options).toEqual(
-      expect.arrayContaining([
-        '--http-user-agent=Box/1',
-        '--http-referrer=http://site.example/',
-        '--start-time=720',
-      ])
-    );
+    expect(player.mediaOptions).toEqual([
+      ':http-user-agent=Box/1',
+      ':http-referrer=http://site.example/canlı',
+      ':start-time=720',
+    ]);
+  });
+
+  it("turns off libVLC's log, which quotes the URL", async () => {
+    const { player } = await openStream();
+
+    expect(player.initOptions).toContain('--verbose=-1');
   });
 
   it('decodes in hardware', async () => {
@@ -112,14 +117,14 @@ describe('starting', () => {
   });
 
   it('applies the initial pause, rate, audio track and subtitle file after the start', async () => {
-    const props = { isPaused: true, rate: 1.5, audioTrackId: '258', subtitleUri: SUBTITLE_URI };
+    const props = { isPaused: true, rate: 1.5, audioTrackId: '0', subtitleUri: SUBTITLE_URI };
 
     const { player } = await startStream(props);
 
     expect(player).toMatchObject({
       isPaused: true,
       rate: 1.5,
-      audioTrackId: 258,
+      audioTrackId: 0,
       textTrack: { path: SUBTITLE_PATH },
     });
   });
@@ -161,17 +166,17 @@ describe('seeking', () => {
 });
 
 describe('tracks', () => {
-  it('reports ids, labels and languages, without the Disable entry', async () => {
+  it('reports the tracks and the playing audio track, without the Disable entry', async () => {
     const { tracks } = await startStream();
 
     expect(tracks).toEqual({
       type: 'tracks-changed',
       audioTracks: [
-        { id: '257', label: 'Turkish', language: 'Turkish' },
+        { id: '0', label: 'Turkish', language: 'Turkish' },
         { id: '258', label: 'Commentary', language: 'English' },
       ],
       subtitleTracks: [{ id: '3', label: '', language: null }],
-      defaultAudioTrackId: '257',
+      defaultAudioTrackId: '258',
     });
   });
 
@@ -181,6 +186,14 @@ describe('tracks', () => {
     nativeVlc.view.emitLoad();
 
     expect(events).toMatchObject([{ audioTracks: [], subtitleTracks: [] }]);
+  });
+
+  it('keeps the audio track when audioTrackId returns to null', async () => {
+    const { player, setProps } = await startStream({ audioTrackId: '258' });
+
+    await setProps({ audioTrackId: null });
+
+    expect(player.audioTrackId).toBe(258);
   });
 
   it('does not list a subtitle file as an embedded track', async () => {

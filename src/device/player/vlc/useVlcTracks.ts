@@ -6,10 +6,12 @@ import type { MediaTrack, PlayerEngineProps } from '~/services/player';
 
 type TrackProps = Pick<VLCPlayerProps, 'audioTrack' | 'textTrack' | 'subtitleUri' | 'onLoad'>;
 
+/** The patch adds `audioTrack`, the id of the playing track. */
+type LoadEvent = Partial<VideoInfo> & { audioTrack?: number };
+
 const DISABLED_TRACK_ID = -1;
-// VLC selects a subtitle file by itself, and ignores an id that no track has. Passing this one
-// meanwhile makes the next selection a prop change, even when it equals the selection before.
-const UNUSED_TRACK_ID = -2;
+// libVLC keeps its selection for an id that no track has. An unset prop would select track 0.
+const IGNORED_TRACK_ID = -2;
 
 // libVLC names a track "Commentary - [English]", "Track 1 - [English]" or "Track 1".
 const LANGUAGE_SUFFIX_PATTERN = / - \[([^\]]+)\]$/;
@@ -25,21 +27,9 @@ function toMediaTracks(tracks: Track[] = []): MediaTrack[] {
     });
 }
 
-/** VLC loads a file when the prop changes, so the same file needs another spelling each time. */
-function formatSubtitleProp(fileUri: string, previousProp: string | undefined): string {
-  const location =
-    Platform.OS === 'android' ? decodeURIComponent(fileUri.replace('file://', '')) : fileUri;
-  return location === previousProp ? location.replace(/[^/]+$/, './$&') : location;
-}
-
-/** Keeps its last value when `fileUri` becomes null: unsetting the prop throws on Android. */
-function useSubtitleProp(fileUri: string | null): string | undefined {
-  const [loaded, setLoaded] = useState<{ fileUri: string | null; prop?: string }>({
-    fileUri: null,
-  });
-  if (fileUri !== loaded.fileUri)
-    setLoaded({ fileUri, prop: fileUri ? formatSubtitleProp(fileUri, loaded.prop) : loaded.prop });
-  return loaded.prop;
+/** iOS takes a file URL, and Android a path. */
+function toNativeLocation(fileUri: string): string {
+  return Platform.OS === 'android' ? decodeURIComponent(fileUri.replace('file://', '')) : fileUri;
 }
 
 /** Reports the tracks of one stream, and selects them once `hasStarted` is true. */
@@ -47,30 +37,27 @@ export function useVlcTracks(
   { audioTrackId, subtitleTrackId, subtitleUri, onEvent }: PlayerEngineProps,
   hasStarted: boolean
 ): TrackProps {
-  const subtitleProp = useSubtitleProp(hasStarted ? subtitleUri : null);
   const embeddedSubtitlesRef = useRef<MediaTrack[]>([]);
-  // Unsetting the prop would select track 0.
-  const [lastAudioTrackId, setLastAudioTrackId] = useState(audioTrackId);
-  if (audioTrackId !== null && audioTrackId !== lastAudioTrackId) setLastAudioTrackId(audioTrackId);
+  const [hasLoadedFile, setHasLoadedFile] = useState(false);
+  if (hasStarted && subtitleUri && !hasLoadedFile) setHasLoadedFile(true);
 
-  function handleLoad(info: Partial<VideoInfo>): void {
-    // Each loaded file adds a text track.
-    if (subtitleProp === undefined) embeddedSubtitlesRef.current = toMediaTracks(info.textTracks);
-    const audioTracks = toMediaTracks(info.audioTracks);
+  function handleLoad({ audioTracks, audioTrack, textTracks }: LoadEvent): void {
+    // Each loaded file adds a text track for the rest of the stream.
+    if (!hasLoadedFile) embeddedSubtitlesRef.current = toMediaTracks(textTracks);
     onEvent({
       type: 'tracks-changed',
-      audioTracks,
+      audioTracks: toMediaTracks(audioTracks),
       subtitleTracks: embeddedSubtitlesRef.current,
-      // The library does not report the selected track.
-      defaultAudioTrackId: audioTracks[0]?.id ?? null,
+      defaultAudioTrackId: audioTrack?.toString() ?? null,
     });
   }
 
   if (!hasStarted) return { onLoad: handleLoad };
   return {
     onLoad: handleLoad,
-    audioTrack: lastAudioTrackId === null ? undefined : Number(lastAudioTrackId),
-    textTrack: subtitleUri ? UNUSED_TRACK_ID : Number(subtitleTrackId ?? DISABLED_TRACK_ID),
-    subtitleUri: subtitleProp,
+    audioTrack: Number(audioTrackId ?? IGNORED_TRACK_ID),
+    // libVLC selects a file when it loads it.
+    textTrack: subtitleUri ? IGNORED_TRACK_ID : Number(subtitleTrackId ?? DISABLED_TRACK_ID),
+    subtitleUri: subtitleUri ? toNativeLocation(subtitleUri) : undefined,
   };
 }
