@@ -41,7 +41,7 @@ export function createXtreamClient({
 }: XtreamClientOptions): XtreamClient {
   const http = createAxios({
     responseType: 'text',
-    // Each URL holds the password, and React Native's HTTP clients have a disk cache.
+    // Each URL holds the password, and OkHttp has a disk cache. For iOS, see withIosNetworkPrivacy.
     headers: { 'Cache-Control': 'no-store' },
   });
 
