@@ -1,10 +1,11 @@
 import { importPlaylist } from '~/importer/importPlaylist';
 import { savePlaylist } from '~/importer/savePlaylist';
 
-import { DEMO_MOVIES, demoLibrary } from '../../../dev/provider/demoLibrary';
+import { DEMO_CHANNELS, DEMO_MOVIES, demoLibrary } from '../../../dev/provider/demoLibrary';
 import {
   createPlaylistForm,
   createSubscription,
+  findByTitle,
   findFirstEpisode,
   readViewerData,
   VIEWER_DATA,
@@ -62,6 +63,51 @@ describe.each([
     const rows = await storage.userDatabase.select().from(favorites);
     expect(rows.at(-1)).toMatchObject({ itemId: id, episode: { seriesId, number: 1 } });
   });
+});
+
+it('keeps two favorite channels when the provider shifts every stream id by one', async () => {
+  const { storage, playlistId, account } = await createSubscription('api');
+  await addFavorite(storage.userDatabase, playlistId, { itemType: 'live', itemId: 'live:102' });
+  const channels = DEMO_CHANNELS.map((channel) => ({ ...channel, streamId: channel.streamId + 1 }));
+  account.library = { ...demoLibrary, listChannels: () => channels };
+
+  await importPlaylist(storage, playlistId);
+
+  expect((await readViewerData(storage, playlistId)).favorites).toEqual([
+    'Kuzey News',
+    'Volta Sport 1',
+    'Deep Hush',
+    'Ninety Pines',
+  ]);
+});
+
+it('keeps the favorite of a renamed channel', async () => {
+  const { storage, playlistId, account } = await createSubscription('api');
+  const channels = DEMO_CHANNELS.map((channel) => ({ ...channel, name: `${channel.name} 24` }));
+  account.library = { ...demoLibrary, listChannels: () => channels };
+
+  await importPlaylist(storage, playlistId);
+
+  expect((await readViewerData(storage, playlistId)).favorites).toContain('Kuzey News 24');
+});
+
+it('keeps a category locked when the provider gives its id to another category', async () => {
+  const { storage, playlistId } = await createSubscription('api');
+  const { categoryId } = await findByTitle(storage, playlistId, 'live', 'Pofuduk Kids');
+  const reusedId = categoryId.replace('live:', '');
+  const serveRows = (action, rows) => provider.bodiesByAction.set(action, JSON.stringify(rows));
+  serveRows('get_live_categories', [
+    { category_id: reusedId, category_name: 'News' },
+    { category_id: '1', category_name: 'Kids' },
+  ]);
+  serveRows('get_live_streams', [
+    { stream_id: 101, name: 'Kuzey News', category_id: reusedId },
+    { stream_id: 105, name: 'Pofuduk Kids', category_id: '1' },
+  ]);
+
+  await importPlaylist(storage, playlistId);
+
+  expect((await readViewerData(storage, playlistId)).lockedChannelCategories).toEqual(['Kids']);
 });
 
 describe('a favorite movie whose stream id 203 is removed', () => {

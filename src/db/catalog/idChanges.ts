@@ -1,4 +1,4 @@
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq, inArray } from 'drizzle-orm';
 import differenceBy from 'lodash/differenceBy';
 import groupBy from 'lodash/groupBy';
 
@@ -25,19 +25,21 @@ type CatalogPair = { previousCatalog: Database; newCatalog: Database };
 
 /**
  * Ids change when a playlist moves between M3U and the API, or its provider renumbers or regroups.
- * A removed id is paired with an added one only when exactly one of those has the same name.
+ * An id that has another name in the new catalog counts as removed and added, because a renumbering
+ * reuses ids. A removed id is paired with an added one only when exactly one has the same name.
  */
 export async function findIdChanges(
   userDatabase: Database,
   playlistId: string,
   catalogs: CatalogPair
 ): Promise<IdChange[]> {
+  const { previousCatalog, newCatalog } = catalogs;
   const idChanges = await findCategoryChanges(catalogs);
   const referencedIds = await listReferencedItemIds(userDatabase, playlistId);
-  const removedIds = await listAbsentIds(catalogs.newCatalog, referencedIds);
+  const removedIds = await listExclusiveIds(previousCatalog, newCatalog, referencedIds);
 
   for (const kind of CONTENT_KINDS) {
-    for (const item of await findItems(getFullScope(catalogs.previousCatalog), kind, removedIds)) {
+    for (const item of await findItems(getFullScope(previousCatalog), kind, removedIds)) {
       const newId = await findNewItemId(catalogs, item);
       if (newId === undefined) continue;
       idChanges.push({ type: kind, previousId: item.id, newId });
@@ -54,9 +56,10 @@ async function findCategoryChanges(catalogs: CatalogPair): Promise<IdChange[]> {
   const previousCategories = await listCategories(catalogs.previousCatalog);
   const newCategories = await listCategories(catalogs.newCatalog);
   const getName = ({ kind, name }: CategoryRecord) => `${kind};${name}`;
-  const addedByName = groupBy(differenceBy(newCategories, previousCategories, 'id'), getName);
+  const getKey = ({ id, name }: CategoryRecord) => `${id};${name}`;
+  const addedByName = groupBy(differenceBy(newCategories, previousCategories, getKey), getName);
 
-  return differenceBy(previousCategories, newCategories, 'id').flatMap((category) => {
+  return differenceBy(previousCategories, newCategories, getKey).flatMap((category) => {
     const newId = getOnlyId(addedByName[getName(category)] ?? []);
     return newId === undefined ? [] : { type: 'category', previousId: category.id, newId };
   });
@@ -65,7 +68,8 @@ async function findCategoryChanges(catalogs: CatalogPair): Promise<IdChange[]> {
 async function findNewItemId(catalogs: CatalogPair, item: Item): Promise<string | undefined> {
   const title = item.kind === 'live' ? item.name : item.title;
   const matches = await findItemsByTitle(getFullScope(catalogs.newCatalog), item.kind, title);
-  const addedIds = await listAbsentIds(
+  const addedIds = await listExclusiveIds(
+    catalogs.newCatalog,
     catalogs.previousCatalog,
     matches.map(({ id }) => id)
   );
@@ -103,11 +107,23 @@ async function findEpisodeStreamId(catalog: Database, episodeId: string): Promis
   return streamId ?? parseEpisodeId(episodeId).key;
 }
 
-async function listAbsentIds(catalog: Database, itemIds: string[]): Promise<string[]> {
-  const rows = await catalog.values<[string]>(
-    sql`SELECT value FROM ${selectValues(itemIds)} WHERE value NOT IN (SELECT id FROM ${items})`
+/** Lists the `itemIds` of `catalog` that `otherCatalog` lacks, or has under another title. */
+async function listExclusiveIds(
+  catalog: Database,
+  otherCatalog: Database,
+  itemIds: string[]
+): Promise<string[]> {
+  const listTitles = (database: Database) =>
+    database
+      .select({ id: items.id, title: items.title })
+      .from(items)
+      .where(inArray(items.id, selectValues(itemIds)));
+  const rows = differenceBy(
+    await listTitles(catalog),
+    await listTitles(otherCatalog),
+    ({ id, title }) => `${id};${title}`
   );
-  return rows.flat();
+  return rows.map(({ id }) => id);
 }
 
 function getFullScope(database: Database): CatalogScope {

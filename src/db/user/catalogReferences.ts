@@ -52,9 +52,15 @@ export async function activateCatalog(
   playlistChanges: Partial<NewPlaylist>,
   idChanges: IdChange[]
 ): Promise<void> {
+  // Two items can exchange their ids, so every row moves to a temporary id first.
+  const getTemporaryId = ({ previousId }: IdChange) => `temporary/${previousId}`;
+  const steps = [
+    ...idChanges.map((change) => ({ ...change, newId: getTemporaryId(change) })),
+    ...idChanges.map((change) => ({ ...change, previousId: getTemporaryId(change) })),
+  ];
   await database.batch([
     database.update(playlists).set(playlistChanges).where(eq(playlists.id, playlistId)),
-    ...idChanges.flatMap((idChange) => createIdUpdates(database, playlistId, idChange)),
+    ...steps.flatMap((step) => createIdUpdates(database, playlistId, step)),
   ]);
 }
 
