@@ -13,13 +13,11 @@ import { PinGate } from '../parental/PinGate';
 
 /** Without `playlistId`, creates a playlist. */
 export function PlaylistEditorScreen({ playlistId }: { playlistId?: string }) {
-  const { t } = useTranslator();
   const playlist = usePlaylist(playlistId);
 
   if (!playlist) {
     return (
       <Screen isModal>
-        <TitleBar leading="close" title={t('editor.newTitle')} />
         <PlaylistForm defaultValues={EMPTY_FORM_VALUES} />
       </Screen>
     );
@@ -27,7 +25,6 @@ export function PlaylistEditorScreen({ playlistId }: { playlistId?: string }) {
   return (
     <PinGate isModal>
       <Screen isModal>
-        <TitleBar leading="close" title={t('editor.editTitle')} />
         <StoredPlaylistForm playlist={playlist} />
       </Screen>
     </PinGate>
@@ -35,8 +32,17 @@ export function PlaylistEditorScreen({ playlistId }: { playlistId?: string }) {
 }
 
 function StoredPlaylistForm({ playlist }: { playlist: Playlist }) {
+  const { t } = useTranslator();
   const { data: secrets, isError, refetch } = usePlaylistSecrets(playlist.id);
-  if (secrets === undefined) return isError ? <ReadError onRetry={refetch} /> : <RowSkeleton />;
+
+  if (secrets === undefined) {
+    return (
+      <>
+        <TitleBar leading="close" title={t('editor.editTitle')} />
+        {isError ? <ReadError onRetry={refetch} /> : <RowSkeleton />}
+      </>
+    );
+  }
   return (
     <PlaylistForm
       editedPlaylistId={playlist.id}

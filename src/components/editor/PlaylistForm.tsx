@@ -3,6 +3,7 @@ import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { FormProvider, useForm, useWatch, type FieldErrors } from 'react-hook-form';
+import { Keyboard } from 'react-native';
 
 import { useSavePlaylist } from '~/data/actions.editor';
 import { usePlaylists } from '~/data/query.playlists';
@@ -18,12 +19,15 @@ import { EditorField } from './EditorField';
 import { LinkField } from './LinkField';
 import { LoginFields } from './LoginFields';
 import { AppText } from '../common/AppText';
+import { IconButton } from '../common/IconButton';
 import { InlineError, InlineNote } from '../common/InlineMessage';
 import { PillButton } from '../common/PillButton';
 import { ScreenFooter } from '../common/ScreenFooter';
 import { ScrollBody } from '../common/ScrollBody';
 import { SegmentPicker } from '../common/SegmentPicker';
+import { TitleBar } from '../common/TitleBar';
 import { useDiscardConfirmation } from '../common/useDiscardConfirmation';
+import { useIsKeyboardVisible } from '../common/useIsKeyboardVisible';
 import { getLoadingHref } from '../navigation/hrefs';
 
 type Props = {
@@ -48,6 +52,7 @@ export function PlaylistForm({ defaultValues, editedPlaylistId, areSecretsMissin
   const { mutate: savePlaylist, isPending, isSuccess, isError } = useSavePlaylist(editedPlaylistId);
   const isSaving = form.formState.isSubmitting || isPending || isSuccess;
   const allowRemoval = useDiscardConfirmation(form.formState.isDirty);
+  const isKeyboardVisible = useIsKeyboardVisible();
 
   function openLoading(playlistId: string): void {
     allowRemoval();
@@ -62,14 +67,29 @@ export function PlaylistForm({ defaultValues, editedPlaylistId, areSecretsMissin
   function submitForm(): void {
     // The keyboard's Go key stays enabled while the Save button is busy.
     if (isSaving) return;
-    void form.handleSubmit(
-      (validForm) => savePlaylist(validForm, { onSuccess: openLoading }),
-      revealErrors
-    )();
+    void form.handleSubmit((validForm) => {
+      // The keyboard would cover the message of a failed save.
+      Keyboard.dismiss();
+      savePlaylist(validForm, { onSuccess: openLoading });
+    }, revealErrors)();
   }
 
   return (
     <FormProvider {...form}>
+      <TitleBar
+        leading="close"
+        title={t(editedPlaylistId ? 'editor.editTitle' : 'editor.newTitle')}>
+        {/* The keyboard covers the footer's button. */}
+        {isKeyboardVisible && (
+          <IconButton
+            icon="checkmark"
+            label={t('common.save')}
+            color="primary"
+            background="soft"
+            onPress={submitForm}
+          />
+        )}
+      </TitleBar>
       <ScrollBody>
         {areSecretsMissing && <InlineNote icon="key" message={t('editor.secretsMissing')} />}
         <SegmentPicker
