@@ -35,6 +35,15 @@ it.each([
   expect(listFacts({ accountExpiresAt })[1]).toMatchObject({ text, color });
 });
 
+it('omits an expiry that precedes the last successful refresh', () => {
+  const facts = listFacts({
+    accountExpiresAt: '2020-01-01T00:00:00.000Z',
+    lastRefreshedAt: '2026-12-12T09:00:00.000Z',
+  });
+
+  expect(facts).toMatchObject([{ text: 'Refreshed 12 Dec 2026' }]);
+});
+
 it('omits lastError during a refresh', () => {
   expect(listFacts({ status: 'loading', lastError: { code: 'timeout' } })).toMatchObject([
     { text: 'Refreshing…' },

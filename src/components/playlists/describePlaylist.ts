@@ -26,11 +26,12 @@ export function listPlaylistFacts(
   playlist: Playlist,
   now: Date
 ): PlaylistFact[] {
-  const { accountExpiresAt, lastError, status } = playlist;
+  const { accountExpiresAt, lastRefreshedAt, lastError, status } = playlist;
   const facts: PlaylistFact[] = [
     { icon: 'sync-outline', text: describeRefresh(translator, playlist, now), color: 'textMuted' },
   ];
-  if (accountExpiresAt) {
+  // Some working accounts report a past date. A later successful refresh disproves it.
+  if (accountExpiresAt && accountExpiresAt > (lastRefreshedAt ?? '')) {
     facts.push({ icon: 'calendar-outline', ...describeExpiry(translator, accountExpiresAt, now) });
   }
   if (lastError && status !== 'loading') {
