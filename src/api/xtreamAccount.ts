@@ -1,32 +1,14 @@
 import type { Storage } from '~/db/storage';
-import { findPlaylist, updatePlaylist, type Playlist } from '~/db/user/playlists';
-import { readPlaylistSecrets, type PlaylistSecrets } from '~/db/user/playlistSecrets';
+import { findPlaylist, updatePlaylist } from '~/db/user/playlists';
+import { readPlaylistSecrets } from '~/db/user/playlistSecrets';
 import { getUserAgent } from '~/iptv/userAgents';
-import { findLinkLogin, type XtreamLogin } from '~/iptv/xtream/urls';
 import { ImportError } from '~/utils/errors';
 
 import { createXtreamClient, type XtreamClient } from './xtreamClient';
 
 export type AccountProblem = 'in-use' | 'expired';
 
-/** Returns true for an M3U link that holds an API login, such as a `get.php` link. */
-export function canUseProviderApi(secrets: PlaylistSecrets | null | undefined): boolean {
-  return findLinkLogin(secrets?.m3uUrl ?? '') !== null;
-}
-
-/** Returns the login of an API playlist, or of a `get.php` link. Throws when there is none. */
-export function getPlaylistLogin(
-  { id, serverUrl, username }: Playlist,
-  secrets: PlaylistSecrets | null
-): XtreamLogin {
-  if (serverUrl && username && secrets?.loginPassword)
-    return { serverUrl, username, password: secrets.loginPassword };
-  const login = findLinkLogin(secrets?.m3uUrl ?? '');
-  if (!login) throw new ImportError('credentials-missing', `No login exists for playlistId=${id}`);
-  return login;
-}
-
-/** Rejects with `ImportError` when the playlist has no API login. */
+/** Rejects with `ImportError` when the active catalog's account has no API login. */
 export async function openXtreamClient(
   { userDatabase, secrets }: Storage,
   playlistId: string,
@@ -34,8 +16,11 @@ export async function openXtreamClient(
 ): Promise<XtreamClient> {
   const playlist = await findPlaylist(userDatabase, playlistId);
   if (!playlist) throw new ImportError('cancelled', `No playlist has playlistId=${playlistId}`);
+  const login = (await readPlaylistSecrets(secrets, playlist))?.catalogLogin;
+  if (!login)
+    throw new ImportError('credentials-missing', `No login exists for playlistId=${playlistId}`);
   return createXtreamClient({
-    login: getPlaylistLogin(playlist, await readPlaylistSecrets(secrets, playlist)),
+    login,
     userAgent: getUserAgent(playlist),
     onUserAgentChange: (workingUserAgent) =>
       updatePlaylist(userDatabase, playlistId, { workingUserAgent }),

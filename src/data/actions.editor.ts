@@ -33,13 +33,13 @@ export function useSavePlaylist(
   });
 }
 
-/** Takes the id of a playlist for which `canUseProviderApi` is true. It starts no import. */
-export function useSwitchToProviderApi(): UseMutationResult<void, Error, string> {
+/** Takes the server URL of the playlist's `get.php` link. It starts no import. */
+export function useSwitchToProviderApi(playlistId: string): UseMutationResult<void, Error, string> {
   const queryClient = useQueryClient();
   const storage = useStorage();
   return useMutation({
-    async mutationFn(playlistId) {
-      await switchToProviderApi(storage, playlistId);
+    async mutationFn(serverUrl) {
+      await switchToProviderApi(storage, playlistId, serverUrl);
       await reloadEditedQueries(queryClient, playlistId);
     },
   });

@@ -11,7 +11,8 @@ import type { FileLocation } from '~/services/files';
 import { ImportError, throwIfCancelled } from '~/utils/errors';
 
 import type { CatalogSourceResult } from './catalogSource';
-import { readCatalogSource } from './readCatalogSource';
+import { readM3uSource } from './readM3uSource';
+import { readXtreamSource } from './readXtreamSource';
 import { assertLibraryComplete } from './smallerLibrary';
 
 export type ImportProgress = {
@@ -76,9 +77,11 @@ async function writeCatalog(
   let receivedBytes = 0;
   const reportProgress = () => onProgress?.({ stage, receivedBytes, counts: writer.getCounts() });
 
-  const sourceResult = await readCatalogSource({
+  const readSource = playlist.type === 'api' ? readXtreamSource : readM3uSource;
+  const sourceResult = await readSource({
     files: storage.files,
-    playlist,
+    // One refusal must not replace the custom user-agent permanently, so each import tries it first.
+    playlist: playlist.customUserAgent ? { ...playlist, workingUserAgent: null } : playlist,
     secrets,
     writer,
     limits,

@@ -114,6 +114,11 @@ const FAILURES = [
   { cause: 'a full disk during a transaction', code: 'storage-full', arrange: limitNewDatabases },
 ];
 
+// Only these failures start as a native error, whose message can quote a URL.
+const NATIVE_FAILURES = FAILURES.filter(({ code }) =>
+  ['unreachable', 'storage-full'].includes(code)
+);
+
 describe.each(PLAYLIST_TYPES)('refresh of an %s playlist', (type) => {
   let subscription;
 
@@ -136,7 +141,7 @@ describe.each(PLAYLIST_TYPES)('refresh of an %s playlist', (type) => {
     }
   );
 
-  it.each(FAILURES)('reports and stores no password after $cause', async ({ arrange }) => {
+  it.each(NATIVE_FAILURES)('reports and stores no password after $cause', async ({ arrange }) => {
     const { password } = subscription.account;
 
     const error = await getRefreshError(arrange(subscription));

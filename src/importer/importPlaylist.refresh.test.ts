@@ -26,7 +26,7 @@ import {
   readViewerData,
   VIEWER_DATA,
 } from '../../test/subscription';
-import { serveBody } from '../../test/testProvider';
+import { provider, serveBody } from '../../test/testProvider';
 import { addM3uPlaylist, createTestStorage } from '../../test/testStorage';
 
 /** Drops the last item, reverses the rest, and puts `newItem` first. */
@@ -117,6 +117,18 @@ describe.each(PLAYLIST_TYPES)('refresh of an %s playlist', (type) => {
     await newerRefresh;
     expect(await readViewerData(storage, playlistId)).toEqual(VIEWER_DATA);
     expect(await storage.files.listFileNames('catalogs')).toHaveLength(1);
+  });
+
+  it('tries the custom user-agent again after the provider has refused it once', async () => {
+    const { storage, playlistId, account } = await createSubscription(type);
+    const form = { ...createPlaylistForm(type, provider.url, account), userAgent: 'Box/1.0' };
+    await savePlaylist(storage, form, playlistId);
+    provider.faults.push('403');
+    await importPlaylist(storage, playlistId);
+
+    await importPlaylist(storage, playlistId);
+
+    expect(provider.requests.at(-1).userAgent).toBe('Box/1.0');
   });
 
   // Every percent-encoding of these passwords contains "Zx9".

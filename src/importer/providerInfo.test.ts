@@ -2,7 +2,9 @@ import { findEpisode, listSeasons } from '~/db/catalog/episodes';
 
 import { importPlaylist } from './importPlaylist';
 import { ensureSeriesEpisodes, loadProviderDetails } from './providerInfo';
+import { savePlaylist } from './savePlaylist';
 import { DEMO_ACCOUNT } from '../../dev/provider/accounts';
+import { createPlaylistForm } from '../../test/subscription';
 import { getDemoPlaylistUrl, provider } from '../../test/testProvider';
 import {
   addApiPlaylist,
@@ -82,6 +84,13 @@ it("keeps an episode's id across a refresh", async () => {
   const match = await findEpisode(await openScope(storage, playlistId), 'series:302;30201');
 
   expect(match.episode).toMatchObject({ season: 1, number: 2, title: 'Fog Signal' });
+});
+
+it("fetches episodes with the catalog's login after an edit that imported nothing", async () => {
+  const otherAccount = { username: 'ada', password: 'other' };
+  await savePlaylist(storage, createPlaylistForm('api', provider.url, otherAccount), playlistId);
+
+  expect(await openSeries()).toEqual(SEASONS);
 });
 
 it('returns cached movie details while the provider is unreachable', async () => {

@@ -60,7 +60,7 @@ async function importProviderInfo(
       ? await client.getSeriesInfo(providerId)
       : { details: await client.getMovieDetails(providerId), episodes: [] };
 
-  // An overloaded panel sends empty responses, so those are requested again next time.
+  // An overloaded provider sends empty responses, so those are requested again next time.
   const isEmpty = kind === 'series' ? info.episodes.length === 0 : info.details === null;
   // A refresh can replace the catalog during the request, so the catalog is opened afterwards.
   if (!isEmpty)

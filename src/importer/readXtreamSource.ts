@@ -1,5 +1,5 @@
-import { getPlaylistLogin } from '~/api/xtreamAccount';
 import { createXtreamClient } from '~/api/xtreamClient';
+import { findApiLogin } from '~/db/user/playlistSecrets';
 import { assertWithinLimit } from '~/iptv/limits';
 import { CONTENT_KINDS, type ContentKind } from '~/iptv/types';
 import { getUserAgent } from '~/iptv/userAgents';
@@ -9,6 +9,7 @@ import { createItemMapper } from '~/iptv/xtream/itemMapper';
 import { createListParser } from '~/iptv/xtream/listParser';
 import { getApiUrl, getMaskedGuideUrl } from '~/iptv/xtream/urls';
 import { decodeChunks } from '~/utils/decodeChunks';
+import { ImportError } from '~/utils/errors';
 
 import type { CatalogSourceContext, CatalogSourceResult } from './catalogSource';
 import { withDownloadedFile } from './download';
@@ -24,19 +25,19 @@ export async function readXtreamSource(
   context: CatalogSourceContext
 ): Promise<CatalogSourceResult> {
   const { files, playlist, writer, limits, timeoutMs, signal } = context;
-  const login = getPlaylistLogin(playlist, context.secrets);
+  const login = findApiLogin(playlist, context.secrets);
+  if (!login) throw new ImportError('credentials-missing', 'secrets hold no API login');
   let userAgent = getUserAgent(playlist);
   let receivedBytes = 0;
   let entryCount = 0;
   let skippedCount = 0;
 
-  async function readList(action: string, onRow: (row: unknown) => void): Promise<void> {
+  async function readList(url: string, onRow: (row: unknown) => void): Promise<void> {
     const previousBytes = receivedBytes;
     const onProgress = (listBytes: number) => {
       receivedBytes = previousBytes + listBytes;
       context.onDownloadProgress(receivedBytes);
     };
-    const url = getApiUrl(login, { action });
     const download = { url, userAgent, limits, timeoutMs, signal, onProgress };
     await withDownloadedFile(files, download, async (file) => {
       userAgent = file.userAgent;
@@ -63,7 +64,7 @@ export async function readXtreamSource(
   for (const kind of CONTENT_KINDS) {
     const categoryIndex = createCategoryIndex(kind);
     let categoryCount = 0;
-    await readList(LIST_ACTIONS[kind].categories, (row) => {
+    await readList(getApiUrl(login, { action: LIST_ACTIONS[kind].categories }), (row) => {
       assertWithinLimit(limits, 'maxEntryCount', ++categoryCount);
       const category = categoryIndex.addCategoryRow(row);
       if (category) writer.addCategory(category);
@@ -71,7 +72,7 @@ export async function readXtreamSource(
 
     const { liveExtension } = account;
     const mapRow = createItemMapper({ kind, login, liveExtension, categoryIndex });
-    await readList(LIST_ACTIONS[kind].items, (row) => {
+    await readList(getApiUrl(login, { action: LIST_ACTIONS[kind].items }), (row) => {
       assertWithinLimit(limits, 'maxEntryCount', ++entryCount);
       const item = mapRow(row);
       if (item) return writer.addEntry({ item });

@@ -27,6 +27,7 @@ beforeEach(async () => {
   await updatePlaylist(storage.userDatabase, playlistId, {
     catalogGeneration: 'first',
     workingUserAgent: 'Accepted/1.0',
+    accountExpiresAt: '2028-01-01T00:00:00.000Z',
   });
 });
 
@@ -48,6 +49,15 @@ it('uses a changed custom user-agent instead of the working one', async () => {
   await savePlaylist(storage, { ...API_FORM, userAgent: 'Box/2.0' }, playlistId);
 
   expect(getUserAgent(await readPlaylist())).toBe('Box/2.0');
+});
+
+it.each([
+  [{ name: 'Renamed' }, '2028-01-01T00:00:00.000Z'],
+  [{ username: 'ada' }, null],
+])('after the edit %j, has accountExpiresAt=%s', async (changes, expected) => {
+  await savePlaylist(storage, { ...API_FORM, ...changes }, playlistId);
+
+  expect((await readPlaylist()).accountExpiresAt).toBe(expected);
 });
 
 it('restores the secrets when the row cannot be written', async () => {
@@ -83,11 +93,16 @@ describe("the password for the catalog's URLs", () => {
   });
 });
 
-it('switches a get.php link to the API with the same login and settings', async () => {
+it('switches a get.php link to the API and keeps its login, link and settings', async () => {
   const m3uUrl = 'http://tv.example/get.php?username=ada&password=p%26ss';
   await savePlaylist(storage, { ...API_FORM, type: 'm3u', m3uUrl }, playlistId);
 
-  await switchToProviderApi(storage, playlistId);
+  await switchToProviderApi(storage, playlistId, 'http://tv.example');
 
-  expect(await readFormValues()).toEqual({ ...API_FORM, username: 'ada', password: 'p&ss' });
+  expect(await readFormValues()).toEqual({
+    ...API_FORM,
+    m3uUrl,
+    username: 'ada',
+    password: 'p&ss',
+  });
 });

@@ -1,6 +1,5 @@
 import uuid from 'react-native-uuid';
 
-import { getPlaylistLogin } from '~/api/xtreamAccount';
 import type { Storage } from '~/db/storage';
 import { findPlaylist, insertPlaylist, updatePlaylist, type Playlist } from '~/db/user/playlists';
 import {
@@ -21,22 +20,26 @@ export async function savePlaylist(
   const id = editedPlaylistId ?? uuid.v4();
   const playlist = await findPlaylist(userDatabase, id);
   const credentials = form.type === 'api' ? form : findUrlCredentials(form.m3uUrl);
-  const customUserAgent = form.userAgent || null;
-  const columns = {
-    name: form.name,
-    type: form.type,
+  const account = {
     serverUrl: form.type === 'api' ? form.serverUrl : null,
     m3uUrl: form.type === 'm3u' ? new URL(form.m3uUrl).origin : null,
     username: credentials?.username ?? null,
+  };
+  const isAccountReplaced = playlist && getAccountKey(playlist) !== getAccountKey(account);
+  const customUserAgent = form.userAgent || null;
+  const columns = {
+    ...account,
+    name: form.name,
+    type: form.type,
     passwordRef: `playlist.${id}`,
     customUserAgent,
     // The working user-agent takes precedence, so a new custom one has to reset it.
     workingUserAgent:
       playlist?.customUserAgent === customUserAgent ? playlist.workingUserAgent : null,
     epgOffsetMinutes: form.epgOffsetMinutes ?? 0,
-    // The edit can name another guide and another account. The next imports set these again.
+    // The edit can name another guide, so the guide becomes due.
     epgRefreshedAt: null,
-    accountExpiresAt: null,
+    accountExpiresAt: isAccountReplaced ? null : playlist?.accountExpiresAt,
   };
 
   const previousSecrets = playlist && (await readPlaylistSecrets(secrets, playlist));
@@ -44,9 +47,10 @@ export async function savePlaylist(
     loginPassword: credentials?.password ?? null,
     m3uUrl: form.type === 'm3u' ? form.m3uUrl : null,
     epgUrl: form.epgUrl || null,
-    replacedAccount: previousSecrets
-      ? getReplacedAccount(playlist, previousSecrets, columns)
-      : undefined,
+    replacedAccount:
+      isAccountReplaced && previousSecrets
+        ? getCatalogAccount(playlist, previousSecrets)
+        : previousSecrets?.replacedAccount,
   });
   try {
     if (playlist) await updatePlaylist(userDatabase, id, columns);
@@ -61,15 +65,19 @@ export async function savePlaylist(
   return id;
 }
 
-function getReplacedAccount(
-  playlist: Playlist,
-  { password, replacedAccount }: PlaylistSecrets,
-  edited: Pick<Playlist, 'serverUrl' | 'm3uUrl' | 'username'>
+function getAccountKey({
+  serverUrl,
+  m3uUrl,
+  username,
+}: Pick<Playlist, 'serverUrl' | 'm3uUrl' | 'username'>): string {
+  return `${username}@${serverUrl ?? m3uUrl}`;
+}
+
+function getCatalogAccount(
+  { catalogGeneration }: Playlist,
+  { password, catalogLogin }: PlaylistSecrets
 ): PlaylistSecrets['replacedAccount'] {
-  const { serverUrl, m3uUrl, username, catalogGeneration } = playlist;
-  const isSameAccount =
-    (serverUrl ?? m3uUrl) === (edited.serverUrl ?? edited.m3uUrl) && username === edited.username;
-  return isSameAccount || !catalogGeneration ? replacedAccount : { catalogGeneration, password };
+  return catalogGeneration ? { catalogGeneration, password, catalogLogin } : undefined;
 }
 
 /** The inverse of `savePlaylist`. A `get.php` link also fills the API fields. */
@@ -91,14 +99,14 @@ export function getFormValues(
   };
 }
 
-/** Turns the playlist of a `get.php` link into an API playlist with the same login. */
-export async function switchToProviderApi(storage: Storage, playlistId: string): Promise<void> {
-  const playlist = await findPlaylist(storage.userDatabase, playlistId);
-  if (!playlist) throw new Error(`No playlist has playlistId=${playlistId}`);
-  const secrets = await readPlaylistSecrets(storage.secrets, playlist);
-  await savePlaylist(
-    storage,
-    { ...getFormValues(playlist, secrets), ...getPlaylistLogin(playlist, secrets), type: 'api' },
-    playlistId
-  );
+/**
+ * Turns the playlist of a `get.php` link into an API playlist. Its login is stored already, and the
+ * link stays in the secrets, so that the viewer can return to it in the editor.
+ */
+export function switchToProviderApi(
+  { userDatabase }: Storage,
+  playlistId: string,
+  serverUrl: string
+): Promise<void> {
+  return updatePlaylist(userDatabase, playlistId, { type: 'api', serverUrl, m3uUrl: null });
 }

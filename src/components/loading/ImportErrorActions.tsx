@@ -4,7 +4,7 @@ import type { CatalogCounts } from '~/db/catalog/counts';
 import type { Playlist } from '~/db/user/playlists';
 import { useTranslator } from '~/i18n/useTranslator';
 import { SmallerLibraryError } from '~/importer/smallerLibrary';
-import type { ImportError } from '~/utils/errors';
+import type { ImportError, ImportErrorCode } from '~/utils/errors';
 
 import { ProviderApiOffer } from './ProviderApiOffer';
 import { PillButton } from '../common/PillButton';
@@ -15,6 +15,9 @@ type Props = {
   error: ImportError;
   onRetry: (acceptedCounts?: CatalogCounts) => void;
 };
+
+// Providers also refuse a link with status 200, and a web page or an empty list.
+const REFUSAL_CODES: ImportErrorCode[] = ['refused', 'invalid-format', 'empty-playlist'];
 
 export function ImportErrorActions({ playlist, error, onRetry }: Props) {
   const { t } = useTranslator();
@@ -28,8 +31,8 @@ export function ImportErrorActions({ playlist, error, onRetry }: Props) {
   return (
     <>
       <PillButton icon="refresh" label={t('common.retry')} onPress={onRetry} />
-      {error.code === 'refused' && (
-        <ProviderApiOffer playlistId={playlist.id} onSwitched={onRetry} />
+      {playlist.type === 'm3u' && REFUSAL_CODES.includes(error.code) && (
+        <ProviderApiOffer playlist={playlist} onSwitched={onRetry} />
       )}
       {error instanceof SmallerLibraryError ? (
         <PillButton

@@ -61,7 +61,7 @@ export function WelcomeScreen() {
       <ScreenFooter>
         <PillButton
           icon="add"
-          label={t('welcome.addPlaylist')}
+          label={t('playlists.add')}
           onPress={() => router.navigate(getEditorHref())}
         />
       </ScreenFooter>

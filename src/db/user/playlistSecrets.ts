@@ -1,6 +1,15 @@
+import { findLinkLogin, type XtreamLogin } from '~/iptv/xtream/urls';
 import type { SecretStore } from '~/services/secrets';
 
 import type { Playlist } from './playlists';
+
+/** The account that the active catalog was imported from. */
+type CatalogAccount = {
+  /** The value of the placeholder in the catalog's URLs. */
+  password: string | null;
+  /** The login for API requests about the catalog's items. */
+  catalogLogin: XtreamLogin | null;
+};
 
 type StoredPlaylistSecrets = {
   /** From the login, or from the M3U link. Null when the link shows no password. */
@@ -9,30 +18,40 @@ type StoredPlaylistSecrets = {
   /** The guide URL that the viewer entered. */
   epgUrl: string | null;
   /**
-   * Set by an edit that names another account. Until an import succeeds, the catalog's URLs point
-   * to the replaced account's server, which must not receive the new password.
+   * Set by an edit that names another account. Until an import succeeds, the catalog belongs to the
+   * replaced account, and neither provider may receive the other's password.
    */
-  replacedAccount?: { catalogGeneration: string; password: string | null };
+  replacedAccount?: CatalogAccount & { catalogGeneration: string };
 };
 
-export type PlaylistSecrets = StoredPlaylistSecrets & {
-  /** The value of the placeholder in the active catalog's URLs. */
-  password: string | null;
-};
+export type PlaylistSecrets = StoredPlaylistSecrets & CatalogAccount;
+
+/** Returns the saved login of an API playlist or of a `get.php` link, and null for other links. */
+export function findApiLogin(
+  { serverUrl, username }: Playlist,
+  { loginPassword, m3uUrl }: StoredPlaylistSecrets
+): XtreamLogin | null {
+  return serverUrl && username && loginPassword
+    ? { serverUrl, username, password: loginPassword }
+    : findLinkLogin(m3uUrl ?? '');
+}
 
 /** Returns null when the secrets are absent, as after a restore to a new phone. */
 export async function readPlaylistSecrets(
   secretStore: SecretStore,
-  { passwordRef, catalogGeneration }: Playlist
+  playlist: Playlist
 ): Promise<PlaylistSecrets | null> {
-  const json = await secretStore.getSecret(passwordRef);
+  const json = await secretStore.getSecret(playlist.passwordRef);
   if (json === null) return null;
-  const secrets: StoredPlaylistSecrets = JSON.parse(json);
-  const { loginPassword, replacedAccount } = secrets;
-  const isReplacedAccountActive = replacedAccount?.catalogGeneration === catalogGeneration;
+  const { replacedAccount, ...secrets }: StoredPlaylistSecrets = JSON.parse(json);
+  if (replacedAccount?.catalogGeneration === playlist.catalogGeneration) {
+    const { password, catalogLogin } = replacedAccount;
+    return { ...secrets, replacedAccount, password, catalogLogin };
+  }
   return {
     ...secrets,
-    password: isReplacedAccountActive ? replacedAccount.password : loginPassword,
+    password: secrets.loginPassword,
+    catalogLogin: findApiLogin(playlist, secrets),
   };
 }
 

@@ -4,7 +4,7 @@ export const editorTexts = {
   newTitle: { en: 'New playlist', tr: 'Yeni liste' },
   editTitle: { en: 'Edit playlist', tr: 'Listeyi düzenle' },
   type: { en: 'Playlist type', tr: 'Liste türü' },
-  api: { en: 'Provider API', tr: 'Sağlayıcı API' },
+  api: { en: 'Provider API', tr: 'Sağlayıcı API’si' },
   m3u: { en: 'M3U link', tr: 'M3U bağlantısı' },
   name: { en: 'Name', tr: 'Ad' },
   namePlaceholder: { en: 'e.g. Home', tr: 'Örn. Ev' },

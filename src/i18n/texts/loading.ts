@@ -13,8 +13,8 @@ export const loadingTexts = {
   done: { en: 'Done', tr: 'Tamamlandı' },
   failed: { en: 'Failed', tr: 'Başarısız' },
   durationNote: {
-    en: 'Large playlists can take a few minutes.',
-    tr: 'Büyük listeler birkaç dakika sürebilir.',
+    en: 'Large playlists can take a few minutes. Keep Seyir open.',
+    tr: 'Büyük listeler birkaç dakika sürebilir. Seyir’i açık tutun.',
   },
   smallerLibraryHint: {
     en: {

@@ -15,5 +15,4 @@ export const welcomeTexts = {
     tr: 'Bilgileriniz yalnızca bu telefonda saklanır',
   },
   noContent: { en: 'Seyir supplies no channels or content', tr: 'Seyir kanal veya içerik sunmaz' },
-  addPlaylist: { en: 'Add playlist', tr: 'Liste ekle' },
 } satisfies Texts;
