@@ -1,14 +1,8 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-
-import { pressButton, typeText } from './userActions';
-
-export async function selectPlaylistType(name) {
-  await fireEvent.press(await screen.findByRole('radio', { name }));
-}
+import { pressButton, selectOption, typeText } from './userActions';
 
 export async function submitM3uForm(m3uUrl, name = 'Home') {
   await pressButton('Add playlist');
-  await selectPlaylistType('M3U link');
+  await selectOption('M3U link');
   await typeText('Name', name);
   await typeText('M3U URL', m3uUrl);
   await pressButton('Save');

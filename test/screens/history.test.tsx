@@ -2,9 +2,11 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { saveHistoryEntry } from '~/db/user/history';
 
+import { formatPlaylist } from '../formatPlaylist';
 import { enableParentalControls } from '../parentalActions';
 import { installPlaylist, renderApp, renderAppWithPlaylist } from '../renderApp';
 import { findByTitle } from '../subscription';
+import { serveBody } from '../testProvider';
 import { findButton, navigateTo, pressButton, queryButton } from '../userActions';
 
 /** Saves the position 5:00 of two movies. The second is in an adult category. */
@@ -35,7 +37,9 @@ it('resumes a movie at its saved position', async () => {
 });
 
 it('lists a channel after it has played', async () => {
-  const { services } = await renderAppWithPlaylist();
+  const { services } = await renderAppWithPlaylist({
+    playlistUrl: serveBody(formatPlaylist([{ name: 'Kuzey News' }])),
+  });
   await pressButton(/^Kuzey News/);
   await waitFor(() => expect(services.player.props).not.toBeNull());
   await services.player.startStream();
@@ -77,9 +81,8 @@ it('clears nothing when the viewer cancels the confirmation', async () => {
 it('omits an item of a locked category', async () => {
   const services = await installHistory();
   await enableParentalControls(services);
-  await renderApp({ services });
 
-  await pressButton('History');
+  await renderApp({ services, initialUrl: '/history' });
 
   await findButton(/^Deep Hush/);
   expect(screen.queryByText('Tax Returns Explained')).toBeNull();

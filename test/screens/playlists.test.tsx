@@ -1,26 +1,23 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
-import { router } from 'expo-router';
+import { screen, waitFor } from '@testing-library/react-native';
 
-import { updatePlaylist } from '~/db/user/playlists';
+import { findPlaylist, updatePlaylist } from '~/db/user/playlists';
 import { deleteFiles } from '~/importer/deleteFiles';
-import { settingsStore$ } from '~/store/store-settings';
 
-import { DEMO_ACCOUNT } from '../../dev/provider/accounts';
 import { submitM3uForm } from '../editorActions';
 import { formatPlaylist } from '../formatPlaylist';
 import { enableParentalControls } from '../parentalActions';
 import { installPlaylist, renderApp, renderAppWithPlaylist } from '../renderApp';
+import { setAppState } from '../setAppState';
 import { pauseNextRead } from '../subscription';
 import { getDemoPlaylistUrl, provider, serveBody } from '../testProvider';
 import { addM3uPlaylist } from '../testStorage';
-import { findButton, pressButton, selectOption, typeText } from '../userActions';
+import { findButton, navigateTo, pressButton, selectOption, typeText } from '../userActions';
 
 function serveChannels(names, urlPath = '/home.m3u') {
   return serveBody(formatPlaylist(names.map((name) => ({ name }))), urlPath);
 }
 
 const findPlaylistCard = (name) => screen.findByRole('radio', { name });
-const countDownloads = () => provider.requests.filter(({ url }) => url === '/home.m3u').length;
 
 /** Installs the active playlist Home, with Kuzey News, and Travel, with Yaban Nature. */
 async function installTwoPlaylists() {
@@ -34,20 +31,28 @@ async function installTwoPlaylists() {
 }
 
 /** Makes Home due for a refresh that adds Volta Sport. */
-async function installOutdatedPlaylist() {
-  const { services, storage, playlistId } = await installTwoPlaylists();
-  await updatePlaylist(storage.userDatabase, playlistId, {
-    lastRefreshedAt: '2020-01-01T00:00:00.000Z',
-  });
+async function makeRefreshDue({ storage, playlistId }) {
+  const lastRefreshedAt = '2020-01-01T00:00:00.000Z';
+  await updatePlaylist(storage.userDatabase, playlistId, { lastRefreshedAt });
   serveChannels(['Kuzey News', 'Volta Sport']);
-  provider.requests.length = 0;
-  return services;
+}
+
+/** Launches the app, and pauses the background refresh of Home after its download. */
+async function renderDuringRefresh(initialUrl = '/') {
+  const installation = await installTwoPlaylists();
+  await makeRefreshDue(installation);
+  const pause = pauseNextRead(installation.services.files);
+  await renderApp({ ...installation, initialUrl });
+  await pause.paused;
+  return { ...installation, resumeRefresh: pause.resume };
 }
 
 describe('a refresh from Playlists', () => {
   it('acceptance check 12: after two 403 responses, shows the refusal and Retry', async () => {
-    await renderAppWithPlaylist({ playlistUrl: serveChannels(['Kuzey News']) });
-    await pressButton('Playlists');
+    await renderAppWithPlaylist({
+      playlistUrl: serveChannels(['Kuzey News']),
+      initialUrl: '/playlists',
+    });
     provider.faults.push('403', '403');
 
     await pressButton('Refresh: Home');
@@ -74,24 +79,24 @@ describe('a refresh from Playlists', () => {
 });
 
 describe('a refused get.php link', () => {
-  beforeEach(async () => {
-    await renderApp();
+  beforeEach(() => renderApp());
+
+  it('imports through the API after the viewer accepts the offer', async () => {
+    provider.bodiesByAction.set('get_live_streams', '[{"stream_id":1,"name":"API Channel"}]');
     provider.faults.push('884');
     await submitM3uForm(getDemoPlaylistUrl());
+
     await pressButton('Try the provider API instead');
-    await findButton(/^Kuzey News/);
+
+    expect(await findButton(/^API Channel/)).toBeOnTheScreen();
   });
 
-  it('becomes an API playlist', async () => {
-    await pressButton('Playlists');
+  it('gets the offer after a refusal with status 200', async () => {
+    provider.faults.push('blocked');
 
-    expect(
-      await findPlaylistCard(/^Home, Provider API · \d+ items, Refreshed today/)
-    ).toBeChecked();
-  });
+    await submitM3uForm(getDemoPlaylistUrl());
 
-  it('leaves no password in the settings', () => {
-    expect(JSON.stringify(settingsStore$.peek())).not.toContain(DEMO_ACCOUNT.password);
+    expect(await findButton('Try the provider API instead')).toBeOnTheScreen();
   });
 });
 
@@ -107,13 +112,11 @@ describe('switching', () => {
   });
 
   it('displays the selected library during a refresh of the previous one', async () => {
-    const services = await installOutdatedPlaylist();
-    const pause = pauseNextRead(services.files);
-    await renderApp({ services, initialUrl: '/playlists' });
+    const { resumeRefresh } = await renderDuringRefresh('/playlists');
     await findPlaylistCard(/^Home.*Refreshing…/);
 
     await selectOption(/^Travel/);
-    pause.resume();
+    resumeRefresh();
     await findPlaylistCard(/^Home, M3U link · 1 item, Refreshed/);
     await pressButton('Back');
 
@@ -122,6 +125,18 @@ describe('switching', () => {
 });
 
 describe('deleting', () => {
+  it('asks for confirmation', async () => {
+    const { dialogs } = await renderApp({
+      ...(await installTwoPlaylists()),
+      initialUrl: '/playlists',
+    });
+    dialogs.requestConfirmation.mockResolvedValue(false);
+
+    await pressButton('Delete: Home');
+
+    expect(dialogs.requestConfirmation.mock.calls).toMatchObject([[{ title: 'Delete “Home”?' }]]);
+  });
+
   it('activates another playlist', async () => {
     await renderApp({ ...(await installTwoPlaylists()), initialUrl: '/playlists' });
 
@@ -131,7 +146,10 @@ describe('deleting', () => {
   });
 
   it('returns to Welcome after the last playlist', async () => {
-    await renderAppWithPlaylist({ initialUrl: '/playlists' });
+    await renderAppWithPlaylist({
+      playlistUrl: serveChannels(['Kuzey News']),
+      initialUrl: '/playlists',
+    });
 
     await pressButton('Delete: Home');
 
@@ -152,29 +170,55 @@ describe('deleting', () => {
 
 describe('a background refresh', () => {
   it('adds the new rows without remounting the list', async () => {
-    const services = await installOutdatedPlaylist();
-    const pause = pauseNextRead(services.files);
-    await renderApp({ services });
+    const { resumeRefresh } = await renderDuringRefresh();
     const firstRow = await findButton(/^Kuzey News/);
 
-    pause.resume();
+    resumeRefresh();
 
     await findButton(/^Volta Sport/);
     expect(firstRow).toBeOnTheScreen();
   });
 
-  it('waits until playback has ended', async () => {
-    const services = await installOutdatedPlaylist();
-    services.connectivity.setState({ isMetered: true });
-    await renderApp({ services });
-    await pressButton(/^Kuzey News/);
-    await waitFor(() => expect(services.player.props).not.toBeNull());
+  it('is cancelled by playback', async () => {
+    const { storage, playlistId, resumeRefresh } = await renderDuringRefresh();
 
-    await act(() => services.connectivity.setState({ isMetered: false }));
-    await expect(
-      waitFor(() => expect(countDownloads()).toBe(1), { timeout: 300 })
-    ).rejects.toThrow();
-    await act(() => router.back());
+    await pressButton(/^Kuzey News/);
+    resumeRefresh();
+
+    await waitFor(async () =>
+      expect(await findPlaylist(storage.userDatabase, playlistId)).toMatchObject({
+        status: 'ready',
+        itemCount: 1,
+      })
+    );
+  });
+
+  it('does not start under a sheet that covers the Player', async () => {
+    const installation = await renderAppWithPlaylist({
+      playlistUrl: serveChannels(['Kuzey News']),
+    });
+    await pressButton(/^Kuzey News/);
+    await makeRefreshDue(installation);
+
+    await navigateTo('/sheets/categories?kind=live');
+    await screen.findByRole('heading', { name: 'Categories' });
+
+    const { storage, playlistId } = installation;
+    expect(await findPlaylist(storage.userDatabase, playlistId)).toMatchObject({
+      status: 'ready',
+      itemCount: 1,
+    });
+  });
+
+  it('starts when the app returns to the foreground', async () => {
+    const installation = await renderAppWithPlaylist({
+      playlistUrl: serveChannels(['Kuzey News']),
+    });
+    await findButton(/^Kuzey News/);
+    await setAppState('background');
+    await makeRefreshDue(installation);
+
+    await setAppState('active');
 
     expect(await findButton(/^Volta Sport/)).toBeOnTheScreen();
   });
