@@ -16,8 +16,11 @@ export function createBulkInsert(
   tableName: string,
   columnNames: string[]
 ): BulkInsert {
-  const values = columnNames.map((_, index) => `value->>${index}`);
-  const statement = `INSERT INTO ${tableName} (${columnNames.join()}) SELECT ${values.join()} FROM json_each(?)`;
+  const values = columnNames.map((_, index) => `row->>${index}`);
+  // Without MATERIALIZED, SQLite parses the JSON of a row again for each column.
+  const statement = `INSERT INTO ${tableName} (${columnNames.join()})
+    WITH batch (row) AS MATERIALIZED (SELECT jsonb(value) FROM json_each(?))
+    SELECT ${values.join()} FROM batch`;
   let rows: unknown[][] = [];
   let parameters: string[] = [];
 

@@ -14,7 +14,7 @@ import { ImportError } from '~/utils/errors';
 import type { CatalogSourceContext, CatalogSourceResult } from './catalogSource';
 import { withDownloadedFile } from './download';
 
-const LIST_ACTIONS: Record<ContentKind, { categories: string; items: string }> = {
+export const LIST_ACTIONS: Record<ContentKind, { categories: string; items: string }> = {
   live: { categories: 'get_live_categories', items: 'get_live_streams' },
   movie: { categories: 'get_vod_categories', items: 'get_vod_streams' },
   series: { categories: 'get_series_categories', items: 'get_series' },

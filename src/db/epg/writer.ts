@@ -3,7 +3,7 @@ import { createIdKeys, createNameKey } from '~/iptv/xmltv/matchKeys';
 import type { XmltvChannel, XmltvProgramme } from '~/iptv/xmltv/scanner';
 
 import { createBulkInsert } from '../bulkInsert';
-import { ENTRIES_PER_TRANSACTION } from '../catalog/writer';
+import { ENTRIES_PER_TRANSACTION, MAX_CHUNKS_PER_TRANSACTION } from '../catalog/writer';
 import type { Database } from '../database';
 import { runTransaction } from '../transaction';
 
@@ -51,6 +51,7 @@ export async function createEpgWriter(
   let keyCount = checkedKeyCount;
   let entryCount = 0;
   let writtenEntryCount = 0;
+  let pendingChunkCount = 0;
   let uncheckedIds: string[] = [];
   const positionsById = new Map<string, number>();
   const matchedPositions = new Set<number>();
@@ -86,6 +87,7 @@ export async function createEpgWriter(
   async function flushRows(): Promise<void> {
     assertWithinLimit(limits, 'maxEntryCount', entryCount);
     writtenEntryCount = entryCount;
+    pendingChunkCount = 0;
     const batches = [channelInsert, keyInsert, programmeInsert].map((insert) => insert.takeBatch());
     await runTransaction(database, async () => {
       for (const insertBatch of batches) await insertBatch();
@@ -113,7 +115,8 @@ export async function createEpgWriter(
     },
     isChannelUnmatched: (channelId) => unmatchedIds.has(channelId),
     async flushIfNeeded() {
-      if (entryCount - writtenEntryCount >= ENTRIES_PER_TRANSACTION) await flushRows();
+      const isBatchFull = entryCount - writtenEntryCount >= ENTRIES_PER_TRANSACTION;
+      if (isBatchFull || ++pendingChunkCount === MAX_CHUNKS_PER_TRANSACTION) await flushRows();
     },
     flushRows,
     async deleteWrittenProgrammes() {
