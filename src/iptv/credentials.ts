@@ -49,10 +49,22 @@ export function createPasswordMasker(credentials: Credentials | null): MaskPassw
       `|(%2[Ff]${username}%2[Ff]|%3[Dd])${password}(?=%2[Ff6]|&|$)`,
     'g'
   );
+  const loginPath = `/${credentials.username}/${credentials.password}/`;
+  const maskedLoginPath = `/${credentials.username}/${PASSWORD_PLACEHOLDER}/`;
+  const hasSpace = credentials.password.includes(' ');
+  const canHoldPassword = (text: string) =>
+    text.includes(credentials.password) || text.includes('%') || (hasSpace && text.includes('+'));
+
   return (text) => {
-    const canHoldPassword =
-      text.includes(credentials.password) || text.includes('%') || text.includes('+');
-    return canHoldPassword ? text.replace(pattern, `$1$2$3$4${PASSWORD_PLACEHOLDER}`) : text;
+    if (!canHoldPassword(text)) return text;
+    // Most URLs hold the password once, in `loginPath`, and need no pattern.
+    const index = text.indexOf(loginPath);
+    if (index !== -1) {
+      const maskedText =
+        text.slice(0, index) + maskedLoginPath + text.slice(index + loginPath.length);
+      if (!canHoldPassword(maskedText)) return maskedText;
+    }
+    return text.replace(pattern, `$1$2$3$4${PASSWORD_PLACEHOLDER}`);
   };
 }
 

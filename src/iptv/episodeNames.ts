@@ -1,3 +1,5 @@
+import { trimTrailing } from '~/utils/text';
+
 import { cleanTitle, hasOnlyTags } from './titles';
 
 export type EpisodeName = {
@@ -49,14 +51,19 @@ const PATTERNS_BY_URL_TYPE = {
 
 export type EpisodeUrlType = keyof typeof PATTERNS_BY_URL_TYPE;
 
+// Every pattern above contains one of these, so one test rules out most channels and movies.
+const MARKER_PART_PATTERN = compilePattern(`[ex]\\d|${EPISODE}`);
+
 const SEASON_SUFFIX_PATTERN = new RegExp(
-  `[\\s|:([-]*(?:\\b(?:${SEASON}\\s*|s)(\\d{1,2})|\\b(\\d{1,2})\\.?\\s*${SEASON})[)\\]]?$`,
+  `(?:\\b(?:${SEASON}\\s*|s)(\\d{1,2})|\\b(\\d{1,2})\\.?\\s*${SEASON})[)\\]]?$`,
   'i'
 );
+const SEASON_SEPARATORS = ' |:([-';
 const AIR_DATE_PATTERN = /\(?\b\d{1,2}[./]\d{1,2}[./]\d{4}\b\)?/;
 const LEADING_SEPARATOR_PATTERN = /^(?:-?e\d+)*[\s.:|_)\]–-]*/i;
 
 export function parseEpisodeName(name: string, urlType: EpisodeUrlType): EpisodeName | null {
+  if (urlType !== 'seriesPath' && !MARKER_PART_PATTERN.test(name)) return null;
   for (const pattern of PATTERNS_BY_URL_TYPE[urlType]) {
     const match = pattern.exec(name);
     if (!match) continue;
@@ -74,7 +81,10 @@ export function parseEpisodeName(name: string, urlType: EpisodeUrlType): Episode
 export function splitSeasonSuffix(name: string): { name: string; season: number | null } {
   const match = SEASON_SUFFIX_PATTERN.exec(name);
   return match
-    ? { name: name.slice(0, match.index), season: Number(match[1] ?? match[2]) }
+    ? {
+        name: trimTrailing(name.slice(0, match.index), SEASON_SEPARATORS),
+        season: Number(match[1] ?? match[2]),
+      }
     : { name, season: null };
 }
 

@@ -1,3 +1,6 @@
+import { memoizeParser } from '~/utils/memoizeParser';
+import { trimTrailing } from '~/utils/text';
+
 export type CleanTitle = {
   title: string;
   year: number | null;
@@ -35,6 +38,8 @@ const PREFIX_PATTERN =
 const WORD_SEPARATOR_PATTERN = /[\s,/|+-]+/;
 const YEAR_PATTERN = /^\d{4}$/;
 const TRAILING_SEPARATORS = ' -–|:,_';
+// Each suffix costs a scan of the text before it.
+const MAX_SUFFIX_COUNT = 12;
 
 type Tags = { year: number | null; languages: string[]; qualities: string[] };
 
@@ -58,7 +63,7 @@ export function hasOnlyTags(text: string): boolean {
 }
 
 function joinTags(words: string[]): string | null {
-  return words.length > 0 ? [...new Set(words)].join(' ') : null;
+  return words.length > 1 ? [...new Set(words)].join(' ') : (words[0] ?? null);
 }
 
 function getTagType(word: string): TagType | undefined {
@@ -88,21 +93,28 @@ function replaceFileNameDots(name: string): string {
     : baseName;
 }
 
+/** Returns null unless every word of `text` is a tag or a year. */
+const parseTags = memoizeParser((text): Tags | null => {
+  const tags: Tags = { year: null, languages: [], qualities: [] };
+  for (const word of getTagType(text) ? [text] : text.trim().split(WORD_SEPARATOR_PATTERN)) {
+    const type = getTagType(word);
+    if (isReleaseYear(word)) tags.year ??= Number(word);
+    else if (type === undefined) return null;
+    else if (type === 'quality') tags.qualities.push(word);
+    else if (type !== 'encoding') tags.languages.push(word);
+  }
+  return tags;
+});
+
 /** Adds the words of `text` to `tags` and returns true, if every word is a tag or the year. */
 function collectTags(text: string, tags: Tags): boolean {
-  const words =
-    isReleaseYear(text) || getTagType(text) ? [text] : text.trim().split(WORD_SEPARATOR_PATTERN);
-  const isTag = (word: string) =>
-    isReleaseYear(word) ? tags.year === null : getTagType(word) !== undefined;
-  if (!words.every(isTag)) return false;
+  const newTags = parseTags(text);
+  if (!newTags || (newTags.year !== null && tags.year !== null)) return false;
 
-  // Suffixes are read from right to left, so each word goes before those already collected.
-  for (const word of words.reverse()) {
-    const type = getTagType(word);
-    if (type === undefined) tags.year = Number(word);
-    else if (type === 'quality') tags.qualities.unshift(word);
-    else if (type !== 'encoding') tags.languages.unshift(word);
-  }
+  tags.year ??= newTags.year;
+  // Suffixes are read from right to left, so new words go before those already collected.
+  tags.languages = newTags.languages.concat(tags.languages);
+  tags.qualities = newTags.qualities.concat(tags.qualities);
   return true;
 }
 
@@ -116,8 +128,8 @@ function removePrefixes(text: string, tags: Tags): string {
 }
 
 function removeSuffixes(name: string, tags: Tags): string {
-  let text = trimSeparators(name);
-  for (;;) {
+  let text = trimTrailing(name, TRAILING_SEPARATORS);
+  for (let suffixCount = 0; suffixCount < MAX_SUFFIX_COUNT; suffixCount++) {
     const lastCharacter = text[text.length - 1];
     const isBracketed = lastCharacter === ')' || lastCharacter === ']';
     const startIndex = text.lastIndexOf(isBracketed ? (lastCharacter === ')' ? '(' : '[') : ' ');
@@ -128,8 +140,9 @@ function removeSuffixes(name: string, tags: Tags): string {
     if (!isBracketed && isTitleWord(suffix, rest, tags)) return text;
     // Square brackets always hold a provider's note; parentheses can belong to the title.
     if (!collectTags(suffix, tags) && lastCharacter !== ']') return text;
-    text = trimSeparators(rest);
+    text = trimTrailing(rest, TRAILING_SEPARATORS);
   }
+  return text;
 }
 
 /** Tells the last word of `Johnny English`, `THIS IS US` or `TR - 1917` from a tag. */
@@ -142,10 +155,4 @@ function isTitleWord(word: string, precedingText: string, tags: Tags): boolean {
     '-–|)]'.includes(precedingText.slice(-1)) || isReleaseYear(precedingText.slice(-4));
   const precedesTranslation = getTagType(tags.languages[0] ?? '') === 'translation';
   return !followsSeparator && !precedesTranslation && word !== 'TR';
-}
-
-function trimSeparators(text: string): string {
-  let endIndex = text.length;
-  while (endIndex > 0 && TRAILING_SEPARATORS.includes(text.charAt(endIndex - 1))) endIndex--;
-  return text.slice(0, endIndex);
 }

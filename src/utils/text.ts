@@ -24,6 +24,13 @@ export function splitOnce(text: string, separator: string): [string, string] {
   return index === -1 ? [text, ''] : [text.slice(0, index), text.slice(index + separator.length)];
 }
 
+/** Removes any of `characters` from the end. A pattern such as `/-*$/` takes quadratic time. */
+export function trimTrailing(text: string, characters: string): string {
+  let endIndex = text.length;
+  while (endIndex > 0 && characters.includes(text.charAt(endIndex - 1))) endIndex--;
+  return text.slice(0, endIndex);
+}
+
 /** Joins the non-empty parts of a caption with a middle dot. */
 export function joinCaption(parts: (string | number | null | undefined | false)[]): string {
   return parts.filter(Boolean).join(' · ');

@@ -1,7 +1,7 @@
 import { Gunzip } from 'fflate';
 
 import { assertWithinLimit, type ImportLimits } from '~/iptv/limits';
-import type { FileLocation, FileService } from '~/services/files';
+import { READ_CHUNK_BYTES, type FileLocation, type FileService } from '~/services/files';
 import { decodeChunks } from '~/utils/decodeChunks';
 import { ImportError } from '~/utils/errors';
 
@@ -35,7 +35,9 @@ async function* inflateChunks(
   const inflatedChunks: Uint8Array[] = [];
   let byteCount = 0;
   const gunzip = new Gunzip((inflatedChunk) => {
-    inflatedChunks.push(inflatedChunk);
+    // One read can inflate to 2 MB.
+    for (let index = 0; index < inflatedChunk.length; index += READ_CHUNK_BYTES)
+      inflatedChunks.push(inflatedChunk.subarray(index, index + READ_CHUNK_BYTES));
     byteCount += inflatedChunk.length;
   });
 

@@ -1,3 +1,5 @@
+import { memoizeParser } from '~/utils/memoizeParser';
+
 export type Attributes = Record<string, string | undefined>;
 
 export type AttributeLine = {
@@ -9,6 +11,12 @@ export type AttributeLine = {
 
 const UNQUOTED_VALUE_END_PATTERN = /[\s,]|$/g;
 const ATTRIBUTE_KEY_PATTERN = /,\s*[\w-]+=["']/y;
+
+/** The duration, or a word without a value, can precede the key. */
+const parseKey = memoizeParser((text) => {
+  const words = text.trim().toLowerCase();
+  return words.slice(words.lastIndexOf(' ') + 1);
+});
 
 /** Parses the `key="value"` pairs and the title of `line`, from `startIndex`. */
 export function parseAttributeLine(line: string, startIndex: number): AttributeLine {
@@ -26,17 +34,16 @@ export function parseAttributeLine(line: string, startIndex: number): AttributeL
       index = commaIndex + 1;
     }
 
-    const key = line.slice(index, equalsIndex).trim().toLowerCase();
+    const key = parseKey(line.slice(index, equalsIndex));
     const quote = line[equalsIndex + 1];
-    const isQuoted = quote === '"' || quote === "'";
-    const valueIndex = equalsIndex + (isQuoted ? 2 : 1);
-    const endIndex = isQuoted
-      ? findQuotedValueEnd(line, valueIndex, quote)
-      : findUnquotedValueEnd(line, valueIndex);
-    // The duration, or a word without a value, can precede the key.
-    attributes[key.slice(key.lastIndexOf(' ') + 1)] = line.slice(valueIndex, endIndex).trim();
-
-    index = isQuoted && line[endIndex] === quote ? endIndex + 1 : endIndex;
+    if (quote === '"' || quote === "'") {
+      const endIndex = findQuotedValueEnd(line, equalsIndex + 2, quote);
+      attributes[key] = line.slice(equalsIndex + 2, endIndex).trim();
+      index = line[endIndex] === quote ? endIndex + 1 : endIndex;
+    } else {
+      index = findUnquotedValueEnd(line, equalsIndex + 1);
+      attributes[key] = line.slice(equalsIndex + 1, index);
+    }
     if (index > commaIndex) commaIndex = findComma(line, index);
   }
   return { attributes, title: line.slice(commaIndex + 1).trim() };

@@ -11,7 +11,7 @@ const MOVIE: Classification = { type: 'movie' };
 const LIVE_ATTRIBUTES = ['tvg-id', 'catchup', 'catchup-type', 'catchup-source', 'catchup-days'];
 const HTTP_SCHEME_PATTERN = /^https?:/i;
 
-/** Applies the rule of docs/formats.md: the first matching step decides. */
+/** Applies the rule of docs/m3u.md: the first matching step decides. */
 export function classifyEntry(
   entry: M3uEntry,
   urlInfo: StreamUrlInfo,

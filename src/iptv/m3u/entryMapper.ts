@@ -1,4 +1,5 @@
-import { decodePercentEncoding, foldText } from '~/utils/text';
+import { memoizeParser } from '~/utils/memoizeParser';
+import { decodePercentEncoding, foldText, trimTrailing } from '~/utils/text';
 
 import type { MaskPassword } from '../credentials';
 import { parseEpisodeRemainder, splitSeasonSuffix, type EpisodeName } from '../episodeNames';
@@ -21,22 +22,12 @@ type SeriesSource = { seriesName: string; group: Group; episodeLanguage: string 
 type ParsedSeries = SeriesSource & { item: ItemRecord; season: number | null };
 
 const MAX_CACHED_GROUP_COUNT = 10_000;
-const MARKER_SEPARATOR_PATTERN = /[\s_([|:–-]*$|\.$/;
+const MARKER_SEPARATORS = ' _([|:–-';
 
 export function createM3uEntryMapper(maskPassword: MaskPassword): MapM3uEntry {
-  const groupsByText = new Map<string, Group>();
+  const getGroup = memoizeParser(parseGroup, MAX_CACHED_GROUP_COUNT);
   // The episodes of a series are adjacent in most playlists, so its name is cleaned once.
   let lastSeries: ParsedSeries | undefined;
-
-  function getGroup(groupText: string): Group {
-    let group = groupsByText.get(groupText);
-    if (!group) {
-      if (groupsByText.size === MAX_CACHED_GROUP_COUNT) groupsByText.clear();
-      group = parseGroup(groupText);
-      groupsByText.set(groupText, group);
-    }
-    return group;
-  }
 
   function getImageUrl({ attributes }: M3uEntry): string | null {
     const imageUrl = attributes['tvg-logo'] || attributes.logo;
@@ -119,8 +110,9 @@ function parseSeries(
   imageUrl: string | null
 ): ParsedSeries {
   const category = source.group.categories.series;
+  const { seriesName } = source;
   const { name, season } = splitSeasonSuffix(
-    source.seriesName.replace(MARKER_SEPARATOR_PATTERN, '')
+    seriesName.endsWith('.') ? seriesName.slice(0, -1) : trimTrailing(seriesName, MARKER_SEPARATORS)
   );
   // An entry named only "S01E02" belongs to the series that its group names.
   const { title, year, languageLabel, label } = cleanTitle(name || category.name || entryName);

@@ -10,13 +10,14 @@ const CANONICAL_NAMES = new Map([
   ['origin', 'Origin'],
   ['cookie', 'Cookie'],
 ]);
+const MAX_PIPE_HEADER_COUNT = 50;
 const NAME_PATTERN = /^[a-z][\w-]*$/i;
 // OkHttp throws on any other character, and a line break would start another header.
 const INVALID_VALUE_CHARACTER_PATTERN = /[^ -~]/g;
 
 /** Parses `User-Agent=x&Referer=y`, the text after the `|` of a stream URL. */
 export function parsePipeHeaders(text: string): HttpHeaders {
-  const pairs = text.split('&').map((pair) => splitOnce(pair, '='));
+  const pairs = text.split('&', MAX_PIPE_HEADER_COUNT).map((pair) => splitOnce(pair, '='));
   return createHeaders(pairs.map(([name, value]) => [name, decodePercentEncoding(value)]));
 }
 

@@ -1,4 +1,4 @@
-import { assertWithinLimit, type ImportLimits } from '../limits';
+import { assertWithinLimit, createLimitError, type ImportLimits } from '../limits';
 
 export type TextSink = {
   /** Accepts the next chunk of text, cut at any index. */
@@ -11,7 +11,8 @@ export function createLineSplitter(limits: ImportLimits, onLine: (line: string) 
   let partialLine = '';
 
   function emitLine(rawLine: string): void {
-    assertWithinLimit(limits, 'maxLineLength', rawLine.length);
+    if (rawLine.length > limits.maxLineLength)
+      throw createLimitError(limits, 'maxLineLength', rawLine.length);
     // `trim` also removes a byte order mark.
     const line = rawLine.trim();
     if (line !== '') onLine(line);
@@ -20,7 +21,6 @@ export function createLineSplitter(limits: ImportLimits, onLine: (line: string) 
   return {
     write(text) {
       const lines = text
-        .replaceAll('\r\n', '\n')
         .replaceAll('\r', '\n')
         .replaceAll('\t', ' ')
         .replaceAll('\u00a0', ' ')

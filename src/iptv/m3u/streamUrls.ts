@@ -10,7 +10,6 @@ export type StreamUrlInfo = {
   fileName: string;
 };
 
-const QUERY_PATTERN = /[?#]/;
 const PATH_KIND_PATTERN = /\/(live|movie|series)\/(?!\{password\})/;
 const SHORT_LIVE_PATH_PATTERN = /^\/[^/]+\/[^/]+\/\d+(?:\.ts|\.m3u8)?$/;
 const VIDEO_FILE_PATTERN = /\.(?:mp4|mkv|avi)$/i;
@@ -33,9 +32,11 @@ export function parseStreamUrl(maskedUrl: string): StreamUrlInfo {
 
 // The `URL` polyfill is too slow for 300,000 entries, and throws on malformed hosts.
 function getUrlPath(url: string): string {
-  const queryIndex = url.search(QUERY_PATTERN);
   const pathIndex = url.indexOf('/', url.indexOf('://') + 3);
-  return pathIndex === -1 ? '' : url.slice(pathIndex, queryIndex === -1 ? undefined : queryIndex);
+  if (pathIndex === -1) return '';
+  // On Hermes, `includes` is several times faster than a pattern that finds nothing.
+  const hasSuffix = url.includes('?') || url.includes('#');
+  return url.slice(pathIndex, hasSuffix ? url.search(/[?#]/) : url.length);
 }
 
 function getPathKind(path: string): ContentKind | null {

@@ -1,5 +1,7 @@
 import { decodeHTMLStrict } from 'entities/decode';
 
+import { memoizeParser } from '~/utils/memoizeParser';
+
 export type XmlAttributes = Record<string, string | undefined>;
 
 export type XmlElement = {
@@ -14,6 +16,9 @@ const COMMENT_END = '-->';
 const CDATA_START = '<![CDATA[';
 const CDATA_END = ']]>';
 export const NAME_TERMINATORS = ' >/\n\r\t';
+
+// A property key that the engine has seen before is faster than an equal new string.
+const parseAttributeName = memoizeParser((text) => text.trim());
 
 /**
  * Removes comments and rewrites CDATA sections as escaped text, so that every `<` in `markup`
@@ -77,7 +82,7 @@ export function readElement(
 
     const valueEndIndex = markup.indexOf(quote, quoteIndex + 1);
     if (valueEndIndex === -1) return null;
-    attributes[markup.slice(index, equalsIndex).trim()] = markup.slice(
+    attributes[parseAttributeName(markup.slice(index, equalsIndex))] = markup.slice(
       quoteIndex + 1,
       valueEndIndex
     );

@@ -1,4 +1,5 @@
 import { ImportError } from '~/utils/errors';
+import { memoizeParser } from '~/utils/memoizeParser';
 
 import { assertWithinLimit, type ImportLimits } from '../limits';
 import { DESCRIPTION_TAG, findChildText, listChildTexts, NAME_TAG, TITLE_TAG } from './childTexts';
@@ -35,29 +36,22 @@ const MAX_CACHED_TIME_COUNT = 50_000;
 export function createXmltvScanner(options: XmltvScannerOptions): XmltvScanner {
   const { limits, language, isChannelSkipped, onChannel, onProgramme } = options;
   // The same start and stop times recur on every channel.
-  const timesByText = new Map<string, number | null>();
+  const getTimeSec = memoizeParser(
+    (text) => parseXmltvTime(decodeText(text)),
+    MAX_CACHED_TIME_COUNT
+  );
   let unfinishedSection = '';
   let unfinishedElement = '';
   let rootState: 'absent' | 'open' | 'closed' = 'absent';
 
-  function getTimeSec(text = ''): number | null {
-    let timeSec = timesByText.get(text);
-    if (timeSec === undefined) {
-      if (timesByText.size === MAX_CACHED_TIME_COUNT) timesByText.clear();
-      timeSec = parseXmltvTime(decodeText(text));
-      timesByText.set(text, timeSec);
-    }
-    return timeSec;
-  }
-
   function emitProgramme({ attributes, content }: XmlElement): void {
     const channelId = decodeText(attributes.channel ?? '');
     if (channelId === '' || isChannelSkipped(channelId)) return;
-    const startSec = getTimeSec(attributes.start);
+    const startSec = getTimeSec(attributes.start ?? '');
     const title = findChildText(content, TITLE_TAG, language);
     if (startSec === null || title === null) return;
 
-    const endSec = getTimeSec(attributes.stop);
+    const endSec = getTimeSec(attributes.stop ?? '');
     const catchupId = attributes['catchup-id'];
     onProgramme({
       channelId,
@@ -93,7 +87,8 @@ export function createXmltvScanner(options: XmltvScannerOptions): XmltvScanner {
     if (isTagAt(markup, '<tv', index))
       rootState = markup[tagEndIndex - 1] === '/' ? 'closed' : 'open';
     if (isTagAt(markup, '</tv', index)) rootState = 'closed';
-    return index + 1;
+    // Of several `<` before one `>`, only the last can start a tag.
+    return Math.max(index + 1, markup.lastIndexOf('<', tagEndIndex));
   }
 
   /** Returns the part of `markup` that needs more input. */

@@ -58,6 +58,14 @@ it.each([
   expect(parseChunks([`[{"id":1},${row},{"id":3}]`])).toEqual([{ id: 1 }, undefined, { id: 3 }]);
 });
 
+it('rejects more than 1,000 consecutive malformed rows as invalid-format', () => {
+  expect(getOutcome([`[${'},'.repeat(1001)}]`])).toEqual({ code: 'invalid-format' });
+});
+
+it('accepts any number of malformed rows between valid ones', () => {
+  expect(parseChunks([`[${'{"id":},{"id":1},'.repeat(1001)}]`])).toHaveLength(2002);
+});
+
 it('emits rows before the list ends', () => {
   const onRow = jest.fn();
 

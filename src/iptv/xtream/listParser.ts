@@ -11,6 +11,7 @@ const TOKEN_PATTERN = new RegExp(`${STRING_PATTERN.source}|[[\\]{},]`, 'gs');
 const ROW_BOUNDARY_PATTERN = /\}\s*,\s*\{/y;
 /** Some panels send this for a kind that the subscription lacks. */
 const ABSENT_LIST = 'null';
+const MAX_CONSECUTIVE_MALFORMED_ROWS = 1000;
 
 /**
  * Parses a JSON array that arrives in chunks, and holds one chunk and one row at most. Calls `onRow`
@@ -21,6 +22,10 @@ export function createListParser(limits: ImportLimits, onRow: (row: unknown) => 
   let state: 'start' | 'array' | 'object' | 'closed' = 'start';
   /** Once the list is open, starts at the beginning of a row. */
   let pendingText = '';
+  // The progress of `scanRows` through `pendingText`, so that a long row is scanned once.
+  let scannedLength = 0;
+  let depth = 0;
+  let malformedRowCount = 0;
 
   function openList(): void {
     pendingText = pendingText.trimStart();
@@ -40,19 +45,26 @@ export function createListParser(limits: ImportLimits, onRow: (row: unknown) => 
    */
   function parseRowBatch(): boolean {
     if (state !== 'array' || pendingText.length > limits.maxLineLength) return false;
-    const commaIndex = findLastRowBoundary(pendingText);
+    const commaIndex = findLastRowBoundary(pendingText, scannedLength);
     const rows = commaIndex !== -1 && parseJson(`[${pendingText.slice(0, commaIndex)}]`);
     if (!Array.isArray(rows)) return false;
     for (const row of rows) onRow(row);
     pendingText = pendingText.slice(commaIndex + 1);
+    scannedLength = 0;
+    depth = 0;
+    malformedRowCount = 0;
     return true;
   }
 
   /** The exact path: tracks the nesting depth, and parses each complete row on its own. */
   function scanRows(): void {
-    let depth = 0;
+    const startIndex = scannedLength;
     let rowStartIndex = 0;
-    for (const { 0: token, index } of pendingText.matchAll(TOKEN_PATTERN)) {
+    for (const match of pendingText.slice(startIndex).matchAll(TOKEN_PATTERN)) {
+      const token = match[0];
+      const index = startIndex + match.index;
+      // The last string can continue in the next chunk.
+      scannedLength = token.startsWith('"') ? index : index + 1;
       const isListEnd = depth === 0 && token === (state === 'array' ? ']' : '}');
       if (isListEnd || (depth === 0 && token === ',')) {
         parseRow(pendingText.slice(rowStartIndex, index));
@@ -66,14 +78,19 @@ export function createListParser(limits: ImportLimits, onRow: (row: unknown) => 
       if ((token === ']' || token === '}') && depth > 0) depth--;
     }
     pendingText = pendingText.slice(rowStartIndex);
+    scannedLength -= rowStartIndex;
     assertWithinLimit(limits, 'maxLineLength', pendingText.length);
   }
 
   function parseRow(text: string): void {
     assertWithinLimit(limits, 'maxLineLength', text.length);
     if (text.trim() === '') return;
-    if (state === 'array') onRow(parseJson(text));
-    else onRow(Object.values(readObject(parseJson(`{${text}}`)))[0]);
+    const row =
+      state === 'array' ? parseJson(text) : Object.values(readObject(parseJson(`{${text}}`)))[0];
+    malformedRowCount = row === undefined ? malformedRowCount + 1 : 0;
+    if (malformedRowCount > MAX_CONSECUTIVE_MALFORMED_ROWS)
+      throw new ImportError('invalid-format', `List has malformedRowCount=${malformedRowCount}`);
+    onRow(row);
   }
 
   const isOpen = () => state === 'array' || state === 'object';
@@ -93,11 +110,13 @@ export function createListParser(limits: ImportLimits, onRow: (row: unknown) => 
   };
 }
 
-/** Returns the index of the last comma between two objects, or -1. */
-function findLastRowBoundary(text: string): number {
-  for (let index = text.lastIndexOf('}'); index > 0; index = text.lastIndexOf('}', index - 1)) {
+/** Returns the index of the last comma between two objects after `minIndex`, or -1. */
+function findLastRowBoundary(text: string, minIndex: number): number {
+  let index = text.lastIndexOf('}');
+  while (index > minIndex) {
     ROW_BOUNDARY_PATTERN.lastIndex = index;
     if (ROW_BOUNDARY_PATTERN.test(text)) return text.indexOf(',', index);
+    index = text.lastIndexOf('}', index - 1);
   }
   return -1;
 }
