@@ -2,7 +2,8 @@ import assert from 'node:assert/strict';
 import { cpSync, readFileSync, symlinkSync } from 'node:fs';
 import path from 'node:path';
 
-import { createTemporaryDirectory, PROJECT_DIRECTORY, runExpo } from './runExpo';
+import { PROJECT_DIRECTORY, runExpo } from './runExpo';
+import { createTemporaryDirectory } from '../node/createTemporaryDirectory';
 
 const EXPECTED_ANDROID_PERMISSIONS = [
   'FOREGROUND_SERVICE',
