@@ -1,0 +1,13 @@
+PRAGMA user_version = 1;
+PRAGMA foreign_keys = OFF;
+CREATE TABLE `channel_keys` ( `key` text NOT NULL, `channel_position` integer NOT NULL );
+INSERT INTO channel_keys VALUES ('id:kuzey', 1);
+INSERT INTO channel_keys VALUES ('folded:kuzey', 1);
+CREATE INDEX `channel_keys_by_key` ON `channel_keys` (`key`,`channel_position`);
+CREATE TABLE `channels` ( `position` integer PRIMARY KEY NOT NULL, `id` text NOT NULL );
+INSERT INTO channels VALUES (1, 'kuzey');
+CREATE TABLE `playlist_keys` ( `item_position` integer NOT NULL, `priority` integer NOT NULL, `key` text NOT NULL, PRIMARY KEY(`item_position`, `priority`) );
+CREATE INDEX `playlist_keys_by_key` ON `playlist_keys` (`key`);
+CREATE TABLE `programmes` ( `channel_position` integer NOT NULL, `start_sec` integer NOT NULL, `end_sec` integer NOT NULL, `title` text NOT NULL, `description` text, `catchup_id` text );
+INSERT INTO programmes VALUES (1, 1799344800, 1799348400, 'Evening Bulletin', NULL, NULL);
+CREATE INDEX `programmes_by_time` ON `programmes` (`channel_position`,`start_sec`,`end_sec`);

@@ -1,0 +1,114 @@
+import { readFileSync } from 'node:fs';
+import path from 'node:path';
+
+import { findEpisode } from '~/db/catalog/episodes';
+import { listItemPage } from '~/db/catalog/itemPages';
+import { findItem } from '~/db/catalog/items';
+import { listProgrammes } from '~/db/epg/programmes';
+import { findEpgDatabase, openStorage } from '~/db/storage';
+import { listCategoryPreferences } from '~/db/user/categoryPreferences';
+import { listFavoriteItemPage } from '~/db/user/favoriteItems';
+import { listHistoryPage } from '~/db/user/historyPages';
+import { listPlaylists } from '~/db/user/playlists';
+import { listSubtitleFiles } from '~/db/user/subtitleFiles';
+import { getUsedDownloadCount } from '~/db/user/subtitleQuota';
+
+import { createNodeStorageServices } from '../../dev/node/createNodeStorageServices';
+import { createDataDirectory, openScope } from '../testStorage';
+
+// The file names are part of the stored format too.
+const LOCATIONS_BY_DUMP = {
+  'user.sql': { directory: 'user', name: 'user.db' },
+  'catalog.sql': { directory: 'catalogs', name: 'catalog-home-1.db' },
+  'epg.sql': { directory: 'catalogs', name: 'epg-home-1.db' },
+};
+
+let storage;
+let userDatabase;
+let scope;
+
+beforeAll(async () => {
+  const services = createNodeStorageServices(createDataDirectory());
+  for (const [dumpName, location] of Object.entries(LOCATIONS_BY_DUMP)) {
+    const connection = await services.sql.openConnection(location);
+    await connection.executeScript(readFileSync(path.join(__dirname, dumpName), 'utf8'));
+    await connection.close();
+  }
+  storage = await openStorage(services);
+  userDatabase = storage.userDatabase;
+  scope = await openScope(storage, 'home');
+});
+
+describe('data stored by version 1.0.0', () => {
+  it('keeps its playlist', async () => {
+    expect(await listPlaylists(userDatabase)).toMatchObject([
+      { name: 'Home', username: 'deniz', passwordRef: 'playlist.home', itemCount: 3 },
+    ]);
+  });
+
+  it.each([
+    ['live', { item: { name: 'Kuzey News' } }],
+    ['series', { item: { title: 'Ninety Pines' }, target: { episode: { season: 1, number: 2 } } }],
+  ])('keeps its %s favorite', async (kind, expectedFavorite) => {
+    const page = await listFavoriteItemPage(
+      scope,
+      { userDatabase, playlistId: 'home', kind },
+      null
+    );
+
+    expect(page.items).toMatchObject([expectedFavorite]);
+  });
+
+  it('keeps its history', async () => {
+    const page = await listHistoryPage(userDatabase, 'home', scope, null);
+
+    expect(page.items).toMatchObject([{ item: { title: 'Işık' }, entry: { positionSec: 300 } }]);
+  });
+
+  it('keeps its category lock', async () => {
+    expect(await listCategoryPreferences(userDatabase, 'home')).toMatchObject([
+      { categoryId: 'movie;Drama', locked: true },
+    ]);
+  });
+
+  it('keeps its subtitle file', async () => {
+    const item = { playlistId: 'home', itemType: 'movie', itemId: 'movie:2' };
+
+    expect(await listSubtitleFiles(userDatabase, item)).toMatchObject([
+      { fileId: 7, offsetMs: 500 },
+    ]);
+  });
+
+  it('keeps its subtitle quota', async () => {
+    expect(await getUsedDownloadCount(userDatabase, '2027-01-07')).toBe(1);
+  });
+
+  it('keeps its search index', async () => {
+    const page = await listItemPage(
+      scope,
+      { kind: 'movie', categoryId: null, search: 'isi' },
+      null
+    );
+
+    expect(page.items).toMatchObject([{ title: 'Işık', year: 2023, label: '4K' }]);
+  });
+
+  it('keeps its episode', async () => {
+    const { episode } = await findEpisode(scope, 'series;Crime;ninety pines;2022;;s1e2');
+
+    expect(episode.streamUrl).toBe('http://tv.example/series/deniz/{password}/3.mkv');
+  });
+
+  it('keeps its guide', async () => {
+    const epgScope = { database: await findEpgDatabase(storage, 'home'), offsetMinutes: 0 };
+    const channel = await findItem(scope, 'live', 'live:1');
+    const startSec = Date.parse('2027-01-07T18:00Z') / 1000;
+
+    const programmes = await listProgrammes(epgScope, [channel], {
+      startSec,
+      endSec: startSec + 60,
+    });
+
+    expect(programmes['live:1']).toMatchObject([{ title: 'Evening Bulletin', startSec }]);
+  });
+});
