@@ -34,6 +34,8 @@ const createScreenProject = (platform) => ({
 });
 
 module.exports = {
+  // The default leaves one core idle, which doubles the run time on two cores.
+  maxWorkers: '100%',
   testTimeout: 60_000,
   projects: [
     { ...sharedConfig, displayName: 'node', testEnvironment: 'node', testMatch: ['**/*.test.ts'] },

@@ -1,15 +1,15 @@
 import { createHash, randomUUID } from 'node:crypto';
 
+import { createTestStorageServices } from './createTestStorageServices';
 import { createFakeConnectivity } from './fakes/createFakeConnectivity';
 import { createFakePlayer } from './fakes/createFakePlayer';
 import { createFakeSubtitleClient } from './fakes/createFakeSubtitleClient';
 import { createFakeTmdb } from './fakes/createFakeTmdb';
 import { createDataDirectory } from './testStorage';
-import { createNodeStorageServices } from '../dev/node/createNodeStorageServices';
 
 export function createTestServices(dataDirectory = createDataDirectory()) {
   return {
-    ...createNodeStorageServices(dataDirectory),
+    ...createTestStorageServices(dataDirectory),
     crypto: {
       createSalt: randomUUID,
       hashText: async (text) => createHash('sha256').update(text).digest('hex'),
