@@ -8,7 +8,7 @@ import { getSearchWords } from './searchText';
 export type LocalTitle = { title: string; year: number | null };
 
 // A premiere and a local release are often in consecutive years.
-const YEAR_TOLERANCE = 1;
+export const YEAR_TOLERANCE = 1;
 const DOMINANT_VOTE_RATIO = 10;
 
 const IGNORED_WORDS = new Set(['the', 'and', 've']);
@@ -20,6 +20,15 @@ const PART_SEPARATOR_PATTERN = /\s[-–/|]\s|[()]/;
 /** Splits a title such as `Son Fener - The Last Harbor Light` or `Son Fener (Harbor Light)`. */
 export function splitTitleParts(title: string): string[] {
   return title.split(PART_SEPARATOR_PATTERN).flatMap((part) => part.trim() || []);
+}
+
+/** Returns the search words that are the same in every spelling of `title`. */
+export function getInvariantWords(title: string): string[] {
+  const words = getSearchWords(title);
+  const invariantWords = words.filter(
+    (word) => !IGNORED_WORDS.has(word) && !DIGITS_BY_NUMERAL.has(word) && !/^\d$/.test(word)
+  );
+  return invariantWords.length > 0 ? invariantWords : words;
 }
 
 /** An unknown `year` of the playlist's item is compatible with every candidate. */

@@ -1,56 +1,85 @@
 import { eq } from 'drizzle-orm';
 
-import { findItemsByTitle } from './itemPages';
 import { items } from './schema';
 import { resolveSimilarTitles } from './similarTitles';
 import { createTmdbDetails } from '../../../test/fakes/createFakeTmdb';
-import { getDemoPlaylistUrl } from '../../../test/testProvider';
-import { addM3uPlaylist, createTestStorage, openScope } from '../../../test/testStorage';
+import { importEntries } from '../../../test/importEntries';
+
+const SOURCE = { kind: 'movie', id: 'movie;General;Orbit of Ash' };
+const MOVIE_NAMES = [
+  'Orbit of Ash',
+  'Deep Hush (2023)',
+  'Deep Hush 2 (2025)',
+  'Salt & Ember (2022)',
+  'The Tin Orchard (2022)',
+  'Son Fener - The Last Harbor Light (2024)',
+  'IŞIKLI YOL',
+  '9 (2009)',
+];
 
 let scope;
 
 beforeEach(async () => {
-  const storage = await createTestStorage();
-  scope = await openScope(storage, await addM3uPlaylist(storage, getDemoPlaylistUrl()));
+  ({ scope } = await importEntries([
+    ...MOVIE_NAMES.map((name) => ({ name, kind: 'movie' })),
+    { name: 'Harbor Crossing S01E01', kind: 'series' },
+  ]));
 });
 
 async function resolveItemTitles(...titles) {
-  const [source] = await findItemsByTitle(scope, 'movie', 'The Last Harbor Light');
-  const similarTitles = await resolveSimilarTitles(scope, source, titles.map(createTmdbDetails));
+  const similarTitles = await resolveSimilarTitles(scope, SOURCE, titles.map(createTmdbDetails));
   return similarTitles.map(({ item }) => item?.title ?? null);
 }
 
 it('lists the titles that the playlist has first', async () => {
-  expect(await resolveItemTitles({ title: 'Unknown' }, { title: 'Deep Hush', year: 2023 })).toEqual(
-    ['Deep Hush', null]
-  );
+  const titles = [
+    { id: 1, title: 'Unknown' },
+    { id: 2, title: 'Deep Hush', year: 2023 },
+  ];
+
+  expect(await resolveItemTitles(...titles)).toEqual(['Deep Hush', null]);
 });
 
-it('finds an item by the original title', async () => {
-  const title = { title: 'Derin Sükût', originalTitle: 'Deep Hush', year: 2023 };
-
-  expect(await resolveItemTitles(title)).toEqual(['Deep Hush']);
+it.each([
+  [{ title: 'Deep Hush', year: 2024 }, 'Deep Hush'],
+  [{ title: 'Derin Sükût', originalTitle: 'Deep Hush', year: 2023 }, 'Deep Hush'],
+  [{ title: 'Deep Hush II', year: 2025 }, 'Deep Hush 2'],
+  [{ title: 'Salt and Ember', year: 2022 }, 'Salt & Ember'],
+  [{ title: 'Tin Orchard', year: 2022 }, 'The Tin Orchard'],
+  [{ title: 'Işıklı Yol', year: 1999 }, 'IŞIKLI YOL'],
+  [{ title: '9', year: 2009 }, '9'],
+  [
+    { title: 'Son Fener', originalTitle: 'The Last Harbor Light', year: 2024 },
+    'Son Fener - The Last Harbor Light',
+  ],
+])('resolves %j to %s', async (title, expectedTitle) => {
+  expect(await resolveItemTitles(title)).toEqual([expectedTitle]);
 });
 
-it("finds an item by the provider's TMDB id", async () => {
+it.each([
+  [2023, 'Deep Hush'],
+  [1974, null],
+])("resolves the provider's TMDB id with year=%d to %s", async (year, expectedTitle) => {
   await scope.database.update(items).set({ tmdbId: 77 }).where(eq(items.title, 'Deep Hush'));
 
-  expect(await resolveItemTitles({ id: 77, title: 'Tiefe Stille', year: 2023 })).toEqual([
-    'Deep Hush',
-  ]);
+  expect(await resolveItemTitles({ id: 77, title: 'Stille', year })).toEqual([expectedTitle]);
 });
 
 it.each([
   ['a remake', { title: 'The Tin Orchard', year: 1974 }],
-  ['a series', { title: 'Harbor Crossing', year: 2023 }],
-  ['the source item', { title: 'The Last Harbor Light', year: 2024 }],
+  ['its sequel', { title: 'Deep Hush', year: 2025 }],
+  ['a series', { title: 'Harbor Crossing' }],
+  ['the source item', { title: 'Orbit of Ash' }],
 ])('does not resolve a movie to %s', async (_description, title) => {
   expect(await resolveItemTitles(title)).toEqual([null]);
 });
 
+it.each(['', '?!', '"Deep" OR (Hush*', 'NEAR'])('treats the title %j as text', async (title) => {
+  expect(await resolveItemTitles({ title, year: 2023 })).toEqual([null]);
+});
+
 it('omits a title whose only item is in an excluded category', async () => {
-  const [movie] = await findItemsByTitle(scope, 'movie', 'Deep Hush');
-  scope.excludedCategoryIds = [movie.categoryId];
+  scope.excludedCategoryIds = ['movie;General'];
 
   expect(await resolveItemTitles({ title: 'Deep Hush', year: 2023 })).toEqual([]);
 });

@@ -1,54 +1,101 @@
-import { asc, inArray } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 import sortBy from 'lodash/sortBy';
 import uniq from 'lodash/uniq';
 
-import { isTitleMatch, isYearCompatible } from '~/iptv/titleMatch';
+import { getInvariantWords, isTitleMatch, YEAR_TOLERANCE } from '~/iptv/titleMatch';
 import type { TmdbTitle } from '~/services/tmdb';
 
-import { selectValues } from '../database';
-import { findItemsByTitle } from './itemPages';
-import { selectItems, type CatalogScope, type Movie, type Series } from './items';
-import { items } from './schema';
+import type { Database } from '../database';
+import type { CatalogScope, Movie, Series } from './items';
+import { listItemsAt } from './search';
 
 /** `item` is null when the playlist does not have the title. */
 export type SimilarTitle = TmdbTitle & { item: Movie | Series | null };
 
-// Providers list one title in several languages and qualities.
-const MAX_COPIES_PER_TITLE = 10;
+type SourceItem = Pick<Movie | Series, 'kind' | 'id'>;
+
+/** Providers list one title in several languages and qualities. */
+type TitleCopy = { tmdbId: number; position: number };
+
+type CandidateRow = [
+  tmdbId: number,
+  position: number,
+  title: string,
+  year: number | null,
+  providerTmdbId: number | null,
+];
+
+// Room for the articles and separators that a provider adds to a title.
+const MAX_EXTRA_CHARACTER_COUNT = 8;
 
 /**
  * Pairs each of `titles` with its item in the catalog. Those that have one come first. A title whose
  * copies are all excluded is omitted, so that a locked item does not appear as an unavailable one.
  */
 export async function resolveSimilarTitles(
-  { database, excludedCategoryIds }: CatalogScope,
-  { kind, id: sourceItemId }: Pick<Movie | Series, 'kind' | 'id'>,
+  scope: CatalogScope,
+  source: SourceItem,
   titles: TmdbTitle[]
 ): Promise<SimilarTitle[]> {
-  const fullScope = { database, excludedCategoryIds: [] };
-  const itemsWithTmdbId = await selectItems(fullScope, kind, {
-    where: inArray(items.tmdbId, selectValues(titles.map(({ id }) => id))),
-    orderBy: [asc(items.tmdbId)],
-    limit: titles.length * MAX_COPIES_PER_TITLE,
+  const copies = await listCopies(scope.database, source, titles);
+  const copyPositions = copies.map(({ position }) => position);
+  const includedItems = await listItemsAt(scope, source.kind, copyPositions);
+
+  const similarTitles = titles.flatMap((title) => {
+    const positions = copies.flatMap((copy) => (copy.tmdbId === title.id ? copy.position : []));
+    const item = includedItems.find(({ position }) => positions.includes(position)) ?? null;
+    return item || positions.length === 0 ? { ...title, item } : [];
   });
-
-  async function listCopies(title: TmdbTitle): Promise<(Movie | Series)[]> {
-    const copies = itemsWithTmdbId.filter(
-      (item) => item.tmdbId === title.id && isYearCompatible(item, title)
-    );
-    for (const query of uniq([title.title, title.originalTitle])) {
-      const results = await findItemsByTitle(fullScope, kind, query);
-      copies.push(...results.filter((item) => isTitleMatch(item, title)));
-    }
-    return copies.filter((item) => item.kind === kind && item.id !== sourceItemId);
-  }
-
-  const similarTitles: SimilarTitle[] = [];
-  // One search at a time, so that a query of the player does not wait for all of them.
-  for (const title of titles) {
-    const copies = await listCopies(title);
-    const item = copies.find(({ categoryId }) => !excludedCategoryIds.includes(categoryId)) ?? null;
-    if (item || copies.length === 0) similarTitles.push({ ...title, item });
-  }
   return sortBy(similarTitles, ({ item }) => item === null);
+}
+
+/** Includes the copies in excluded categories. */
+async function listCopies(
+  database: Database,
+  source: SourceItem,
+  titles: TmdbTitle[]
+): Promise<TitleCopy[]> {
+  const candidates = await listCandidates(database, source, titles);
+  return candidates.flatMap(([tmdbId, position, title, year, providerTmdbId]) => {
+    const isCopy =
+      providerTmdbId === tmdbId ||
+      titles.some((similar) => similar.id === tmdbId && isTitleMatch({ title, year }, similar));
+    return isCopy ? { tmdbId, position } : [];
+  });
+}
+
+/** Returns the items that have the year of one of `titles`, and either its id or its words. */
+function listCandidates(
+  database: Database,
+  source: SourceItem,
+  titles: TmdbTitle[]
+): Promise<CandidateRow[]> {
+  return database.values<CandidateRow>(sql`
+    WITH searches AS MATERIALIZED (
+      SELECT value->>'id' AS id, value->>'year' AS year, value->>'maxLength' AS max_length,
+        value->>'matchExpression' AS match_expression
+      FROM json_each(${JSON.stringify(titles.map(createSearch))})
+    )
+    SELECT searches.id, items.position, items.title, items.year, items.tmdb_id
+    FROM searches CROSS JOIN items
+    WHERE items.position IN (
+        SELECT position FROM items WHERE tmdb_id = searches.id
+        UNION ALL
+        SELECT rowid FROM item_search WHERE item_search MATCH searches.match_expression
+      )
+      AND items.kind = ${source.kind} AND items.id <> ${source.id}
+      AND (items.year IS NULL OR abs(items.year - searches.year) <= ${YEAR_TOLERANCE})
+      AND (items.tmdb_id = searches.id OR length(items.search_text) <= searches.max_length)`);
+}
+
+function createSearch({ id, year, title, originalTitle }: TmdbTitle) {
+  const names = uniq([title, originalTitle]);
+  const terms = names.map((name) => `("${getInvariantWords(name).join('" AND "')}")`);
+  return {
+    id,
+    year,
+    matchExpression: terms.join(' OR '),
+    // An item can have both names, as in `Son Fener - The Last Harbor Light`.
+    maxLength: names.join(' ').length + MAX_EXTRA_CHARACTER_COUNT,
+  };
 }
