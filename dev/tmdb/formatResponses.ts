@@ -66,7 +66,8 @@ export function formatDetails(type: TmdbType, record: TitleRecord, language: Lan
 export function formatAppendedResources(
   type: TmdbType,
   record: TitleRecord,
-  language: Language
+  language: Language,
+  videoLanguages: string[]
 ): Record<string, object> {
   const trailer = {
     key: `seyir-${record.id}`,
@@ -79,8 +80,7 @@ export function formatAppendedResources(
   const otherRecords = RECORDS_BY_TYPE[type].filter(({ id }) => id !== record.id);
   return {
     credits: { cast: CAST.map((member, order) => ({ id: order + 1, order, ...member })), crew: [] },
-    // TMDB filters videos by the requested language.
-    videos: { results: language === trailer.iso_639_1 ? [trailer] : [] },
+    videos: { results: videoLanguages.includes(trailer.iso_639_1) ? [trailer] : [] },
     similar: formatTitleList(type, otherRecords, language),
   };
 }

@@ -48,9 +48,10 @@ function createTypeRouter(type: TmdbType): Router {
       if (!record) return next();
       const language = getLanguage(request);
       const resourceNames = String(request.query.append_to_response).split(',');
+      const videoLanguages = String(request.query.include_video_language ?? language).split(',');
       response.json({
         ...formatDetails(type, record, language),
-        ...pick(formatAppendedResources(type, record, language), resourceNames),
+        ...pick(formatAppendedResources(type, record, language, videoLanguages), resourceNames),
       });
     })
     .get('/:id/translations', (request, response, next) => {

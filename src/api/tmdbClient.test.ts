@@ -1,16 +1,26 @@
-import { createTmdbClient } from './tmdbClient';
+import { HttpStatusError } from '~/utils/errors';
+
+import { createTmdbClient, shouldRetryRequest } from './tmdbClient';
 import { startServer } from '../../dev/node/startServer';
 import { createStandInTmdbClient } from '../../dev/tmdb/createStandInTmdbClient';
 import { startTmdbServer } from '../../dev/tmdb/startTmdbServer';
 
 let server;
 
-afterEach(() => server.close());
+it.each([
+  [429, 1, true],
+  [429, 2, false],
+  [401, 0, false],
+])('shouldRetryRequest for status=%d and retryCount=%d is %s', (status, retryCount, expected) => {
+  expect(shouldRetryRequest(retryCount, new HttpStatusError(status))).toBe(expected);
+});
 
 describe('against the stand-in server', () => {
   let client;
 
-  beforeEach(async () => {
+  afterAll(() => server.close());
+
+  beforeAll(async () => {
     server = await startTmdbServer();
     client = createStandInTmdbClient(server.url);
   });
@@ -88,6 +98,8 @@ describe('against the stand-in server', () => {
 });
 
 describe('against fixed responses', () => {
+  afterEach(() => server.close());
+
   async function startClient(handleRequest, options) {
     server = await startServer(handleRequest);
     return createTmdbClient({ apiKey: 'key', apiBaseUrl: server.url, ...options });
@@ -119,6 +131,15 @@ describe('against fixed responses', () => {
     ];
 
     expect((await getDetailsFrom({ id: 1, videos: { results } })).trailerKey).toBe('official');
+  });
+
+  it('prefers a trailer in the requested language to an official one', async () => {
+    const results = [
+      { key: 'turkish', site: 'YouTube', type: 'Trailer', iso_639_1: 'tr', official: true },
+      { key: 'english', site: 'YouTube', type: 'Trailer', iso_639_1: 'en', official: false },
+    ];
+
+    expect((await getDetailsFrom({ id: 1, videos: { results } })).trailerKey).toBe('english');
   });
 
   it('omits adult titles from the similar titles', async () => {

@@ -21,6 +21,12 @@ export type TmdbClientOptions = {
 
 const LOCALES: Record<Language, string> = { en: 'en-US', tr: 'tr-TR' };
 const YEAR_PARAMETERS = { movie: 'primary_release_year', tv: 'first_air_date_year' };
+const MAX_RETRY_COUNT = 2;
+
+/** Only a throttled request is retried. */
+export function shouldRetryRequest(retryCount: number, error: Error): boolean {
+  return retryCount < MAX_RETRY_COUNT && error instanceof HttpStatusError && error.status === 429;
+}
 
 export function createTmdbClient({
   apiKey,
@@ -56,8 +62,10 @@ export function createTmdbClient({
       const body = await requestBody(`/${type}/${tmdbId}`, {
         language: LOCALES[language],
         append_to_response: 'credits,videos,similar',
+        // Without this parameter, `language` also filters the videos.
+        include_video_language: 'en,tr,null',
       });
-      return body === null ? null : parseDetails(body, imageBaseUrl);
+      return body === null ? null : parseDetails(body, imageBaseUrl, language);
     },
     async listTranslatedTitles(type, tmdbId) {
       const body = await requestBody(`/${type}/${tmdbId}/translations`);

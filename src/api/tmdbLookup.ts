@@ -62,13 +62,9 @@ function loadDetails(
 ): Promise<TmdbDetails | null> {
   return readThroughCache(getResponseEntry(database, { type, tmdbId, language }), async () => {
     const details = await client.getDetails(type, tmdbId, language);
-    if (!details || language === 'en' || (details.synopsis && details.trailerKey)) return details;
+    if (!details || language === 'en' || details.synopsis) return details;
     const englishDetails = await client.getDetails(type, tmdbId, 'en');
-    return {
-      ...details,
-      synopsis: details.synopsis ?? englishDetails?.synopsis ?? null,
-      trailerKey: details.trailerKey ?? englishDetails?.trailerKey ?? null,
-    };
+    return { ...details, synopsis: englishDetails?.synopsis ?? null };
   });
 }
 

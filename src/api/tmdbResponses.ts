@@ -1,6 +1,8 @@
+import sortBy from 'lodash/sortBy';
 import uniqBy from 'lodash/uniqBy';
 import { z } from 'zod';
 
+import type { Language } from '~/i18n/types';
 import type { TmdbDetails, TmdbEpisode, TmdbTitle } from '~/services/tmdb';
 
 const MAX_CAST_COUNT = 15;
@@ -31,6 +33,7 @@ const videoSchema = z.object({
   site: optionalText,
   type: optionalText,
   official: z.boolean().nullish(),
+  iso_639_1: optionalText,
 });
 
 const detailsSchema = titleSchema.extend({
@@ -65,7 +68,7 @@ export function parseTitleList(body: unknown, imageBaseUrl: string): TmdbTitle[]
   return toTitles(titleListSchema.parse(body), imageBaseUrl);
 }
 
-export function parseDetails(body: unknown, imageBaseUrl: string): TmdbDetails {
+export function parseDetails(body: unknown, imageBaseUrl: string, language: Language): TmdbDetails {
   const details = detailsSchema.parse(body);
   return {
     ...toTitle(details, imageBaseUrl),
@@ -74,7 +77,7 @@ export function parseDetails(body: unknown, imageBaseUrl: string): TmdbDetails {
     durationSec: toSeconds(details.runtime),
     genres: details.genres.flatMap(({ name }) => name || []),
     backdropUrl: getImageUrl(imageBaseUrl, 'w1280', details.backdrop_path),
-    trailerKey: getTrailerKey(details.videos.results),
+    trailerKey: getTrailerKey(details.videos.results, language),
     cast: uniqBy(details.credits.cast, 'name')
       .slice(0, MAX_CAST_COUNT)
       .map((member) => ({
@@ -130,8 +133,12 @@ function getImageUrl(
   return path ? `${baseUrl}/${size}${path}` : null;
 }
 
-function getTrailerKey(videos: z.infer<typeof videoSchema>[]): string | null {
+function getTrailerKey(videos: z.infer<typeof videoSchema>[], language: Language): string | null {
   const trailers = videos.filter(({ site, type }) => site === 'YouTube' && type === 'Trailer');
-  const trailer = trailers.find(({ official }) => official) ?? trailers[0];
+  const [trailer] = sortBy(
+    trailers,
+    (video) => video.iso_639_1 !== language,
+    (video) => !video.official
+  );
   return trailer?.key ?? null;
 }

@@ -9,11 +9,11 @@ import {
 } from '@tanstack/react-query';
 import keyBy from 'lodash/keyBy';
 
+import { shouldRetryRequest } from '~/api/tmdbClient';
 import { findTmdbDetails, loadTmdbEpisodes, type TmdbContext } from '~/api/tmdbLookup';
 import type { Movie, Series } from '~/db/catalog/items';
 import { useTranslator } from '~/i18n/useTranslator';
 import type { TmdbDetails, TmdbEpisode } from '~/services/tmdb';
-import { HttpStatusError } from '~/utils/errors';
 
 import { getCategoriesQuery } from './query.categories';
 import { useActivePlaylistId } from './query.playlists';
@@ -24,16 +24,10 @@ import { useStorage } from './useStorage';
 type DetailsQuery = {
   queryKey: QueryKey;
   queryFn: QueryFunction<TmdbDetails | null>;
-  retry: typeof shouldRetry;
+  retry: typeof shouldRetryRequest;
 };
 
 const TMDB_TYPES = { movie: 'movie', series: 'tv' } as const;
-const MAX_RETRY_COUNT = 2;
-
-/** Retries only a throttled request. React Query doubles the delay each time. */
-function shouldRetry(retryCount: number, error: Error): boolean {
-  return retryCount < MAX_RETRY_COUNT && error instanceof HttpStatusError && error.status === 429;
-}
 
 /** Returns null without an API key. */
 function useTmdbContext(): TmdbContext | null {
@@ -51,7 +45,7 @@ function useDetailsQueryFactory(): (item: Movie | Series) => DetailsQuery {
     const lookup = { type: TMDB_TYPES[kind], title, year, providerTmdbId: tmdbId };
     return {
       queryKey: queryKeys.getTmdbKey('details', lookup, context?.language, playlistId, categoryId),
-      retry: shouldRetry,
+      retry: shouldRetryRequest,
       async queryFn({ client }) {
         const categories = await client.fetchQuery(getCategoriesQuery(storage, playlistId));
         // The title of an adult item never leaves the phone.
@@ -91,7 +85,7 @@ export function useTmdbEpisodes(
   const isEnabled = context !== null && tmdbId !== undefined && season !== undefined;
   return useQuery({
     queryKey: queryKeys.getTmdbKey('episodes', tmdbId, season, context?.language),
-    retry: shouldRetry,
+    retry: shouldRetryRequest,
     queryFn: isEnabled ? () => loadTmdbEpisodes(context, tmdbId, season) : skipToken,
     select: indexByNumber,
   }).data;
