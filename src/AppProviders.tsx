@@ -3,7 +3,7 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { useEffect, useMemo, useState, type ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
-import { createQueryClient } from '~/data/queryClient';
+import { createQueryClient, observeConnectivity } from '~/data/queryClient';
 import { ServicesContext } from '~/data/useServices';
 import { createTranslator } from '~/i18n/translator';
 import { TranslatorContext } from '~/i18n/useTranslator';
@@ -19,6 +19,7 @@ export function AppProviders({ services, children }: { services: Services; child
   const language = useValue(settingsStore$.language);
   const translator = useMemo(() => createTranslator(language), [language]);
 
+  useEffect(() => observeConnectivity(services.connectivity), [services]);
   useEffect(() => services.dialogs.setSystemTheme(themeMode), [services, themeMode]);
 
   return (

@@ -1,12 +1,31 @@
-import { QueryClient, type QueryKey } from '@tanstack/react-query';
+import { onlineManager, QueryClient, type QueryKey } from '@tanstack/react-query';
 
-/** Queries read SQLite, so they run offline and stay fresh until a write invalidates them. */
+import type { ConnectivityService } from '~/services/connectivity';
+
+/**
+ * Queries read SQLite, so they run offline and stay fresh until a write invalidates them. A failed
+ * query is stale, and runs again when the connection returns.
+ */
 export function createQueryClient(): QueryClient {
   return new QueryClient({
     defaultOptions: {
-      queries: { networkMode: 'always', staleTime: Infinity, retry: false },
+      queries: {
+        networkMode: 'always',
+        staleTime: Infinity,
+        retry: false,
+        refetchOnReconnect: true,
+      },
       mutations: { networkMode: 'always', gcTime: 0 },
     },
+  });
+}
+
+/** By default, React Query listens to browser events, which a phone does not have. */
+export function observeConnectivity(connectivity: ConnectivityService): void {
+  onlineManager.setEventListener((setOnline) => {
+    const updateOnlineState = () => setOnline(connectivity.getState().isConnected);
+    updateOnlineState();
+    return connectivity.subscribe(updateOnlineState);
   });
 }
 
