@@ -8,7 +8,7 @@ import { useProviderDetails } from './query.providerDetails';
 import { useTmdbDetails } from './query.tmdb';
 import { useCatalogQuery } from './useCatalogQuery';
 
-type DetailsState = {
+export type DetailsState = {
   /** Null until TMDB or the provider has answered with details. A failure is not reported. */
   details: TitleDetails | null;
   isLoading: boolean;
@@ -23,9 +23,12 @@ export function useTitleDetails(item: Movie | Series): DetailsState {
     tmdbId: item.tmdbId ?? provider.data?.tmdbId ?? null,
     year: item.year ?? provider.data?.year ?? null,
   });
+  const isProviderPending = hasProviderApi && provider.isPending;
+  // A match by title alone can be a remake, so it waits for the provider's id and year.
+  const isUnconfirmed = item.year === null && (isProviderPending || tmdb.isPlaceholderData);
   return {
-    details: mergeDetails(tmdb.data ?? null, provider.data ?? null),
-    isLoading: (hasProviderApi && provider.isPending) || tmdb.isFetching,
+    details: mergeDetails(isUnconfirmed ? null : (tmdb.data ?? null), provider.data ?? null),
+    isLoading: isProviderPending || tmdb.isFetching,
     refetch() {
       void provider.refetch();
       void tmdb.refetch();
