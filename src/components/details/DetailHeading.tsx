@@ -27,6 +27,7 @@ export function DetailHeading({ item, details, hasBackdrop, lengthText }: Props)
   const { top } = useSafeAreaInsets();
   const posterUrl = item.posterUrl ?? details?.posterUrl ?? null;
   const genreText = details?.genres.slice(0, MAX_GENRE_COUNT).join(', ') || item.categoryName;
+  const caption = joinCaption([item.year ?? details?.year, lengthText]);
   const paddingTop = top + (hasBackdrop ? POSTER_OFFSET_ON_BACKDROP : TOP_BAR_HEIGHT + 8);
 
   return (
@@ -45,10 +46,10 @@ export function DetailHeading({ item, details, hasBackdrop, lengthText }: Props)
           <AppText variant="secondary" color="textMuted">
             {joinCaption([genreText, item.label])}
           </AppText>
-          <View className="flex-row flex-wrap items-center gap-x-2">
+          <View className="flex-row flex-wrap items-center gap-x-1">
             {details?.rating ? <Rating rating={details.rating} /> : null}
             <AppText variant="secondary" color="textMuted" className="shrink">
-              {joinCaption([item.year ?? details?.year, lengthText])}
+              {details?.rating && caption ? `· ${caption}` : caption}
             </AppText>
           </View>
         </View>
