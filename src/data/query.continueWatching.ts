@@ -1,4 +1,5 @@
 import { useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+import chunk from 'lodash/chunk';
 
 import type { Series } from '~/db/catalog/items';
 import { ensureSeriesEpisodes } from '~/importer/providerInfo';
@@ -9,7 +10,6 @@ import { useActivePlaylistId } from './query.playlists';
 import { reloadQueries } from './queryClient';
 import { queryKeys } from './queryKeys';
 import { useCatalogQuery } from './useCatalogQuery';
-import { useNetworkState } from './useNetworkState';
 import { useStorage } from './useStorage';
 
 const MAX_CONCURRENT_REQUEST_COUNT = 3;
@@ -26,28 +26,34 @@ export function useContinueWatching(kind: 'movie' | 'series'): ContinueWatchingI
   return data?.items ?? [];
 }
 
-/** Fetches one batch and reloads Continue Watching, whose result then names the next batch. */
+/** Fetches the episodes of `seriesIds`, then reloads Continue Watching. */
 function useFetchMissingEpisodes(seriesIds: string[]): void {
   const queryClient = useQueryClient();
   const storage = useStorage();
   const playlistId = useActivePlaylistId();
-  const { isConnected } = useNetworkState();
-  const batch = seriesIds.slice(0, MAX_CONCURRENT_REQUEST_COUNT);
   useCatalogQuery({
     area: 'episodes',
-    keyParts: ['missing', batch],
-    enabled: isConnected && batch.length > 0,
+    keyParts: ['missing', seriesIds],
+    enabled: seriesIds.length > 0,
     async read() {
-      await Promise.allSettled(batch.map((id) => ensureSeriesEpisodes(storage, playlistId, id)));
+      const errors: unknown[] = [];
+      const fetchEpisodes = (seriesId: string) =>
+        ensureSeriesEpisodes(storage, playlistId, seriesId).catch((error) => errors.push(error));
+      for (const batch of chunk(seriesIds, MAX_CONCURRENT_REQUEST_COUNT)) {
+        await Promise.all(batch.map(fetchEpisodes));
+      }
       await reloadQueries(
         queryClient,
         queryKeys.getAreaKey(playlistId, 'history', 'continueWatching')
       );
+      // A failed query runs again when the tab is focused or the connection returns.
+      if (errors.length > 0) throw errors[0];
       return null;
     },
   });
 }
 
+/** The error is an `ImportError` when the provider did not deliver the episodes of an API series. */
 export function useSeriesProgress(series: Series): UseQueryResult<SeriesProgress> {
   const storage = useStorage();
   const playlistId = useActivePlaylistId();

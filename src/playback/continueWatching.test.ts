@@ -67,6 +67,15 @@ describe('series', () => {
     ]);
   });
 
+  it('gives the saved position of a next episode that was started earlier', async () => {
+    await history.playEpisode('Ninety Pines', { season: 1, number: 2, positionSec: 600 });
+    await history.playEpisode('Ninety Pines', { season: 1, number: 1 });
+
+    expect(await listItems('series')).toMatchObject([
+      { episode: { number: 2 }, progress: { positionSec: 600 } },
+    ]);
+  });
+
   it('offers the next season after a season is marked as watched', async () => {
     await history.markSeasonWatched('Ninety Pines', 1);
 

@@ -5,11 +5,8 @@ import type { Episode } from '~/db/catalog/episodes';
 import { findItems, type CatalogScope, type Movie, type Series } from '~/db/catalog/items';
 import type { Database } from '~/db/database';
 import type { HistoryEntry, Progress } from '~/db/user/history';
-import {
-  listLaterWatchedKeys,
-  listLatestEpisodeEntries,
-  listStartedMovieEntries,
-} from '~/db/user/recentHistory';
+import { listLatestEpisodeEntries, listStartedMovieEntries } from '~/db/user/recentHistory';
+import { listLaterWatchedKeys, listUnfinishedEpisodeEntries } from '~/db/user/seriesHistory';
 
 import { getResumePositionSec, MIN_RESUME_POSITION_SEC } from './resume';
 
@@ -61,6 +58,15 @@ export async function findNextUnwatchedEpisodes(
   );
 }
 
+/** Returns the resumable progress of the unfinished episodes of `seriesIds`, by episode id. */
+export async function readEpisodeProgress(
+  { userDatabase, playlistId }: WatchContext,
+  seriesIds: string[]
+): Promise<Map<string, Progress | null>> {
+  const entries = await listUnfinishedEpisodeEntries(userDatabase, playlistId, seriesIds);
+  return new Map(entries.map((entry) => [entry.itemId, getResumableProgress(entry)]));
+}
+
 function getNumbering({ season, number }: HistoryEntry): EpisodeNumbering {
   return { season: season ?? 0, number: number ?? 0 };
 }
@@ -84,13 +90,20 @@ async function listStartedSeries(context: WatchContext): Promise<ContinueWatchin
   const latestEntries = await listLatestEntries(context);
   const finishedEntries = latestEntries.filter(({ entry }) => entry.finished);
   const nextEpisodes = keyBy(await findNextUnwatchedEpisodes(context, finishedEntries), 'seriesId');
+  const progressByEpisodeId = await readEpisodeProgress(context, Object.keys(nextEpisodes));
+
+  function createItem({ series, entry }: LatestEntry): ContinueWatchingItem | null {
+    if (!entry.finished) {
+      const episode = { id: entry.itemId, ...getNumbering(entry) };
+      return { item: series, episode, progress: getResumableProgress(entry) };
+    }
+    const episode = nextEpisodes[series.id];
+    if (!episode) return null;
+    return { item: series, episode, progress: progressByEpisodeId.get(episode.id) ?? null };
+  }
+
   return {
-    items: latestEntries.flatMap(({ series, entry }) => {
-      const episode = entry.finished
-        ? nextEpisodes[series.id]
-        : { id: entry.itemId, ...getNumbering(entry) };
-      return episode ? { item: series, episode, progress: getResumableProgress(entry) } : [];
-    }),
+    items: latestEntries.flatMap((latestEntry) => createItem(latestEntry) ?? []),
     unresolvedSeriesIds: finishedEntries
       .filter(({ series }) => series.seasonCount === 0)
       .map(({ series }) => series.id),

@@ -3,21 +3,20 @@ import { eq } from 'drizzle-orm';
 import { episodes } from '~/db/catalog/schema.episodes';
 
 import { getSeriesProgress } from './seriesProgress';
-import { formatPlaylist } from '../../test/formatPlaylist';
-import { serveBody } from '../../test/testProvider';
-import { addM3uPlaylist, createTestStorage } from '../../test/testStorage';
+import { importEntries } from '../../test/importEntries';
 import { openWatchHistory } from '../../test/watchHistory';
 
 const TITLE = 'Ninety Pines';
 
 async function importSeries(episodeCodes) {
   const entries = episodeCodes.map((code) => ({ name: `${TITLE} ${code}`, kind: 'series' }));
-  const storage = await createTestStorage();
-  const playlistId = await addM3uPlaylist(storage, serveBody(formatPlaylist(entries)));
-  const { context, findByTitle, playEpisode } = await openWatchHistory({ storage, playlistId });
+  const { context, findByTitle, playEpisode, markSeasonWatched } = await openWatchHistory(
+    await importEntries(entries)
+  );
   return {
     playEpisode: (season, number, positionSec) =>
       playEpisode(TITLE, { season, number, positionSec }),
+    markSeasonWatched: (season) => markSeasonWatched(TITLE, season),
     deleteEpisode: (number) =>
       context.scope.database.delete(episodes).where(eq(episodes.number, number)),
     getProgress: async () => getSeriesProgress(context, await findByTitle('series', TITLE)),
@@ -73,6 +72,13 @@ describe('currentEpisode', () => {
     expect((await series.getProgress()).currentEpisode.number).toBe(1);
   });
 
+  it('is the first episode after the only season is marked as watched', async () => {
+    const series = await importSeries(['S01E02', 'S01E03', 'S01E01']);
+    await series.markSeasonWatched(1);
+
+    expect((await series.getProgress()).currentEpisode.number).toBe(1);
+  });
+
   it('follows an episode that the provider has removed', async () => {
     const series = await importSeries(['S01E01', 'S01E02', 'S01E03']);
     await series.playEpisode(1, 2, 600);
@@ -82,14 +88,17 @@ describe('currentEpisode', () => {
   });
 });
 
-describe('watchedCountsBySeason', () => {
-  it('counts only finished episodes', async () => {
+describe('seasons', () => {
+  it('counts only finished episodes as watched', async () => {
     const series = await importSeries(['S01E01', 'S01E02', 'S02E01']);
     await series.playEpisode(1, 1);
     await series.playEpisode(1, 2, 600);
     await series.playEpisode(2, 1);
 
-    expect((await series.getProgress()).watchedCountsBySeason).toEqual({ 1: 1, 2: 1 });
+    expect((await series.getProgress()).seasons).toEqual([
+      { season: 1, episodeCount: 2, watchedCount: 1 },
+      { season: 2, episodeCount: 1, watchedCount: 1 },
+    ]);
   });
 
   it('omits an episode that the provider has removed', async () => {
@@ -97,6 +106,8 @@ describe('watchedCountsBySeason', () => {
     await series.playEpisode(1, 2);
     await series.deleteEpisode(2);
 
-    expect((await series.getProgress()).watchedCountsBySeason).toEqual({});
+    expect((await series.getProgress()).seasons).toEqual([
+      { season: 1, episodeCount: 1, watchedCount: 0 },
+    ]);
   });
 });

@@ -1,17 +1,21 @@
-import keyBy from 'lodash/keyBy';
-
-import { countEpisodesBySeason } from '~/db/catalog/episodeProgress';
+import { listSeasonProgress, type SeasonProgress } from '~/db/catalog/episodeProgress';
 import { findEpisode, findNextEpisode, type Episode } from '~/db/catalog/episodes';
 import type { CatalogScope, Series } from '~/db/catalog/items';
-import { listSeriesHistory, type HistoryEntry } from '~/db/user/history';
+import type { HistoryEntry, Progress } from '~/db/user/history';
+import { findLatestEpisodeEntry, listWatchedEpisodeIds } from '~/db/user/seriesHistory';
 
-import { findNextUnwatchedEpisodes, type WatchContext } from './continueWatching';
+import {
+  findNextUnwatchedEpisodes,
+  readEpisodeProgress,
+  type WatchContext,
+} from './continueWatching';
 
 export type SeriesProgress = {
+  seasons: SeasonProgress[];
   /** The episode to continue with. Null for a series without episodes. */
   currentEpisode: Episode | null;
-  entriesByEpisodeId: Record<string, HistoryEntry>;
-  watchedCountsBySeason: Record<number, number>;
+  watchedEpisodeIds: Set<string>;
+  progressByEpisodeId: Map<string, Progress | null>;
 };
 
 export const SPECIALS_SEASON = 0;
@@ -21,14 +25,14 @@ export async function getSeriesProgress(
   series: Series
 ): Promise<SeriesProgress> {
   const { scope, userDatabase, playlistId } = context;
-  const entries = await listSeriesHistory(userDatabase, playlistId, series.id);
-  const [latestEntry] = entries;
-  const watchedIds = entries.filter(({ finished }) => finished).map(({ itemId }) => itemId);
+  const watchedIds = await listWatchedEpisodeIds(userDatabase, playlistId, series.id);
+  const latestEntry = await findLatestEpisodeEntry(userDatabase, playlistId, series.id);
   const continuedEpisode = latestEntry && (await findContinuation(context, series, latestEntry));
   return {
+    seasons: await listSeasonProgress(scope, series, watchedIds),
     currentEpisode: continuedEpisode ?? (await findFirstEpisode(scope, series.id)),
-    entriesByEpisodeId: keyBy(entries, 'itemId'),
-    watchedCountsBySeason: await countEpisodesBySeason(scope, series, watchedIds),
+    watchedEpisodeIds: new Set(watchedIds),
+    progressByEpisodeId: await readEpisodeProgress(context, [series.id]),
   };
 }
 

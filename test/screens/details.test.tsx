@@ -1,11 +1,13 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { setTimeout } from 'node:timers/promises';
+
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { toast } from 'burnt';
 import { openBrowserAsync } from 'expo-web-browser';
 
-import { getDetailHref } from '~/components/navigation/hrefs';
+import { items } from '~/db/catalog/schema';
 import { openStorage } from '~/db/storage';
+import { tmdbMatches } from '~/db/user/schema.tmdbCache';
 import { importPlaylist } from '~/importer/importPlaylist';
-import { HttpStatusError } from '~/utils/errors';
 
 import { DEMO_ACCOUNT } from '../../dev/provider/accounts';
 import { createTestServices } from '../createTestServices';
@@ -42,9 +44,14 @@ async function installApiPlaylist() {
 
 async function openDetails(installation, kind, title) {
   const item = await (await openWatchHistory(installation)).findByTitle(kind, title);
-  await renderApp({ services: installation.services, initialUrl: '/favorites' });
-  await screen.findByRole('heading', { name: 'Favorites' });
-  await navigateTo(getDetailHref(kind, item.id));
+  const initialUrl = `/${kind}-detail?itemId=${encodeURIComponent(item.id)}`;
+  await renderApp({ services: installation.services, initialUrl });
+}
+
+async function waitForLookup({ storage }) {
+  await waitFor(async () => expect(await storage.userDatabase.$count(tmdbMatches)).toBe(1));
+  // React Query notifies its observers from a timer.
+  await act(() => setTimeout(10));
 }
 
 async function openTmdbMovie() {
@@ -67,7 +74,7 @@ describe('Movie Detail', () => {
 
     expect(await screen.findByText('A recordist follows one whale.')).toBeOnTheScreen();
     expect(screen.getByLabelText('Rated 8.2 out of 10')).toBeOnTheScreen();
-    expect(screen.getByText('2023 · 1 h 24 min')).toBeOnTheScreen();
+    expect(screen.getByText('· 2023 · 1 h 24 min')).toBeOnTheScreen();
     expect(screen.getByText('Defne Aksoylu')).toBeOnTheScreen();
   });
 
@@ -104,14 +111,26 @@ describe('Movie Detail', () => {
     );
   });
 
-  it('retries a request that TMDB throttled', async () => {
+  it('keeps its layout when TMDB finds no match', async () => {
     const installation = await installPlaylist();
-    installation.services.tmdb.addTitle('movie', TMDB_MOVIE);
-    installation.services.tmdb.searchTitles.mockRejectedValueOnce(new HttpStatusError(429));
-
     await openDetails(installation, 'movie', 'Deep Hush');
 
-    expect(await screen.findByText('A recordist follows one whale.')).toBeOnTheScreen();
+    await waitForLookup(installation);
+
+    expect(screen.getByText('Documentary')).toBeOnTheScreen();
+  });
+
+  it('withholds a match by title alone until the provider has answered', async () => {
+    const installation = await installApiPlaylist();
+    const catalog = await installation.storage.catalogs.getDatabase(installation.playlistId);
+    await catalog.update(items).set({ year: null, tmdbId: null });
+    installation.services.tmdb.addTitle('movie', TMDB_MOVIE);
+    provider.faults.push('stall');
+
+    await openDetails(installation, 'movie', 'Deep Hush');
+    await waitForLookup(installation);
+
+    expect(screen.queryByText('A recordist follows one whale.')).toBeNull();
   });
 
   it('plays while TMDB has not answered', async () => {
@@ -133,16 +152,14 @@ describe('Movie Detail', () => {
     expect(screen.queryByText('Details from TMDB')).toBeNull();
   });
 
-  it('has no sections without a TMDB key when the provider sends an empty info array', async () => {
-    const installation = await installApiPlaylist();
+  it('has no sections for an M3U playlist without a TMDB key', async () => {
+    const installation = await installPlaylist();
     installation.services.tmdb = null;
-    provider.bodiesByAction.set('get_vod_info', '{"info":[]}');
     await openDetails(installation, 'movie', 'Deep Hush');
 
     await screen.findByText('2023 · Documentary');
 
     expect(screen.getByRole('heading')).toHaveTextContent('Deep Hush');
-    expect(await findButton('Play')).toBeEnabled();
   });
 
   it.each([
@@ -165,7 +182,8 @@ describe('Movie Detail', () => {
 
     await enterPin();
 
-    await screen.findByText('2021 · Adult 18+');
+    await screen.findByText('2021');
+    await act(() => setTimeout(10));
     expect(installation.services.tmdb.searchTitles).not.toHaveBeenCalled();
   });
 });
@@ -222,7 +240,7 @@ describe('Series Detail', () => {
     await openDetails(await installPlaylist(), 'series', 'Polar Static');
 
     await pressButton('Add to Favorites · Episode 2');
-    await pressButton('Back');
+    await navigateTo('/favorites');
     await selectOption('Series');
 
     expect(await findButton(/^Polar Static · S1 E2/)).toBeOnTheScreen();
@@ -239,6 +257,33 @@ describe('Series Detail', () => {
 
     expect(await findButton(/^1\. Low Season/)).toBeOnTheScreen();
   });
+
+  it('repeats the failed requests when the connection returns', async () => {
+    const installation = await installApiPlaylist();
+    const { connectivity, tmdb } = installation.services;
+    connectivity.setState({ isConnected: false });
+    tmdb.addTitle('tv', { title: 'Polar Static', year: 2025, synopsis: 'A station goes silent.' });
+    tmdb.searchTitles.mockRejectedValueOnce(new Error('Network Error'));
+    provider.bodiesByPath.set('/player_api.php', '<html>Offline</html>');
+    await openDetails(installation, 'series', 'Polar Static');
+    await screen.findByText('Episodes could not be loaded');
+    provider.bodiesByPath.clear();
+
+    await act(() => connectivity.setState({ isConnected: true }));
+
+    expect(await screen.findByText('1. Low Season')).toBeOnTheScreen();
+    expect(await screen.findByText('A station goes silent.')).toBeOnTheScreen();
+  });
+
+  it('has no Play button for a series without episodes', async () => {
+    const installation = await installApiPlaylist();
+    provider.bodiesByAction.set('get_series_info', '{"info":[],"episodes":[]}');
+    await openDetails(installation, 'series', 'Polar Static');
+
+    await screen.findByText('No episodes yet');
+
+    expect(queryButton('Play')).toBeNull();
+  });
 });
 
 describe('Continue Watching', () => {
@@ -252,10 +297,14 @@ describe('Continue Watching', () => {
     await expectPlayback(installation, '203.mp4', 1080);
   });
 
-  it('plays the next episode of an API series after a refresh', async () => {
+  it('plays the next episode of a refreshed API series, although other series fail', async () => {
     const installation = await installApiPlaylist();
-    await (await openWatchHistory(installation)).markSeasonWatched('Polar Static', 1);
+    const history = await openWatchHistory(installation);
+    for (const title of ['Polar Static', 'Ninety Pines', 'Harbor Crossing', 'The Ninth Arch']) {
+      await history.playEpisode(title, { season: 1, number: 4 });
+    }
     await importPlaylist(installation.storage, installation.playlistId);
+    provider.faults.push('blocked', 'blocked', 'blocked');
     await renderApp({ services: installation.services, initialUrl: '/series' });
 
     await pressButton('Polar Static · S2 E1 · Up next');

@@ -38,7 +38,7 @@ export const ContinueWatchingCard = memo(function ContinueWatchingCard({
       <Pressable
         role="button"
         aria-label={t('details.openDetails', { title: item.title })}
-        onPress={() => router.push(getDetailHref(item.kind, item.id))}
+        onPress={() => router.navigate(getDetailHref(item.kind, item.id))}
         className="absolute bottom-0 right-0 size-11 items-end justify-end active:opacity-70">
         <View className="bg-background pl-1">
           <Icon name="information-circle-outline" size={18} color="textMuted" />

@@ -1,13 +1,12 @@
 import { router } from 'expo-router';
 import { memo } from 'react';
-import { Pressable, View } from 'react-native';
+import { Pressable, useWindowDimensions, View } from 'react-native';
 
 import type { WatchedChange } from '~/data/actions.episodes';
 import type { Episode } from '~/db/catalog/episodes';
-import type { HistoryEntry } from '~/db/user/history';
+import type { Progress } from '~/db/user/history';
 import type { Translator } from '~/i18n/translator';
 import { useTranslator } from '~/i18n/useTranslator';
-import { getResumableProgress } from '~/playback/continueWatching';
 import type { TmdbEpisode } from '~/services/tmdb';
 import { DarkScope } from '~/theme/ThemeProvider';
 import { joinCaption } from '~/utils/text';
@@ -23,23 +22,26 @@ import { getPlayerHref } from '../navigation/hrefs';
 type Props = {
   episode: Episode;
   tmdbEpisode: TmdbEpisode | undefined;
-  entry: HistoryEntry | undefined;
+  isWatched: boolean;
+  /** Null when playback starts from the beginning. */
+  progress: Progress | null;
   /** A series without details has no stills, and displays square number tiles. */
   hasWideStill: boolean;
   onSetWatched: (change: WatchedChange) => void;
 };
 
 export const EPISODE_CELL_HEIGHT = 80;
+// With larger text, the title needs the width of the still.
+const MAX_FONT_SCALE_WITH_STILL = 1.5;
 
 export const EpisodeCell = memo(function EpisodeCell(props: Props) {
-  const { episode, tmdbEpisode, entry, hasWideStill, onSetWatched } = props;
+  const { episode, tmdbEpisode, isWatched, progress, hasWideStill, onSetWatched } = props;
   const translator = useTranslator();
   const { t } = translator;
+  const { fontScale } = useWindowDimensions();
   const { season, number } = episode;
   const name = episode.title || tmdbEpisode?.title;
   const title = name ? `${number}. ${name}` : t('details.episode', { number });
-  const isWatched = entry?.finished ?? false;
-  const progress = getResumableProgress(entry);
   const description = progress && describeProgress(translator, progress);
   const durationSec = episode.durationSec ?? tmdbEpisode?.durationSec ?? null;
   const status = description?.timeLeft ?? getStatusText(translator, isWatched, durationSec);
@@ -51,20 +53,22 @@ export const EpisodeCell = memo(function EpisodeCell(props: Props) {
         aria-label={joinCaption([title, status])}
         onPress={() => router.navigate(getPlayerHref('episode', episode.id))}
         className="flex-1 flex-row items-center gap-3 py-2 active:opacity-70">
-        <View className={hasWideStill ? 'aspect-video w-2/5 max-w-28' : 'size-[63px]'}>
-          <Artwork
-            url={tmdbEpisode?.stillUrl ?? episode.imageUrl}
-            className="size-full rounded-still">
-            <AppText variant="headline" color="textMuted" allowFontScaling={false}>
-              {number}
-            </AppText>
-          </Artwork>
-          {description && (
-            <DarkScope className="absolute inset-x-1.5 bottom-1.5 rounded-full bg-scrim p-0.5">
-              <ProgressBar ratio={description.ratio} />
-            </DarkScope>
-          )}
-        </View>
+        {fontScale <= MAX_FONT_SCALE_WITH_STILL && (
+          <View className={hasWideStill ? 'aspect-video w-2/5 max-w-28' : 'size-[63px]'}>
+            <Artwork
+              url={tmdbEpisode?.stillUrl ?? episode.imageUrl}
+              className="size-full rounded-still">
+              <AppText variant="headline" color="textMuted" allowFontScaling={false}>
+                {number}
+              </AppText>
+            </Artwork>
+            {description && (
+              <DarkScope className="absolute inset-x-1.5 bottom-1.5 rounded-full bg-scrim p-0.5">
+                <ProgressBar ratio={description.ratio} />
+              </DarkScope>
+            )}
+          </View>
+        )}
         <View className="flex-1">
           <AppText variant="rowTitle" numberOfLines={3}>
             {title}

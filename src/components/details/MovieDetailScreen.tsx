@@ -16,6 +16,7 @@ import { DetailTopBar } from './DetailTopBar';
 import { PlayActions } from './PlayActions';
 import { PosterHeading } from './PosterHeading';
 import { Synopsis } from './Synopsis';
+import { useHasBackdrop } from './useHasBackdrop';
 import { useIsScrolled } from './useIsScrolled';
 import { ItemFallback } from '../common/ItemFallback';
 import { OfflineBanner } from '../common/OfflineBanner';
@@ -39,12 +40,12 @@ export function MovieDetailScreen({ movieId }: { movieId: string }) {
 
 function MovieDetail({ movie }: { movie: Movie }) {
   const translator = useTranslator();
-  const { details, isLoading } = useTitleDetails(movie);
+  const detailsState = useTitleDetails(movie);
+  const { details } = detailsState;
+  const hasBackdrop = useHasBackdrop(detailsState);
   const entry = useHistoryEntry('movie', movie.id).data ?? null;
   const { isScrolled, onScroll } = useIsScrolled();
   const paddingBottom = useScrollBottomPadding(true);
-  // Most movies get details, so that layout is used while they load, and Play does not move.
-  const hasBackdrop = details !== null || isLoading;
 
   return (
     <View className="flex-1 bg-background">

@@ -15,15 +15,14 @@ import { getPlayerHref, type PlayerStart } from '../navigation/hrefs';
 type Props = {
   label: string;
   itemType: 'movie' | 'episode';
-  /** Undefined disables the main button. */
+  /** Undefined while the episode to play is loading. */
   itemId: string | undefined;
   /** Null when playback starts from the beginning. */
   progress: Progress | null;
   trailerKey: string | null | undefined;
-  isBusy?: boolean;
 };
 
-export function PlayActions({ label, itemType, itemId, progress, trailerKey, isBusy }: Props) {
+export function PlayActions({ label, itemType, itemId, progress, trailerKey }: Props) {
   const translator = useTranslator();
   const { t } = translator;
   const description = progress && describeProgress(translator, progress);
@@ -39,8 +38,7 @@ export function PlayActions({ label, itemType, itemId, progress, trailerKey, isB
           <PillButton
             icon="play"
             label={label}
-            isBusy={isBusy}
-            isDisabled={itemId === undefined && !isBusy}
+            isBusy={itemId === undefined}
             onPress={openPlayer}
           />
         </View>

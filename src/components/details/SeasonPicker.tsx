@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
 import type { WatchedChange } from '~/data/actions.episodes';
-import type { Season } from '~/db/catalog/episodes';
+import type { SeasonProgress } from '~/db/catalog/episodeProgress';
 import { useTranslator } from '~/i18n/useTranslator';
 import { SPECIALS_SEASON } from '~/playback/seriesProgress';
 
@@ -11,18 +11,16 @@ import { Chip } from '../common/Chip';
 import { ChipRow } from '../common/ChipRow';
 
 type Props = {
-  seasons: Season[];
-  selectedSeason: Season;
-  /** The number of watched episodes in `selectedSeason`. */
-  watchedCount: number;
+  seasons: SeasonProgress[];
+  selectedSeason: SeasonProgress;
   onSelect: (season: number) => void;
   onSetWatched: (change: WatchedChange) => void;
 };
 
-export function SeasonPicker(props: Props) {
-  const { seasons, selectedSeason, watchedCount, onSelect, onSetWatched } = props;
+export function SeasonPicker({ seasons, selectedSeason, onSelect, onSetWatched }: Props) {
   const { t, formatNumber } = useTranslator();
-  const isWatched = watchedCount === selectedSeason.episodeCount;
+  const { watchedCount, episodeCount } = selectedSeason;
+  const isWatched = watchedCount === episodeCount;
   return (
     <>
       <ChipRow
@@ -43,7 +41,7 @@ export function SeasonPicker(props: Props) {
         <AppText variant="caption" color="textMuted" className="shrink">
           {t('details.watchedCount', {
             watchedCount: formatNumber(watchedCount),
-            count: selectedSeason.episodeCount,
+            count: episodeCount,
           })}
         </AppText>
         <TextButton

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { useSeriesProgress } from '~/data/query.continueWatching';
 import { useTitleDetails } from '~/data/query.details';
-import { useEpisodePages, useSeasons } from '~/data/query.episodes';
+import { useEpisodePages } from '~/data/query.episodes';
 import { useItem } from '~/data/query.items';
 import { useTmdbEpisodes } from '~/data/query.tmdb';
 import type { Episode } from '~/db/catalog/episodes';
@@ -12,9 +12,12 @@ import type { Series } from '~/db/catalog/items';
 import { DetailSections } from './DetailSections';
 import { DetailTopBar } from './DetailTopBar';
 import { EPISODE_CELL_HEIGHT, EpisodeCell } from './EpisodeCell';
-import { EpisodeListStatus } from './EpisodeListStatus';
+import { EpisodeSkeleton } from './EpisodeSkeleton';
+import { MissingEpisodes } from './MissingEpisodes';
 import { SeasonPicker } from './SeasonPicker';
+import { SeriesPlayActions } from './SeriesPlayActions';
 import { SeriesSummary } from './SeriesSummary';
+import { useHasBackdrop } from './useHasBackdrop';
 import { useIsScrolled } from './useIsScrolled';
 import { useWatchedToggle } from './useWatchedToggle';
 import { ItemFallback } from '../common/ItemFallback';
@@ -35,11 +38,12 @@ export function SeriesDetailScreen({ seriesId }: { seriesId: string }) {
 }
 
 function SeriesDetail({ series }: { series: Series }) {
-  const { details, isLoading, refetch: refetchDetails } = useTitleDetails(series);
-  const seasonsQuery = useSeasons(series.id);
+  const detailsState = useTitleDetails(series);
+  const { details } = detailsState;
+  const hasBackdrop = useHasBackdrop(detailsState);
   const progressQuery = useSeriesProgress(series);
-  const seasons = seasonsQuery.data ?? [];
   const progress = progressQuery.data;
+  const seasons = progress?.seasons ?? [];
 
   const [chosenSeason, setChosenSeason] = useState<number>();
   const selectedSeason =
@@ -50,14 +54,14 @@ function SeriesDetail({ series }: { series: Series }) {
   // Marking can move the current episode to another season, and the list must not follow it.
   const setWatched = useWatchedToggle(series, setChosenSeason);
   const { isScrolled, onScroll } = useIsScrolled();
-  const hasBackdrop = details !== null || isLoading;
 
   const renderEpisode = useCallback(
     ({ item }: { item: Episode }) => (
       <EpisodeCell
         episode={item}
         tmdbEpisode={tmdbEpisodes?.[item.number]}
-        entry={progress?.entriesByEpisodeId[item.id]}
+        isWatched={progress?.watchedEpisodeIds.has(item.id) ?? false}
+        progress={progress?.progressByEpisodeId.get(item.id) ?? null}
         hasWideStill={hasBackdrop}
         onSetWatched={setWatched}
       />
@@ -66,26 +70,27 @@ function SeriesDetail({ series }: { series: Series }) {
   );
 
   function refetchSeries(): void {
-    refetchDetails();
-    void seasonsQuery.refetch();
+    detailsState.refetch();
     void progressQuery.refetch();
     if (selectedSeason) pages.refetch();
   }
 
+  const error = progressQuery.error ?? pages.error;
+  const hasNoEpisodes =
+    !progressQuery.isFetching && (error !== null || progress?.seasons.length === 0);
   const header = (
     <View>
-      <SeriesSummary
-        series={series}
-        details={details}
-        hasBackdrop={hasBackdrop}
-        seasons={seasons}
-        progressQuery={progressQuery}
-      />
+      <SeriesSummary series={series} details={details} hasBackdrop={hasBackdrop} seasons={seasons}>
+        {hasNoEpisodes ? (
+          <MissingEpisodes error={error} onRetry={refetchSeries} />
+        ) : (
+          <SeriesPlayActions seriesProgress={progress} trailerKey={details?.trailerKey} />
+        )}
+      </SeriesSummary>
       {selectedSeason && (
         <SeasonPicker
           seasons={seasons}
           selectedSeason={selectedSeason}
-          watchedCount={progress?.watchedCountsBySeason[selectedSeason.season] ?? 0}
           onSelect={setChosenSeason}
           onSetWatched={setWatched}
         />
@@ -104,12 +109,7 @@ function SeriesDetail({ series }: { series: Series }) {
         onScroll={onScroll}
         ListHeaderComponent={header}
         ListEmptyComponent={
-          <EpisodeListStatus
-            error={seasonsQuery.error ?? progressQuery.error ?? pages.error}
-            isEmpty={seasons.length === 0 && !seasonsQuery.isFetching}
-            episodeCount={selectedSeason?.episodeCount}
-            onRetry={refetchSeries}
-          />
+          hasNoEpisodes ? null : <EpisodeSkeleton episodeCount={selectedSeason?.episodeCount} />
         }
         ListFooterComponent={details && <DetailSections item={series} details={details} />}
       />

@@ -1,14 +1,12 @@
-import type { UseQueryResult } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
 
 import type { Season } from '~/db/catalog/episodes';
 import type { Series } from '~/db/catalog/items';
 import { useTranslator } from '~/i18n/useTranslator';
 import type { TitleDetails } from '~/iptv/titleDetails';
-import { getResumableProgress } from '~/playback/continueWatching';
-import { SPECIALS_SEASON, type SeriesProgress } from '~/playback/seriesProgress';
+import { SPECIALS_SEASON } from '~/playback/seriesProgress';
 
 import { DetailHeading } from './DetailHeading';
-import { PlayActions } from './PlayActions';
 import { Synopsis } from './Synopsis';
 import { OfflineBanner } from '../common/OfflineBanner';
 
@@ -17,22 +15,17 @@ type Props = {
   details: TitleDetails | null;
   hasBackdrop: boolean;
   seasons: Season[];
-  progressQuery: UseQueryResult<SeriesProgress>;
+  /** Displayed between the heading and the synopsis. */
+  children: ReactNode;
 };
 
 // Keeps the first episodes on the first screen.
 const COLLAPSED_SYNOPSIS_LENGTH = 130;
 
 /** Everything above the season picker. */
-export function SeriesSummary({ series, details, hasBackdrop, seasons, progressQuery }: Props) {
+export function SeriesSummary({ series, details, hasBackdrop, seasons, children }: Props) {
   const { t } = useTranslator();
   const seasonCount = seasons.filter(({ season }) => season !== SPECIALS_SEASON).length;
-  const { currentEpisode: episode, entriesByEpisodeId } = progressQuery.data ?? {};
-  const progress = getResumableProgress(episode && entriesByEpisodeId?.[episode.id]);
-  const code =
-    episode && t('common.episodeCode', { season: episode.season, number: episode.number });
-  const labelKey = progress ? 'details.resumeEpisode' : 'details.playEpisode';
-
   return (
     <>
       <DetailHeading
@@ -41,14 +34,7 @@ export function SeriesSummary({ series, details, hasBackdrop, seasons, progressQ
         hasBackdrop={hasBackdrop}
         lengthText={seasonCount > 0 ? t('catalog.seasonCount', { count: seasonCount }) : null}
       />
-      <PlayActions
-        label={code ? t(labelKey, { code }) : t('details.play')}
-        itemType="episode"
-        itemId={episode?.id}
-        progress={progress}
-        trailerKey={details?.trailerKey}
-        isBusy={progressQuery.isPending}
-      />
+      {children}
       <OfflineBanner />
       {details?.synopsis ? (
         <Synopsis text={details.synopsis} collapsedLength={COLLAPSED_SYNOPSIS_LENGTH} />

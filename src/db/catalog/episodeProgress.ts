@@ -3,12 +3,13 @@ import { and, count, eq, inArray, sql, type SQL, type SQLWrapper } from 'drizzle
 import { parseEpisodeId } from '~/iptv/ids';
 
 import { selectValues } from '../database';
-import { toEpisode, type Episode } from './episodes';
+import { toEpisode, type Episode, type Season } from './episodes';
 import type { CatalogScope, Series } from './items';
 import { episodes } from './schema.episodes';
 
 // A `Series` comes only from a scoped query, so these functions need no parental filter.
 
+export type SeasonProgress = Season & { watchedCount: number };
 export type EpisodeNumbering = Pick<Episode, 'season' | 'number'>;
 
 /** Equal for the copies of one episode, so that watching one copy covers the others. */
@@ -40,19 +41,24 @@ export async function findEpisodesAfter(
   return rows.map(toEpisode);
 }
 
-/** Counts those of `episodeIds` that `series` still has, by season. */
-export async function countEpisodesBySeason(
+/** Returns every season of `series`, with the number of `watchedIds` that it still has. */
+export function listSeasonProgress(
   { database }: CatalogScope,
   series: Series,
-  episodeIds: string[]
-): Promise<Record<number, number>> {
-  const keys = episodeIds.map((episodeId) => parseEpisodeId(episodeId).key);
-  const rows = await database
-    .select({ season: episodes.season, episodeCount: count() })
+  watchedIds: string[]
+): Promise<SeasonProgress[]> {
+  const watchedKeys = watchedIds.map((episodeId) => parseEpisodeId(episodeId).key);
+  return database
+    .select({
+      season: episodes.season,
+      episodeCount: count(),
+      watchedCount: sql<number>`sum(${inArray(episodes.key, selectValues(watchedKeys))})`,
+    })
     .from(episodes)
-    .where(and(eq(episodes.seriesId, series.id), inArray(episodes.key, selectValues(keys))))
-    .groupBy(episodes.season);
-  return Object.fromEntries(rows.map(({ season, episodeCount }) => [season, episodeCount]));
+    .where(eq(episodes.seriesId, series.id))
+    .groupBy(episodes.season)
+    .orderBy(episodes.season)
+    .all();
 }
 
 /** Returns the whole season in no particular order. */

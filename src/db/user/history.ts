@@ -1,4 +1,4 @@
-import { and, desc, eq, inArray, sql } from 'drizzle-orm';
+import { and, eq, inArray, sql } from 'drizzle-orm';
 import chunk from 'lodash/chunk';
 
 import type { PlayableType } from '~/iptv/types';
@@ -46,20 +46,6 @@ export async function findHistoryEntry(
     )
     .get();
   return entry ?? null;
-}
-
-/** Returns the newest entry first. Among episodes marked together, the last episode is first. */
-export function listSeriesHistory(
-  database: Database,
-  playlistId: string,
-  seriesId: string
-): Promise<HistoryEntry[]> {
-  return database
-    .select()
-    .from(history)
-    .where(and(eq(history.playlistId, playlistId), eq(history.seriesId, seriesId)))
-    .orderBy(desc(history.updatedAt), desc(history.season), desc(history.number))
-    .all();
 }
 
 /** Creates or updates the entry of `target`. A field that `changes` omits keeps its value. */

@@ -1,9 +1,8 @@
 import { and, desc, eq, gte, sql } from 'drizzle-orm';
 
-import { selectValues, type Database } from '../database';
+import type { Database } from '../database';
 import type { HistoryEntry } from './history';
 import { history } from './schema.history';
-import { getNumberingKey } from '../catalog/episodeProgress';
 
 /** Returns the newest unfinished movies that were played to `minPositionSec` or further. */
 export function listStartedMovieEntries(
@@ -53,20 +52,4 @@ export function listLatestEpisodeEntries(
     )
     .orderBy(desc(history.updatedAt))
     .all();
-}
-
-/** Returns the numbering keys of the watched episodes that follow any of `entries` in its series. */
-export async function listLaterWatchedKeys(
-  database: Database,
-  playlistId: string,
-  entries: HistoryEntry[]
-): Promise<string[]> {
-  const [keysJson] = await database.get<[string]>(sql`
-    SELECT json_group_array(${getNumberingKey(history)})
-    FROM history AS start CROSS JOIN history
-      ON history.playlist_id = start.playlist_id AND history.series_id = start.series_id
-    WHERE start.playlist_id = ${playlistId} AND start.item_type = 'episode'
-      AND start.item_id IN ${selectValues(entries.map(({ itemId }) => itemId))}
-      AND history.finished AND (history.season, history.number) > (start.season, start.number)`);
-  return JSON.parse(keysJson);
 }

@@ -1,0 +1,42 @@
+import { describeImportFailure } from '~/i18n/describeImportFailure';
+import { useTranslator } from '~/i18n/useTranslator';
+import { ImportError } from '~/utils/errors';
+
+import { PillButton } from '../common/PillButton';
+import { StatusMessage } from '../common/StatusMessage';
+import { CatalogError } from '../playlists/CatalogError';
+
+type Props = {
+  /** Null when the provider lists no episodes. */
+  error: Error | null;
+  onRetry: () => void;
+};
+
+export function MissingEpisodes({ error, onRetry }: Props) {
+  const translator = useTranslator();
+  const { t } = translator;
+  const retryButton = (
+    <PillButton variant="soft" icon="refresh" label={t('common.retry')} onPress={onRetry} />
+  );
+
+  if (error instanceof ImportError) {
+    return (
+      <StatusMessage
+        icon="alert-circle-outline"
+        tone="danger"
+        title={t('details.episodesErrorTitle')}
+        hint={describeImportFailure(translator, error.failure).title}>
+        {retryButton}
+      </StatusMessage>
+    );
+  }
+  if (error) return <CatalogError error={error} onRetry={onRetry} />;
+  return (
+    <StatusMessage
+      icon="albums-outline"
+      title={t('details.noEpisodesTitle')}
+      hint={t('details.noEpisodesHint')}>
+      {retryButton}
+    </StatusMessage>
+  );
+}
