@@ -111,6 +111,19 @@ describe('tracks', () => {
     });
   });
 
+  it("does not report the previous source's audio track as the default", async () => {
+    const { player, events, tracks, setProps } = await startStream();
+    await setProps({ audioTrackId: tracks.audioTracks[1].id });
+    await setProps({ source: null, audioTrackId: null });
+
+    await setProps({ source: createSource() });
+    player.finishLoading({ audioTracks: [TURKISH] });
+
+    expect(events).toContainEqual(
+      expect.objectContaining({ defaultAudioTrackId: tracks.audioTracks[0].id })
+    );
+  });
+
   it('selects tracks by their reported ids', async () => {
     const { player, tracks, setProps } = await startStream();
 

@@ -1,4 +1,5 @@
 import type { AudioTrack, SubtitleTrack, VideoPlayer } from 'expo-video';
+import isEqual from 'lodash/isEqual';
 import uniqBy from 'lodash/uniqBy';
 
 import type { MediaTrack, PlayerEngineEvent, PlayerEngineProps } from '~/services/player';
@@ -51,9 +52,11 @@ export function watchTracks(
   function updateTracks(newAudioTracks: AudioTrack[], newSubtitleTracks: SubtitleTrack[]): void {
     audioTracks = newAudioTracks;
     subtitleTracks = newSubtitleTracks;
-    // On Android, `player.audioTrack` is null until a track is assigned.
+    // On Android, `player.audioTrack` is null or the last assigned track, even of another source.
     const defaultTrack =
-      player.audioTrack ?? audioTracks.find(({ isDefault }) => isDefault) ?? audioTracks[0];
+      audioTracks.find((track) => isEqual(track, player.audioTrack)) ??
+      audioTracks.find(({ isDefault }) => isDefault) ??
+      audioTracks[0];
     emitEvent({
       type: 'tracks-changed',
       audioTracks: toMediaTracks(audioTracks),
