@@ -64,7 +64,8 @@ export function createApiRouter({ accountsByToken, downloadCounts }: SubtitleApi
       if (!file) return response.status(406).json({ message: 'Invalid file_id' });
       const { key, allowed, used, resetAt } = getQuota(request);
       const quota = { requests: used + 1, remaining: allowed - used - 1, reset_time_utc: resetAt };
-      if (quota.remaining < 0) return response.status(406).json(quota);
+      // The service has answered an exhausted quota with each of these statuses.
+      if (quota.remaining < 0) return response.status(getToken(request) ? 401 : 406).json(quota);
 
       downloadCounts.set(key, used + 1);
       const link = `${getRequestOrigin(request)}/files/${file.fileId}`;

@@ -82,6 +82,15 @@ describe('requestLink', () => {
     });
   });
 
+  it("does not mistake an account's exhausted quota for a rejected token", async () => {
+    const session = await client.signIn(FREE_SUBTITLE_ACCOUNT);
+    for (let count = 0; count < 20; count++) await client.requestLink(FILE_ID, session);
+
+    await expect(client.requestLink(FILE_ID, session)).rejects.toMatchObject({
+      code: 'quota-exhausted',
+    });
+  });
+
   it('does not mistake an unknown file for an exhausted quota', async () => {
     await expect(client.requestLink(1, null)).rejects.toMatchObject({ code: 'refused' });
   });

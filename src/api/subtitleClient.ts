@@ -123,8 +123,8 @@ function createStatusError(
 ): SubtitleError {
   const message = `Response has status=${status}`;
   const quotaReport = parseQuotaReport(data);
-  // Status 406 is also the answer to an unknown file id.
-  if (status === 406 && quotaReport && quotaReport.remaining <= 0)
+  // An exhausted quota arrives with status 406 or 401, and both also have other causes.
+  if (quotaReport && quotaReport.remaining <= 0)
     return new SubtitleError('quota-exhausted', message, { quotaReport });
   const code = errorCodes[status] ?? (status >= 500 ? 'unreachable' : 'refused');
   return new SubtitleError(code, message, { httpStatus: status });
