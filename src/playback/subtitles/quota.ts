@@ -13,7 +13,7 @@ export type SubtitleQuota = {
   username: string | null;
   limit: number;
   remaining: number;
-  /** Set while the service's own count is used up. The app's count resets at local midnight. */
+  /** Null unless the next download waits for the service's reset, and not for local midnight. */
   serviceResetAt: string | null;
 };
 
@@ -33,10 +33,15 @@ export async function readSubtitleQuota(
 
   const localLimit = account ? SIGNED_IN_DAILY_LIMIT : SIGNED_OUT_DAILY_LIMIT;
   const limit = Math.min(localLimit, account?.session.allowedDownloads ?? localLimit);
+  const localRemaining = localLimit - usedCount;
+  const waitsForService =
+    report !== null &&
+    report.remaining <= 0 &&
+    (localRemaining > 0 || dayjs(report.resetAt).isAfter(now, 'day'));
   return {
     username: account?.login.username ?? null,
     limit,
-    remaining: clamp(Math.min(localLimit - usedCount, report?.remaining ?? limit), 0, limit),
-    serviceResetAt: report && report.remaining <= 0 ? report.resetAt : null,
+    remaining: clamp(Math.min(localRemaining, report?.remaining ?? limit), 0, limit),
+    serviceResetAt: waitsForService ? report.resetAt : null,
   };
 }

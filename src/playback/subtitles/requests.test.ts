@@ -107,6 +107,20 @@ describe("the service's count", () => {
   });
 });
 
+it.each([
+  ['2027-01-08T03:00:00+03:00', null],
+  ['2027-01-09T03:00:00+03:00', '2027-01-09T03:00:00+03:00'],
+])('with both counts used up and resetAt=%s, has serviceResetAt=%s', async (resetAt, expected) => {
+  const { userDatabase } = context.storage;
+  for (let count = 0; count < 5; count++)
+    await incrementUsedDownloadCount(userDatabase, '2027-01-08');
+  await saveQuotaReport(userDatabase, { signedIn: false, remaining: 0, resetAt });
+
+  const { serviceResetAt } = await readQuota(new Date('2027-01-08T02:00:00+03:00'));
+
+  expect(serviceResetAt).toBe(expected);
+});
+
 it('counts a download once when its token had to be renewed', async () => {
   await signInToSubtitles(context, SUBTITLE_ACCOUNT);
   server.accountsByToken.clear();
