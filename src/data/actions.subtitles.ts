@@ -45,7 +45,8 @@ function useSavedSubtitleMutation<Variables>(
 
 /** Downloads the chosen file unless it is saved, and applies it. */
 export function useApplyOnlineSubtitle(
-  target: SubtitleTarget
+  target: SubtitleTarget,
+  language: string
 ): UseMutationResult<void, Error, SubtitleChoice> {
   const queryClient = useQueryClient();
   const context = useSubtitleContext();
@@ -68,8 +69,10 @@ export function useApplyOnlineSubtitle(
     'applySubtitle',
     async (item, { fileId, releaseName }: SubtitleChoice) => {
       const savedFiles = await listSavedSubtitles(storage, item);
-      if (!savedFiles.some((file) => file.fileId === fileId))
-        await downloadSubtitle(storage, { ...item, fileId, releaseName }, await fetchLink(fileId));
+      if (!savedFiles.some((file) => file.fileId === fileId)) {
+        const link = await fetchLink(fileId);
+        await downloadSubtitle(storage, { ...item, fileId, releaseName, language }, link);
+      }
       await setAppliedSubtitleFile(storage.userDatabase, item, fileId);
     }
   );

@@ -6,9 +6,10 @@ import { useSavedSubtitles, useSubtitleSearch, type SubtitleTarget } from '~/dat
 import { useNetworkState } from '~/data/useNetworkState';
 import { useTranslator } from '~/i18n/useTranslator';
 import type { SubtitleQuota } from '~/playback/subtitles/quota';
-import type { SubtitleSubject } from '~/services/subtitles';
+import { hasSubtitleErrorCode, type SubtitleSubject } from '~/services/subtitles';
 
 import { describeSubtitleError } from './describeSubtitleError';
+import { SubtitleEngineGate } from './SubtitleEngineGate';
 import { SubtitleLimitNotice } from './SubtitleLimitNotice';
 import { SubtitleQuotaHeading } from './SubtitleQuotaHeading';
 import { SubtitleResultRow } from './SubtitleResultRow';
@@ -51,14 +52,17 @@ export function SubtitleResults({
     variables,
     error,
     reset,
-  } = useApplyOnlineSubtitle(target);
+  } = useApplyOnlineSubtitle(target, language);
 
   // A download error belongs to the results that it occurred in.
   useEffect(() => reset, [reset, subject.title]);
 
+  const isQuotaError = hasSubtitleErrorCode(error, 'quota-exhausted');
+  // The day's last download stays listed, so that a failed transfer can be retried.
+  const lastChoice = isLimitReached && !isQuotaError ? variables : undefined;
   const rows = useMemo(
-    () => createSubtitleRows(search.results, savedFiles),
-    [search.results, savedFiles]
+    () => createSubtitleRows(lastChoice ? [lastChoice] : search.results, savedFiles),
+    [lastChoice, search.results, savedFiles]
   );
   const pendingFileId = isPending ? variables.fileId : null;
   const appliedFile = savedFiles?.find(({ isApplied }) => isApplied);
@@ -96,13 +100,15 @@ export function SubtitleResults({
           </View>
         }
       />
-      {error && (
+      {error && !isQuotaError && (
         <View className="px-4 py-2">
           <InlineError message={describeSubtitleError(t, error)} />
         </View>
       )}
       {appliedFile && !isKeyboardVisible && (
-        <SubtitleTimingBar target={target} offsetMs={appliedFile.offsetMs} />
+        <SubtitleEngineGate>
+          <SubtitleTimingBar target={target} offsetMs={appliedFile.offsetMs} />
+        </SubtitleEngineGate>
       )}
     </>
   );

@@ -11,7 +11,6 @@ import { InlineError } from '../common/InlineMessage';
 
 const SMALL_STEP_MS = 500;
 const LARGE_STEP_MS = 5000;
-const MAX_FONT_SCALE = 1.3;
 
 type Props = { target: SubtitleTarget; offsetMs: number };
 
@@ -27,14 +26,10 @@ export function SubtitleTimingBar({ target, offsetMs }: Props) {
         <StepButton stepMs={-LARGE_STEP_MS} onPress={shiftSubtitle} />
         <StepButton stepMs={-SMALL_STEP_MS} onPress={shiftSubtitle} />
         <View accessible aria-live="polite" className="flex-1 items-center">
-          <AppText variant="rowTitle" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+          <AppText variant="rowTitle">
             {t('subtitles.seconds', { seconds: formatNumber(Math.abs(offsetMs) / 1000) })}
           </AppText>
-          <AppText
-            variant="caption"
-            color="textMuted"
-            numberOfLines={1}
-            maxFontSizeMultiplier={MAX_FONT_SCALE}>
+          <AppText variant="caption" color="textMuted" numberOfLines={1}>
             {t(offsetMs === 0 ? 'subtitles.timing' : directionKey)}
           </AppText>
         </View>
@@ -58,9 +53,7 @@ function StepButton({ stepMs, onPress }: { stepMs: number; onPress: (stepMs: num
         onPress(stepMs);
       }}
       className="h-11 w-12 items-center justify-center rounded-full bg-surfaceRaised active:opacity-70">
-      <AppText variant="label" maxFontSizeMultiplier={MAX_FONT_SCALE}>
-        {`${stepMs < 0 ? '−' : '+'}${seconds}`}
-      </AppText>
+      <AppText variant="label">{`${stepMs < 0 ? '−' : '+'}${seconds}`}</AppText>
     </Pressable>
   );
 }

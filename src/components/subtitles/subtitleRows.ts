@@ -7,7 +7,7 @@ export type SubtitleRow = SubtitleChoice &
 
 /** Saved files that `results` lack come first, so they stay usable offline and at the limit. */
 export function createSubtitleRows(
-  results: SubtitleResult[],
+  results: SubtitleChoice[],
   savedFiles: SubtitleFile[] = []
 ): SubtitleRow[] {
   function getStatus(fileId: number): SubtitleRow['status'] {

@@ -36,6 +36,11 @@ export const subtitlesTexts = {
     tr: 'Bağlantı geldiğinde arama devam edecek.',
   },
 
+  vlcRequired: {
+    en: 'Only VLC can display downloaded subtitles.',
+    tr: 'İndirilen altyazıları yalnızca VLC gösterebilir.',
+  },
+  switchToVlc: { en: 'Switch to VLC', tr: 'VLC’ye geç' },
   timing: { en: 'Timing', tr: 'Zamanlama' },
   earlier: { en: 'Earlier', tr: 'Daha erken' },
   later: { en: 'Later', tr: 'Daha geç' },

@@ -19,14 +19,19 @@ let item;
 
 const listFileNames = () => storage.files.listFileNames('subtitles');
 
-async function applyDownload(fileId, link = createSubtitleLink()) {
-  await downloadSubtitle(storage, { ...item, fileId, releaseName: '../Release.WEB' }, link);
+async function applyDownload(fileId, link = createSubtitleLink(), language = 'tr') {
+  await downloadSubtitle(
+    storage,
+    { ...item, fileId, language, releaseName: '../Release.WEB' },
+    link
+  );
   await setAppliedSubtitleFile(storage.userDatabase, item, fileId);
 }
 
 async function readAppliedText() {
   const location = getSubtitleLocation(await findAppliedSubtitle(storage, item));
-  return readFileSync(new URL(storage.files.getFileUri(location)), 'utf8');
+  const bytes = readFileSync(new URL(storage.files.getFileUri(location)));
+  return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
 }
 
 beforeEach(async () => {
@@ -73,10 +78,27 @@ it('does not offer a file that is gone', async () => {
 it.each([
   ['an empty file', () => serveBody(''), 'invalid-file'],
   ['a file above 5 MB', () => serveBody(FAKE_SRT.repeat(150_000)), 'invalid-file'],
-  ['status 404', () => `${provider.url}/missing.srt`, 'unreachable'],
+  ['status 404', () => `${provider.url}/missing.srt`, 'refused'],
 ])('keeps nothing after %s', async (_title, getUrl, code) => {
   await expect(applyDownload(11, { url: getUrl(), headers: {} })).rejects.toMatchObject({ code });
   expect(await listFileNames()).toEqual([]);
+});
+
+it.each([
+  ['tr', 'Ýyi ýþýk, DAÐ Þiði', 'İyi ışık, DAĞ Şiği'],
+  ['cs', 'Dobrý den', 'Dobrý den'],
+])('for language=%s, stores "%s" as "%s"', async (language, line, expectedLine) => {
+  await applyDownload(11, createSubtitleLink(FAKE_SRT + line), language);
+
+  expect(await readAppliedText()).toBe(FAKE_SRT + expectedLine);
+});
+
+it('stores valid UTF-8 when the download has an invalid byte', async () => {
+  const link = createSubtitleLink();
+
+  await applyDownload(11, { ...link, url: `${link.url}%FE` });
+
+  expect(await readAppliedText()).toBe(`${FAKE_SRT}\uFFFD`);
 });
 
 describe('shiftAppliedSubtitle', () => {

@@ -11,8 +11,9 @@ import {
 import type { FileLocation, FileService } from '~/services/files';
 import { SubtitleError, type SubtitleLink } from '~/services/subtitles';
 import { decodeChunks } from '~/utils/decodeChunks';
+import { HttpStatusError } from '~/utils/errors';
 
-import { hasSrtCues, shiftSrt } from './srt';
+import { hasSrtCues, restoreTurkishLetters, shiftSrt } from './srt';
 
 export type SubtitleChoice = Pick<SubtitleFile, 'fileId' | 'releaseName'>;
 
@@ -47,7 +48,7 @@ export async function findAppliedSubtitle(
 
 export async function downloadSubtitle(
   { userDatabase, files }: Storage,
-  subtitle: SubtitledItem & SubtitleChoice,
+  { language, ...subtitle }: SubtitledItem & SubtitleChoice & { language: string },
   link: SubtitleLink
 ): Promise<void> {
   // Deleting a playlist deletes the files whose names start with its id.
@@ -56,8 +57,11 @@ export async function downloadSubtitle(
   const location = getSubtitleLocation(file);
   try {
     await fetchLink(files, link, location);
-    if (!hasSrtCues(await readText(files, location)))
+    const text = await readText(files, location);
+    if (!hasSrtCues(text))
       throw new SubtitleError('invalid-file', `The file of fileId=${file.fileId} has no cue`);
+    // Writing also removes invalid UTF-8, after which libVLC would decode the rest as Windows-1252.
+    await files.writeText(location, language === 'tr' ? restoreTurkishLetters(text) : text);
     await upsertSubtitleFile(userDatabase, file);
   } catch (error) {
     await files.deleteFile(location);
@@ -102,7 +106,9 @@ async function fetchLink(
   try {
     const { signal } = controller;
     await files.downloadFile({ url, headers, destination, signal, onProgress: handleProgress });
-  } catch {
+  } catch (error) {
+    if (error instanceof HttpStatusError)
+      throw new SubtitleError('refused', error.message, { httpStatus: error.status });
     throw isTooLarge
       ? new SubtitleError('invalid-file', `The file exceeds MAX_FILE_BYTES=${MAX_FILE_BYTES}`)
       : new SubtitleError('unreachable', 'The download of link.url failed');

@@ -1,6 +1,14 @@
 const TIMESTAMP = String.raw`\d{1,2}:\d{2}:\d{2}[,.]\d{1,3}`;
 const CUE_TIMING_PATTERN = new RegExp(`^[ \t]*(${TIMESTAMP})[ \t]*-->[ \t]*(${TIMESTAMP})`, 'gm');
 
+// What the Turkish letters of Windows-1254 become when they are decoded as Windows-1252.
+const TURKISH_LETTERS: Record<string, string> = { ð: 'ğ', Ð: 'Ğ', ý: 'ı', Ý: 'İ', þ: 'ş', Þ: 'Ş' };
+
+/** Only for Turkish text, which has none of the replaced letters. */
+export function restoreTurkishLetters(text: string): string {
+  return text.replace(/[ðÐýÝþÞ]/g, (letter) => TURKISH_LETTERS[letter] ?? letter);
+}
+
 export function hasSrtCues(srtText: string): boolean {
   return srtText.search(CUE_TIMING_PATTERN) !== -1;
 }
