@@ -1,7 +1,11 @@
+import axios from 'axios';
 import { Toaster } from 'burnt/web';
 import { App } from '~/App';
 
 import { createPreviewServices } from './createPreviewServices';
+
+// A browser cannot set User-Agent. fetch drops the header; XMLHttpRequest logs an error too.
+axios.defaults.adapter = 'fetch';
 
 const services = createPreviewServices();
 
