@@ -3,6 +3,9 @@ import { Toaster } from 'burnt/web';
 import { App } from '~/App';
 
 import { createPreviewServices } from './createPreviewServices';
+import { disableNativeDriver } from './disableNativeDriver';
+
+disableNativeDriver();
 
 // A browser cannot set User-Agent. fetch drops the header; XMLHttpRequest logs an error too.
 axios.defaults.adapter = 'fetch';
