@@ -17,7 +17,8 @@ test('a current programme plays its channel', async ({ page }) => {
 
 test('a past programme plays from the archive', async ({ page }) => {
   await clickButton(page, 'Choose a day');
-  await clickButton(page, 'Yesterday');
+  await page.getByRole('radio', { name: /^Yesterday/ }).click();
+  await expect(page.getByRole('button', { name: 'Choose a day' })).toContainText('Yesterday');
   await page
     .getByRole('button', { name: /· Kuzey News · .* · Available to replay$/ })
     .first()

@@ -4,7 +4,7 @@ import { findEpgDatabase } from '~/db/storage';
 import { importEpg } from '~/importer/epg/importEpg';
 import { findNowNext } from '~/iptv/xmltv/programmes';
 
-import { formatProgramme } from './formatGuide';
+import { formatGuide, formatProgramme } from './formatGuide';
 import { formatPlaylist } from './formatPlaylist';
 import { serveBody } from './testProvider';
 import { addM3uPlaylist, createTestStorage, openScope } from './testStorage';
@@ -15,14 +15,24 @@ export const KUZEY_ENTRY = { name: 'Kuzey News', attributes: 'tvg-id="kuzey.tr"'
 export const getTimeSec = (hoursFromNow) => NOW_SEC + hoursFromNow * 3600;
 const getHoursFromNow = (timeSec) => (timeSec - NOW_SEC) / 3600;
 
-/** Converts a programme to `[title, startHour, endHour]`, with hours relative to `NOW_SEC`. */
-export function toScheduleRow({ title, startSec, endSec }) {
-  return [title, getHoursFromNow(startSec), getHoursFromNow(endSec)];
+/** Returns `A 0..1, B 1..2`: each title with its start and end, in hours after `NOW_SEC`. */
+export function summarizeSchedule(programmes) {
+  return programmes
+    .map(
+      ({ title, startSec, endSec }) =>
+        `${title} ${getHoursFromNow(startSec)}..${getHoursFromNow(endSec)}`
+    )
+    .join(', ');
 }
 
-export function formatScheduleRow([title, startHour, endHour]) {
-  const endSec = endHour === undefined ? undefined : getTimeSec(endHour);
-  return formatProgramme({ title, startSec: getTimeSec(startHour), endSec });
+/** Converts the notation of `summarizeSchedule` to XMLTV. `A 0` has no stop time. */
+export function formatScheduleGuide(schedule) {
+  const elements = schedule.split(', ').map((programme) => {
+    const [title, hours] = programme.split(' ');
+    const [startSec, endSec] = hours.split('..').map(Number).map(getTimeSec);
+    return formatProgramme({ title, startSec, endSec });
+  });
+  return formatGuide(elements);
 }
 
 export function formatCurrentProgramme(channelId, title = channelId) {
@@ -57,7 +67,7 @@ export async function createGuideFixture(entries = [KUZEY_ENTRY], query = '') {
         ...options,
       }),
     async readSchedule() {
-      return (await listEpgEntries((await openEpgScope()).database)).map(toScheduleRow);
+      return summarizeSchedule(await listEpgEntries((await openEpgScope()).database));
     },
     async readCurrentTitles() {
       const range = { startSec: NOW_SEC, endSec: NOW_SEC };

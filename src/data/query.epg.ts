@@ -1,4 +1,9 @@
-import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import {
+  keepPreviousData,
+  queryOptions,
+  useQuery,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 import { createContext, use, useEffect } from 'react';
 
@@ -9,6 +14,7 @@ import {
   findNowNext,
   floorTime,
   GUIDE_DAY_COUNT,
+  removeOverlaps,
   type NowNext,
   type Programme,
   type ProgrammeDetails,
@@ -17,7 +23,7 @@ import {
 
 import { getCachedShortEpg, useHasShortEpg, useShortEpg } from './query.shortEpg';
 import { useClock } from './useClock';
-import { useEpgAccess } from './useEpgAccess';
+import { useEpgAccess, type EpgAccess } from './useEpgAccess';
 
 /** `key` identifies `channels` in a query key. */
 export type EpgPage = { key: string; channels: LiveChannel[] };
@@ -28,16 +34,19 @@ export const EpgPagesContext = createContext<ReadonlyMap<string, EpgPage>>(new M
 const NOW_NEXT_WINDOW_SEC = 30 * 60;
 const NO_PROGRAMMES: Programme[] = [];
 
-/** The result is null when the playlist has no XMLTV guide. */
-export function useGuideRange(): UseQueryResult<TimeRange | null> {
-  const { getQueryKey, openScope } = useEpgAccess();
-  return useQuery({
+function getGuideRangeQuery({ getQueryKey, openScope }: EpgAccess) {
+  return queryOptions({
     queryKey: getQueryKey('range'),
     async queryFn() {
       const scope = await openScope();
       return scope && findGuideRange(scope);
     },
   });
+}
+
+/** The first and the last start time of the XMLTV guide. The result is null without one. */
+export function useGuideRange(): UseQueryResult<TimeRange | null> {
+  return useQuery(getGuideRangeQuery(useEpgAccess()));
 }
 
 export function useHasGuide(): boolean {
@@ -47,8 +56,27 @@ export function useHasGuide(): boolean {
 }
 
 /** Returns the programmes that overlap `range` and the one after them, or undefined while loading. */
-export function useProgrammes(channel: LiveChannel, range: TimeRange): Programme[] | undefined {
+export function useProgrammes(
+  channel: LiveChannel,
+  range: TimeRange,
+  nowSec: number
+): Programme[] | undefined {
   const access = useEpgAccess();
+  const storedProgrammes = useStoredProgrammes(access, channel, range);
+  const { data: guideRange, isPending } = useQuery(getGuideRangeQuery(access));
+  // A failed refresh keeps the previous guide, also after its last programme.
+  const needsShortEpg = access.isApiPlaylist && !isPending && (guideRange?.endSec ?? 0) < nowSec;
+  const shortEpg = useShortEpg(access, channel, needsShortEpg);
+
+  if (!needsShortEpg) return storedProgrammes;
+  return storedProgrammes && shortEpg && removeOverlaps([...storedProgrammes, ...shortEpg]);
+}
+
+function useStoredProgrammes(
+  access: EpgAccess,
+  channel: LiveChannel,
+  range: TimeRange
+): Programme[] | undefined {
   const page = use(EpgPagesContext).get(channel.id) ?? { key: channel.id, channels: [channel] };
   const { data, isError } = useQuery({
     queryKey: access.getQueryKey('programmes', range, page.key),
@@ -59,10 +87,8 @@ export function useProgrammes(channel: LiveChannel, range: TimeRange): Programme
       return scope && { range, byChannelId: await listProgrammes(scope, page.channels, range) };
     },
   });
-  const shortEpg = useShortEpg(access, channel, data === null);
 
-  if (isError) return NO_PROGRAMMES;
-  if (data === null) return shortEpg === null ? NO_PROGRAMMES : shortEpg;
+  if (isError || data === null) return NO_PROGRAMMES;
   // The previous result bridges the move to an adjacent range, but not a jump to a distant one.
   const isAdjacent =
     data && data.range.startSec <= range.endSec && data.range.endSec >= range.startSec;
@@ -74,7 +100,7 @@ export function useNowNext(channel: LiveChannel): NowNext & { nowSec: number } {
   const { nowSec, scheduleUpdate } = useClock();
   const startSec = floorTime(nowSec, NOW_NEXT_WINDOW_SEC);
   const endSec = startSec + NOW_NEXT_WINDOW_SEC;
-  const programmes = useProgrammes(channel, { startSec, endSec });
+  const programmes = useProgrammes(channel, { startSec, endSec }, nowSec);
   const { current, next } = findNowNext(programmes ?? NO_PROGRAMMES, nowSec);
 
   const changeSec = Math.min(current?.endSec ?? next?.startSec ?? endSec, endSec);
@@ -93,9 +119,9 @@ export function useProgrammeDetails(
     queryKey: access.getQueryKey('details', channel.id, startSec),
     async queryFn({ client }) {
       const scope = await access.openScope();
-      if (scope) return findProgrammeDetails(scope, channel, startSec);
+      const storedProgramme = scope && (await findProgrammeDetails(scope, channel, startSec));
       const listings = getCachedShortEpg(client, access, channel.id);
-      return listings.find((listing) => listing.startSec === startSec) ?? null;
+      return storedProgramme ?? listings.find((listing) => listing.startSec === startSec) ?? null;
     },
   });
 }

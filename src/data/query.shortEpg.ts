@@ -28,27 +28,23 @@ export function getCachedShortEpg(
 
 /**
  * Requests the next programmes of one channel from the provider's API. Unmounting cancels the
- * request, so only visible channels cause one. The result is undefined while it is pending, and
- * null when there is nothing to request.
+ * request, so only visible channels cause one. The result is undefined while it is pending.
  */
 export function useShortEpg(
   access: EpgAccess,
   channel: LiveChannel,
   isNeeded: boolean
-): ProgrammeDetails[] | null | undefined {
+): ProgrammeDetails[] | undefined {
   const storage = useStorage();
   const { isConnected } = useNetworkState();
   const streamId = getStreamId(channel.id) ?? '';
   // A panel has listings only for channels that it has linked to a guide channel.
-  const isEnabled =
-    isNeeded && isConnected && access.isApiPlaylist && channel.epgChannelId !== null;
+  const isEnabled = isNeeded && isConnected && channel.epgChannelId !== null;
 
   async function fetchProgrammes(signal: AbortSignal): Promise<ProgrammeDetails[]> {
     const xtreamClient = await openXtreamClient(storage, access.playlistId, signal);
     const listings = removeOverlaps(await xtreamClient.getShortEpg(streamId, LISTING_COUNT));
-    return listings.map((listing) =>
-      shiftRange({ ...listing, catchupId: null }, access.offsetMinutes * 60)
-    );
+    return listings.map((listing) => shiftRange(listing, access.offsetMinutes * 60));
   }
 
   const { data } = useQuery({
@@ -67,7 +63,7 @@ export function useShortEpg(
       return programmes;
     },
   });
-  return isEnabled ? data : (data ?? null);
+  return isEnabled ? data : (data ?? []);
 }
 
 /** True once the provider has returned a listing for any channel. */

@@ -31,7 +31,7 @@ export function useEpgRefresh(): void {
   const isDue = playlist !== undefined && (isEpgStale(playlist, nowSec) || isFileLost);
 
   useQuery({
-    queryKey: queryKeys.getEpgTaskKey('refresh', playlistId, playlist?.catalogGeneration),
+    queryKey: queryKeys.getEpgRefreshKey(playlistId, playlist?.catalogGeneration),
     enabled: isDue && isConnected && !isBusy,
     staleTime: RETRY_INTERVAL_MS,
     gcTime: RETRY_INTERVAL_MS,

@@ -40,6 +40,7 @@ export async function savePlaylist(
     // The edit can name another guide, so the guide becomes due.
     epgRefreshedAt: null,
     accountExpiresAt: isAccountReplaced ? null : playlist?.accountExpiresAt,
+    serverTimeZone: isAccountReplaced ? null : playlist?.serverTimeZone,
   };
 
   const previousSecrets = playlist && (await readPlaylistSecrets(secrets, playlist));

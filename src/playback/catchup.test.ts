@@ -113,6 +113,19 @@ it.each([
   [undefined, 1, false],
 ])('with catchup=%j, a start %d hours ago has isInArchive=%s', (catchup, ageHours, expected) => {
   expect(
-    isInArchive(createChannel(XTREAM_URL, catchup), START_SEC, START_SEC + ageHours * 3600)
+    isInArchive(
+      createChannel(XTREAM_URL, catchup),
+      { startSec: START_SEC },
+      START_SEC + ageHours * 3600
+    )
   ).toBe(expected);
+});
+
+it.each([
+  ['9', true],
+  [null, false],
+])('with a {catchup-id} template, catchupId=%s has isInArchive=%s', (catchupId, expected) => {
+  const channel = createChannel('http://a/', { mode: 'vod', source: 'http://b/{catchup-id}' });
+
+  expect(isInArchive(channel, { startSec: START_SEC, catchupId }, START_SEC)).toBe(expected);
 });

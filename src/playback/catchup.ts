@@ -1,5 +1,5 @@
 import type { LiveChannel } from '~/db/catalog/items';
-import { DAY_SEC, GUIDE_DAY_COUNT, HOUR_SEC } from '~/iptv/xmltv/programmes';
+import { DAY_SEC, GUIDE_DAY_COUNT, HOUR_SEC, type Programme } from '~/iptv/xmltv/programmes';
 import { splitOnce } from '~/utils/text';
 
 import { formatServerTime, type ServerClock } from './catchupServerTime';
@@ -15,11 +15,14 @@ const XTREAM_URL_PATTERN =
   /^(https?:\/\/[^/]+[^?]*?)(?:\/live)?\/([^/]+\/[^/]+)\/(\d+)(\.\w+)?(\?.*)?$/i;
 const FLUSSONIC_URL_PATTERN = /^(https?:\/\/[^?]+)\/([^/?]*?)(\.m3u8)?(\?.*)?$/i;
 
-/** True when the channel's archive holds the programme that begins at `startSec`. */
-export function isInArchive(channel: CatchupChannel, startSec: number, nowSec: number): boolean {
+export function isInArchive(
+  channel: CatchupChannel,
+  { startSec, catchupId }: Programme,
+  nowSec: number
+): boolean {
   const retentionDays = channel.streamOptions?.catchup?.days ?? GUIDE_DAY_COUNT;
   const isRetained = startSec <= nowSec && startSec >= nowSec - retentionDays * DAY_SEC;
-  return isRetained && getCatchupTemplate(channel) !== null;
+  return isRetained && findCatchupTemplate(channel, catchupId) !== null;
 }
 
 /** Returns the archive URL with the password masked, or null when the channel has none. */
@@ -28,9 +31,8 @@ export function getCatchupUrl(
   values: TemplateValues,
   serverClock: ServerClock
 ): string | null {
-  const template = getCatchupTemplate(channel);
+  const template = findCatchupTemplate(channel, values.catchupId);
   if (template === null) return null;
-  if (template.includes(CATCHUP_ID_PLACEHOLDER) && values.catchupId === null) return null;
 
   // Kodi, which defines `catchup-correction`, subtracts it.
   const correctionHours = channel.streamOptions?.catchup?.correctionHours ?? 0;
@@ -41,7 +43,15 @@ export function getCatchupUrl(
   );
 }
 
-function getCatchupTemplate({ streamUrl, streamOptions }: CatchupChannel): string | null {
+function findCatchupTemplate(
+  channel: CatchupChannel,
+  catchupId: Programme['catchupId']
+): string | null {
+  const template = getModeTemplate(channel);
+  return template?.includes(CATCHUP_ID_PLACEHOLDER) && !catchupId ? null : template;
+}
+
+function getModeTemplate({ streamUrl, streamOptions }: CatchupChannel): string | null {
   // As in a stream URL, request headers can follow a pipe.
   const [source] = splitOnce(streamOptions?.catchup?.source ?? '', '|');
   switch (streamOptions?.catchup?.mode) {

@@ -1,4 +1,5 @@
 import { findItem } from '~/db/catalog/items';
+import { savePlaylist } from '~/importer/savePlaylist';
 
 import { findCatchupStream } from './catchupStream';
 import { formatGuide, formatProgramme } from '../../test/formatGuide';
@@ -28,25 +29,48 @@ it("resolves the programme's catchup-id, with the password masked", async () => 
   });
 });
 
-it.each([
-  [
-    "the server's time zone",
-    '{"user_info":{"auth":1},"server_info":{"timezone":"Asia/Tokyo"}}',
-    '21-00',
-  ],
-  ["the device's time zone when the API fails", 'Blocked', '15-00'],
-])('for a get.php link, uses %s', async (_, accountBody, expectedTime) => {
-  const storage = await createTestStorage();
-  const playlistId = await addM3uPlaylist(storage, getDemoPlaylistUrl());
-  const channel = await findItem(await openScope(storage, playlistId), 'live', 'live:101');
-  provider.bodiesByAction.set('', accountBody);
+describe('for a get.php link', () => {
+  const TOKYO_ACCOUNT = '{"user_info":{"auth":1},"server_info":{"timezone":"Asia/Tokyo"}}';
 
-  const stream = await findCatchupStream(storage, playlistId, channel, {
-    startSec: NOW_SEC,
-    durationSec: 60,
+  async function openDemoChannel() {
+    const storage = await createTestStorage();
+    const playlistId = await addM3uPlaylist(storage, getDemoPlaylistUrl());
+    const channel = await findItem(await openScope(storage, playlistId), 'live', 'live:101');
+    const range = { startSec: NOW_SEC, durationSec: 60 };
+    return {
+      savePlaylistUrl: (m3uUrl) =>
+        savePlaylist(storage, { name: 'Home', type: 'm3u', m3uUrl }, playlistId),
+      async findStreamUrl(accountBody) {
+        provider.bodiesByAction.set('', accountBody);
+        return (await findCatchupStream(storage, playlistId, channel, range)).streamUrl;
+      },
+    };
+  }
+
+  it.each([
+    ["the server's time zone", TOKYO_ACCOUNT, '21-00'],
+    ["the device's time zone when the API fails", 'Blocked', '15-00'],
+  ])('uses %s', async (_, accountBody, expectedTime) => {
+    const { findStreamUrl } = await openDemoChannel();
+
+    expect(await findStreamUrl(accountBody)).toContain(`/2030-03-10:${expectedTime}/`);
   });
 
-  expect(stream.streamUrl).toContain(`/2030-03-10:${expectedTime}/`);
+  it("stores the server's time zone", async () => {
+    const { findStreamUrl } = await openDemoChannel();
+    await findStreamUrl(TOKYO_ACCOUNT);
+
+    expect(await findStreamUrl('Blocked')).toContain('/2030-03-10:21-00/');
+  });
+
+  it('requests the time zone again for another account', async () => {
+    const { savePlaylistUrl, findStreamUrl } = await openDemoChannel();
+    await findStreamUrl(TOKYO_ACCOUNT);
+
+    await savePlaylistUrl(getDemoPlaylistUrl().replace('username=demo', 'username=large'));
+
+    expect(await findStreamUrl(TOKYO_ACCOUNT.replace('Asia/Tokyo', 'UTC'))).toContain(':12-00/');
+  });
 });
 
 it('requests the remainder of the same programme from offsetSec', async () => {

@@ -1,8 +1,10 @@
+import pick from 'lodash/pick';
+
 import { openXtreamClient } from '~/api/xtreamAccount';
 import type { LiveChannel } from '~/db/catalog/items';
 import { findProgrammeDetails } from '~/db/epg/programmes';
 import { findEpgDatabase, type Storage } from '~/db/storage';
-import { findPlaylist, type Playlist } from '~/db/user/playlists';
+import { findPlaylist, updatePlaylist, type Playlist } from '~/db/user/playlists';
 import { getNowSec } from '~/iptv/xmltv/programmes';
 
 import { getCatchupUrl, type CatchupRange } from './catchup';
@@ -39,16 +41,22 @@ export async function findCatchupStream(
   return streamUrl === null ? null : { streamUrl, programmeTitle: programme?.title ?? null };
 }
 
-/** An M3U playlist names no time zone, but the server of a `get.php` link does through its API. */
+/**
+ * An M3U playlist names no time zone, but the server of a `get.php` link does through its API. The
+ * zone is stored, because a seek in an archive can request a new stream.
+ */
 async function readServerClock(
   storage: Storage,
   playlist: Playlist,
   channel: LiveChannel
 ): Promise<ServerClock> {
-  if (playlist.type === 'api' || channel.streamOptions?.catchup?.mode !== 'xc') return playlist;
+  const isKnown = playlist.type === 'api' || playlist.serverTimeZone !== null;
+  if (isKnown || channel.streamOptions?.catchup?.mode !== 'xc') return playlist;
   try {
     const client = await openXtreamClient(storage, playlist.id);
-    return await client.getAccount();
+    const clock = pick(await client.getAccount(), 'serverTimeZone', 'serverUtcOffsetMinutes');
+    await updatePlaylist(storage.userDatabase, playlist.id, clock);
+    return clock;
   } catch {
     return playlist;
   }

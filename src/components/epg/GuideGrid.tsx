@@ -1,4 +1,3 @@
-import { useRef } from 'react';
 import { Animated, View } from 'react-native';
 
 import { useClock } from '~/data/useClock';
@@ -6,8 +5,8 @@ import { useTranslator } from '~/i18n/useTranslator';
 import type { TimeRange } from '~/iptv/xmltv/programmes';
 
 import { CompactButton } from './CompactButton';
-import { DayMenu } from './DayMenu';
-import { CHANNEL_COLUMN_WIDTH, convertToPoints } from './guideLayout';
+import { DayButton } from './DayButton';
+import { getTimeX, RULER_HEIGHT } from './guideLayout';
 import { GuideRows } from './GuideRows';
 import { GuideStatus } from './GuideStatus';
 import { TimeRuler } from './TimeRuler';
@@ -22,16 +21,8 @@ export function GuideGrid({ timeline }: { timeline: TimeRange }) {
   const { t } = useTranslator();
   const { nowSec } = useClock();
   const channels = useGuideChannels();
-  const { viewport, slotStartSec, scrollViewRef, handleScroll, scrollToTime, scrollToNow } =
-    useGuideScroll(timeline);
-  const hasContentSize = useRef(false);
+  const { viewport, slotStartSec, scrollViewProps, scrollToNow } = useGuideScroll(timeline);
   const hasRows = channels.pages.items.length > 0;
-  const width = CHANNEL_COLUMN_WIDTH + convertToPoints(timeline.endSec - timeline.startSec);
-
-  function handleContentSizeChange(): void {
-    if (!hasContentSize.current) scrollToNow();
-    hasContentSize.current = true;
-  }
 
   return (
     <>
@@ -42,15 +33,13 @@ export function GuideGrid({ timeline }: { timeline: TimeRange }) {
       <OfflineBanner />
       <View className="flex-1">
         <Animated.ScrollView
-          ref={scrollViewRef}
+          {...scrollViewProps}
           horizontal
           bounces={false}
           overScrollMode="never"
           showsHorizontalScrollIndicator={false}
-          scrollEventThrottle={1}
-          onScroll={handleScroll}
-          onContentSizeChange={handleContentSizeChange}>
-          <View style={{ width }}>
+          scrollEventThrottle={1}>
+          <View style={{ width: getTimeX(timeline, timeline.endSec) }}>
             {/* A value that loses its last view drops its native node, and with it the scroll events. */}
             <Animated.View style={{ transform: [{ translateX: viewport.scrollX }] }} />
             <TimeRuler viewport={viewport} nowSec={nowSec} />
@@ -64,15 +53,9 @@ export function GuideGrid({ timeline }: { timeline: TimeRange }) {
             )}
           </View>
         </Animated.ScrollView>
-        {hasRows ? (
-          <DayMenu
-            timeline={timeline}
-            selectedSec={slotStartSec}
-            nowSec={nowSec}
-            onSelect={scrollToTime}
-          />
-        ) : (
-          <View className="absolute inset-0 bg-background">
+        <DayButton timeSec={slotStartSec} nowSec={nowSec} />
+        {!hasRows && (
+          <View className="absolute inset-x-0 bottom-0" style={{ top: RULER_HEIGHT }}>
             <GuideStatus channels={channels} />
           </View>
         )}

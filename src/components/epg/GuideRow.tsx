@@ -1,31 +1,25 @@
-import { router } from 'expo-router';
 import { memo } from 'react';
 import { View } from 'react-native';
 
 import { useProgrammes } from '~/data/query.epg';
 import type { LiveChannel } from '~/db/catalog/items';
-import { useTranslator } from '~/i18n/useTranslator';
-import { joinCaption } from '~/utils/text';
 
-import { GuideCell } from './GuideCell';
 import { GuideChannelCell } from './GuideChannelCell';
-import { CHANNEL_COLUMN_WIDTH, convertToPoints, getQueryRange } from './guideLayout';
+import { getQueryRange, getTimeX, ROW_HEIGHT } from './guideLayout';
+import { NoProgrammeCell } from './NoProgrammeCell';
 import { ProgrammeCell } from './ProgrammeCell';
 import type { GuideViewport } from './useGuideScroll';
-import { AppText } from '../common/AppText';
-import { getPlayerHref } from '../navigation/hrefs';
 
 type Props = { channel: LiveChannel; viewport: GuideViewport; nowSec: number };
 
 export const GuideRow = memo(function GuideRow({ channel, viewport, nowSec }: Props) {
-  const { t } = useTranslator();
   const { timeline, renderedRange, scrollX } = viewport;
-  const programmes = useProgrammes(channel, getQueryRange(renderedRange))?.filter(
+  const programmes = useProgrammes(channel, getQueryRange(renderedRange), nowSec)?.filter(
     ({ startSec, endSec }) => endSec > renderedRange.startSec && startSec < renderedRange.endSec
   );
 
   return (
-    <View>
+    <View style={{ height: ROW_HEIGHT }}>
       <GuideChannelCell channel={channel} scrollX={scrollX} />
       {programmes?.map((programme) => (
         <ProgrammeCell
@@ -37,21 +31,10 @@ export const GuideRow = memo(function GuideRow({ channel, viewport, nowSec }: Pr
           nowSec={nowSec}
         />
       ))}
-      {programmes?.length === 0 && (
-        <GuideCell
-          range={timeline}
-          timeline={timeline}
-          scrollX={scrollX}
-          aria-label={joinCaption([t('epg.noProgramme'), channel.name])}
-          onPress={() => router.navigate(getPlayerHref('live', channel.id))}>
-          <AppText variant="secondary" color="textMuted" numberOfLines={1}>
-            {t('epg.noProgramme')}
-          </AppText>
-        </GuideCell>
-      )}
+      {programmes?.length === 0 && <NoProgrammeCell channel={channel} scrollX={scrollX} />}
       <View
         className="pointer-events-none absolute -ml-px h-full w-0.5 bg-live opacity-60"
-        style={{ left: CHANNEL_COLUMN_WIDTH + convertToPoints(nowSec - timeline.startSec) }}
+        style={{ left: getTimeX(timeline, nowSec) }}
       />
     </View>
   );

@@ -45,7 +45,7 @@ export function NowNext({ channel, badge, onStartOver }: Props) {
           </AppText>
         )}
       </View>
-      {current && isInArchive(channel, current.startSec, nowSec) && (
+      {current && isInArchive(channel, current, nowSec) && (
         <CompactButton
           icon="play-skip-back"
           label={t('epg.startOver')}

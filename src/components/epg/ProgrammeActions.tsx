@@ -16,7 +16,8 @@ export function ProgrammeActions({ channel, programme, nowSec }: Props) {
   const { t } = useTranslator();
   const { startSec, endSec } = programme;
   const isCurrent = includesTime(programme, nowSec);
-  const canReplay = isInArchive(channel, startSec, nowSec);
+  const canReplay = isInArchive(channel, programme, nowSec);
+  // iOS presents a screen that is pushed over a sheet as another modal.
   const openPlayer = (start?: PlayerStart) =>
     router.replace(getPlayerHref('live', channel.id, start));
 

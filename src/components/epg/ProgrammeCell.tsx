@@ -14,6 +14,7 @@ import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 import { getPlayerHref, getProgrammeHref } from '../navigation/hrefs';
 
+// Each query returns new objects, so `memo` needs the programme's fields as separate props.
 type Props = Programme & {
   channel: LiveChannel;
   timeline: TimeRange;
@@ -24,25 +25,23 @@ type Props = Programme & {
 /** The current programme plays its channel, and opens its details on a long press. */
 export const ProgrammeCell = memo(function ProgrammeCell({
   channel,
-  title,
-  startSec,
-  endSec,
   timeline,
   scrollX,
   nowSec,
+  ...programme
 }: Props) {
   const translator = useTranslator();
   const { t } = translator;
-  const range = { startSec, endSec };
-  const timeText = formatTimeRange(translator, range);
-  const isCurrent = includesTime(range, nowSec);
-  const canReplay = !isCurrent && isInArchive(channel, startSec, nowSec);
+  const { title, startSec } = programme;
+  const timeText = formatTimeRange(translator, programme);
+  const isCurrent = includesTime(programme, nowSec);
+  const canReplay = !isCurrent && isInArchive(channel, programme, nowSec);
   const playChannel = () => router.navigate(getPlayerHref('live', channel.id));
   const openDetails = () => router.navigate(getProgrammeHref(channel.id, startSec));
 
   return (
     <GuideCell
-      range={range}
+      range={programme}
       timeline={timeline}
       scrollX={scrollX}
       isHighlighted={isCurrent}

@@ -37,10 +37,10 @@ function ProgrammeContent({ channel, startSec }: { channel: LiveChannel; startSe
   return (
     <PickerSheet title={programme.title} subtitle={subtitle}>
       <ScrollBody>
+        <ProgrammeActions channel={channel} programme={programme} nowSec={nowSec} />
         <AppText color={programme.description ? 'text' : 'textMuted'}>
           {programme.description ?? translator.t('epg.noDescription')}
         </AppText>
-        <ProgrammeActions channel={channel} programme={programme} nowSec={nowSec} />
       </ScrollBody>
     </PickerSheet>
   );

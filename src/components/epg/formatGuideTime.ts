@@ -1,7 +1,6 @@
-import dayjs from 'dayjs';
-
 import type { Translator } from '~/i18n/translator';
 import type { TimeRange } from '~/iptv/xmltv/programmes';
+import { countCalendarDays } from '~/utils/countCalendarDays';
 
 export function formatClockTime({ formatDate }: Translator, timeSec: number): string {
   return formatDate(timeSec * 1000, 'HH:mm');
@@ -11,13 +10,16 @@ export function formatTimeRange(translator: Translator, { startSec, endSec }: Ti
   return `${formatClockTime(translator, startSec)} – ${formatClockTime(translator, endSec)}`;
 }
 
-export function formatDay({ t, formatDate }: Translator, timeSec: number, nowSec: number): string {
-  const dayOffset = dayjs
-    .unix(timeSec)
-    .startOf('day')
-    .diff(dayjs.unix(nowSec).startOf('day'), 'day');
+/** The Day.js `pattern` formats a day other than yesterday, today and tomorrow. */
+export function formatDay(
+  { t, formatDate }: Translator,
+  timeSec: number,
+  nowSec: number,
+  pattern = t('epg.dayFormat')
+): string {
+  const dayOffset = countCalendarDays(nowSec * 1000, timeSec * 1000);
   if (dayOffset === -1) return t('epg.yesterday');
   if (dayOffset === 0) return t('epg.today');
   if (dayOffset === 1) return t('epg.tomorrow');
-  return formatDate(timeSec * 1000, t('epg.dayFormat'));
+  return formatDate(timeSec * 1000, pattern);
 }

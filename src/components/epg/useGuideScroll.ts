@@ -1,22 +1,17 @@
-import clamp from 'lodash/clamp';
-import { useMemo, useRef, useState, type RefObject } from 'react';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useEffect, useEffectEvent, useMemo, useRef, useState, type RefObject } from 'react';
 import {
   Animated,
   useWindowDimensions,
   type NativeScrollEvent,
   type NativeSyntheticEvent,
   type ScrollViewInstance,
+  type ScrollViewProps,
 } from 'react-native';
 
-import { floorTime, getNowSec, type TimeRange } from '~/iptv/xmltv/programmes';
+import { getNowSec, type TimeRange } from '~/iptv/xmltv/programmes';
 
-import {
-  CHANNEL_COLUMN_WIDTH,
-  convertToPoints,
-  convertToSeconds,
-  getRenderedRange,
-  SLOT_SEC,
-} from './guideLayout';
+import { getRenderedRange, getScrollOffset, getSlotStartSec } from './guideLayout';
 
 /** The horizontal state that the ruler and every row share. */
 export type GuideViewport = {
@@ -25,41 +20,33 @@ export type GuideViewport = {
   scrollX: Animated.Value;
 };
 
-export type GuideScroll = {
+type GuideScroll = {
   viewport: GuideViewport;
-  /** The start of the slot at the left edge. */
   slotStartSec: number;
-  scrollViewRef: RefObject<ScrollViewInstance | null>;
-  handleScroll: (event: NativeSyntheticEvent<NativeScrollEvent>) => void;
-  scrollToTime: (timeSec: number) => void;
+  scrollViewProps: Pick<ScrollViewProps, 'onScroll' | 'onContentSizeChange'> & {
+    ref: RefObject<ScrollViewInstance | null>;
+  };
   scrollToNow: () => void;
 };
 
-/** The distance of the now line from the channel column. */
-const NOW_INSET_SEC = 20 * 60;
-
-/** The native driver moves the pinned views, so JavaScript renders only when the slot changes. */
+/**
+ * Opens at the current time, and follows the route's `timeSec`. The native driver moves the pinned
+ * views in the frame of the scroll, which Reanimated does not while React commits new cells.
+ */
 export function useGuideScroll(timeline: TimeRange): GuideScroll {
   const { width } = useWindowDimensions();
-  const scrollViewRef = useRef<ScrollViewInstance>(null);
-  const maxOffset =
-    convertToPoints(timeline.endSec - timeline.startSec) + CHANNEL_COLUMN_WIDTH - width;
-  const getOffset = (timeSec: number) =>
-    clamp(convertToPoints(timeSec - timeline.startSec), 0, maxOffset);
-  const [scrollX] = useState(() => new Animated.Value(getOffset(getNowSec() - NOW_INSET_SEC)));
-  const [slotStartSec, setSlotStartSec] = useState(() =>
-    getSlotStartSec(timeline, getNowSec() - NOW_INSET_SEC)
-  );
+  const ref = useRef<ScrollViewInstance>(null);
+  const hasContentSize = useRef(false);
+  const [initialOffset] = useState(() => getScrollOffset(timeline, getNowSec()));
+  const [scrollX] = useState(() => new Animated.Value(initialOffset));
+  const [slotStartSec, setSlotStartSec] = useState(getSlotStartSec(timeline, initialOffset));
 
-  const handleScroll = useMemo(
+  const onScroll = useMemo(
     () =>
       Animated.event([{ nativeEvent: { contentOffset: { x: scrollX } } }], {
         useNativeDriver: true,
-        listener({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) {
-          // Android rounds an offset to pixels, which can put it just before the requested slot.
-          const offsetSec = convertToSeconds(Math.ceil(nativeEvent.contentOffset.x));
-          setSlotStartSec(getSlotStartSec(timeline, timeline.startSec + offsetSec));
-        },
+        listener: ({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) =>
+          setSlotStartSec(getSlotStartSec(timeline, nativeEvent.contentOffset.x)),
       }),
     [scrollX, timeline]
   );
@@ -69,19 +56,30 @@ export function useGuideScroll(timeline: TimeRange): GuideScroll {
     [timeline, scrollX, slotStartSec, width]
   );
 
-  function scrollToTime(timeSec: number): void {
-    const x = getOffset(timeSec);
-    // Android reports no end of a programmatic scroll. Without the new value in the next render,
-    // Pressable would measure the pinned cells at their previous position and cancel a tap.
-    scrollX.setValue(x);
-    setSlotStartSec(getSlotStartSec(timeline, timeSec));
-    scrollViewRef.current?.scrollTo({ x, animated: false });
+  const scrollToOffset = (x: number) => ref.current?.scrollTo({ x, animated: false });
+  const scrollToTime = (timeSec: number) => scrollToOffset(getScrollOffset(timeline, timeSec));
+  useRequestedTime(scrollToTime);
+
+  function onContentSizeChange(): void {
+    if (!hasContentSize.current) scrollToOffset(initialOffset);
+    hasContentSize.current = true;
   }
 
-  const scrollToNow = () => scrollToTime(getNowSec() - NOW_INSET_SEC);
-  return { viewport, slotStartSec, scrollViewRef, handleScroll, scrollToTime, scrollToNow };
+  return {
+    viewport,
+    slotStartSec,
+    scrollViewProps: { ref, onScroll, onContentSizeChange },
+    scrollToNow: () => scrollToTime(getNowSec()),
+  };
 }
 
-function getSlotStartSec({ startSec }: TimeRange, timeSec: number): number {
-  return startSec + floorTime(Math.max(0, timeSec - startSec), SLOT_SEC);
+/** Clears `timeSec` after each call, so that the day picker can request the same time again. */
+function useRequestedTime(onRequest: (timeSec: number) => void): void {
+  const timeSec = Number(useLocalSearchParams<{ timeSec?: string }>().timeSec);
+  const handleRequest = useEffectEvent(onRequest);
+  useEffect(() => {
+    if (!timeSec) return;
+    handleRequest(timeSec);
+    router.setParams({ timeSec: undefined });
+  }, [timeSec]);
 }

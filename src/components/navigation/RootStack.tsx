@@ -62,6 +62,7 @@ export function RootStack() {
           <Stack.Screen name="playlists" />
           <Stack.Screen name="history" />
           <Stack.Screen name="guide" />
+          <Stack.Screen name="sheets/guide-day" />
           <Stack.Screen name="sheets/programme" />
           <Stack.Screen name="search" />
           <Stack.Screen name="sheets/categories" />

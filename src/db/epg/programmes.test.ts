@@ -1,30 +1,24 @@
 import { findGuideRange, findProgrammeDetails, listProgrammes } from './programmes';
-import { formatGuide } from '../../../test/formatGuide';
+import { formatGuide, formatProgramme } from '../../../test/formatGuide';
 import {
   createGuideFixture,
-  formatScheduleRow,
+  formatScheduleGuide,
   getTimeSec,
-  toScheduleRow,
+  summarizeSchedule,
 } from '../../../test/guideFixture';
 
-const SCHEDULE = [
-  ['A', -4, -2],
-  ['B', -2, 1],
-  ['C', 1, 2],
-  ['D', 5, 6],
-  ['E', 6, 7],
-];
+const SCHEDULE = 'A -4..-2, B -2..1, C 1..2, D 5..6, E 6..7';
 
 async function openGuide({ attributes = '', offsetMinutes = 0 } = {}) {
   const entry = { name: 'Kuzey News', attributes: `tvg-id="kuzey.tr" ${attributes}` };
   const { channels, importGuides, openEpgScope } = await createGuideFixture([entry]);
-  await importGuides([formatGuide(SCHEDULE.map(formatScheduleRow))]);
+  await importGuides([formatScheduleGuide(SCHEDULE)]);
   return { channel: channels[0], scope: await openEpgScope(offsetMinutes) };
 }
 
-async function listScheduleRows({ scope, channel }, startHour, endHour) {
+async function listProgrammesBetween({ scope, channel }, startHour, endHour) {
   const range = { startSec: getTimeSec(startHour), endSec: getTimeSec(endHour) };
-  return (await listProgrammes(scope, [channel], range))[channel.id].map(toScheduleRow);
+  return (await listProgrammes(scope, [channel], range))[channel.id];
 }
 
 it.each([
@@ -38,19 +32,29 @@ it.each([
 ])(
   'lists the overlapping programmes and the next for hours %d to %d',
   async (startHour, endHour, expectedTitles) => {
-    const rows = await listScheduleRows(await openGuide(), startHour, endHour);
+    const programmes = await listProgrammesBetween(await openGuide(), startHour, endHour);
 
-    expect(rows.map(([title]) => title).join('')).toBe(expectedTitles);
+    expect(programmes.map(({ title }) => title).join('')).toBe(expectedTitles);
   }
 );
 
 it("adds tvg-shift and the playlist's offset", async () => {
   const guide = await openGuide({ attributes: 'tvg-shift="-2"', offsetMinutes: 30 });
 
-  expect(await listScheduleRows(guide, 0, 0.25)).toEqual([
-    ['C', -0.5, 0.5],
-    ['D', 3.5, 4.5],
-  ]);
+  const programmes = await listProgrammesBetween(guide, 0, 0.25);
+
+  expect(summarizeSchedule(programmes)).toBe('C -0.5..0.5, D 3.5..4.5');
+});
+
+it("lists a programme's catchupId", async () => {
+  const { channels, importGuides, openEpgScope } = await createGuideFixture();
+  const range = { startSec: getTimeSec(0), endSec: getTimeSec(1) };
+  const programme = formatProgramme({ ...range, title: 'A', attributes: 'catchup-id="9"' });
+  await importGuides([formatGuide([programme])]);
+
+  const programmes = await listProgrammes(await openEpgScope(), channels, range);
+
+  expect(programmes[channels[0].id]).toMatchObject([{ catchupId: '9' }]);
 });
 
 it('finds details by the shifted start time', async () => {

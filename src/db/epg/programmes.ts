@@ -17,9 +17,9 @@ export type EpgScope = { database: Database; offsetMinutes: number };
 
 export type EpgChannel = MatchableChannel & { id: string };
 
-export type ProgrammesByChannelId = Record<string, Programme[]>;
+type ProgrammesByChannelId = Record<string, Programme[]>;
 
-export type EpgEntry = Programme & { channelId: string };
+type EpgEntry = Programme & { channelId: string };
 
 // The parameter is the result of `serializeRequests`.
 const MATCHES = `
@@ -35,14 +35,16 @@ const MATCHES = `
     FROM json_each(?) AS request
   )`;
 
+const PROGRAMME_FIELDS = `
+  'startSec', start_sec + shift_sec, 'endSec', end_sec + shift_sec,
+  'title', title, 'catchupId', catchup_id`;
+
 // One JSON array per channel crosses the native boundary much faster than one row per programme.
 const SELECT_PROGRAMMES = `${MATCHES}
   SELECT channel_id, (
-    SELECT json_group_array(json_object(
-      'startSec', start_sec + shift_sec, 'endSec', end_sec + shift_sec, 'title', title
-    ))
+    SELECT json_group_array(json_object(${PROGRAMME_FIELDS}))
     FROM (
-      SELECT start_sec, end_sec, title FROM programmes
+      SELECT start_sec, end_sec, title, catchup_id FROM programmes
       WHERE channel_position = position AND end_sec > from_sec AND start_sec BETWEEN
         coalesce((SELECT max(start_sec) FROM programmes WHERE channel_position = position AND start_sec <= from_sec), from_sec)
         AND coalesce((SELECT min(start_sec) FROM programmes WHERE channel_position = position AND start_sec >= to_sec), to_sec)
@@ -51,10 +53,7 @@ const SELECT_PROGRAMMES = `${MATCHES}
   ) FROM matches`;
 
 const SELECT_PROGRAMME_DETAILS = `${MATCHES}
-  SELECT json_object(
-    'startSec', start_sec + shift_sec, 'endSec', end_sec + shift_sec, 'title', title,
-    'description', description, 'catchupId', catchup_id
-  )
+  SELECT json_object(${PROGRAMME_FIELDS}, 'description', description)
   FROM matches CROSS JOIN programmes ON channel_position = position AND start_sec = from_sec`;
 
 // One index lookup per channel, instead of a scan of every programme.

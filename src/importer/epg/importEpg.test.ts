@@ -10,7 +10,7 @@ import { formatChannel, formatGuide } from '../../../test/formatGuide';
 import {
   createGuideFixture,
   formatCurrentProgramme,
-  formatScheduleRow,
+  formatScheduleGuide,
   KUZEY_ENTRY,
 } from '../../../test/guideFixture';
 
@@ -21,90 +21,23 @@ const VOLTA_GUIDE = formatGuide([formatCurrentProgramme('volta.tr', 'Match')]);
 
 describe('schedule', () => {
   it.each([
-    [
-      'sorts programmes',
-      [
-        ['B', 1, 2],
-        ['A', 0, 1],
-      ],
-      [
-        ['A', 0, 1],
-        ['B', 1, 2],
-      ],
-    ],
-    [
-      'ends a programme without a stop at the next start',
-      [
-        ['A', 0],
-        ['B', 5, 6],
-      ],
-      [
-        ['A', 0, 5],
-        ['B', 5, 6],
-      ],
-    ],
-    ['gives a last programme without a stop 2 hours', [['A', 0]], [['A', 0, 2]]],
-    ['ignores a stop before the start', [['A', 1, 0]], [['A', 1, 3]]],
-    [
-      'truncates an overlap at the next start',
-      [
-        ['A', 0, 3],
-        ['B', 1, 2],
-      ],
-      [
-        ['A', 0, 1],
-        ['B', 1, 2],
-      ],
-    ],
-    [
-      'keeps a gap',
-      [
-        ['A', 0, 1],
-        ['B', 3, 4],
-      ],
-      [
-        ['A', 0, 1],
-        ['B', 3, 4],
-      ],
-    ],
-    [
-      'keeps the first of two programmes with one start',
-      [
-        ['A', 0, 2],
-        ['B', 0, 1],
-      ],
-      [['A', 0, 2]],
-    ],
-    [
-      'drops a zero-length programme before another',
-      [
-        ['A', 0, 0],
-        ['B', 0, 1],
-      ],
-      [['B', 0, 1]],
-    ],
-    [
-      'drops what ended over 7 days ago',
-      [
-        ['A', -170, -169],
-        ['B', -169, -167],
-      ],
-      [['B', -169, -167]],
-    ],
-    [
-      'drops what starts in 7 days or later',
-      [
-        ['A', 167, 168],
-        ['B', 168, 169],
-      ],
-      [['A', 167, 168]],
-    ],
-  ])('%s', async (_, rows, expectedRows) => {
+    ['sorts programmes', 'B 1..2, A 0..1', 'A 0..1, B 1..2'],
+    ['ends a programme without a stop at the next start', 'A 0, B 5..6', 'A 0..5, B 5..6'],
+    ['ends a programme without a stop after 24 hours', 'A 0, B 30..31', 'A 0..24, B 30..31'],
+    ['gives a last programme without a stop 2 hours', 'A 0', 'A 0..2'],
+    ['ignores a stop before the start', 'A 1..0', 'A 1..3'],
+    ['truncates an overlap at the next start', 'A 0..3, B 1..2', 'A 0..1, B 1..2'],
+    ['keeps a gap', 'A 0..1, B 3..4', 'A 0..1, B 3..4'],
+    ['keeps the first of two programmes with one start', 'A 0..2, B 0..1', 'A 0..2'],
+    ['drops a zero-length programme before another', 'A 0..0, B 0..1', 'B 0..1'],
+    ['drops what ended over 7 days ago', 'A -170..-169, B -169..-167', 'B -169..-167'],
+    ['drops what starts in 7 days or later', 'A 167..168, B 168..169', 'A 167..168'],
+  ])('%s', async (_, schedule, expectedSchedule) => {
     const { importGuides, readSchedule } = await createGuideFixture();
 
-    await importGuides([formatGuide(rows.map(formatScheduleRow))]);
+    await importGuides([formatScheduleGuide(schedule)]);
 
-    expect(await readSchedule()).toEqual(expectedRows);
+    expect(await readSchedule()).toBe(expectedSchedule);
   });
 });
 
@@ -182,10 +115,7 @@ describe('matching', () => {
       ]),
     ]);
 
-    expect(await readSchedule()).toEqual([
-      ['7', 0, 1],
-      ['5999', 0, 1],
-    ]);
+    expect(await readSchedule()).toBe('7 0..1, 5999 0..1');
   });
 });
 

@@ -4,13 +4,13 @@ import uniqBy from 'lodash/uniqBy';
 /** Unix seconds. Includes `startSec` and excludes `endSec`. */
 export type TimeRange = { startSec: number; endSec: number };
 
-export type Programme = TimeRange & { title: string };
-
-export type ProgrammeDetails = Programme & {
-  description: string | null;
+export type Programme = TimeRange & {
+  title: string;
   /** Replaces `{catchup-id}` in a catch-up template. It has the password masked. */
-  catchupId: string | null;
+  catchupId?: string | null;
 };
+
+export type ProgrammeDetails = Programme & { description: string | null };
 
 export type NowNext = { current: Programme | null; next: Programme | null };
 

@@ -1,0 +1,30 @@
+import { router } from 'expo-router';
+import { useWindowDimensions, type Animated } from 'react-native';
+
+import type { LiveChannel } from '~/db/catalog/items';
+import { useTranslator } from '~/i18n/useTranslator';
+import { joinCaption } from '~/utils/text';
+
+import { CELL_GAP, CHANNEL_COLUMN_WIDTH } from './guideLayout';
+import { PinnedButton } from './PinnedButton';
+import { AppText } from '../common/AppText';
+import { getPlayerHref } from '../navigation/hrefs';
+
+type Props = { channel: LiveChannel; scrollX: Animated.Value };
+
+export function NoProgrammeCell({ channel, scrollX }: Props) {
+  const { t } = useTranslator();
+  const { width } = useWindowDimensions();
+  return (
+    <PinnedButton
+      scrollX={scrollX}
+      style={{ left: CHANNEL_COLUMN_WIDTH, width: width - CHANNEL_COLUMN_WIDTH - CELL_GAP }}
+      aria-label={joinCaption([t('epg.noProgramme'), channel.name])}
+      onPress={() => router.navigate(getPlayerHref('live', channel.id))}
+      className="my-0.5 flex-1 justify-center rounded-still bg-surface px-2.5 active:opacity-70">
+      <AppText variant="secondary" color="textMuted" numberOfLines={2}>
+        {t('epg.noProgramme')}
+      </AppText>
+    </PinnedButton>
+  );
+}
