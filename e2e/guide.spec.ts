@@ -3,6 +3,8 @@ import { expect } from '@playwright/test';
 import { addM3uPlaylist } from './addPlaylist';
 import { clickButton, expectVideoToAdvance, test } from './fixtures';
 
+const DAY_WIDTH = 24 * 60 * 4;
+
 test.beforeEach(async ({ page }) => {
   await addM3uPlaylist(page);
   await clickButton(page, 'Guide');
@@ -29,4 +31,14 @@ test('a past programme plays from the archive', async ({ page }) => {
   await expect(page.getByRole('slider', { name: 'Position' })).toBeAttached();
   await expect(page.locator('video')).toHaveAttribute('src', /\/timeshift\//);
   await expectVideoToAdvance(page);
+});
+
+test('the channel column stays in view while the grid scrolls', async ({ page }) => {
+  const channel = page.getByRole('button', { name: 'Kuzey News', exact: true });
+  await channel.hover();
+
+  await page.mouse.wheel(DAY_WIDTH, 0);
+
+  await expect(page.getByRole('button', { name: 'Choose a day' })).toContainText('Tomorrow');
+  await expect(channel).toBeInViewport({ ratio: 0.9 });
 });

@@ -2,10 +2,10 @@ import axios from 'axios';
 import { Toaster } from 'burnt/web';
 import { App } from '~/App';
 
+import { adaptScrollEvents } from './adaptScrollEvents';
 import { createPreviewServices } from './createPreviewServices';
-import { disableNativeDriver } from './disableNativeDriver';
 
-disableNativeDriver();
+adaptScrollEvents();
 
 // A browser cannot set User-Agent. fetch drops the header; XMLHttpRequest logs an error too.
 axios.defaults.adapter = 'fetch';
