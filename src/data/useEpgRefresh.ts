@@ -1,5 +1,4 @@
 import { useQuery } from '@tanstack/react-query';
-import { usePathname } from 'expo-router';
 
 import { importEpg, isEpgStale } from '~/importer/epg/importEpg';
 import { settingsStore$ } from '~/store/store-settings';
@@ -9,30 +8,29 @@ import { useActivePlaylistId, usePlaylist } from './query.playlists';
 import { reloadQueries } from './queryClient';
 import { queryKeys } from './queryKeys';
 import { useClock } from './useClock';
-import { useNetworkState } from './useNetworkState';
+import { useIsRefreshPaused } from './useIsRefreshPaused';
 import { useStorage } from './useStorage';
 
 const RETRY_INTERVAL_MS = 15 * 60_000;
 
-/** No import starts under these routes, which need the connection for themselves. */
-const BUSY_PATHNAMES = ['/player', '/loading'];
-
-/** Keeps the active playlist's guide current. Switching or refreshing the playlist cancels an import. */
+/**
+ * Keeps the active playlist's guide current. A new catalog or another playlist cancels a running
+ * import. A pause does not, or a viewer who plays a channel at once would never get a guide.
+ */
 export function useEpgRefresh(): void {
   const storage = useStorage();
   const playlistId = useActivePlaylistId();
   const playlist = usePlaylist(playlistId);
   const { nowSec } = useClock();
-  const { isConnected } = useNetworkState();
   const guideRange = useGuideRange();
-  const isBusy = BUSY_PATHNAMES.includes(usePathname()) || playlist?.status === 'loading';
+  const isPaused = useIsRefreshPaused() || playlist?.status === 'loading';
 
   const isFileLost = Boolean(playlist?.epgGeneration) && !guideRange.isFetching && !guideRange.data;
   const isDue = playlist !== undefined && (isEpgStale(playlist, nowSec) || isFileLost);
 
   useQuery({
     queryKey: queryKeys.getEpgRefreshKey(playlistId, playlist?.catalogGeneration),
-    enabled: isDue && isConnected && !isBusy,
+    enabled: isDue && !isPaused,
     staleTime: RETRY_INTERVAL_MS,
     gcTime: RETRY_INTERVAL_MS,
     refetchInterval: RETRY_INTERVAL_MS,
