@@ -10,6 +10,7 @@ import { joinCaption } from '~/utils/text';
 
 import { formatDay } from './formatGuideTime';
 import { getTimeline, listDayTimes } from './guideLayout';
+import { useHasLargeText } from '../catalog/useTextScaleLayout';
 import { AppText } from '../common/AppText';
 import { PickerSheet } from '../common/PickerSheet';
 import { ScrollBody } from '../common/ScrollBody';
@@ -41,6 +42,7 @@ type DayOptionProps = { timeSec: number; nowSec: number; isSelected: boolean };
 
 function DayOption({ timeSec, nowSec, isSelected }: DayOptionProps) {
   const translator = useTranslator();
+  const hasLargeText = useHasLargeText();
   const dayText = formatDay(translator, timeSec, nowSec, 'dddd');
   const dateText = translator.formatDate(timeSec * 1000, 'D MMM');
 
@@ -50,7 +52,7 @@ function DayOption({ timeSec, nowSec, isSelected }: DayOptionProps) {
   }
 
   return (
-    <View className="min-w-[33.3%] p-1">
+    <View className={`p-1 ${hasLargeText ? 'w-full' : 'min-w-[33.3%]'}`}>
       <Pressable
         role="radio"
         aria-label={joinCaption([dayText, dateText])}

@@ -15,8 +15,10 @@ type Props = Omit<PressableProps, 'children'> & {
 
 // `maxWidth` bounds the bitmap that iOS allocates for the text of a day-long programme.
 const CONTENT_STYLE = { gap: 2, paddingHorizontal: 10, maxWidth: 400 };
+const MIN_READABLE_WIDTH = 48;
+const FADE_DISTANCE = 16;
 
-/** A button that spans `range`. Its content stays beside the channel column while it scrolls under it. */
+/** A button that spans `range`. */
 export function GuideCell({
   range,
   timeline,
@@ -28,14 +30,10 @@ export function GuideCell({
   const left = getTimeX(timeline, Math.max(range.startSec, timeline.startSec));
   const right = getTimeX(timeline, Math.min(range.endSec, timeline.endSec));
   const width = Math.max(1, right - left - CELL_GAP);
-  const translateX = useMemo(() => {
-    const startOffset = left - CHANNEL_COLUMN_WIDTH;
-    return scrollX.interpolate({
-      inputRange: [startOffset, startOffset + width],
-      outputRange: [0, width],
-      extrapolate: 'clamp',
-    });
-  }, [scrollX, left, width]);
+  const stickyStyle = useMemo(
+    () => createStickyStyle(scrollX, left, width),
+    [scrollX, left, width]
+  );
 
   return (
     <Pressable
@@ -43,9 +41,24 @@ export function GuideCell({
       {...pressableProps}
       style={{ left, width }}
       className={`absolute bottom-0.5 top-0.5 justify-center overflow-hidden rounded-still active:opacity-70 ${isHighlighted ? 'bg-primarySoft' : 'bg-surface'}`}>
-      <Animated.View style={{ ...CONTENT_STYLE, transform: [{ translateX }] }}>
-        {children}
-      </Animated.View>
+      <Animated.View style={{ ...CONTENT_STYLE, ...stickyStyle }}>{children}</Animated.View>
     </Pressable>
   );
+}
+
+/** Keeps the content beside the channel column while the cell scrolls under it, then fades it out. */
+function createStickyStyle(scrollX: Animated.Value, left: number, width: number) {
+  const startOffset = left - CHANNEL_COLUMN_WIDTH;
+  const fadeOffset = startOffset + Math.max(0, width - MIN_READABLE_WIDTH);
+  const translateX = scrollX.interpolate({
+    inputRange: [startOffset, startOffset + width],
+    outputRange: [0, width],
+    extrapolate: 'clamp',
+  });
+  const opacity = scrollX.interpolate({
+    inputRange: [fadeOffset, fadeOffset + FADE_DISTANCE],
+    outputRange: [1, 0],
+    extrapolate: 'clamp',
+  });
+  return { opacity, transform: [{ translateX }] };
 }
