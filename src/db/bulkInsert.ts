@@ -7,8 +7,11 @@ export type BulkInsert = {
   takeBatch(): () => Promise<void>;
 };
 
-// Bounds the duration of one JSON.stringify call and the size of one bound parameter.
-const ROWS_PER_STATEMENT = 250;
+/** A writer takes a batch after this many chunks of input, which bounds the batch's memory. */
+export const CHUNKS_PER_BATCH = 4;
+
+// Bounds the duration of one JSON.stringify call.
+const ROWS_PER_STATEMENT = 2000;
 
 /** Inserts rows through `json_each(?)`: one native call binds many rows. */
 export function createBulkInsert(

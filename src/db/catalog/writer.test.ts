@@ -8,8 +8,12 @@ import { getCatalogLocation, openCatalogFile } from '../storage';
 
 const CREDENTIALS = { username: 'u', password: 'p' };
 
+async function createCatalog() {
+  return openCatalogFile(await createTestStorage(), getCatalogLocation('a', '1'));
+}
+
 async function writeEntries(entries) {
-  const database = await openCatalogFile(await createTestStorage(), getCatalogLocation('a', '1'));
+  const database = await createCatalog();
   jest.spyOn(database, 'executeSql');
   const writer = createCatalogWriter(database);
   mapM3u(formatPlaylist(entries), CREDENTIALS).forEach(writer.addEntry);
@@ -72,4 +76,14 @@ it('commits after 5,000 entries', async () => {
     .filter(([sql]) => sql.startsWith('INSERT INTO items'))
     .flatMap(([, [json]]) => JSON.parse(json));
   expect(firstTransactionRows).toHaveLength(5000);
+});
+
+it('holds the rows of at most 8 chunks in memory, however few they are', async () => {
+  const database = await createCatalog();
+  const writer = createCatalogWriter(database);
+
+  mapM3u(formatPlaylist([{ name: 'A' }])).forEach(writer.addEntry);
+  for (let index = 0; index < 8; index++) await writer.waitForCapacity();
+
+  expect(await database.executeSql('SELECT title FROM items')).toEqual([['A']]);
 });

@@ -1,19 +1,15 @@
-import { createBulkInsert, type BulkInsert } from '../bulkInsert';
+import { CHUNKS_PER_BATCH, createBulkInsert, type BulkInsert } from '../bulkInsert';
 import type { Database } from '../database';
-import { runTransaction } from '../transaction';
 import { finalizeCatalog } from './finalize';
 import { createCatalogRows, SEARCH_TOKENS_SQL, type CatalogRows } from './rows';
 
 export type CatalogWriter = CatalogRows & {
-  /** Resolves when at most one transaction is pending. Await it after each chunk of input. */
+  /** Resolves when at most one batch is pending. Await it after each chunk of input. */
   waitForCapacity(): Promise<void>;
   finishWriting(): Promise<void>;
 };
 
 export const ENTRIES_PER_TRANSACTION = 5000;
-
-/** Bounds the memory of a transaction whose entries are very long. */
-export const MAX_CHUNKS_PER_TRANSACTION = 32;
 
 /**
  * A failed import deletes its file, so it needs no journal. The cache of 8 MB holds the index
@@ -25,7 +21,7 @@ const INDEX_NEW_ITEMS_SQL = `
   INSERT INTO item_search (rowid, tokens)
   SELECT position, ${SEARCH_TOKENS_SQL} FROM items WHERE position > ?`;
 
-/** `database` must be a new, empty catalog that nothing else uses. */
+/** `database` must be a new, empty catalog that nothing else uses. A failure leaves it invalid. */
 export function createCatalogWriter(database: Database): CatalogWriter {
   const inserts: BulkInsert[] = [];
   const rows = createCatalogRows((tableName, columnNames) => {
@@ -34,53 +30,54 @@ export function createCatalogWriter(database: Database): CatalogWriter {
     return insert;
   });
 
-  let pendingEntryCount = 0;
-  let pendingChunkCount = 0;
+  let entryCount = 0;
+  let chunkCount = 0;
   let indexedItemCount = 0;
-  let previousWrite = Promise.resolve();
-  let lastWrite = Promise.resolve();
-  enqueueWrite(async () => {
-    for (const pragma of IMPORT_PRAGMAS) await database.executeSql(pragma);
-  });
+  let previousBatch = Promise.resolve();
+  let lastBatch = Promise.resolve();
 
-  function enqueueWrite(write: () => Promise<void>): void {
-    previousWrite = lastWrite;
-    lastWrite = previousWrite.then(write);
+  /** SQLite writes the rows added so far on its own thread, while the caller parses the next ones. */
+  function startBatch(finishBatch?: () => Promise<void>): void {
+    const batches = inserts.map((insert) => insert.takeBatch());
+    previousBatch = lastBatch;
+    lastBatch = previousBatch.then(async () => {
+      for (const insertBatch of batches) await insertBatch();
+      await finishBatch?.();
+    });
     // `waitForCapacity` or `finishWriting` reports the failure.
-    lastWrite.catch(() => undefined);
+    lastBatch.catch(() => undefined);
   }
 
-  /** SQLite writes the batch on its own thread while the caller parses the next one. */
-  function startTransaction(): void {
-    const batches = inserts.map((insert) => insert.takeBatch());
+  function startNextTransaction(): void {
     const lastIndexedPosition = indexedItemCount;
     const counts = rows.getCounts();
     indexedItemCount = counts.live + counts.movie + counts.series;
-    pendingEntryCount = 0;
-    pendingChunkCount = 0;
-
-    enqueueWrite(() =>
-      runTransaction(database, async () => {
-        for (const insertBatch of batches) await insertBatch();
-        await database.executeSql(INDEX_NEW_ITEMS_SQL, [lastIndexedPosition]);
-      })
-    );
+    startBatch(async () => {
+      await database.executeSql(INDEX_NEW_ITEMS_SQL, [lastIndexedPosition]);
+      await database.executeSql('COMMIT');
+      await database.executeSql('BEGIN');
+    });
   }
+
+  startBatch(async () => {
+    for (const statement of [...IMPORT_PRAGMAS, 'BEGIN']) await database.executeSql(statement);
+  });
 
   return {
     ...rows,
     addEntry(entry) {
       rows.addEntry(entry);
-      if (++pendingEntryCount === ENTRIES_PER_TRANSACTION) startTransaction();
+      if (++entryCount % ENTRIES_PER_TRANSACTION === 0) startNextTransaction();
     },
     waitForCapacity() {
-      if (++pendingChunkCount === MAX_CHUNKS_PER_TRANSACTION) startTransaction();
-      return previousWrite;
+      if (++chunkCount % CHUNKS_PER_BATCH === 0) startBatch();
+      return previousBatch;
     },
     async finishWriting() {
-      startTransaction();
-      await lastWrite;
+      startNextTransaction();
+      await lastBatch;
       await finalizeCatalog(database);
+      await database.executeSql('COMMIT');
     },
   };
 }

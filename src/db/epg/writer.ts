@@ -2,10 +2,8 @@ import { assertWithinLimit, type ImportLimits } from '~/iptv/limits';
 import { createIdKeys, createNameKey } from '~/iptv/xmltv/matchKeys';
 import type { XmltvChannel, XmltvProgramme } from '~/iptv/xmltv/scanner';
 
-import { createBulkInsert } from '../bulkInsert';
-import { ENTRIES_PER_TRANSACTION, MAX_CHUNKS_PER_TRANSACTION } from '../catalog/writer';
+import { CHUNKS_PER_BATCH, createBulkInsert } from '../bulkInsert';
 import type { Database } from '../database';
-import { runTransaction } from '../transaction';
 
 export type EpgWriter = {
   addChannel(channel: XmltvChannel): void;
@@ -18,16 +16,11 @@ export type EpgWriter = {
   /** Await it after each chunk of input. */
   flushIfNeeded(): Promise<void>;
   flushRows(): Promise<void>;
-  /** Removes the programmes of a source that could not be read to its end. */
-  deleteWrittenProgrammes(): Promise<void>;
 };
 
-const SELECT_MATCHED_POSITIONS = `
-  SELECT DISTINCT channel_position FROM channel_keys
-  WHERE rowid > ? AND EXISTS (SELECT 1 FROM playlist_keys WHERE key = channel_keys.key)`;
-
-const SELECT_LAST_ROWIDS = `
-  SELECT (SELECT max(position) FROM channels), (SELECT max(rowid) FROM channel_keys)`;
+const SELECT_MATCHED_IDS = `
+  SELECT value->>'id' FROM json_each(?)
+  WHERE EXISTS (SELECT 1 FROM playlist_keys WHERE playlist_keys.key = value->>'key')`;
 
 /** Writes one XMLTV source. `database` must already hold the playlist's keys. */
 export async function createEpgWriter(
@@ -45,21 +38,21 @@ export async function createEpgWriter(
     'catchup_id',
   ]);
 
-  const [lastRowids] = await database.executeSql(SELECT_LAST_ROWIDS);
-  const firstPosition = Number(lastRowids?.[0]) + 1;
-  let checkedKeyCount = Number(lastRowids?.[1]);
-  let keyCount = checkedKeyCount;
+  const [lastChannel] = await database.executeSql('SELECT max(position) FROM channels');
+  const firstPosition = Number(lastChannel?.[0]) + 1;
   let entryCount = 0;
-  let writtenEntryCount = 0;
-  let pendingChunkCount = 0;
-  let uncheckedIds: string[] = [];
+  let chunkCount = 0;
+  let uncheckedKeys: { id: string; key: string }[] = [];
   const positionsById = new Map<string, number>();
-  const matchedPositions = new Set<number>();
+  const declaredIds = new Set<string>();
+  const matchedIds = new Set<string>();
   const unmatchedIds = new Set<string>();
 
-  function addKeys(keys: string[], position: number): void {
-    for (const key of keys) keyInsert.addRow([key, position]);
-    keyCount += keys.length;
+  function addKeys(id: string, position: number, keys: string[]): void {
+    for (const key of keys) {
+      keyInsert.addRow([key, position]);
+      uncheckedKeys.push({ id, key });
+    }
   }
 
   function getChannelPosition(id: string): number {
@@ -68,38 +61,34 @@ export async function createEpgWriter(
       position = firstPosition + positionsById.size;
       positionsById.set(id, position);
       channelInsert.addRow([position, id]);
-      addKeys(createIdKeys(id), position);
+      addKeys(id, position, createIdKeys(id));
     }
     return position;
   }
 
-  async function checkNewChannels(): Promise<void> {
-    for (const [position] of await database.executeSql(SELECT_MATCHED_POSITIONS, [checkedKeyCount]))
-      matchedPositions.add(Number(position));
-    for (const id of uncheckedIds) {
-      if (matchedPositions.has(getChannelPosition(id))) unmatchedIds.delete(id);
-      else unmatchedIds.add(id);
-    }
-    checkedKeyCount = keyCount;
-    uncheckedIds = [];
+  async function checkNewKeys(): Promise<void> {
+    if (uncheckedKeys.length === 0) return;
+    const rows = await database.executeSql(SELECT_MATCHED_IDS, [JSON.stringify(uncheckedKeys)]);
+    for (const [id] of rows) matchedIds.add(String(id));
+    for (const { id } of uncheckedKeys)
+      if (declaredIds.has(id) && !matchedIds.has(id)) unmatchedIds.add(id);
+    uncheckedKeys = [];
   }
 
   async function flushRows(): Promise<void> {
     assertWithinLimit(limits, 'maxEntryCount', entryCount);
-    writtenEntryCount = entryCount;
-    pendingChunkCount = 0;
     const batches = [channelInsert, keyInsert, programmeInsert].map((insert) => insert.takeBatch());
-    await runTransaction(database, async () => {
-      for (const insertBatch of batches) await insertBatch();
-    });
-    await checkNewChannels();
+    for (const insertBatch of batches) await insertBatch();
+    await checkNewKeys();
   }
 
   return {
     addChannel({ id, displayNames }) {
       entryCount++;
-      addKeys(displayNames.map(createNameKey), getChannelPosition(id));
-      uncheckedIds.push(id);
+      addKeys(id, getChannelPosition(id), displayNames.map(createNameKey));
+      declaredIds.add(id);
+      // A second declaration can add a name that matches.
+      unmatchedIds.delete(id);
     },
     addProgramme({ channelId, startSec, endSec, title, description, catchupId }) {
       entryCount++;
@@ -115,14 +104,8 @@ export async function createEpgWriter(
     },
     isChannelUnmatched: (channelId) => unmatchedIds.has(channelId),
     async flushIfNeeded() {
-      const isBatchFull = entryCount - writtenEntryCount >= ENTRIES_PER_TRANSACTION;
-      if (isBatchFull || ++pendingChunkCount === MAX_CHUNKS_PER_TRANSACTION) await flushRows();
+      if (++chunkCount % CHUNKS_PER_BATCH === 0) await flushRows();
     },
     flushRows,
-    async deleteWrittenProgrammes() {
-      await database.executeSql('DELETE FROM programmes WHERE channel_position >= ?', [
-        firstPosition,
-      ]);
-    },
   };
 }

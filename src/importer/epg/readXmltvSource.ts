@@ -1,6 +1,7 @@
 import type { Database } from '~/db/database';
 import { createEpgWriter } from '~/db/epg/writer';
-import type { MaskPassword } from '~/iptv/credentials';
+import { runTransaction } from '~/db/transaction';
+import { PASSWORD_PLACEHOLDER, type MaskPassword } from '~/iptv/credentials';
 import { DAY_SEC, GUIDE_DAY_COUNT } from '~/iptv/xmltv/programmes';
 import { createXmltvScanner } from '~/iptv/xmltv/scanner';
 import type { FileService } from '~/services/files';
@@ -25,6 +26,9 @@ export async function readXmltvSource(
   const { limits, signal } = download;
   const minEndSec = nowSec - GUIDE_DAY_COUNT * DAY_SEC;
   const maxStartSec = nowSec + GUIDE_DAY_COUNT * DAY_SEC;
+  // A guide can come from a third party, and its own placeholder would get the real password.
+  const maskCatchupId = (id: string) =>
+    id.includes(PASSWORD_PLACEHOLDER) ? null : maskPassword(id);
   const writer = await createEpgWriter(database, limits);
   const scanner = createXmltvScanner({
     limits,
@@ -35,23 +39,20 @@ export async function readXmltvSource(
       const { startSec, endSec, catchupId } = programme;
       if (startSec >= maxStartSec || (endSec ?? startSec) <= minEndSec) return;
       writer.addProgramme(
-        catchupId ? { ...programme, catchupId: maskPassword(catchupId) } : programme
+        catchupId ? { ...programme, catchupId: maskCatchupId(catchupId) } : programme
       );
     },
   });
 
-  try {
-    await withDownloadedFile(files, download, async ({ location }) => {
+  await withDownloadedFile(files, download, ({ location }) =>
+    runTransaction(database, async () => {
       for await (const text of readGuideText(files, location, limits)) {
         scanner.write(text);
         await writer.flushIfNeeded();
         throwIfCancelled(signal);
       }
-    });
-    scanner.end();
-    await writer.flushRows();
-  } catch (error) {
-    await writer.deleteWrittenProgrammes();
-    throw error;
-  }
+      scanner.end();
+      await writer.flushRows();
+    })
+  );
 }

@@ -1,7 +1,7 @@
 import { decodeText, NAME_TERMINATORS } from './markup';
 
 type ChildTag = { startPrefix: string; endPrefix: string };
-type ChildText = { startTag: string; text: string };
+type ChildText = { startIndex: number; textIndex: number; endIndex: number; text: string };
 
 export const TITLE_TAG: ChildTag = { startPrefix: '<title', endPrefix: '</title' };
 export const DESCRIPTION_TAG: ChildTag = { startPrefix: '<desc', endPrefix: '</desc' };
@@ -9,36 +9,44 @@ export const NAME_TAG: ChildTag = { startPrefix: '<display-name', endPrefix: '</
 
 const LANGUAGE_PATTERN = /\slang\s*=\s*["']([a-z]+)/i;
 
-/**
- * Returns the non-empty `tag` elements of normalized `content`. Their only attribute is `lang`, so
- * the first `>` ends the start tag.
- */
-export function listChildTexts(content: string, { startPrefix, endPrefix }: ChildTag): ChildText[] {
+/** Returns the non-empty `tag` elements of normalized `content`. */
+export function listChildTexts(content: string, tag: ChildTag): ChildText[] {
   const children = [];
-  let startIndex = content.indexOf(startPrefix);
-  while (startIndex !== -1) {
-    let index = startIndex + startPrefix.length;
-    const tagEndIndex = content.indexOf('>', index);
-    if (NAME_TERMINATORS.includes(content.charAt(index)) && content[tagEndIndex - 1] !== '/') {
-      index = content.indexOf(endPrefix, index);
-      if (index === -1) break;
-      const text = decodeText(content.slice(tagEndIndex + 1, index));
-      if (text !== '') children.push({ startTag: content.slice(startIndex, tagEndIndex), text });
-    }
-    startIndex = content.indexOf(startPrefix, index);
+  let child = findNextChild(content, tag, 0);
+  while (child) {
+    children.push(child);
+    child = findNextChild(content, tag, child.endIndex);
   }
   return children;
 }
 
 /** Returns the text in `language`, else the first text, else null. */
 export function findChildText(content: string, tag: ChildTag, language: string): string | null {
-  const children = listChildTexts(content, tag);
-  const translation = children.length > 1 ? findTranslation(children, language) : undefined;
-  return (translation ?? children[0])?.text ?? null;
+  const firstChild = findNextChild(content, tag, 0);
+  if (!firstChild) return null;
+  if (!content.includes(tag.startPrefix, firstChild.endIndex)) return firstChild.text;
+
+  const translation = listChildTexts(content, tag).find(({ startIndex, textIndex }) => {
+    const startTag = content.slice(startIndex, textIndex);
+    return LANGUAGE_PATTERN.exec(startTag)?.[1]?.toLowerCase() === language;
+  });
+  return (translation ?? firstChild).text;
 }
 
-function findTranslation(children: ChildText[], language: string): ChildText | undefined {
-  return children.find(
-    ({ startTag }) => LANGUAGE_PATTERN.exec(startTag)?.[1]?.toLowerCase() === language
-  );
+/** The only attribute of these elements is `lang`, so the first `>` ends the start tag. */
+function findNextChild(content: string, tag: ChildTag, fromIndex: number): ChildText | null {
+  const { startPrefix, endPrefix } = tag;
+  let startIndex = content.indexOf(startPrefix, fromIndex);
+  while (startIndex !== -1) {
+    let endIndex = startIndex + startPrefix.length;
+    if (NAME_TERMINATORS.includes(content.charAt(endIndex))) {
+      const textIndex = content.indexOf('>', endIndex) + 1;
+      endIndex = content[textIndex - 2] === '/' ? textIndex : content.indexOf(endPrefix, textIndex);
+      if (textIndex === 0 || endIndex === -1) return null;
+      const text = decodeText(content.slice(textIndex, endIndex));
+      if (text !== '') return { startIndex, textIndex, endIndex, text };
+    }
+    startIndex = content.indexOf(startPrefix, endIndex);
+  }
+  return null;
 }
