@@ -1,4 +1,4 @@
-import { foldText } from '~/utils/text';
+import { foldText, isAscii } from '~/utils/text';
 
 export type TitleSegment = { text: string; isMatch: boolean };
 
@@ -9,6 +9,7 @@ const APOSTROPHE_PATTERN = /['’‘`´ʼ]/g;
 // The ranges are letters that were marks in Unicode 6.1, so SQLite's tokenizer splits words at
 // them. A query word of two tokens is a phrase, which the search index rejects with an error.
 const SEPARATOR_PATTERN = /(?:[^\p{L}\p{N}]|[\u19b0-\u19c0\u19c8\u19c9\u1cf2\u1cf3])+/gu;
+const ASCII_SEPARATOR_PATTERN = /[^a-z0-9]+/g;
 const SPECIAL_CHARACTER_PATTERN = /[^a-z0-9 ]/;
 const TITLE_WORD_PATTERN = /([\p{L}\p{N}][\p{L}\p{N}\p{M}'’‘`´]*)/u;
 
@@ -17,7 +18,8 @@ export function toSearchText(text: string): string {
   const foldedText = foldText(text);
   // An import calls this for every title, and most need no Unicode pattern.
   if (!SPECIAL_CHARACTER_PATTERN.test(foldedText)) return foldedText;
-  return foldedText.replace(APOSTROPHE_PATTERN, '').replace(SEPARATOR_PATTERN, ' ').trim();
+  const separatorPattern = isAscii(foldedText) ? ASCII_SEPARATOR_PATTERN : SEPARATOR_PATTERN;
+  return foldedText.replace(APOSTROPHE_PATTERN, '').replace(separatorPattern, ' ').trim();
 }
 
 /** Splits `query` into runs of letters and digits, so that no character of it is FTS5 syntax. */

@@ -1,11 +1,15 @@
 const NON_ASCII_PATTERN = /[^ -~]/;
 const COMBINING_MARK_PATTERN = /[\u0300-\u036f]/g;
 
+export function isAscii(text: string): boolean {
+  return !NON_ASCII_PATTERN.test(text);
+}
+
 /** Removes letter case and diacritics, so that `IŞIK`, `ışık` and `isik` are equal. */
 export function foldText(text: string): string {
   const lowerCaseText = text.toLowerCase();
   // `normalize` costs a JNI call on Android.
-  if (!NON_ASCII_PATTERN.test(lowerCaseText)) return lowerCaseText;
+  if (isAscii(lowerCaseText)) return lowerCaseText;
   return lowerCaseText.normalize('NFD').replace(COMBINING_MARK_PATTERN, '').replaceAll('ı', 'i');
 }
 
