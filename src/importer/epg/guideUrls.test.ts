@@ -1,53 +1,77 @@
+import { findPlaylist } from '~/db/user/playlists';
+import { readPlaylistSecrets } from '~/db/user/playlistSecrets';
+
 import { listGuideUrls } from './guideUrls';
 import { DEMO_ACCOUNT } from '../../../dev/provider/accounts';
 import { provider, serveBody } from '../../../test/testProvider';
 import { addApiPlaylist, addM3uPlaylist, createTestStorage } from '../../../test/testStorage';
+import { savePlaylist } from '../savePlaylist';
 
-const NO_SECRETS = { password: null, m3uUrl: null, epgUrl: null };
-const LINK_SECRETS = {
-  password: 'a&b',
-  m3uUrl: 'http://tv.example/iptv/get.php?username=ada&password=a%26b',
-};
-const LINK_GUIDE_URL = 'http://tv.example/iptv/xmltv.php?username=ada&password=a%26b';
+const LOGIN_QUERY = '?username=ada&password=a%26b';
 
-it.each([
-  ['nothing for a plain playlist', '', {}, []],
-  [
-    'the first three url-tvg guides',
-    'http://a/1,http://a/2,http://a/3,http://a/4',
-    {},
-    ['http://a/1', 'http://a/2', 'http://a/3'],
-  ],
-  [
-    'the xmltv.php of a get.php link after url-tvg',
+let storage;
+
+beforeEach(async () => {
+  storage = await createTestStorage();
+});
+
+function addPlaylist(urlTvg, query = '') {
+  const body = `#EXTM3U url-tvg="${urlTvg}"\n#EXTINF:-1,Kuzey\nhttp://a/1.ts\n`;
+  return addM3uPlaylist(storage, serveBody(body, '/iptv/get.php') + query);
+}
+
+async function listUrls(playlistId) {
+  const playlist = await findPlaylist(storage.userDatabase, playlistId);
+  return listGuideUrls(storage, playlistId, await readPlaylistSecrets(storage.secrets, playlist));
+}
+
+it('lists nothing for a plain playlist', async () => {
+  expect(await listUrls(await addPlaylist(''))).toEqual([]);
+});
+
+it('lists the first three url-tvg guides', async () => {
+  const playlistId = await addPlaylist('http://a/1,http://a/2,http://a/3,http://a/4');
+
+  expect(await listUrls(playlistId)).toEqual(['http://a/1', 'http://a/2', 'http://a/3']);
+});
+
+it('lists the xmltv.php of a get.php link after url-tvg', async () => {
+  const playlistId = await addPlaylist('http://a/1', LOGIN_QUERY);
+
+  expect(await listUrls(playlistId)).toEqual([
     'http://a/1',
-    LINK_SECRETS,
-    ['http://a/1', LINK_GUIDE_URL],
-  ],
-  ['xmltv.php once', 'http://a/xmltv.php?token=1', LINK_SECRETS, ['http://a/xmltv.php?token=1']],
-  [
-    'only the entered guide URL',
-    'http://a/1',
-    { ...LINK_SECRETS, epgUrl: 'http://b/1' },
-    ['http://b/1'],
-  ],
-])('lists %s', async (_, urlTvg, secrets, expectedUrls) => {
-  const storage = await createTestStorage();
-  const playlistId = await addM3uPlaylist(
-    storage,
-    serveBody(`#EXTM3U url-tvg="${urlTvg}"\n#EXTINF:-1,Kuzey\nhttp://a/1.ts\n`)
-  );
+    `${provider.url}/iptv/xmltv.php${LOGIN_QUERY}`,
+  ]);
+});
 
-  expect(await listGuideUrls(storage, playlistId, { ...NO_SECRETS, ...secrets })).toEqual(
-    expectedUrls
-  );
+it('lists xmltv.php once', async () => {
+  const playlistId = await addPlaylist('http://a/xmltv.php?token=1', LOGIN_QUERY);
+
+  expect(await listUrls(playlistId)).toEqual(['http://a/xmltv.php?token=1']);
+});
+
+it('lists only the entered guide URL', async () => {
+  const playlistId = await addPlaylist('http://a/1');
+  const form = { name: 'Home', type: 'm3u', m3uUrl: provider.url, epgUrl: 'http://b/1' };
+
+  await savePlaylist(storage, form, playlistId);
+
+  expect(await listUrls(playlistId)).toEqual(['http://b/1']);
+});
+
+it("sends the catalog's password only to its own provider after an edit", async () => {
+  const playlistId = await addPlaylist('', LOGIN_QUERY);
+  const m3uUrl = 'http://b/get.php?username=eve&password=other';
+
+  await savePlaylist(storage, { name: 'Home', type: 'm3u', m3uUrl }, playlistId);
+
+  expect(await listUrls(playlistId)).toEqual([`${provider.url}/iptv/xmltv.php${LOGIN_QUERY}`]);
 });
 
 it('lists the xmltv.php of an API playlist', async () => {
-  const storage = await createTestStorage();
   const playlistId = await addApiPlaylist(storage, provider.url, DEMO_ACCOUNT);
 
-  expect(
-    await listGuideUrls(storage, playlistId, { ...NO_SECRETS, password: 'seyir-demo' })
-  ).toEqual([`${provider.url}/xmltv.php?username=demo&password=seyir-demo`]);
+  expect(await listUrls(playlistId)).toEqual([
+    `${provider.url}/xmltv.php?username=demo&password=seyir-demo`,
+  ]);
 });

@@ -2,7 +2,7 @@ import { listGuideSources } from '~/db/catalog/guideSources';
 import type { Storage } from '~/db/storage';
 import type { PlaylistSecrets } from '~/db/user/playlistSecrets';
 import { unmaskPassword } from '~/iptv/credentials';
-import { findLinkLogin, getMaskedGuideUrl } from '~/iptv/xtream/urls';
+import { getMaskedGuideUrl } from '~/iptv/xtream/urls';
 import { ImportError } from '~/utils/errors';
 
 /** Returns the XMLTV sources of a playlist. For a channel that several have, the first one wins. */
@@ -16,8 +16,7 @@ export async function listGuideUrls(
   if (secrets.epgUrl) return [secrets.epgUrl];
 
   const maskedUrls = await listGuideSources(await catalogs.getDatabase(playlistId));
-  const linkLogin = findLinkLogin(secrets.m3uUrl ?? '');
-  if (linkLogin && !maskedUrls.some((url) => url.includes('/xmltv.php')))
-    maskedUrls.push(getMaskedGuideUrl(linkLogin));
+  if (secrets.catalogLogin && !maskedUrls.some((url) => url.includes('/xmltv.php')))
+    maskedUrls.push(getMaskedGuideUrl(secrets.catalogLogin));
   return maskedUrls.map((url) => unmaskPassword(url, secrets.password));
 }
