@@ -31,7 +31,9 @@ export const GuideRow = memo(function GuideRow({ channel, viewport, nowSec }: Pr
           nowSec={nowSec}
         />
       ))}
-      {programmes?.length === 0 && <NoProgrammeCell channel={channel} scrollX={scrollX} />}
+      {!programmes?.length && (
+        <NoProgrammeCell channel={channel} scrollX={scrollX} isLoading={!programmes} />
+      )}
       <View
         className="pointer-events-none absolute -ml-px h-full w-0.5 bg-live opacity-60"
         style={{ left: getTimeX(timeline, nowSec) }}

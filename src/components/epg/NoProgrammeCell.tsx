@@ -10,21 +10,23 @@ import { PinnedButton } from './PinnedButton';
 import { AppText } from '../common/AppText';
 import { getPlayerHref } from '../navigation/hrefs';
 
-type Props = { channel: LiveChannel; scrollX: Animated.Value };
+type Props = { channel: LiveChannel; scrollX: Animated.Value; isLoading: boolean };
 
-export function NoProgrammeCell({ channel, scrollX }: Props) {
+export function NoProgrammeCell({ channel, scrollX, isLoading }: Props) {
   const { t } = useTranslator();
   const { width } = useWindowDimensions();
   return (
     <PinnedButton
       scrollX={scrollX}
       style={{ left: CHANNEL_COLUMN_WIDTH, width: width - CHANNEL_COLUMN_WIDTH - CELL_GAP }}
-      aria-label={joinCaption([t('epg.noProgramme'), channel.name])}
+      aria-label={joinCaption([t(isLoading ? 'common.loading' : 'epg.noProgramme'), channel.name])}
       onPress={() => router.navigate(getPlayerHref('live', channel.id))}
       className="my-0.5 flex-1 justify-center rounded-still bg-surface px-2.5 active:opacity-70">
-      <AppText variant="secondary" color="textMuted" numberOfLines={2}>
-        {t('epg.noProgramme')}
-      </AppText>
+      {!isLoading && (
+        <AppText variant="secondary" color="textMuted" numberOfLines={2}>
+          {t('epg.noProgramme')}
+        </AppText>
+      )}
     </PinnedButton>
   );
 }
