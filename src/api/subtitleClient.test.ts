@@ -73,6 +73,12 @@ describe('requestLink', () => {
     expect(link.quotaReport.remaining).toBe(4);
   });
 
+  it("gives the file's host the app's user-agent, and no key or token", async () => {
+    const link = await client.requestLink(FILE_ID, await client.signIn(SUBTITLE_ACCOUNT));
+
+    expect(link.headers).toEqual({ 'User-Agent': expect.stringMatching(/^Seyir v/) });
+  });
+
   it('rejects the sixth signed-out request with quota-exhausted', async () => {
     for (let count = 0; count < 5; count++) await client.requestLink(FILE_ID, null);
 

@@ -14,9 +14,10 @@ import { createPlaybackStore } from '~/playback/playbackStore';
 import { getQuotaDate } from '~/playback/subtitles/quota';
 import { signInToSubtitles } from '~/playback/subtitles/session';
 import { SubtitleError } from '~/services/subtitles';
+import { subtitleStore$ } from '~/store/store-subtitles';
 
 import { SUBTITLE_ACCOUNT } from '../../dev/subtitles/accounts';
-import { FAKE_SRT } from '../fakes/createFakeSubtitleClient';
+import { createSubtitleLink, FAKE_SRT } from '../fakes/createFakeSubtitleClient';
 import { formatPlaylist } from '../formatPlaylist';
 import {
   findItemByTitle,
@@ -227,6 +228,30 @@ describe('downloading', () => {
     expect(await waitForConnection(player, 3)).toMatchObject({ engine: 'alt' });
     await expectDisplayedFile(player, '00:12:00,500');
     expect(client.requestLink).toHaveBeenCalledTimes(1);
+  });
+
+  it('removes the file from the stream when the viewer chooses Off', async () => {
+    const { player } = await openPanel();
+    await pressButton(FIRST_RESULT);
+    await expectDisplayedFile(player, FAKE_SRT);
+    await pressButton('Close');
+    await pressButton('Subtitles');
+
+    await fireEvent.press(await screen.findByRole('radio', { name: 'Off', checked: false }));
+
+    await waitFor(() => expect(player.props.subtitleUri).toBeNull());
+  });
+
+  it('repairs the letters of a file from a Turkish search', async () => {
+    subtitleStore$.language.set('tr');
+    const { services, client } = await renderPanel();
+    const writeText = jest.spyOn(services.files, 'writeText');
+    client.requestLink.mockResolvedValue(createSubtitleLink(FAKE_SRT.replace('şı', 'þý')));
+
+    await pressButton(FIRST_RESULT);
+
+    await findButton(/Applied$/);
+    expect(writeText).toHaveBeenCalledWith(expect.anything(), FAKE_SRT);
   });
 
   it('returns to VLC on request after a fallback to the native engine', async () => {

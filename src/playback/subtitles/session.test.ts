@@ -59,6 +59,12 @@ it('keeps the login when a renewal cannot reach the service', async () => {
   expect(await requestWithSession(context, getToken)).toBe('token-2');
 });
 
+it('revokes the token on sign-out', async () => {
+  await signOutOfSubtitles(context);
+
+  expect(context.client.signOut.mock.calls).toMatchObject([[{ token: 'token-1' }]]);
+});
+
 it('deletes the login and the token on an offline sign-out', async () => {
   context.client.signOut.mockRejectedValue(new SubtitleError('unreachable'));
 

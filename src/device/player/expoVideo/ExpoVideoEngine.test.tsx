@@ -47,6 +47,15 @@ describe('starting', () => {
     expect(getEventTypes()).toEqual(['tracks-changed', 'tick']);
   });
 
+  it('does not move a live stream from its live edge', async () => {
+    const { player, setProps } = await openStream({ source: null });
+    player.addListener('statusChange', () => (player.currentTime = 28));
+
+    await setProps({ source: createSource() });
+
+    expect(player.currentTime).toBe(28);
+  });
+
   it('emits tick instead of progress while the source loads', async () => {
     const { player, events } = await openStream();
 

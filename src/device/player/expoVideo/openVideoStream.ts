@@ -28,7 +28,7 @@ export function openVideoStream(
   { videoSource, startPositionSec, onEvent }: StreamOptions
 ): VideoStream {
   const checkStart = createStartChecker(startPositionSec);
-  let phase: 'replacing' | 'starting' | 'started' | 'ended' | 'stopped' = 'replacing';
+  let phase: 'replacing' | 'starting' | 'started' | 'stopped' = 'replacing';
   let isReady = false;
   let transport: Transport = { isPaused: true, rate: 1 };
 
@@ -86,7 +86,7 @@ export function openVideoStream(
     player.addListener('playToEnd', () => {
       // Android also emits `playToEnd` for the null source that closed the previous stream.
       if (phase !== 'started') return;
-      phase = 'ended';
+      phase = 'stopped';
       onEvent({ type: 'ended' });
     }),
   ];
@@ -101,10 +101,6 @@ export function openVideoStream(
     },
     seekTo(positionSec) {
       player.currentTime = positionSec;
-      if (phase !== 'ended') return;
-      phase = 'started';
-      // iOS pauses at the end of an item.
-      applyTransport();
     },
     stop() {
       phase = 'stopped';

@@ -1,4 +1,5 @@
 import { act } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 import { VLCPlayer } from 'react-native-vlc-media-player';
 
 import { createVlcEngine } from './createVlcEngine';
@@ -63,6 +64,12 @@ describe('opening', () => {
     const { player } = await openStream();
 
     expect(player.initOptions).toContain('--verbose=-1');
+  });
+
+  it('selects the OpenGL output only on Android', async () => {
+    const { player } = await openStream();
+
+    expect(player.initOptions.includes('--vout=gles2,none')).toBe(Platform.OS === 'android');
   });
 
   it('decodes in hardware', async () => {
