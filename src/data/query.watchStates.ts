@@ -19,7 +19,7 @@ export function useWatchState({ kind, id }: Movie | Series): WatchState | undefi
   const readWatchStates = kind === 'movie' ? readMovieWatchStates : readSeriesWatchStates;
   return useQuery({
     queryKey: queryKeys.getAreaKey(playlistId, 'history', 'watchStates', kind),
-    subscribed: useIsFocused(),
+    enabled: useIsFocused(),
     queryFn: () => readWatchStates(storage, playlistId),
     select: (watchStates) => watchStates.get(id),
   }).data;

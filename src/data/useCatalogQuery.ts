@@ -30,19 +30,21 @@ export type PagedItems<Item> = {
   loadNextPage(): void;
 };
 
-/** Reads from the active playlist's catalog. A screen that is not focused runs no query. */
+/**
+ * Reads from the active playlist's catalog. A screen that is not focused runs no query. It stays
+ * subscribed, or the cache would evict its rows while the Player covers it.
+ */
 export function useCatalogQuery<Result>({
   area,
   keyParts,
   excludesHidden,
-  enabled,
+  enabled = true,
   read,
 }: CatalogRead & { read: (scope: CatalogScope) => Promise<Result> }): UseQueryResult<Result> {
   const { getQueryOptions, openScope } = useCatalogAccess(excludesHidden);
   return useQuery({
     ...getQueryOptions(area, keyParts),
-    enabled,
-    subscribed: useIsFocused(),
+    enabled: useIsFocused() && enabled,
     queryFn: async () => read(await openScope()),
   });
 }
@@ -52,7 +54,7 @@ export function useCatalogPages<Item, Cursor>({
   area,
   keyParts,
   excludesHidden,
-  enabled,
+  enabled = true,
   readPage,
 }: CatalogRead & {
   readPage: (scope: CatalogScope, cursor: Cursor | null) => Promise<Page<Item, Cursor>>;
@@ -66,8 +68,7 @@ export function useCatalogPages<Item, Cursor>({
     { cursor: Cursor | null }
   >({
     ...getQueryOptions(area, keyParts),
-    enabled,
-    subscribed: useIsFocused(),
+    enabled: useIsFocused() && enabled,
     queryFn: async ({ pageParam }) => readPage(await openScope(), pageParam.cursor),
     initialPageParam: { cursor: null },
     getNextPageParam: ({ nextCursor }) => (nextCursor === null ? null : { cursor: nextCursor }),

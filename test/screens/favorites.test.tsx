@@ -43,7 +43,7 @@ it('acceptance check 4: a favorite of playlist A is absent in B, and returns wit
 
   await switchPlaylist(/^Home/);
   await openFavorites('Movies');
-  expect(await findButton(/^Deep Hush/)).toBeOnTheScreen();
+  expect(await findButton('Remove Deep Hush from Favorites')).toBeOnTheScreen();
 });
 
 it('acceptance check 5: tapping the heart of the only favorite removes its card', async () => {

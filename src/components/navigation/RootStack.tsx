@@ -61,6 +61,7 @@ export function RootStack() {
         <Stack.Protected guard={hasPlaylist}>
           <Stack.Screen name="playlists" />
           <Stack.Screen name="history" />
+          <Stack.Screen name="parental-controls" />
           <Stack.Screen name="guide" />
           <Stack.Screen name="sheets/guide-day" />
           <Stack.Screen name="sheets/programme" />
