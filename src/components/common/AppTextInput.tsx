@@ -1,8 +1,10 @@
-import type { ComponentPropsWithRef } from 'react';
-import { TextInput } from 'react-native';
+import { use, type ComponentPropsWithRef } from 'react';
+import { Platform, TextInput } from 'react-native';
 
 import { useTheme } from '~/theme/ThemeProvider';
 import { INPUT_TEXT_STYLE } from '~/theme/typography';
+
+import { MaxFontScaleContext } from './AppText';
 
 export type AppTextInputProps = ComponentPropsWithRef<typeof TextInput>;
 
@@ -13,10 +15,12 @@ export function AppTextInput(inputProps: AppTextInputProps) {
     <TextInput
       autoCapitalize="none"
       autoCorrect={false}
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={use(MaxFontScaleContext)}
       keyboardAppearance={mode}
       placeholderTextColor={colors.textMuted}
       cursorColor={colors.primary}
+      // On iOS this colors the cursor. On Android it would be an opaque highlight behind the text.
+      selectionColor={Platform.select({ ios: colors.primary })}
       {...inputProps}
       style={[
         INPUT_TEXT_STYLE,

@@ -16,6 +16,8 @@ type Props<Item> = Pick<
   | 'onViewableItemsChanged'
   | 'maintainVisibleContentPosition'
   | 'initialScrollIndex'
+  | 'onStartReached'
+  | 'onStartReachedThreshold'
   | 'onScroll'
   | 'scrollEventThrottle'
 > & {

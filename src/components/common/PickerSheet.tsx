@@ -21,7 +21,7 @@ export function PickerSheet({ title, subtitle, onClose = goBack, children }: Pro
     <View collapsable={false} className="flex-1 bg-background">
       <View collapsable={false} className="flex-row items-center gap-3 px-4 pb-2 pt-6">
         <View className="flex-1">
-          <AppText role="heading" variant="section" numberOfLines={3}>
+          <AppText role="heading" variant="section" numberOfLines={3} maxFontSizeMultiplier={1.3}>
             {title}
           </AppText>
           {subtitle !== undefined && (

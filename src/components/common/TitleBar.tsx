@@ -34,7 +34,12 @@ export function TitleBar({ title, leading = 'back', onLeadingPress = goBack, chi
       </View>
       <View className="flex-1">
         {title !== undefined && (
-          <AppText role="heading" variant="headline" numberOfLines={2} className="text-center">
+          <AppText
+            role="heading"
+            variant="headline"
+            numberOfLines={2}
+            maxFontSizeMultiplier={1.3}
+            className="text-center">
             {title}
           </AppText>
         )}

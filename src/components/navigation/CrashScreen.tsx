@@ -1,4 +1,4 @@
-import { router, type ErrorBoundaryProps } from 'expo-router';
+import { router, useCanGoBack, type ErrorBoundaryProps } from 'expo-router';
 
 import { useTranslator } from '~/i18n/useTranslator';
 
@@ -9,6 +9,7 @@ import { StatusMessage } from '../common/StatusMessage';
 /** Replaces a screen that threw while rendering. It omits the error, which can quote a URL. */
 export function CrashScreen({ retry }: ErrorBoundaryProps) {
   const { t } = useTranslator();
+  const canGoBack = useCanGoBack();
   return (
     <Screen>
       <StatusMessage
@@ -17,7 +18,7 @@ export function CrashScreen({ retry }: ErrorBoundaryProps) {
         title={t('common.crashTitle')}
         hint={t('common.crashHint')}>
         <PillButton icon="refresh" label={t('common.retry')} onPress={retry} />
-        {router.canGoBack() && (
+        {canGoBack && (
           <PillButton variant="secondary" label={t('common.back')} onPress={router.back} />
         )}
       </StatusMessage>
