@@ -6,7 +6,7 @@ import { openStorage } from '~/db/storage';
 import { importPlaylist } from '~/importer/importPlaylist';
 import { savePlaylist } from '~/importer/savePlaylist';
 
-import { createNodeStorageServices } from '../dev/node/createNodeStorageServices';
+import { createTestStorageServices } from './createTestStorageServices';
 
 const rootDirectory = mkdtempSync(path.join(tmpdir(), 'seyir-test-'));
 
@@ -17,7 +17,7 @@ export function createDataDirectory() {
 }
 
 export function createTestStorage(dataDirectory = createDataDirectory()) {
-  return openStorage(createNodeStorageServices(dataDirectory));
+  return openStorage(createTestStorageServices(dataDirectory));
 }
 
 /** Saves and imports an M3U playlist, and returns its id. */

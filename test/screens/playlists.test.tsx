@@ -1,3 +1,5 @@
+import { setTimeout } from 'node:timers/promises';
+
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { findPlaylist, updatePlaylist } from '~/db/user/playlists';
@@ -78,9 +80,11 @@ describe('a refresh from Playlists', () => {
 });
 
 describe('a refused get.php link', () => {
-  beforeEach(() => renderApp());
-
   it('imports through the API after the viewer accepts the offer', async () => {
+    const { secrets } = await renderApp();
+    // The Keychain is slow enough for Loading to render the new type before the switch completes.
+    const { getSecret } = secrets;
+    secrets.getSecret = (key) => setTimeout(20).then(() => getSecret(key));
     provider.bodiesByAction.set('get_live_streams', '[{"stream_id":1,"name":"API Channel"}]');
     provider.faults.push('884');
     await submitM3uForm(getDemoPlaylistUrl());
@@ -91,6 +95,7 @@ describe('a refused get.php link', () => {
   });
 
   it('gets the offer after a refusal with status 200', async () => {
+    await renderApp();
     provider.faults.push('blocked');
 
     await submitM3uForm(getDemoPlaylistUrl());

@@ -31,7 +31,7 @@ export function ImportErrorActions({ playlist, error, onRetry }: Props) {
   return (
     <>
       <PillButton icon="refresh" label={t('common.retry')} onPress={onRetry} />
-      {playlist.type === 'm3u' && REFUSAL_CODES.includes(error.code) && (
+      {REFUSAL_CODES.includes(error.code) && (
         <ProviderApiOffer playlist={playlist} onSwitched={onRetry} />
       )}
       {error instanceof SmallerLibraryError ? (

@@ -10,7 +10,7 @@ import { useRequirePin } from '../parental/useRequirePin';
 
 type Props = { playlist: Playlist; onSwitched: () => void };
 
-/** Renders nothing unless the M3U `playlist` is a `get.php` link, whose login the API also takes. */
+/** Renders nothing unless `playlist` is a `get.php` link, whose login the API also takes. */
 export function ProviderApiOffer({ playlist, onSwitched }: Props) {
   const { t } = useTranslator();
   const secrets = usePlaylistSecrets(playlist.id).data;
@@ -22,7 +22,7 @@ export function ProviderApiOffer({ playlist, onSwitched }: Props) {
     if (await requirePin()) switchToApi(serverUrl, { onSuccess: () => onSwitched() });
   }
 
-  if (!login) return null;
+  if (playlist.type === 'api' || !login) return null;
   return (
     <>
       <PillButton
