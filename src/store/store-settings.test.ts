@@ -1,7 +1,9 @@
 const mockStoredValues = new Map();
-let mockLanguageCode;
+let mockLanguageCodes;
 
-jest.mock('expo-localization', () => ({ getLocales: () => [{ languageCode: mockLanguageCode }] }));
+jest.mock('expo-localization', () => ({
+  getLocales: () => mockLanguageCodes.map((languageCode) => ({ languageCode })),
+}));
 jest.mock('react-native-mmkv', () => ({
   createMMKV: () => ({
     getString: (key) => mockStoredValues.get(key),
@@ -10,8 +12,8 @@ jest.mock('react-native-mmkv', () => ({
 }));
 
 /** Evaluates the store's module again, as a launch does. */
-function launchStore(languageCode) {
-  mockLanguageCode = languageCode;
+function launchStore(languageCodes) {
+  mockLanguageCodes = languageCodes;
   jest.resetModules();
   return jest.requireActual('./store-settings').settingsStore$;
 }
@@ -19,11 +21,12 @@ function launchStore(languageCode) {
 beforeEach(() => mockStoredValues.clear());
 
 it.each([
-  ['tr', 'tr'],
-  ['en', 'en'],
-  ['de', 'en'],
-])('on a first launch with device language %s, selects %s', (languageCode, expected) => {
-  expect(launchStore(languageCode).language.peek()).toBe(expected);
+  [['tr', 'en'], 'tr'],
+  [['en', 'tr'], 'en'],
+  [['de', 'tr'], 'tr'],
+  [['de'], 'en'],
+])('on a first launch with device languages %j, selects %s', (languageCodes, expected) => {
+  expect(launchStore(languageCodes).language.peek()).toBe(expected);
 });
 
 it('has the stored settings before any asynchronous step of the next launch', async () => {
@@ -34,9 +37,9 @@ it('has the stored settings before any asynchronous step of the next launch', as
     engine: 'alt',
     parentalEnabled: true,
   };
-  launchStore('tr').assign(changes);
+  launchStore(['tr']).assign(changes);
   // Legend State writes after the current task.
   await new Promise((resolve) => setTimeout(resolve));
 
-  expect(launchStore('tr').peek()).toMatchObject(changes);
+  expect(launchStore(['tr']).peek()).toMatchObject(changes);
 });

@@ -17,11 +17,17 @@ export type Settings = {
   activePlaylistId: string | null;
 };
 
+/** Selects as the system does for its own dialogs: the first preferred language that the app has. */
+function getDeviceLanguage(): Language {
+  const languageCodes = getLocales().map(({ languageCode }) => languageCode);
+  return languageCodes.find((code) => code === 'tr' || code === 'en') ?? 'en';
+}
+
 export function getDefaultSettings(): Settings {
   return {
     theme: 'dark',
     palette: 0,
-    language: getLocales()[0].languageCode === 'tr' ? 'tr' : 'en',
+    language: getDeviceLanguage(),
     engine: 'native',
     parentalEnabled: false,
     activePlaylistId: null,
