@@ -12,16 +12,12 @@ import { queryKeys } from './queryKeys';
 import { useServices } from './useServices';
 import { useStorage } from './useStorage';
 
-/** Resolves to true, and unlocks, when the PIN is correct. */
-export function useUnlock(): UseMutationResult<boolean, Error, string> {
+/** Resolves to true when the PIN is correct. */
+export function useVerifyPin(): UseMutationResult<boolean, Error, string> {
   const queryClient = useQueryClient();
   const services = useServices();
   return useMutation({
-    async mutationFn(pin) {
-      const isCorrect = await verifyPin(services, pin);
-      if (isCorrect) isUnlocked$.set(true);
-      return isCorrect;
-    },
+    mutationFn: (pin) => verifyPin(services, pin),
     onSettled: () => reloadQueries(queryClient, queryKeys.pin),
   });
 }
@@ -58,6 +54,7 @@ export function useResetPin(): UseMutationResult<void, Error, void> {
       for (const { id } of await listPlaylists(userDatabase)) await deletePlaylist(id);
       await deleteAllSecrets(secrets);
       settingsStore$.parentalEnabled.set(false);
+      isUnlocked$.set(false);
       queryClient.removeQueries({ queryKey: queryKeys.getSubtitleServiceKey() });
     },
   });

@@ -2,12 +2,14 @@ import { observable } from '@legendapp/state';
 
 import { settingsStore$ } from './store-settings';
 
-/** True after a correct PIN. It is never persisted. */
+type PinRequest = { categoryName?: string; isOpen: boolean; isAccepted: boolean };
+
+/** True after the PIN was entered for a locked category or item. It is never persisted. */
 export const isUnlocked$ = observable(false);
 
 export const isLockActive$ = observable(
   () => settingsStore$.parentalEnabled.get() && !isUnlocked$.get()
 );
 
-/** The request that the PIN modal is open for, or null. */
-export const pinRequest$ = observable<{ subjectName: string | undefined } | null>(null);
+/** The latest request of `useRequirePin`, which the PIN modal answers. */
+export const pinRequest$ = observable<PinRequest>({ isOpen: false, isAccepted: false });

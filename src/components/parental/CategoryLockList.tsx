@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useCategories } from '~/data/query.categories';
+import { useActivePlaylist, usePlaylists } from '~/data/query.playlists';
 import { useTranslator } from '~/i18n/useTranslator';
 import { CONTENT_KINDS, type ContentKind } from '~/iptv/types';
 import { foldText } from '~/utils/text';
@@ -9,6 +10,7 @@ import { foldText } from '~/utils/text';
 import { CategoryLockRow } from './CategoryLockRow';
 import { useCategoryLocks } from './useCategoryLocks';
 import { AppText } from '../common/AppText';
+import { InlineNote } from '../common/InlineMessage';
 import { PagedList } from '../common/PagedList';
 import { SearchField } from '../common/SearchField';
 import { SectionHeading } from '../common/SectionHeading';
@@ -68,17 +70,7 @@ export function CategoryLockList({ header }: { header: ReactNode }) {
       ListHeaderComponent={
         <View className="gap-3 pb-3 pt-2">
           {!isSearching && header}
-          {!isSearching && (
-            <View>
-              <SectionHeading
-                title={t('parental.lockedCategories')}
-                detail={t('parental.lockedCount', { count: lockedCount })}
-              />
-              <AppText variant="secondary" color="textMuted">
-                {t('parental.categoriesHint')}
-              </AppText>
-            </View>
-          )}
+          {!isSearching && <ListHeading lockedCount={lockedCount} />}
           <SegmentPicker
             label={t('parental.lockedCategories')}
             options={CONTENT_KINDS.map((value) => ({ value, label: t(`common.${value}`) }))}
@@ -89,5 +81,30 @@ export function CategoryLockList({ header }: { header: ReactNode }) {
         </View>
       }
     />
+  );
+}
+
+function ListHeading({ lockedCount }: { lockedCount: number }) {
+  const { t } = useTranslator();
+  const hasOtherPlaylists = usePlaylists().length > 1;
+  const playlist = useActivePlaylist();
+  return (
+    <>
+      <View>
+        <SectionHeading
+          title={t('parental.lockedCategories')}
+          detail={t('parental.lockedCount', { count: lockedCount })}
+        />
+        <AppText variant="secondary" color="textMuted">
+          {t('parental.categoriesHint')}
+        </AppText>
+      </View>
+      {playlist && hasOtherPlaylists && (
+        <InlineNote
+          icon="list-outline"
+          message={t('parental.playlistScope', { name: playlist.name })}
+        />
+      )}
+    </>
   );
 }

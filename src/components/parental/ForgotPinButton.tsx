@@ -1,35 +1,28 @@
-import { NotificationFeedbackType, notificationAsync } from 'expo-haptics';
 import { router } from 'expo-router';
 import { Pressable } from 'react-native';
 
 import { useResetPin } from '~/data/actions.parental';
-import { useServices } from '~/data/useServices';
 import { useTranslator } from '~/i18n/useTranslator';
 
 import { AppText } from '../common/AppText';
-import { showToast } from '../common/showToast';
 import { Spinner } from '../common/Spinner';
+import { useConfirmedDeletion } from '../common/useConfirmedDeletion';
 
 export function ForgotPinButton() {
   const { t } = useTranslator();
-  const { dialogs } = useServices();
+  const confirmAndDelete = useConfirmedDeletion();
   const resetPin = useResetPin();
 
-  async function confirmReset(): Promise<void> {
-    void notificationAsync(NotificationFeedbackType.Warning);
-    const isConfirmed = await dialogs.requestConfirmation({
+  function confirmReset(): Promise<void> {
+    const confirmation = {
       title: t('parental.resetTitle'),
       message: t('parental.resetMessage'),
       confirmLabel: t('parental.resetConfirm'),
-      cancelLabel: t('common.cancel'),
-    });
-    if (!isConfirmed) return;
-    try {
+    };
+    return confirmAndDelete(confirmation, async () => {
       await resetPin.mutateAsync();
       router.dismissTo('/');
-    } catch {
-      showToast(t('parental.resetFailed'));
-    }
+    });
   }
 
   return (

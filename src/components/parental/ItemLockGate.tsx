@@ -19,5 +19,5 @@ export function ItemLockGate({ itemType, itemId, children }: Props) {
   const isLockActive = useValue(isLockActive$);
   const category = useProtectedItemCategory(itemType, itemId);
   if (!isLockActive || !category) return children;
-  return <PinPrompt subjectName={category.name ?? t('common.uncategorized')} />;
+  return <PinPrompt categoryName={category.name ?? t('common.uncategorized')} />;
 }

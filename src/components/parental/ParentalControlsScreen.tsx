@@ -2,11 +2,11 @@ import { useValue } from '@legendapp/state/react';
 import { useEffect, useState } from 'react';
 
 import { useTranslator } from '~/i18n/useTranslator';
-import { isLockActive$, isUnlocked$ } from '~/store/store-lock';
+import { isUnlocked$ } from '~/store/store-lock';
 import { settingsStore$ } from '~/store/store-settings';
 
 import { CategoryLockList } from './CategoryLockList';
-import { PinPrompt } from './PinPrompt';
+import { PinGate } from './PinGate';
 import { PinSection } from './PinSection';
 import { PinSetup } from './PinSetup';
 import { InlineNote } from '../common/InlineMessage';
@@ -15,18 +15,16 @@ import { ScrollBody } from '../common/ScrollBody';
 import { showToast } from '../common/showToast';
 import { TitleBar } from '../common/TitleBar';
 
-/**
- * Asks for the PIN even during an unlock, so that a child who was handed the phone cannot replace
- * it. Leaving the screen ends the unlock, which applies the guardian's changes at once.
- */
 export function ParentalControlsScreen() {
-  const isLockActive = useValue(isLockActive$);
-  const [isGuardian, setIsGuardian] = useState(() => !settingsStore$.parentalEnabled.peek());
-
-  useEffect(() => () => isUnlocked$.set(false), []);
-
-  if (!isGuardian || isLockActive) return <PinPrompt onUnlocked={() => setIsGuardian(true)} />;
-  return <GuardianControls />;
+  // Otherwise a category that the guardian locks here would stay open until the unlock ends.
+  useEffect(() => {
+    isUnlocked$.set(false);
+  }, []);
+  return (
+    <PinGate>
+      <GuardianControls />
+    </PinGate>
+  );
 }
 
 function GuardianControls() {
@@ -34,12 +32,6 @@ function GuardianControls() {
   const parentalEnabled = useValue(settingsStore$.parentalEnabled);
   // PIN setup is not a route, because a deep link could open a route without the current PIN.
   const [isSettingPin, setIsSettingPin] = useState(false);
-
-  function openPinSetup(): void {
-    // Otherwise saving the first PIN would lock this screen.
-    isUnlocked$.set(true);
-    setIsSettingPin(true);
-  }
 
   function handlePinSaved(): void {
     setIsSettingPin(false);
@@ -55,7 +47,7 @@ function GuardianControls() {
     );
   }
 
-  const pinSection = <PinSection onSetPin={openPinSetup} />;
+  const pinSection = <PinSection onSetPin={() => setIsSettingPin(true)} />;
   return (
     <Screen>
       <TitleBar title={t('parental.title')} />

@@ -1,28 +1,28 @@
-import { useValue } from '@legendapp/state/react';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { isLockActive$ } from '~/store/store-lock';
+import { settingsStore$ } from '~/store/store-settings';
 
 import { PinPrompt } from './PinPrompt';
+import { useBackgroundListener } from './useBackgroundListener';
 
 type Props = { isModal?: boolean; children: ReactNode };
 
 /**
- * Displays the PIN prompt instead of the screen in `children` while the lock is active. A screen
- * that was open stays mounted and hidden, so a form keeps its text across a visit to another app.
+ * Asks for the PIN before the guardian's screen in `children`, even during an unlock, and again
+ * after the background. The screen then stays mounted and hidden, so that a form keeps its text.
  */
 export function PinGate({ isModal, children }: Props) {
-  const isLockActive = useValue(isLockActive$);
-  const [hasOpened, setHasOpened] = useState(!isLockActive);
-  if (!isLockActive && !hasOpened) setHasOpened(true);
+  const [isOpen, setIsOpen] = useState(() => !settingsStore$.parentalEnabled.peek());
+  const [hasOpened, setHasOpened] = useState(isOpen);
+  if (isOpen && !hasOpened) setHasOpened(true);
+
+  useBackgroundListener(() => setIsOpen(!settingsStore$.parentalEnabled.peek()));
 
   return (
     <>
-      {hasOpened && (
-        <View style={{ flex: 1, display: isLockActive ? 'none' : 'flex' }}>{children}</View>
-      )}
-      {isLockActive && <PinPrompt isModal={isModal} />}
+      {hasOpened && <View style={{ flex: 1, display: isOpen ? 'flex' : 'none' }}>{children}</View>}
+      {!isOpen && <PinPrompt isModal={isModal} onAccepted={() => setIsOpen(true)} />}
     </>
   );
 }

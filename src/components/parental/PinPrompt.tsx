@@ -1,7 +1,8 @@
-import { useUnlock } from '~/data/actions.parental';
+import { useVerifyPin } from '~/data/actions.parental';
 import { usePinAttempts } from '~/data/query.parental';
 import { MAX_ATTEMPT_COUNT, type PinAttempts } from '~/db/user/pin';
 import { useTranslator } from '~/i18n/useTranslator';
+import { isUnlocked$ } from '~/store/store-lock';
 
 import { ForgotPinButton } from './ForgotPinButton';
 import { PinEntry } from './PinEntry';
@@ -13,21 +14,21 @@ import { StatusMessage } from '../common/StatusMessage';
 import { TitleBar } from '../common/TitleBar';
 
 type Props = {
-  /** Names what is locked. */
-  subjectName?: string;
+  /** The locked category that the viewer is opening. Only with it does the PIN start an unlock. */
+  categoryName?: string;
   isModal?: boolean;
-  onUnlocked?: () => void;
+  onAccepted?: () => void;
 };
 
-/** A whole screen that asks for the PIN, and unlocks when it is correct. */
-export function PinPrompt({ subjectName, isModal, onUnlocked }: Props) {
+/** A whole screen that asks for the PIN. */
+export function PinPrompt({ categoryName, isModal, onAccepted }: Props) {
   const { t } = useTranslator();
   const attempts = usePinAttempts();
   return (
     <Screen isModal={isModal}>
       <TitleBar leading="close" />
       {attempts.isSuccess && (
-        <UnlockForm attempts={attempts.data} subjectName={subjectName} onUnlocked={onUnlocked} />
+        <PinForm attempts={attempts.data} categoryName={categoryName} onAccepted={onAccepted} />
       )}
       {attempts.isError && (
         <ScrollBody>
@@ -45,24 +46,26 @@ export function PinPrompt({ subjectName, isModal, onUnlocked }: Props) {
   );
 }
 
-function UnlockForm({ attempts, subjectName, onUnlocked }: Props & { attempts: PinAttempts }) {
+function PinForm({ attempts, categoryName, onAccepted }: Props & { attempts: PinAttempts }) {
   const { t } = useTranslator();
-  const unlock = useUnlock();
+  const verifyPin = useVerifyPin();
   const lockoutSec = useRemainingSeconds(attempts.lockoutEndMs);
   const isLockedOut = lockoutSec > 0;
 
   function getErrorMessage(): string | undefined {
     if (isLockedOut) return t('parental.tryAgainIn', { seconds: lockoutSec });
-    if (unlock.isError) return t('parental.checkFailed');
+    if (verifyPin.isError) return t('parental.checkFailed');
     if (attempts.remainingAttemptCount === MAX_ATTEMPT_COUNT) return undefined;
     return t('parental.wrongPin', { count: attempts.remainingAttemptCount });
   }
 
   function submitPin(pin: string): Promise<boolean> {
     // React Query omits this callback when the prompt has closed in the meantime.
-    return unlock.mutateAsync(pin, {
+    return verifyPin.mutateAsync(pin, {
       onSuccess(isCorrect) {
-        if (isCorrect) onUnlocked?.();
+        if (!isCorrect) return;
+        if (categoryName !== undefined) isUnlocked$.set(true);
+        onAccepted?.();
       },
     });
   }
@@ -71,7 +74,9 @@ function UnlockForm({ attempts, subjectName, onUnlocked }: Props & { attempts: P
     <PinEntry
       title={t(isLockedOut ? 'parental.tooManyAttempts' : 'parental.enterPin')}
       hint={
-        subjectName ? t('parental.subjectLocked', { name: subjectName }) : t('parental.pinRequired')
+        categoryName
+          ? t('parental.categoryLocked', { name: categoryName })
+          : t('parental.pinRequired')
       }
       errorMessage={getErrorMessage()}
       isLockedOut={isLockedOut}

@@ -8,7 +8,13 @@ import { goBack } from '../navigation/goBack';
 
 /** The modal of `useRequirePin`. Closing it in any way ends the request. */
 export function PinRequestScreen() {
-  const request = useValue(pinRequest$);
-  useEffect(() => () => pinRequest$.set(null), []);
-  return <PinPrompt isModal subjectName={request?.subjectName} onUnlocked={goBack} />;
+  const categoryName = useValue(pinRequest$.categoryName);
+  useEffect(() => () => pinRequest$.isOpen.set(false), []);
+
+  function acceptRequest(): void {
+    pinRequest$.isAccepted.set(true);
+    goBack();
+  }
+
+  return <PinPrompt isModal categoryName={categoryName} onAccepted={acceptRequest} />;
 }

@@ -1,26 +1,25 @@
 import { when } from '@legendapp/state';
 import { useRouter } from 'expo-router';
-import { useCallback } from 'react';
 
-import { isLockActive$, isUnlocked$, pinRequest$ } from '~/store/store-lock';
+import { isUnlocked$, pinRequest$ } from '~/store/store-lock';
+import { settingsStore$ } from '~/store/store-settings';
 
 /**
- * Returns a function that opens the PIN modal while the lock is active. It resolves after the modal
- * has closed: to true when the caller may proceed. `subjectName` names what is locked.
+ * Returns a function that asks for the PIN while parental controls are on, and resolves to true
+ * when the caller may proceed. With `categoryName`, it requests an unlock. Without, it authorizes
+ * one action, for which an unlock does not suffice.
  */
-export function useRequirePin(): (subjectName?: string) => Promise<boolean> {
+export function useRequirePin(): (categoryName?: string) => Promise<boolean> {
   const router = useRouter();
-  return useCallback(
-    async (subjectName) => {
-      if (!isLockActive$.peek()) return true;
-      // The second press of a double tap.
-      if (pinRequest$.peek()) return false;
+  return async (categoryName) => {
+    if (!settingsStore$.parentalEnabled.peek()) return true;
+    if (categoryName !== undefined && isUnlocked$.peek()) return true;
+    // The second press of a double tap.
+    if (pinRequest$.isOpen.peek()) return false;
 
-      pinRequest$.set({ subjectName });
-      router.push('/modals/pin');
-      await when(() => pinRequest$.get() === null);
-      return isUnlocked$.peek();
-    },
-    [router]
-  );
+    pinRequest$.set({ categoryName, isOpen: true, isAccepted: false });
+    router.push('/modals/pin');
+    await when(() => !pinRequest$.isOpen.get());
+    return pinRequest$.isAccepted.peek();
+  };
 }

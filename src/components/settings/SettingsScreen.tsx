@@ -24,7 +24,7 @@ export function SettingsScreen() {
     <>
       <ScreenHeader title={t('common.settings')} />
       <ScrollBody>
-        {parentalEnabled && isUnlocked && (
+        {isUnlocked && (
           <PillButton
             variant="soft"
             icon="lock-closed"

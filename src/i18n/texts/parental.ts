@@ -3,7 +3,7 @@ import type { Texts } from '../types';
 export const parentalTexts = {
   title: { en: 'Parental Controls', tr: 'Ebeveyn Denetimi' },
   enterPin: { en: 'Enter your PIN', tr: 'PIN’inizi girin' },
-  subjectLocked: { en: '“{{name}}” is locked.', tr: '“{{name}}” kilitli.' },
+  categoryLocked: { en: '“{{name}}” is locked.', tr: '“{{name}}” kilitli.' },
   pinRequired: { en: 'Parental Controls are on.', tr: 'Ebeveyn Denetimi açık.' },
   enteredDigits: {
     en: '{{digitCount}} of {{pinLength}} digits entered',
@@ -32,7 +32,6 @@ export const parentalTexts = {
     tr: 'PIN’i sıfırlarsanız tüm listeler, kayıtlı giriş bilgileri, favoriler ve geçmiş bu telefondan silinir. Yeniden başlamak için sağlayıcınızın verdiği bilgiler gerekir. Bu işlem geri alınamaz.',
   },
   resetConfirm: { en: 'Erase and reset', tr: 'Sil ve sıfırla' },
-  resetFailed: { en: 'The PIN could not be reset', tr: 'PIN sıfırlanamadı' },
   choosePin: { en: 'Choose a new PIN', tr: 'Yeni bir PIN belirleyin' },
   repeatPin: { en: 'Enter it again', tr: 'PIN’i tekrar girin' },
   restoredHint: {
@@ -68,6 +67,10 @@ export const parentalTexts = {
   categoriesHint: {
     en: 'Adult categories are marked by their names. Tap “Adult” to correct one; use the switch to lock it.',
     tr: 'Yetişkin kategorileri adlarına göre işaretlenir. Düzeltmek için “Yetişkin”e dokunun, kilitlemek için anahtarı açın.',
+  },
+  playlistScope: {
+    en: 'These locks apply to “{{name}}”. Each playlist has its own.',
+    tr: 'Bu kilitler “{{name}}” için geçerlidir. Her listenin kilitleri ayrıdır.',
   },
   adult: { en: 'Adult', tr: 'Yetişkin' },
   adultLabel: { en: 'Adult: {{name}}', tr: 'Yetişkin: {{name}}' },
