@@ -33,22 +33,28 @@ const ENTRIES = [
   return { ...entry, attributes: `tvg-id="${key}" tvg-logo="http://tv.example/${key}.png"` };
 });
 
+/** Installs `formatPlaylist` entries with parental controls on. */
+export async function installLockedPlaylist(entries) {
+  const playlistUrl = serveBody(formatPlaylist(entries));
+  const installation = await installPlaylist(playlistUrl);
+  await enableParentalControls(installation.services);
+  return { ...installation, playlistUrl };
+}
+
 /**
  * Installs a library with parental controls on, whose open and locked items are all in Favorites,
  * History, the guide and similar titles. `ids` maps a title, or `<series> E<number>`, to its id.
  */
 export async function installLockedLibrary() {
-  const playlistUrl = serveBody(formatPlaylist(ENTRIES));
-  const installation = await installPlaylist(playlistUrl);
+  const installation = await installLockedPlaylist(ENTRIES);
   const ids = await addFavoritesAndHistory(installation);
   await importGuide(installation);
   addSimilarTitles(installation.services.tmdb);
-  await enableParentalControls(installation.services);
-  return { ...installation, playlistUrl, ids };
+  return { ...installation, ids };
 }
 
 /** Returns the locked titles, labels and image URLs that are mounted, on covered screens too. */
-export function listLockedContent() {
+export function listLockedContent(pattern = LOCKED_PATTERN) {
   return screen.container
     .queryAll(() => true)
     .flatMap(({ props, children }) => [
@@ -56,7 +62,7 @@ export function listLockedContent() {
       props['aria-label'] ?? props.accessibilityLabel,
       JSON.stringify(props.source),
     ])
-    .filter((value) => typeof value === 'string' && LOCKED_PATTERN.test(value));
+    .filter((value) => typeof value === 'string' && pattern.test(value));
 }
 
 async function addFavoritesAndHistory({ storage, playlistId }) {
