@@ -68,6 +68,19 @@ it('saves nothing for a clip that is shorter than the saved position', () => {
   expect(driver.checkpoints).toEqual([]);
 });
 
+it.each([
+  [0, [{ itemId: 'movie-1', positionSec: 0, durationSec: 0 }]],
+  [300, []],
+])('without a duration, from startPositionSec=%i, saves %j', (startPositionSec, checkpoints) => {
+  const driver = loadItem(createMovie({ startPositionSec }));
+
+  driver.emitEvent('started');
+  driver.emitProgress(40, null);
+  driver.dispatch({ type: 'close' });
+
+  expect(driver.checkpoints).toEqual(checkpoints);
+});
+
 it('saves no position for a channel', () => {
   const driver = startItem(createChannel());
 

@@ -2,6 +2,7 @@ import { getProgressTarget } from './playbackItem';
 import { isPlaying, type PlaybackState } from './playbackState';
 
 const SAVE_INTERVAL_MS = 10_000;
+const NO_PROGRESS = { positionSec: 0, durationSec: 0 };
 
 function isCheckpointDue(previous: PlaybackState, next: PlaybackState, nowMs: number): boolean {
   const savedAtMs = Math.max(next.startedAtMs, next.checkpoint?.createdAtMs ?? 0);
@@ -20,13 +21,10 @@ export function updateCheckpoint(
   nowMs: number
 ): PlaybackState {
   if (previous.status !== 'started' || !isCheckpointDue(previous, next, nowMs)) return next;
-  const { item, positionSec, durationSec, startPositionSec } =
-    next.item === previous.item ? next : previous;
+  const { item, positionSec, durationSec } = next.item === previous.item ? next : previous;
   const target = item && getProgressTarget(item);
-  // Some providers answer with a short error clip in place of the requested file.
-  if (!target || durationSec === null || durationSec < startPositionSec) return next;
-  return {
-    ...next,
-    checkpoint: { target, progress: { positionSec, durationSec }, createdAtMs: nowMs },
-  };
+  if (!target || (durationSec === null && item.startPositionSec > 0)) return next;
+  // A file without a duration cannot seek, so it enters the history with nothing to resume.
+  const progress = durationSec === null ? NO_PROGRESS : { positionSec, durationSec };
+  return { ...next, checkpoint: { target, progress, createdAtMs: nowMs } };
 }

@@ -98,6 +98,18 @@ describe('a stream that was playing', () => {
     expect(driver.connections[1]).toMatchObject({ engine: 'native', startPositionSec: 40 });
   });
 
+  it('reconnects again at its position when the provider answers with an error clip', () => {
+    const driver = startItem(createMovie({ startPositionSec: 300 }));
+    driver.emitEvent('failed');
+    driver.advanceTime(300);
+
+    driver.emitEvent('started');
+    driver.emitProgress(10, 10);
+    driver.advanceTime(1000);
+
+    expect(driver.connections[2]).toMatchObject({ startPositionSec: 300 });
+  });
+
   it('reconnects when it is live and ends', () => {
     const driver = startItem(createChannel());
 

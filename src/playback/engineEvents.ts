@@ -6,6 +6,7 @@ import { isConnecting, isLive, type PlaybackState } from './playbackState';
 const SEEK_TIMEOUT_MS = 3000;
 const SEEK_TOLERANCE_SEC = 5;
 const END_TOLERANCE_SEC = 15;
+const MAX_ERROR_CLIP_DURATION_SEC = 120;
 // Leaving picture-in-picture for the full screen reports the foreground within this time.
 const FOREGROUND_TIMEOUT_MS = 1000;
 
@@ -35,7 +36,10 @@ export function applyEngineEvent(
     case 'started':
       return isConnecting(state) ? markStarted(state, nowMs) : state;
     case 'progress':
-      return state.status === 'started' ? applyProgress(state, event, nowMs) : state;
+      if (state.status !== 'started') return state;
+      return isErrorClip(state, event)
+        ? recoverStream(state, nowMs)
+        : applyProgress(state, event, nowMs);
     case 'tracks-changed': {
       const { audioTracks, subtitleTracks, defaultAudioTrackId } = event;
       return {
@@ -64,6 +68,11 @@ function markStarted(state: PlaybackState, nowMs: number): PlaybackState {
     advancedAtMs: nowMs,
     seekRequest: hasDeferredSeek ? { positionSec, requestedAtMs: nowMs } : null,
   };
+}
+
+/** Some providers refuse a file by sending a short clip, for example at their connection limit. */
+function isErrorClip({ startPositionSec }: PlaybackState, { durationSec }: ProgressEvent): boolean {
+  return (durationSec ?? Infinity) < Math.min(startPositionSec, MAX_ERROR_CLIP_DURATION_SEC);
 }
 
 function applyProgress(state: PlaybackState, event: ProgressEvent, nowMs: number): PlaybackState {
