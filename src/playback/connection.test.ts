@@ -155,6 +155,20 @@ describe('a stream that was playing', () => {
     expect(driver.connections).toHaveLength(11);
   });
 
+  it('reconnects each time that the provider closes it during a long pause', () => {
+    const driver = startItem(createMovie());
+    driver.dispatch({ type: 'set-paused', isPaused: true });
+
+    for (let dropCount = 0; dropCount < 3; dropCount++) {
+      driver.advanceTime(60_000);
+      driver.emitEvent('failed');
+      driver.advanceTime(300);
+      driver.startStream();
+    }
+
+    expect(driver.state).toMatchObject({ status: 'started', isPaused: true });
+  });
+
   it('is buffering after 2 s without progress', () => {
     const driver = startItem(createMovie());
 
@@ -199,6 +213,39 @@ describe('without a network', () => {
     driver.advanceTime(120_000);
 
     driver.dispatch({ type: 'network-changed', isOnline: true });
+
+    expect(driver.connections[1]).toMatchObject({ startPositionSec: 20 });
+  });
+
+  it('retries a failed stream when the network returns', () => {
+    const driver = loadItem(createMovie());
+    failEveryAttempt(driver);
+
+    driver.dispatch({ type: 'network-changed', isOnline: false });
+    driver.dispatch({ type: 'network-changed', isOnline: true });
+
+    expect(driver.state.status).toBe('reconnecting');
+  });
+
+  function endOutageInBackground(outageMs) {
+    const driver = startOfflineMovie();
+    driver.dispatch({ type: 'app-state-changed', isInBackground: true });
+    driver.advanceTime(outageMs);
+    driver.dispatch({ type: 'network-changed', isOnline: true });
+    return driver;
+  }
+
+  it.each([
+    [120_000, 'reconnecting'],
+    [121_000, 'offline'],
+  ])('in the background, after an outage of %i ms, has status=%s', (outageMs, status) => {
+    expect(endOutageInBackground(outageMs).state.status).toBe(status);
+  });
+
+  it('reconnects after a long outage when the app returns to the foreground', () => {
+    const driver = endOutageInBackground(600_000);
+
+    driver.dispatch({ type: 'app-state-changed', isInBackground: false });
 
     expect(driver.connections[1]).toMatchObject({ startPositionSec: 20 });
   });

@@ -14,6 +14,7 @@ const FILE_ATTEMPT_TIMEOUT_MS = 15_000;
 const BUFFERING_DELAY_MS = 2000;
 const STALL_TIMEOUT_MS = 12_000;
 const STABLE_PLAYBACK_MS = 5000;
+const MAX_BACKGROUND_OUTAGE_MS = 120_000;
 const RELEASE_TIMEOUT_MS = 2000;
 // A native player closes its socket after it reports the release.
 const RELEASE_DELAY_MS = 300;
@@ -69,17 +70,20 @@ export function startAttempts(
 /** Handles a stream that failed, stalled, timed out or ended early. */
 export function recoverStream(state: PlaybackState, nowMs: number): PlaybackState {
   // A stream that drops right after each reconnect continues its list, so that the list runs out.
-  const isUnstable =
-    state.isReconnect && state.advancedAtMs - state.startedAtMs < STABLE_PLAYBACK_MS;
-  return isConnecting(state) || isUnstable
+  return isConnecting(state) || (state.isReconnect && !isStable(state, nowMs))
     ? scheduleAttempt(state, state.attemptIndex + 1, nowMs)
     : startAttempts(state, nowMs, { isReconnect: true });
+}
+
+function isStable(state: PlaybackState, nowMs: number): boolean {
+  const uptimeMs = (state.isPaused ? nowMs : state.advancedAtMs) - state.startedAtMs;
+  return uptimeMs >= STABLE_PLAYBACK_MS;
 }
 
 /** Applies the attempt and stall timeouts, and opens an attempt that is due. */
 export function updateConnection(state: PlaybackState, nowMs: number): PlaybackState {
   if (isPlaying(state)) return detectStall(state, nowMs);
-  if (!isConnecting(state)) return state;
+  if (!isConnecting(state)) return followNetwork(state, nowMs);
   if (!state.isOnline || hasListTimedOut(state, nowMs)) return recoverStream(state, nowMs);
   if (state.source === null) return openDueAttempt(state, nowMs);
 
@@ -87,6 +91,18 @@ export function updateConnection(state: PlaybackState, nowMs: number): PlaybackS
   const isLastAttempt = state.attemptIndex === state.attempts.length - 1;
   const hasTimedOut = !isLastAttempt && nowMs - state.attemptAtMs >= timeoutMs;
   return hasTimedOut ? recoverStream(state, nowMs) : state;
+}
+
+function followNetwork(state: PlaybackState, nowMs: number): PlaybackState {
+  if (state.status === 'failed' && !state.isOnline) return { ...state, status: 'offline' };
+  // Sound must not start on a phone that the viewer has put away.
+  const isUnattended =
+    state.isInBackground &&
+    !state.isPictureInPicture &&
+    nowMs - state.advancedAtMs > MAX_BACKGROUND_OUTAGE_MS;
+  if (state.status !== 'offline' || !state.isOnline || isUnattended) return state;
+  // The first requests on a new network often fail, so these attempts have a backoff.
+  return openDueAttempt(startAttempts(state, nowMs, { isReconnect: true }), nowMs);
 }
 
 function detectStall(state: PlaybackState, nowMs: number): PlaybackState {

@@ -64,7 +64,7 @@ function applyAction(state: PlaybackState, action: PlaybackAction, nowMs: number
     case 'cancel-countdown':
       return { ...state, isCountdownCancelled: true };
     case 'network-changed':
-      return setOnline(state, action.isOnline, nowMs);
+      return { ...state, isOnline: action.isOnline };
     case 'app-state-changed':
       return action.isInBackground
         ? { ...state, isInBackground: true }
@@ -121,13 +121,6 @@ function seekTo(state: PlaybackState, targetSec: number, nowMs: number): Playbac
     seekRequest: { positionSec, requestedAtMs: nowMs },
     advancedAtMs: nowMs,
   };
-}
-
-function setOnline(state: PlaybackState, isOnline: boolean, nowMs: number): PlaybackState {
-  const needsRetry = state.status === 'offline' || state.status === 'failed';
-  if (!isOnline || state.isOnline || !needsRetry) return { ...state, isOnline };
-  // The first requests on a new network often fail, so these attempts have a backoff.
-  return startAttempts({ ...state, isOnline }, nowMs, { isReconnect: true });
 }
 
 /** Restarts the timeouts, because the process may have been suspended. */
