@@ -16,6 +16,7 @@ export function createStream(uri, overrides = {}) {
 export function createMovie(overrides = {}) {
   return {
     kind: 'movie',
+    request: {},
     movie: { id: 'movie-1' },
     streams: [createStream('movie')],
     startPositionSec: 0,
@@ -24,12 +25,13 @@ export function createMovie(overrides = {}) {
 }
 
 export function createChannel(uris = ['channel']) {
-  return { kind: 'live', streams: uris.map((uri) => createStream(uri)), startPositionSec: 0 };
+  return { kind: 'live', request: {}, streams: uris.map((uri) => createStream(uri)), startPositionSec: 0 };
 }
 
 export function createEpisode(overrides = {}) {
   return {
     kind: 'episode',
+    request: {},
     episode: { id: 'episode-3' },
     nextEpisode: { id: 'episode-4' },
     streams: [createStream('episode')],

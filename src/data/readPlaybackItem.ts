@@ -6,6 +6,8 @@ import { findPlaylist } from '~/db/user/playlists';
 import { readPlaylistSecrets } from '~/db/user/playlistSecrets';
 import { ensureSeriesEpisodes } from '~/importer/providerInfo';
 import { parseEpisodeId } from '~/iptv/ids';
+import { ARCHIVE_STEP_SEC } from '~/playback/archivePosition';
+import type { CatchupRange } from '~/playback/catchup';
 import { findCatchupStream } from '~/playback/catchupStream';
 import { findChannelVariants } from '~/playback/channelVariants';
 import { listEngines } from '~/playback/engineChoice';
@@ -30,6 +32,7 @@ type StoredContent = {
   content: PlaybackContent;
   categoryId: string;
   streams: (StoredStream & { variantName?: string })[];
+  archive?: { durationSec: number; getStream(offsetSec: number, nowSec: number): StoredStream };
 };
 
 /** Resolves to null when the item is absent or locked. */
@@ -46,13 +49,16 @@ export async function readPlaybackItem(
     throw new ImportError('credentials-missing', `playlistId=${playlistId} has no secrets`);
 
   const engine = await readStartEngine(context, request);
+  const createSource = (stream: StoredStream) =>
+    createStreamSource(stream, playlist, secrets.password);
+  const { archive } = stored;
   return {
     ...stored.content,
     request,
     categoryId: stored.categoryId,
     startPositionSec: request.startSec ?? (await readResumePositionSec(context, request)),
     streams: stored.streams.map((stream) => {
-      const source = createStreamSource(stream, playlist, secrets.password);
+      const source = createSource(stream);
       return {
         source,
         engines: listEngines(source.uri, engine, platform),
@@ -60,6 +66,10 @@ export async function readPlaybackItem(
         variantName: stream.variantName ?? null,
       };
     }),
+    archive: archive && {
+      durationSec: archive.durationSec,
+      getSource: (offsetSec, nowSec) => createSource(archive.getStream(offsetSec, nowSec)),
+    },
   };
 }
 
@@ -69,6 +79,7 @@ function findContent(
 ): Promise<StoredContent | null> {
   if (request.itemType === 'movie') return findMovieContent(context, request);
   if (request.itemType === 'episode') return findEpisodeContent(context, request);
+  if (request.catchup) return findCatchupContent(context, request.itemId, request.catchup);
   return findChannelContent(context, request);
 }
 
@@ -100,34 +111,39 @@ async function findEpisodeContent(
 }
 
 async function findChannelContent(
-  { storage, playlistId, scope, variantScope }: ReadContext,
-  { itemId, catchup, archiveOffsetSec }: PlaybackRequest
+  { scope, variantScope }: ReadContext,
+  { itemId }: PlaybackRequest
 ): Promise<StoredContent | null> {
   const channel = await findItem(scope, 'live', itemId);
   if (!channel) return null;
-  const { categoryId, streamOptions } = channel;
-
-  if (catchup) {
-    const archive = await findCatchupStream(
-      storage,
-      playlistId,
-      channel,
-      catchup,
-      archiveOffsetSec
-    );
-    if (!archive) return null;
-    return {
-      content: { kind: 'catchup', channel, programmeTitle: archive.programmeTitle },
-      categoryId,
-      streams: [{ streamUrl: archive.streamUrl, streamOptions }],
-    };
-  }
-
   const variants = await findChannelVariants(variantScope, channel);
   return {
     content: { kind: 'live', channel },
-    categoryId,
+    categoryId: channel.categoryId,
     streams: [channel, ...variants.map((variant) => ({ ...variant, variantName: variant.name }))],
+  };
+}
+
+async function findCatchupContent(
+  { storage, playlistId, scope }: ReadContext,
+  channelId: string,
+  range: CatchupRange
+): Promise<StoredContent | null> {
+  const channel = await findItem(scope, 'live', channelId);
+  const catchup = channel && (await findCatchupStream(storage, playlistId, channel, range));
+  if (!catchup) return null;
+  const { categoryId, streamOptions } = channel;
+  const getStream = (offsetSec: number, nowSec: number) => ({
+    streamUrl: catchup.getStreamUrl(offsetSec, nowSec),
+    streamOptions,
+  });
+  // A URL that holds no time names one file, which plays like a movie.
+  const isFile = catchup.getStreamUrl(0, 0) === catchup.getStreamUrl(ARCHIVE_STEP_SEC, 0);
+  return {
+    content: { kind: 'catchup', channel, programmeTitle: catchup.programmeTitle },
+    categoryId,
+    streams: [{ streamUrl: catchup.streamUrl, streamOptions }],
+    archive: isFile ? undefined : { durationSec: range.durationSec, getStream },
   };
 }
 

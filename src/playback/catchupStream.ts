@@ -10,16 +10,20 @@ import { getNowSec } from '~/iptv/xmltv/programmes';
 import { getCatchupUrl, type CatchupRange } from './catchup';
 import type { ServerClock } from './catchupServerTime';
 
-/** `streamUrl` has the password masked. */
-export type CatchupStream = { streamUrl: string; programmeTitle: string | null };
+/** Its URLs have the password masked. */
+type CatchupStream = {
+  programmeTitle: string | null;
+  streamUrl: string;
+  /** Returns the URL of the programme's remainder from `offsetSec`. */
+  getStreamUrl(offsetSec: number, nowSec: number): string;
+};
 
-/** The stream begins `offsetSec` into `range`. Returns null when `channel` has no archive. */
+/** Returns null when `channel` has no archive. */
 export async function findCatchupStream(
   storage: Storage,
   playlistId: string,
   channel: LiveChannel,
-  range: CatchupRange,
-  offsetSec = 0
+  range: CatchupRange
 ): Promise<CatchupStream | null> {
   const playlist = await findPlaylist(storage.userDatabase, playlistId);
   if (!playlist) return null;
@@ -27,18 +31,25 @@ export async function findCatchupStream(
   const database = await findEpgDatabase(storage, playlistId);
   const scope = database && { database, offsetMinutes: playlist.epgOffsetMinutes };
   const programme = scope && (await findProgrammeDetails(scope, channel, range.startSec));
-  const values = {
-    startSec: range.startSec + offsetSec,
-    durationSec: range.durationSec - offsetSec,
-    nowSec: getNowSec(),
-    catchupId: programme?.catchupId ?? null,
+  const serverClock = await readServerClock(storage, playlist, channel);
+
+  function getUrl(offsetSec: number, nowSec: number): string | null {
+    const values = {
+      startSec: range.startSec + offsetSec,
+      durationSec: range.durationSec - offsetSec,
+      nowSec,
+      catchupId: programme?.catchupId ?? null,
+    };
+    return getCatchupUrl(channel, values, serverClock);
+  }
+
+  const streamUrl = getUrl(0, getNowSec());
+  if (streamUrl === null) return null;
+  return {
+    programmeTitle: programme?.title ?? null,
+    streamUrl,
+    getStreamUrl: (offsetSec, nowSec) => getUrl(offsetSec, nowSec) ?? streamUrl,
   };
-  const streamUrl = getCatchupUrl(
-    channel,
-    values,
-    await readServerClock(storage, playlist, channel)
-  );
-  return streamUrl === null ? null : { streamUrl, programmeTitle: programme?.title ?? null };
 }
 
 /**

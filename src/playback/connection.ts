@@ -1,3 +1,4 @@
+import { ARCHIVE_STEP_SEC, getArchiveStart, isUnseekableArchive } from './archivePosition';
 import { listAttempts, type AttemptOptions } from './attempts';
 import {
   getCurrentAttempt,
@@ -77,7 +78,9 @@ export function recoverStream(state: PlaybackState, nowMs: number): PlaybackStat
 
 function isStable(state: PlaybackState, nowMs: number): boolean {
   const uptimeMs = (state.isPaused ? nowMs : state.advancedAtMs) - state.startedAtMs;
-  return uptimeMs >= STABLE_PLAYBACK_MS;
+  // After a reconnect, such an archive repeats up to a minute before it reaches the same fault.
+  const repeatedMs = isUnseekableArchive(state) ? ARCHIVE_STEP_SEC * 1000 : 0;
+  return uptimeMs - repeatedMs >= STABLE_PLAYBACK_MS;
 }
 
 /** Applies the attempt and stall timeouts, and opens an attempt that is due. */
@@ -121,6 +124,7 @@ function openDueAttempt(state: PlaybackState, nowMs: number): PlaybackState {
     engine: attempt.engine,
     source: { ...attempt.stream.source },
     startPositionSec: isLive(state) ? 0 : state.positionSec,
+    ...(state.item?.archive && getArchiveStart(state, state.item.archive, nowMs)),
     attemptAtMs: nowMs,
     isPictureInPicture: state.isPictureInPicture && attempt.engine === 'native',
   };

@@ -1,5 +1,6 @@
 import type { PlayerEngineEvent } from '~/services/player';
 
+import { ARCHIVE_STEP_SEC } from './archivePosition';
 import { confirmRelease, recoverStream } from './connection';
 import { isConnecting, isLive, type PlaybackState } from './playbackState';
 
@@ -59,8 +60,8 @@ export function applyEngineEvent(
 }
 
 function markStarted(state: PlaybackState, nowMs: number): PlaybackState {
-  const { positionSec, startPositionSec } = state;
-  const hasDeferredSeek = !isLive(state) && positionSec !== startPositionSec;
+  const positionSec = state.positionSec - state.archiveOffsetSec;
+  const hasDeferredSeek = !isLive(state) && positionSec !== state.startPositionSec;
   return {
     ...state,
     status: 'started',
@@ -76,23 +77,31 @@ function isErrorClip({ startPositionSec }: PlaybackState, { durationSec }: Progr
 }
 
 function applyProgress(state: PlaybackState, event: ProgressEvent, nowMs: number): PlaybackState {
-  const isJump = Math.abs(event.positionSec - state.positionSec) > SEEK_TOLERANCE_SEC;
+  const positionSec = state.archiveOffsetSec + event.positionSec;
+  const isJump = Math.abs(positionSec - state.positionSec) > SEEK_TOLERANCE_SEC;
   const isSeeking =
     state.seekRequest !== null && nowMs - state.seekRequest.requestedAtMs < SEEK_TIMEOUT_MS;
   // An engine reports the old position during a seek, and position 0 once it has lost its stream.
   if (isJump && (isSeeking || event.positionSec === 0)) return state;
+
+  const streamDurationSec = event.durationSec ?? state.streamDurationSec;
   return {
     ...state,
-    positionSec: event.positionSec,
-    durationSec: event.durationSec ?? state.durationSec,
-    advancedAtMs: event.positionSec > state.positionSec ? nowMs : state.advancedAtMs,
+    positionSec,
+    streamDurationSec,
+    // A provider can continue an archive past the end of its programme.
+    durationSec: state.item?.archive
+      ? Math.max(state.item.archive.durationSec, positionSec)
+      : streamDurationSec,
+    advancedAtMs: positionSec > state.positionSec ? nowMs : state.advancedAtMs,
   };
 }
 
 /** An engine also reports `ended` when the server closes the connection. */
 function isAtEnd(state: PlaybackState): boolean {
   if (state.status !== 'started' || isLive(state)) return false;
-  return state.durationSec === null || state.durationSec - state.positionSec <= END_TOLERANCE_SEC;
+  const toleranceSec = state.item?.archive ? ARCHIVE_STEP_SEC : END_TOLERANCE_SEC;
+  return state.durationSec === null || state.durationSec - state.positionSec <= toleranceSec;
 }
 
 function markEnded(state: PlaybackState): PlaybackState {

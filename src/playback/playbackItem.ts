@@ -13,8 +13,6 @@ export type PlaybackRequest = {
   startSec?: number;
   /** Plays this part of a channel's archive. Its `startSec` is a Unix time. */
   catchup?: CatchupRange;
-  /** Leaves out this much of the beginning of `catchup`. */
-  archiveOffsetSec?: number;
 };
 
 export type PlaybackContent =
@@ -32,12 +30,19 @@ export type Stream = {
   variantName: string | null;
 };
 
+/** A catch-up programme that can be requested from an offset. */
+export type Archive = {
+  durationSec: number;
+  getSource(offsetSec: number, nowSec: number): StreamSource;
+};
+
 export type PlaybackItem = PlaybackContent & {
   request: PlaybackRequest;
   categoryId: string;
   /** The item's own stream, then a channel's variants. */
   streams: Stream[];
   startPositionSec: number;
+  archive?: Archive;
 };
 
 /** Returns null for content that has no saved position. */

@@ -2,6 +2,7 @@ import clamp from 'lodash/clamp';
 
 import type { EngineName } from '~/services/player';
 
+import { needsArchiveRequest, roundSeekTarget } from './archivePosition';
 import { updateCheckpoint } from './checkpoints';
 import { closeStream, startAttempts, updateConnection } from './connection';
 import { updateCountdown } from './countdown';
@@ -11,6 +12,7 @@ import {
   getCurrentAttempt,
   INITIAL_STATE,
   isLive,
+  SKIP_SEC,
   type PlaybackAction,
   type PlaybackState,
 } from './playbackState';
@@ -39,16 +41,15 @@ function applyAction(state: PlaybackState, action: PlaybackAction, nowMs: number
     case 'close':
       return { ...closeStream(state, nowMs), status: 'idle', attempts: [] };
     case 'retry':
-      return startAttempts(
-        { ...state, isPaused: false, positionSec: clampPosition(state, state.positionSec) },
-        nowMs
-      );
+      return reopenItem(state, nowMs);
     case 'switch-engine':
       return switchEngine(state, action.engine, nowMs);
     case 'set-paused':
       return setPaused(state, action.isPaused, nowMs);
     case 'seek':
       return seekTo(state, action.positionSec, nowMs);
+    case 'skip':
+      return seekTo(state, state.positionSec + action.direction * SKIP_SEC, nowMs);
     case 'set-rate':
       return { ...state, rate: action.rate };
     case 'choose-track':
@@ -77,6 +78,9 @@ function applyAction(state: PlaybackState, action: PlaybackAction, nowMs: number
 }
 
 function loadItem(state: PlaybackState, item: PlaybackItem, nowMs: number): PlaybackState {
+  // The same request is read again after the PIN prompt or another screen has covered the Player.
+  if (item.request === state.item?.request)
+    return reopenItem({ ...state, item, attempts: [] }, nowMs);
   const resetState: PlaybackState = {
     ...state,
     item,
@@ -84,11 +88,18 @@ function loadItem(state: PlaybackState, item: PlaybackItem, nowMs: number): Play
     isPaused: false,
     rate: item.kind === 'live' ? 1 : state.rate,
     positionSec: item.startPositionSec,
-    durationSec: null,
+    durationSec: item.archive?.durationSec ?? null,
+    archiveOffsetSec: 0,
+    streamDurationSec: null,
     chosenTracks: INITIAL_STATE.chosenTracks,
     isCountdownCancelled: false,
   };
   return startAttempts(resetState, nowMs);
+}
+
+function reopenItem(state: PlaybackState, nowMs: number): PlaybackState {
+  const positionSec = clampPosition(state, state.positionSec);
+  return startAttempts({ ...state, isPaused: false, positionSec }, nowMs);
 }
 
 function switchEngine(state: PlaybackState, engine: EngineName, nowMs: number): PlaybackState {
@@ -106,19 +117,21 @@ function clampPosition({ durationSec }: PlaybackState, positionSec: number): num
 }
 
 function seekTo(state: PlaybackState, targetSec: number, nowMs: number): PlaybackState {
-  if (isLive(state)) return state;
-  const positionSec = clampPosition(state, targetSec);
+  if (isLive(state) || state.status === 'idle') return state;
+  const positionSec = clampPosition(state, roundSeekTarget(state, targetSec));
   // VLC cannot seek in a file that has ended.
   if (state.status === 'ended')
     return startAttempts(
       { ...state, positionSec, isPaused: false, isCountdownCancelled: false },
       nowMs
     );
+  if (needsArchiveRequest(state, positionSec))
+    return startAttempts({ ...state, positionSec }, nowMs);
   if (state.status !== 'started') return { ...state, positionSec };
   return {
     ...state,
     positionSec,
-    seekRequest: { positionSec, requestedAtMs: nowMs },
+    seekRequest: { positionSec: positionSec - state.archiveOffsetSec, requestedAtMs: nowMs },
     advancedAtMs: nowMs,
   };
 }

@@ -15,6 +15,10 @@ import type { PlaybackItem } from './playbackItem';
 export type PlaybackStatus =
   'idle' | 'loading' | 'reconnecting' | 'started' | 'ended' | 'stopped' | 'offline' | 'failed';
 
+export const SKIP_SEC = 15;
+
+export type Direction = 1 | -1;
+
 export type TrackKind = 'audio' | 'subtitle';
 
 export type Tracks = Record<TrackKind, MediaTrack[]> & { defaultAudioTrackId: string | null };
@@ -28,6 +32,7 @@ export type PlaybackState = {
   rate: number;
   positionSec: number;
   durationSec: number | null;
+  /** Relative to the open stream. */
   seekRequest: { positionSec: number; requestedAtMs: number } | null;
   startedAtMs: number;
   advancedAtMs: number;
@@ -44,7 +49,11 @@ export type PlaybackState = {
   /** The engine that the viewer switched to. Later items prefer it to the one in Settings. */
   chosenEngine: EngineName | null;
   source: StreamSource | null;
+  /** Where the open stream begins in the item. 0 unless the item has an `archive`. */
+  archiveOffsetSec: number;
+  /** Relative to the open stream. */
   startPositionSec: number;
+  streamDurationSec: number | null;
   /** No stream opens before this time. */
   connectionFreeAtMs: number;
 
@@ -70,6 +79,7 @@ export type PlaybackAction =
   | { type: 'switch-engine'; engine: EngineName }
   | { type: 'set-paused'; isPaused: boolean }
   | { type: 'seek'; positionSec: number }
+  | { type: 'skip'; direction: Direction }
   | { type: 'set-rate'; rate: number }
   | { type: 'choose-track'; kind: TrackKind; track: MediaTrack | null }
   | { type: 'set-sleep-timer'; durationMinutes: number | null }
@@ -98,7 +108,9 @@ export const INITIAL_STATE: PlaybackState = {
   engine: 'native',
   chosenEngine: null,
   source: null,
+  archiveOffsetSec: 0,
   startPositionSec: 0,
+  streamDurationSec: null,
   connectionFreeAtMs: 0,
   tracks: { audio: [], subtitle: [], defaultAudioTrackId: null },
   chosenTracks: { audio: null, subtitle: null },

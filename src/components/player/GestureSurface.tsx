@@ -9,10 +9,9 @@ import {
 } from 'react-native-gesture-handler';
 
 import { useTranslator } from '~/i18n/useTranslator';
-import { isLive } from '~/playback/playbackState';
+import { isLive, SKIP_SEC, type Direction } from '~/playback/playbackState';
 
-import { usePlayback } from './usePlayback';
-import { SKIP_SEC, useSeeking } from './useSeeking';
+import { usePlayback, usePlayer } from './usePlayback';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 
@@ -21,7 +20,7 @@ type Props = {
   label: string;
   onTap: () => void;
   /** Live only. 1 for a swipe up or to the left. */
-  onSwipe: (direction: 1 | -1) => void;
+  onSwipe: (direction: Direction) => void;
 };
 
 const TAP_MAX_DISTANCE = 16;
@@ -33,7 +32,7 @@ const SKIP_FEEDBACK_MS = 800;
 
 /** Covers the video: a tap, a double tap to skip, and a swipe to change the channel. */
 export function GestureSurface({ label, onTap, onSwipe }: Props) {
-  const { skipTime } = useSeeking();
+  const { store } = usePlayer();
   const { width } = useWindowDimensions();
   const isChannel = usePlayback(isLive);
   const [skippedSec, setSkippedSec] = useState(0);
@@ -57,8 +56,8 @@ export function GestureSurface({ label, onTap, onSwipe }: Props) {
     maxDelay: DOUBLE_TAP_MAX_DELAY_MS,
     onActivate({ absoluteX }) {
       const direction = absoluteX < width / 2 ? -1 : 1;
-      skipTime(direction);
-      setSkippedSec((totalSec) => totalSec + direction * SKIP_SEC);
+      store.dispatch({ type: 'skip', direction });
+      setSkippedSec((totalSec) => (Math.sign(totalSec) === direction ? totalSec : 0) + direction * SKIP_SEC);
     },
   });
   const swipe = usePanGesture({

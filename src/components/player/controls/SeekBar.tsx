@@ -9,25 +9,20 @@ import {
 } from 'react-native-gesture-handler';
 
 import { useTranslator } from '~/i18n/useTranslator';
-import { getArchiveTimeline } from '~/playback/archiveTimeline';
-import type { PlaybackState } from '~/playback/playbackState';
 import { formatTimecode } from '~/utils/formatTimecode';
 
 import { AppText } from '../../common/AppText';
-import { usePlayback } from '../usePlayback';
-import { useSeeking } from '../useSeeking';
+import { usePlayback, usePlayer } from '../usePlayback';
 
 const DRAG_MIN_DISTANCE = 2;
 const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
-const getTimeline = (state: PlaybackState) => getArchiveTimeline(state) ?? state;
-
 /** The only component that a progress event re-renders. A drag seeks once, on release. */
 export function SeekBar({ onInteraction }: { onInteraction: () => void }) {
   const { t } = useTranslator();
-  const { seekTo, skipTime } = useSeeking();
-  const playedSec = usePlayback((state) => Math.floor(getTimeline(state).positionSec));
-  const durationSec = usePlayback((state) => Math.floor(getTimeline(state).durationSec ?? 0));
+  const { store } = usePlayer();
+  const playedSec = usePlayback((state) => Math.floor(state.positionSec));
+  const durationSec = usePlayback((state) => Math.floor(state.durationSec ?? 0));
   const [trackWidth, setTrackWidth] = useState(1);
   const [draggedSec, setDraggedSec] = useState<number | null>(null);
   const positionSec = draggedSec ?? playedSec;
@@ -37,7 +32,7 @@ export function SeekBar({ onInteraction }: { onInteraction: () => void }) {
 
   function seekToTouch({ x }: { x: number }): void {
     onInteraction();
-    seekTo(getPositionSec(x));
+    store.dispatch({ type: 'seek', positionSec: getPositionSec(x) });
   }
 
   const drag = usePanGesture({
@@ -61,7 +56,7 @@ export function SeekBar({ onInteraction }: { onInteraction: () => void }) {
   const gesture = useCompetingGestures(drag, tap);
 
   function adjustPosition({ nativeEvent }: AccessibilityActionEvent): void {
-    skipTime(nativeEvent.actionName === 'increment' ? 1 : -1);
+    store.dispatch({ type: 'skip', direction: nativeEvent.actionName === 'increment' ? 1 : -1 });
   }
 
   const percentage = hasDuration ? Math.min(100, (positionSec / durationSec) * 100) : 0;

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { Pressable, useWindowDimensions, View } from 'react-native';
 
 import { useTranslator } from '~/i18n/useTranslator';
-import { isLive, isWaitingForVideo } from '~/playback/playbackState';
+import { isLive, isWaitingForVideo, SKIP_SEC, type Direction } from '~/playback/playbackState';
 
 import { AppText } from '../../common/AppText';
 import { Icon } from '../../common/Icon';
@@ -10,9 +10,6 @@ import { Spinner } from '../../common/Spinner';
 import { layerStyles } from '../layout';
 import type { StepChannel } from '../useChannelStepping';
 import { usePlayback, usePlayer } from '../usePlayback';
-import { SKIP_SEC, useSeeking } from '../useSeeking';
-
-type Direction = 1 | -1;
 
 // In a narrower landscape, the next episode's card would cover centered buttons.
 const MIN_WIDTH_BESIDE_CARD = 790;
@@ -43,14 +40,13 @@ export function TransportButtons({ onChannelStep }: { onChannelStep: StepChannel
 function PlayButton() {
   const { t } = useTranslator();
   const { store } = usePlayer();
-  const { seekTo } = useSeeking();
   const isPaused = usePlayback((state) => state.isPaused);
   const hasEnded = usePlayback((state) => state.status === 'ended');
   const isWaiting = usePlayback(isWaitingForVideo);
 
   if (hasEnded)
     return (
-      <RoundButton isLarge label={t('player.replay')} onPress={() => seekTo(0)}>
+      <RoundButton isLarge label={t('player.replay')} onPress={() => store.dispatch({ type: 'seek', positionSec: 0 })}>
         <Icon name="reload" size={34} />
       </RoundButton>
     );
@@ -72,11 +68,11 @@ function PlayButton() {
 
 function SkipButton({ direction }: { direction: Direction }) {
   const { t } = useTranslator();
-  const { skipTime } = useSeeking();
+  const { store } = usePlayer();
   return (
     <RoundButton
       label={t(direction === 1 ? 'player.skipForward' : 'player.skipBack')}
-      onPress={() => skipTime(direction)}>
+      onPress={() => store.dispatch({ type: 'skip', direction })}>
       <View className="absolute pb-1" style={{ transform: [{ scaleX: direction }] }}>
         <Icon name="refresh-outline" size={42} />
       </View>
