@@ -1,4 +1,7 @@
-import { getVariantKey } from './channelVariants';
+import { findItemsByTitle } from '~/db/catalog/itemPages';
+
+import { findChannelVariants, getVariantKey } from './channelVariants';
+import { importEntries } from '../../test/importEntries';
 
 it.each([
   'TR: Volta Sport 2 HD',
@@ -21,4 +24,18 @@ it.each([
   ['SDTV', 'TV'],
 ])('keeps %s apart from %s', (channelName, otherName) => {
   expect(getVariantKey(channelName)).not.toBe(getVariantKey(otherName));
+});
+
+it("lists the variants in the channel's own category first", async () => {
+  const { scope } = await importEntries([
+    { name: 'Volta SD', group: 'Germany' },
+    { name: 'Volta 4K', group: 'Türkiye' },
+    { name: 'Volta Kids', group: 'Türkiye' },
+    { name: 'Volta HD', group: 'Türkiye' },
+  ]);
+  const [channel] = await findItemsByTitle(scope, 'live', 'Volta 4K');
+
+  const variants = await findChannelVariants(scope, channel);
+
+  expect(variants.map(({ name }) => name)).toEqual(['Volta HD', 'Volta SD']);
 });

@@ -1,3 +1,4 @@
+import sortBy from 'lodash/sortBy';
 import uniqBy from 'lodash/uniqBy';
 
 import { findItemsByTitle } from '~/db/catalog/itemPages';
@@ -27,5 +28,6 @@ export async function findChannelVariants(
   const variants = candidates.filter(
     ({ name, streamUrl }) => streamUrl !== channel.streamUrl && getVariantKey(name) === variantKey
   );
-  return uniqBy(variants, 'streamUrl');
+  // The same name in another category is often another country's feed.
+  return sortBy(uniqBy(variants, 'streamUrl'), ({ categoryId }) => categoryId !== channel.categoryId);
 }

@@ -1,22 +1,25 @@
 import { useLayoutEffect, useRef, useState } from 'react';
 
 import { useCatalogAccess } from '~/data/useCatalogAccess';
-import { findAdjacentChannel } from '~/db/catalog/adjacentChannel';
+import { findAdjacentChannel } from '~/db/catalog/adjacentChannels';
 import { findItem } from '~/db/catalog/items';
 import { useTranslator } from '~/i18n/useTranslator';
+import type { Direction } from '~/playback/playbackState';
 import { createTaskQueue } from '~/utils/createTaskQueue';
 
 import { usePlayer } from './usePlayback';
 import { useCategoryFilter } from '../categories/useCategoryFilter';
 import { showToast } from '../common/showToast';
 
-export type StepChannel = (direction: 1 | -1) => void;
+export type StepChannel = (direction: Direction) => void;
 
 /** Steps within the selected category when the channel is in it, and otherwise through All. */
 export function useChannelStepping(): StepChannel {
   const { t } = useTranslator();
   const { request, playRequest } = usePlayer();
-  const { openScope } = useCatalogAccess(true);
+  // A favorite in a hidden category can be playing, although no list has it.
+  const playableAccess = useCatalogAccess();
+  const listedAccess = useCatalogAccess(true);
   const { categoryId } = useCategoryFilter('live');
   // Rapid steps run in order, and each continues from the last without waiting for a render.
   const [enqueueTask] = useState(createTaskQueue);
@@ -26,12 +29,11 @@ export function useChannelStepping(): StepChannel {
     channelIdRef.current = request.itemId;
   }, [request]);
 
-  async function playAdjacentChannel(direction: 1 | -1): Promise<void> {
+  async function playAdjacentChannel(direction: Direction): Promise<void> {
     const channelId = channelIdRef.current;
-    const scope = await openScope();
-    const channel = await findItem(scope, 'live', channelId);
+    const channel = await findItem(await playableAccess.openScope(), 'live', channelId);
     if (!channel) return;
-    const adjacentChannel = await findAdjacentChannel(scope, {
+    const adjacentChannel = await findAdjacentChannel(await listedAccess.openScope(), {
       fromPosition: channel.position,
       direction,
       categoryId: channel.categoryId === categoryId ? categoryId : null,

@@ -1,8 +1,6 @@
-import { findAdjacentChannel } from './adjacentChannel';
+import { findAdjacentChannel, listChannelPage } from './adjacentChannels';
 import { findItemsByTitle } from './itemPages';
-import { formatPlaylist } from '../../../test/formatPlaylist';
-import { serveBody } from '../../../test/testProvider';
-import { addM3uPlaylist, createTestStorage, openScope } from '../../../test/testStorage';
+import { importEntries } from '../../../test/importEntries';
 
 const ENTRIES = [
   { name: 'Kuzey', group: 'News' },
@@ -20,11 +18,7 @@ it.each([
   ['stays in the category', { from: 'Kuzey', direction: -1, staysInCategory: true }, 'Harborview'],
   ['skips an excluded category', { from: 'Kuzey', direction: 1, excluded: 'Volta' }, 'Harborview'],
 ])('%s', async (_, { from, direction, staysInCategory, excluded }, expectedName) => {
-  const storage = await createTestStorage();
-  const scope = await openScope(
-    storage,
-    await addM3uPlaylist(storage, serveBody(formatPlaylist(ENTRIES)))
-  );
+  const { scope } = await importEntries(ENTRIES);
   const [channel] = await findItemsByTitle(scope, 'live', from);
   const excludedChannels = excluded ? await findItemsByTitle(scope, 'live', excluded) : [];
 
@@ -38,4 +32,30 @@ it.each([
   );
 
   expect(adjacentChannel.name).toBe(expectedName);
+});
+
+it.each([
+  [
+    { beforePosition: 100, afterPosition: 99 },
+    ['Channel 40', 'Channel 159'],
+    { beforePosition: 40, afterPosition: 159 },
+  ],
+  [
+    { beforePosition: 40, afterPosition: null },
+    ['Channel 1', 'Channel 39'],
+    { beforePosition: null, afterPosition: null },
+  ],
+  [
+    { beforePosition: null, afterPosition: 159 },
+    ['Channel 160', 'Channel 200'],
+    { beforePosition: null, afterPosition: null },
+  ],
+])('of 200 channels, cursor=%j lists %j and leads to %j', async (cursor, outerNames, cursors) => {
+  const entries = Array.from({ length: 200 }, (_, index) => ({ name: `Channel ${index + 1}` }));
+  const { scope } = await importEntries(entries);
+
+  const page = await listChannelPage(scope, null, cursor);
+
+  expect([page.items[0].name, page.items.at(-1).name]).toEqual(outerNames);
+  expect(page).toMatchObject(cursors);
 });

@@ -1,0 +1,54 @@
+import { useState } from 'react';
+import { ScrollView } from 'react-native';
+
+import { useChannelPagesAround } from '~/data/query.channelPages';
+import { useTranslator } from '~/i18n/useTranslator';
+import { getLiveChannel } from '~/playback/playbackState';
+
+import { ChannelPanelRow, ROW_HEIGHT } from './ChannelPanelRow';
+import { AppText } from '../../common/AppText';
+import { PagedList } from '../../common/PagedList';
+import { ReadError } from '../../common/ReadError';
+import { RowSkeleton } from '../../common/Skeleton';
+import { EpgPageProvider } from '../../epg/EpgPageProvider';
+import { usePlayer } from '../usePlayback';
+
+const LEADING_ROW_COUNT = 2;
+
+/** Opens at the playing channel, or at the top of a category that does not hold it. */
+export function ChannelPanelList({ categoryId }: { categoryId: string | null }) {
+  const { t } = useTranslator();
+  const { store } = usePlayer();
+  const [initialChannel] = useState(() => getLiveChannel(store.getState()));
+  const isListed = initialChannel && [null, initialChannel.categoryId].includes(categoryId);
+  const pages = useChannelPagesAround(isListed ? initialChannel.position : 0, categoryId);
+
+  if (pages.status === 'pending') return <RowSkeleton />;
+  if (pages.status === 'error')
+    return (
+      <ScrollView>
+        <ReadError onRetry={pages.refetch} />
+      </ScrollView>
+    );
+  if (pages.items.length === 0)
+    return (
+      <AppText color="textMuted" className="p-4">
+        {t('categories.allExcludedHint')}
+      </AppText>
+    );
+  const initialIndex = pages.items.findIndex(({ id }) => id === initialChannel?.id);
+  return (
+    <EpgPageProvider channels={pages.items}>
+      <PagedList
+        pages={pages}
+        estimatedItemSize={ROW_HEIGHT}
+        initialScrollIndex={Math.max(0, initialIndex - LEADING_ROW_COUNT)}
+        maintainVisibleContentPosition
+        onStartReached={pages.loadPreviousPage}
+        onStartReachedThreshold={2}
+        horizontalPadding={8}
+        renderItem={({ item }) => <ChannelPanelRow channel={item} />}
+      />
+    </EpgPageProvider>
+  );
+}
