@@ -82,6 +82,7 @@ export function GestureSurface({ label, onTap, onSwipe }: Props) {
           aria-label={label}
           accessibilityActions={[{ name: 'activate' }]}
           onAccessibilityAction={onTap}
+          onAccessibilityTap={onTap}
           collapsable={false}
           className="flex-1 justify-center px-[8%] pb-40">
           {skippedSec !== 0 && <SkipFeedback skippedSec={skippedSec} />}

@@ -33,6 +33,7 @@ export function PlayerToastProvider({ children }: { children: ReactNode }) {
   useEffect(
     () =>
       store.subscribe((state, previousState) => {
+        if (state.item !== previousState.item) setToast(null);
         const name = getCurrentAttempt(state)?.stream.variantName;
         const hasStarted = state.status === 'started' && previousState.status !== 'started';
         if (name && hasStarted) setToast({ message: t('player.variantNotice', { name }) });

@@ -2,7 +2,6 @@ import debounce from 'lodash/debounce';
 import { useEffect, useMemo, useState } from 'react';
 
 import { useServices } from '~/data/useServices';
-import type { PlaybackRequest } from '~/playback/playbackItem';
 import { isPlaying } from '~/playback/playbackState';
 
 import { usePlayback, usePlayer } from './usePlayback';
@@ -18,10 +17,8 @@ type ControlsVisibility = {
 /** Hides the controls after 4 s of playback, except with a screen reader or an open panel. */
 export function useControlsVisibility(isPanelOpen: boolean): ControlsVisibility {
   const { player } = useServices();
-  const { request } = usePlayer();
-  // Hiding applies to one request, so a swipe or the next episode displays the new title.
-  const [hiddenRequest, setHiddenRequest] = useState<PlaybackRequest | null>(null);
-  const isHidden = hiddenRequest === request;
+  const { store } = usePlayer();
+  const [isHidden, setIsHidden] = useState(false);
   const hasFinished = usePlayback((state) => state.status === 'ended' && state.countdown === null);
   // The countdown's buttons would move when the controls below them hide.
   const isPlayingWithoutCountdown = usePlayback(
@@ -32,9 +29,9 @@ export function useControlsVisibility(isPanelOpen: boolean): ControlsVisibility 
   const hideAfterDelay = useMemo(
     () =>
       debounce(async () => {
-        if (!(await player.isScreenReaderEnabled())) setHiddenRequest(request);
+        if (!(await player.isScreenReaderEnabled())) setIsHidden(true);
       }, HIDE_DELAY_MS),
-    [player, request]
+    [player]
   );
 
   useEffect(() => {
@@ -42,9 +39,18 @@ export function useControlsVisibility(isPanelOpen: boolean): ControlsVisibility 
     return hideAfterDelay.cancel;
   }, [canHide, hideAfterDelay]);
 
+  // Neither a new item nor a pause by the system is apparent from the picture alone.
+  useEffect(
+    () =>
+      store.subscribe(({ item, isPaused }, previousState) => {
+        if (item !== previousState.item || (isPaused && !previousState.isPaused)) setIsHidden(false);
+      }),
+    [store]
+  );
+
   return {
     isVisible: !isHidden || hasFinished,
-    toggleVisibility: () => setHiddenRequest(isHidden ? null : request),
+    toggleVisibility: () => setIsHidden(!isHidden),
     restartTimeout() {
       if (canHide) void hideAfterDelay();
     },

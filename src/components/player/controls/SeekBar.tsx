@@ -66,7 +66,8 @@ export function SeekBar({ onInteraction }: { onInteraction: () => void }) {
       <GestureDetector gesture={gesture}>
         <View
           accessible
-          role="slider"
+          // iOS maps role="slider" to no trait, and VoiceOver could then not adjust it.
+          accessibilityRole="adjustable"
           aria-label={t('player.position')}
           aria-valuetext={t('player.positionValue', {
             position: formatTimecode(positionSec),
