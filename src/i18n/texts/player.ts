@@ -83,7 +83,7 @@ export const playerTexts = {
   expired: { en: 'Subscription expired', tr: 'Aboneliğinizin süresi dolmuş' },
   'expired-hint': {
     en: 'Renew it with your provider, then try again.',
-    tr: 'Aboneliğinizi sağlayıcınızdan yeniledikten sonra tekrar deneyin.',
+    tr: 'Aboneliğinizi sağlayıcınızdan uzatıp yeniden deneyin.',
   },
   protectedTitle: { en: 'This stream is protected', tr: 'Bu yayın korumalı' },
   protectedHint: {

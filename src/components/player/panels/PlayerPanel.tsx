@@ -22,14 +22,8 @@ const DISMISS_DISTANCE = 40;
 
 /** A sheet below the video in portrait, and a panel on the right in landscape. */
 export function PlayerPanel({ name, title, onClose, children }: Props) {
-  const { t } = useTranslator();
   const { isLandscape, insets, videoHeight, getPanelWidth } = usePlayerLayout();
   const isKeyboardVisible = useIsKeyboardVisible();
-  const dismissSwipe = usePanGesture({
-    disableReanimated: true,
-    activeOffsetY: DISMISS_DISTANCE,
-    onActivate: onClose,
-  });
 
   useEffect(() => {
     if (Platform.OS !== 'android') return;
@@ -40,6 +34,7 @@ export function PlayerPanel({ name, title, onClose, children }: Props) {
     return () => subscription.remove();
   }, [onClose]);
 
+  const hasRoomForHeader = !(isLandscape && isKeyboardVisible);
   const frame = isLandscape
     ? ({ width: getPanelWidth(name), alignSelf: 'flex-end' } as const)
     : { marginTop: insets.top + (isKeyboardVisible ? 0 : videoHeight) };
@@ -58,26 +53,40 @@ export function PlayerPanel({ name, title, onClose, children }: Props) {
           onAccessibilityEscape={onClose}
           style={padding}
           className={`flex-1 overflow-hidden bg-background ${isLandscape ? 'rounded-l-sheet' : 'rounded-t-sheet'}`}>
-          <GestureDetector gesture={dismissSwipe}>
-            <View collapsable={false} className="px-4 pb-2 pt-4">
-              {!isLandscape && (
-                <View className="absolute top-1.5 h-[5px] w-9 self-center rounded-full bg-border" />
-              )}
-              <View className="flex-row items-center justify-between gap-3">
-                {typeof title === 'string' ? (
-                  <AppText role="heading" variant="section" className="flex-1">
-                    {title}
-                  </AppText>
-                ) : (
-                  title
-                )}
-                <IconButton icon="close" label={t('common.close')} onPress={onClose} />
-              </View>
-            </View>
-          </GestureDetector>
+          {hasRoomForHeader && <PanelHeader title={title} onClose={onClose} />}
           {children}
         </View>
       </Animated.View>
     </KeyboardAvoidingView>
+  );
+}
+
+function PanelHeader({ title, onClose }: Pick<Props, 'title' | 'onClose'>) {
+  const { t } = useTranslator();
+  const { isLandscape } = usePlayerLayout();
+  const dismissSwipe = usePanGesture({
+    disableReanimated: true,
+    activeOffsetY: DISMISS_DISTANCE,
+    onActivate: onClose,
+  });
+
+  return (
+    <GestureDetector gesture={dismissSwipe}>
+      <View collapsable={false} className="px-4 pb-2 pt-4">
+        {!isLandscape && (
+          <View className="absolute top-1.5 h-[5px] w-9 self-center rounded-full bg-border" />
+        )}
+        <View className="flex-row items-center justify-between gap-3">
+          {typeof title === 'string' ? (
+            <AppText role="heading" variant="section" className="flex-1">
+              {title}
+            </AppText>
+          ) : (
+            title
+          )}
+          <IconButton icon="close" label={t('common.close')} onPress={onClose} />
+        </View>
+      </View>
+    </GestureDetector>
   );
 }
