@@ -4,6 +4,7 @@ import { getPlayerHref } from '~/components/navigation/hrefs';
 import { listEpisodePage } from '~/db/catalog/episodes';
 import { findItemsByTitle } from '~/db/catalog/itemPages';
 
+import { installPlaylist, renderApp } from './renderApp';
 import { openScope } from './testStorage';
 import { navigateTo } from './userActions';
 
@@ -21,7 +22,7 @@ export function advanceClock(durationMs) {
   Date.now = () => readSystemTime() + clockOffsetMs;
 }
 
-export async function findItemByTitle({ storage, playlistId }, kind, title) {
+async function findItemByTitle({ storage, playlistId }, kind, title) {
   const [item] = await findItemsByTitle(await openScope(storage, playlistId), kind, title);
   return item;
 }
@@ -31,6 +32,21 @@ export async function waitForConnection(player, connectionCount) {
   await waitFor(() => expect(player.connections).toHaveLength(connectionCount));
   await act(async () => {});
   return player.connections.at(-1);
+}
+
+/** Launches the app at the Player's link, which renders no tab. Returns the fake player. */
+export async function launchPlayer(itemType, itemId, { installation, ...start } = {}) {
+  const { services } = installation ?? (await installPlaylist());
+  const { pathname, params } = getPlayerHref(itemType, itemId, start);
+  await renderApp({ services, initialUrl: `${pathname}?${new URLSearchParams(params)}` });
+  return services.player;
+}
+
+/** Starts the stream that brings the number of connections to `connectionCount`. */
+export async function startConnection(player, connectionCount, durationSec = null) {
+  await waitForConnection(player, connectionCount);
+  await player.startStream(durationSec);
+  return player;
 }
 
 async function openPlayer(installation, href) {
@@ -48,9 +64,7 @@ export async function openItem(installation, kind, title, start) {
 /** Like `openItem`, and starts the stream. */
 export async function playItem(installation, kind, title, durationSec = null) {
   const player = await openItem(installation, kind, title);
-  await waitForConnection(player, 1);
-  await player.startStream(durationSec);
-  return player;
+  return startConnection(player, 1, durationSec);
 }
 
 export async function playEpisode(installation, seriesTitle, { season, number, durationSec }) {
@@ -59,7 +73,5 @@ export async function playEpisode(installation, seriesTitle, { season, number, d
   const { items } = await listEpisodePage(scope, { seriesId: series.id, season }, null);
   const episode = items.find((candidate) => candidate.number === number);
   const player = await openPlayer(installation, getPlayerHref('episode', episode.id));
-  await waitForConnection(player, 1);
-  await player.startStream(durationSec);
-  return player;
+  return startConnection(player, 1, durationSec);
 }
