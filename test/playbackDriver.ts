@@ -25,7 +25,12 @@ export function createMovie(overrides = {}) {
 }
 
 export function createChannel(uris = ['channel']) {
-  return { kind: 'live', request: {}, streams: uris.map((uri) => createStream(uri)), startPositionSec: 0 };
+  return {
+    kind: 'live',
+    request: {},
+    streams: uris.map((uri) => createStream(uri)),
+    startPositionSec: 0,
+  };
 }
 
 export function createEpisode(overrides = {}) {

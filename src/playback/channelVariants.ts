@@ -29,5 +29,8 @@ export async function findChannelVariants(
     ({ name, streamUrl }) => streamUrl !== channel.streamUrl && getVariantKey(name) === variantKey
   );
   // The same name in another category is often another country's feed.
-  return sortBy(uniqBy(variants, 'streamUrl'), ({ categoryId }) => categoryId !== channel.categoryId);
+  return sortBy(
+    uniqBy(variants, 'streamUrl'),
+    ({ categoryId }) => categoryId !== channel.categoryId
+  );
 }

@@ -3,7 +3,13 @@ import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { useTranslator } from '~/i18n/useTranslator';
 
 import { performGesture } from '../performGesture';
-import { advanceClock, launchPlayer, playEpisode, startConnection, waitForConnection } from '../playerActions';
+import {
+  advanceClock,
+  launchPlayer,
+  playEpisode,
+  startConnection,
+  waitForConnection,
+} from '../playerActions';
 import { renderAppWithPlaylist } from '../renderApp';
 import { findButton, pressButton, queryButton } from '../userActions';
 
@@ -12,6 +18,24 @@ jest.mock('~/i18n/useTranslator', () => {
   const actualModule = jest.requireActual('~/i18n/useTranslator');
   return { ...actualModule, useTranslator: jest.fn(actualModule.useTranslator) };
 });
+
+/** React's scheduler and the Player's tick keep their real timers. */
+function fakeTimeouts() {
+  jest.useFakeTimers({
+    doNotFake: [
+      'setImmediate',
+      'clearImmediate',
+      'setInterval',
+      'clearInterval',
+      'nextTick',
+      'queueMicrotask',
+      'performance',
+      'hrtime',
+    ],
+  });
+}
+
+const advanceTimeouts = (durationMs) => act(async () => jest.advanceTimersByTime(durationMs));
 
 afterEach(() => jest.useRealTimers());
 
@@ -119,10 +143,10 @@ it('selects the remembered audio language in the next episode', async () => {
 it('points to the system setting when picture-in-picture is denied', async () => {
   const player = await playMovie();
   player.isPictureInPictureAllowed = false;
-  jest.useFakeTimers();
+  fakeTimeouts();
 
   await pressButton('Picture-in-picture');
-  await act(() => jest.advanceTimersByTimeAsync(1500));
+  await advanceTimeouts(1500);
   await pressButton('Open settings');
 
   expect(player.openPictureInPictureSettings).toHaveBeenCalled();
@@ -145,9 +169,9 @@ describe('the controls', () => {
     const player = await launchPlayer('movie', 'movie:203');
     player.isScreenReaderEnabled.mockResolvedValue(isScreenReaderEnabled);
     await waitForConnection(player, 1);
-    jest.useFakeTimers();
+    fakeTimeouts();
     await player.startStream(3600);
-    await act(() => jest.advanceTimersByTimeAsync(durationMs));
+    await advanceTimeouts(durationMs);
     return player;
   }
 
@@ -155,7 +179,7 @@ describe('the controls', () => {
     await playForDuration(3999);
     expect(queryButton('Pause')).toBeOnTheScreen();
 
-    await act(() => jest.advanceTimersByTimeAsync(1));
+    await advanceTimeouts(1);
 
     expect(queryButton('Pause')).toBeNull();
   });

@@ -36,7 +36,8 @@ async function failBothEngines(player) {
 }
 
 describe('a live channel', () => {
-  const playChannel = async () => startConnection(await launchPlayer('live', DEMO_IDS.kuzeyNews), 1);
+  const playChannel = async () =>
+    startConnection(await launchPlayer('live', DEMO_IDS.kuzeyNews), 1);
 
   it('has no seek and speed controls', async () => {
     await playChannel();
@@ -100,7 +101,9 @@ describe('a failed stream', () => {
   });
 
   it('says that the subscription is in use on another device', async () => {
-    const installation = await installPlaylist(getPlaylistUrl(provider.url, ONE_CONNECTION_ACCOUNT));
+    const installation = await installPlaylist(
+      getPlaylistUrl(provider.url, ONE_CONNECTION_ACCOUNT)
+    );
     provider.openStreams.push({ username: ONE_CONNECTION_ACCOUNT.username, fileName: '101.ts' });
 
     await failBothEngines(await launchPlayer('movie', DEMO_IDS.movie, { installation }));

@@ -57,7 +57,9 @@ export function GestureSurface({ label, onTap, onSwipe }: Props) {
     onActivate({ absoluteX }) {
       const direction = absoluteX < width / 2 ? -1 : 1;
       store.dispatch({ type: 'skip', direction });
-      setSkippedSec((totalSec) => (Math.sign(totalSec) === direction ? totalSec : 0) + direction * SKIP_SEC);
+      setSkippedSec(
+        (totalSec) => (Math.sign(totalSec) === direction ? totalSec : 0) + direction * SKIP_SEC
+      );
     },
   });
   const swipe = usePanGesture({

@@ -43,7 +43,8 @@ export function useControlsVisibility(isPanelOpen: boolean): ControlsVisibility 
   useEffect(
     () =>
       store.subscribe(({ item, isPaused }, previousState) => {
-        if (item !== previousState.item || (isPaused && !previousState.isPaused)) setIsHidden(false);
+        if (item !== previousState.item || (isPaused && !previousState.isPaused))
+          setIsHidden(false);
       }),
     [store]
   );

@@ -46,7 +46,10 @@ function PlayButton() {
 
   if (hasEnded)
     return (
-      <RoundButton isLarge label={t('player.replay')} onPress={() => store.dispatch({ type: 'seek', positionSec: 0 })}>
+      <RoundButton
+        isLarge
+        label={t('player.replay')}
+        onPress={() => store.dispatch({ type: 'seek', positionSec: 0 })}>
         <Icon name="reload" size={34} />
       </RoundButton>
     );
