@@ -1,7 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { formatPlaylist } from '../formatPlaylist';
-import { renderAppWithPlaylist } from '../renderApp';
+import { installPlaylist, renderApp, renderAppWithPlaylist } from '../renderApp';
 import { provider, serveBody } from '../testProvider';
 import { findButton, navigateTo, pressButton, queryButton } from '../userActions';
 
@@ -81,4 +81,42 @@ it('keeps the library browsable under a banner while offline', async () => {
 
   expect(await screen.findByText('No connection')).toBeOnTheScreen();
   expect(await findButton(/^Kuzey News/)).toBeOnTheScreen();
+});
+
+describe('failures', () => {
+  it('launches on Retry after user.db failed to open', async () => {
+    const { services } = await installPlaylist();
+    jest.spyOn(services.sql, 'openConnection').mockRejectedValueOnce(new Error('SQLITE_CANTOPEN'));
+    await renderApp({ services });
+    await screen.findByText('Seyir could not open your data');
+
+    await pressButton('Retry');
+
+    expect(await findButton(/^Kuzey News/)).toBeOnTheScreen();
+  });
+
+  it('replaces a damaged catalog with a refresh', async () => {
+    const { services } = await installPlaylist();
+    const [name] = await services.files.listFileNames('catalogs');
+    await services.files.writeText({ directory: 'catalogs', name }, 'Not a database');
+    await renderApp({ services });
+
+    await pressButton('Refresh playlist');
+
+    expect(await findButton(/^Kuzey News/)).toBeOnTheScreen();
+  });
+
+  it('offers a way back from a screen that throws', async () => {
+    const { services } = await renderAppWithPlaylist();
+    jest.spyOn(console, 'error').mockImplementationOnce(() => {});
+    services.player.engines.native = () => {
+      throw new Error('Render failed');
+    };
+    await pressButton(/^Kuzey News/);
+    await screen.findByText('Something went wrong');
+
+    await pressButton('Back');
+
+    expect(await findButton(/^Kuzey News/)).toBeOnTheScreen();
+  });
 });
