@@ -19,7 +19,8 @@ async function importSeries(episodeCodes) {
     markSeasonWatched: (season) => markSeasonWatched(TITLE, season),
     deleteEpisode: (number) =>
       context.scope.database.delete(episodes).where(eq(episodes.number, number)),
-    getProgress: async () => getSeriesProgress(context, await findByTitle('series', TITLE)),
+    getProgress: async (playlistId = context.playlistId) =>
+      getSeriesProgress({ ...context, playlistId }, await findByTitle('series', TITLE)),
   };
 }
 
@@ -109,5 +110,17 @@ describe('seasons', () => {
     expect((await series.getProgress()).seasons).toEqual([
       { season: 1, episodeCount: 1, watchedCount: 0 },
     ]);
+  });
+});
+
+it("ignores another playlist's history", async () => {
+  const series = await importSeries(['S01E01', 'S01E02']);
+  await series.playEpisode(1, 1);
+  await series.playEpisode(1, 2, 600);
+
+  expect(await series.getProgress('other-playlist')).toMatchObject({
+    currentEpisode: { number: 1 },
+    watchedEpisodeIds: new Set(),
+    progressByEpisodeId: new Map(),
   });
 });

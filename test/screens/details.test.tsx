@@ -1,20 +1,26 @@
 import { setTimeout } from 'node:timers/promises';
 
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { toast } from 'burnt';
 import { openBrowserAsync } from 'expo-web-browser';
 
+import { Synopsis } from '~/components/details/Synopsis';
 import { items } from '~/db/catalog/schema';
 import { openStorage } from '~/db/storage';
+import { updateCategoryPreferences } from '~/db/user/categoryPreferences';
 import { tmdbMatches } from '~/db/user/schema.tmdbCache';
+import { createTranslator } from '~/i18n/translator';
+import { TranslatorContext } from '~/i18n/useTranslator';
 import { importPlaylist } from '~/importer/importPlaylist';
 
 import { DEMO_ACCOUNT } from '../../dev/provider/accounts';
+import { DEMO_SERIES, demoLibrary } from '../../dev/provider/demoLibrary';
 import { createTestServices } from '../createTestServices';
 import { createTmdbDetails } from '../fakes/createFakeTmdb';
+import { formatPlaylist } from '../formatPlaylist';
 import { enableParentalControls, enterPin } from '../parentalActions';
 import { installPlaylist, renderApp, renderAppWithPlaylist } from '../renderApp';
-import { provider } from '../testProvider';
+import { provider, serveBody } from '../testProvider';
 import { addApiPlaylist } from '../testStorage';
 import { findButton, navigateTo, pressButton, queryButton, selectOption } from '../userActions';
 import { openWatchHistory } from '../watchHistory';
@@ -68,6 +74,18 @@ async function expectPlayback({ services }, fileName, startPositionSec) {
   );
 }
 
+it('expands a long synopsis', async () => {
+  await render(
+    <TranslatorContext value={createTranslator('en')}>
+      <Synopsis text="A recordist follows one whale." collapsedLength={15} />
+    </TranslatorContext>
+  );
+
+  await pressButton('A recordist… More');
+
+  expect(screen.getByText('A recordist follows one whale. Less')).toBeOnTheScreen();
+});
+
 describe('Movie Detail', () => {
   it('displays the synopsis, rating, running time and cast from TMDB', async () => {
     await openTmdbMovie();
@@ -94,6 +112,20 @@ describe('Movie Detail', () => {
     await pressButton(/^Orbit of Ash/);
 
     expect(await screen.findByRole('heading', { name: 'Orbit of Ash' })).toBeOnTheScreen();
+  });
+
+  it('omits a similar title of a hidden category', async () => {
+    const installation = await installPlaylist();
+    const { storage, playlistId, services } = installation;
+    services.tmdb.addTitle('movie', TMDB_MOVIE);
+    await updateCategoryPreferences(storage.userDatabase, playlistId, ['movie;Thriller'], {
+      hidden: true,
+    });
+    await openDetails(installation, 'movie', 'Deep Hush');
+
+    await screen.findByText('Similar Titles');
+
+    expect(screen.queryByText('Orbit of Ash')).toBeNull();
   });
 
   it('requests the details on press-in of a poster', async () => {
@@ -201,6 +233,20 @@ describe('Series Detail', () => {
     await expectPlayback(installation, '30405.mp4', 2460);
   });
 
+  it("lists the chosen season with TMDB's titles and running times", async () => {
+    const entries = ['S01E01', 'S02E01'].map((code) => ({ name: `Lodos ${code}`, kind: 'series' }));
+    const installation = await installPlaylist(serveBody(formatPlaylist(entries)));
+    installation.services.tmdb.addTitle('tv', { title: 'Lodos' });
+    installation.services.tmdb.listEpisodes.mockImplementation(async (_tmdbId, season) => [
+      { number: 1, title: `Premiere ${season}`, durationSec: 2700, stillUrl: null },
+    ]);
+    await openDetails(installation, 'series', 'Lodos');
+
+    await fireEvent.press(await screen.findByText('Season 2'));
+
+    expect(await screen.findByLabelText('1. Premiere 2 · 45 min')).toBeOnTheScreen();
+  });
+
   it('marks an episode as watched', async () => {
     await openDetails(await installPlaylist(), 'series', 'Polar Static');
 
@@ -297,14 +343,15 @@ describe('Continue Watching', () => {
     await expectPlayback(installation, '203.mp4', 1080);
   });
 
-  it('plays the next episode of a refreshed API series, although other series fail', async () => {
+  it('plays the next episode of a refreshed API series, although others have no episodes', async () => {
     const installation = await installApiPlaylist();
     const history = await openWatchHistory(installation);
     for (const title of ['Polar Static', 'Ninety Pines', 'Harbor Crossing', 'The Ninth Arch']) {
       await history.playEpisode(title, { season: 1, number: 4 });
     }
     await importPlaylist(installation.storage, installation.playlistId);
-    provider.faults.push('blocked', 'blocked', 'blocked');
+    const listSeries = () => DEMO_SERIES.filter(({ name }) => name.startsWith('Polar Static'));
+    provider.accounts.unshift({ ...DEMO_ACCOUNT, library: { ...demoLibrary, listSeries } });
     await renderApp({ services: installation.services, initialUrl: '/series' });
 
     await pressButton('Polar Static · S2 E1 · Up next');
