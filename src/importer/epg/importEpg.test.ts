@@ -231,6 +231,16 @@ describe('refresh', () => {
     });
   });
 
+  it('postpones the next import after an oversized guide', async () => {
+    const { storage, playlistId, importGuides } = await createGuideFixture();
+    const limits = { ...DEFAULT_IMPORT_LIMITS, maxEntryCount: 0 };
+
+    await importGuides([NEW_GUIDE], { limits }).catch(() => undefined);
+
+    const playlist = await findPlaylist(storage.userDatabase, playlistId);
+    expect(isEpgStale(playlist, Date.now() / 1000)).toBe(false);
+  });
+
   it('removes the guide of a playlist that no longer has a source', async () => {
     const { storage, importGuides } = await createGuideFixture();
     await importGuides([OLD_GUIDE]);
