@@ -80,7 +80,7 @@ function useStoredProgrammes(
   const page = use(EpgPagesContext).get(channel.id) ?? { key: channel.id, channels: [channel] };
   const { data, isError } = useQuery({
     queryKey: access.getQueryKey('programmes', range, page.key),
-    subscribed: useIsFocused(),
+    enabled: useIsFocused(),
     placeholderData: keepPreviousData,
     async queryFn() {
       const scope = await access.openScope();

@@ -50,6 +50,7 @@ export function useShortEpg(
   const { data } = useQuery({
     queryKey: access.getQueryKey('short', channel.id),
     enabled: isEnabled,
+    // Unlike `enabled`, this cancels the queued requests when the Player covers the list.
     subscribed: useIsFocused(),
     staleTime: CACHE_DURATION_MS,
     gcTime: CACHE_DURATION_MS,
