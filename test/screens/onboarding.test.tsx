@@ -86,6 +86,18 @@ it('keeps the playlist when the viewer cancels its first import', async () => {
   expect(await screen.findByText('This playlist needs loading')).toBeOnTheScreen();
 });
 
+it('names the cause on Home after a failed first import', async () => {
+  await renderApp({ services });
+  provider.faults.push('884');
+  await submitM3uForm(serveOneChannel());
+  await findButton('Retry');
+
+  await pressButton('Close');
+
+  await findButton('Refresh playlist');
+  expect(screen.getByText('Provider refused the request (884)')).toBeOnTheScreen();
+});
+
 it('keeps typed text when the viewer declines to discard it', async () => {
   await renderApp({ services });
   services.dialogs.requestConfirmation.mockResolvedValue(false);

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 
 import { useActivePlaylist, usePlaylistSecrets } from '~/data/query.playlists';
+import { describeImportFailure } from '~/i18n/describeImportFailure';
 import { useTranslator } from '~/i18n/useTranslator';
 
 import { RefreshPlaylistButton } from './RefreshPlaylistButton';
@@ -11,7 +12,8 @@ import { getEditorHref } from '../navigation/hrefs';
 
 /** The state of an active playlist that was never imported, was purged, or came from a backup. */
 export function MissingCatalog() {
-  const { t } = useTranslator();
+  const translator = useTranslator();
+  const { t } = translator;
   const playlist = useActivePlaylist();
   const secrets = usePlaylistSecrets(playlist?.id);
 
@@ -29,13 +31,23 @@ export function MissingCatalog() {
     );
   }
 
-  const isLoading = playlist?.status === 'loading';
+  if (playlist?.status === 'loading') {
+    return (
+      <StatusMessage
+        icon="cloud-download-outline"
+        title={t('playlists.reloadingTitle')}
+        hint={t('loading.durationNote')}>
+        <Spinner size="large" />
+      </StatusMessage>
+    );
+  }
+
+  const { title, hint } = playlist?.lastError
+    ? describeImportFailure(translator, playlist.lastError)
+    : { title: t('playlists.missingTitle'), hint: t('playlists.missingHint') };
   return (
-    <StatusMessage
-      icon="cloud-download-outline"
-      title={t(isLoading ? 'playlists.reloadingTitle' : 'playlists.missingTitle')}
-      hint={t(isLoading ? 'loading.durationNote' : 'playlists.missingHint')}>
-      {isLoading ? <Spinner size="large" /> : <RefreshPlaylistButton />}
+    <StatusMessage icon="cloud-download-outline" title={title} hint={hint}>
+      <RefreshPlaylistButton />
     </StatusMessage>
   );
 }
