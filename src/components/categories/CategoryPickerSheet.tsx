@@ -6,7 +6,8 @@ import { useUpdateCategories } from '~/data/actions.categories';
 import type { CategoryPreferenceChanges } from '~/db/user/categoryPreferences';
 import { useTranslator } from '~/i18n/useTranslator';
 import type { ContentKind } from '~/iptv/types';
-import { foldText, joinCaption } from '~/utils/text';
+import { createNameMatcher } from '~/utils/createNameMatcher';
+import { joinCaption } from '~/utils/text';
 
 import { CategoryEditHeader } from './CategoryEditHeader';
 import { CategoryEditRow } from './CategoryEditRow';
@@ -30,10 +31,8 @@ export function CategoryPickerSheet({ kind }: { kind: ContentKind }) {
   const hiddenCount = categories.length - visibleCategories.length;
 
   const matches = useMemo(() => {
-    const foldedFilter = foldText(filterText.trim());
-    return (isEditing ? categories : visibleCategories).filter(({ label }) =>
-      foldText(label).includes(foldedFilter)
-    );
+    const matchesName = createNameMatcher(filterText);
+    return (isEditing ? categories : visibleCategories).filter(({ label }) => matchesName(label));
   }, [categories, visibleCategories, isEditing, filterText]);
 
   async function chooseCategory(category: CategoryOption | null): Promise<void> {
