@@ -17,6 +17,7 @@ export function CardRow<Item>({ items, getKey, renderCard }: Props<Item>) {
       renderItem={({ item }) => renderCard(item)}
       initialNumToRender={6}
       windowSize={3}
+      scrollsToTop={false}
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       style={{ flexGrow: 0 }}

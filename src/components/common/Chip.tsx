@@ -4,7 +4,7 @@ import { Pressable } from 'react-native';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 
-type Props = {
+export type ChipProps = {
   label: string;
   isSelected: boolean;
   onPress: () => void;
@@ -13,7 +13,7 @@ type Props = {
   accessibilityLabel?: string;
 };
 
-export function Chip({ label, isSelected, onPress, icon, accessibilityLabel = label }: Props) {
+export function Chip({ label, isSelected, onPress, icon, accessibilityLabel = label }: ChipProps) {
   const color = isSelected ? 'onPrimary' : 'text';
 
   function handlePress(): void {
@@ -28,7 +28,7 @@ export function Chip({ label, isSelected, onPress, icon, accessibilityLabel = la
       aria-selected={isSelected}
       hitSlop={{ top: 6, bottom: 6 }}
       onPress={handlePress}
-      className={`min-h-9 min-w-11 max-w-64 flex-row items-center justify-center gap-1.5 rounded-full px-3.5 active:opacity-70 ${isSelected ? 'bg-primary' : 'bg-surface'}`}>
+      className={`min-h-9 min-w-11 max-w-full flex-row items-center justify-center gap-1.5 rounded-full px-3.5 active:opacity-70 ${isSelected ? 'bg-primary' : 'bg-surface'}`}>
       {icon && <Icon name={icon} size={14} color={color} />}
       <AppText variant="label" color={color} numberOfLines={1} className="shrink">
         {label}

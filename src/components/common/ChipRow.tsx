@@ -1,5 +1,5 @@
 import { useEffect, useRef, type ReactElement } from 'react';
-import { FlatList } from 'react-native';
+import { ScrollView, View, type ScrollViewInstance } from 'react-native';
 
 type Props<Option> = {
   options: readonly Option[];
@@ -7,55 +7,56 @@ type Props<Option> = {
   renderChip: (option: Option) => ReactElement;
   /** The chip at this index is scrolled into view. */
   selectedIndex?: number;
+  paddingLeft?: number;
 };
 
-const SCROLL_RETRY_DELAY_MS = 100;
+// Keeps the end of the previous chip in view, which shows that the row scrolls back.
+const SCROLL_MARGIN = 72;
 
-/** A virtualized horizontal row. Unlike Legend List, FlatList takes its height from the chips. */
+/** A horizontal row that mounts every chip. */
 export function ChipRow<Option>({
   options,
   getKey,
   renderChip,
   selectedIndex = -1,
+  paddingLeft = 16,
 }: Props<Option>) {
-  const listRef = useRef<FlatList<Option>>(null);
-  const retryTimerRef = useRef<ReturnType<typeof setTimeout>>(undefined);
-  const targetIndex = selectedIndex < options.length ? selectedIndex : -1;
+  const scrollViewRef = useRef<ScrollViewInstance>(null);
+  const offsetsRef = useRef(new Map<string | undefined, number>());
+  const selectedKey = options.map(getKey)[selectedIndex];
 
-  useEffect(() => {
-    if (targetIndex === 0) listRef.current?.scrollToOffset({ offset: 0 });
-    if (targetIndex > 0) listRef.current?.scrollToIndex({ index: targetIndex, viewPosition: 0.5 });
-    return () => clearTimeout(retryTimerRef.current);
-  }, [targetIndex]);
-
-  // FlatList cannot reach a chip that it has not measured. Scrolling toward it measures more.
-  function scrollTowardIndex({
-    index,
-    averageItemLength,
-  }: {
-    index: number;
-    averageItemLength: number;
-  }): void {
-    listRef.current?.scrollToOffset({ offset: index * averageItemLength, animated: false });
-    retryTimerRef.current = setTimeout(
-      () => listRef.current?.scrollToIndex({ index, viewPosition: 0.5 }),
-      SCROLL_RETRY_DELAY_MS
-    );
+  function scrollToChip(key: string | undefined): void {
+    const offset = offsetsRef.current.get(key);
+    if (offset === undefined) return;
+    scrollViewRef.current?.scrollTo({ x: Math.max(0, offset - SCROLL_MARGIN) });
   }
 
+  function recordOffset(key: string, offset: number): void {
+    offsetsRef.current.set(key, offset);
+    if (key === selectedKey) scrollToChip(key);
+  }
+
+  useEffect(() => scrollToChip(selectedKey), [selectedKey]);
+
   return (
-    <FlatList
-      ref={listRef}
+    <ScrollView
+      ref={scrollViewRef}
       horizontal
-      data={options}
-      keyExtractor={getKey}
-      renderItem={({ item }) => renderChip(item)}
-      onScrollToIndexFailed={scrollTowardIndex}
-      windowSize={5}
+      // A tap on iOS's status bar scrolls a list only when no other scroll view accepts it.
+      scrollsToTop={false}
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       style={{ flexGrow: 0, flexShrink: 0 }}
-      contentContainerStyle={{ gap: 8, paddingHorizontal: 16, paddingVertical: 6 }}
-    />
+      contentContainerStyle={{ gap: 8, paddingLeft, paddingRight: 16 }}>
+      {options.map((option) => (
+        // The padding is here because a parent clips its child's hitSlop.
+        <View
+          key={getKey(option)}
+          className="max-w-64 py-1.5"
+          onLayout={({ nativeEvent }) => recordOffset(getKey(option), nativeEvent.layout.x)}>
+          {renderChip(option)}
+        </View>
+      ))}
+    </ScrollView>
   );
 }
