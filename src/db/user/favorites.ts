@@ -1,4 +1,4 @@
-import { and, desc, eq, inArray, lt } from 'drizzle-orm';
+import { and, desc, eq, inArray, lt, sql } from 'drizzle-orm';
 import pick from 'lodash/pick';
 
 import type { ContentKind, ItemType } from '~/iptv/types';
@@ -48,18 +48,18 @@ export async function removeFavorite(
     );
 }
 
-/** Returns the newest first, including ids whose item is absent or locked. */
+/** Returns the ids in no particular order, including those whose item is absent or locked. */
 export async function listFavoriteIds(
   database: Database,
   playlistId: string,
   itemType: ItemType
 ): Promise<string[]> {
+  // One JSON value crosses from SQLite to JavaScript faster than thousands of rows.
   const rows = await database
-    .select({ itemId: favorites.itemId })
+    .select({ json: sql<string>`json_group_array(${favorites.itemId})` })
     .from(favorites)
-    .where(and(eq(favorites.playlistId, playlistId), eq(favorites.itemType, itemType)))
-    .orderBy(desc(favorites.position));
-  return rows.map(({ itemId }) => itemId);
+    .where(and(eq(favorites.playlistId, playlistId), eq(favorites.itemType, itemType)));
+  return rows.flatMap(({ json }): string[] => JSON.parse(json));
 }
 
 /** Returns the newest first. The kind `series` includes episodes. */

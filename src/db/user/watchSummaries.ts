@@ -8,16 +8,21 @@ type MovieSummary = Pick<HistoryEntry, 'itemId' | 'positionSec' | 'durationSec' 
 /** `season` and `number` are those of the episode that was played last. */
 type SeriesSummary = { seriesId: string; season: number; number: number; finishedCount: number };
 
-export function listMovieSummaries(
+export async function listMovieSummaries(
   database: Database,
   playlistId: string
 ): Promise<MovieSummary[]> {
   const { itemId, positionSec, durationSec, finished } = history;
-  return database
-    .select({ itemId, positionSec, durationSec, finished })
+  // One JSON value crosses from SQLite to JavaScript faster than thousands of rows.
+  const summary = sql`json_object(
+    'itemId', ${itemId}, 'positionSec', ${positionSec}, 'durationSec', ${durationSec},
+    'finished', json(iif(${finished}, 'true', 'false'))
+  )`;
+  const rows = await database
+    .select({ json: sql<string>`json_group_array(${summary})` })
     .from(history)
-    .where(and(eq(history.playlistId, playlistId), eq(history.itemType, 'movie')))
-    .all();
+    .where(and(eq(history.playlistId, playlistId), eq(history.itemType, 'movie')));
+  return rows.flatMap(({ json }): MovieSummary[] => JSON.parse(json));
 }
 
 export function listSeriesSummaries(
