@@ -1,4 +1,5 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { timeoutManager } from '@tanstack/react-query';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { formatPlaylist } from '../formatPlaylist';
 import { installPlaylist, renderApp, renderAppWithPlaylist } from '../renderApp';
@@ -21,7 +22,8 @@ it('acceptance check 3: an S01E02 entry is under Series, season 1, episode 2, an
 });
 
 it('lists only the channels of the selected category', async () => {
-  await renderAppWithPlaylist();
+  const entries = [{ name: 'Kuzey News' }, { name: 'Pofuduk Kids', group: 'Kids' }];
+  await renderAppWithPlaylist({ playlistUrl: serveBody(formatPlaylist(entries)) });
 
   await pressButton('Kids');
 
@@ -65,6 +67,30 @@ it('opens a movie whose id has URL syntax', async () => {
   expect(await findButton('Play')).toBeOnTheScreen();
 });
 
+it('opens one detail screen for a double tap on a poster', async () => {
+  const playlistUrl = serveBody(formatPlaylist([{ name: 'Deep Hush', kind: 'movie' }]));
+  await renderAppWithPlaylist({ playlistUrl, initialUrl: '/movies' });
+  const poster = await findButton('Deep Hush');
+
+  await fireEvent.press(poster);
+  await fireEvent.press(poster);
+  await pressButton('Back');
+
+  expect(queryButton('Deep Hush')).toBeOnTheScreen();
+});
+
+it('keeps the rows of a covered list when the query cache expires', async () => {
+  await renderAppWithPlaylist({ playlistUrl: serveBody(formatPlaylist([{ name: 'Kuzey' }])) });
+  const row = await findButton('Kuzey');
+  const setCacheTimer = jest.spyOn(timeoutManager, 'setTimeout');
+  await navigateTo('/search');
+
+  for (const [expireQuery] of setCacheTimer.mock.calls) expireQuery();
+  await pressButton('Back');
+
+  expect(row).toBeOnTheScreen();
+});
+
 it('explains an empty tab', async () => {
   await renderAppWithPlaylist({
     playlistUrl: serveBody(formatPlaylist([{ name: 'Kuzey News' }])),
@@ -75,7 +101,8 @@ it('explains an empty tab', async () => {
 });
 
 it('keeps the library browsable under a banner while offline', async () => {
-  const { services } = await renderAppWithPlaylist();
+  const playlistUrl = serveBody(formatPlaylist([{ name: 'Kuzey News' }]));
+  const { services } = await renderAppWithPlaylist({ playlistUrl });
 
   await act(() => services.connectivity.setState({ isConnected: false }));
 

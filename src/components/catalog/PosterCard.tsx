@@ -1,4 +1,4 @@
-import { Link, type Href } from 'expo-router';
+import { Link, useRoute, type Href } from 'expo-router';
 import { memo, type ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 
@@ -35,6 +35,8 @@ export const PosterCard = memo(function PosterCard(props: Props) {
   const prefetchDetails = usePrefetchDetails();
   const caption = props.caption ?? formatItemCaption(translator, item);
   const opensDetails = href === undefined;
+  // Without `push`, a similar title would replace its screen. With it, a double tap opens two.
+  const isOnDetailScreen = useRoute().name.endsWith('-detail');
   const poster = (
     // The zoom source takes exactly one native child.
     <View collapsable={false}>
@@ -45,8 +47,7 @@ export const PosterCard = memo(function PosterCard(props: Props) {
 
   return (
     <View style={{ width }}>
-      {/* Details stack for similar titles. A double tap must not stack two players. */}
-      <Link asChild push={opensDetails} href={href ?? getDetailHref(item.kind, item.id)}>
+      <Link asChild push={isOnDetailScreen} href={href ?? getDetailHref(item.kind, item.id)}>
         <Pressable
           role="button"
           aria-label={joinCaption([item.title, caption, badge?.label])}

@@ -5,7 +5,7 @@ import type { PagedItems } from '~/data/useCatalogQuery';
 
 import { ListStatus } from './ListStatus';
 import { useColumnCount } from './useTextScaleLayout';
-import { PagedList } from '../common/PagedList';
+import { PagedList, REFRESH_ANCHORING } from '../common/PagedList';
 import { GridSkeleton } from '../common/Skeleton';
 
 type Props<Item> = {
@@ -15,8 +15,6 @@ type Props<Item> = {
   /** Spans the width of the screen. */
   header?: ReactElement;
   emptyState: ReactElement;
-  /** Keeps the visible rows in view when a refresh inserts rows above them. */
-  keepsVisibleRows?: boolean;
 };
 
 // With the cells' own padding of 6, this gives a screen margin of 16 and a gap of 12.
@@ -28,7 +26,6 @@ export function PosterGrid<Item extends { id: string }>({
   renderCard,
   header,
   emptyState,
-  keepsVisibleRows,
 }: Props<Item>) {
   const columnCount = useColumnCount();
   return (
@@ -40,7 +37,7 @@ export function PosterGrid<Item extends { id: string }>({
         pages={pages}
         numColumns={columnCount}
         horizontalPadding={GRID_PADDING}
-        maintainVisibleContentPosition={keepsVisibleRows}
+        maintainVisibleContentPosition={REFRESH_ANCHORING}
         estimatedItemSize={ESTIMATED_ROW_HEIGHT}
         renderItem={({ item }) => <View className="px-1.5 pb-4">{renderCard(item)}</View>}
         ListHeaderComponent={

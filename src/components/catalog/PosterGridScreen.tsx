@@ -42,7 +42,6 @@ export function PosterGridScreen({ kind }: { kind: 'movie' | 'series' }) {
         // Each filter starts at the top of its list.
         key={[categoryId, search, sortOrder].join()}
         pages={pages}
-        keepsVisibleRows
         renderCard={(item) => <CatalogPoster item={item} search={search} />}
         header={search === '' ? browsingHeader : <SearchEverywhereRow query={search} />}
         emptyState={<CatalogEmpty kind={kind} search={search} />}

@@ -1,5 +1,6 @@
-import { LegendList, type LegendListProps } from '@legendapp/list/react-native';
-import type { ReactElement } from 'react';
+import { LegendList, type LegendListProps, type LegendListRef } from '@legendapp/list/react-native';
+import { useScrollToTop } from 'expo-router';
+import { useRef, type ReactElement } from 'react';
 import { Platform, type ScrollViewProps } from 'react-native';
 
 import type { PagedItems } from '~/data/useCatalogQuery';
@@ -51,6 +52,9 @@ export const LIST_SCROLL_PROPS = Platform.select<ListScrollProps>({
   },
 });
 
+/** When a refresh inserts rows above, a scrolled list keeps its rows and any other shows the new ones. */
+export const REFRESH_ANCHORING = { data: true, autoscrollToTopThreshold: 8 };
+
 const getItemKey = ({ id }: { id: string }) => id;
 
 /** A recycling list that loads the next page near its end. Cells must not keep per-item state. */
@@ -61,9 +65,12 @@ export function PagedList<Item extends { id: string }>({
   ...listProps
 }: Props<Item>) {
   const paddingBottom = useScrollBottomPadding(isEdgeToEdge);
+  const listRef = useRef<LegendListRef>(null);
+  useScrollToTop(listRef);
   return (
     <LegendList
       {...listProps}
+      ref={listRef}
       data={pages.items}
       keyExtractor={getItemKey}
       recycleItems

@@ -4,7 +4,7 @@ import type { PagedItems } from '~/data/useCatalogQuery';
 import type { LiveChannel } from '~/db/catalog/items';
 
 import { ListStatus } from '../catalog/ListStatus';
-import { PagedList } from '../common/PagedList';
+import { PagedList, REFRESH_ANCHORING } from '../common/PagedList';
 import { RowSkeleton } from '../common/Skeleton';
 import { EpgPageProvider } from '../epg/EpgPageProvider';
 
@@ -14,19 +14,17 @@ type Props = {
   renderChannel: (channel: LiveChannel) => ReactElement;
   header?: ReactElement;
   emptyState: ReactElement;
-  /** Keeps the visible rows in view when a refresh inserts rows above them. */
-  keepsVisibleRows?: boolean;
 };
 
 const ESTIMATED_ROW_HEIGHT = 76;
 
-export function ChannelList({ pages, renderChannel, header, emptyState, keepsVisibleRows }: Props) {
+export function ChannelList({ pages, renderChannel, header, emptyState }: Props) {
   return (
     <ListStatus pages={pages} skeleton={<RowSkeleton />} emptyState={emptyState}>
       <EpgPageProvider channels={pages.items}>
         <PagedList
           pages={pages}
-          maintainVisibleContentPosition={keepsVisibleRows}
+          maintainVisibleContentPosition={REFRESH_ANCHORING}
           estimatedItemSize={ESTIMATED_ROW_HEIGHT}
           renderItem={({ item }) => renderChannel(item)}
           ListHeaderComponent={header}

@@ -22,7 +22,6 @@ export function LiveScreen() {
         // Each filter starts at the top of its list.
         key={[categoryId, search].join()}
         pages={pages}
-        keepsVisibleRows
         renderChannel={(channel) => <ChannelRow channel={channel} search={search} />}
         header={search === '' ? undefined : <SearchEverywhereRow query={search} />}
         emptyState={<CatalogEmpty kind="live" search={search} />}
