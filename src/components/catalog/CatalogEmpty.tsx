@@ -1,10 +1,10 @@
 import { useTranslator } from '~/i18n/useTranslator';
 import type { ContentKind } from '~/iptv/types';
 
-import { ScrollingStatus } from './ScrollingStatus';
 import { openCategoryPicker } from '../categories/openCategoryPicker';
 import { useCategoryFilter } from '../categories/useCategoryFilter';
 import { PillButton } from '../common/PillButton';
+import { ScrollingStatus } from '../common/ScrollingStatus';
 import { StatusMessage } from '../common/StatusMessage';
 import { RefreshPlaylistButton } from '../playlists/RefreshPlaylistButton';
 import { NoResults } from '../search/NoResults';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import type { PagedItems } from '~/data/useCatalogQuery';
 
-import { ScrollingStatus } from './ScrollingStatus';
+import { ScrollingStatus } from '../common/ScrollingStatus';
 import { CatalogError } from '../playlists/CatalogError';
 
 type Props = {

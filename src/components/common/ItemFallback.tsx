@@ -3,6 +3,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import { useTranslator } from '~/i18n/useTranslator';
 
 import { Screen } from './Screen';
+import { ScrollingStatus } from './ScrollingStatus';
 import { RowSkeleton } from './Skeleton';
 import { StatusMessage } from './StatusMessage';
 import { TitleBar } from './TitleBar';
@@ -15,13 +16,19 @@ export function ItemFallback({ query }: { query: UseQueryResult }) {
     <Screen>
       <TitleBar />
       {query.isPending && <RowSkeleton />}
-      {query.isError && <CatalogError error={query.error} onRetry={query.refetch} />}
+      {query.isError && (
+        <ScrollingStatus>
+          <CatalogError error={query.error} onRetry={query.refetch} />
+        </ScrollingStatus>
+      )}
       {query.isSuccess && (
-        <StatusMessage
-          icon="help-circle-outline"
-          title={t('common.unavailableTitle')}
-          hint={t('common.unavailableHint')}
-        />
+        <ScrollingStatus>
+          <StatusMessage
+            icon="help-circle-outline"
+            title={t('common.unavailableTitle')}
+            hint={t('common.unavailableHint')}
+          />
+        </ScrollingStatus>
       )}
     </Screen>
   );

@@ -4,10 +4,10 @@ import { View } from 'react-native';
 import { useTranslator } from '~/i18n/useTranslator';
 import type { ContentKind } from '~/iptv/types';
 
-import { ScrollingStatus } from '../catalog/ScrollingStatus';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 import { PillButton } from '../common/PillButton';
+import { ScrollingStatus } from '../common/ScrollingStatus';
 
 const TAB_PATHS = { live: '/', movie: '/movies', series: '/series' } as const;
 

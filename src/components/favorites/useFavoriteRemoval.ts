@@ -28,9 +28,10 @@ export function useFavoriteRemoval(target: FavoriteTarget): FavoriteRemoval {
     try {
       await saveFavorite(target, false);
     } catch {
-      setIsRemoving(false);
       showToast(t('favorites.saveFailed'));
     }
+    // A tab that lost focus keeps the cell, which must be visible if its favorite is added again.
+    setIsRemoving(false);
   }
 
   return {

@@ -4,6 +4,7 @@ import { useTranslator } from '~/i18n/useTranslator';
 
 import { PillButton } from '../common/PillButton';
 import { Screen } from '../common/Screen';
+import { ScrollingStatus } from '../common/ScrollingStatus';
 import { StatusMessage } from '../common/StatusMessage';
 
 /** Replaces a screen that threw while rendering. It omits the error, which can quote a URL. */
@@ -12,16 +13,18 @@ export function CrashScreen({ retry }: ErrorBoundaryProps) {
   const canGoBack = useCanGoBack();
   return (
     <Screen>
-      <StatusMessage
-        icon="alert-circle-outline"
-        tone="danger"
-        title={t('common.crashTitle')}
-        hint={t('common.crashHint')}>
-        <PillButton icon="refresh" label={t('common.retry')} onPress={retry} />
-        {canGoBack && (
-          <PillButton variant="secondary" label={t('common.back')} onPress={router.back} />
-        )}
-      </StatusMessage>
+      <ScrollingStatus>
+        <StatusMessage
+          icon="alert-circle-outline"
+          tone="danger"
+          title={t('common.crashTitle')}
+          hint={t('common.crashHint')}>
+          <PillButton icon="refresh" label={t('common.retry')} onPress={retry} />
+          {canGoBack && (
+            <PillButton variant="secondary" label={t('common.back')} onPress={router.back} />
+          )}
+        </StatusMessage>
+      </ScrollingStatus>
     </Screen>
   );
 }

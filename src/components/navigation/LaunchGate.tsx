@@ -10,6 +10,7 @@ import { FONT_ASSETS } from '~/theme/typography';
 import { ICON_FONT_ASSETS } from '../common/Icon';
 import { PillButton } from '../common/PillButton';
 import { Screen } from '../common/Screen';
+import { ScrollingStatus } from '../common/ScrollingStatus';
 import { StatusMessage } from '../common/StatusMessage';
 
 /** Keeps the splash screen up until the fonts are loaded and the storage is open. */
@@ -27,13 +28,15 @@ export function LaunchGate({ children }: { children: ReactNode }) {
   if (launch.data) return <StorageContext value={launch.data}>{children}</StorageContext>;
   return (
     <Screen>
-      <StatusMessage
-        icon="alert-circle-outline"
-        tone="danger"
-        title={t('common.storageErrorTitle')}
-        hint={t('common.storageErrorHint')}>
-        <PillButton icon="refresh" label={t('common.retry')} onPress={() => launch.refetch()} />
-      </StatusMessage>
+      <ScrollingStatus>
+        <StatusMessage
+          icon="alert-circle-outline"
+          tone="danger"
+          title={t('common.storageErrorTitle')}
+          hint={t('common.storageErrorHint')}>
+          <PillButton icon="refresh" label={t('common.retry')} onPress={() => launch.refetch()} />
+        </StatusMessage>
+      </ScrollingStatus>
     </Screen>
   );
 }

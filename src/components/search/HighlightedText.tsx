@@ -1,14 +1,16 @@
 import { splitAtMatches } from '~/iptv/searchText';
 import type { TextVariant } from '~/theme/typography';
 
+import { useHasLargeText } from '../catalog/useTextScaleLayout';
 import { AppText } from '../common/AppText';
 
 type Props = { text: string; search?: string; variant: TextVariant; className?: string };
 
-/** One line of `text`, with the word prefixes that `search` matches in the accent color. */
+/** A title, with the word prefixes that `search` matches in the accent color. */
 export function HighlightedText({ text, search, variant, className }: Props) {
+  const lineCount = useHasLargeText() ? 2 : 1;
   return (
-    <AppText variant={variant} numberOfLines={1} className={className}>
+    <AppText variant={variant} numberOfLines={lineCount} className={className}>
       {search
         ? splitAtMatches(text, search).map((segment, index) => (
             <AppText key={index} variant={variant} color={segment.isMatch ? 'primary' : 'text'}>

@@ -1,6 +1,6 @@
 import { useTranslator } from '~/i18n/useTranslator';
 
-import { ScrollingStatus } from '../catalog/ScrollingStatus';
+import { ScrollingStatus } from '../common/ScrollingStatus';
 import { StatusMessage } from '../common/StatusMessage';
 import { useAnnouncement } from '../common/useAnnouncement';
 

@@ -10,6 +10,7 @@ import { SeriesResultRow } from './SeriesResultRow';
 import { CatalogPoster } from '../catalog/CatalogPoster';
 import { useColumnCount } from '../catalog/useTextScaleLayout';
 import { LIST_SCROLL_PROPS } from '../common/PagedList';
+import { ScrollingStatus } from '../common/ScrollingStatus';
 import { RowSkeleton } from '../common/Skeleton';
 import { useScrollBottomPadding } from '../common/useScrollBottomPadding';
 import { EpgPageProvider } from '../epg/EpgPageProvider';
@@ -28,7 +29,13 @@ export function SearchOverview({ search, previews, onShowAll }: Props) {
   const columnCount = useColumnCount();
 
   if (previews.isPending) return <RowSkeleton />;
-  if (previews.isError) return <CatalogError error={previews.error} onRetry={previews.refetch} />;
+  if (previews.isError) {
+    return (
+      <ScrollingStatus isAboveKeyboard>
+        <CatalogError error={previews.error} onRetry={previews.refetch} />
+      </ScrollingStatus>
+    );
+  }
   if (CONTENT_KINDS.every((kind) => previews.data[kind].matchCount === 0)) return <NoResults />;
 
   const { live, movie, series } = previews.data;

@@ -5,9 +5,9 @@ import { useTranslator } from '~/i18n/useTranslator';
 
 import { DebouncedSearchField } from './DebouncedSearchField';
 import { SearchResults } from './SearchResults';
-import { ScrollingStatus } from '../catalog/ScrollingStatus';
 import { IconButton } from '../common/IconButton';
 import { Screen } from '../common/Screen';
+import { ScrollingStatus } from '../common/ScrollingStatus';
 import { StatusMessage } from '../common/StatusMessage';
 import { goBack } from '../navigation/goBack';
 

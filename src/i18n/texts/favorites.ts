@@ -11,7 +11,7 @@ export const favoritesTexts = {
   emptyTitle: { en: 'No favorites yet', tr: 'Henüz favori yok' },
   'emptyHint-live': {
     en: 'Touch and hold a channel to keep it here. Each playlist has its own favorites.',
-    tr: 'Buraya eklemek için bir kanala basılı tutun. Her listenin favorileri ayrıdır.',
+    tr: 'Buraya eklemek için bir kanalı basılı tutun. Her listenin favorileri ayrıdır.',
   },
   'emptyHint-movie': {
     en: 'Tap the heart on a movie to keep it here. Each playlist has its own favorites.',

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 
-import { LIST_SCROLL_PROPS } from '../common/PagedList';
-import { useScrollBottomPadding } from '../common/useScrollBottomPadding';
+import { LIST_SCROLL_PROPS } from './PagedList';
+import { useScrollBottomPadding } from './useScrollBottomPadding';
 
 type Props = {
   /** Aligns `children` to the top instead of the center, which a keyboard covers. */
@@ -10,7 +10,7 @@ type Props = {
   children: ReactNode;
 };
 
-/** Holds the message that replaces a list, which overflows a small screen with large text. */
+/** Holds a `StatusMessage`, which overflows a small screen with large text. */
 export function ScrollingStatus({ isAboveKeyboard = false, children }: Props) {
   const paddingBottom = useScrollBottomPadding();
   return (
