@@ -7,12 +7,22 @@ import { addFavorite } from '~/db/user/favorites';
 
 import { formatPlaylist } from '../formatPlaylist';
 import { installPlaylist, renderApp, renderAppWithPlaylist } from '../renderApp';
-import { getDemoPlaylistUrl, serveBody } from '../testProvider';
+import { serveBody } from '../testProvider';
 import { addM3uPlaylist } from '../testStorage';
 import { findButton, navigateTo, pressButton, queryButton, selectOption } from '../userActions';
 
-const KUZEY_NEWS = { itemType: 'live', itemId: 'live:101' };
-const DEEP_HUSH = { itemType: 'movie', itemId: 'movie:203' };
+const KUZEY_NEWS = { itemType: 'live', itemId: 'live;News;Kuzey News' };
+const DEEP_HUSH = { itemType: 'movie', itemId: 'movie;General;Deep Hush' };
+
+function servePlaylist() {
+  return serveBody(
+    formatPlaylist([
+      { name: 'Kuzey News', group: 'News' },
+      { name: 'Deep Hush', kind: 'movie' },
+      { name: 'Harbor Crossing S01E02', kind: 'series', url: 'http://tv.example/series/7.mp4' },
+    ])
+  );
+}
 
 async function openFavorites(subTabName) {
   await navigateTo('/favorites');
@@ -30,8 +40,8 @@ function waitForToast(title) {
 }
 
 it('acceptance check 4: a favorite of playlist A is absent in B, and returns with A', async () => {
-  const { services, storage } = await installPlaylist();
-  await addM3uPlaylist(storage, getDemoPlaylistUrl(), 'Travel');
+  const { services, storage } = await installPlaylist(servePlaylist());
+  await addM3uPlaylist(storage, servePlaylist(), 'Travel');
   await renderApp({ services, initialUrl: '/movies' });
   await pressButton(/^Deep Hush/);
   await pressButton('Add to Favorites');
@@ -47,7 +57,7 @@ it('acceptance check 4: a favorite of playlist A is absent in B, and returns wit
 });
 
 it('acceptance check 5: tapping the heart of the only favorite removes its card', async () => {
-  const { services, storage, playlistId } = await installPlaylist();
+  const { services, storage, playlistId } = await installPlaylist(servePlaylist());
   await addFavorite(storage.userDatabase, playlistId, DEEP_HUSH);
   await renderApp({ services, initialUrl: '/favorites' });
   await selectOption('Movies');
@@ -59,7 +69,7 @@ it('acceptance check 5: tapping the heart of the only favorite removes its card'
 });
 
 it('adds a long-pressed channel to a Favorites tab that was already open', async () => {
-  await renderAppWithPlaylist({ initialUrl: '/favorites' });
+  await renderAppWithPlaylist({ playlistUrl: servePlaylist(), initialUrl: '/favorites' });
   await pressButton('Browse channels');
 
   await fireEvent(await findButton(/^Kuzey News/), 'longPress');
@@ -86,7 +96,7 @@ it('re-renders only the row whose favorite is toggled', async () => {
 });
 
 it('reports a failed save, and restores the heart', async () => {
-  const { storage } = await renderAppWithPlaylist();
+  const { storage } = await renderAppWithPlaylist({ playlistUrl: servePlaylist() });
   const row = await findButton(/^Kuzey News/);
   await storage.userDatabase.executeSql(
     "CREATE TRIGGER fail_insert BEFORE INSERT ON favorites BEGIN SELECT RAISE(FAIL, 'disk full'); END"
@@ -99,19 +109,24 @@ it('reports a failed save, and restores the heart', async () => {
 });
 
 it('plays a favorite episode from the Series sub-tab', async () => {
-  const { services } = await renderAppWithPlaylist({ initialUrl: '/series' });
+  const { services } = await renderAppWithPlaylist({
+    playlistUrl: servePlaylist(),
+    initialUrl: '/series',
+  });
   await pressButton(/^Harbor Crossing/);
   await pressButton('Add to Favorites · Episode 2');
   await pressButton('Back');
   await openFavorites('Series');
 
-  await pressButton('Harbor Crossing · S1 E2 · Slack Water');
+  await pressButton('Harbor Crossing · S1 E2');
 
-  await waitFor(() => expect(services.player.props?.source.uri).toContain('/30101.'));
+  await waitFor(() =>
+    expect(services.player.props?.source.uri).toBe('http://tv.example/series/7.mp4')
+  );
 });
 
 it('lists a favorite whose category is hidden', async () => {
-  const { services, storage, playlistId } = await installPlaylist();
+  const { services, storage, playlistId } = await installPlaylist(servePlaylist());
   await addFavorite(storage.userDatabase, playlistId, KUZEY_NEWS);
   await updateCategoryPreferences(storage.userDatabase, playlistId, ['live;News'], {
     hidden: true,
