@@ -32,7 +32,7 @@ type StoredContent = {
   content: PlaybackContent;
   categoryId: string;
   streams: (StoredStream & { variantName?: string })[];
-  archive?: { durationSec: number; getStream(offsetSec: number, nowSec: number): StoredStream };
+  archive?: { range: CatchupRange; getStream(offsetSec: number, nowSec: number): StoredStream };
 };
 
 /** Resolves to null when the item is absent or locked. */
@@ -67,7 +67,7 @@ export async function readPlaybackItem(
       };
     }),
     archive: archive && {
-      durationSec: archive.durationSec,
+      ...archive.range,
       getSource: (offsetSec, nowSec) => createSource(archive.getStream(offsetSec, nowSec)),
     },
   };
@@ -143,7 +143,7 @@ async function findCatchupContent(
     content: { kind: 'catchup', channel, programmeTitle: catchup.programmeTitle },
     categoryId,
     streams: [{ streamUrl: catchup.streamUrl, streamOptions }],
-    archive: isFile ? undefined : { durationSec: range.durationSec, getStream },
+    archive: isFile ? undefined : { range, getStream },
   };
 }
 

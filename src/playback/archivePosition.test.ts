@@ -1,13 +1,13 @@
 import { createStream, loadItem } from '../../test/playbackDriver';
 
 /** Plays a programme of 3600 s up to `positionSec`. Each stream's URI is its offset. */
-function playArchive({ streamDurationSec, positionSec }) {
+function playArchive({ streamDurationSec, positionSec, startSec = -7200 }) {
   const driver = loadItem({
     kind: 'catchup',
     request: {},
     streams: [createStream('archive')],
     startPositionSec: 0,
-    archive: { durationSec: 3600, getSource: (offsetSec) => ({ uri: `from-${offsetSec}` }) },
+    archive: { startSec, durationSec: 3600, getSource: (offsetSec) => ({ uri: `from-${offsetSec}` }) },
   });
   driver.emitEvent('started');
   driver.emitProgress(positionSec, streamDurationSec);
@@ -94,6 +94,14 @@ describe('an archive with a duration', () => {
     seekTo(driver, 1815);
 
     expect(driver.connections[1]).toMatchObject({ uri: 'from-1800', startPositionSec: 15 });
+  });
+
+  it('limits a seek to one minute before the present', () => {
+    const driver = playArchive({ streamDurationSec: 1230, positionSec: 0, startSec: -1230 });
+
+    seekTo(driver, 3000);
+
+    expect(driver.state.seekRequest).toMatchObject({ positionSec: 1170 });
   });
 
   it('seeks within its stream, relative to the offset', () => {

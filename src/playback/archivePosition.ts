@@ -22,11 +22,16 @@ export function needsArchiveRequest(state: PlaybackState, positionSec: number): 
   return item?.archive !== undefined && !(status === 'started' && isInStream);
 }
 
-/** Rounds a forward seek up to a whole minute where necessary, so that a short skip also moves. */
-export function roundSeekTarget(state: PlaybackState, targetSec: number): number {
-  return isUnseekableArchive(state) && targetSec > state.positionSec
+/** A forward seek in an archive stops at the last minute that has been broadcast. */
+export function getSeekTargetSec(state: PlaybackState, targetSec: number, nowMs: number): number {
+  const archive = state.item?.archive;
+  if (!archive || targetSec <= state.positionSec) return targetSec;
+  // Rounding up lets a short skip move in a stream that starts only at whole minutes.
+  const roundedSec = isUnseekableArchive(state)
     ? Math.ceil(targetSec / ARCHIVE_STEP_SEC) * ARCHIVE_STEP_SEC
     : targetSec;
+  const latestSec = Math.floor(nowMs / 1000) - archive.startSec - ARCHIVE_STEP_SEC;
+  return Math.max(state.positionSec, Math.min(roundedSec, latestSec));
 }
 
 /** Requests the minute that holds `positionSec`. The engine seeks to the second where it can. */

@@ -31,8 +31,7 @@ export type Stream = {
 };
 
 /** A catch-up programme that can be requested from an offset. */
-export type Archive = {
-  durationSec: number;
+export type Archive = CatchupRange & {
   getSource(offsetSec: number, nowSec: number): StreamSource;
 };
 

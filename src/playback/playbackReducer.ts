@@ -2,7 +2,7 @@ import clamp from 'lodash/clamp';
 
 import type { EngineName } from '~/services/player';
 
-import { needsArchiveRequest, roundSeekTarget } from './archivePosition';
+import { getSeekTargetSec, needsArchiveRequest } from './archivePosition';
 import { updateCheckpoint } from './checkpoints';
 import { closeStream, startAttempts, updateConnection } from './connection';
 import { updateCountdown } from './countdown';
@@ -118,7 +118,7 @@ function clampPosition({ durationSec }: PlaybackState, positionSec: number): num
 
 function seekTo(state: PlaybackState, targetSec: number, nowMs: number): PlaybackState {
   if (isLive(state) || state.status === 'idle') return state;
-  const positionSec = clampPosition(state, roundSeekTarget(state, targetSec));
+  const positionSec = clampPosition(state, getSeekTargetSec(state, targetSec, nowMs));
   // VLC cannot seek in a file that has ended.
   if (state.status === 'ended')
     return startAttempts(
