@@ -194,6 +194,15 @@ describe('a catch-up programme of one hour', () => {
     expect((await waitForConnection(player, 2)).uri).toMatch(/from=1700000060&duration=3540$/);
   });
 
+  it('leads back to the live stream when it fails', async () => {
+    const player = await launchProgramme('catchup-source="?from={utc}"');
+    await failBothEngines(player);
+
+    await pressButton('Back to live');
+
+    expect((await waitForConnection(player, 3)).uri).toBe('http://tv.example/live/0.m3u8');
+  });
+
   it("has the file's duration when its URL holds no time", async () => {
     const player = await launchProgramme('catchup-source="http://tv.example/bulletin.mp4"');
 

@@ -7,6 +7,8 @@ type PlayerLayout = {
   isLandscape: boolean;
   /** A phone as small as 320 by 568 points. */
   isCompact: boolean;
+  /** The next episode's card fits above the seek bar's end without covering a centered button. */
+  hasRoomForCard: boolean;
   insets: EdgeInsets;
   /** The height of the video above a panel in portrait. */
   videoHeight: number;
@@ -16,6 +18,8 @@ type PlayerLayout = {
 
 const VIDEO_ASPECT_RATIO = 16 / 9;
 const MIN_REGULAR_LENGTH = 660;
+// From the center to the safe area's bottom in portrait, and to its right edge in landscape.
+const MIN_LENGTH_FOR_CARD = 375;
 const PANEL_WIDTHS: Record<PanelName, number> = { playback: 450, channels: 320, subtitles: 380 };
 
 export const layerStyles = StyleSheet.create({
@@ -27,9 +31,12 @@ export const layerStyles = StyleSheet.create({
 export function usePlayerLayout(): PlayerLayout {
   const { width, height } = useWindowDimensions();
   const insets = useSafeAreaInsets();
+  const isLandscape = width > height;
+  const lengthFromCenter = isLandscape ? width / 2 - insets.right : height / 2 - insets.bottom;
   return {
-    isLandscape: width > height,
+    isLandscape,
     isCompact: Math.max(width, height) < MIN_REGULAR_LENGTH,
+    hasRoomForCard: lengthFromCenter >= MIN_LENGTH_FOR_CARD,
     insets,
     videoHeight: width / VIDEO_ASPECT_RATIO,
     getPanelWidth: (panelName) => Math.min(width, PANEL_WIDTHS[panelName] + insets.right),

@@ -2,8 +2,8 @@ import { ScrollView, View } from 'react-native';
 
 import { useOnlineSubtitle } from '~/data/query.subtitles';
 import { useTranslator } from '~/i18n/useTranslator';
-import { getNextEpisode } from '~/playback/playbackState';
 
+import { ContinuationPill } from './ContinuationPill';
 import { ControlPill } from './ControlPill';
 import { usePlayerLayout, type PanelName } from '../layout';
 import { usePlayback, usePlayer } from '../usePlayback';
@@ -78,31 +78,5 @@ export function ActionRow({ panelName, onPanelChange, onSubtitleSearch }: Props)
         <ContinuationPill />
       </View>
     </View>
-  );
-}
-
-/** Leads from an episode to the next one, or from a channel's archive to its live stream. */
-function ContinuationPill() {
-  const { t } = useTranslator();
-  const { request, playRequest } = usePlayer();
-  const nextEpisode = usePlayback(getNextEpisode);
-
-  if (request.catchup)
-    return (
-      <ControlPill
-        icon="radio-outline"
-        label={t('player.backToLive')}
-        onPress={() => playRequest({ itemType: 'live', itemId: request.itemId })}
-      />
-    );
-  return (
-    nextEpisode && (
-      <ControlPill
-        icon="play-skip-forward"
-        label={t('player.next')}
-        accessibilityLabel={t('player.nextEpisode')}
-        onPress={() => playRequest({ itemType: 'episode', itemId: nextEpisode.id })}
-      />
-    )
   );
 }

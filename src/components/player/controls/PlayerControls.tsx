@@ -5,6 +5,7 @@ import { isInterrupted, isLive } from '~/playback/playbackState';
 
 import { ActionRow } from './ActionRow';
 import { ChannelSummary } from './ChannelSummary';
+import { ContinuationPill } from './ContinuationPill';
 import { NextEpisodeCard } from './NextEpisodeCard';
 import { OutputButtons } from './OutputButtons';
 import { PlayerHeader } from './PlayerHeader';
@@ -41,7 +42,7 @@ export function PlayerControls({
   onSubtitleSearch,
   onChannelStep,
 }: Props) {
-  const { isLandscape, isCompact, insets } = usePlayerLayout();
+  const { isLandscape, hasRoomForCard, insets } = usePlayerLayout();
   const hasItem = usePlayback((state) => state.item !== null);
   const isChannel = usePlayback(isLive);
   const hasInterruption = usePlayback(isInterrupted);
@@ -61,6 +62,11 @@ export function PlayerControls({
         {isChannel && panelName === null && (
           <ZappingRow onChannelStep={onChannelStep} onListPress={() => onPanelChange('channels')} />
         )}
+        {panelName === null && (
+          <View className="self-center">
+            <ContinuationPill />
+          </View>
+        )}
       </View>
     );
 
@@ -71,8 +77,8 @@ export function PlayerControls({
 
   const toolButtons = <ToolButtons onOptionsPress={() => onPanelChange('playback')} />;
   const toolRow = <View className="mt-2 flex-row gap-2 self-end">{toolButtons}</View>;
-  // A small phone in portrait has more room above the play button than below it.
-  const usesUpperHalf = isCompact && !isLandscape;
+  // A short phone in portrait has more room above the play button than below it.
+  const usesUpperHalf = !isLandscape && !hasRoomForCard;
   const hasControls = isVisible && hasItem;
   return (
     <View

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Pressable, useWindowDimensions, View } from 'react-native';
+import { Pressable, View } from 'react-native';
 
 import { useTranslator } from '~/i18n/useTranslator';
 import { isLive, isWaitingForVideo, SKIP_SEC, type Direction } from '~/playback/playbackState';
@@ -7,19 +7,16 @@ import { isLive, isWaitingForVideo, SKIP_SEC, type Direction } from '~/playback/
 import { AppText } from '../../common/AppText';
 import { Icon } from '../../common/Icon';
 import { Spinner } from '../../common/Spinner';
-import { layerStyles } from '../layout';
+import { layerStyles, usePlayerLayout } from '../layout';
 import type { StepChannel } from '../useChannelStepping';
 import { usePlayback, usePlayer } from '../usePlayback';
 
-// In a narrower landscape, the next episode's card would cover centered buttons.
-const MIN_WIDTH_BESIDE_CARD = 790;
-
 /** Play and pause, between the skip buttons of a file or the channel buttons of a live stream. */
 export function TransportButtons({ onChannelStep }: { onChannelStep: StepChannel }) {
-  const { width, height } = useWindowDimensions();
+  const { isLandscape, hasRoomForCard } = usePlayerLayout();
   const isChannel = usePlayback(isLive);
   const hasCountdown = usePlayback((state) => state.countdown !== null);
-  const avoidsCard = hasCountdown && width > height && width < MIN_WIDTH_BESIDE_CARD;
+  const avoidsCard = hasCountdown && isLandscape && !hasRoomForCard;
   const renderSideButton = (direction: Direction) =>
     isChannel ? (
       <ChannelButton direction={direction} onPress={() => onChannelStep(direction)} />
