@@ -7,7 +7,11 @@ function playArchive({ streamDurationSec, positionSec, startSec = -7200 }) {
     request: {},
     streams: [createStream('archive')],
     startPositionSec: 0,
-    archive: { startSec, durationSec: 3600, getSource: (offsetSec) => ({ uri: `from-${offsetSec}` }) },
+    archive: {
+      startSec,
+      durationSec: 3600,
+      getSource: (offsetSec) => ({ uri: `from-${offsetSec}` }),
+    },
   });
   driver.emitEvent('started');
   driver.emitProgress(positionSec, streamDurationSec);

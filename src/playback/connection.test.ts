@@ -110,6 +110,10 @@ describe('a stream that was playing', () => {
     expect(driver.connections[2]).toMatchObject({ startPositionSec: 300 });
   });
 
+  it('does not take a long file that ends before its saved position for an error clip', () => {
+    expect(startItem(createMovie({ startPositionSec: 4000 })).state.status).toBe('started');
+  });
+
   it('reconnects when it is live and ends', () => {
     const driver = startItem(createChannel());
 

@@ -67,3 +67,14 @@ it.each([
 ])('does not start for %s', (_, item) => {
   expect(startItem(item).state.countdown).toBeNull();
 });
+
+it('starts again in the episode after a cancelled one', () => {
+  const driver = startEpisodeAt(3595);
+  driver.dispatch({ type: 'cancel-countdown' });
+
+  driver.dispatch({ type: 'load', item: createEpisode({ startPositionSec: 3590 }) });
+  driver.advanceTime(300);
+  driver.startStream();
+
+  expect(driver.state.countdown.remainingSec).toBe(10);
+});

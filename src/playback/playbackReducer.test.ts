@@ -35,6 +35,14 @@ it.each([
   expect(driver.state.rate).toBe(expectedRate);
 });
 
+it('records the engine that the viewer chose, for later items', () => {
+  const driver = startItem(createEpisode());
+
+  driver.dispatch({ type: 'switch-engine', engine: 'alt' });
+
+  expect(driver.state.chosenEngine).toBe('alt');
+});
+
 it('keeps the position when the same request is loaded again', () => {
   const movie = createMovie();
   const driver = startItem(movie);
@@ -100,6 +108,17 @@ describe('the sleep timer', () => {
     driver.playSeconds(elapsedSec);
 
     expect(driver.state.status).toBe(status);
+  });
+
+  it('stops an item that was being read when it ran out', () => {
+    const driver = startItem(createEpisode());
+    driver.dispatch({ type: 'set-sleep-timer', durationMinutes: 15 });
+    driver.dispatch({ type: 'close' });
+
+    driver.advanceTime(900_000);
+    driver.dispatch({ type: 'load', item: createEpisode() });
+
+    expect(driver.state).toMatchObject({ status: 'stopped', source: null });
   });
 
   it('keeps running across a channel change', () => {
