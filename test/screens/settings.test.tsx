@@ -19,6 +19,7 @@ import { advanceClock, waitForConnection } from '../playerActions';
 import { renderApp } from '../renderApp';
 import { leaveAppAndReturn, setAppState } from '../setAppState';
 import { serveBody } from '../testProvider';
+import { addM3uPlaylist } from '../testStorage';
 import {
   findButton,
   navigateTo,
@@ -199,7 +200,7 @@ describe('Parental Controls', () => {
     const { services, storage, playlistId } = await installLockedPlaylist(CHANNELS);
     const channel = { itemType: 'live', itemId: 'live;DÖVÜŞ SPORLARI;Ring TV' };
     await addFavorite(storage.userDatabase, playlistId, channel);
-    await renderApp({ services, initialUrl: '/' });
+    await renderApp({ services, initialUrl: '/favorites' });
     await screen.findByText('Ring TV');
     await navigateTo('/parental-controls');
     await enterPin();
@@ -208,6 +209,16 @@ describe('Parental Controls', () => {
     await setSwitch(/^Lock /, true);
 
     await waitFor(() => expect(listLockedContent(/Ring TV/)).toEqual([]));
+  });
+
+  it('names the playlist that the locks apply to when there are several', async () => {
+    const { services, storage, playlistUrl } = await installLockedPlaylist(CHANNELS);
+    await addM3uPlaylist(storage, playlistUrl, 'Summer house');
+
+    await renderApp({ services, initialUrl: '/parental-controls' });
+    await enterPin();
+
+    expect(await screen.findByText(/^These locks apply to “Home”/)).toBeOnTheScreen();
   });
 
   it('unlocks a category whose adult flag is removed', async () => {
