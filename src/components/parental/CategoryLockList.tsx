@@ -5,7 +5,7 @@ import { useCategories } from '~/data/query.categories';
 import { useActivePlaylist, usePlaylists } from '~/data/query.playlists';
 import { useTranslator } from '~/i18n/useTranslator';
 import { CONTENT_KINDS, type ContentKind } from '~/iptv/types';
-import { foldText } from '~/utils/text';
+import { createNameMatcher } from '~/utils/createNameMatcher';
 
 import { CategoryLockRow } from './CategoryLockRow';
 import { useCategoryLocks } from './useCategoryLocks';
@@ -32,11 +32,9 @@ export function CategoryLockList({ header }: { header: ReactNode }) {
   // Without the upper half of the header, the search field and its results clear the keyboard.
   const isSearching = useIsKeyboardVisible() || search !== '';
 
-  const foldedSearch = foldText(search.trim());
+  const matchesName = createNameMatcher(search);
   const matches = categories.filter(
-    (category) =>
-      category.kind === kind &&
-      foldText(category.name ?? t('common.uncategorized')).includes(foldedSearch)
+    (category) => category.kind === kind && matchesName(category.name ?? t('common.uncategorized'))
   );
   const lockedCount = categories.filter(({ locked }) => locked).length;
 
@@ -47,7 +45,7 @@ export function CategoryLockList({ header }: { header: ReactNode }) {
       <StatusMessage
         icon="albums-outline"
         title={t('parental.noCategories')}
-        hint={t(foldedSearch ? 'parental.noMatchHint' : 'parental.noCategoriesHint')}
+        hint={t(search.trim() ? 'parental.noMatchHint' : 'parental.noCategoriesHint')}
       />
     );
   }
