@@ -67,11 +67,15 @@ export async function playItem(installation, kind, title, durationSec = null) {
   return startConnection(player, 1, durationSec);
 }
 
-export async function playEpisode(installation, seriesTitle, { season, number, durationSec }) {
+export async function findEpisodeId(installation, seriesTitle, { season, number }) {
   const scope = await openScope(installation.storage, installation.playlistId);
   const series = await findItemByTitle(installation, 'series', seriesTitle);
   const { items } = await listEpisodePage(scope, { seriesId: series.id, season }, null);
-  const episode = items.find((candidate) => candidate.number === number);
-  const player = await openPlayer(installation, getPlayerHref('episode', episode.id));
+  return items.find((episode) => episode.number === number).id;
+}
+
+export async function playEpisode(installation, seriesTitle, { durationSec, ...numbering }) {
+  const episodeId = await findEpisodeId(installation, seriesTitle, numbering);
+  const player = await openPlayer(installation, getPlayerHref('episode', episodeId));
   return startConnection(player, 1, durationSec);
 }

@@ -5,12 +5,12 @@ import { useTranslator } from '~/i18n/useTranslator';
 import { performGesture } from '../performGesture';
 import {
   advanceClock,
+  findEpisodeId,
   launchPlayer,
-  playEpisode,
   startConnection,
   waitForConnection,
 } from '../playerActions';
-import { renderAppWithPlaylist } from '../renderApp';
+import { installPlaylist, renderAppWithPlaylist } from '../renderApp';
 import { findButton, pressButton, queryButton } from '../userActions';
 
 // Every component with a text calls this hook, so its call count is a render count.
@@ -40,12 +40,12 @@ const advanceTimeouts = (durationMs) => act(async () => jest.advanceTimersByTime
 afterEach(() => jest.useRealTimers());
 
 const playMovie = async () => startConnection(await launchPlayer('movie', 'movie:203'), 1, 3600);
-const playThirdEpisode = async () =>
-  playEpisode(await renderAppWithPlaylist(), 'Harbor Crossing', {
-    season: 1,
-    number: 3,
-    durationSec: 90,
-  });
+
+async function playThirdEpisode() {
+  const installation = await installPlaylist();
+  const episodeId = await findEpisodeId(installation, 'Harbor Crossing', { season: 1, number: 3 });
+  return startConnection(await launchPlayer('episode', episodeId, { installation }), 1, 90);
+}
 
 async function selectOption(groupLabel, name) {
   const group = (await screen.findAllByLabelText(groupLabel)).at(-1);
