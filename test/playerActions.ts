@@ -22,7 +22,7 @@ export function advanceClock(durationMs) {
   Date.now = () => readSystemTime() + clockOffsetMs;
 }
 
-async function findItemByTitle({ storage, playlistId }, kind, title) {
+export async function findItemByTitle({ storage, playlistId }, kind, title) {
   const [item] = await findItemsByTitle(await openScope(storage, playlistId), kind, title);
   return item;
 }
