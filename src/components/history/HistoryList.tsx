@@ -9,6 +9,7 @@ import { addDayHeadings, type DatedHistoryItem } from './describeHistory';
 import { HISTORY_ROW_HEIGHT, HistoryRow } from './HistoryRow';
 import { PagedList } from '../common/PagedList';
 import { PillButton } from '../common/PillButton';
+import { ScrollingStatus } from '../common/ScrollingStatus';
 import { SectionHeading } from '../common/SectionHeading';
 import { RowSkeleton } from '../common/Skeleton';
 import { StatusMessage } from '../common/StatusMessage';
@@ -39,15 +40,23 @@ export function HistoryList({ pages }: { pages: PagedItems<HistoryItem> }) {
   );
 
   if (pages.status === 'pending') return <RowSkeleton />;
-  if (pages.status === 'error') return <CatalogError error={pages.error} onRetry={pages.refetch} />;
+  if (pages.status === 'error') {
+    return (
+      <ScrollingStatus>
+        <CatalogError error={pages.error} onRetry={pages.refetch} />
+      </ScrollingStatus>
+    );
+  }
   if (items.length === 0) {
     return (
-      <StatusMessage
-        icon="time-outline"
-        title={t('history.emptyTitle')}
-        hint={t('history.emptyHint')}>
-        <PillButton label={t('history.browse')} onPress={goBack} />
-      </StatusMessage>
+      <ScrollingStatus>
+        <StatusMessage
+          icon="time-outline"
+          title={t('history.emptyTitle')}
+          hint={t('history.emptyHint')}>
+          <PillButton label={t('history.browse')} onPress={goBack} />
+        </StatusMessage>
+      </ScrollingStatus>
     );
   }
   return (
