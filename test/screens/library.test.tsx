@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import * as pagedListModule from '~/components/common/PagedList';
+import * as itemPagesModule from '~/db/catalog/itemPages';
 import { updateCategoryPreferences } from '~/db/user/categoryPreferences';
 import { saveProgress } from '~/playback/resume';
 import { isUnlocked$ } from '~/store/store-lock';
@@ -84,7 +85,7 @@ describe('search', () => {
       hidden: true,
     });
 
-    await renderApp({ services, initialUrl: '/search?query=kuzey' });
+    await renderApp({ services, initialUrl: '/search?query=harborview' });
 
     expect(await screen.findByText('No results')).toBeOnTheScreen();
   });
@@ -128,6 +129,17 @@ describe('category picker', () => {
     await pressButton('Close');
 
     await waitFor(() => expect(listButtonLabels(/^Channel/)).toEqual(['Channel 1', 'Channel 2']));
+  });
+
+  it('reads no page for the tab that it covers', async () => {
+    await pressButton('Edit');
+    await findButton('Hide TR | Deniz');
+    const listItemPage = jest.spyOn(itemPagesModule, 'listItemPage');
+
+    await pressButton('Hide TR | Deniz');
+    await findButton('Show TR | Deniz');
+
+    expect(listItemPage).not.toHaveBeenCalled();
   });
 
   it('moves a pinned category to the first chip', async () => {
