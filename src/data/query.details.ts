@@ -11,6 +11,8 @@ import { useCatalogQuery } from './useCatalogQuery';
 export type DetailsState = {
   /** Null until TMDB or the provider has answered with details. A failure is not reported. */
   details: TitleDetails | null;
+  /** The id of TMDB's match. It is the provider's unverified id only when TMDB cannot be asked. */
+  tmdbId: number | null;
   isLoading: boolean;
   refetch: () => void;
 };
@@ -18,16 +20,20 @@ export type DetailsState = {
 export function useTitleDetails(item: Movie | Series): DetailsState {
   const hasProviderApi = useActivePlaylist()?.type === 'api';
   const provider = useProviderDetails(item.kind, item.id);
+  const providerTmdbId = item.tmdbId ?? provider.data?.tmdbId ?? null;
   const tmdb = useTmdbDetails({
     ...item,
-    tmdbId: item.tmdbId ?? provider.data?.tmdbId ?? null,
+    tmdbId: providerTmdbId,
     year: item.year ?? provider.data?.year ?? null,
   });
   const isProviderPending = hasProviderApi && provider.isPending;
   // A match by title alone can be a remake, so it waits for the provider's id and year.
   const isUnconfirmed = item.year === null && (isProviderPending || tmdb.isPlaceholderData);
+  const match = isUnconfirmed ? null : (tmdb.data ?? null);
+  const isTmdbUnavailable = tmdb.data === undefined && !tmdb.isFetching;
   return {
-    details: mergeDetails(isUnconfirmed ? null : (tmdb.data ?? null), provider.data ?? null),
+    details: mergeDetails(match, provider.data ?? null),
+    tmdbId: isTmdbUnavailable ? providerTmdbId : (match?.id ?? null),
     isLoading: isProviderPending || tmdb.isFetching,
     refetch() {
       void provider.refetch();

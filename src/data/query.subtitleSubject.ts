@@ -33,6 +33,6 @@ export function useSubtitledTitle({
 
 /** The importer has removed tags, quality marks and the year from `item.title`. */
 export function useDetectedSubject({ item, episode }: SubtitledTitle): SubtitleSubject {
-  const { details } = useTitleDetails(item);
-  return { title: item.title, tmdbId: details?.tmdbId ?? item.tmdbId, episode };
+  const { tmdbId } = useTitleDetails(item);
+  return { title: item.title, tmdbId, episode };
 }

@@ -8,6 +8,7 @@ import { AppProviders } from '~/AppProviders';
 import { PlayerContext } from '~/components/player/usePlayback';
 import { OnlineSubtitlesPanel } from '~/components/subtitles/OnlineSubtitlesPanel';
 import { StorageContext } from '~/data/useStorage';
+import { items } from '~/db/catalog/schema';
 import { SUBTITLE_ACCOUNT_KEY } from '~/db/user/subtitleAccount';
 import { incrementUsedDownloadCount } from '~/db/user/subtitleQuota';
 import { createPlaybackStore } from '~/playback/playbackStore';
@@ -75,6 +76,11 @@ async function spendDownloads({ storage }, downloadCount = 5) {
     await incrementUsedDownloadCount(storage.userDatabase, getQuotaDate(new Date()));
 }
 
+async function setProviderTmdbId({ storage, playlistId }, tmdbId) {
+  const catalog = await storage.catalogs.getDatabase(playlistId);
+  await catalog.update(items).set({ tmdbId });
+}
+
 async function submitLogin({ username, password }) {
   await typeText('Username', username);
   await typeText('Password', password);
@@ -127,6 +133,26 @@ describe('searching', () => {
       tmdbId: 456,
       episode: { season: 1, number: 3 },
     });
+  });
+
+  it("never sends a provider's TMDB id that belongs to another movie", async () => {
+    const { client } = await renderPanel(async (installation) => {
+      await setProviderTmdbId(installation, 77);
+      installation.services.tmdb.addTitle('movie', { id: 77, title: 'Deep Hush', year: 1998 });
+    });
+
+    await findButton(FIRST_RESULT);
+
+    expect(client.searchSubtitles.mock.calls.map(([query]) => query.tmdbId)).toEqual([null]);
+  });
+
+  it("uses the provider's TMDB id without a TMDB key", async () => {
+    const { client } = await renderPanel(async (installation) => {
+      await setProviderTmdbId(installation, 77);
+      installation.services.tmdb = null;
+    });
+
+    await expectLastSearch(client, { tmdbId: 77 });
   });
 
   it('drops the TMDB id when the viewer corrects the title', async () => {
