@@ -4,6 +4,7 @@ import type { StorageServices } from '~/services/services';
 import { openDatabase, type Database } from './database';
 import { createDatabasePool, type DatabasePool } from './databasePool';
 import { createImportCoordinator, type ImportCoordinator } from './importCoordinator';
+import { createImportThrottle, type ImportThrottle } from './importThrottle';
 import { findPlaylist } from './user/playlists';
 import catalogMigrations from '../../drizzle/catalog/migrations';
 import epgMigrations from '../../drizzle/epg/migrations';
@@ -16,6 +17,7 @@ export type Storage = StorageServices & {
   /** Read it through `findEpgDatabase`. */
   guides: DatabasePool;
   imports: ImportCoordinator;
+  guideThrottle: ImportThrottle;
 };
 
 /** The playlist was never imported, or the system has purged its catalog file. */
@@ -93,5 +95,6 @@ export async function openStorage(services: StorageServices): Promise<Storage> {
     catalogs,
     guides,
     imports: createImportCoordinator(),
+    guideThrottle: createImportThrottle(),
   };
 }
