@@ -16,6 +16,7 @@ const RETRY_INTERVAL_MS = 15 * 60_000;
 /**
  * Keeps the active playlist's guide current. A new catalog or another playlist cancels a running
  * import. A pause does not, or a viewer who plays a channel at once would never get a guide.
+ * `GuideThrottle` slows it while a stream opens.
  */
 export function useEpgRefresh(): void {
   const storage = useStorage();

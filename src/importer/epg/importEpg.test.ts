@@ -4,6 +4,7 @@ import range from 'lodash/range';
 
 import { findPlaylist } from '~/db/user/playlists';
 import { DEFAULT_IMPORT_LIMITS } from '~/iptv/limits';
+import { READ_CHUNK_BYTES } from '~/services/files';
 
 import { isEpgStale } from './importEpg';
 import { formatChannel, formatGuide } from '../../../test/formatGuide';
@@ -204,6 +205,30 @@ describe('refresh', () => {
     await expect(importGuides([body], options)).rejects.toMatchObject({ code });
 
     expect(await readCurrentTitles()).toEqual(['Old']);
+  });
+
+  it('finishes while the throttle stays engaged', async () => {
+    const { storage, importGuides, readCurrentTitles } = await createGuideFixture();
+    storage.guideThrottle.engage();
+
+    await importGuides([NEW_GUIDE]);
+
+    expect(await readCurrentTitles()).toEqual(['New']);
+  });
+
+  it('reads no further chunk after a cancel during the wait for the throttle', async () => {
+    const { storage, importGuides } = await createGuideFixture();
+    const controller = new AbortController();
+    const waitForNextChunk = jest
+      .spyOn(storage.guideThrottle, 'waitForNextChunk')
+      .mockImplementation(async () => controller.abort());
+
+    const result = importGuides([NEW_GUIDE.padEnd(3 * READ_CHUNK_BYTES)], {
+      signal: controller.signal,
+    });
+
+    await expect(result).rejects.toMatchObject({ code: 'cancelled' });
+    expect(waitForNextChunk).toHaveBeenCalledTimes(1);
   });
 
   it('keeps the previous guide when a failed source would remove channels', async () => {

@@ -1,5 +1,6 @@
 import type { Database } from '~/db/database';
 import { createEpgWriter } from '~/db/epg/writer';
+import type { ImportThrottle } from '~/db/importThrottle';
 import { runTransaction } from '~/db/transaction';
 import { PASSWORD_PLACEHOLDER, type MaskPassword } from '~/iptv/credentials';
 import { DAY_SEC, GUIDE_DAY_COUNT } from '~/iptv/xmltv/programmes';
@@ -16,11 +17,12 @@ export type XmltvSourceContext = {
   language: string;
   nowSec: number;
   maskPassword: MaskPassword;
+  throttle: ImportThrottle;
 };
 
 /** Downloads one guide into `context.database`. After a failure, it has added no programme. */
 export async function readXmltvSource(
-  { files, database, language, nowSec, maskPassword }: XmltvSourceContext,
+  { files, database, language, nowSec, maskPassword, throttle }: XmltvSourceContext,
   download: ProviderDownload
 ): Promise<void> {
   const { limits, signal } = download;
@@ -49,6 +51,7 @@ export async function readXmltvSource(
       for await (const text of readGuideText(files, location, limits)) {
         scanner.write(text);
         await writer.flushIfNeeded();
+        await throttle.waitForNextChunk();
         throwIfCancelled(signal);
       }
       scanner.end();

@@ -37,7 +37,8 @@ export async function writeEpg(
   try {
     await copyPlaylistKeys(await storage.catalogs.getDatabase(playlist.id), database);
 
-    const context = { files: storage.files, database, language, nowSec, maskPassword };
+    const { files, guideThrottle: throttle } = storage;
+    const context = { files, database, language, nowSec, maskPassword, throttle };
     const errors: unknown[] = [];
     for (const url of urls) {
       const download = { url, userAgent: getUserAgent(playlist), limits, signal };
