@@ -278,7 +278,7 @@ describe('Series Detail', () => {
     await pressButton('Mark season watched');
 
     await waitFor(() =>
-      expect(toast.mock.calls).toMatchObject([[{ title: 'The change could not be saved' }]])
+      expect(toast.mock.calls).toMatchObject([[{ title: 'Could not save the change' }]])
     );
   });
 

@@ -34,7 +34,7 @@ export const epgTexts = {
   noFavoritesTitle: { en: 'No favorite channels', tr: 'Favori kanal yok' },
   noFavoritesHint: {
     en: 'Touch and hold a channel to add it to your favorites.',
-    tr: 'Favorilerinize eklemek için bir kanala basılı tutun.',
+    tr: 'Favorilerinize eklemek için bir kanalı basılı tutun.',
   },
   showChannels: { en: 'Show channels', tr: 'Kanalları göster' },
   programmeMissingTitle: { en: 'Programme not available', tr: 'Program gösterilemiyor' },
