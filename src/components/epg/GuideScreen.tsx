@@ -12,6 +12,7 @@ import { MaxFontScaleContext } from '../common/AppText';
 import { PillButton } from '../common/PillButton';
 import { ReadError } from '../common/ReadError';
 import { Screen } from '../common/Screen';
+import { ScrollingStatus } from '../common/ScrollingStatus';
 import { RowSkeleton } from '../common/Skeleton';
 import { StatusMessage } from '../common/StatusMessage';
 import { TitleBar } from '../common/TitleBar';
@@ -40,16 +41,18 @@ export function GuideScreen() {
       {status === 'pending' && <RowSkeleton />}
       {status === 'error' && <ReadError onRetry={refetch} />}
       {status === 'success' && (
-        <StatusMessage
-          icon="calendar-outline"
-          title={t('epg.noGuideTitle')}
-          hint={t('epg.noGuideHint')}>
-          <PillButton
-            variant="soft"
-            label={t('epg.editPlaylist')}
-            onPress={() => router.navigate(getEditorHref(playlistId))}
-          />
-        </StatusMessage>
+        <ScrollingStatus>
+          <StatusMessage
+            icon="calendar-outline"
+            title={t('epg.noGuideTitle')}
+            hint={t('epg.noGuideHint')}>
+            <PillButton
+              variant="soft"
+              label={t('epg.editPlaylist')}
+              onPress={() => router.navigate(getEditorHref(playlistId))}
+            />
+          </StatusMessage>
+        </ScrollingStatus>
       )}
     </Screen>
   );

@@ -3,6 +3,7 @@ import { useTranslator } from '~/i18n/useTranslator';
 import type { GuideChannels } from './useGuideChannels';
 import { CatalogEmpty } from '../catalog/CatalogEmpty';
 import { PillButton } from '../common/PillButton';
+import { ScrollingStatus } from '../common/ScrollingStatus';
 import { RowSkeleton } from '../common/Skeleton';
 import { StatusMessage } from '../common/StatusMessage';
 import { CatalogError } from '../playlists/CatalogError';
@@ -12,18 +13,26 @@ export function GuideStatus({ channels }: { channels: GuideChannels }) {
   const { t } = useTranslator();
   const { pages, favoritesFilter } = channels;
   if (pages.status === 'pending') return <RowSkeleton />;
-  if (pages.status === 'error') return <CatalogError error={pages.error} onRetry={pages.refetch} />;
+  if (pages.status === 'error') {
+    return (
+      <ScrollingStatus>
+        <CatalogError error={pages.error} onRetry={pages.refetch} />
+      </ScrollingStatus>
+    );
+  }
   if (!favoritesFilter.isSelected) return <CatalogEmpty kind="live" />;
   return (
-    <StatusMessage
-      icon="heart-outline"
-      title={t('epg.noFavoritesTitle')}
-      hint={t('epg.noFavoritesHint')}>
-      <PillButton
-        variant="soft"
-        label={t('epg.showChannels')}
-        onPress={() => favoritesFilter.onChange(false)}
-      />
-    </StatusMessage>
+    <ScrollingStatus>
+      <StatusMessage
+        icon="heart-outline"
+        title={t('epg.noFavoritesTitle')}
+        hint={t('epg.noFavoritesHint')}>
+        <PillButton
+          variant="soft"
+          label={t('epg.showChannels')}
+          onPress={() => favoritesFilter.onChange(false)}
+        />
+      </StatusMessage>
+    </ScrollingStatus>
   );
 }
