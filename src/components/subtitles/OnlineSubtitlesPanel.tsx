@@ -69,7 +69,7 @@ function PanelPages({ target, subtitledTitle, quota }: PanelPagesProps) {
       </SubtitlePanelPage>
     );
 
-  if (page === 'signIn' && quota.username === null)
+  if (page === 'signIn' && !quota.signedIn)
     return (
       <SubtitlePanelPage title={t('subtitles.serviceName')} onBack={showResults}>
         <SubtitleSignInForm />

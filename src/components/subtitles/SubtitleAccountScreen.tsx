@@ -31,7 +31,7 @@ function AccountContent() {
   return (
     <ScrollBody>
       <SubtitleAccountSummary quota={quota} />
-      {quota.username === null ? <SubtitleSignInForm /> : <SubtitleSignOutButton />}
+      {quota.signedIn ? <SubtitleSignOutButton /> : <SubtitleSignInForm />}
     </ScrollBody>
   );
 }

@@ -6,9 +6,8 @@ import { PillButton } from '../common/PillButton';
 
 type Props = { quota: SubtitleQuota; onSignInPress: () => void };
 
-export function SubtitleLimitNotice({ quota: { username, serviceResetAt }, onSignInPress }: Props) {
+export function SubtitleLimitNotice({ quota: { signedIn, serviceResetAt }, onSignInPress }: Props) {
   const { t, formatDate } = useTranslator();
-  const isSignedOut = username === null;
   const resetText = serviceResetAt
     ? t('subtitles.resetAtTime', { time: formatDate(serviceResetAt, 'HH:mm') })
     : t('subtitles.resetAtMidnight');
@@ -19,7 +18,7 @@ export function SubtitleLimitNotice({ quota: { username, serviceResetAt }, onSig
       icon="hourglass-outline"
       tone="warning"
       title={t('subtitles.limitTitle')}
-      hint={isSignedOut ? `${resetText} ${signInOffer}` : resetText}>
+      hint={signedIn ? resetText : `${resetText} ${signInOffer}`}>
       <PillButton
         variant="secondary"
         icon="download-outline"
@@ -27,7 +26,7 @@ export function SubtitleLimitNotice({ quota: { username, serviceResetAt }, onSig
         isDisabled
         onPress={() => undefined}
       />
-      {isSignedOut && <PillButton label={t('subtitles.signIn')} onPress={onSignInPress} />}
+      {!signedIn && <PillButton label={t('subtitles.signIn')} onPress={onSignInPress} />}
     </SubtitleNotice>
   );
 }

@@ -9,6 +9,7 @@ export const SIGNED_OUT_DAILY_LIMIT = 5;
 export const SIGNED_IN_DAILY_LIMIT = 200;
 
 export type SubtitleQuota = {
+  signedIn: boolean;
   /** Null while signed out. */
   username: string | null;
   limit: number;
@@ -27,11 +28,12 @@ export async function readSubtitleQuota(
   now = new Date()
 ): Promise<SubtitleQuota> {
   const account = await readSubtitleAccount(secrets);
+  const signedIn = account !== null;
   const usedCount = await getUsedDownloadCount(userDatabase, getQuotaDate(now));
-  const lastReport = await findQuotaReport(userDatabase, account !== null);
+  const lastReport = await findQuotaReport(userDatabase, signedIn);
   const report = lastReport && now < new Date(lastReport.resetAt) ? lastReport : null;
 
-  const localLimit = account ? SIGNED_IN_DAILY_LIMIT : SIGNED_OUT_DAILY_LIMIT;
+  const localLimit = signedIn ? SIGNED_IN_DAILY_LIMIT : SIGNED_OUT_DAILY_LIMIT;
   const limit = Math.min(localLimit, account?.session.allowedDownloads ?? localLimit);
   const localRemaining = localLimit - usedCount;
   const waitsForService =
@@ -39,6 +41,7 @@ export async function readSubtitleQuota(
     report.remaining <= 0 &&
     (localRemaining > 0 || dayjs(report.resetAt).isAfter(now, 'day'));
   return {
+    signedIn,
     username: account?.login.username ?? null,
     limit,
     remaining: clamp(Math.min(localRemaining, report?.remaining ?? limit), 0, limit),
