@@ -5,7 +5,7 @@ import { settingsStore$ } from '~/store/store-settings';
 
 import { pressButton } from './userActions';
 
-export const CORRECT_PIN = '2580';
+const CORRECT_PIN = '2580';
 
 export async function enableParentalControls(services) {
   await savePin(services, CORRECT_PIN);

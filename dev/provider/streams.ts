@@ -6,7 +6,7 @@ import pull from 'lodash/pull';
 
 import { findAccount, type ProviderAccount } from './accounts';
 
-export const MEDIA_DIRECTORY = path.join(__dirname, '../media');
+const MEDIA_DIRECTORY = path.join(__dirname, '../media');
 
 const SEGMENT_COUNT = 30;
 export const SEGMENT_DURATION_SEC = 4;

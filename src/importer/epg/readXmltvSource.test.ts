@@ -30,5 +30,5 @@ it('keeps no programme of a source that is cut after several batches', async () 
     formatGuide([formatCurrentProgramme('kuzey.tr', 'Complete')]),
   ]);
 
-  expect(await readSchedule()).toEqual([['Complete', 0, 1]]);
+  expect(await readSchedule()).toBe('Complete 0..1');
 });
