@@ -29,6 +29,7 @@ const layerZones = LAYERS.slice(1).map((layer, index) => ({
 const barrelImports = [
   { name: 'lodash', message: 'Import lodash/<function>; Metro bundles the whole barrel.' },
   { name: '@expo/vector-icons', message: 'Use ~/components/common/Icon.' },
+  { name: 'zod/mini', message: 'Import zod; Metro would bundle a second copy of its core.' },
 ];
 
 module.exports = defineConfig([

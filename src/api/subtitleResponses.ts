@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import { z } from 'zod';
 
 import {
   SubtitleError,
@@ -44,7 +44,7 @@ const resultSchema = z.object({
   }),
 });
 
-function parseBody<Body>(schema: z.ZodMiniType<Body>, body: unknown): Body {
+function parseBody<Body>(schema: z.ZodType<Body>, body: unknown): Body {
   const result = schema.safeParse(body);
   // A captive portal answers with status 200 and an HTML page.
   if (!result.success) throw new SubtitleError('unreachable', 'body does not match its schema');

@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import { z } from 'zod';
 
 import { foldText } from '~/utils/text';
 
@@ -99,7 +99,7 @@ const urlSchema = optionalUrlSchema.check(createRequiredCheck('urlRequired'));
 /** `takenNames` are the names of the other playlists. */
 export function createPlaylistFormSchema(
   takenNames: string[]
-): z.ZodMiniType<PlaylistForm, PlaylistFormValues> {
+): z.ZodType<PlaylistForm, PlaylistFormValues> {
   const foldedNames = takenNames.map(foldText);
   const sharedFields = {
     name: z.string().check(

@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import { z } from 'zod';
 
 /** Each code selects a translated message. */
 export type LoginFormErrorCode = 'usernameRequired' | 'usernameIsEmail' | 'passwordRequired';
