@@ -30,7 +30,8 @@ function verifyAndroidProject(manifest: string, gradleProperties: string): void 
   );
 }
 
-function verifyIosProject(infoPlist: string): void {
+function verifyIosProject(infoPlist: string, appDelegate: string): void {
+  assert.match(appDelegate, /URLCache\(memoryCapacity: 0, diskCapacity: 0/);
   const plist = infoPlist.replace(/>\s+</g, '><');
   // Any other key in this dictionary cancels NSAllowsArbitraryLoads.
   assert.match(
@@ -46,7 +47,7 @@ function verifyIosProject(infoPlist: string): void {
 }
 
 const directory = createTemporaryDirectory();
-for (const name of ['app.json', 'package.json', 'assets']) {
+for (const name of ['app.json', 'package.json', 'assets', 'plugins']) {
   cpSync(path.join(PROJECT_DIRECTORY, name), path.join(directory, name), { recursive: true });
 }
 symlinkSync(path.join(PROJECT_DIRECTORY, 'node_modules'), path.join(directory, 'node_modules'));
@@ -58,5 +59,8 @@ verifyAndroidProject(
   readGeneratedFile('android/app/src/main/AndroidManifest.xml'),
   readGeneratedFile('android/gradle.properties')
 );
-verifyIosProject(readGeneratedFile('ios/Seyir/Info.plist'));
+verifyIosProject(
+  readGeneratedFile('ios/Seyir/Info.plist'),
+  readGeneratedFile('ios/Seyir/AppDelegate.swift')
+);
 console.log('The generated Android and iOS projects have the expected settings.');
