@@ -28,8 +28,8 @@ import { useEpgAccess, type EpgAccess } from './useEpgAccess';
 /** `key` identifies `channels` in a query key. */
 export type EpgPage = { key: string; channels: LiveChannel[] };
 
-/** Maps a channel id to its page. The rows of one page share one query. */
-export const EpgPagesContext = createContext<ReadonlyMap<string, EpgPage>>(new Map());
+/** The rows of one page share one query. */
+export const EpgPageContext = createContext<EpgPage | null>(null);
 
 const NOW_NEXT_WINDOW_SEC = 30 * 60;
 const NO_PROGRAMMES: Programme[] = [];
@@ -77,7 +77,7 @@ function useStoredProgrammes(
   channel: LiveChannel,
   range: TimeRange
 ): Programme[] | undefined {
-  const page = use(EpgPagesContext).get(channel.id) ?? { key: channel.id, channels: [channel] };
+  const page = use(EpgPageContext) ?? { key: channel.id, channels: [channel] };
   const { data, isError } = useQuery({
     queryKey: access.getQueryKey('programmes', range, page.key),
     enabled: useIsFocused(),

@@ -1,23 +1,27 @@
-import chunk from 'lodash/chunk';
 import { useMemo, type ReactNode } from 'react';
 
-import { EpgPagesContext, type EpgPage } from '~/data/query.epg';
+import { EpgPageContext, type EpgPage } from '~/data/query.epg';
 import type { LiveChannel } from '~/db/catalog/items';
 import { PAGE_SIZE } from '~/db/paging';
 
-type Props = { channels: readonly LiveChannel[]; children: ReactNode };
+type Props = {
+  /** Every loaded channel of the list. */
+  channels: readonly LiveChannel[];
+  rowIndex: number;
+  children: ReactNode;
+};
 
-function mapChannelsToPages(allChannels: readonly LiveChannel[]): Map<string, EpgPage> {
-  const pagesByChannelId = new Map<string, EpgPage>();
-  for (const channels of chunk(allChannels, PAGE_SIZE)) {
-    const page = { key: channels.map(({ id }) => id).join('\n'), channels };
-    for (const { id } of channels) pagesByChannelId.set(id, page);
-  }
-  return pagesByChannelId;
+function getPage(allChannels: readonly LiveChannel[], pageIndex: number): EpgPage {
+  const channels = allChannels.slice(pageIndex * PAGE_SIZE, (pageIndex + 1) * PAGE_SIZE);
+  return { key: channels.map(({ id }) => id).join('\n'), channels };
 }
 
-/** Makes the rows of a channel list read their programmes with one query per page. */
-export function EpgPageProvider({ channels, children }: Props) {
-  const pages = useMemo(() => mapChannelsToPages(channels), [channels]);
-  return <EpgPagesContext value={pages}>{children}</EpgPagesContext>;
+/**
+ * Makes the rows of a channel list read their programmes with one query per page. Wrap each row:
+ * one provider around the list would re-render every row whenever a page loads.
+ */
+export function EpgPageProvider({ channels, rowIndex, children }: Props) {
+  const pageIndex = Math.floor(rowIndex / PAGE_SIZE);
+  const page = useMemo(() => getPage(channels, pageIndex), [channels, pageIndex]);
+  return <EpgPageContext value={page}>{children}</EpgPageContext>;
 }

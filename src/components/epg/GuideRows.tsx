@@ -24,22 +24,24 @@ export function GuideRows({ pages, viewport, nowSec }: Props) {
   const { bottom } = useSafeAreaInsets();
   const rowProps = useMemo(() => ({ viewport, nowSec }), [viewport, nowSec]);
   return (
-    <EpgPageProvider channels={pages.items}>
-      <LegendList
-        data={pages.items}
-        extraData={rowProps}
-        renderItem={({ item }) => <GuideRow channel={item} {...rowProps} />}
-        keyExtractor={getChannelKey}
-        getFixedItemSize={getRowHeight}
-        estimatedItemSize={ROW_HEIGHT}
-        recycleItems
-        onEndReached={pages.loadNextPage}
-        onEndReachedThreshold={2}
-        showsVerticalScrollIndicator={false}
-        {...OVERSCROLL_PROPS}
-        style={{ flex: 1 }}
-        contentContainerStyle={{ paddingBottom: bottom }}
-      />
-    </EpgPageProvider>
+    <LegendList
+      data={pages.items}
+      extraData={rowProps}
+      renderItem={({ item, index }) => (
+        <EpgPageProvider channels={pages.items} rowIndex={index}>
+          <GuideRow channel={item} {...rowProps} />
+        </EpgPageProvider>
+      )}
+      keyExtractor={getChannelKey}
+      getFixedItemSize={getRowHeight}
+      estimatedItemSize={ROW_HEIGHT}
+      recycleItems
+      onEndReached={pages.loadNextPage}
+      onEndReachedThreshold={2}
+      showsVerticalScrollIndicator={false}
+      {...OVERSCROLL_PROPS}
+      style={{ flex: 1 }}
+      contentContainerStyle={{ paddingBottom: bottom }}
+    />
   );
 }

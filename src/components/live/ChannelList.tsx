@@ -21,15 +21,17 @@ const ESTIMATED_ROW_HEIGHT = 76;
 export function ChannelList({ pages, renderChannel, header, emptyState }: Props) {
   return (
     <ListStatus pages={pages} skeleton={<RowSkeleton />} emptyState={emptyState}>
-      <EpgPageProvider channels={pages.items}>
-        <PagedList
-          pages={pages}
-          maintainVisibleContentPosition={REFRESH_ANCHORING}
-          estimatedItemSize={ESTIMATED_ROW_HEIGHT}
-          renderItem={({ item }) => renderChannel(item)}
-          ListHeaderComponent={header}
-        />
-      </EpgPageProvider>
+      <PagedList
+        pages={pages}
+        maintainVisibleContentPosition={REFRESH_ANCHORING}
+        estimatedItemSize={ESTIMATED_ROW_HEIGHT}
+        renderItem={({ item, index }) => (
+          <EpgPageProvider channels={pages.items} rowIndex={index}>
+            {renderChannel(item)}
+          </EpgPageProvider>
+        )}
+        ListHeaderComponent={header}
+      />
     </ListStatus>
   );
 }

@@ -44,7 +44,7 @@ export function SearchOverview({ search, previews, onShowAll }: Props) {
       {...LIST_SCROLL_PROPS}
       style={{ flex: 1 }}
       contentContainerStyle={{ paddingBottom }}>
-      <EpgPageProvider channels={live.items}>
+      <EpgPageProvider channels={live.items} rowIndex={0}>
         <ResultSection kind="live" matchCount={live.matchCount} onShowAll={onShowAll}>
           {live.items.map((channel) => (
             <ChannelRow key={channel.id} channel={channel} search={search} />

@@ -38,17 +38,19 @@ export function ChannelPanelList({ categoryId }: { categoryId: string | null }) 
     );
   const initialIndex = pages.items.findIndex(({ id }) => id === initialChannel?.id);
   return (
-    <EpgPageProvider channels={pages.items}>
-      <PagedList
-        pages={pages}
-        estimatedItemSize={ROW_HEIGHT}
-        initialScrollIndex={Math.max(0, initialIndex - LEADING_ROW_COUNT)}
-        maintainVisibleContentPosition
-        onStartReached={pages.loadPreviousPage}
-        onStartReachedThreshold={2}
-        horizontalPadding={8}
-        renderItem={({ item }) => <ChannelPanelRow channel={item} />}
-      />
-    </EpgPageProvider>
+    <PagedList
+      pages={pages}
+      estimatedItemSize={ROW_HEIGHT}
+      initialScrollIndex={Math.max(0, initialIndex - LEADING_ROW_COUNT)}
+      maintainVisibleContentPosition
+      onStartReached={pages.loadPreviousPage}
+      onStartReachedThreshold={2}
+      horizontalPadding={8}
+      renderItem={({ item, index }) => (
+        <EpgPageProvider channels={pages.items} rowIndex={index}>
+          <ChannelPanelRow channel={item} />
+        </EpgPageProvider>
+      )}
+    />
   );
 }
