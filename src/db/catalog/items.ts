@@ -1,4 +1,5 @@
 import { and, eq, inArray, notInArray, sql, type SQL } from 'drizzle-orm';
+import mapValues from 'lodash/mapValues';
 
 import type { ContentKind, StreamOptions } from '~/iptv/types';
 
@@ -34,7 +35,10 @@ const baseColumns = {
   categoryId: categories.id,
   categoryName: categories.name,
 };
-const playableColumns = { streamUrl: items.streamUrl, streamOptions: items.streamOptions };
+const playableColumns = {
+  streamUrl: items.streamUrl,
+  streamOptions: sql`json(${items.streamOptions})`,
+};
 const titledColumns = {
   title: items.title,
   year: items.year,
@@ -56,6 +60,12 @@ const COLUMNS_BY_KIND = {
   series: { ...baseColumns, ...titledColumns, seasonCount },
 } satisfies { [Kind in ContentKind]: Record<keyof ItemByKind[Kind], unknown> };
 
+// Drizzle's mapping of each column takes longer than the query itself, so SQLite builds the object.
+const JSON_BY_KIND = mapValues(COLUMNS_BY_KIND, (columns) => {
+  const pairs = Object.entries(columns).flatMap(([name, column]) => [sql.raw(`'${name}'`), column]);
+  return sql<string>`json_object(${sql.join(pairs, sql`, `)})`;
+});
+
 type ItemSelection = {
   /** Must restrict the rows to the requested kind, by any indexed column. */
   where: SQL | undefined;
@@ -69,9 +79,8 @@ export async function selectItems<Kind extends ContentKind>(
   kind: Kind,
   { where, orderBy = [], limit }: ItemSelection
 ): Promise<ItemByKind[Kind][]> {
-  const columns: typeof baseColumns = COLUMNS_BY_KIND[kind];
   const rows = await database
-    .select(columns)
+    .select({ json: JSON_BY_KIND[kind] })
     .from(items)
     // CROSS JOIN keeps `items` as the outer loop, so that its index provides the order.
     .crossJoin(categories)
@@ -84,7 +93,7 @@ export async function selectItems<Kind extends ContentKind>(
     )
     .orderBy(...orderBy)
     .limit(limit);
-  return rows as ItemByKind[Kind][];
+  return rows.map(({ json }) => JSON.parse(json));
 }
 
 /** Returns the items in no particular order, without those that are absent or excluded. */
