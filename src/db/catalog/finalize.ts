@@ -1,4 +1,5 @@
 import type { Database } from '../database';
+import { runTransaction } from '../transaction';
 
 // Repeats are resolved in SQLite, because a JavaScript Map of 3,000,000 ids takes 1 GB.
 
@@ -41,11 +42,14 @@ const COUNT_CATEGORY_ITEMS = `
 
 const DELETE_EMPTY_CATEGORIES = 'DELETE FROM categories WHERE item_count = 0';
 
-/** Makes ids unique and stores the item count of each category. */
+/** Makes ids unique, stores the item count of each category, and flushes the file to disk. */
 export async function finalizeCatalog(database: Database): Promise<void> {
-  await database.executeSql(DELETE_REPEATED_ITEMS);
-  await database.executeSql(NUMBER_REPEATED_ITEMS);
-  await database.executeSql(NUMBER_REPEATED_EPISODES);
-  await database.executeSql(COUNT_CATEGORY_ITEMS);
-  await database.executeSql(DELETE_EMPTY_CATEGORIES);
+  await database.executeSql('PRAGMA synchronous = FULL');
+  await runTransaction(database, async () => {
+    await database.executeSql(DELETE_REPEATED_ITEMS);
+    await database.executeSql(NUMBER_REPEATED_ITEMS);
+    await database.executeSql(NUMBER_REPEATED_EPISODES);
+    await database.executeSql(COUNT_CATEGORY_ITEMS);
+    await database.executeSql(DELETE_EMPTY_CATEGORIES);
+  });
 }

@@ -12,14 +12,14 @@ export type CatalogWriter = CatalogRows & {
 export const ENTRIES_PER_TRANSACTION = 5000;
 
 /**
- * A failed import deletes its file, so it needs no journal. The cache of 8 MB holds the index
- * pages that inserts touch in random order.
+ * A failed import deletes its file, so it needs no journal, and only its last commit must be
+ * durable. The cache of 8 MB holds the index pages that inserts touch in random order.
  */
-export const IMPORT_PRAGMAS = ['PRAGMA journal_mode = OFF', 'PRAGMA cache_size = -8000'];
-
-const INDEX_NEW_ITEMS_SQL = `
-  INSERT INTO item_search (rowid, tokens)
-  SELECT position, ${SEARCH_TOKENS_SQL} FROM items WHERE position > ?`;
+export const IMPORT_PRAGMAS = [
+  'PRAGMA journal_mode = OFF',
+  'PRAGMA synchronous = OFF',
+  'PRAGMA cache_size = -8000',
+];
 
 /** `database` must be a new, empty catalog that nothing else uses. A failure leaves it invalid. */
 export function createCatalogWriter(database: Database): CatalogWriter {
@@ -36,48 +36,47 @@ export function createCatalogWriter(database: Database): CatalogWriter {
   let previousBatch = Promise.resolve();
   let lastBatch = Promise.resolve();
 
-  /** SQLite writes the rows added so far on its own thread, while the caller parses the next ones. */
-  function startBatch(finishBatch?: () => Promise<void>): void {
+  /**
+   * Writes the rows added so far, then runs `statements`. SQLite does so on its own thread, while
+   * the caller parses the next rows.
+   */
+  function startBatch(statements: string[] = []): void {
     const batches = inserts.map((insert) => insert.takeBatch());
     previousBatch = lastBatch;
     lastBatch = previousBatch.then(async () => {
       for (const insertBatch of batches) await insertBatch();
-      await finishBatch?.();
+      for (const statement of statements) await database.executeSql(statement);
     });
     // `waitForCapacity` or `finishWriting` reports the failure.
     lastBatch.catch(() => undefined);
   }
 
-  function startNextTransaction(): void {
-    const lastIndexedPosition = indexedItemCount;
+  function takeCommitStatements(): string[] {
+    const indexNewItems = `
+      INSERT INTO item_search (rowid, tokens)
+      SELECT position, ${SEARCH_TOKENS_SQL} FROM items WHERE position > ${indexedItemCount}`;
     const counts = rows.getCounts();
     indexedItemCount = counts.live + counts.movie + counts.series;
-    startBatch(async () => {
-      await database.executeSql(INDEX_NEW_ITEMS_SQL, [lastIndexedPosition]);
-      await database.executeSql('COMMIT');
-      await database.executeSql('BEGIN');
-    });
+    return [indexNewItems, 'COMMIT'];
   }
 
-  startBatch(async () => {
-    for (const statement of [...IMPORT_PRAGMAS, 'BEGIN']) await database.executeSql(statement);
-  });
+  startBatch([...IMPORT_PRAGMAS, 'BEGIN']);
 
   return {
     ...rows,
     addEntry(entry) {
       rows.addEntry(entry);
-      if (++entryCount % ENTRIES_PER_TRANSACTION === 0) startNextTransaction();
+      if (++entryCount % ENTRIES_PER_TRANSACTION === 0)
+        startBatch([...takeCommitStatements(), 'BEGIN']);
     },
     waitForCapacity() {
       if (++chunkCount % CHUNKS_PER_BATCH === 0) startBatch();
       return previousBatch;
     },
     async finishWriting() {
-      startNextTransaction();
+      startBatch(takeCommitStatements());
       await lastBatch;
       await finalizeCatalog(database);
-      await database.executeSql('COMMIT');
     },
   };
 }
