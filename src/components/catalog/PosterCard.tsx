@@ -9,6 +9,7 @@ import { DarkScope } from '~/theme/ThemeProvider';
 import { joinCaption } from '~/utils/text';
 
 import { formatItemCaption } from './formatItemCaption';
+import { OneShotPressable } from './OneShotPressable';
 import { PosterOverlay, type PosterOverlayProps } from './PosterOverlay';
 import { AppText } from '../common/AppText';
 import { Poster } from '../common/Poster';
@@ -35,8 +36,9 @@ export const PosterCard = memo(function PosterCard(props: Props) {
   const prefetchDetails = usePrefetchDetails();
   const caption = props.caption ?? formatItemCaption(translator, item);
   const opensDetails = href === undefined;
-  // Without `push`, a similar title would replace its screen. With it, a double tap opens two.
+  // Without `push`, a similar title would replace its screen. With it, each tap opens one.
   const isOnDetailScreen = useRoute().name.endsWith('-detail');
+  const CardPressable = isOnDetailScreen ? OneShotPressable : Pressable;
   const poster = (
     // The zoom source takes exactly one native child.
     <View collapsable={false}>
@@ -48,7 +50,7 @@ export const PosterCard = memo(function PosterCard(props: Props) {
   return (
     <View style={{ width }}>
       <Link asChild push={isOnDetailScreen} href={href ?? getDetailHref(item.kind, item.id)}>
-        <Pressable
+        <CardPressable
           role="button"
           aria-label={joinCaption([item.title, caption, badge?.label])}
           onPressIn={opensDetails ? () => prefetchDetails(item) : undefined}
@@ -58,7 +60,7 @@ export const PosterCard = memo(function PosterCard(props: Props) {
           <AppText variant="caption" color="textMuted" numberOfLines={1} className="min-h-4">
             {caption}
           </AppText>
-        </Pressable>
+        </CardPressable>
       </Link>
       {heart && <DarkScope className="absolute right-0 top-0">{heart}</DarkScope>}
     </View>
