@@ -1,5 +1,6 @@
 import { findEpisode, findNextEpisode } from '~/db/catalog/episodes';
 import { findItem, type CatalogScope } from '~/db/catalog/items';
+import { findProviderDetails } from '~/db/catalog/providerDetails';
 import type { Storage } from '~/db/storage';
 import { findHistoryEntry } from '~/db/user/history';
 import { findPlaylist } from '~/db/user/playlists';
@@ -49,6 +50,12 @@ export async function readPlaybackItem(
     throw new ImportError('credentials-missing', `playlistId=${playlistId} has no secrets`);
 
   const engine = await readStartEngine(context, request);
+  const entry = await findHistoryEntry(
+    storage.userDatabase,
+    playlistId,
+    request.itemType,
+    request.itemId
+  );
   const createSource = (stream: StoredStream) =>
     createStreamSource(stream, playlist, secrets.password);
   const { archive } = stored;
@@ -56,7 +63,9 @@ export async function readPlaybackItem(
     ...stored.content,
     request,
     categoryId: stored.categoryId,
-    startPositionSec: request.startSec ?? (await readResumePositionSec(context, request)),
+    startPositionSec: request.startSec ?? (entry && getResumePositionSec(entry)) ?? 0,
+    expectedDurationSec:
+      entry?.durationSec || (await readListedDurationSec(context, stored.content)),
     streams: stored.streams.map((stream) => {
       const source = createSource(stream);
       return {
@@ -156,10 +165,12 @@ async function readStartEngine(
   return subtitleFile ? 'alt' : preferredEngine;
 }
 
-async function readResumePositionSec(
-  { storage, playlistId }: ReadContext,
-  { itemType, itemId }: PlaybackRequest
-): Promise<number> {
-  const entry = await findHistoryEntry(storage.userDatabase, playlistId, itemType, itemId);
-  return (entry && getResumePositionSec(entry)) ?? 0;
+async function readListedDurationSec(
+  { scope }: ReadContext,
+  content: PlaybackContent
+): Promise<number | null> {
+  if (content.kind === 'episode') return content.episode.durationSec;
+  if (content.kind !== 'movie') return null;
+  const row = await findProviderDetails(scope.database, content.movie.id);
+  return row?.details?.durationSec ?? null;
 }

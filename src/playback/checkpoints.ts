@@ -1,3 +1,4 @@
+import { isErrorClip, isUnverifiedClip } from './errorClips';
 import { getProgressTarget } from './playbackItem';
 import { isPlaying, type PlaybackState } from './playbackState';
 
@@ -21,10 +22,13 @@ export function updateCheckpoint(
   nowMs: number
 ): PlaybackState {
   if (previous.status !== 'started' || !isCheckpointDue(previous, next, nowMs)) return next;
-  const { item, positionSec, durationSec } = next.item === previous.item ? next : previous;
+  const played = next.item === previous.item ? next : previous;
+  if (isErrorClip(played)) return next;
+  const { item, positionSec, durationSec } = played;
   const target = item && getProgressTarget(item);
   if (!target || (durationSec === null && item.startPositionSec > 0)) return next;
   // A file without a duration cannot seek, so it enters the history with nothing to resume.
-  const progress = durationSec === null ? NO_PROGRESS : { positionSec, durationSec };
+  const progress =
+    durationSec === null || isUnverifiedClip(played) ? NO_PROGRESS : { positionSec, durationSec };
   return { ...next, checkpoint: { target, progress, createdAtMs: nowMs } };
 }

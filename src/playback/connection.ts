@@ -39,14 +39,17 @@ export function confirmRelease(state: PlaybackState, nowMs: number): PlaybackSta
   };
 }
 
+export function markFailed(state: PlaybackState, nowMs: number): PlaybackState {
+  return { ...closeStream(state, nowMs), status: 'failed', attemptIndex: 0 };
+}
+
 /** Closes the stream and schedules the attempt at `attemptIndex`, if it may still run. */
 function scheduleAttempt(state: PlaybackState, attemptIndex: number, nowMs: number): PlaybackState {
   const closedState = closeStream(state, nowMs);
   const attempt = state.attempts[attemptIndex];
   // Index 0 makes a retry begin with the same attempt as this list did.
   if (!state.isOnline) return { ...closedState, status: 'offline', attemptIndex: 0 };
-  if (!attempt || hasListTimedOut(state, nowMs))
-    return { ...closedState, status: 'failed', attemptIndex: 0 };
+  if (!attempt || hasListTimedOut(state, nowMs)) return markFailed(state, nowMs);
   return {
     ...closedState,
     status: state.isReconnect ? 'reconnecting' : 'loading',

@@ -1,9 +1,11 @@
+import { isErrorClip, isUnverifiedClip } from './errorClips';
 import { getNextEpisode, isPlaying, type PlaybackState } from './playbackState';
 
 export const COUNTDOWN_SEC = 10;
 
 /** Returns the wall-clock time to the end, or Infinity while the position does not move towards it. */
 function getSecondsToEnd(state: PlaybackState): number {
+  if (isErrorClip(state) || isUnverifiedClip(state)) return Infinity;
   if (state.status === 'ended') return 0;
   if (!isPlaying(state) || state.durationSec === null) return Infinity;
   return Math.max(1, Math.ceil((state.durationSec - state.positionSec) / state.rate));

@@ -1,13 +1,14 @@
 import type { PlayerEngineEvent } from '~/services/player';
 
 import { ARCHIVE_STEP_SEC } from './archivePosition';
-import { confirmRelease, recoverStream } from './connection';
+import { confirmRelease, markFailed, recoverStream } from './connection';
+import { isClipBeforeStart, isErrorClip } from './errorClips';
 import { isConnecting, isLive, type PlaybackState } from './playbackState';
+import { isFinished } from './resume';
 
 const SEEK_TIMEOUT_MS = 3000;
 const SEEK_TOLERANCE_SEC = 5;
 const END_TOLERANCE_SEC = 15;
-const MAX_ERROR_CLIP_DURATION_SEC = 120;
 // Leaving picture-in-picture for the full screen reports the foreground within this time.
 const FOREGROUND_TIMEOUT_MS = 1000;
 
@@ -38,7 +39,7 @@ export function applyEngineEvent(
       return isConnecting(state) ? markStarted(state, nowMs) : state;
     case 'progress':
       if (state.status !== 'started') return state;
-      return isErrorClip(state, event)
+      return isClipBeforeStart(state, event.durationSec)
         ? recoverStream(state, nowMs)
         : applyProgress(state, event, nowMs);
     case 'tracks-changed': {
@@ -51,7 +52,7 @@ export function applyEngineEvent(
     case 'paused-changed':
       return setPaused(state, event.isPaused, nowMs);
     case 'ended':
-      return isAtEnd(state) ? markEnded(state) : recoverStream(state, nowMs);
+      return applyEnd(state, nowMs);
     case 'failed':
       return recoverStream(state, nowMs);
     case 'tick':
@@ -69,11 +70,6 @@ function markStarted(state: PlaybackState, nowMs: number): PlaybackState {
     advancedAtMs: nowMs,
     seekRequest: hasDeferredSeek ? { positionSec, requestedAtMs: nowMs } : null,
   };
-}
-
-/** Some providers refuse a file by sending a short clip, for example at their connection limit. */
-function isErrorClip({ startPositionSec }: PlaybackState, { durationSec }: ProgressEvent): boolean {
-  return (durationSec ?? Infinity) < Math.min(startPositionSec, MAX_ERROR_CLIP_DURATION_SEC);
 }
 
 function applyProgress(state: PlaybackState, event: ProgressEvent, nowMs: number): PlaybackState {
@@ -98,10 +94,21 @@ function applyProgress(state: PlaybackState, event: ProgressEvent, nowMs: number
 }
 
 /** An engine also reports `ended` when the server closes the connection. */
-function isAtEnd(state: PlaybackState): boolean {
-  if (state.status !== 'started' || isLive(state)) return false;
+function applyEnd(state: PlaybackState, nowMs: number): PlaybackState {
+  if (state.status !== 'started' || isLive(state)) return recoverStream(state, nowMs);
+  if (isErrorClip(state)) return markFailed({ ...state, positionSec: 0 }, nowMs);
+  // A file without a duration cannot seek, so a reconnect would start it over unasked.
+  if (state.durationSec === null)
+    return hasEndedEarly(state) ? markFailed(state, nowMs) : markEnded(state);
+
   const toleranceSec = state.item?.archive ? ARCHIVE_STEP_SEC : END_TOLERANCE_SEC;
-  return state.durationSec === null || state.durationSec - state.positionSec <= toleranceSec;
+  const isAtEnd = state.durationSec - state.positionSec <= toleranceSec;
+  return isAtEnd ? markEnded(state) : recoverStream(state, nowMs);
+}
+
+function hasEndedEarly({ item, positionSec, isOnline }: PlaybackState): boolean {
+  const durationSec = item?.expectedDurationSec;
+  return durationSec ? !isFinished({ positionSec, durationSec }) : !isOnline;
 }
 
 function markEnded(state: PlaybackState): PlaybackState {

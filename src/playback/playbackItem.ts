@@ -41,6 +41,8 @@ export type PlaybackItem = PlaybackContent & {
   /** The item's own stream, then a channel's variants. */
   streams: Stream[];
   startPositionSec: number;
+  /** The duration of an earlier playback, or the one that the provider lists. */
+  expectedDurationSec: number | null;
   archive?: Archive;
 };
 

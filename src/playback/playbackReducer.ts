@@ -9,6 +9,7 @@ import { updateCountdown } from './countdown';
 import { applyEngineEvent, setPaused } from './engineEvents';
 import type { PlaybackItem } from './playbackItem';
 import {
+  canSkip,
   getCurrentAttempt,
   INITIAL_STATE,
   isLive,
@@ -49,6 +50,7 @@ function applyAction(state: PlaybackState, action: PlaybackAction, nowMs: number
     case 'seek':
       return seekTo(state, action.positionSec, nowMs);
     case 'skip':
+      if (!canSkip(state)) return state;
       return seekTo(state, state.positionSec + action.direction * SKIP_SEC, nowMs);
     case 'set-rate':
       return { ...state, rate: action.rate };

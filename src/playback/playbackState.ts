@@ -156,6 +156,12 @@ export function isLive({ item }: PlaybackState): boolean {
   return item?.kind === 'live';
 }
 
+/** No engine can seek in a file without a duration. A skip before the start is deferred. */
+export function canSkip(state: PlaybackState): boolean {
+  const hasStarted = state.status === 'started' || state.status === 'ended';
+  return !isLive(state) && (state.durationSec !== null || !hasStarted);
+}
+
 export function canSwitchEngine(state: PlaybackState): boolean {
   return getCurrentAttempt(state)?.stream.engines.length === 2;
 }

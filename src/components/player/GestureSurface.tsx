@@ -9,7 +9,7 @@ import {
 } from 'react-native-gesture-handler';
 
 import { useTranslator } from '~/i18n/useTranslator';
-import { isLive, SKIP_SEC, type Direction } from '~/playback/playbackState';
+import { canSkip, isLive, SKIP_SEC, type Direction } from '~/playback/playbackState';
 
 import { usePlayback, usePlayer } from './usePlayback';
 import { AppText } from '../common/AppText';
@@ -35,6 +35,7 @@ export function GestureSurface({ label, onTap, onSwipe }: Props) {
   const { store } = usePlayer();
   const { width } = useWindowDimensions();
   const isChannel = usePlayback(isLive);
+  const isSkipEnabled = usePlayback(canSkip);
   const [skippedSec, setSkippedSec] = useState(0);
 
   useEffect(() => {
@@ -51,7 +52,7 @@ export function GestureSurface({ label, onTap, onSwipe }: Props) {
   const doubleTap = useTapGesture({
     testID: 'video-double-tap',
     disableReanimated: true,
-    enabled: !isChannel,
+    enabled: isSkipEnabled,
     numberOfTaps: 2,
     maxDelay: DOUBLE_TAP_MAX_DELAY_MS,
     onActivate({ absoluteX }) {

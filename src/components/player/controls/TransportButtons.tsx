@@ -2,7 +2,13 @@ import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { useTranslator } from '~/i18n/useTranslator';
-import { isLive, isWaitingForVideo, SKIP_SEC, type Direction } from '~/playback/playbackState';
+import {
+  canSkip,
+  isLive,
+  isWaitingForVideo,
+  SKIP_SEC,
+  type Direction,
+} from '~/playback/playbackState';
 
 import { AppText } from '../../common/AppText';
 import { Icon } from '../../common/Icon';
@@ -15,13 +21,14 @@ import { usePlayback, usePlayer } from '../usePlayback';
 export function TransportButtons({ onChannelStep }: { onChannelStep: StepChannel }) {
   const { isLandscape, hasRoomForCard } = usePlayerLayout();
   const isChannel = usePlayback(isLive);
+  const hasSkipButtons = usePlayback(canSkip);
   const hasCountdown = usePlayback((state) => state.countdown !== null);
   const avoidsCard = hasCountdown && isLandscape && !hasRoomForCard;
   const renderSideButton = (direction: Direction) =>
     isChannel ? (
       <ChannelButton direction={direction} onPress={() => onChannelStep(direction)} />
     ) : (
-      <SkipButton direction={direction} />
+      hasSkipButtons && <SkipButton direction={direction} />
     );
   return (
     <View

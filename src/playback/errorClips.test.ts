@@ -1,0 +1,55 @@
+import { createEpisode, loadItem } from '../../test/playbackDriver';
+
+function playToEnd({ durationSec, expectedDurationSec }) {
+  const driver = loadItem(createEpisode({ expectedDurationSec }));
+  driver.emitEvent('started');
+  driver.emitProgress(0, durationSec);
+  driver.advanceTime(10_000);
+  driver.emitProgress(durationSec, durationSec);
+  driver.emitEvent('ended');
+  return driver;
+}
+
+describe('a 20 s clip in place of a 45-minute episode', () => {
+  const playClip = () => playToEnd({ durationSec: 20, expectedDurationSec: 2700 });
+
+  it('saves nothing', () => {
+    expect(playClip().checkpoints).toEqual([]);
+  });
+
+  it('ends in a failure, without a countdown', () => {
+    expect(playClip().state).toMatchObject({ status: 'failed', countdown: null });
+  });
+
+  it('retries from the start of the episode', () => {
+    const driver = playClip();
+
+    driver.dispatch({ type: 'retry' });
+    driver.advanceTime(300);
+
+    expect(driver.connections[1]).toMatchObject({ startPositionSec: 0 });
+  });
+});
+
+describe('a 20 s file without an expected duration', () => {
+  const playClip = () => playToEnd({ durationSec: 20, expectedDurationSec: null });
+
+  it('enters the history without progress', () => {
+    expect(playClip().checkpoints.at(-1)).toMatchObject({ positionSec: 0, durationSec: 0 });
+  });
+
+  it('ends without a countdown', () => {
+    expect(playClip().state).toMatchObject({ status: 'ended', countdown: null });
+  });
+});
+
+it.each([
+  { durationSec: 20, expectedDurationSec: 21 },
+  { durationSec: 90, expectedDurationSec: null },
+  { durationSec: 600, expectedDurationSec: 2700 },
+])('finishes an episode with %j', (durations) => {
+  expect(playToEnd(durations).state).toMatchObject({
+    checkpoint: { progress: { positionSec: durations.durationSec } },
+    countdown: { remainingSec: 10 },
+  });
+});
