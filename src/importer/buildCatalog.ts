@@ -1,9 +1,9 @@
 import { countCatalog, getTotalItemCount, type CatalogCounts } from '~/db/catalog/counts';
-import { findIdChanges } from '~/db/catalog/idChanges';
+import { findCatalogChanges } from '~/db/catalog/idChanges';
 import { createCatalogWriter } from '~/db/catalog/writer';
 import type { Database } from '~/db/database';
 import { openCatalogFile, type Storage } from '~/db/storage';
-import type { IdChange } from '~/db/user/catalogReferences';
+import type { CatalogChanges } from '~/db/user/catalogReferences';
 import type { Playlist } from '~/db/user/playlists';
 import { readPlaylistSecrets } from '~/db/user/playlistSecrets';
 import { DEFAULT_IMPORT_LIMITS, type ImportLimits } from '~/iptv/limits';
@@ -33,7 +33,9 @@ export type BuildOptions = {
   onProgress?: (progress: ImportProgress) => void;
 };
 
-export type BuiltCatalog = CatalogSourceResult & { counts: CatalogCounts; idChanges: IdChange[] };
+export type BuiltCatalog = CatalogSourceResult & { counts: CatalogCounts; changes: CatalogChanges };
+
+const NO_CHANGES: CatalogChanges = { idChanges: [], inheritedPreferences: [] };
 
 /** Writes the provider's library to `location`, and checks that it can replace the active one. */
 export async function buildCatalog(
@@ -55,7 +57,7 @@ export async function buildCatalog(
     );
     const expectedCounts = options.acceptedCounts ?? comparison?.previousCounts;
     if (expectedCounts) assertLibraryComplete(counts, expectedCounts);
-    return { ...sourceResult, counts, idChanges: comparison?.idChanges ?? [] };
+    return { ...sourceResult, counts, changes: comparison?.changes ?? NO_CHANGES };
   } finally {
     await database.close();
   }
@@ -106,12 +108,12 @@ async function compareWithActiveCatalog(
   { catalogs, userDatabase }: Storage,
   playlist: Playlist,
   newCatalog: Database
-): Promise<{ previousCounts: CatalogCounts; idChanges: IdChange[] }> {
+): Promise<{ previousCounts: CatalogCounts; changes: CatalogChanges }> {
   const previousCatalog = await catalogs.getDatabase(playlist.id);
   const counts = await countCatalog(previousCatalog);
   return {
     // An API import lists no episodes, so the previous catalog's episodes are not comparable.
     previousCounts: playlist.type === 'api' ? { ...counts, episode: 0 } : counts,
-    idChanges: await findIdChanges(userDatabase, playlist.id, { previousCatalog, newCatalog }),
+    changes: await findCatalogChanges(userDatabase, playlist.id, { previousCatalog, newCatalog }),
   };
 }

@@ -66,7 +66,7 @@ async function replaceCatalog(
       lastRefreshedAt: new Date().toISOString(),
       lastError: null,
     };
-    await activateCatalog(userDatabase, playlistId, playlistChanges, catalog.idChanges);
+    await activateCatalog(userDatabase, playlistId, playlistChanges, catalog.changes);
   } catch (error) {
     // Deleting comes first: on a full disk, it frees the space that the update needs.
     // `recoverStorage` completes any cleanup of this function that fails.

@@ -7,7 +7,13 @@ import { parseStreamUrl } from '~/iptv/m3u/streamUrls';
 import { CONTENT_KINDS, type CategoryRecord, type ContentKind } from '~/iptv/types';
 
 import { selectValues, type Database } from '../database';
-import { listCategories } from './categories';
+import { applyCategoryPreferences, listCategories, type Category } from './categories';
+import {
+  findSuccessors,
+  listInheritedPreferences,
+  type CatalogPair,
+  type Successor,
+} from './categorySuccessors';
 import { findEpisode } from './episodes';
 import { findItemsByTitle } from './itemPages';
 import { findItems, type CatalogScope, type ItemByKind } from './items';
@@ -16,58 +22,112 @@ import { episodes } from './schema.episodes';
 import {
   listReferencedEpisodes,
   listReferencedItemIds,
+  type CatalogChanges,
   type EpisodeReference,
   type IdChange,
 } from '../user/catalogReferences';
+import { listCategoryPreferences } from '../user/categoryPreferences';
 
 type Item = ItemByKind[ContentKind];
-type CatalogPair = { previousCatalog: Database; newCatalog: Database };
 
 /**
  * Ids change when a playlist moves between M3U and the API, or its provider renumbers or regroups.
  * An id that has another name in the new catalog counts as removed and added, because a renumbering
  * reuses ids. A removed id is paired with an added one only when exactly one has the same name.
  */
-export async function findIdChanges(
+export async function findCatalogChanges(
   userDatabase: Database,
   playlistId: string,
   catalogs: CatalogPair
-): Promise<IdChange[]> {
-  const { previousCatalog, newCatalog } = catalogs;
-  const idChanges = await findCategoryChanges(catalogs);
+): Promise<CatalogChanges> {
+  const previousCategories = applyCategoryPreferences(
+    await listCategories(catalogs.previousCatalog),
+    await listCategoryPreferences(userDatabase, playlistId)
+  );
+  const newCategories = await listCategories(catalogs.newCatalog);
+  const idChanges = findCategoryChanges(previousCategories, newCategories);
   const referencedIds = await listReferencedItemIds(userDatabase, playlistId);
-  const removedIds = await listExclusiveIds(previousCatalog, newCatalog, referencedIds);
+  const removedItems = await listRemovedItems(catalogs, referencedIds);
 
-  for (const kind of CONTENT_KINDS) {
-    for (const item of await findItems(getFullScope(previousCatalog), kind, removedIds)) {
-      const newId = await findNewItemId(catalogs, item);
-      if (newId === undefined) continue;
-      idChanges.push({ type: kind, previousId: item.id, newId });
-      if (kind !== 'series') continue;
-      for (const episode of await listReferencedEpisodes(userDatabase, playlistId, item.id)) {
-        idChanges.push(await findEpisodeChange(catalogs, episode, newId));
-      }
+  const hasViewerData = ({ id, locked, hidden, pinned }: Category) =>
+    locked || hidden || pinned || removedItems.some(({ categoryId }) => categoryId === id);
+  const successors = await findSuccessors(
+    catalogs,
+    listUnmatchedCategories(previousCategories, newCategories).filter(hasViewerData),
+    listUnmatchedCategories(newCategories, previousCategories)
+  );
+
+  for (const item of removedItems) {
+    const newId = await findNewItemId(catalogs, item, successors);
+    if (newId === undefined) continue;
+    idChanges.push({ type: item.kind, previousId: item.id, newId });
+    if (item.kind !== 'series') continue;
+    for (const episode of await listReferencedEpisodes(userDatabase, playlistId, item.id)) {
+      idChanges.push(await findEpisodeChange(catalogs, episode, newId));
     }
   }
-  return idChanges;
+  return { idChanges, inheritedPreferences: listInheritedPreferences(successors) };
 }
 
-async function findCategoryChanges(catalogs: CatalogPair): Promise<IdChange[]> {
-  const previousCategories = await listCategories(catalogs.previousCatalog);
-  const newCategories = await listCategories(catalogs.newCatalog);
-  const getName = ({ kind, name }: CategoryRecord) => `${kind};${name}`;
+/** Lists the `categories` whose id and name are both absent from `otherCategories`. */
+function listUnmatchedCategories<Row extends CategoryRecord>(
+  categories: Row[],
+  otherCategories: CategoryRecord[]
+): Row[] {
+  const categoriesWithOtherId = differenceBy(categories, otherCategories, 'id');
+  return differenceBy(categoriesWithOtherId, otherCategories, getCategoryName);
+}
+
+function findCategoryChanges(
+  previousCategories: CategoryRecord[],
+  newCategories: CategoryRecord[]
+): IdChange[] {
   const getKey = ({ id, name }: CategoryRecord) => `${id};${name}`;
-  const addedByName = groupBy(differenceBy(newCategories, previousCategories, getKey), getName);
+  const addedByName = groupBy(
+    differenceBy(newCategories, previousCategories, getKey),
+    getCategoryName
+  );
 
   return differenceBy(previousCategories, newCategories, getKey).flatMap((category) => {
-    const newId = getOnlyId(addedByName[getName(category)] ?? []);
+    const newId = getOnlyId(addedByName[getCategoryName(category)] ?? []);
     return newId === undefined ? [] : { type: 'category', previousId: category.id, newId };
   });
 }
 
-async function findNewItemId(catalogs: CatalogPair, item: Item): Promise<string | undefined> {
+async function listRemovedItems(
+  { previousCatalog, newCatalog }: CatalogPair,
+  itemIds: string[]
+): Promise<Item[]> {
+  const removedIds = await listExclusiveIds(previousCatalog, newCatalog, itemIds);
+  const itemLists = await Promise.all(
+    CONTENT_KINDS.map((kind) => findItems(getFullScope(previousCatalog), kind, removedIds))
+  );
+  return itemLists.flat();
+}
+
+/** Searches the item's renamed category first, and then every category. */
+async function findNewItemId(
+  catalogs: CatalogPair,
+  item: Item,
+  successors: Successor[]
+): Promise<string | undefined> {
+  const categoryId = getOnlyId(successors.filter(({ source }) => source.id === item.categoryId));
+  const newId = categoryId && (await findAddedItemId(catalogs, item, categoryId));
+  return newId ?? findAddedItemId(catalogs, item, null);
+}
+
+async function findAddedItemId(
+  catalogs: CatalogPair,
+  item: Item,
+  categoryId: string | null
+): Promise<string | undefined> {
   const title = item.kind === 'live' ? item.name : item.title;
-  const matches = await findItemsByTitle(getFullScope(catalogs.newCatalog), item.kind, title);
+  const matches = await findItemsByTitle(
+    getFullScope(catalogs.newCatalog),
+    item.kind,
+    title,
+    categoryId
+  );
   const addedIds = await listExclusiveIds(
     catalogs.newCatalog,
     catalogs.previousCatalog,
@@ -77,7 +137,8 @@ async function findNewItemId(catalogs: CatalogPair, item: Item): Promise<string 
     (match) => addedIds.includes(match.id) && getFullName(match) === getFullName(item)
   );
   const sameCategory = candidates.filter(({ categoryName }) => categoryName === item.categoryName);
-  return getOnlyId(sameCategory) ?? getOnlyId(candidates);
+  const sameStream = candidates.filter((match) => getStreamUrl(match) === getStreamUrl(item));
+  return getOnlyId(sameCategory) ?? getOnlyId(sameStream) ?? getOnlyId(candidates);
 }
 
 async function findEpisodeChange(
@@ -130,8 +191,16 @@ function getFullScope(database: Database): CatalogScope {
   return { database, excludedCategoryIds: [] };
 }
 
+function getCategoryName({ kind, name }: CategoryRecord): string {
+  return `${kind};${name}`;
+}
+
 function getFullName(item: Item): string {
   return item.kind === 'live' ? item.name : `${item.title};${item.year};${item.label}`;
+}
+
+function getStreamUrl(item: Item): string | null {
+  return item.kind === 'series' ? null : item.streamUrl;
 }
 
 function getOnlyId(candidates: { id: string }[]): string | undefined {

@@ -40,9 +40,10 @@ export function listItemPage<Kind extends ContentKind>(
 export async function findItemsByTitle<Kind extends ContentKind>(
   scope: CatalogScope,
   kind: Kind,
-  title: string
+  title: string,
+  categoryId: string | null = null
 ): Promise<ItemByKind[Kind][]> {
-  const page = await listMatchPage(scope, { kind, categoryId: null, search: title }, null);
+  const page = await listMatchPage(scope, { kind, categoryId, search: title }, null);
   return page.items;
 }
 

@@ -21,6 +21,11 @@ export type IdChange = {
   newSeriesId?: string;
 };
 
+/** A preference that an added category takes from the removed one whose items it has. */
+export type InheritedPreference = { categoryId: string; flag: 'locked' | 'hidden' | 'pinned' };
+
+export type CatalogChanges = { idChanges: IdChange[]; inheritedPreferences: InheritedPreference[] };
+
 /** Lists the catalog items that favorites and history name. An episode names its series. */
 export async function listReferencedItemIds(
   database: Database,
@@ -50,7 +55,7 @@ export async function activateCatalog(
   database: Database,
   playlistId: string,
   playlistChanges: Partial<NewPlaylist>,
-  idChanges: IdChange[]
+  { idChanges, inheritedPreferences }: CatalogChanges
 ): Promise<void> {
   // Two items can exchange their ids, so every row moves to a temporary id first.
   const getTemporaryId = ({ previousId }: IdChange) => `temporary/${previousId}`;
@@ -61,6 +66,15 @@ export async function activateCatalog(
   await database.batch([
     database.update(playlists).set(playlistChanges).where(eq(playlists.id, playlistId)),
     ...steps.flatMap((step) => createIdUpdates(database, playlistId, step)),
+    ...inheritedPreferences.map(({ categoryId, flag }) =>
+      database
+        .insert(categoryPreferences)
+        .values({ playlistId, categoryId, [flag]: true })
+        .onConflictDoUpdate({
+          target: [categoryPreferences.playlistId, categoryPreferences.categoryId],
+          set: { [flag]: true },
+        })
+    ),
   ]);
 }
 
