@@ -2,6 +2,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import range from 'lodash/range';
 import { ScrollView } from 'react-native';
 
+import * as importThrottle from '~/db/importThrottle';
 import { getEpgLocation, openStorage } from '~/db/storage';
 import { findPlaylist, updatePlaylist } from '~/db/user/playlists';
 import { importEpg } from '~/importer/epg/importEpg';
@@ -245,6 +246,21 @@ describe('refresh', () => {
     await expectStreamUri(services, 'http://tv.example/live/0.m3u8');
 
     expect(countRequests('/guide.xml')).toBe(0);
+  });
+
+  it('is throttled until a stream has started', async () => {
+    const { services } = await installImportedGuide();
+    const releaseThrottle = jest.fn();
+    jest
+      .spyOn(importThrottle, 'createImportThrottle')
+      .mockReturnValueOnce({ engage: () => releaseThrottle });
+    await renderApp({ services, initialUrl: PLAYER_URL });
+    await expectStreamUri(services, 'http://tv.example/live/0.m3u8');
+    expect(releaseThrottle).not.toHaveBeenCalled();
+
+    await services.player.startStream();
+
+    expect(releaseThrottle).toHaveBeenCalledTimes(1);
   });
 });
 

@@ -22,6 +22,7 @@ import { useItemLoading } from './useItemLoading';
 import { usePlayer } from './usePlayback';
 import { usePlaybackInputs } from './usePlaybackInputs';
 import { WaitingIndicator } from './WaitingIndicator';
+import { GuideThrottle } from '../epg/GuideThrottle';
 import { OnlineSubtitlesPanel } from '../subtitles/OnlineSubtitlesPanel';
 
 export function Player() {
@@ -60,6 +61,7 @@ function PlayerLayers() {
     <View className="flex-1 overflow-hidden">
       <StatusBar style="light" hidden={isLandscape} />
       <KeepAwake />
+      <GuideThrottle />
       <View style={panelName && !isLandscape ? abovePanelFrame : StyleSheet.absoluteFill}>
         {/* The viewer needs the whole subtitle line while shifting its time. */}
         <View style={[StyleSheet.absoluteFill, panelName === 'subtitles' && besidePanelFrame]}>
