@@ -1,5 +1,5 @@
 import { useKeepAwake } from 'expo-keep-awake';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { getTotalItemCount, type CatalogCounts } from '~/db/catalog/counts';
 import { useTranslator } from '~/i18n/useTranslator';
@@ -7,18 +7,24 @@ import { useTranslator } from '~/i18n/useTranslator';
 import { AppText } from '../common/AppText';
 import { Icon, type IconName } from '../common/Icon';
 
+// On a shorter window, the icon would push the stages out of view.
+const MIN_ICON_WINDOW_HEIGHT = 720;
+
 /** Displays the running counts of an import, and keeps the screen awake meanwhile. */
 export function ImportCounts({ counts }: { counts: CatalogCounts }) {
   const { t, formatNumber } = useTranslator();
   const itemCount = getTotalItemCount(counts);
+  const hasIcon = useWindowDimensions().height >= MIN_ICON_WINDOW_HEIGHT;
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
 
   return (
-    <View className="gap-7 pt-6">
+    <View className={hasIcon ? 'gap-7 pt-6' : 'gap-4'}>
       <View accessible className="items-center">
-        <View className="mb-4 size-[88px] items-center justify-center rounded-full bg-primarySoft">
-          <Icon name="cloud-download-outline" size={42} color="primary" />
-        </View>
+        {hasIcon && (
+          <View className="mb-4 size-[88px] items-center justify-center rounded-full bg-primarySoft">
+            <Icon name="cloud-download-outline" size={42} color="primary" />
+          </View>
+        )}
         <AppText variant="counter" maxFontSizeMultiplier={1.1}>
           {formatNumber(itemCount)}
         </AppText>
