@@ -1,6 +1,6 @@
 import { setTimeout } from 'node:timers/promises';
 
-import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { toast } from 'burnt';
 import { openBrowserAsync } from 'expo-web-browser';
 
@@ -112,6 +112,18 @@ describe('Movie Detail', () => {
     await pressButton(/^Orbit of Ash/);
 
     expect(await screen.findByRole('heading', { name: 'Orbit of Ash' })).toBeOnTheScreen();
+  });
+
+  it('opens one screen for a double tap on a similar title', async () => {
+    await openTmdbMovie();
+    const poster = await findButton(/^Orbit of Ash/);
+
+    await userEvent.press(poster);
+    await userEvent.press(poster);
+    await screen.findByRole('heading', { name: 'Orbit of Ash' });
+    await pressButton('Back');
+
+    expect(await screen.findByRole('heading', { name: 'Deep Hush' })).toBeOnTheScreen();
   });
 
   it('omits a similar title of a hidden category', async () => {
