@@ -1,5 +1,8 @@
 export const PAGE_SIZE = 60;
 
+/** A list that drops absent or locked items after its query reads on until it has this many. */
+export const MIN_PAGE_SIZE = PAGE_SIZE / 2;
+
 export type Page<Item, Cursor> = {
   items: Item[];
   /** Null on the last page. */

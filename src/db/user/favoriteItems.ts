@@ -2,7 +2,7 @@ import type { ContentKind } from '~/iptv/types';
 
 import { findItems, type CatalogScope, type ItemByKind } from '../catalog/items';
 import type { Database } from '../database';
-import { PAGE_SIZE, type Page } from '../paging';
+import { MIN_PAGE_SIZE, type Page } from '../paging';
 import {
   listFavoritePage,
   type Favorite,
@@ -31,7 +31,7 @@ export async function listFavoriteItemPage<Kind extends ContentKind>(
     const page = await listFavoritePage(userDatabase, playlistId, kind, nextCursor);
     items.push(...(await resolveFavorites(scope, kind, page.items)));
     nextCursor = page.nextCursor;
-  } while (nextCursor !== null && items.length < PAGE_SIZE);
+  } while (nextCursor !== null && items.length < MIN_PAGE_SIZE);
   return { items, nextCursor };
 }
 

@@ -4,7 +4,7 @@ import { CONTENT_KINDS, type ContentKind } from '~/iptv/types';
 
 import { findItems, type CatalogScope, type ItemByKind } from '../catalog/items';
 import type { Database } from '../database';
-import { createPage, PAGE_SIZE, type Page } from '../paging';
+import { createPage, MIN_PAGE_SIZE, PAGE_SIZE, type Page } from '../paging';
 import type { HistoryEntry } from './history';
 import { history } from './schema.history';
 
@@ -15,7 +15,7 @@ export type HistoryCursor = Pick<HistoryEntry, 'updatedAt' | 'itemId'>;
 
 /**
  * Returns played items, newest first. An entry whose item is absent or outside `scope` is skipped,
- * and reading continues until the page is full.
+ * and reading continues until the page has `MIN_PAGE_SIZE` items.
  */
 export async function listHistoryPage(
   userDatabase: Database,
@@ -29,7 +29,7 @@ export async function listHistoryPage(
     const entryPage = await listEntryPage(userDatabase, playlistId, nextCursor);
     items.push(...(await resolveEntries(scope, entryPage.items)));
     nextCursor = entryPage.nextCursor;
-  } while (nextCursor !== null && items.length < PAGE_SIZE);
+  } while (nextCursor !== null && items.length < MIN_PAGE_SIZE);
   return { items, nextCursor };
 }
 
