@@ -70,7 +70,9 @@ export function HtmlVlcView({
     track.mode = 'hidden';
     track.oncuechange = () => {
       const cues = Array.from(track.activeCues ?? []) as VTTCue[];
-      setCueText(cues.map((cue) => cue.getCueAsHTML().textContent).join('\n'));
+      // Chromium keeps a cue active at its exact end time.
+      const visibleCues = cues.filter(({ endTime }) => endTime > videoRef.current!.currentTime);
+      setCueText(visibleCues.map((cue) => cue.getCueAsHTML().textContent).join('\n'));
     };
     return () => {
       track.oncuechange = null;
