@@ -17,14 +17,18 @@ export type ItemFilter<Kind extends ContentKind = ContentKind> = {
   sortOrder?: Kind extends 'live' ? never : SortOrder;
 };
 
-// Up to this count, reading past the excluded items is cheaper than a lookup in every category.
+// Up to either limit, reading past the excluded items is cheaper than a lookup in every category.
 const MAX_SKIPPED_CATEGORY_COUNT = 8;
+const MAX_SKIPPED_CATEGORY_RATIO = 0.1;
 
-export function excludesFewCategories(
-  { excludedCategoryIds }: CatalogScope,
+export async function excludesFewCategories(
+  { database, excludedCategoryIds }: CatalogScope,
   { categoryId }: Pick<ItemFilter, 'categoryId'>
-): boolean {
-  return categoryId === null && excludedCategoryIds.length <= MAX_SKIPPED_CATEGORY_COUNT;
+): Promise<boolean> {
+  if (categoryId !== null) return false;
+  const excludedCount = excludedCategoryIds.length;
+  if (excludedCount <= MAX_SKIPPED_CATEGORY_COUNT) return true;
+  return excludedCount <= (await database.$count(categories)) * MAX_SKIPPED_CATEGORY_RATIO;
 }
 
 /** Returns the condition on `categories` that selects those whose items `filter` lists. */

@@ -53,7 +53,7 @@ async function listSortedPage<Kind extends ContentKind>(
   cursor: ItemCursor | null
 ): Promise<ItemPage<Kind>> {
   const sortOrder: SortOrder = filter.sortOrder ?? 'provider';
-  const usesKindIndex = sortOrder === 'provider' && excludesFewCategories(scope, filter);
+  const usesKindIndex = sortOrder === 'provider' && (await excludesFewCategories(scope, filter));
   const pageItems = await selectItems(scope, filter.kind, {
     where: usesKindIndex
       ? and(eq(items.kind, filter.kind), gt(items.position, cursor?.position ?? 0))

@@ -96,7 +96,7 @@ export async function readSearchPreview<Kind extends ContentKind>(
  */
 async function listFilterTokens(scope: CatalogScope, filter: SearchFilter): Promise<string[]> {
   const kindTokens = [FILTER_TOKEN_PREFIX + filter.kind];
-  if (excludesFewCategories(scope, filter)) return kindTokens;
+  if (await excludesFewCategories(scope, filter)) return kindTokens;
 
   const maxTokenCount = Math.min(scope.excludedCategoryIds.length + 1, MAX_CATEGORY_TOKEN_COUNT);
   const rows = await scope.database
