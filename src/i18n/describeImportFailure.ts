@@ -7,6 +7,12 @@ export function describeImportFailure(
   { code, httpStatus, limit, isBanned }: ImportFailure
 ): { title: string; hint: string } {
   if (isBanned) return { title: t('importError.banned'), hint: t('importError.banned-hint') };
+  if (code === 'invalid-format' && limit) {
+    return {
+      title: t('importError.malformed-rows', { limit: formatNumber(limit.value) }),
+      hint: t('importError.malformed-rows-hint'),
+    };
+  }
 
   const hint = t(`importError.${code}-hint`);
   if (!limit) return { title: t(`importError.${code}`, { httpStatus: httpStatus ?? '' }), hint };

@@ -39,6 +39,14 @@ export const importErrorTexts = {
     en: 'The address returned something else, such as a web page. Check it for typos. If it is correct, your provider may be blocking the request.',
     tr: 'Adresten web sayfası gibi başka bir içerik geldi. Yazımını kontrol edin. Adres doğruysa sağlayıcınız isteği engelliyor olabilir.',
   },
+  'malformed-rows': {
+    en: 'More than {{limit}} entries in a row are damaged',
+    tr: 'Art arda gelen bozuk kayıtlar {{limit}} sınırını aşıyor',
+  },
+  'malformed-rows-hint': {
+    en: 'Your library was left as it was. Try again later, or ask your provider for an M3U link.',
+    tr: 'Kitaplığınız değiştirilmedi. Daha sonra yeniden deneyin veya sağlayıcınızdan M3U bağlantısı isteyin.',
+  },
   'hls-manifest': { en: 'This link is a single stream', tr: 'Bu bağlantı tek bir yayına ait' },
   'hls-manifest-hint': {
     en: 'Ask your provider for the link to your whole channel list.',

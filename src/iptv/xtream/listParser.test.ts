@@ -1,5 +1,7 @@
 import * as fc from 'fast-check';
 
+import { describeImportFailure } from '~/i18n/describeImportFailure';
+import { createTranslator } from '~/i18n/translator';
 import { ImportError } from '~/utils/errors';
 
 import { DEFAULT_IMPORT_LIMITS } from '../limits';
@@ -7,6 +9,19 @@ import { createListParser } from './listParser';
 
 const PROPERTY_OPTIONS = { seed: 3, numRuns: 300 };
 const SMALL_LIMITS = { ...DEFAULT_IMPORT_LIMITS, maxLineLength: 20 };
+
+const MALFORMED_ROWS = {
+  'a missing value': '{"name":}',
+  'an invalid escape': '{"name":"A\\xB"}',
+  'a raw line break': '{"name":"A\nB"}',
+  'an unescaped quote': '{"name":"12" Vinyl"}',
+  'no closing quote': '{"name":"A}',
+  'an escaped closing quote': '{"name":"A\\"}',
+  'no closing brace': '{"name":"A"',
+  'no closing bracket': '{"ids":[1,2}',
+  'no text after an array element': '{"id":2,"ids":[1,2',
+  'stray closing brackets': '{"ids":1]],"name":"A"}',
+};
 
 function parseChunks(chunks, limits = DEFAULT_IMPORT_LIMITS) {
   const rows = [];
@@ -49,17 +64,63 @@ it.each(['[]', '{}', 'null'])('finds no rows in %s', (text) => {
   expect(parseChunks([text])).toEqual([]);
 });
 
-it.each([
-  ['a missing value', '{"name":}'],
-  ['an invalid escape', '{"name":"A\\xB"}'],
-  ['a raw line break', '{"name":"A\nB"}'],
-  ['an unescaped quote', '{"name":"12" Vinyl"}'],
-])('reports a row with %s as undefined and keeps the other rows', (_description, row) => {
-  expect(parseChunks([`[{"id":1},${row},{"id":3}]`])).toEqual([{ id: 1 }, undefined, { id: 3 }]);
+describe.each(Object.entries(MALFORMED_ROWS))('a row with %s', (_description, row) => {
+  it.each([
+    ['an array', `[{"id":1},${row},{"id":3}]`],
+    ['an object of rows', `{"1":{"id":1},"2":${row},"3":{"id":3}}`],
+  ])('is one undefined row of %s', (_listType, text) => {
+    expect(parseChunks([text])).toEqual([{ id: 1 }, undefined, { id: 3 }]);
+  });
+
+  it('does not hide that the list is cut', () => {
+    expect(getOutcome([`[${row},{"id":2},{"ids":[3]`])).toEqual({ code: 'incomplete' });
+  });
 });
 
-it('rejects more than 1,000 consecutive malformed rows as invalid-format', () => {
-  expect(getOutcome([`[${'},'.repeat(1001)}]`])).toEqual({ code: 'invalid-format' });
+it.each([
+  ['an array', '[{"id":1}],{"id":2}]'],
+  ['an object of rows', '{"1":{"id":1}},"2":{"id":2}}'],
+])('continues %s after a stray closing bracket between rows', (_listType, text) => {
+  expect(parseChunks([text])).toEqual([{ id: 1 }, { id: 2 }]);
+});
+
+it.each(['{"id":2', '{"ids":[2}'])('reports the last row %s as undefined', (row) => {
+  expect(parseChunks([`[{"id":1},${row}]`])).toEqual([{ id: 1 }, undefined]);
+});
+
+it.each(['[{"id":1,"parts":[{"id":2},{"id":3}]', '[{"id":1,"parts":[2,{"name":"A"}]'])(
+  'rejects %s, which is cut after a nested array, as incomplete',
+  (text) => {
+    expect(getOutcome([text])).toEqual({ code: 'incomplete' });
+  }
+);
+
+it('keeps the nested objects of a row that follows an unclosed row', () => {
+  expect(parseChunks(['[{"id":1,{"parts":[{"id":2},{"id":3}]},{"id":4}]'])).toEqual([
+    undefined,
+    { parts: [{ id: 2 }, { id: 3 }] },
+    { id: 4 },
+  ]);
+});
+
+it('emits the rows after an unclosed row once they exceed maxLineLength', () => {
+  const onRow = jest.fn();
+
+  createListParser(SMALL_LIMITS, onRow).write('[{"id":1,{"id":2},{"id":3},{"id"');
+
+  expect(onRow.mock.calls).toEqual([[undefined], [{ id: 2 }], [{ id: 3 }]]);
+});
+
+it('accepts 1,000 consecutive malformed rows', () => {
+  expect(parseChunks([`[${'{"id":1,'.repeat(1000)}{"id":2}]`])).toHaveLength(1001);
+});
+
+it('names the limit when 1,001 consecutive rows are malformed', () => {
+  const failure = getOutcome([`[${'{"id":1,'.repeat(1001)}{"id":2}]`]);
+
+  expect(describeImportFailure(createTranslator('en'), failure).title).toBe(
+    'More than 1,000 entries in a row are damaged'
+  );
 });
 
 it('accepts any number of malformed rows between valid ones', () => {
@@ -121,6 +182,20 @@ describe('properties', () => {
       fc.property(listText, fc.nat(), (text, index) => {
         const prefix = text.slice(0, 1 + (index % (text.length - 1)));
         expect(getOutcome([prefix])).toEqual({ code: 'incomplete' });
+      }),
+      PROPERTY_OPTIONS
+    );
+  });
+
+  it('keeps every valid row between malformed ones, for any chunk boundaries', () => {
+    const malformedRows = fc.array(fc.constantFrom(...Object.values(MALFORMED_ROWS)));
+    const limits = { ...DEFAULT_IMPORT_LIMITS, maxLineLength: 60 };
+    fc.assert(
+      fc.property(malformedRows, cutIndexes, (rowTexts, indexes) => {
+        const text = `[${rowTexts.map((row, id) => `${row},{"id":${id}}`).join()}]`;
+        expect(parseChunks(splitText(text, indexes), limits)).toEqual(
+          rowTexts.flatMap((_row, id) => [undefined, { id }])
+        );
       }),
       PROPERTY_OPTIONS
     );

@@ -1,37 +1,46 @@
 import { ImportError } from '~/utils/errors';
 
-import { assertWithinLimit, type ImportLimits } from '../limits';
+import { createLimitError, type ImportLimits } from '../limits';
 import { parseJson, readObject } from './fields';
+import {
+  findLastObjectBoundary,
+  findSeparator,
+  findToken,
+  hasArrayEnd,
+  hasRowStart,
+  splitAtSeparators,
+  type ListType,
+} from './rowBoundaries';
 import type { TextSink } from '../m3u/lineSplitter';
 
-// A string ends at a quote before a delimiter, or with the text. An unescaped quote inside a name
-// therefore invalidates its own row only.
-const STRING_PATTERN = /"(?:[^\\]|\\.)*?(?:"(?=\s*[,:\]}])|\\?$)/;
-const TOKEN_PATTERN = new RegExp(`${STRING_PATTERN.source}|[[\\]{},]`, 'gs');
-const ROW_BOUNDARY_PATTERN = /\}\s*,\s*\{/y;
 /** Some panels send this for a kind that the subscription lacks. */
 const ABSENT_LIST = 'null';
 const MAX_CONSECUTIVE_MALFORMED_ROWS = 1000;
+const LIST_CONTINUATION_PATTERN = /^[\s\]}]*,/;
 
 /**
- * Parses a JSON array that arrives in chunks, and holds one chunk and one row at most. Calls `onRow`
- * with each element, or with undefined for a malformed one. Also accepts an object of rows, which
- * is how PHP encodes an array with gaps in its indexes.
+ * Parses a JSON list that arrives in chunks, and holds one chunk and `maxLineLength` characters at
+ * most. Calls `onRow` with each element, or with undefined for a malformed one.
  */
 export function createListParser(limits: ImportLimits, onRow: (row: unknown) => void): TextSink {
-  let state: 'start' | 'array' | 'object' | 'closed' = 'start';
-  /** Once the list is open, starts at the beginning of a row. */
+  const { maxLineLength } = limits;
+  /** `closing` follows a closing bracket, which was a stray one if another row comes after it. */
+  let state: 'start' | 'open' | 'closing' | 'closed' = 'start';
+  let listType: ListType = 'array';
   let pendingText = '';
-  // The progress of `scanRows` through `pendingText`, so that a long row is scanned once.
-  let scannedLength = 0;
+  // The progress through `pendingText`, so that a long row is scanned once.
+  let rowStartIndex = 0;
+  let scanIndex = 0;
   let depth = 0;
   let malformedRowCount = 0;
+  let firstKey: string | undefined;
 
   function openList(): void {
     pendingText = pendingText.trimStart();
     if (pendingText.startsWith('[') || pendingText.startsWith('{')) {
-      state = pendingText.startsWith('[') ? 'array' : 'object';
-      pendingText = pendingText.slice(1);
+      state = 'open';
+      listType = pendingText.startsWith('[') ? 'array' : 'object';
+      startRow(1);
     } else if (pendingText.startsWith(ABSENT_LIST)) {
       state = 'closed';
     } else if (!ABSENT_LIST.startsWith(pendingText)) {
@@ -39,84 +48,151 @@ export function createListParser(limits: ImportLimits, onRow: (row: unknown) => 
     }
   }
 
+  function startRow(index: number): void {
+    rowStartIndex = index;
+    scanIndex = index;
+    depth = 0;
+  }
+
+  const isRowTooLong = (endIndex: number) => endIndex - rowStartIndex > maxLineLength;
+
+  /** Cuts the text at `maxLineLength`, because the chunks decide how much more has arrived. */
+  const getRowText = (endIndex: number) =>
+    pendingText.slice(rowStartIndex, Math.min(endIndex, rowStartIndex + maxLineLength));
+
   /**
    * The fast path: one `JSON.parse` call for all rows before the last `},{`. Returns false when
    * that boundary lies inside a row or a row is malformed, because the text is then not valid JSON.
    */
-  function parseRowBatch(): boolean {
-    if (state !== 'array' || pendingText.length > limits.maxLineLength) return false;
-    const commaIndex = findLastRowBoundary(pendingText, scannedLength);
-    const rows = commaIndex !== -1 && parseJson(`[${pendingText.slice(0, commaIndex)}]`);
+  function readRowBatch(): boolean {
+    if (state !== 'open' || listType !== 'array') return false;
+    if (malformedRowCount > 0 || isRowTooLong(pendingText.length)) return false;
+    const commaIndex = findLastObjectBoundary(pendingText, scanIndex);
+    const rows = commaIndex !== -1 && parseJson(`[${getRowText(commaIndex)}]`);
     if (!Array.isArray(rows)) return false;
     for (const row of rows) onRow(row);
-    pendingText = pendingText.slice(commaIndex + 1);
-    scannedLength = 0;
-    depth = 0;
-    malformedRowCount = 0;
+    firstKey ??= getFirstKey(rows[0]);
+    startRow(commaIndex + 1);
     return true;
   }
 
-  /** The exact path: tracks the nesting depth, and parses each complete row on its own. */
-  function scanRows(): void {
-    const startIndex = scannedLength;
-    let rowStartIndex = 0;
-    for (const match of pendingText.slice(startIndex).matchAll(TOKEN_PATTERN)) {
-      const token = match[0];
-      const index = startIndex + match.index;
-      // The last string can continue in the next chunk.
-      scannedLength = token.startsWith('"') ? index : index + 1;
-      const isListEnd = depth === 0 && token === (state === 'array' ? ']' : '}');
-      if (isListEnd || (depth === 0 && token === ',')) {
-        parseRow(pendingText.slice(rowStartIndex, index));
-        rowStartIndex = index + 1;
-      }
-      if (isListEnd) {
-        state = 'closed';
-        return;
-      }
+  /** The exact path: reads one row at a time, until more text is needed. */
+  function readRows(): void {
+    let hasProgress = true;
+    while (hasProgress && (state === 'open' || state === 'closing'))
+      hasProgress = state === 'open' ? readRow() : reopenList();
+  }
+
+  function readRow(): boolean {
+    const endIndex = scanToRowEnd();
+    if (isRowTooLong(endIndex)) {
+      if (resynchronizeRows(endIndex)) return true;
+      throw createLimitError(limits, 'maxLineLength', endIndex - rowStartIndex);
+    }
+    if (endIndex === pendingText.length) return false;
+
+    const rowText = getRowText(endIndex);
+    const row = parseRow(rowText);
+    if (row === undefined && resynchronizeRows(endIndex)) return true;
+    emitRow(rowText, row);
+    if (pendingText[endIndex] !== ',') state = 'closing';
+    startRow(endIndex + 1);
+    return true;
+  }
+
+  /** Returns the index of the comma or bracket after the row, or else the length of the text. */
+  function scanToRowEnd(): number {
+    const listEnd = listType === 'array' ? ']' : '}';
+    let match = findToken(pendingText, scanIndex);
+    while (match) {
+      const { 0: token, index } = match;
+      if (depth === 0 && (token === ',' || token === listEnd)) return index;
       if (token === '[' || token === '{') depth++;
       if ((token === ']' || token === '}') && depth > 0) depth--;
+      // The last string can continue in the next chunk.
+      scanIndex = token.startsWith('"') ? index : index + 1;
+      match = findToken(pendingText, index + token.length);
     }
-    pendingText = pendingText.slice(rowStartIndex);
-    scannedLength -= rowStartIndex;
-    assertWithinLimit(limits, 'maxLineLength', pendingText.length);
+    return pendingText.length;
   }
 
-  function parseRow(text: string): void {
-    assertWithinLimit(limits, 'maxLineLength', text.length);
-    if (text.trim() === '') return;
-    const row =
-      state === 'array' ? parseJson(text) : Object.values(readObject(parseJson(`{${text}}`)))[0];
+  /**
+   * A row with an unclosed bracket or quote seems to include the rows after it. Emits those before
+   * `endIndex` except the last, where scanning resumes. Returns false when it finds only one row.
+   */
+  function resynchronizeRows(endIndex: number): boolean {
+    const rowTexts = splitAtSeparators(getRowText(endIndex), listType, firstKey).slice(0, -1);
+    for (const rowText of rowTexts) consumeRow(rowText);
+    return rowTexts.length > 0;
+  }
+
+  function reopenList(): boolean {
+    const trailingText = getRowText(pendingText.length);
+    const commaIndex = findSeparator(trailingText, listType);
+    if (commaIndex === -1) {
+      if (isRowTooLong(pendingText.length)) state = 'closed';
+      return false;
+    }
+    state = 'open';
+    consumeRow(trailingText.slice(0, commaIndex));
+    return true;
+  }
+
+  function consumeRow(rowText: string): void {
+    emitRow(rowText, parseRow(rowText));
+    startRow(rowStartIndex + rowText.length + 1);
+  }
+
+  /** A stray closing bracket ends a row early, and its remaining fields are not further rows. */
+  function isRow(rowText: string): boolean {
+    return malformedRowCount > 0 ? hasRowStart(rowText) : rowText.trim() !== '';
+  }
+
+  function parseRow(rowText: string): unknown {
+    if (!isRow(rowText)) return undefined;
+    if (listType === 'array') return parseJson(rowText);
+    return Object.values(readObject(parseJson(`{${rowText}}`)))[0];
+  }
+
+  function emitRow(rowText: string, row: unknown): void {
+    if (!isRow(rowText)) return;
     malformedRowCount = row === undefined ? malformedRowCount + 1 : 0;
-    if (malformedRowCount > MAX_CONSECUTIVE_MALFORMED_ROWS)
-      throw new ImportError('invalid-format', `List has malformedRowCount=${malformedRowCount}`);
+    if (malformedRowCount > MAX_CONSECUTIVE_MALFORMED_ROWS) throw createMalformedListError();
+    firstKey ??= getFirstKey(row);
     onRow(row);
   }
-
-  const isOpen = () => state === 'array' || state === 'object';
 
   return {
     write(text) {
       if (state === 'closed') return;
-      pendingText += text;
+      pendingText = pendingText.slice(rowStartIndex) + text;
+      scanIndex -= rowStartIndex;
+      rowStartIndex = 0;
       if (state === 'start') openList();
-      if (isOpen() && !parseRowBatch()) scanRows();
+      if (!readRowBatch()) readRows();
     },
     end() {
       if (state === 'start') throw new ImportError('invalid-format', 'Response has no JSON list');
-      if (isOpen()) scanRows();
-      if (isOpen()) throw new ImportError('incomplete', 'JSON list is unterminated');
+      readRows();
+      while (state === 'open' && resynchronizeRows(pendingText.length)) readRows();
+
+      const remainingText = getRowText(pendingText.length);
+      if (state === 'open' && listType === 'array' && hasArrayEnd(remainingText))
+        emitRow(remainingText, undefined);
+      else if (state === 'open' || LIST_CONTINUATION_PATTERN.test(remainingText))
+        throw new ImportError('incomplete', 'JSON list is unterminated');
     },
   };
 }
 
-/** Returns the index of the last comma between two objects after `minIndex`, or -1. */
-function findLastRowBoundary(text: string, minIndex: number): number {
-  let index = text.lastIndexOf('}');
-  while (index > minIndex) {
-    ROW_BOUNDARY_PATTERN.lastIndex = index;
-    if (ROW_BOUNDARY_PATTERN.test(text)) return text.indexOf(',', index);
-    index = text.lastIndexOf('}', index - 1);
-  }
-  return -1;
+function getFirstKey(row: unknown): string | undefined {
+  return Object.keys(readObject(row))[0];
+}
+
+function createMalformedListError(): ImportError {
+  return new ImportError(
+    'invalid-format',
+    `List exceeds MAX_CONSECUTIVE_MALFORMED_ROWS=${MAX_CONSECUTIVE_MALFORMED_ROWS}`,
+    { limit: { name: 'maxEntryCount', value: MAX_CONSECUTIVE_MALFORMED_ROWS } }
+  );
 }
