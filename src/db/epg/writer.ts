@@ -7,15 +7,25 @@ import type { Database } from '../database';
 
 export type EpgWriter = {
   addChannel(channel: XmltvChannel): void;
+  /** The next flush drops `programme` unless its channel shares a key with the playlist by then. */
   addProgramme(programme: XmltvProgramme): void;
+  /** Drops a programme unread, and returns true, if its channel is already known not to match. */
+  skipProgramme(channelId: string): boolean;
   /**
-   * True for a declared channel that shares no key with the playlist. An undeclared channel can
-   * still match by name, so its programmes are written, and `finalizeEpg` decides.
+   * Returns the channels that matched only after their programmes were dropped, and accepts their
+   * programmes from now on. None of those is written yet. Call it after `flushRows`.
    */
-  isChannelUnmatched(channelId: string): boolean;
+  takeLateMatchedIds(): Set<string>;
   /** Await it after each chunk of input. */
   flushIfNeeded(): Promise<void>;
   flushRows(): Promise<void>;
+};
+
+type GuideChannel = {
+  position: number;
+  /** `unchecked` while the channel has keys that the next flush compares with the playlist's. */
+  status: 'unchecked' | 'matched' | 'unmatched';
+  hasDroppedProgrammes: boolean;
 };
 
 const SELECT_MATCHED_IDS = `
@@ -40,59 +50,61 @@ export async function createEpgWriter(
 
   const [lastChannel] = await database.executeSql('SELECT max(position) FROM channels');
   const firstPosition = Number(lastChannel?.[0]) + 1;
-  let entryCount = 0;
+  const channelsById = new Map<string, GuideChannel>();
+  let programmeCount = 0;
   let chunkCount = 0;
   let uncheckedKeys: { id: string; key: string }[] = [];
-  const positionsById = new Map<string, number>();
-  const declaredIds = new Set<string>();
-  const matchedIds = new Set<string>();
-  const unmatchedIds = new Set<string>();
+  let pendingProgrammes: XmltvProgramme[] = [];
 
-  function addKeys(id: string, position: number, keys: string[]): void {
+  function addKeys(id: string, channel: GuideChannel, keys: string[]): void {
     for (const key of keys) {
-      keyInsert.addRow([key, position]);
+      keyInsert.addRow([key, channel.position]);
+      if (channel.status === 'matched') continue;
+      channel.status = 'unchecked';
       uncheckedKeys.push({ id, key });
     }
   }
 
-  function getChannelPosition(id: string): number {
-    let position = positionsById.get(id);
-    if (position === undefined) {
-      position = firstPosition + positionsById.size;
-      positionsById.set(id, position);
+  function getChannel(id: string): GuideChannel {
+    let channel = channelsById.get(id);
+    if (!channel) {
+      const position = firstPosition + channelsById.size;
+      channel = { position, status: 'unchecked', hasDroppedProgrammes: false };
+      channelsById.set(id, channel);
       channelInsert.addRow([position, id]);
-      addKeys(id, position, createIdKeys(id));
+      addKeys(id, channel, createIdKeys(id));
     }
-    return position;
+    return channel;
   }
 
   async function checkNewKeys(): Promise<void> {
     if (uncheckedKeys.length === 0) return;
     const rows = await database.executeSql(SELECT_MATCHED_IDS, [JSON.stringify(uncheckedKeys)]);
-    for (const [id] of rows) matchedIds.add(String(id));
+    const matchedIds = new Set(rows.flat());
     for (const { id } of uncheckedKeys)
-      if (declaredIds.has(id) && !matchedIds.has(id)) unmatchedIds.add(id);
+      getChannel(id).status = matchedIds.has(id) ? 'matched' : 'unmatched';
     uncheckedKeys = [];
   }
 
-  async function flushRows(): Promise<void> {
-    assertWithinLimit(limits, 'maxEntryCount', entryCount);
-    const batches = [channelInsert, keyInsert, programmeInsert].map((insert) => insert.takeBatch());
-    for (const insertBatch of batches) await insertBatch();
-    await checkNewKeys();
+  // After one dropped programme, all later ones are dropped too, so a second pass repeats none.
+  function skipProgramme(channelId: string): boolean {
+    const channel = getChannel(channelId);
+    if (channel.status === 'unmatched') channel.hasDroppedProgrammes = true;
+    return channel.hasDroppedProgrammes;
   }
 
-  return {
-    addChannel({ id, displayNames }) {
-      entryCount++;
-      addKeys(id, getChannelPosition(id), displayNames.map(createNameKey));
-      declaredIds.add(id);
-      // A second declaration can add a name that matches.
-      unmatchedIds.delete(id);
-    },
-    addProgramme({ channelId, startSec, endSec, title, description, catchupId }) {
-      entryCount++;
-      const position = getChannelPosition(channelId);
+  async function flushRows(): Promise<void> {
+    await checkNewKeys();
+    for (const {
+      channelId,
+      startSec,
+      endSec,
+      title,
+      description,
+      catchupId,
+    } of pendingProgrammes) {
+      if (skipProgramme(channelId)) continue;
+      const { position } = getChannel(channelId);
       programmeInsert.addRow([
         position,
         startSec,
@@ -101,8 +113,32 @@ export async function createEpgWriter(
         description,
         catchupId,
       ]);
+      programmeCount++;
+    }
+    pendingProgrammes = [];
+
+    assertWithinLimit(limits, 'maxEntryCount', channelsById.size + programmeCount);
+    const batches = [channelInsert, keyInsert, programmeInsert].map((insert) => insert.takeBatch());
+    for (const insertBatch of batches) await insertBatch();
+  }
+
+  return {
+    addChannel({ id, displayNames }) {
+      addKeys(id, getChannel(id), displayNames.map(createNameKey));
     },
-    isChannelUnmatched: (channelId) => unmatchedIds.has(channelId),
+    addProgramme(programme) {
+      if (!skipProgramme(programme.channelId)) pendingProgrammes.push(programme);
+    },
+    skipProgramme,
+    takeLateMatchedIds() {
+      const ids = new Set<string>();
+      for (const [id, channel] of channelsById) {
+        if (channel.status !== 'matched' || !channel.hasDroppedProgrammes) continue;
+        channel.hasDroppedProgrammes = false;
+        ids.add(id);
+      }
+      return ids;
+    },
     async flushIfNeeded() {
       if (++chunkCount % CHUNKS_PER_BATCH === 0) await flushRows();
     },

@@ -1,11 +1,17 @@
+import noop from 'lodash/noop';
+
 import type { Database } from '~/db/database';
 import { createEpgWriter } from '~/db/epg/writer';
 import type { ImportThrottle } from '~/db/importThrottle';
 import { runTransaction } from '~/db/transaction';
 import { PASSWORD_PLACEHOLDER, type MaskPassword } from '~/iptv/credentials';
 import { DAY_SEC, GUIDE_DAY_COUNT } from '~/iptv/xmltv/programmes';
-import { createXmltvScanner } from '~/iptv/xmltv/scanner';
-import type { FileService } from '~/services/files';
+import {
+  createXmltvScanner,
+  type XmltvProgramme,
+  type XmltvScannerOptions,
+} from '~/iptv/xmltv/scanner';
+import type { FileLocation, FileService } from '~/services/files';
 import { throwIfCancelled } from '~/utils/errors';
 
 import { withDownloadedFile, type ProviderDownload } from '../download';
@@ -20,6 +26,8 @@ export type XmltvSourceContext = {
   throttle: ImportThrottle;
 };
 
+type ChannelHandlers = Pick<XmltvScannerOptions, 'isChannelSkipped' | 'onChannel'>;
+
 /** Downloads one guide into `context.database`. After a failure, it has added no programme. */
 export async function readXmltvSource(
   { files, database, language, nowSec, maskPassword, throttle }: XmltvSourceContext,
@@ -32,30 +40,37 @@ export async function readXmltvSource(
   const maskCatchupId = (id: string) =>
     id.includes(PASSWORD_PLACEHOLDER) ? null : maskPassword(id);
   const writer = await createEpgWriter(database, limits);
-  const scanner = createXmltvScanner({
-    limits,
-    language,
-    isChannelSkipped: writer.isChannelUnmatched,
-    onChannel: writer.addChannel,
-    onProgramme(programme) {
-      const { startSec, endSec, catchupId } = programme;
-      if (startSec >= maxStartSec || (endSec ?? startSec) <= minEndSec) return;
-      writer.addProgramme(
-        catchupId ? { ...programme, catchupId: maskCatchupId(catchupId) } : programme
-      );
-    },
-  });
+
+  function onProgramme(programme: XmltvProgramme): void {
+    const { startSec, endSec, catchupId } = programme;
+    if (startSec >= maxStartSec || (endSec ?? startSec) <= minEndSec) return;
+    writer.addProgramme(
+      catchupId ? { ...programme, catchupId: maskCatchupId(catchupId) } : programme
+    );
+  }
+
+  async function scanFile(location: FileLocation, handlers: ChannelHandlers): Promise<void> {
+    const scanner = createXmltvScanner({ limits, language, onProgramme, ...handlers });
+    for await (const text of readGuideText(files, location, limits)) {
+      scanner.write(text);
+      await writer.flushIfNeeded();
+      await throttle.waitForNextChunk();
+      throwIfCancelled(signal);
+    }
+    scanner.end();
+    await writer.flushRows();
+  }
 
   await withDownloadedFile(files, download, ({ location }) =>
     runTransaction(database, async () => {
-      for await (const text of readGuideText(files, location, limits)) {
-        scanner.write(text);
-        await writer.flushIfNeeded();
-        await throttle.waitForNextChunk();
-        throwIfCancelled(signal);
-      }
-      scanner.end();
-      await writer.flushRows();
+      await scanFile(location, {
+        isChannelSkipped: writer.skipProgramme,
+        onChannel: writer.addChannel,
+      });
+      // A `<channel>` element with a matching name can come after the channel's programmes.
+      const lateIds = writer.takeLateMatchedIds();
+      if (lateIds.size > 0)
+        await scanFile(location, { isChannelSkipped: (id) => !lateIds.has(id), onChannel: noop });
     })
   );
 }
