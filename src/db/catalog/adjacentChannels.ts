@@ -19,14 +19,14 @@ export type ChannelCursor = { beforePosition: number | null; afterPosition: numb
 type ChannelPage = ChannelCursor & { items: LiveChannel[] };
 
 /** Returns the `limit` channels that are nearest to `fromPosition`, in provider order. */
-function listAdjacentChannels(
+async function listAdjacentChannels(
   scope: CatalogScope,
   { fromPosition, direction, categoryId }: ChannelStep,
   limit: number
 ): Promise<LiveChannel[]> {
   const [compare, order] = direction === 1 ? [gt, asc] : [lt, desc];
   const isListed = and(
-    matchCategories(scope, { kind: 'live', categoryId }),
+    await matchCategories(scope, { kind: 'live', categoryId }),
     eq(items.categoryPosition, categories.position),
     compare(items.position, fromPosition)
   );

@@ -1,10 +1,11 @@
-import { and, eq, notInArray, type SQL } from 'drizzle-orm';
+import { and, eq, type SQL } from 'drizzle-orm';
 
 import type { ContentKind } from '~/iptv/types';
 import type { SortOrder } from '~/store/store-browsing';
 
-import { selectValues } from '../database';
+import { matchScope } from './exclusions';
 import type { CatalogScope } from './items';
+import { loadLayout } from './layout';
 import { categories } from './schema';
 
 export type ItemFilter<Kind extends ContentKind = ContentKind> = {
@@ -28,17 +29,18 @@ export async function excludesFewCategories(
   if (categoryId !== null) return false;
   const excludedCount = excludedCategoryIds.length;
   if (excludedCount <= MAX_SKIPPED_CATEGORY_COUNT) return true;
-  return excludedCount <= (await database.$count(categories)) * MAX_SKIPPED_CATEGORY_RATIO;
+  const { categoriesById } = await loadLayout(database);
+  return excludedCount <= categoriesById.size * MAX_SKIPPED_CATEGORY_RATIO;
 }
 
 /** Returns the condition on `categories` that selects those whose items `filter` lists. */
-export function matchCategories(
-  { excludedCategoryIds }: CatalogScope,
+export async function matchCategories(
+  scope: CatalogScope,
   { kind, categoryId }: Pick<ItemFilter, 'kind' | 'categoryId'>
-): SQL | undefined {
+): Promise<SQL | undefined> {
   return and(
     eq(categories.kind, kind),
     categoryId === null ? undefined : eq(categories.id, categoryId),
-    notInArray(categories.id, selectValues(excludedCategoryIds))
+    await matchScope(scope, categories.position)
   );
 }

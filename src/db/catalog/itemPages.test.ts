@@ -68,6 +68,14 @@ it.each(SORT_ORDERS)('omits an excluded category from All in %s order', async (s
   expect(titles.sort()).toEqual(['Defter', 'Zeytin']);
 });
 
+it('ignores an excluded category that the catalog does not have', async () => {
+  const { scope } = await importEntries(MOVIES);
+
+  const titles = await listTitles({ ...scope, excludedCategoryIds: ['movie;Removed'] }, {});
+
+  expect(titles).toEqual(['Zeytin', 'Çınar', 'Defter', 'amber']);
+});
+
 it('lists nothing for a selected category that is excluded', async () => {
   const { scope } = await importEntries(MOVIES);
   const categoryId = 'movie;Comedy';

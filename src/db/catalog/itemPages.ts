@@ -57,7 +57,10 @@ async function listSortedPage<Kind extends ContentKind>(
   const pageItems = await selectItems(scope, filter.kind, {
     where: usesKindIndex
       ? and(eq(items.kind, filter.kind), gt(items.position, cursor?.position ?? 0))
-      : inArray(items.position, mergeCategories(matchCategories(scope, filter), sortOrder, cursor)),
+      : inArray(
+          items.position,
+          mergeCategories(await matchCategories(scope, filter), sortOrder, cursor)
+        ),
     orderBy: [SORT_ORDERS[sortOrder].sortKey],
     limit: PAGE_SIZE,
   });

@@ -1,9 +1,10 @@
-import { and, eq, inArray, notInArray, sql, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, sql, type SQL } from 'drizzle-orm';
 import mapValues from 'lodash/mapValues';
 
 import type { ContentKind, StreamOptions } from '~/iptv/types';
 
 import { selectValues, type Database } from '../database';
+import { matchScope } from './exclusions';
 import { categories, items } from './schema';
 import { episodes } from './schema.episodes';
 
@@ -75,22 +76,17 @@ type ItemSelection = {
 
 /** The base of every query that returns channels, movies or series. */
 export async function selectItems<Kind extends ContentKind>(
-  { database, excludedCategoryIds }: CatalogScope,
+  scope: CatalogScope,
   kind: Kind,
   { where, orderBy = [], limit }: ItemSelection
 ): Promise<ItemByKind[Kind][]> {
-  const rows = await database
+  const isInScope = await matchScope(scope, items.categoryPosition);
+  const rows = await scope.database
     .select({ json: JSON_BY_KIND[kind] })
     .from(items)
     // CROSS JOIN keeps `items` as the outer loop, so that its index provides the order.
     .crossJoin(categories)
-    .where(
-      and(
-        where,
-        eq(categories.position, items.categoryPosition),
-        notInArray(categories.id, selectValues(excludedCategoryIds))
-      )
-    )
+    .where(and(where, isInScope, eq(categories.position, items.categoryPosition)))
     .orderBy(...orderBy)
     .limit(limit);
   return rows.map(({ json }) => JSON.parse(json));

@@ -144,6 +144,17 @@ describe('filters', () => {
     expect(await searchChannels(scope, 'light')).toEqual([]);
   });
 
+  it.each([1, 5])('omits %i movies that lie between two channels', async (movieCount) => {
+    const movies = range(movieCount).map((index) => ({ name: `Harbor ${index}`, kind: 'movie' }));
+    const { scope } = await importEntries([
+      { name: 'Harbor News' },
+      ...movies,
+      { name: 'Harbor Kids' },
+    ]);
+
+    expect(await searchChannels(scope, 'harbor')).toEqual(['Harbor News', 'Harbor Kids']);
+  });
+
   it('omits other categories', async () => {
     const { scope } = await importEntries(entries);
 
@@ -158,6 +169,17 @@ describe('filters', () => {
     const foundNames = await searchChannels({ ...scope, excludedCategoryIds }, 'harbor');
 
     expect(foundNames).toEqual(names.slice(excludedCount));
+  });
+
+  it('omits an excluded category that holds most items', async () => {
+    const excludedEntries = range(200).map((index) => ({
+      name: `Harbor ${index}`,
+      group: 'Music',
+    }));
+    const { scope } = await importEntries([...excludedEntries, { name: 'Harbor News' }]);
+    const lockedScope = { ...scope, excludedCategoryIds: ['live;Music'] };
+
+    expect(await searchChannels(lockedScope, 'harbor')).toEqual(['Harbor News']);
   });
 
   it('does not count the matches of an excluded category', async () => {

@@ -1,4 +1,4 @@
-import { inArray, sql } from 'drizzle-orm';
+import { inArray, sql, type SQL } from 'drizzle-orm';
 import sortBy from 'lodash/sortBy';
 import uniq from 'lodash/uniq';
 
@@ -6,8 +6,10 @@ import { FILTER_TOKEN_PREFIX, getSearchWords } from '~/iptv/searchText';
 import type { ContentKind } from '~/iptv/types';
 
 import { selectValues } from '../database';
-import { excludesFewCategories, matchCategories, type ItemFilter } from './itemFilter';
+import { matchScope, resolveExclusions } from './exclusions';
+import { matchCategories, type ItemFilter } from './itemFilter';
 import { selectItems, type CatalogScope, type ItemByKind } from './items';
+import { loadLayout, type KindLayout } from './layout';
 import { categories, items } from './schema';
 
 type SearchFilter = Pick<ItemFilter, 'kind' | 'categoryId' | 'search'>;
@@ -22,7 +24,8 @@ export type SearchPreview<Kind extends ContentKind> = {
 export const MATCH_BATCH_SIZE = 500;
 
 const PREVIEW_SIZE = 3;
-const MAX_CATEGORY_TOKEN_COUNT = 500;
+/** A category token slows a match by about as much as reading this many items. */
+const CATEGORY_TOKEN_COST = 100;
 
 /**
  * Returns the positions of the next `MATCH_BATCH_SIZE` matches after `afterPosition`, in provider
@@ -36,15 +39,16 @@ export async function listMatchPositions(
   const words = getSearchWords(filter.search ?? '');
   if (words.length === 0) return [];
   const filterTokens = await listFilterTokens(scope, filter);
-  if (filterTokens.length === 0) return [];
+  if (filterTokens?.length === 0) return [];
+  const { kinds } = await loadLayout(scope.database);
+  const isInScope = await matchScope(scope, items.categoryPosition);
 
   const query = words.join(' ');
   const rank =
     afterPosition === 0
       ? sql`CASE WHEN search_text = ${query} THEN 1 WHEN instr(search_text, ${query}) = 1 THEN 2 ELSE 3 END`
       : sql`3`;
-  // One array per rank takes half the time of a sort. The CAST is for iOS, which binds every number
-  // as REAL: FTS5 ignores a rowid constraint that is not an INTEGER.
+  // One array per rank takes half the time of a sort.
   const positionArrays = await scope.database.get<string[]>(sql`
     SELECT
       json_group_array(position) FILTER (WHERE match_rank = 1),
@@ -55,14 +59,20 @@ export async function listMatchPositions(
       FROM item_search
       CROSS JOIN items ON items.position = item_search.rowid
       WHERE item_search MATCH ${createMatchExpression(words, filterTokens)}
-        AND item_search.rowid > CAST(${afterPosition} AS INTEGER)
-        AND items.category_position NOT IN (
-          SELECT position FROM categories WHERE id IN ${selectValues(scope.excludedCategoryIds)}
-        )
+        AND ${matchRange(kinds[filter.kind], afterPosition)}
+        AND ${isInScope} AND items.kind = ${filter.kind}
       ORDER BY item_search.rowid
       LIMIT ${MATCH_BATCH_SIZE}
     )`);
   return positionArrays.flatMap((json): number[] => JSON.parse(json));
+}
+
+/** Returns the condition that limits `item_search` to a kind's positions after `afterPosition`. */
+export function matchRange({ firstPosition, lastPosition }: KindLayout, afterPosition = 0): SQL {
+  // iOS binds every number as REAL, and FTS5 ignores a rowid constraint that is not an INTEGER.
+  return sql`item_search.rowid
+    BETWEEN CAST(${Math.max(firstPosition, afterPosition + 1)} AS INTEGER)
+    AND CAST(${lastPosition} AS INTEGER)`;
 }
 
 /** Returns the items in the order of `positions`. */
@@ -91,26 +101,37 @@ export async function readSearchPreview<Kind extends ContentKind>(
 }
 
 /**
- * Returns the tokens of the listed categories, which let FTS5 skip the excluded ones. Each token
- * costs an index lookup, so the kind's token replaces them when fewer categories are excluded.
+ * Returns the category tokens or the kind token with which FTS5 skips the items that `filter` does
+ * not list, or null where reading past those items is cheaper.
  */
-async function listFilterTokens(scope: CatalogScope, filter: SearchFilter): Promise<string[]> {
-  const kindTokens = [FILTER_TOKEN_PREFIX + filter.kind];
-  if (await excludesFewCategories(scope, filter)) return kindTokens;
+async function listFilterTokens(
+  scope: CatalogScope,
+  filter: SearchFilter
+): Promise<string[] | null> {
+  if (filter.categoryId !== null || (await includesFewCategories(scope, filter.kind))) {
+    const rows = await scope.database
+      .select({ position: categories.position })
+      .from(categories)
+      .where(await matchCategories(scope, filter));
+    return rows.map(({ position }) => FILTER_TOKEN_PREFIX + position);
+  }
 
-  const maxTokenCount = Math.min(scope.excludedCategoryIds.length + 1, MAX_CATEGORY_TOKEN_COUNT);
-  const rows = await scope.database
-    .select({ position: categories.position })
-    .from(categories)
-    .where(matchCategories(scope, filter))
-    .limit(maxTokenCount + 1);
-  return rows.length > maxTokenCount
-    ? kindTokens
-    : rows.map(({ position }) => FILTER_TOKEN_PREFIX + position);
+  const { kinds } = await loadLayout(scope.database);
+  const { firstPosition, lastPosition, itemCount } = kinds[filter.kind];
+  const otherItemCount = lastPosition - firstPosition + 1 - itemCount;
+  return otherItemCount > itemCount ? [FILTER_TOKEN_PREFIX + filter.kind] : null;
 }
 
-function createMatchExpression(words: string[], filterTokens: string[]): string {
-  const prefixTerms = uniq(words).map((word) => `"${word}"*`);
-  const filterTerms = filterTokens.map((token) => `"${token}"`);
-  return `${prefixTerms.join(' AND ')} AND (${filterTerms.join(' OR ')})`;
+async function includesFewCategories(scope: CatalogScope, kind: ContentKind): Promise<boolean> {
+  const total = (await loadLayout(scope.database)).kinds[kind];
+  const excluded = (await resolveExclusions(scope)).excludedCounts[kind];
+  const excludedPerIncluded = excluded.itemCount / (total.itemCount - excluded.itemCount);
+  const skippedItemCount = Math.min(excluded.itemCount, MATCH_BATCH_SIZE * excludedPerIncluded);
+  return (total.categoryCount - excluded.categoryCount) * CATEGORY_TOKEN_COST < skippedItemCount;
+}
+
+function createMatchExpression(words: string[], filterTokens: string[] | null): string {
+  const terms = uniq(words).map((word) => `"${word}"*`);
+  if (filterTokens) terms.push(`("${filterTokens.join('" OR "')}")`);
+  return terms.join(' AND ');
 }

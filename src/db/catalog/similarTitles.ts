@@ -7,7 +7,8 @@ import type { TmdbTitle } from '~/services/tmdb';
 
 import type { Database } from '../database';
 import type { CatalogScope, Movie, Series } from './items';
-import { listItemsAt } from './search';
+import { loadLayout } from './layout';
+import { listItemsAt, matchRange } from './search';
 
 /** `item` is null when the playlist does not have the title. */
 export type SimilarTitle = TmdbTitle & { item: Movie | Series | null };
@@ -15,10 +16,10 @@ export type SimilarTitle = TmdbTitle & { item: Movie | Series | null };
 type SourceItem = Pick<Movie | Series, 'kind' | 'id'>;
 
 /** Providers list one title in several languages and qualities. */
-type TitleCopy = { tmdbId: number; position: number };
+type TitleCopy = { titleIndex: number; position: number };
 
 type CandidateRow = [
-  tmdbId: number,
+  titleIndex: number,
   position: number,
   title: string,
   year: number | null,
@@ -41,8 +42,8 @@ export async function resolveSimilarTitles(
   const copyPositions = copies.map(({ position }) => position);
   const includedItems = await listItemsAt(scope, source.kind, copyPositions);
 
-  const similarTitles = titles.flatMap((title) => {
-    const positions = copies.flatMap((copy) => (copy.tmdbId === title.id ? copy.position : []));
+  const similarTitles = titles.flatMap((title, index) => {
+    const positions = copies.flatMap((copy) => (copy.titleIndex === index ? copy.position : []));
     const item = includedItems.find(({ position }) => positions.includes(position)) ?? null;
     return item || positions.length === 0 ? { ...title, item } : [];
   });
@@ -56,36 +57,38 @@ async function listCopies(
   titles: TmdbTitle[]
 ): Promise<TitleCopy[]> {
   const candidates = await listCandidates(database, source, titles);
-  return candidates.flatMap(([tmdbId, position, title, year, providerTmdbId]) => {
+  return candidates.flatMap(([titleIndex, position, title, year, providerTmdbId]) => {
+    const similar = titles[titleIndex];
     const isCopy =
-      providerTmdbId === tmdbId ||
-      titles.some((similar) => similar.id === tmdbId && isTitleMatch({ title, year }, similar));
-    return isCopy ? { tmdbId, position } : [];
+      similar && (providerTmdbId === similar.id || isTitleMatch({ title, year }, similar));
+    return isCopy ? { titleIndex, position } : [];
   });
 }
 
 /** Returns the items that have the year of one of `titles`, and either its id or its words. */
-function listCandidates(
+async function listCandidates(
   database: Database,
   source: SourceItem,
   titles: TmdbTitle[]
 ): Promise<CandidateRow[]> {
+  const { kinds } = await loadLayout(database);
+  const columns = sql`title_index, items.position, items.title, items.year, items.tmdb_id`;
+  const isCompatible = sql`(items.year IS NULL OR abs(items.year - searches.year) <= ${YEAR_TOLERANCE})
+    AND items.kind = ${source.kind} AND items.id <> ${source.id}`;
   return database.values<CandidateRow>(sql`
     WITH searches AS MATERIALIZED (
-      SELECT value->>'id' AS id, value->>'year' AS year, value->>'maxLength' AS max_length,
-        value->>'matchExpression' AS match_expression
+      SELECT key AS title_index, value->>'id' AS id, value->>'year' AS year,
+        value->>'maxLength' AS max_length, value->>'matchExpression' AS match_expression
       FROM json_each(${JSON.stringify(titles.map(createSearch))})
     )
-    SELECT searches.id, items.position, items.title, items.year, items.tmdb_id
-    FROM searches CROSS JOIN items
-    WHERE items.position IN (
-        SELECT position FROM items WHERE tmdb_id = searches.id
-        UNION ALL
-        SELECT rowid FROM item_search WHERE item_search MATCH searches.match_expression
-      )
-      AND items.kind = ${source.kind} AND items.id <> ${source.id}
-      AND (items.year IS NULL OR abs(items.year - searches.year) <= ${YEAR_TOLERANCE})
-      AND (items.tmdb_id = searches.id OR length(items.search_text) <= searches.max_length)`);
+    SELECT ${columns} FROM searches CROSS JOIN items INDEXED BY items_by_tmdb_id
+    WHERE items.tmdb_id = searches.id AND ${isCompatible}
+    UNION
+    SELECT ${columns} FROM searches CROSS JOIN item_search CROSS JOIN items
+    WHERE item_search MATCH searches.match_expression AND ${matchRange(kinds[source.kind])}
+      AND items.position = item_search.rowid
+      AND ${isCompatible} AND length(items.search_text) <= searches.max_length
+    ORDER BY title_index, position`);
 }
 
 function createSearch({ id, year, title, originalTitle }: TmdbTitle) {
