@@ -1,5 +1,7 @@
 import { useValue } from '@legendapp/state/react';
 import { useQuery, type QueryKey, type UseQueryResult } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { AppState } from 'react-native';
 
 import type { Category } from '~/db/catalog/categories';
 import { findItem } from '~/db/catalog/items';
@@ -17,11 +19,22 @@ import { useStorage } from './useStorage';
 
 export function usePinAttempts(): UseQueryResult<PinAttempts> {
   const { secrets } = useStorage();
-  return useQuery({
+  const attempts = useQuery({
     queryKey: [...queryKeys.pin, 'attempts'],
     gcTime: 0,
     queryFn: () => readPinAttempts(secrets),
   });
+
+  // Outside the app, the clock can be set and the phone can sleep. Both move `lockoutEndMs`.
+  const { data, refetch } = attempts;
+  const hasLockout = Boolean(data?.lockoutEndMs);
+  useEffect(() => {
+    if (!hasLockout) return;
+    const subscription = AppState.addEventListener('change', () => void refetch());
+    return () => subscription.remove();
+  }, [hasLockout, refetch]);
+
+  return attempts;
 }
 
 /**

@@ -4,6 +4,7 @@ import { PIN_SECRET_KEY, readPinAttempts, savePin, verifyPin } from './pin';
 import { createMemorySecretStore } from '../../../dev/node/createNodeStorageServices';
 
 const START_MS = Date.UTC(2027, 0, 8, 18);
+const HOUR_MS = 3_600_000;
 
 const hashText = async (text) => createHash('sha256').update(text).digest('hex');
 
@@ -11,6 +12,7 @@ let services;
 
 beforeEach(async () => {
   jest.useFakeTimers({ now: START_MS });
+  jest.advanceTimersByTime(HOUR_MS);
   services = { secrets: createMemorySecretStore(), crypto: { createSalt: randomUUID, hashText } };
   await savePin(services, '0258');
 });
@@ -19,6 +21,11 @@ afterEach(() => jest.useRealTimers());
 
 async function enterWrongPins(attemptCount) {
   for (let index = 0; index < attemptCount; index++) await verifyPin(services, '1111');
+}
+
+async function readRemainingLockoutMs() {
+  const { lockoutEndMs } = await readPinAttempts(services.secrets);
+  return Math.max(0, lockoutEndMs - Date.now());
 }
 
 async function readStoredRecord() {
@@ -80,7 +87,7 @@ describe('verifyPin', () => {
     async (elapsedMs, expected) => {
       await enterWrongPins(5);
 
-      jest.setSystemTime(START_MS + elapsedMs);
+      jest.advanceTimersByTime(elapsedMs);
 
       expect(await verifyPin(services, '0258')).toBe(expected);
     }
@@ -88,11 +95,26 @@ describe('verifyPin', () => {
 
   it('starts another lockout after five more wrong attempts', async () => {
     await enterWrongPins(5);
-    jest.setSystemTime(START_MS + 60_000);
+    jest.advanceTimersByTime(60_000);
 
     await enterWrongPins(5);
 
-    expect((await readPinAttempts(services.secrets)).lockoutEndMs).toBe(START_MS + 120_000);
+    expect(await readRemainingLockoutMs()).toBe(60_000);
+  });
+
+  it('refuses the correct PIN when the clock is set past the end of a lockout', async () => {
+    await enterWrongPins(5);
+
+    jest.setSystemTime(Date.now() + HOUR_MS);
+
+    expect(await verifyPin(services, '0258')).toBe(false);
+  });
+
+  it('accepts the PIN of a stored record whose lockoutEndMs is a past Unix time', async () => {
+    const record = { ...(await readStoredRecord()), lockoutEndMs: START_MS };
+    await services.secrets.setSecret(PIN_SECRET_KEY, JSON.stringify(record));
+
+    expect(await verifyPin(services, '0258')).toBe(true);
   });
 
   it.each(['0258', '1111'])('rejects for %s when the attempt cannot be stored', async (pin) => {
@@ -109,12 +131,28 @@ describe('verifyPin', () => {
 });
 
 describe('readPinAttempts', () => {
-  it('limits a lockout to 60 s when the clock is set back', async () => {
+  it.each([HOUR_MS, -HOUR_MS])(
+    'keeps the remaining time when the clock moves by %i ms',
+    async (shiftMs) => {
+      await enterWrongPins(5);
+      jest.advanceTimersByTime(20_000);
+
+      jest.setSystemTime(Date.now() + shiftMs);
+
+      expect(await readRemainingLockoutMs()).toBe(40_000);
+    }
+  );
+
+  it.each([
+    [45_000, 15_000],
+    [60_000, 0],
+  ])('%i ms after a reboot, has %i ms of a lockout left', async (uptimeMs, expectedMs) => {
     await enterWrongPins(5);
-    jest.setSystemTime(START_MS - 3_600_000);
 
-    await readPinAttempts(services.secrets);
+    // A new fake clock starts `performance.now()` at 0.
+    jest.useFakeTimers();
+    jest.advanceTimersByTime(uptimeMs);
 
-    expect((await readStoredRecord()).lockoutEndMs).toBe(START_MS - 3_540_000);
+    expect(await readRemainingLockoutMs()).toBe(expectedMs);
   });
 });
