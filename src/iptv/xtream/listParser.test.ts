@@ -95,6 +95,13 @@ it.each(['[{"id":1,"parts":[{"id":2},{"id":3}]', '[{"id":1,"parts":[2,{"name":"A
   }
 );
 
+it.each([
+  ['[{"id":},null,[{"id":2}]]', [undefined, null, [{ id: 2 }]]],
+  ['{"a":{"id":},"b":{"id":2}}', [undefined, { id: 2 }]],
+])('keeps rows of any shape after the malformed row of %s', (text, expectedRows) => {
+  expect(parseChunks([text])).toEqual(expectedRows);
+});
+
 it('keeps the nested objects of a row that follows an unclosed row', () => {
   expect(parseChunks(['[{"id":1,{"parts":[{"id":2},{"id":3}]},{"id":4}]'])).toEqual([
     undefined,

@@ -7,7 +7,7 @@ import {
   findSeparator,
   findToken,
   hasArrayEnd,
-  hasRowStart,
+  isRowRemainder,
   splitAtSeparators,
   type ListType,
 } from './rowBoundaries';
@@ -143,9 +143,8 @@ export function createListParser(limits: ImportLimits, onRow: (row: unknown) => 
     startRow(rowStartIndex + rowText.length + 1);
   }
 
-  /** A stray closing bracket ends a row early, and its remaining fields are not further rows. */
   function isRow(rowText: string): boolean {
-    return malformedRowCount > 0 ? hasRowStart(rowText) : rowText.trim() !== '';
+    return malformedRowCount > 0 ? !isRowRemainder(rowText) : rowText.trim() !== '';
   }
 
   function parseRow(rowText: string): unknown {

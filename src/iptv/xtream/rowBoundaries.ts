@@ -7,7 +7,7 @@ const STRING_PATTERN = /"(?:[^\\]|\\.)*?(?:"(?=\s*[,:\]}])|\\?$)/;
 const TOKEN_PATTERN = new RegExp(`${STRING_PATTERN.source}|[[\\]{},]`, 'gs');
 const ADJACENT_OBJECTS_PATTERN = /\}\s*,\s*\{/y;
 const FIRST_KEY_PATTERN = /\{\s*"([^"]*)/;
-const ROW_START_PATTERN = /^\s*(?:"\d+"\s*:\s*)?\{/;
+const ROW_REMAINDER_PATTERN = /^[\s,\]}]*(?:$|"[^"]*"\s*:(?!\s*\{))/;
 
 // The comma before an object and its first key. A JSON string cannot contain `{"a`, so these
 // patterns need no knowledge of the quotes and brackets before them.
@@ -38,8 +38,9 @@ export function findSeparator(text: string, listType: ListType): number {
   return text.search(SEPARATOR_PATTERNS[listType]);
 }
 
-export function hasRowStart(text: string): boolean {
-  return ROW_START_PATTERN.test(text);
+/** True for the fields and brackets that follow a stray closing bracket within a row. */
+export function isRowRemainder(text: string): boolean {
+  return ROW_REMAINDER_PATTERN.test(text);
 }
 
 /**
