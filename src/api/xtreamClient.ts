@@ -2,11 +2,12 @@ import { create as createAxios, isAxiosError } from 'axios';
 
 import type { ProviderInfo } from '~/db/catalog/providerDetails';
 import { createPasswordMasker } from '~/iptv/credentials';
+import type { ProgrammeDetails } from '~/iptv/xmltv/programmes';
 import { assertNoAccountError, parseAccount, type XtreamAccount } from '~/iptv/xtream/account';
 import { parseDetails, type ProviderDetails } from '~/iptv/xtream/details';
 import { parseEpisodes } from '~/iptv/xtream/episodes';
 import { parseJson, readObject } from '~/iptv/xtream/fields';
-import { parseShortEpg, type ShortEpgEntry } from '~/iptv/xtream/shortEpg';
+import { parseShortEpg } from '~/iptv/xtream/shortEpg';
 import { getApiUrl, type XtreamLogin } from '~/iptv/xtream/urls';
 import { HttpStatusError, ImportError, throwIfCancelled } from '~/utils/errors';
 
@@ -20,7 +21,7 @@ export type XtreamClient = {
   getAccount(): Promise<XtreamAccount>;
   getMovieDetails(streamId: string): Promise<ProviderDetails | null>;
   getSeriesInfo(providerSeriesId: string): Promise<ProviderInfo>;
-  getShortEpg(streamId: string, limit: number): Promise<ShortEpgEntry[]>;
+  getShortEpg(streamId: string, limit: number): Promise<ProgrammeDetails[]>;
 };
 
 export type XtreamClientOptions = {

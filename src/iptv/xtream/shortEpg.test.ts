@@ -13,9 +13,16 @@ it('decodes base64 text as UTF-8', () => {
   ]);
 });
 
-it.each(['News', 'Akşam Haberleri', 'TV 8'])('keeps the plain title %s', (title) => {
-  expect(parseListing({ title })[0].title).toBe(title);
+it('decodes base64 that looks like a word', () => {
+  expect(parseListing({ title: 'VUZD' })[0].title).toBe('UFC');
 });
+
+it.each(['News', 'Film', 'Kids', 'NCIS', 'Akşam Haberleri', 'TV 8'])(
+  'keeps the plain title %s',
+  (title) => {
+    expect(parseListing({ title })[0].title).toBe(title);
+  }
+);
 
 it.each([{ title: '' }, { start_timestamp: null }, { stop_timestamp: 100 }])(
   'drops a listing with %j',

@@ -1,15 +1,11 @@
 import { readList, readObject, readPositiveInteger, readText } from './fields';
+import type { ProgrammeDetails } from '../xmltv/programmes';
 
-/** Times are Unix seconds. */
-export type ShortEpgEntry = {
-  startSec: number;
-  endSec: number;
-  title: string;
-  description: string | null;
-};
+const WORD_PATTERN = /^[A-Z](?:[a-z]+|[A-Z]+)$/;
+const ALPHANUMERIC_PATTERN = /^[\p{L}\p{N} ]+$/u;
 
 /** Reads a `get_short_epg` response. Drops listings without a title or a valid interval. */
-export function parseShortEpg(response: unknown): ShortEpgEntry[] {
+export function parseShortEpg(response: unknown): ProgrammeDetails[] {
   return readList(readObject(response).epg_listings)
     .map(readObject)
     .flatMap((listing) => {
@@ -30,7 +26,10 @@ function readBase64Text(value: unknown): string | null {
     // `atob` also accepts spaces and missing padding, as in many plain titles.
     if (btoa(binary) !== text) return text;
     const bytes = Uint8Array.from(binary, (character) => character.charCodeAt(0));
-    return readText(new TextDecoder('utf-8', { fatal: true }).decode(bytes));
+    const decodedText = new TextDecoder('utf-8', { fatal: true }).decode(bytes);
+    // A plain word such as "Film" is valid base64 too, but it decodes to symbols.
+    const isPlainWord = WORD_PATTERN.test(text) && !ALPHANUMERIC_PATTERN.test(decodedText);
+    return isPlainWord ? text : readText(decodedText);
   } catch {
     return text;
   }
