@@ -93,6 +93,13 @@ it("fetches episodes with the catalog's login after an edit that imported nothin
   expect(await openSeries()).toEqual(SEASONS);
 });
 
+it('fetches episodes after a change to an M3U link that imported nothing', async () => {
+  const form = { name: 'Home', type: 'm3u', m3uUrl: 'http://other.example/a.m3u' };
+  await savePlaylist(storage, form, playlistId);
+
+  expect(await openSeries()).toEqual(SEASONS);
+});
+
 it('returns cached movie details while the provider is unreachable', async () => {
   await loadProviderDetails(storage, playlistId, MOVIE);
   await provider.close();

@@ -17,7 +17,7 @@ const pendingLoadsByCatalog = new WeakMap<Database, PendingLoads>();
 
 /**
  * Stores the episodes of an API series in the catalog, where they stay until the next refresh.
- * Call it before reading episodes. Does nothing for an M3U playlist. Rejects with `ImportError`.
+ * Call it before reading episodes. Does nothing for an M3U series. Rejects with `ImportError`.
  */
 export async function ensureSeriesEpisodes(
   storage: Storage,
@@ -34,7 +34,9 @@ export async function loadProviderDetails(
   item: ItemReference
 ): Promise<ProviderDetails | null> {
   const playlist = await findPlaylist(storage.userDatabase, playlistId);
-  if (playlist?.type !== 'api') return null;
+  // An API catalog stays active after a change to an M3U link, until that link has been imported.
+  const isApiSeries = item.kind === 'series' && getStreamId(item.itemId) !== null;
+  if (!playlist || (playlist.type !== 'api' && !isApiSeries)) return null;
 
   const catalog = await storage.catalogs.getDatabase(playlistId);
   const pendingLoads: PendingLoads = pendingLoadsByCatalog.get(catalog) ?? new Map();
