@@ -281,6 +281,7 @@ describe('refresh', () => {
     ['a guide older than the catalog', '2030-03-10T11:00:00Z', '2030-03-10T10:00:00Z', true],
     ['a guide of 12 hours', '2030-03-01T00:00:00Z', '2030-03-10T00:00:00Z', false],
     ['a guide of over 12 hours', '2030-03-01T00:00:00Z', '2030-03-09T23:59:00Z', true],
+    ['a guide dated in the future', '2030-03-01T00:00:00Z', '2031-03-10T12:00:00Z', true],
   ])(
     'decides whether a playlist with %s is stale',
     (_, lastRefreshedAt, epgRefreshedAt, expected) => {

@@ -33,7 +33,8 @@ export function isEpgStale(
 ): boolean {
   if (lastRefreshedAt === null) return false;
   if (epgRefreshedAt === null || epgRefreshedAt < lastRefreshedAt) return true;
-  return nowSec - Date.parse(epgRefreshedAt) / 1000 > MAX_GUIDE_AGE_SEC;
+  // The age is negative after the phone's clock has been set back.
+  return Math.abs(nowSec - Date.parse(epgRefreshedAt) / 1000) > MAX_GUIDE_AGE_SEC;
 }
 
 /**
