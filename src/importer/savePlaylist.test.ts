@@ -60,6 +60,18 @@ it.each([
   expect((await readPlaylist()).accountExpiresAt).toBe(expected);
 });
 
+it("drops the previous provider's server clock", async () => {
+  const clock = { serverTimeZone: 'Asia/Tokyo', serverUtcOffsetMinutes: 540 };
+  await updatePlaylist(storage.userDatabase, playlistId, clock);
+
+  await savePlaylist(storage, OTHER_PROVIDER_FORM, playlistId);
+
+  expect(await readPlaylist()).toMatchObject({
+    serverTimeZone: null,
+    serverUtcOffsetMinutes: null,
+  });
+});
+
 it('restores the secrets when the row cannot be written', async () => {
   await savePlaylist(storage, { ...API_FORM, name: 'Taken' });
 
@@ -82,6 +94,14 @@ describe("the password for the catalog's URLs", () => {
     await savePlaylist(storage, OTHER_PROVIDER_FORM, playlistId);
 
     expect((await readSecrets()).password).toBe('secret');
+  });
+
+  it("is not the new provider's when the previous secrets were lost", async () => {
+    await storage.secrets.deleteSecret((await readPlaylist()).passwordRef);
+
+    await savePlaylist(storage, OTHER_PROVIDER_FORM, playlistId);
+
+    expect((await readSecrets()).password).toBeNull();
   });
 
   it("becomes the new provider's when a new catalog is active", async () => {

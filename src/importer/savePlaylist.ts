@@ -11,6 +11,12 @@ import { findUrlCredentials } from '~/iptv/credentials';
 import type { PlaylistForm, PlaylistFormValues } from '~/iptv/playlistForm';
 import { findLinkLogin } from '~/iptv/xtream/urls';
 
+const UNKNOWN_ACCOUNT_DETAILS = {
+  accountExpiresAt: null,
+  serverTimeZone: null,
+  serverUtcOffsetMinutes: null,
+};
+
 /** Creates a playlist from a validated `form`, or edits `editedPlaylistId`. Returns the id. */
 export async function savePlaylist(
   { userDatabase, secrets }: Storage,
@@ -39,19 +45,17 @@ export async function savePlaylist(
     epgOffsetMinutes: form.epgOffsetMinutes ?? 0,
     // The edit can name another guide, so the guide becomes due.
     epgRefreshedAt: null,
-    accountExpiresAt: isAccountReplaced ? null : playlist?.accountExpiresAt,
-    serverTimeZone: isAccountReplaced ? null : playlist?.serverTimeZone,
+    ...(isAccountReplaced && UNKNOWN_ACCOUNT_DETAILS),
   };
 
-  const previousSecrets = playlist && (await readPlaylistSecrets(secrets, playlist));
+  const previousSecrets = playlist ? await readPlaylistSecrets(secrets, playlist) : null;
   await writePlaylistSecrets(secrets, columns, {
     loginPassword: credentials?.password ?? null,
     m3uUrl: form.type === 'm3u' ? form.m3uUrl : null,
     epgUrl: form.epgUrl || null,
-    replacedAccount:
-      isAccountReplaced && previousSecrets
-        ? getCatalogAccount(playlist, previousSecrets)
-        : previousSecrets?.replacedAccount,
+    replacedAccount: isAccountReplaced
+      ? getCatalogAccount(playlist, previousSecrets)
+      : previousSecrets?.replacedAccount,
   });
   try {
     if (playlist) await updatePlaylist(userDatabase, id, columns);
@@ -76,8 +80,9 @@ function getAccountKey({
 
 function getCatalogAccount(
   { catalogGeneration }: Playlist,
-  { password, catalogLogin }: PlaylistSecrets
+  secrets: PlaylistSecrets | null
 ): PlaylistSecrets['replacedAccount'] {
+  const { password = null, catalogLogin = null } = secrets ?? {};
   return catalogGeneration ? { catalogGeneration, password, catalogLogin } : undefined;
 }
 

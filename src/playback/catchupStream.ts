@@ -61,7 +61,7 @@ async function readServerClock(
   playlist: Playlist,
   channel: LiveChannel
 ): Promise<ServerClock> {
-  const isKnown = playlist.type === 'api' || playlist.serverTimeZone !== null;
+  const isKnown = playlist.serverTimeZone !== null || playlist.serverUtcOffsetMinutes !== null;
   if (isKnown || channel.streamOptions?.catchup?.mode !== 'xc') return playlist;
   try {
     const client = await openXtreamClient(storage, playlist.id);
