@@ -1,5 +1,5 @@
 import type { Storage } from '~/db/storage';
-import { findPlaylist, updatePlaylist } from '~/db/user/playlists';
+import { getPlaylist, updatePlaylist } from '~/db/user/playlists';
 import { readPlaylistSecrets } from '~/db/user/playlistSecrets';
 import { getUserAgent } from '~/iptv/userAgents';
 import { ImportError } from '~/utils/errors';
@@ -14,8 +14,7 @@ export async function openXtreamClient(
   playlistId: string,
   signal?: AbortSignal
 ): Promise<XtreamClient> {
-  const playlist = await findPlaylist(userDatabase, playlistId);
-  if (!playlist) throw new ImportError('cancelled', `No playlist has playlistId=${playlistId}`);
+  const playlist = await getPlaylist(userDatabase, playlistId);
   const login = (await readPlaylistSecrets(secrets, playlist))?.catalogLogin;
   if (!login)
     throw new ImportError('credentials-missing', `No login exists for playlistId=${playlistId}`);

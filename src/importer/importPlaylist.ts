@@ -5,8 +5,8 @@ import { getTotalItemCount, type CatalogCounts } from '~/db/catalog/counts';
 import { deleteDatabaseFiles } from '~/db/database';
 import { getCatalogLocation, type Storage } from '~/db/storage';
 import { activateCatalog } from '~/db/user/catalogReferences';
-import { findPlaylist, updatePlaylist, type NewPlaylist, type Playlist } from '~/db/user/playlists';
-import { ImportError, throwIfCancelled, toImportError } from '~/utils/errors';
+import { getPlaylist, updatePlaylist, type NewPlaylist, type Playlist } from '~/db/user/playlists';
+import { throwIfCancelled, toImportError, type ImportError } from '~/utils/errors';
 
 import { buildCatalog, type BuildOptions, type BuiltCatalog } from './buildCatalog';
 import { getIdleStatus } from './recoverStorage';
@@ -47,8 +47,7 @@ async function replaceCatalog(
 ): Promise<ImportResult> {
   const { userDatabase, files } = storage;
   throwIfCancelled(options.signal);
-  const playlist = await findPlaylist(userDatabase, playlistId);
-  if (!playlist) throw new ImportError('cancelled', `No playlist has playlistId=${playlistId}`);
+  const playlist = await getPlaylist(userDatabase, playlistId);
 
   const generation = uuid.v4();
   const location = getCatalogLocation(playlistId, generation);

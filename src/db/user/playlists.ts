@@ -1,5 +1,7 @@
 import { asc, eq } from 'drizzle-orm';
 
+import { ImportError } from '~/utils/errors';
+
 import type { Database } from '../database';
 import { playlists } from './schema.playlists';
 
@@ -15,6 +17,13 @@ export function findPlaylist(
   playlistId: string
 ): Promise<Playlist | undefined> {
   return database.select().from(playlists).where(eq(playlists.id, playlistId)).get();
+}
+
+/** Rejects as `cancelled` when the playlist has been deleted. */
+export async function getPlaylist(database: Database, playlistId: string): Promise<Playlist> {
+  const playlist = await findPlaylist(database, playlistId);
+  if (!playlist) throw new ImportError('cancelled', `No playlist has playlistId=${playlistId}`);
+  return playlist;
 }
 
 export async function insertPlaylist(database: Database, playlist: NewPlaylist): Promise<void> {

@@ -3,7 +3,7 @@ import uuid from 'react-native-uuid';
 import { deleteDatabaseFiles } from '~/db/database';
 import { countScheduledChannels } from '~/db/epg/programmes';
 import { findEpgDatabase, getEpgLocation, type Storage } from '~/db/storage';
-import { findPlaylist, updatePlaylist, type Playlist } from '~/db/user/playlists';
+import { getPlaylist, updatePlaylist, type Playlist } from '~/db/user/playlists';
 import { readPlaylistSecrets } from '~/db/user/playlistSecrets';
 import { createPasswordMasker } from '~/iptv/credentials';
 import { DEFAULT_IMPORT_LIMITS, type ImportLimits } from '~/iptv/limits';
@@ -70,8 +70,7 @@ async function replaceEpg(
   options: EpgImportOptions
 ): Promise<void> {
   const { language, nowSec = getNowSec(), limits = DEFAULT_IMPORT_LIMITS, signal } = options;
-  const playlist = await findPlaylist(storage.userDatabase, playlistId);
-  if (!playlist) throw new ImportError('cancelled', `No playlist has playlistId=${playlistId}`);
+  const playlist = await getPlaylist(storage.userDatabase, playlistId);
 
   const secrets = await readPlaylistSecrets(storage.secrets, playlist);
   const urls = options.urls ?? (await listGuideUrls(storage, playlistId, secrets));

@@ -5,6 +5,7 @@ import { assertWithinLimit, type ImportLimits } from '../limits';
 import { DESCRIPTION_TAG, findChildText, listChildTexts, NAME_TAG, TITLE_TAG } from './childTexts';
 import { decodeText, isTagAt, normalizeMarkup, readElement, type XmlElement } from './markup';
 import { parseXmltvTime } from './time';
+import type { TextSink } from '../m3u/lineSplitter';
 
 export type XmltvChannel = { id: string; displayNames: string[] };
 
@@ -28,12 +29,10 @@ export type XmltvScannerOptions = {
   onProgramme(programme: XmltvProgramme): void;
 };
 
-export type XmltvScanner = { write(text: string): void; end(): void };
-
 const MAX_CACHED_TIME_COUNT = 50_000;
 
 /** Creates a streaming XMLTV scanner. It skips an invalid element instead of rejecting the guide. */
-export function createXmltvScanner(options: XmltvScannerOptions): XmltvScanner {
+export function createXmltvScanner(options: XmltvScannerOptions): TextSink {
   const { limits, language, isChannelSkipped, onChannel, onProgramme } = options;
   // The same start and stop times recur on every channel.
   const getTimeSec = memoizeParser(
