@@ -54,7 +54,7 @@ export async function createEpgWriter(
   let programmeCount = 0;
   let chunkCount = 0;
   let uncheckedKeys: { id: string; key: string }[] = [];
-  let pendingProgrammes: XmltvProgramme[] = [];
+  let pendingProgrammes: { channel: GuideChannel; row: unknown[] }[] = [];
 
   function addKeys(id: string, channel: GuideChannel, keys: string[]): void {
     for (const key of keys) {
@@ -86,33 +86,11 @@ export async function createEpgWriter(
     uncheckedKeys = [];
   }
 
-  // After one dropped programme, all later ones are dropped too, so a second pass repeats none.
-  function skipProgramme(channelId: string): boolean {
-    const channel = getChannel(channelId);
-    if (channel.status === 'unmatched') channel.hasDroppedProgrammes = true;
-    return channel.hasDroppedProgrammes;
-  }
-
   async function flushRows(): Promise<void> {
     await checkNewKeys();
-    for (const {
-      channelId,
-      startSec,
-      endSec,
-      title,
-      description,
-      catchupId,
-    } of pendingProgrammes) {
-      if (skipProgramme(channelId)) continue;
-      const { position } = getChannel(channelId);
-      programmeInsert.addRow([
-        position,
-        startSec,
-        endSec ?? startSec,
-        title,
-        description,
-        catchupId,
-      ]);
+    for (const { channel, row } of pendingProgrammes) {
+      if (dropUnmatchedProgramme(channel)) continue;
+      programmeInsert.addRow(row);
       programmeCount++;
     }
     pendingProgrammes = [];
@@ -126,10 +104,12 @@ export async function createEpgWriter(
     addChannel({ id, displayNames }) {
       addKeys(id, getChannel(id), displayNames.map(createNameKey));
     },
-    addProgramme(programme) {
-      if (!skipProgramme(programme.channelId)) pendingProgrammes.push(programme);
+    addProgramme({ channelId, startSec, endSec, title, description, catchupId }) {
+      const channel = getChannel(channelId);
+      const row = [channel.position, startSec, endSec ?? startSec, title, description, catchupId];
+      pendingProgrammes.push({ channel, row });
     },
-    skipProgramme,
+    skipProgramme: (channelId) => dropUnmatchedProgramme(getChannel(channelId)),
     takeLateMatchedIds() {
       const ids = new Set<string>();
       for (const [id, channel] of channelsById) {
@@ -144,4 +124,10 @@ export async function createEpgWriter(
     },
     flushRows,
   };
+}
+
+/** After one dropped programme, all later ones are dropped too, so a second pass repeats none. */
+function dropUnmatchedProgramme(channel: GuideChannel): boolean {
+  if (channel.status === 'unmatched') channel.hasDroppedProgrammes = true;
+  return channel.hasDroppedProgrammes;
 }
