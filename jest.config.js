@@ -17,6 +17,8 @@ const TRANSFORMED_PACKAGES = [
 const sharedConfig = {
   roots: ['<rootDir>/src', '<rootDir>/test', '<rootDir>/dev'],
   moduleNameMapper: { '^~/(.*)$': '<rootDir>/src/$1' },
+  // Each read of a global goes through the sandbox's interceptor, unless it is listed here.
+  sandboxInjectedGlobals: ['Array', 'Error', 'Map', 'Math', 'Object', 'Promise', 'Set', 'Symbol'],
   transformIgnorePatterns: [
     `/node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')}))`,
     '/node_modules/react-native-reanimated/plugin/',

@@ -34,6 +34,14 @@ export async function waitForConnection(player, connectionCount) {
   return player.connections.at(-1);
 }
 
+export async function expectPlayback({ services }, fileName, startPositionSec) {
+  await waitFor(() =>
+    expect(services.player.connections).toMatchObject([
+      { uri: expect.stringContaining(`/${fileName}`), startPositionSec },
+    ])
+  );
+}
+
 /** Launches the app at the Player's link, which renders no tab. Returns the fake player. */
 export async function launchPlayer(itemType, itemId, { installation, ...start } = {}) {
   const { services } = installation ?? (await installPlaylist());

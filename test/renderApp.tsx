@@ -6,8 +6,9 @@ import { AppProviders } from '~/AppProviders';
 import { openStorage } from '~/db/storage';
 
 import { createTestServices } from './createTestServices';
-import { getDemoPlaylistUrl } from './testProvider';
-import { addM3uPlaylist } from './testStorage';
+import { getDemoPlaylistUrl, provider } from './testProvider';
+import { addApiPlaylist, addM3uPlaylist } from './testStorage';
+import { DEMO_ACCOUNT } from '../dev/provider/accounts';
 
 /** Renders the real routes on real SQLite. Unlike `renderRouter`, it keeps real timers, for HTTP. */
 export async function renderApp({ services = createTestServices(), initialUrl = '/' } = {}) {
@@ -24,6 +25,13 @@ export async function installPlaylist(playlistUrl = getDemoPlaylistUrl()) {
   const services = createTestServices();
   const storage = await openStorage(services);
   return { services, storage, playlistId: await addM3uPlaylist(storage, playlistUrl) };
+}
+
+export async function installApiPlaylist() {
+  const services = createTestServices();
+  const storage = await openStorage(services);
+  const playlistId = await addApiPlaylist(storage, provider.url, DEMO_ACCOUNT);
+  return { services, storage, playlistId };
 }
 
 export async function renderAppWithPlaylist({

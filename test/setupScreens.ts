@@ -15,13 +15,18 @@ import { subtitleStore$ } from '~/store/store-subtitles';
 // An empty Nitro module selects MMKV's in-memory store.
 jest.mock('react-native-nitro-modules', () => ({}));
 jest.mock('burnt', () => ({ toast: jest.fn() }));
+jest.mock('expo-web-browser', () => ({ openBrowserAsync: jest.fn() }));
+jest.mock(
+  'expo-screen-capture',
+  () => jest.requireActual('./doubles/expoScreenCapture').expoScreenCapture
+);
 
 process.env.EXPO_ROUTER_IMPORT_MODE = 'sync';
 
 configure({ asyncUtilTimeout: 15_000 });
 
 // React reads the clock for every component, and the preset's jest.fn() records each call.
-performance.now = Date.now;
+performance.now = () => Date.now();
 
 // Legend List renders rows, and accepts presses on them, only after layout events.
 function emitLayoutOnMount(Component, height) {
@@ -55,7 +60,11 @@ for (const method of ['warn', 'error']) {
   };
 }
 
-afterEach(() => expect(warnings.splice(0)).toEqual([]));
+afterEach(() => {
+  jest.useRealTimers();
+  jest.restoreAllMocks();
+  expect(warnings.splice(0)).toEqual([]);
+});
 
 beforeEach(() => {
   jest.clearAllMocks();

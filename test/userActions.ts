@@ -1,4 +1,5 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { toast } from 'burnt';
 import { router } from 'expo-router';
 
 export function findButton(name) {
@@ -7,6 +8,10 @@ export function findButton(name) {
 
 export function queryButton(name) {
   return screen.queryByRole('button', { name });
+}
+
+export function listButtonLabels(name) {
+  return screen.queryAllByRole('button', { name }).map(({ props }) => props.accessibilityLabel);
 }
 
 export async function pressButton(name) {
@@ -24,4 +29,8 @@ export async function navigateTo(href) {
 
 export async function selectOption(name) {
   await fireEvent.press(await screen.findByRole('radio', { name }));
+}
+
+export function waitForToast(title) {
+  return waitFor(() => expect(toast.mock.lastCall?.[0].title).toBe(title));
 }

@@ -2,16 +2,21 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { updateCategoryPreferences } from '~/db/user/categoryPreferences';
 
-import { ONE_CONNECTION_ACCOUNT } from '../../dev/provider/accounts';
-import { getPlaylistUrl } from '../../dev/provider/urls';
-import { formatPlaylist } from '../formatPlaylist';
-import { enableParentalControls, enterPin } from '../parentalActions';
-import { performGesture } from '../performGesture';
-import { advanceClock, launchPlayer, startConnection, waitForConnection } from '../playerActions';
-import { installPlaylist } from '../renderApp';
-import { setAppState } from '../setAppState';
-import { provider, serveBody } from '../testProvider';
-import { findButton, pressButton, queryButton } from '../userActions';
+import { ONE_CONNECTION_ACCOUNT } from '../../../dev/provider/accounts';
+import { getPlaylistUrl } from '../../../dev/provider/urls';
+import { formatPlaylist } from '../../formatPlaylist';
+import { enableParentalControls, enterPin } from '../../parentalActions';
+import { performGesture } from '../../performGesture';
+import {
+  advanceClock,
+  launchPlayer,
+  startConnection,
+  waitForConnection,
+} from '../../playerActions';
+import { installPlaylist } from '../../renderApp';
+import { setAppState } from '../../setAppState';
+import { provider, serveBody } from '../../testProvider';
+import { findButton, pressButton, queryButton } from '../../userActions';
 
 const DEMO_IDS = {
   kuzeyNews: 'live:101',
@@ -141,41 +146,43 @@ describe('a failed stream', () => {
   });
 });
 
-it('displays "No connection" until the network returns, and then plays', async () => {
-  const installation = await installPlaylist();
-  const { connectivity } = installation.services;
-  connectivity.setState({ isConnected: false });
-  const player = await launchPlayer('live', DEMO_IDS.kuzeyNews, { installation });
-  expect(await screen.findByRole('heading', { name: 'No connection' })).toBeOnTheScreen();
+describe('a stream', () => {
+  it('displays "No connection" until the network returns, and then plays', async () => {
+    const installation = await installPlaylist();
+    const { connectivity } = installation.services;
+    connectivity.setState({ isConnected: false });
+    const player = await launchPlayer('live', DEMO_IDS.kuzeyNews, { installation });
+    expect(await screen.findByRole('heading', { name: 'No connection' })).toBeOnTheScreen();
 
-  await act(() => connectivity.setState({ isConnected: true }));
+    await act(() => connectivity.setState({ isConnected: true }));
 
-  expect((await waitForConnection(player, 1)).uri).toMatch(/\/101\.m3u8$/);
-});
+    expect((await waitForConnection(player, 1)).uri).toMatch(/\/101\.m3u8$/);
+  });
 
-it('reopens a locked movie at its position after the background and the PIN', async () => {
-  const installation = await installPlaylist();
-  await enableParentalControls(installation.services);
-  const player = await launchPlayer('movie', DEMO_IDS.adultMovie, { installation, startSec: 0 });
-  await enterPin();
-  await startConnection(player, 1, 3600);
-  await player.emitProgress(200, 3600);
+  it('reopens a locked movie at its position after the background and the PIN', async () => {
+    const installation = await installPlaylist();
+    await enableParentalControls(installation.services);
+    const player = await launchPlayer('movie', DEMO_IDS.adultMovie, { installation, startSec: 0 });
+    await enterPin();
+    await startConnection(player, 1, 3600);
+    await player.emitProgress(200, 3600);
 
-  await setAppState('background');
-  advanceClock(60_000);
-  await setAppState('active');
-  await enterPin();
+    await setAppState('background');
+    advanceClock(60_000);
+    await setAppState('active');
+    await enterPin();
 
-  expect(await waitForConnection(player, 2)).toMatchObject({ startPositionSec: 200 });
-});
+    expect(await waitForConnection(player, 2)).toMatchObject({ startPositionSec: 200 });
+  });
 
-it('says that a DRM entry is protected', async () => {
-  const url =
-    '#KODIPROP:inputstream.adaptive.license_type=com.widevine.alpha\nhttp://tv.example/1.mpd';
+  it('says that a DRM entry is protected', async () => {
+    const url =
+      '#KODIPROP:inputstream.adaptive.license_type=com.widevine.alpha\nhttp://tv.example/1.mpd';
 
-  await launchChannel([{ name: 'Kuzey', url }], 'Kuzey');
+    await launchChannel([{ name: 'Kuzey', url }], 'Kuzey');
 
-  expect(await screen.findByText('This stream is protected')).toBeOnTheScreen();
+    expect(await screen.findByText('This stream is protected')).toBeOnTheScreen();
+  });
 });
 
 describe('a catch-up programme of one hour', () => {

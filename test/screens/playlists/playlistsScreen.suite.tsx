@@ -5,14 +5,14 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { findPlaylist, updatePlaylist } from '~/db/user/playlists';
 import { deleteFiles } from '~/importer/deleteFiles';
 
-import { submitM3uForm } from '../editorActions';
-import { formatPlaylist } from '../formatPlaylist';
-import { installPlaylist, renderApp, renderAppWithPlaylist } from '../renderApp';
-import { setAppState } from '../setAppState';
-import { pauseNextRead } from '../subscription';
-import { getDemoPlaylistUrl, provider, serveBody } from '../testProvider';
-import { addM3uPlaylist } from '../testStorage';
-import { findButton, navigateTo, pressButton, selectOption, typeText } from '../userActions';
+import { submitM3uForm } from '../../editorActions';
+import { formatPlaylist } from '../../formatPlaylist';
+import { installPlaylist, renderApp, renderAppWithPlaylist } from '../../renderApp';
+import { setAppState } from '../../setAppState';
+import { pauseNextRead } from '../../subscription';
+import { getDemoPlaylistUrl, provider, serveBody } from '../../testProvider';
+import { addM3uPlaylist } from '../../testStorage';
+import { findButton, navigateTo, pressButton, selectOption, typeText } from '../../userActions';
 
 function serveChannels(names, urlPath = '/home.m3u') {
   return serveBody(formatPlaylist(names.map((name) => ({ name }))), urlPath);
@@ -226,18 +226,20 @@ describe('a background refresh', () => {
   });
 });
 
-it.each([{ hasCatalog: true }, { hasCatalog: false }])(
-  'asks for missing secrets with hasCatalog=$hasCatalog',
-  async ({ hasCatalog }) => {
-    const { services, playlistId } = await installPlaylist(serveChannels(['Kuzey News']));
-    await services.secrets.deleteSecret(`playlist.${playlistId}`);
-    await deleteFiles(services.files, 'catalogs', () => !hasCatalog);
-    await renderApp({ services });
+describe('a restored playlist', () => {
+  it.each([{ hasCatalog: true }, { hasCatalog: false }])(
+    'asks for missing secrets with hasCatalog=$hasCatalog',
+    async ({ hasCatalog }) => {
+      const { services, playlistId } = await installPlaylist(serveChannels(['Kuzey News']));
+      await services.secrets.deleteSecret(`playlist.${playlistId}`);
+      await deleteFiles(services.files, 'catalogs', () => !hasCatalog);
+      await renderApp({ services });
 
-    await pressButton(hasCatalog ? /Enter your details again/ : 'Enter details');
-    await typeText('M3U URL', serveChannels(['Volta Sport']));
-    await pressButton('Save');
+      await pressButton(hasCatalog ? /Enter your details again/ : 'Enter details');
+      await typeText('M3U URL', serveChannels(['Volta Sport']));
+      await pressButton('Save');
 
-    expect(await findButton(/^Volta Sport/)).toBeOnTheScreen();
-  }
-);
+      expect(await findButton(/^Volta Sport/)).toBeOnTheScreen();
+    }
+  );
+});

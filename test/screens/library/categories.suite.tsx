@@ -1,0 +1,108 @@
+import { act, waitFor } from '@testing-library/react-native';
+
+import * as itemPagesModule from '~/db/catalog/itemPages';
+import { isUnlocked$ } from '~/store/store-lock';
+
+import { formatPlaylist } from '../../formatPlaylist';
+import { installLockedPlaylist } from '../../lockedLibrary';
+import { enterPin } from '../../parentalActions';
+import { renderApp, renderAppWithPlaylist } from '../../renderApp';
+import { serveBody } from '../../testProvider';
+import {
+  findButton,
+  listButtonLabels,
+  pressButton,
+  queryButton,
+  selectOption,
+  typeText,
+} from '../../userActions';
+
+describe('category picker', () => {
+  beforeEach(async () => {
+    const entries = [
+      { name: 'Channel 1', group: 'DE | Sport' },
+      { name: 'Channel 2', group: 'DE | Kinder' },
+      { name: 'Channel 3', group: 'TR | Deniz' },
+    ];
+    await renderAppWithPlaylist({ playlistUrl: serveBody(formatPlaylist(entries)) });
+    await pressButton('Categories');
+  });
+
+  it('filters the list by the chosen category', async () => {
+    await typeText('Find a category', 'DENİZ');
+
+    await selectOption('TR | Deniz · 1');
+
+    await waitFor(() => expect(listButtonLabels(/^Channel/)).toEqual(['Channel 3']));
+  });
+
+  it('hides every category that matches the filter in one action', async () => {
+    await pressButton('Edit');
+    await typeText('Find a category', 'DE |');
+
+    await pressButton('Hide all 2');
+    await pressButton('Close');
+
+    await waitFor(() => expect(listButtonLabels(/^Channel/)).toEqual(['Channel 3']));
+  });
+
+  it('shows every category that matches the filter in one action', async () => {
+    await pressButton('Edit');
+    await pressButton('Hide all 3');
+    await typeText('Find a category', 'DE |');
+
+    await pressButton('Show all 2');
+    await pressButton('Close');
+
+    await waitFor(() => expect(listButtonLabels(/^Channel/)).toEqual(['Channel 1', 'Channel 2']));
+  });
+
+  it('reads no page for the tab that it covers', async () => {
+    await pressButton('Edit');
+    await findButton('Hide TR | Deniz');
+    const listItemPage = jest.spyOn(itemPagesModule, 'listItemPage');
+
+    await pressButton('Hide TR | Deniz');
+    await findButton('Show TR | Deniz');
+
+    expect(listItemPage).not.toHaveBeenCalled();
+  });
+
+  it('moves a pinned category to the first chip', async () => {
+    await pressButton('Edit');
+
+    await pressButton('Pin TR | Deniz');
+    await pressButton('Close');
+
+    await waitFor(() =>
+      expect(listButtonLabels(/\|/)).toEqual(['TR | Deniz', 'DE | Sport', 'DE | Kinder'])
+    );
+  });
+});
+
+describe('a locked category that was opened with the PIN', () => {
+  beforeEach(async () => {
+    const { services } = await installLockedPlaylist([
+      { name: 'Harborview TV', group: 'News' },
+      { name: 'Midnight Chess', group: 'Adult 18+' },
+    ]);
+    await renderApp({ services });
+    await pressButton('Adult 18+ · Locked');
+    await enterPin();
+    await findButton(/^Midnight Chess/);
+  });
+
+  it('closes when the lock returns', async () => {
+    await act(() => isUnlocked$.set(false));
+
+    expect(queryButton(/^Midnight Chess/)).toBeNull();
+    expect(await findButton('All')).toBeSelected();
+  });
+
+  it('stays closed after the next unlock', async () => {
+    await act(() => isUnlocked$.set(false));
+    await act(() => isUnlocked$.set(true));
+
+    expect(await findButton('All')).toBeSelected();
+  });
+});

@@ -1,0 +1,142 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import * as channelLogoModule from '~/components/common/ChannelLogo';
+import { updateCategoryPreferences } from '~/db/user/categoryPreferences';
+import { addFavorite } from '~/db/user/favorites';
+
+import { formatPlaylist } from '../../formatPlaylist';
+import { installPlaylist, renderApp, renderAppWithPlaylist } from '../../renderApp';
+import { serveBody } from '../../testProvider';
+import { addM3uPlaylist } from '../../testStorage';
+import {
+  findButton,
+  navigateTo,
+  pressButton,
+  queryButton,
+  selectOption,
+  waitForToast,
+} from '../../userActions';
+
+const KUZEY_NEWS = { itemType: 'live', itemId: 'live;News;Kuzey News' };
+const DEEP_HUSH = { itemType: 'movie', itemId: 'movie;General;Deep Hush' };
+
+function servePlaylist() {
+  return serveBody(
+    formatPlaylist([
+      { name: 'Kuzey News', group: 'News' },
+      { name: 'Deep Hush', kind: 'movie' },
+      { name: 'Harbor Crossing S01E02', kind: 'series', url: 'http://tv.example/series/7.mp4' },
+    ])
+  );
+}
+
+async function openFavorites(subTabName) {
+  await navigateTo('/favorites');
+  await selectOption(subTabName);
+}
+
+async function switchPlaylist(name) {
+  await navigateTo('/playlists');
+  await selectOption(name);
+  await pressButton('Back');
+}
+
+describe('Favorites', () => {
+  it('acceptance check 4: a favorite of playlist A is absent in B, and returns with A', async () => {
+    const { services, storage } = await installPlaylist(servePlaylist());
+    await addM3uPlaylist(storage, servePlaylist(), 'Travel');
+    await renderApp({ services, initialUrl: '/movies' });
+    await pressButton(/^Deep Hush/);
+    await pressButton('Add to Favorites');
+    await pressButton('Back');
+
+    await switchPlaylist(/^Travel/);
+    await openFavorites('Movies');
+    expect(await screen.findByText('No favorites yet')).toBeOnTheScreen();
+
+    await switchPlaylist(/^Home/);
+    await openFavorites('Movies');
+    expect(await findButton('Remove Deep Hush from Favorites')).toBeOnTheScreen();
+  });
+
+  it('acceptance check 5: tapping the heart of the only favorite removes its card', async () => {
+    const { services, storage, playlistId } = await installPlaylist(servePlaylist());
+    await addFavorite(storage.userDatabase, playlistId, DEEP_HUSH);
+    await renderApp({ services, initialUrl: '/favorites' });
+    await selectOption('Movies');
+
+    await pressButton('Remove Deep Hush from Favorites');
+
+    expect(await screen.findByText('No favorites yet')).toBeOnTheScreen();
+    expect(queryButton(/Deep Hush/)).toBeNull();
+  });
+
+  it('adds a long-pressed channel to a Favorites tab that was already open', async () => {
+    await renderAppWithPlaylist({ playlistUrl: servePlaylist(), initialUrl: '/favorites' });
+    await pressButton('Browse channels');
+
+    await fireEvent(await findButton(/^Kuzey News/), 'longPress');
+    await navigateTo('/favorites');
+
+    expect(await findButton('Remove Kuzey News from Favorites')).toBeOnTheScreen();
+  });
+
+  it('re-renders only the row whose favorite is toggled', async () => {
+    const renderLogo = jest.spyOn(channelLogoModule, 'ChannelLogo');
+    await renderAppWithPlaylist({
+      playlistUrl: serveBody(
+        formatPlaylist([{ name: 'Kuzey' }, { name: 'Volta' }, { name: 'Yaban' }])
+      ),
+    });
+    await fireEvent(await findButton('Kuzey'), 'longPress');
+    await findButton('Kuzey · Favorite');
+    renderLogo.mockClear();
+
+    await fireEvent(await findButton('Volta'), 'longPress');
+    await findButton('Volta · Favorite');
+
+    expect(renderLogo.mock.calls.map(([{ name }]) => name)).toEqual(['Volta']);
+  });
+
+  it('reports a failed save, and restores the heart', async () => {
+    const { storage } = await renderAppWithPlaylist({ playlistUrl: servePlaylist() });
+    const row = await findButton(/^Kuzey News/);
+    await storage.userDatabase.executeSql(
+      "CREATE TRIGGER fail_insert BEFORE INSERT ON favorites BEGIN SELECT RAISE(FAIL, 'disk full'); END"
+    );
+
+    await fireEvent(row, 'longPress');
+
+    await waitForToast('Could not update Favorites');
+    await waitFor(() => expect(queryButton(/^Kuzey News · Favorite/)).not.toBeOnTheScreen());
+  });
+
+  it('plays a favorite episode from the Series sub-tab', async () => {
+    const { services } = await renderAppWithPlaylist({
+      playlistUrl: servePlaylist(),
+      initialUrl: '/series',
+    });
+    await pressButton(/^Harbor Crossing/);
+    await pressButton('Add to Favorites · Episode 2');
+    await pressButton('Back');
+    await openFavorites('Series');
+
+    await pressButton('Harbor Crossing · S1 E2');
+
+    await waitFor(() =>
+      expect(services.player.props?.source.uri).toBe('http://tv.example/series/7.mp4')
+    );
+  });
+
+  it('lists a favorite whose category is hidden', async () => {
+    const { services, storage, playlistId } = await installPlaylist(servePlaylist());
+    await addFavorite(storage.userDatabase, playlistId, KUZEY_NEWS);
+    await updateCategoryPreferences(storage.userDatabase, playlistId, ['live;News'], {
+      hidden: true,
+    });
+
+    await renderApp({ services, initialUrl: '/favorites' });
+
+    expect(await findButton(/^Kuzey News/)).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,130 @@
+import { screen } from '@testing-library/react-native';
+
+import { openStorage } from '~/db/storage';
+import { importEpg } from '~/importer/epg/importEpg';
+
+import {
+  countRequests,
+  createCopies,
+  ENTRIES,
+  expectStreamUri,
+  fakeScheduleDate,
+  formatSchedule,
+  installImportedGuide,
+  parseTimeMs,
+  PLAYER_URL,
+  renderWithGuide,
+  SCHEDULE,
+} from './guideSchedule';
+import { DEMO_ACCOUNT } from '../../../dev/provider/accounts';
+import { createTestServices } from '../../createTestServices';
+import { formatPlaylist } from '../../formatPlaylist';
+import { renderApp, renderAppWithPlaylist } from '../../renderApp';
+import { setAppState } from '../../setAppState';
+import { provider, serveBody } from '../../testProvider';
+import { addApiPlaylist } from '../../testStorage';
+import { findButton, pressButton, queryButton } from '../../userActions';
+
+/** Renders Live for an API playlist with one channel, whose `xmltv.php` serves `schedule`. */
+async function renderWithApiGuide(schedule) {
+  const channel = { stream_id: 101, name: 'Kuzey News', epg_channel_id: 'kuzey.tr' };
+  provider.bodiesByAction.set('get_live_streams', JSON.stringify([channel]));
+  serveBody(formatSchedule(schedule), '/xmltv.php');
+  const services = createTestServices();
+  const storage = await openStorage(services);
+  const playlistId = await addApiPlaylist(storage, provider.url, DEMO_ACCOUNT);
+  await importEpg(storage, playlistId, { language: 'en' });
+  await renderApp({ services });
+}
+
+describe('Live with a guide', () => {
+  beforeEach(fakeScheduleDate);
+
+  it('changes the title when the programme ends', async () => {
+    await renderWithGuide('/');
+    await screen.findByText('Evening Bulletin');
+
+    jest.setSystemTime(parseTimeMs('10T21:25:29.800'));
+    await setAppState('active');
+
+    expect(await screen.findByText('Market Watch')).toBeOnTheScreen();
+  });
+
+  it('reads the programmes of a page with one query', async () => {
+    const { services } = await installImportedGuide(createCopies(60));
+    const { openConnection } = services.sql;
+    const executeSpies = [];
+    services.sql.openConnection = async (location) => {
+      const connection = await openConnection(location);
+      executeSpies.push(jest.spyOn(connection, 'executeSql'));
+      return connection;
+    };
+
+    await renderApp({ services });
+    await screen.findAllByText('Evening Bulletin');
+
+    const statements = executeSpies.flatMap(({ mock }) => mock.calls.map(([sql]) => sql));
+    expect(statements.filter((sql) => sql.includes('channel_keys'))).toHaveLength(1);
+  });
+
+  it('has no Guide button without a guide', async () => {
+    await renderAppWithPlaylist({ playlistUrl: serveBody(formatPlaylist(ENTRIES)) });
+
+    await findButton(/^Kuzey News/);
+
+    expect(queryButton('Guide')).toBeNull();
+  });
+});
+
+describe('short EPG', () => {
+  beforeEach(fakeScheduleDate);
+
+  it('is requested once per channel without XMLTV', async () => {
+    await renderWithApiGuide([]);
+
+    await pressButton('Guide');
+
+    await findButton(/· Kuzey News · .* · On now$/);
+    expect(countRequests('get_short_epg&stream_id=101')).toBe(1);
+  });
+
+  it('replaces an XMLTV guide that has ended', async () => {
+    await renderWithApiGuide([['kuzey.tr', 'Tide Tables', '09T20:15', '09T21:00']]);
+
+    expect(await findButton(/^Kuzey News · ./)).toBeOnTheScreen();
+  });
+
+  it('is not requested beside a current XMLTV guide', async () => {
+    await renderWithApiGuide(SCHEDULE);
+
+    await screen.findByText('Evening Bulletin');
+
+    expect(countRequests('get_short_epg')).toBe(0);
+  });
+});
+
+describe('Player with a guide', () => {
+  beforeEach(fakeScheduleDate);
+
+  it('displays now and next', async () => {
+    await renderWithGuide(PLAYER_URL);
+
+    expect(await screen.findByText('21:00 – 21:25 · Next: Market Watch')).toBeOnTheScreen();
+  });
+
+  it('offers no Start over without an archive', async () => {
+    await renderWithGuide('/player?itemType=live&itemId=live;Sports;Volta Sport');
+
+    await screen.findByText('Cup Final');
+
+    expect(queryButton('Start over')).toBeNull();
+  });
+
+  it('starts the current programme over', async () => {
+    const services = await renderWithGuide(PLAYER_URL);
+
+    await pressButton('Start over');
+
+    await expectStreamUri(services, 'http://tv.example/live/0.m3u8?from=2100&minutes=26');
+  });
+});

@@ -1,0 +1,4 @@
+import './editor.suite';
+import './failures.suite';
+import './firstImport.suite';
+import './playlistsScreen.suite';

@@ -1,0 +1,45 @@
+import { screen } from '@testing-library/react-native';
+
+import { getPlayerHref } from '~/components/navigation/hrefs';
+
+import { waitForConnection } from '../../playerActions';
+import { renderApp, renderAppWithPlaylist } from '../../renderApp';
+import { navigateTo, selectOption } from '../../userActions';
+
+const renderSettings = () => renderAppWithPlaylist({ initialUrl: '/settings' });
+
+describe('Settings', () => {
+  it('applies the theme and palette to the screen and to system dialogs at once', async () => {
+    const { services } = await renderSettings();
+
+    await selectOption('Light');
+    await selectOption('Turquoise');
+
+    expect(screen.getByText('Theme')).toHaveStyle({ color: '#0D1E1F' });
+    expect(services.dialogs.setSystemTheme).toHaveBeenLastCalledWith('light');
+  });
+
+  it('applies the language at once', async () => {
+    await renderSettings();
+
+    await selectOption('Türkçe');
+
+    expect(screen.getByRole('heading', { name: 'Ayarlar' })).toBeOnTheScreen();
+  });
+
+  it('opens a stream on the chosen engine', async () => {
+    const { services } = await renderSettings();
+
+    await selectOption('VLC');
+    await navigateTo(getPlayerHref('live', 'live:101'));
+
+    expect(await waitForConnection(services.player, 1)).toMatchObject({ engine: 'alt' });
+  });
+
+  it('credits TMDB and libVLC under About', async () => {
+    await renderApp({ initialUrl: '/about' });
+
+    expect(await screen.findByRole('link', { name: /not endorsed/ })).toBeOnTheScreen();
+    expect(screen.getByRole('link', { name: /libVLC is licensed/ })).toBeOnTheScreen();
+  });
+});
