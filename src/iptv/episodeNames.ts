@@ -64,8 +64,10 @@ const LEADING_SEPARATOR_PATTERN = /^(?:-?e\d+)*[\s.:|_)\]–-]*/i;
 
 export function parseEpisodeName(name: string, urlType: EpisodeUrlType): EpisodeName | null {
   if (urlType !== 'seriesPath' && !MARKER_PART_PATTERN.test(name)) return null;
-  for (const pattern of PATTERNS_BY_URL_TYPE[urlType]) {
-    const match = pattern.exec(name);
+  const patterns = PATTERNS_BY_URL_TYPE[urlType];
+  // Without a JIT, the iterator of `for...of` costs half as much as the first pattern.
+  for (let index = 0; index < patterns.length; index++) {
+    const match = patterns[index]?.exec(name);
     if (!match) continue;
     return {
       seriesName: name.slice(0, match.index),
@@ -90,11 +92,13 @@ export function splitSeasonSuffix(name: string): { name: string; season: number 
 
 export type EpisodeRemainder = { title: string; languageLabel: string | null };
 
+const EMPTY_REMAINDER: EpisodeRemainder = { title: '', languageLabel: null };
+
 /** Reads the episode's own title and its language tags from the text after the marker. */
 export function parseEpisodeRemainder(remainder: string): EpisodeRemainder {
-  const text =
-    remainder && remainder.replace(AIR_DATE_PATTERN, '').replace(LEADING_SEPARATOR_PATTERN, '');
-  if (text === '' || /^(?:mkv|mp4|avi)$/i.test(text)) return { title: '', languageLabel: null };
+  if (remainder === '') return EMPTY_REMAINDER;
+  const text = remainder.replace(AIR_DATE_PATTERN, '').replace(LEADING_SEPARATOR_PATTERN, '');
+  if (text === '' || /^(?:mkv|mp4|avi)$/i.test(text)) return EMPTY_REMAINDER;
 
   const { title, languageLabel } = cleanTitle(text);
   if (!hasOnlyTags(title)) return { title, languageLabel };

@@ -113,8 +113,8 @@ function collectTags(text: string, tags: Tags): boolean {
 
   tags.year ??= newTags.year;
   // Suffixes are read from right to left, so new words go before those already collected.
-  tags.languages = newTags.languages.concat(tags.languages);
-  tags.qualities = newTags.qualities.concat(tags.qualities);
+  tags.languages.unshift(...newTags.languages);
+  tags.qualities.unshift(...newTags.qualities);
   return true;
 }
 

@@ -1,4 +1,4 @@
-import { memoizeParser } from './memoizeParser';
+import { memoizeLast, memoizeParser } from './memoizeParser';
 
 function listParsedTexts(texts, maxEntryCount) {
   const parseText = jest.fn(() => null);
@@ -18,4 +18,12 @@ it('caches no text of more than 300 characters', () => {
   const text = 'a'.repeat(301);
 
   expect(listParsedTexts([text, text], 2)).toHaveLength(2);
+});
+
+it('parses once for each run of equal texts with memoizeLast', () => {
+  const parseText = jest.fn();
+
+  ['a', 'a', 'b', 'a'].forEach(memoizeLast(parseText));
+
+  expect(parseText.mock.calls).toEqual([['a'], ['b'], ['a']]);
 });

@@ -19,3 +19,12 @@ export function memoizeParser<Result>(
     return result;
   };
 }
+
+/** Caches the last result of `parseText`, for text that repeats in runs and is too long to hash. */
+export function memoizeLast<Result>(parseText: (text: string) => Result): (text: string) => Result {
+  let last: { text: string; result: Result } | undefined;
+  return (text) => {
+    if (last?.text !== text) last = { text, result: parseText(text) };
+    return last.result;
+  };
+}

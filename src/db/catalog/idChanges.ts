@@ -3,7 +3,7 @@ import differenceBy from 'lodash/differenceBy';
 import groupBy from 'lodash/groupBy';
 
 import { createEpisodeId, parseEpisodeId } from '~/iptv/ids';
-import { parseStreamUrl } from '~/iptv/m3u/streamUrls';
+import { findStreamId, parseStreamUrl } from '~/iptv/m3u/streamUrls';
 import { CONTENT_KINDS, type CategoryRecord, type ContentKind } from '~/iptv/types';
 
 import { selectValues, type Database } from '../database';
@@ -164,7 +164,7 @@ async function findEpisodeChange(
 
 async function findEpisodeStreamId(catalog: Database, episodeId: string): Promise<string> {
   const match = await findEpisode(getFullScope(catalog), episodeId);
-  const streamId = match && parseStreamUrl(match.episode.streamUrl).streamId;
+  const streamId = match && findStreamId(parseStreamUrl(match.episode.streamUrl));
   return streamId ?? parseEpisodeId(episodeId).key;
 }
 

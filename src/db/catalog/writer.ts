@@ -11,13 +11,14 @@ export type CatalogWriter = CatalogRows & {
 
 export const ENTRIES_PER_TRANSACTION = 5000;
 
-/**
- * A failed import deletes its file, so it needs no journal, and only its last commit must be
- * durable. The cache of 8 MB holds the index pages that inserts touch in random order.
- */
 export const IMPORT_PRAGMAS = [
+  // A failed import deletes its file, so it needs no journal, and only its last commit must be durable.
   'PRAGMA journal_mode = OFF',
   'PRAGMA synchronous = OFF',
+  // Each page is one write call. VACUUM applies the size to the tables, which are still empty.
+  'PRAGMA page_size = 16384',
+  'VACUUM',
+  // 8 MB hold the index pages that inserts touch in random order.
   'PRAGMA cache_size = -8000',
 ];
 

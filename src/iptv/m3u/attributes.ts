@@ -11,12 +11,33 @@ export type AttributeLine = {
 
 const UNQUOTED_VALUE_END_PATTERN = /[\s,]|$/g;
 const ATTRIBUTE_KEY_PATTERN = /,\s*[\w-]+=["']/y;
+// An `=` after the comma can belong to one more attribute.
+const XTREAM_LINE_PATTERN =
+  /^#EXTINF:-1 tvg-id="([^"]*)" tvg-name="([^"]*)" tvg-logo="([^"]*)" group-title="([^"]*)",([^=]*)$/;
 
 /** The duration, or a word without a value, can precede the key. */
 const parseKey = memoizeParser((text) => {
   const words = text.trim().toLowerCase();
   return words.slice(words.lastIndexOf(' ') + 1);
 });
+
+/**
+ * A fast path for the `#EXTINF` line of an Xtream panel, the usual source of a large playlist.
+ * Returns the result of `parseAttributeLine`, or null for any other line.
+ */
+export function parseXtreamLine(line: string): AttributeLine | null {
+  const match = XTREAM_LINE_PATTERN.exec(line);
+  if (!match) return null;
+  return {
+    attributes: {
+      'tvg-id': match[1]?.trim(),
+      'tvg-name': match[2]?.trim(),
+      'tvg-logo': match[3]?.trim(),
+      'group-title': match[4]?.trim(),
+    },
+    title: match[5]?.trim() ?? '',
+  };
+}
 
 /** Parses the `key="value"` pairs and the title of `line`, from `startIndex`. */
 export function parseAttributeLine(line: string, startIndex: number): AttributeLine {
@@ -37,9 +58,12 @@ export function parseAttributeLine(line: string, startIndex: number): AttributeL
     const key = parseKey(line.slice(index, equalsIndex));
     const quote = line[equalsIndex + 1];
     if (quote === '"' || quote === "'") {
-      const endIndex = findQuotedValueEnd(line, equalsIndex + 2, quote);
-      attributes[key] = line.slice(equalsIndex + 2, endIndex).trim();
-      index = line[endIndex] === quote ? endIndex + 1 : endIndex;
+      const valueIndex = equalsIndex + 2;
+      const quoteIndex = line.indexOf(quote, valueIndex);
+      const isClosed = quoteIndex !== -1 && line[quoteIndex - 1] !== '=';
+      const endIndex = isClosed ? quoteIndex : findUnclosedValueEnd(line, valueIndex, quoteIndex);
+      attributes[key] = line.slice(valueIndex, endIndex).trim();
+      index = endIndex === quoteIndex ? endIndex + 1 : endIndex;
     } else {
       index = findUnquotedValueEnd(line, equalsIndex + 1);
       attributes[key] = line.slice(equalsIndex + 1, index);
@@ -54,11 +78,13 @@ function findComma(line: string, startIndex: number): number {
   return index === -1 ? line.length : index;
 }
 
-/** An unclosed quote ends at the next attribute, or else at the next comma. */
-function findQuotedValueEnd(line: string, valueIndex: number, quote: string): number {
-  const quoteIndex = line.indexOf(quote, valueIndex);
+/**
+ * An unclosed quote ends at the next attribute, or else at the next comma. `quoteIndex` is -1, or
+ * follows an `=`, which can also be the last character of the value.
+ */
+function findUnclosedValueEnd(line: string, valueIndex: number, quoteIndex: number): number {
   if (quoteIndex === -1) return findComma(line, valueIndex);
-  if (line[quoteIndex - 1] !== '=' || ' ,'.includes(line.charAt(quoteIndex + 1))) return quoteIndex;
+  if (' ,'.includes(line.charAt(quoteIndex + 1))) return quoteIndex;
   const keyOffset = line.slice(valueIndex, quoteIndex).lastIndexOf(' ');
   return keyOffset === -1 ? quoteIndex : valueIndex + keyOffset;
 }

@@ -13,9 +13,12 @@ import { classifyEntry } from './classify';
 import { parseGroup, type Group } from './groups';
 import type { M3uEntry } from './parser';
 import { getChannelOptions, getStreamOptions } from './streamOptions';
-import { parseStreamUrl } from './streamUrls';
+import { findStreamId, parseStreamUrl } from './streamUrls';
 
-/** Returns null for an entry that is no item, such as a heading. */
+/**
+ * Returns null for an entry that is no item, such as a heading. It overwrites `entry.name` and
+ * `entry.url` with their stored forms, which saves a copy of every entry.
+ */
 export type MapM3uEntry = (entry: M3uEntry, headerAttributes: Attributes) => CatalogEntry | null;
 
 type SeriesSource = { seriesName: string; group: Group; episodeLanguage: string | null };
@@ -64,16 +67,15 @@ export function createM3uEntryMapper(maskPassword: MaskPassword): MapM3uEntry {
     };
   }
 
-  return (rawEntry, headerAttributes) => {
-    const url = maskPassword(rawEntry.url);
+  return (entry, headerAttributes) => {
+    const url = maskPassword(entry.url);
     const urlInfo = parseStreamUrl(url);
     // Players that export a playlist use the stream's URL as its title.
-    const name = normalizeName(
-      maskPassword(rawEntry.name) || decodePercentEncoding(urlInfo.fileName)
-    );
+    const name = normalizeName(maskPassword(entry.name) || decodePercentEncoding(urlInfo.fileName));
     if (name === '' || isHeading(name)) return null;
 
-    const entry = { ...rawEntry, name, url };
+    entry.name = name;
+    entry.url = url;
     const group = getGroup(entry.group);
     const classification = classifyEntry(entry, urlInfo, group.isFilm);
     if (classification.type === 'episode')
@@ -81,13 +83,14 @@ export function createM3uEntryMapper(maskPassword: MaskPassword): MapM3uEntry {
 
     const kind = classification.type;
     const category = group.categories[kind];
+    const streamId = findStreamId(urlInfo);
     const movieTitle = kind === 'movie' ? cleanTitle(name) : null;
     return {
       item: {
-        id: urlInfo.streamId
-          ? createStreamItemId(kind, urlInfo.streamId)
+        id: streamId
+          ? createStreamItemId(kind, streamId)
           : createNamedItemId(kind, category.name, name),
-        keepsRepeats: urlInfo.streamId === null,
+        keepsRepeats: streamId === null,
         category,
         title: movieTitle?.title ?? name,
         year: movieTitle?.year,

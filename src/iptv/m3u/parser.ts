@@ -2,7 +2,12 @@ import { ImportError } from '~/utils/errors';
 import { splitOnce } from '~/utils/text';
 
 import type { ImportLimits } from '../limits';
-import { parseAttributeLine, type AttributeLine, type Attributes } from './attributes';
+import {
+  parseAttributeLine,
+  parseXtreamLine,
+  type AttributeLine,
+  type Attributes,
+} from './attributes';
 import { parseJsonHeaders, parsePipeHeaders, parseVlcOption, type HttpHeaders } from './headers';
 import { createLineSplitter } from './lineSplitter';
 
@@ -72,7 +77,7 @@ export function createM3uParser(
     skipUnfinishedEntry();
     isPlaylist = true;
     hasExtinfLines = true;
-    info = parseAttributeLine(line, EXTINF_LENGTH);
+    info = parseXtreamLine(line) ?? parseAttributeLine(line, EXTINF_LENGTH);
     durationSec =
       line[EXTINF_LENGTH] === '-' ? 0 : Math.round(parseFloat(line.slice(EXTINF_LENGTH)));
 

@@ -1,3 +1,5 @@
+import { memoizeLast } from '~/utils/memoizeParser';
+
 import { PASSWORD_PLACEHOLDER } from '../credentials';
 import type { ContentKind } from '../types';
 
@@ -5,42 +7,54 @@ export type StreamUrlInfo = {
   /** The first `live`, `movie` or `series` segment of the path, credentials aside. */
   pathKind: ContentKind | null;
   isVideoFile: boolean;
-  /** The Xtream stream id, where the path holds the playlist's own credentials. */
-  streamId: string | null;
+  /** True where the file name follows the playlist's own username and password. */
+  hasOwnCredentials: boolean;
   fileName: string;
 };
 
 const PATH_KIND_PATTERN = /\/(live|movie|series)\/(?!\{password\})/;
-const SHORT_LIVE_PATH_PATTERN = /^\/[^/]+\/[^/]+\/\d+(?:\.ts|\.m3u8)?$/;
+// A channel's path can also be `/username/password/1.ts`.
+const SHORT_LIVE_DIRECTORY_PATTERN = /^\/[^/]+\/[^/]+\/$/;
+const SHORT_LIVE_FILE_PATTERN = /^\d+(?:\.ts|\.m3u8)?$/;
 const VIDEO_FILE_PATTERN = /\.(?:mp4|mkv|avi)$/i;
 const STREAM_FILE_PATTERN = /^(\d+)(?:\.\w+)?$/;
-const PASSWORD_SEGMENT = `/${PASSWORD_PLACEHOLDER}`;
+const PASSWORD_SEGMENT = `/${PASSWORD_PLACEHOLDER}/`;
+
+/** `directoryUrl` ends with the slash before the file name. Adjacent entries usually share it. */
+const parseDirectoryUrl = memoizeLast((directoryUrl) => {
+  // The `URL` polyfill is too slow for 300,000 entries, and throws on malformed hosts.
+  const pathIndex = directoryUrl.indexOf('/', directoryUrl.indexOf('://') + 3);
+  if (pathIndex === -1) return null;
+  const path = directoryUrl.slice(pathIndex);
+  const kindMatch = PATH_KIND_PATTERN.exec(path);
+  return {
+    pathKind: (kindMatch?.[1] as ContentKind | undefined) ?? null,
+    canBeShortLivePath: kindMatch?.index !== 0 && SHORT_LIVE_DIRECTORY_PATTERN.test(path),
+    hasOwnCredentials: path.endsWith(PASSWORD_SEGMENT),
+  };
+});
 
 /** `maskedUrl` must have the password masked. */
 export function parseStreamUrl(maskedUrl: string): StreamUrlInfo {
-  const path = getUrlPath(maskedUrl);
-  const fileNameIndex = path.lastIndexOf('/');
-  const fileName = path.slice(fileNameIndex + 1);
-  const hasOwnCredentials = path.endsWith(PASSWORD_SEGMENT, fileNameIndex);
+  // On Hermes, `includes` is several times faster than a pattern that finds nothing.
+  const hasSuffix = maskedUrl.includes('?') || maskedUrl.includes('#');
+  const url = hasSuffix ? maskedUrl.slice(0, maskedUrl.search(/[?#]/)) : maskedUrl;
+  const fileNameIndex = url.lastIndexOf('/') + 1;
+  const directory = parseDirectoryUrl(url.slice(0, fileNameIndex));
+  if (!directory)
+    return { pathKind: null, isVideoFile: false, hasOwnCredentials: false, fileName: '' };
+
+  const fileName = url.slice(fileNameIndex);
+  const isShortLivePath = directory.canBeShortLivePath && SHORT_LIVE_FILE_PATTERN.test(fileName);
   return {
-    pathKind: getPathKind(path),
+    pathKind: isShortLivePath ? 'live' : directory.pathKind,
     isVideoFile: VIDEO_FILE_PATTERN.test(fileName),
-    streamId: hasOwnCredentials ? (STREAM_FILE_PATTERN.exec(fileName)?.[1] ?? null) : null,
+    hasOwnCredentials: directory.hasOwnCredentials,
     fileName,
   };
 }
 
-// The `URL` polyfill is too slow for 300,000 entries, and throws on malformed hosts.
-function getUrlPath(url: string): string {
-  const pathIndex = url.indexOf('/', url.indexOf('://') + 3);
-  if (pathIndex === -1) return '';
-  // On Hermes, `includes` is several times faster than a pattern that finds nothing.
-  const hasSuffix = url.includes('?') || url.includes('#');
-  return url.slice(pathIndex, hasSuffix ? url.search(/[?#]/) : url.length);
-}
-
-function getPathKind(path: string): ContentKind | null {
-  const match = PATH_KIND_PATTERN.exec(path);
-  if (match?.index !== 0 && SHORT_LIVE_PATH_PATTERN.test(path)) return 'live';
-  return (match?.[1] as ContentKind | undefined) ?? null;
+/** Returns the Xtream stream id. Other URLs end in numbers too, but those are not unique. */
+export function findStreamId({ hasOwnCredentials, fileName }: StreamUrlInfo): string | null {
+  return hasOwnCredentials ? (STREAM_FILE_PATTERN.exec(fileName)?.[1] ?? null) : null;
 }
