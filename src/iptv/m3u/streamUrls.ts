@@ -12,6 +12,11 @@ export type StreamUrlInfo = {
   fileName: string;
 };
 
+type Directory = Pick<StreamUrlInfo, 'pathKind' | 'hasOwnCredentials'> & {
+  endsWithKind: boolean;
+  canBeShortLivePath: boolean;
+};
+
 const PATH_KIND_PATTERN = /\/(live|movie|series)\/(?!\{password\})/;
 // A channel's path can also be `/username/password/1.ts`.
 const SHORT_LIVE_DIRECTORY_PATTERN = /^\/[^/]+\/[^/]+\/$/;
@@ -21,7 +26,7 @@ const STREAM_FILE_PATTERN = /^(\d+)(?:\.\w+)?$/;
 const PASSWORD_SEGMENT = `/${PASSWORD_PLACEHOLDER}/`;
 
 /** `directoryUrl` ends with the slash before the file name. Adjacent entries usually share it. */
-const parseDirectoryUrl = memoizeLast((directoryUrl) => {
+const parseDirectoryUrl = memoizeLast((directoryUrl): Directory | null => {
   // The `URL` polyfill is too slow for 300,000 entries, and throws on malformed hosts.
   const pathIndex = directoryUrl.indexOf('/', directoryUrl.indexOf('://') + 3);
   if (pathIndex === -1) return null;
@@ -29,6 +34,7 @@ const parseDirectoryUrl = memoizeLast((directoryUrl) => {
   const kindMatch = PATH_KIND_PATTERN.exec(path);
   return {
     pathKind: (kindMatch?.[1] as ContentKind | undefined) ?? null,
+    endsWithKind: kindMatch !== null && kindMatch.index + kindMatch[0].length === path.length,
     canBeShortLivePath: kindMatch?.index !== 0 && SHORT_LIVE_DIRECTORY_PATTERN.test(path),
     hasOwnCredentials: path.endsWith(PASSWORD_SEGMENT),
   };
@@ -45,9 +51,8 @@ export function parseStreamUrl(maskedUrl: string): StreamUrlInfo {
     return { pathKind: null, isVideoFile: false, hasOwnCredentials: false, fileName: '' };
 
   const fileName = url.slice(fileNameIndex);
-  const isShortLivePath = directory.canBeShortLivePath && SHORT_LIVE_FILE_PATTERN.test(fileName);
   return {
-    pathKind: isShortLivePath ? 'live' : directory.pathKind,
+    pathKind: getPathKind(directory, fileName),
     isVideoFile: VIDEO_FILE_PATTERN.test(fileName),
     hasOwnCredentials: directory.hasOwnCredentials,
     fileName,
@@ -57,4 +62,10 @@ export function parseStreamUrl(maskedUrl: string): StreamUrlInfo {
 /** Returns the Xtream stream id. Other URLs end in numbers too, but those are not unique. */
 export function findStreamId({ hasOwnCredentials, fileName }: StreamUrlInfo): string | null {
   return hasOwnCredentials ? (STREAM_FILE_PATTERN.exec(fileName)?.[1] ?? null) : null;
+}
+
+function getPathKind(directory: Directory, fileName: string): ContentKind | null {
+  if (directory.canBeShortLivePath && SHORT_LIVE_FILE_PATTERN.test(fileName)) return 'live';
+  const isKindUsername = directory.endsWithKind && fileName.startsWith(PASSWORD_PLACEHOLDER);
+  return isKindUsername ? null : directory.pathKind;
 }
