@@ -4,9 +4,9 @@ import { View } from 'react-native';
 import type { PagedItems } from '~/data/useCatalogQuery';
 
 import { ListStatus } from './ListStatus';
-import { useColumnCount } from './useTextScaleLayout';
 import { PagedList, REFRESH_ANCHORING } from '../common/PagedList';
 import { GridSkeleton } from '../common/Skeleton';
+import { useColumnCount } from '../common/useTextScaleLayout';
 
 type Props<Item> = {
   pages: PagedItems<Item>;

@@ -4,9 +4,9 @@ import { useTranslator } from '~/i18n/useTranslator';
 import type { SortOrder } from '~/store/store-browsing';
 import { joinCaption } from '~/utils/text';
 
-import { useHasLargeText } from './useTextScaleLayout';
 import { Chip } from '../common/Chip';
 import { IconButton } from '../common/IconButton';
+import { useHasLargeText } from '../common/useTextScaleLayout';
 
 type Props = { kind: 'movie' | 'series'; sortOrder: SortOrder };
 

@@ -10,10 +10,10 @@ import { joinCaption } from '~/utils/text';
 
 import { formatDay } from './formatGuideTime';
 import { getTimeline, listDayTimes } from './guideLayout';
-import { useHasLargeText } from '../catalog/useTextScaleLayout';
 import { AppText } from '../common/AppText';
 import { PickerSheet } from '../common/PickerSheet';
 import { ScrollBody } from '../common/ScrollBody';
+import { useHasLargeText } from '../common/useTextScaleLayout';
 
 /** Moves the Guide to the time of day of `selectedSec` on another day. */
 export function DayPickerSheet({ selectedSec }: { selectedSec: number }) {

@@ -3,9 +3,9 @@ import { View } from 'react-native';
 import { useTranslator } from '~/i18n/useTranslator';
 import type { Programme } from '~/iptv/xmltv/programmes';
 
-import { useHasLargeText } from '../catalog/useTextScaleLayout';
 import { AppText } from '../common/AppText';
 import { ProgressBar } from '../common/ProgressBar';
+import { useHasLargeText } from '../common/useTextScaleLayout';
 
 type Props = { programme: Programme; nowSec: number };
 

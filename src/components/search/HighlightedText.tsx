@@ -1,8 +1,8 @@
 import { splitAtMatches } from '~/iptv/searchText';
 import type { TextVariant } from '~/theme/typography';
 
-import { useHasLargeText } from '../catalog/useTextScaleLayout';
 import { AppText } from '../common/AppText';
+import { useHasLargeText } from '../common/useTextScaleLayout';
 
 type Props = { text: string; search?: string; variant: TextVariant; className?: string };
 
