@@ -8,6 +8,8 @@ const { withNativeWind } = require('nativewind/metro');
 
 const config = getDefaultConfig(__dirname);
 config.watchFolders = [path.dirname(__dirname)];
+// Each write to these directories would start a refresh of the running app.
+config.resolver.blockList.push(/[\\/](\.data|\.screenshots|test-results)[\\/]/);
 // The browser bundle includes expo-sqlite without evaluating it.
 config.resolver.assetExts.push('wasm');
 
