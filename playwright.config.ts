@@ -13,7 +13,10 @@ const previewUrl = `http://localhost:${PORTS.metro}`;
 
 export default defineConfig({
   testDir: 'e2e',
-  workers: 1,
+  projects: [
+    { name: 'flows', testIgnore: 'screenshots/**', workers: 1 },
+    { name: 'screenshots', testDir: 'e2e/screenshots', fullyParallel: true, timeout: 600_000 },
+  ],
   // The first page load waits for Metro to build the bundle.
   timeout: 240_000,
   expect: { timeout: 20_000 },

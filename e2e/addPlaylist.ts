@@ -1,16 +1,42 @@
 import { expect } from '@playwright/test';
 
-import { clickButton, PROVIDER_URL } from './fixtures';
+import { clickButton, fillField, PROVIDER_URL, selectOption } from './fixtures';
 import { DEMO_ACCOUNT } from '../dev/provider/accounts';
 import { getPlaylistUrl } from '../dev/provider/urls';
 
-/** Adds the M3U link of `account` on a fresh install, and waits for Home. */
-export async function addM3uPlaylist(page, account = DEMO_ACCOUNT) {
+export async function openEditor(page) {
   await page.goto('/');
   await clickButton(page, 'Add playlist');
-  await page.getByRole('radio', { name: 'M3U link' }).click();
-  await page.getByRole('textbox', { name: 'Name', exact: true }).fill('Home');
-  await page.getByRole('textbox', { name: 'M3U URL' }).fill(getPlaylistUrl(PROVIDER_URL, account));
+}
+
+export async function submitM3uForm(page, account, name = 'Home') {
+  await selectOption(page, 'M3U link');
+  await fillField(page, 'Name', name);
+  await fillField(page, 'M3U URL', getPlaylistUrl(PROVIDER_URL, account));
   await clickButton(page, 'Save');
-  await expect(page.getByRole('heading', { name: 'Live' })).toBeVisible({ timeout: 120_000 });
+}
+
+export async function submitApiForm(page, { username, password }, name = 'Home') {
+  await fillField(page, 'Name', name);
+  await fillField(page, 'Server URL', PROVIDER_URL);
+  await fillField(page, 'Username', username);
+  await fillField(page, 'Password', password);
+  await clickButton(page, 'Save');
+}
+
+export function waitForHome(page) {
+  return expect(page.getByRole('heading', { name: 'Live' })).toBeVisible({ timeout: 120_000 });
+}
+
+/** Adds the M3U link of `account` on a fresh install, and waits for Home. */
+export async function addM3uPlaylist(page, account = DEMO_ACCOUNT) {
+  await openEditor(page);
+  await submitM3uForm(page, account);
+  await waitForHome(page);
+}
+
+export async function addApiPlaylist(page, account = DEMO_ACCOUNT) {
+  await openEditor(page);
+  await submitApiForm(page, account);
+  await waitForHome(page);
 }

@@ -3,6 +3,12 @@ import { test as base, expect } from '@playwright/test';
 import { PORTS } from '../dev/ports';
 
 const LOOPBACK_HOSTS = ['localhost', '127.0.0.1'];
+const IGNORED_WARNINGS = [
+  // Chromium logs each failed request itself.
+  'Failed to load resource',
+  // In a browser, a covered screen has `display: none`, so the rows of its list measure 0.
+  '[legend-list] No unused container available',
+];
 
 export const PROVIDER_URL = `http://localhost:${PORTS.provider}`;
 
@@ -12,17 +18,30 @@ export const test = base.extend({
       (url) => !LOOPBACK_HOSTS.includes(url.hostname),
       (route) => route.abort()
     );
-    const pageErrors = [];
-    page.on('pageerror', (error) => pageErrors.push(error.message));
+    const warnings = [];
+    page.on('pageerror', (error) => warnings.push(error.message));
+    page.on('console', (message) => {
+      const text = message.text();
+      const isIgnored = IGNORED_WARNINGS.some((prefix) => text.startsWith(prefix));
+      if (['warning', 'error'].includes(message.type()) && !isIgnored) warnings.push(text);
+    });
 
     await runTest(page);
 
-    expect(pageErrors).toEqual([]);
+    expect(warnings).toEqual([]);
   },
 });
 
 export function clickButton(page, name) {
   return page.getByRole('button', { name, exact: true }).click();
+}
+
+export function selectOption(page, name) {
+  return page.getByRole('radio', { name, exact: true }).click();
+}
+
+export function fillField(page, name, text) {
+  return page.getByRole('textbox', { name, exact: true }).fill(text);
 }
 
 export function getVideoPositionSec(page) {

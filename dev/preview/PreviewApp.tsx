@@ -4,6 +4,7 @@ import { App } from '~/App';
 
 import { adaptScrollEvents } from './adaptScrollEvents';
 import { createPreviewServices } from './createPreviewServices';
+import { exposeControls } from './exposeControls';
 
 adaptScrollEvents();
 
@@ -11,6 +12,7 @@ adaptScrollEvents();
 axios.defaults.adapter = 'fetch';
 
 const services = createPreviewServices();
+exposeControls(services);
 
 export function PreviewApp() {
   return (

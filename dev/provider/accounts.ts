@@ -1,8 +1,9 @@
 import type { Credentials } from '~/iptv/types';
 
-import { demoLibrary } from './demoLibrary';
+import { DEMO_CHANNELS, demoLibrary } from './demoLibrary';
 import { generateLibrary } from './generateLibrary';
 import type { ProviderLibrary } from './library';
+import { longTitleLibrary } from './longTitleLibrary';
 
 export type ProviderAccount = Credentials & {
   description: string;
@@ -53,12 +54,32 @@ export const RAW_TS_ACCOUNT: ProviderAccount = {
   liveExtension: 'ts',
 };
 
+export const LONG_TITLE_ACCOUNT: ProviderAccount = {
+  ...DEMO_ACCOUNT,
+  description: 'Long titles and no artwork',
+  username: 'long',
+  library: longTitleLibrary,
+};
+
+export const NO_GUIDE_ACCOUNT: ProviderAccount = {
+  ...DEMO_ACCOUNT,
+  description: 'Channels only, without a guide',
+  username: 'noguide',
+  library: {
+    listChannels: () => DEMO_CHANNELS.map((channel) => ({ ...channel, epgChannelId: null })),
+    listMovies: () => [],
+    listSeries: () => [],
+  },
+};
+
 export const DEFAULT_ACCOUNTS = [
   DEMO_ACCOUNT,
   LARGE_ACCOUNT,
   EXPIRED_ACCOUNT,
   ONE_CONNECTION_ACCOUNT,
   RAW_TS_ACCOUNT,
+  LONG_TITLE_ACCOUNT,
+  NO_GUIDE_ACCOUNT,
 ];
 
 /** `login` is a request's query or path parameters. */

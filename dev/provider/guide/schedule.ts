@@ -1,6 +1,7 @@
 import { DAY_SEC, type Programme, type TimeRange } from '~/iptv/xmltv/programmes';
 
 import type { ProviderChannel } from '../library';
+import { LONG_GROUP } from '../longTitleLibrary';
 import { createRandom } from '../random';
 
 export type ScheduledProgramme = Programme & { description: string };
@@ -33,6 +34,9 @@ const TITLES_BY_GROUP: Record<string, string[]> = {
     'Salt Lake Diaries',
   ],
   Kids: ['Captain Turnip', 'Moon Mice', 'Bedtime Boats', 'Paper Kites', 'The Tiny Bakery'],
+  [LONG_GROUP]: [
+    'Anadolu’nun Unutulmuş Kervansarayları ve Onları Ayakta Tutan İnsanların Hikâyeleri',
+  ],
 };
 const DESCRIPTIONS = [
   'Guests from both shores of the strait look back on the week, and answer questions from viewers.',

@@ -1,0 +1,91 @@
+import { captureScreen } from './captureScreen';
+import {
+  addFavoritesAndHistory,
+  navigateTo,
+  openTab,
+  scrollToEnd,
+  waitForText,
+} from './previewActions';
+import { DEMO_ACCOUNT, LARGE_ACCOUNT, LONG_TITLE_ACCOUNT } from '../../dev/provider/accounts';
+import { addApiPlaylist, addM3uPlaylist } from '../addPlaylist';
+import { clickButton, selectOption, test } from '../fixtures';
+
+const LIBRARIES = {
+  demo: {
+    account: DEMO_ACCOUNT,
+    channel: /^Kuzey News/,
+    movie: /^Salt and Ember/,
+    series: /^Harbor Crossing/,
+    query: 'harbor',
+  },
+  'long-titles': {
+    account: LONG_TITLE_ACCOUNT,
+    channel: /^Letters/,
+    movie: /^Letters/,
+    series: /^Letters/,
+    query: 'the long way round the golden horn in eleven',
+  },
+};
+
+const clickPoster = (page, name) => page.getByRole('button', { name }).last().click();
+
+for (const [name, library] of Object.entries(LIBRARIES)) {
+  test(`the ${name} library`, async ({ page }) => {
+    await addM3uPlaylist(page, library.account);
+    await addFavoritesAndHistory(page, library);
+
+    await openTab(page, 'Live');
+    await captureScreen(page, `${name}/live`);
+    await clickButton(page, 'Categories');
+    await captureScreen(page, `${name}/categories`);
+    await clickButton(page, 'Edit');
+    await captureScreen(page, `${name}/categories-edit`);
+    await clickButton(page, 'Close');
+
+    for (const [tabName, kind] of Object.entries({ Movies: 'movie', Series: 'series' })) {
+      await openTab(page, tabName);
+      await captureScreen(page, `${name}/${kind}-grid`);
+      await clickPoster(page, library[kind]);
+      await captureScreen(page, `${name}/${kind}-detail`);
+      await scrollToEnd(page);
+      await captureScreen(page, `${name}/${kind}-detail-end`);
+      await clickButton(page, 'Back');
+    }
+
+    await page.getByRole('searchbox').fill(library.query);
+    await waitForText(page, /^Search everywhere/);
+    await captureScreen(page, `${name}/tab-search`);
+    await clickButton(page, /^Search everywhere/);
+    await captureScreen(page, `${name}/search`);
+    await clickButton(page, 'Back');
+
+    await openTab(page, 'Favorites');
+    await captureScreen(page, `${name}/favorite-channels`);
+    await selectOption(page, 'Series');
+    await captureScreen(page, `${name}/favorite-posters`);
+
+    await navigateTo(page, '/history');
+    await captureScreen(page, `${name}/history`);
+  });
+}
+
+test('the 300,000-item library', async ({ page }) => {
+  await addApiPlaylist(page, LARGE_ACCOUNT);
+  await captureScreen(page, 'demo/large-live');
+
+  await openTab(page, 'Movies');
+  await clickButton(page, /^Sort/);
+  await captureScreen(page, 'demo/sort-order');
+  await selectOption(page, 'Title');
+  await captureScreen(page, 'demo/large-movie-grid');
+});
+
+test('a selected category with a long name', async ({ page }) => {
+  await addApiPlaylist(page, LONG_TITLE_ACCOUNT);
+  await openTab(page, 'Movies');
+  await clickButton(page, /^Donau/);
+  await captureScreen(page, 'long-titles/selected-category');
+
+  await clickPoster(page, /^Afyon/);
+  await captureScreen(page, 'long-titles/provider-details');
+});

@@ -1,0 +1,83 @@
+import { expect } from '@playwright/test';
+
+import { clickButton, expectVideoToAdvance } from '../fixtures';
+
+export const PIN = '2580';
+
+export function navigateTo(page, href) {
+  return page.evaluate((destination) => window.preview.router.navigate(destination), href);
+}
+
+export function openTab(page, name) {
+  return page.getByRole('tab', { name }).click();
+}
+
+export function waitForText(page, text) {
+  return expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
+}
+
+export async function scrollToEnd(page) {
+  await page.mouse.move(195, 600);
+  await page.mouse.wheel(0, 5000);
+}
+
+export async function enterPin(page, pin = PIN) {
+  for (const digit of pin) await clickButton(page, digit);
+  await expect(page.getByLabel('4 of 4 digits entered')).toBeHidden();
+}
+
+/** Changes only what the app is told, because the preview's storage is reached over HTTP. */
+export function setConnected(page, isConnected) {
+  return page.evaluate((value) => {
+    Object.defineProperty(navigator, 'onLine', { value, configurable: true });
+    window.dispatchEvent(new Event(value ? 'online' : 'offline'));
+  }, isConnected);
+}
+
+/** Until the page is closed, each SQL statement that matches `pattern` goes to `handleRoute`. */
+function interceptSql(page, pattern, handleRoute) {
+  return page.route('**/sql/execute', (route) =>
+    pattern.test(route.request().postDataJSON().sql) ? handleRoute(route) : route.fallback()
+  );
+}
+
+export function stallSql(page, pattern) {
+  return interceptSql(page, pattern, () => {});
+}
+
+export function failSql(page, pattern) {
+  return interceptSql(page, pattern, (route) => route.abort());
+}
+
+/** Paused controls do not hide. */
+export async function pauseVideo(page, positionSec) {
+  await expectVideoToAdvance(page);
+  await page.locator('video').evaluate((video) => video.pause());
+  await expect(page.getByRole('button', { name: 'Play', exact: true })).toBeVisible();
+  if (positionSec === undefined) return;
+  await page.locator('video').evaluate((video, time) => (video.currentTime = time), positionSec);
+  await expect(page.getByRole('slider')).not.toHaveAttribute('aria-valuetext', /^0:0\d /);
+}
+
+export async function leavePlayer(page) {
+  await clickButton(page, 'Back');
+  await expect(page.getByRole('button', { name: 'Picture-in-picture' })).toBeHidden();
+}
+
+/** Plays the first channel, movie and episode, and adds each to Favorites. */
+export async function addFavoritesAndHistory(page, { channel, movie, series }) {
+  await clickButton(page, channel);
+  await pauseVideo(page);
+  await clickButton(page, 'Add to Favorites');
+  await leavePlayer(page);
+
+  for (const [tabName, title] of Object.entries({ Movies: movie, Series: series })) {
+    await openTab(page, tabName);
+    await clickButton(page, title);
+    await clickButton(page, 'Add to Favorites');
+    await clickButton(page, /^Play/);
+    await pauseVideo(page, 45);
+    await leavePlayer(page);
+    await clickButton(page, 'Back');
+  }
+}
