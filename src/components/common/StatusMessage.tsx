@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { useAnnouncement } from './useAnnouncement';
+import { useIsCompactHeight } from './useTextScaleLayout';
 
 type Props = {
   icon: IconName;
@@ -17,13 +18,19 @@ type Props = {
 /** An empty or error state, centered in the space that is left. */
 export function StatusMessage({ icon, title, hint, tone = 'primary', children }: Props) {
   useAnnouncement(tone === 'primary' ? undefined : title);
+  const isCompact = useIsCompactHeight();
   return (
-    <View className="grow items-center justify-center gap-2 px-8 py-6">
-      <View
-        className={`mb-2 size-[88px] items-center justify-center rounded-full ${tone === 'primary' ? 'bg-primarySoft' : 'bg-surfaceRaised'}`}>
-        <Icon name={icon} size={40} color={tone} />
-      </View>
-      <AppText role="heading" variant="title" className="text-center">
+    <View
+      className={`grow items-center justify-center gap-2 ${isCompact ? 'px-4 py-2' : 'px-8 py-6'}`}>
+      {isCompact ? (
+        <Icon name={icon} size={36} color={tone} />
+      ) : (
+        <View
+          className={`mb-2 size-[88px] items-center justify-center rounded-full ${tone === 'primary' ? 'bg-primarySoft' : 'bg-surfaceRaised'}`}>
+          <Icon name={icon} size={40} color={tone} />
+        </View>
+      )}
+      <AppText role="heading" variant={isCompact ? 'section' : 'title'} className="text-center">
         {title}
       </AppText>
       {hint !== undefined && (
@@ -31,7 +38,9 @@ export function StatusMessage({ icon, title, hint, tone = 'primary', children }:
           {hint}
         </AppText>
       )}
-      {children !== undefined && <View className="mt-4 gap-3">{children}</View>}
+      {children !== undefined && (
+        <View className={`gap-3 ${isCompact ? 'mt-2' : 'mt-4'}`}>{children}</View>
+      )}
     </View>
   );
 }
