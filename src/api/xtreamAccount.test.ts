@@ -31,11 +31,14 @@ it('diagnoses the account of a get.php link', async () => {
 });
 
 it('diagnoses a one-connection account as in use while another device streams', async () => {
-  await fetch(
+  const stream = await fetch(
     getStreamUrl(provider.url, { ...ONE_CONNECTION_ACCOUNT, liveExtension: 'ts' }, 'live', 101)
   );
 
-  expect(await diagnoseLogin(ONE_CONNECTION_ACCOUNT)).toBe('in-use');
+  const problem = await diagnoseLogin(ONE_CONNECTION_ACCOUNT);
+  await stream.body.cancel();
+
+  expect(problem).toBe('in-use');
 });
 
 it('finds no problem in an idle one-connection account', async () => {
