@@ -3,15 +3,11 @@ import { z } from 'zod';
 /** Each code selects a translated message. */
 export type LoginFormErrorCode = 'usernameRequired' | 'usernameIsEmail' | 'passwordRequired';
 
-function createCheck(isValid: (value: string) => boolean, code: LoginFormErrorCode) {
-  return z.refine<string>(isValid, { error: code });
-}
-
 export const subtitleLoginSchema = z.object({
-  username: z.string().check(
-    z.trim(),
-    createCheck((username) => username !== '', 'usernameRequired'),
-    createCheck((username) => !z.regexes.email.test(username), 'usernameIsEmail')
-  ),
-  password: z.string().check(createCheck((password) => password !== '', 'passwordRequired')),
+  username: z
+    .string()
+    .trim()
+    .min(1, 'usernameRequired' satisfies LoginFormErrorCode)
+    .refine((name) => !z.regexes.email.test(name), 'usernameIsEmail' satisfies LoginFormErrorCode),
+  password: z.string().min(1, 'passwordRequired' satisfies LoginFormErrorCode),
 });
