@@ -4,12 +4,12 @@ import type { Translator } from './translator';
 
 export function describeImportFailure(
   { t, formatNumber, formatByteCount }: Translator,
-  { code, httpStatus, limit, isBanned }: ImportFailure
+  { code, httpStatus, limit, maxMalformedRowCount, isBanned }: ImportFailure
 ): { title: string; hint: string } {
   if (isBanned) return { title: t('importError.banned'), hint: t('importError.banned-hint') };
-  if (code === 'invalid-format' && limit) {
+  if (maxMalformedRowCount) {
     return {
-      title: t('importError.malformed-rows', { limit: formatNumber(limit.value) }),
+      title: t('importError.malformed-rows', { limit: formatNumber(maxMalformedRowCount) }),
       hint: t('importError.malformed-rows-hint'),
     };
   }

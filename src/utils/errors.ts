@@ -21,6 +21,8 @@ export type ImportFailure = {
   code: ImportErrorCode;
   httpStatus?: number;
   limit?: { name: ImportLimitName; value: number };
+  /** With `invalid-format`: the list has more consecutive malformed rows than this. */
+  maxMalformedRowCount?: number;
   /** With `expired`: the provider ended the account, so renewing it does not help. */
   isBanned?: boolean;
 };

@@ -192,6 +192,6 @@ function createMalformedListError(): ImportError {
   return new ImportError(
     'invalid-format',
     `List exceeds MAX_CONSECUTIVE_MALFORMED_ROWS=${MAX_CONSECUTIVE_MALFORMED_ROWS}`,
-    { limit: { name: 'maxEntryCount', value: MAX_CONSECUTIVE_MALFORMED_ROWS } }
+    { maxMalformedRowCount: MAX_CONSECUTIVE_MALFORMED_ROWS }
   );
 }
