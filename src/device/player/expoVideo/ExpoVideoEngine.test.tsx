@@ -280,6 +280,25 @@ describe('outside the app', () => {
   });
 
   it.each([
+    [true, { isPaused: false }],
+    [false, { isPaused: true }],
+    [false, { source: null }],
+  ])('sets automatic picture-in-picture to %s for %j', async (expected, props) => {
+    await openStream(props);
+
+    expect(nativeVideo.viewProps.startsPictureInPictureAutomatically).toBe(expected);
+  });
+
+  it('keeps automatic picture-in-picture on while the window is open', async () => {
+    const { setProps } = await startStream();
+    await act(() => nativeVideo.viewProps.onPictureInPictureStart());
+
+    await setProps({ source: null });
+
+    expect(nativeVideo.viewProps.startsPictureInPictureAutomatically).toBe(true);
+  });
+
+  it.each([
     ['allowed', [{ type: 'picture-in-picture-changed', isActive: true }]],
     ['denied', []],
     ['unsupported', []],

@@ -1,5 +1,5 @@
 import { useVideoPlayer, VideoView } from 'expo-video';
-import { useEffect, useEffectEvent, useImperativeHandle, useRef } from 'react';
+import { useEffect, useEffectEvent, useImperativeHandle, useRef, useState } from 'react';
 
 import type { PlayerEngineProps, StreamSource } from '~/services/player';
 
@@ -25,6 +25,11 @@ export function ExpoVideoEngine({
   const streamRef = useRef<VideoStream>(null);
   const hasHadSourceRef = useRef(false);
   const allowsBackgroundPlayback = nowPlaying !== null;
+  const [isPictureInPicture, setIsPictureInPicture] = useState(false);
+  // Android would also open the window for an empty or paused player. It restores the app's views
+  // only if this is still true when the window closes.
+  const startsAutomatically =
+    allowsBackgroundPlayback && (isPictureInPicture || (source !== null && !isPaused));
 
   const emitEvent = useEffectEvent(onEvent);
   const openStream = useEffectEvent((streamSource: StreamSource) =>
@@ -71,6 +76,11 @@ export function ExpoVideoEngine({
     },
   }));
 
+  function reportPictureInPicture(isActive: boolean): void {
+    setIsPictureInPicture(isActive);
+    onEvent({ type: 'picture-in-picture-changed', isActive });
+  }
+
   return (
     <VideoView
       ref={viewRef}
@@ -79,13 +89,9 @@ export function ExpoVideoEngine({
       contentFit="contain"
       allowsVideoFrameAnalysis={false}
       allowsPictureInPicture
-      startsPictureInPictureAutomatically={allowsBackgroundPlayback}
-      onPictureInPictureStart={() =>
-        onEvent({ type: 'picture-in-picture-changed', isActive: true })
-      }
-      onPictureInPictureStop={() =>
-        onEvent({ type: 'picture-in-picture-changed', isActive: false })
-      }
+      startsPictureInPictureAutomatically={startsAutomatically}
+      onPictureInPictureStart={() => reportPictureInPicture(true)}
+      onPictureInPictureStop={() => reportPictureInPicture(false)}
       style={{ width: '100%', height: '100%' }}
     />
   );
