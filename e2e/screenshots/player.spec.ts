@@ -1,17 +1,21 @@
 import { captureBothOrientations, captureScreen } from './captureScreen';
-import {
-  navigateTo,
-  openTab,
-  pauseVideo,
-  scrollToEnd,
-  setConnected,
-  waitForText,
-} from './previewActions';
+import { navigateTo, openTab, pauseVideo, setConnected, waitForText } from './previewActions';
 import { LONG_TITLE_ACCOUNT } from '../../dev/provider/accounts';
 import { addM3uPlaylist } from '../addPlaylist';
 import { clickButton, selectOption, test } from '../fixtures';
 
 const STREAM_URL_PATTERN = /\/(live|movie)\/long\//;
+// From the shortest to the tallest, because a taller screen reduces the scroll offset.
+const SMALL_SIZES = [
+  { width: 568, height: 320 },
+  { width: 320, height: 568 },
+];
+
+/** Runs in the page. Keeps a toast on the screen. */
+function cancelLongTimeouts() {
+  const { setTimeout } = window;
+  window.setTimeout = (callback, delayMs) => (delayMs > 5000 ? 0 : setTimeout(callback, delayMs));
+}
 
 test.beforeEach(({ page }) => addM3uPlaylist(page, LONG_TITLE_ACCOUNT));
 
@@ -33,12 +37,42 @@ test('an episode', async ({ page }) => {
   await clickButton(page, 'Playback options');
   await captureBothOrientations(page, 'player/options');
   await selectOption(page, '90 min');
-  await scrollToEnd(page);
-  await captureBothOrientations(page, 'player/options-end');
+  await page.setViewportSize(SMALL_SIZES[0]);
+  await page.getByText(/^No sound or no picture/).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'player/options-end', SMALL_SIZES);
+
+  await page.clock.setFixedTime(Date.now() + 90 * 60_000);
+  await waitForText(page, 'The sleep timer has ended');
+  await captureBothOrientations(page, 'player/sleep-timer');
+});
+
+test('a toast in catch-up', async ({ page }) => {
+  await clickButton(page, 'Guide');
+  await clickButton(page, 'Choose a day');
+  await selectOption(page, /^Yesterday/);
+  await page
+    .getByRole('button', { name: /Available to replay$/ })
+    .first()
+    .dispatchEvent('click');
+  await clickButton(page, 'Play programme');
+  await pauseVideo(page);
+  await captureBothOrientations(page, 'player/catchup');
+
+  await clickButton(page, 'Playback options');
+  await selectOption(page, 'VLC');
+  await clickButton(page, 'Close');
+  await page.evaluate(cancelLongTimeouts);
+  await clickButton(page, 'Picture-in-picture');
+  await captureBothOrientations(page, 'player/toast');
+});
+
+test('a missing item', async ({ page }) => {
+  await navigateTo(page, '/player?itemType=movie&itemId=movie:0');
+  await captureBothOrientations(page, 'player/missing');
 });
 
 test('a channel', async ({ page }) => {
-  await waitForText(page, 'Guide');
+  await page.getByRole('button', { name: 'Guide' }).waitFor();
   await clickButton(page, /^Letters/);
   await pauseVideo(page);
   await captureBothOrientations(page, 'player/channel');
@@ -52,7 +86,11 @@ test('a channel', async ({ page }) => {
 test('a stream that is loading', async ({ page }) => {
   await page.route(STREAM_URL_PATTERN, () => {});
   await page.clock.setFixedTime(Date.now());
+  const streamRequest = page.waitForRequest(STREAM_URL_PATTERN);
   await navigateTo(page, '/player?itemType=movie&itemId=movie:201');
+  await streamRequest;
+  await page.clock.setFixedTime(Date.now() + 15_000);
+  await waitForText(page, 'Trying the other engine…');
   await captureBothOrientations(page, 'player/loading');
 });
 
@@ -61,6 +99,9 @@ test('a stream that fails', async ({ page }) => {
   await clickButton(page, /^Letters/);
   await waitForText(page, 'This stream won’t play');
   await captureBothOrientations(page, 'player/failed');
+  await clickButton(page, 'Channels');
+  await captureBothOrientations(page, 'player/failed-with-panel');
+  await clickButton(page, 'Close');
 
   await setConnected(page, false);
   await clickButton(page, 'Next channel');

@@ -44,6 +44,9 @@ test('downloading subtitles', async ({ page }) => {
   await pauseVideo(page);
   await clickButton(page, 'Search online subtitles');
   await captureBothOrientations(page, 'subtitles/limit');
+
+  await clickButton(page, 'Sign in');
+  await captureScreen(page, 'subtitles/sign-in');
 });
 
 test('searching for subtitles', async ({ page }) => {
