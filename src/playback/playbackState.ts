@@ -152,6 +152,10 @@ export function isWaitingForVideo(state: PlaybackState): boolean {
   return state.status === 'idle' || isConnecting(state) || state.isBuffering;
 }
 
+export function isCountingDown({ countdown }: PlaybackState): boolean {
+  return countdown !== null;
+}
+
 export function isLive({ item }: PlaybackState): boolean {
   return item?.kind === 'live';
 }

@@ -39,7 +39,11 @@ export function GuideScreen() {
     <Screen>
       <TitleBar title={t('epg.guide')} />
       {status === 'pending' && <RowSkeleton />}
-      {status === 'error' && <ReadError onRetry={refetch} />}
+      {status === 'error' && (
+        <ScrollingStatus>
+          <ReadError onRetry={refetch} />
+        </ScrollingStatus>
+      )}
       {status === 'success' && (
         <ScrollingStatus>
           <StatusMessage
@@ -48,7 +52,7 @@ export function GuideScreen() {
             hint={t('epg.noGuideHint')}>
             <PillButton
               variant="soft"
-              label={t('epg.editPlaylist')}
+              label={t('editor.editTitle')}
               onPress={() => router.navigate(getEditorHref(playlistId))}
             />
           </StatusMessage>

@@ -1,4 +1,5 @@
 import type { UseQueryResult } from '@tanstack/react-query';
+import { View } from 'react-native';
 
 import { useProgrammeDetails } from '~/data/query.epg';
 import { useItem } from '~/data/query.items';
@@ -10,9 +11,11 @@ import { joinCaption } from '~/utils/text';
 import { formatDay, formatTimeRange } from './formatGuideTime';
 import { ProgrammeActions } from './ProgrammeActions';
 import { AppText } from '../common/AppText';
+import { ChannelLogo } from '../common/ChannelLogo';
 import { PickerSheet } from '../common/PickerSheet';
 import { ReadError } from '../common/ReadError';
 import { ScrollBody } from '../common/ScrollBody';
+import { ScrollingStatus } from '../common/ScrollingStatus';
 import { RowSkeleton } from '../common/Skeleton';
 import { StatusMessage } from '../common/StatusMessage';
 
@@ -30,13 +33,22 @@ function ProgrammeContent({ channel, startSec }: { channel: LiveChannel; startSe
   if (!programme) return <ProgrammeFallback query={query} />;
 
   const subtitle = joinCaption([
-    channel.name,
-    formatDay(translator, startSec, nowSec),
     formatTimeRange(translator, programme),
+    formatDay(translator, startSec, nowSec),
   ]);
   return (
     <PickerSheet title={programme.title} subtitle={subtitle}>
       <ScrollBody>
+        <View className="flex-row items-center gap-3">
+          <ChannelLogo
+            name={channel.name}
+            logoUrl={channel.logoUrl}
+            className="size-11 rounded-still"
+          />
+          <AppText variant="rowTitle" numberOfLines={2} className="flex-1">
+            {channel.name}
+          </AppText>
+        </View>
         <ProgrammeActions channel={channel} programme={programme} nowSec={nowSec} />
         <AppText color={programme.description ? 'text' : 'textMuted'}>
           {programme.description ?? translator.t('epg.noDescription')}
@@ -51,13 +63,19 @@ function ProgrammeFallback({ query }: { query: UseQueryResult }) {
   return (
     <PickerSheet title={t('epg.details')}>
       {query.isPending && <RowSkeleton />}
-      {query.isError && <ReadError onRetry={query.refetch} />}
+      {query.isError && (
+        <ScrollingStatus>
+          <ReadError onRetry={query.refetch} />
+        </ScrollingStatus>
+      )}
       {query.isSuccess && (
-        <StatusMessage
-          icon="calendar-outline"
-          title={t('epg.programmeMissingTitle')}
-          hint={t('epg.programmeMissingHint')}
-        />
+        <ScrollingStatus>
+          <StatusMessage
+            icon="calendar-outline"
+            title={t('epg.programmeMissingTitle')}
+            hint={t('epg.programmeMissingHint')}
+          />
+        </ScrollingStatus>
       )}
     </PickerSheet>
   );

@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
-import { ScrollView } from 'react-native';
 
 import { useActivePlaylistId } from '~/data/query.playlists';
 import { describeImportFailure } from '~/i18n/describeImportFailure';
@@ -10,6 +9,7 @@ import { ImportError } from '~/utils/errors';
 import { usePlayer } from './usePlayback';
 import { PillButton } from '../common/PillButton';
 import { Screen } from '../common/Screen';
+import { ScrollingStatus } from '../common/ScrollingStatus';
 import { StatusMessage } from '../common/StatusMessage';
 import { TitleBar } from '../common/TitleBar';
 import { getEditorHref } from '../navigation/hrefs';
@@ -26,9 +26,9 @@ export function ItemError({ error }: Props) {
     <Screen>
       <StatusBar style="light" />
       <TitleBar />
-      <ScrollView contentContainerClassName="grow">
+      <ScrollingStatus>
         <ErrorMessage error={error} />
-      </ScrollView>
+      </ScrollingStatus>
     </Screen>
   );
 }

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useTranslator } from '~/i18n/useTranslator';
+import { isInterrupted } from '~/playback/playbackState';
 
 import { PlayerControls } from './controls/PlayerControls';
 import { EngineView } from './EngineView';
@@ -19,7 +20,7 @@ import { useChannelStepping } from './useChannelStepping';
 import { useControlsVisibility } from './useControlsVisibility';
 import { useHistoryRecording } from './useHistoryRecording';
 import { useItemLoading } from './useItemLoading';
-import { usePlayer } from './usePlayback';
+import { usePlayback, usePlayer } from './usePlayback';
 import { usePlaybackInputs } from './usePlaybackInputs';
 import { WaitingIndicator } from './WaitingIndicator';
 import { GuideThrottle } from '../epg/GuideThrottle';
@@ -45,6 +46,9 @@ function PlayerLayers() {
   const [panelName, setPanelName] = useState<PanelName | null>(null);
   const controls = useControlsVisibility(panelName !== null);
   const stepChannel = useChannelStepping();
+  // The options apply to an open stream, and their panel leaves no room for the message.
+  const hasInterruption = usePlayback(isInterrupted);
+  if (hasInterruption && panelName === 'playback') setPanelName(null);
 
   const closePanel = () => setPanelName(null);
   function openSubtitleSearch(): void {
@@ -52,6 +56,7 @@ function PlayerLayers() {
     setPanelName('subtitles');
   }
 
+  const toggleLabel = t(controls.isVisible ? 'player.hideControls' : 'player.showControls');
   const hasRoomForControls =
     panelName === null || (panelName === 'channels' && isLandscape && !isCompact);
   const besidePanelFrame = { right: panelName && isLandscape ? getPanelWidth(panelName) : 0 };
@@ -68,7 +73,7 @@ function PlayerLayers() {
           <EngineView />
         </View>
         <GestureSurface
-          label={t(controls.isVisible ? 'player.hideControls' : 'player.showControls')}
+          label={panelName ? t('common.close') : toggleLabel}
           onTap={panelName ? closePanel : controls.toggleVisibility}
           onSwipe={stepChannel}
         />

@@ -43,7 +43,7 @@ export function PlayerMessage({ icon, tone, title, hint, isBesidePanel, children
       )}
       {children !== undefined && (
         <View
-          className={`mt-2 max-w-full gap-3 ${isLandscape ? 'flex-row flex-wrap justify-center' : 'flex-col'}`}>
+          className={`mt-2 max-w-full gap-3 ${isLandscape && !isBesidePanel ? 'flex-row flex-wrap justify-center' : 'flex-col'}`}>
           {children}
         </View>
       )}

@@ -6,12 +6,11 @@ import { createPlaybackStore } from '~/playback/playbackStore';
 import type { PlayerEngineHandle } from '~/services/player';
 import { DarkScope } from '~/theme/ThemeProvider';
 
+import { MAX_FONT_SCALE } from './layout';
 import { Player } from './Player';
 import { PlayerContext } from './usePlayback';
 import { MaxFontScaleContext } from '../common/AppText';
 import { ItemLockGate } from '../parental/ItemLockGate';
-
-const MAX_FONT_SCALE = 1.3;
 
 /** A channel change or the next episode replaces `request`, so that the engine stays mounted. */
 export function PlayerScreen({ initialRequest }: { initialRequest: PlaybackRequest }) {

@@ -1,6 +1,7 @@
 import { createContext, use, useEffect, useState, type ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 
+import type { TextKey } from '~/i18n/translator';
 import { useTranslator } from '~/i18n/useTranslator';
 import { getCurrentAttempt } from '~/playback/playbackState';
 
@@ -10,10 +11,14 @@ import { usePlayer } from './usePlayback';
 import { AppText } from '../common/AppText';
 import { useAnnouncement } from '../common/useAnnouncement';
 
-type Toast = { message: string; action?: { label: string; onPress: () => void } };
+type Toast = {
+  messageKey: TextKey;
+  values?: Record<string, string>;
+  action?: { labelKey: TextKey; onPress: () => void };
+};
 
 const TOAST_DURATION_MS = 6000;
-const HEADER_HEIGHT = 68;
+const HEADER_HEIGHT = 76;
 
 const ShowToastContext = createContext<((toast: Toast) => void) | null>(null);
 
@@ -26,7 +31,6 @@ export function useShowPlayerToast(): (toast: Toast) => void {
 
 /** Also tells the viewer when a variant plays in place of the channel. */
 export function PlayerToastProvider({ children }: { children: ReactNode }) {
-  const { t } = useTranslator();
   const { store } = usePlayer();
   const [toast, setToast] = useState<Toast | null>(null);
 
@@ -36,9 +40,9 @@ export function PlayerToastProvider({ children }: { children: ReactNode }) {
         if (state.item !== previousState.item) setToast(null);
         const name = getCurrentAttempt(state)?.stream.variantName;
         const hasStarted = state.status === 'started' && previousState.status !== 'started';
-        if (name && hasStarted) setToast({ message: t('player.variantNotice', { name }) });
+        if (name && hasStarted) setToast({ messageKey: 'player.variantNotice', values: { name } });
       }),
-    [store, t]
+    [store]
   );
 
   useEffect(() => {
@@ -56,8 +60,10 @@ export function PlayerToastProvider({ children }: { children: ReactNode }) {
 }
 
 function ToastCard({ toast, onDismiss }: { toast: Toast; onDismiss: () => void }) {
+  const { t } = useTranslator();
   const { insets } = usePlayerLayout();
-  const { message, action } = toast;
+  const { messageKey, values, action } = toast;
+  const message = t(messageKey, values);
   useAnnouncement(message);
   return (
     <Fade
@@ -69,8 +75,8 @@ function ToastCard({ toast, onDismiss }: { toast: Toast; onDismiss: () => void }
         alignItems: 'center',
         paddingHorizontal: 16,
       }}>
-      <View className="max-w-full flex-row items-center gap-4 rounded-card bg-surfaceRaised px-4">
-        <AppText role="alert" variant="secondary" className="shrink py-3">
+      <View className="max-w-full flex-row flex-wrap items-center gap-x-4 rounded-card bg-surfaceRaised px-4">
+        <AppText role="alert" variant="secondary" className="max-w-full py-3">
           {message}
         </AppText>
         {action && (
@@ -80,9 +86,9 @@ function ToastCard({ toast, onDismiss }: { toast: Toast; onDismiss: () => void }
               onDismiss();
               action.onPress();
             }}
-            className="min-h-12 justify-center active:opacity-70">
+            className="ml-auto min-h-12 justify-center active:opacity-70">
             <AppText variant="label" color="primary">
-              {action.label}
+              {t(action.labelKey)}
             </AppText>
           </Pressable>
         )}

@@ -33,19 +33,19 @@ export function WaitingIndicator({ hasSpinner }: { hasSpinner: boolean }) {
 
   return (
     <View className="absolute inset-0 items-center px-4" style={layerStyles.inert}>
-      <View className="flex-1" />
-      <View className="size-[76px] items-center justify-center">
-        {hasSpinner && <Spinner size="large" color="text" />}
-      </View>
-      <View className="max-w-full flex-1">
+      <View className="max-w-full flex-1 justify-end">
         {description !== undefined && (
-          <View className="mt-2 rounded-full bg-scrim px-3 py-1">
+          <View className="mb-2 rounded-full bg-scrim px-3 py-1">
             <AppText variant="label" numberOfLines={1}>
               {description}
             </AppText>
           </View>
         )}
       </View>
+      <View className="size-[76px] items-center justify-center">
+        {hasSpinner && <Spinner size="large" color="text" />}
+      </View>
+      <View className="flex-1" />
     </View>
   );
 }

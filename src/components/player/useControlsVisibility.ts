@@ -2,7 +2,7 @@ import debounce from 'lodash/debounce';
 import { useEffect, useMemo, useState } from 'react';
 
 import { useServices } from '~/data/useServices';
-import { isPlaying } from '~/playback/playbackState';
+import { isCountingDown, isPlaying } from '~/playback/playbackState';
 
 import { usePlayback, usePlayer } from './usePlayback';
 
@@ -19,10 +19,10 @@ export function useControlsVisibility(isPanelOpen: boolean): ControlsVisibility 
   const { player } = useServices();
   const { store } = usePlayer();
   const [isHidden, setIsHidden] = useState(false);
-  const hasFinished = usePlayback((state) => state.status === 'ended' && state.countdown === null);
+  const hasFinished = usePlayback((state) => state.status === 'ended' && !isCountingDown(state));
   // The countdown's buttons would move when the controls below them hide.
   const isPlayingWithoutCountdown = usePlayback(
-    (state) => isPlaying(state) && state.countdown === null
+    (state) => isPlaying(state) && !isCountingDown(state)
   );
   const canHide = !isHidden && isPlayingWithoutCountdown && !isPanelOpen;
 

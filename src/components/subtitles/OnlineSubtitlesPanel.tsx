@@ -20,6 +20,7 @@ import { SubtitleTitleRow } from './SubtitleTitleRow';
 import { ListRow } from '../common/ListRow';
 import { ListSection } from '../common/ListSection';
 import { ReadError } from '../common/ReadError';
+import { ScrollingStatus } from '../common/ScrollingStatus';
 import { RowSkeleton } from '../common/Skeleton';
 
 /** The body of the Player's sheet. It never navigates, so playback continues behind it. */
@@ -28,8 +29,12 @@ export function OnlineSubtitlesPanel(target: SubtitleTarget) {
   const quota = useSubtitleQuota();
 
   if (title.isPending || quota.isPending) return <RowSkeleton />;
-  if (!title.data) return <ReadError onRetry={title.refetch} />;
-  if (!quota.data) return <ReadError onRetry={quota.refetch} />;
+  if (!title.data || !quota.data)
+    return (
+      <ScrollingStatus>
+        <ReadError onRetry={title.data ? quota.refetch : title.refetch} />
+      </ScrollingStatus>
+    );
   return (
     <PanelPages
       key={target.itemId}

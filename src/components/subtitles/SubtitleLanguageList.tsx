@@ -1,5 +1,3 @@
-import { View } from 'react-native';
-
 import {
   listSubtitleLanguages,
   SUBTITLE_LANGUAGE_NAMES,
@@ -7,6 +5,7 @@ import {
 } from '~/i18n/subtitleLanguages';
 import { useTranslator } from '~/i18n/useTranslator';
 
+import { ChoiceCard } from '../player/panels/ChoiceCard';
 import { ChoiceRow } from '../player/panels/ChoiceRow';
 
 type Props = {
@@ -15,9 +14,9 @@ type Props = {
 };
 
 export function SubtitleLanguageList({ selectedLanguage, onSelect }: Props) {
-  const { language: interfaceLanguage } = useTranslator();
+  const { t, language: interfaceLanguage } = useTranslator();
   return (
-    <View role="radiogroup" className="overflow-hidden rounded-card bg-surface">
+    <ChoiceCard label={t('subtitles.language')}>
       {listSubtitleLanguages(interfaceLanguage).map((language) => (
         <ChoiceRow
           key={language}
@@ -26,6 +25,6 @@ export function SubtitleLanguageList({ selectedLanguage, onSelect }: Props) {
           onPress={() => onSelect(language)}
         />
       ))}
-    </View>
+    </ChoiceCard>
   );
 }

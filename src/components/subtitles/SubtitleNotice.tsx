@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { AppText } from '../common/AppText';
 import { Icon, type IconName } from '../common/Icon';
 import { useAnnouncement } from '../common/useAnnouncement';
+import { useIsCompactHeight } from '../common/useTextScaleLayout';
 
 type Props = {
   icon: IconName;
@@ -14,15 +15,18 @@ type Props = {
   children?: ReactNode;
 };
 
-/** A status card that is compact enough for the Player's sheet. */
+/** A status card for the Player's sheet. On a short screen, the icon would push its text out of view. */
 export function SubtitleNotice({ icon, tone, title, hint, children }: Props) {
   useAnnouncement(title);
+  const isCompact = useIsCompactHeight();
   return (
     <View className="gap-3">
-      <View className="items-center gap-1 rounded-card bg-surface p-6">
-        <View className="mb-2 size-14 items-center justify-center rounded-full bg-surfaceRaised">
-          <Icon name={icon} size={26} color={tone} />
-        </View>
+      <View className={`items-center gap-1 rounded-card bg-surface ${isCompact ? 'p-3' : 'p-6'}`}>
+        {!isCompact && (
+          <View className="mb-2 size-14 items-center justify-center rounded-full bg-surfaceRaised">
+            <Icon name={icon} size={26} color={tone} />
+          </View>
+        )}
         <AppText role="heading" variant="headline" className="text-center">
           {title}
         </AppText>

@@ -8,6 +8,7 @@ import type { SubtitleRow } from './subtitleRows';
 import { AppText } from '../common/AppText';
 import { Icon, type IconName } from '../common/Icon';
 import { Spinner } from '../common/Spinner';
+import { RowDivider } from '../player/panels/RowDivider';
 
 type Props = {
   row: SubtitleRow;
@@ -23,6 +24,11 @@ const STATUS_ICONS: Record<SubtitleRow['status'], IconName> = {
   saved: 'ellipse-outline',
   applied: 'checkmark-circle',
 };
+
+/** A release name has dots for spaces. A zero-width space lets a line break after each. */
+function addBreakOpportunities(releaseName: string): string {
+  return releaseName.replaceAll('.', '.\u200b');
+}
 
 export const SubtitleResultRow = memo(function SubtitleResultRow({
   row,
@@ -43,7 +49,7 @@ export const SubtitleResultRow = memo(function SubtitleResultRow({
   return (
     <View
       className={`bg-surface ${isFirst ? 'rounded-t-card' : ''} ${isLast ? 'rounded-b-card' : ''}`}>
-      {!isFirst && <View className="ml-4 h-px bg-border" />}
+      {!isFirst && <RowDivider />}
       <Pressable
         role="button"
         aria-label={`${releaseName}, ${caption}`}
@@ -53,8 +59,8 @@ export const SubtitleResultRow = memo(function SubtitleResultRow({
         onPress={() => onPress(row)}
         className="min-h-16 flex-row items-center gap-3 px-4 py-2.5 active:opacity-70">
         <View className="flex-1 gap-0.5">
-          <AppText variant="label" numberOfLines={3}>
-            {releaseName}
+          <AppText variant="label" numberOfLines={4}>
+            {addBreakOpportunities(releaseName)}
           </AppText>
           <AppText variant="caption" color={status === 'applied' ? 'primary' : 'textMuted'}>
             {caption}

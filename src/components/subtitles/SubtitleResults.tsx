@@ -66,6 +66,11 @@ export function SubtitleResults({
   );
   const pendingFileId = isPending ? variables.fileId : null;
   const appliedFile = savedFiles?.find(({ isApplied }) => isApplied);
+  const notice = isLimitReached ? (
+    <SubtitleLimitNotice quota={quota} onSignInPress={onSignInPress} />
+  ) : (
+    <SubtitleSearchStatus search={search} isConnected={isConnected} />
+  );
 
   return (
     <>
@@ -90,15 +95,8 @@ export function SubtitleResults({
             <SubtitleQuotaHeading resultCount={search.totalCount} quota={quota} />
           </View>
         }
-        ListFooterComponent={
-          <View className={rows.length > 0 ? 'pt-3' : 'pt-0'}>
-            {isLimitReached ? (
-              <SubtitleLimitNotice quota={quota} onSignInPress={onSignInPress} />
-            ) : (
-              <SubtitleSearchStatus search={search} isConnected={isConnected} />
-            )}
-          </View>
-        }
+        ListEmptyComponent={notice}
+        ListFooterComponent={rows.length > 0 ? <View className="pt-3">{notice}</View> : null}
       />
       {error && !isQuotaError && (
         <View className="px-4 py-2">

@@ -8,7 +8,7 @@ export const epgTexts = {
   tomorrow: { en: 'Tomorrow', tr: 'Yarın' },
   /** A Day.js format. */
   dayFormat: { en: 'ddd D', tr: 'D ddd' },
-  chooseDay: { en: 'Choose a day', tr: 'Gün seç' },
+  chooseDay: { en: 'Choose a day', tr: 'Gün seçin' },
   onNow: { en: 'On now', tr: 'Şimdi yayında' },
   next: { en: 'Next: {{title}}', tr: 'Sonraki: {{title}}' },
   noProgramme: { en: 'No programme information', tr: 'Program bilgisi yok' },
@@ -30,7 +30,6 @@ export const epgTexts = {
     en: 'If your provider gave you a guide link, add it under Advanced in the playlist.',
     tr: 'Sağlayıcınız bir rehber bağlantısı verdiyse listenin Gelişmiş bölümüne ekleyin.',
   },
-  editPlaylist: { en: 'Edit playlist', tr: 'Listeyi düzenle' },
   noFavoritesTitle: { en: 'No favorite channels', tr: 'Favori kanal yok' },
   noFavoritesHint: {
     en: 'Touch and hold a channel to add it to your favorites.',

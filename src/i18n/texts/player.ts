@@ -20,7 +20,7 @@ export const playerTexts = {
   audio: { en: 'Audio', tr: 'Ses' },
   subtitles: { en: 'Subtitles', tr: 'Altyazı' },
   off: { en: 'Off', tr: 'Kapalı' },
-  noOtherTracks: { en: 'No other tracks', tr: 'Başka ses yok' },
+  noOtherTracks: { en: 'No other tracks', tr: 'Başka ses parçası yok' },
   numberedTrack: { en: 'Track {{number}}', tr: 'Parça {{number}}' },
   downloadedSubtitle: { en: 'Downloaded subtitle', tr: 'İndirilen altyazı' },
   searchSubtitles: { en: 'Search online subtitles', tr: 'İnternette altyazı ara' },
@@ -28,25 +28,25 @@ export const playerTexts = {
   sleepTime: { en: 'Playback stops at {{time}}.', tr: 'Kapanış saati: {{time}}' },
   engineHint: {
     en: 'No sound or no picture? Try the other engine. VLC has no picture-in-picture.',
-    tr: 'Ses veya görüntü yoksa diğer oynatıcıyı deneyin. VLC’de resim içinde resim yoktur.',
+    tr: 'Ses veya görüntü yoksa diğer oynatıcıyı deneyin. VLC, resim içinde resim özelliğini desteklemez.',
   },
 
   pictureInPicture: { en: 'Picture-in-picture', tr: 'Resim içinde resim' },
   pictureInPictureDenied: {
     en: 'Allow picture-in-picture in your phone’s settings.',
-    tr: 'Telefonunuzun ayarlarından resim içinde resme izin verin.',
+    tr: 'Telefon ayarlarından resim içinde resim özelliğini açın.',
   },
   openSettings: { en: 'Open settings', tr: 'Ayarları aç' },
   pictureInPictureUnsupported: {
     en: 'VLC has no picture-in-picture.',
-    tr: 'VLC’de resim içinde resim yok.',
+    tr: 'VLC’de resim içinde resim özelliği yok.',
   },
   switchEngine: { en: 'Switch engine', tr: 'Oynatıcıyı değiştir' },
 
   next: { en: 'Next', tr: 'Sonraki' },
   nextEpisode: { en: 'Next episode', tr: 'Sonraki bölüm' },
   countdown: { en: 'Next episode in {{seconds}} s', tr: 'Sonraki bölüme {{seconds}} sn' },
-  playNow: { en: 'Play now', tr: 'Şimdi oynat' },
+  playNow: { en: 'Play now', tr: 'Şimdi izle' },
 
   liveBadge: { en: 'LIVE', tr: 'CANLI' },
   backToLive: { en: 'Back to live', tr: 'Canlı yayına dön' },
@@ -94,7 +94,7 @@ export const playerTexts = {
     en: 'Playback continues when you are back online.',
     tr: 'Bağlantı gelince yayın kendiliğinden devam eder.',
   },
-  stoppedTitle: { en: 'The sleep timer has ended', tr: 'Uyku zamanlayıcısı doldu' },
+  stoppedTitle: { en: 'The sleep timer has ended', tr: 'Uyku zamanlayıcısı sona erdi' },
   keepWatching: { en: 'Keep watching', tr: 'İzlemeye devam et' },
   saveFailed: { en: 'Could not save your progress', tr: 'Kaldığınız yer kaydedilemedi' },
 } satisfies Texts;

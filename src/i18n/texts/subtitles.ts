@@ -28,7 +28,7 @@ export const subtitlesTexts = {
   emptyTitle: { en: 'No subtitles found', tr: 'Altyazı bulunamadı' },
   emptyHint: {
     en: 'Try the original title or another language.',
-    tr: 'Özgün adını veya başka bir dili deneyin.',
+    tr: 'Orijinal adını veya başka bir dili deneyin.',
   },
   searchFailedTitle: { en: 'The search failed', tr: 'Arama yapılamadı' },
   offlineHint: {
@@ -42,8 +42,8 @@ export const subtitlesTexts = {
   },
   switchToVlc: { en: 'Switch to VLC', tr: 'VLC’ye geç' },
   timing: { en: 'Timing', tr: 'Zamanlama' },
-  earlier: { en: 'Earlier', tr: 'Daha erken' },
-  later: { en: 'Later', tr: 'Daha geç' },
+  earlier: { en: 'Earlier', tr: 'Erken' },
+  later: { en: 'Later', tr: 'Geç' },
   seconds: { en: '{{seconds}} s', tr: '{{seconds}} sn' },
   shiftEarlier: {
     en: 'Show subtitles {{seconds}} seconds earlier',

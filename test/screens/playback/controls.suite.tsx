@@ -27,6 +27,15 @@ async function selectOption(groupLabel, name) {
   await fireEvent.press(within(group).getByRole('radio', { name }));
 }
 
+async function playUntilSleepTimerEnds() {
+  const player = await playMovie();
+  await pressButton('Playback options');
+  await selectOption('Sleep timer', '15 min');
+  advanceClock(900_000);
+  await player.emitProgress(900, 3600);
+  return player;
+}
+
 function emitAudioTracks(player, audioTracks) {
   return player.emitEvent({
     type: 'tracks-changed',
@@ -141,13 +150,15 @@ describe('Player', () => {
     expect(screen.getByText('VLC has no picture-in-picture.')).toBeOnTheScreen();
   });
 
-  it('continues at the position from "Keep watching" after the sleep timer', async () => {
-    const player = await playMovie();
-    await pressButton('Playback options');
-    await selectOption('Sleep timer', '15 min');
+  it('closes the playback options when the sleep timer ends', async () => {
+    await playUntilSleepTimerEnds();
 
-    advanceClock(900_000);
-    await player.emitProgress(900, 3600);
+    expect(screen.queryByRole('heading', { name: 'Playback' })).toBeNull();
+  });
+
+  it('continues at the position from "Keep watching" after the sleep timer', async () => {
+    const player = await playUntilSleepTimerEnds();
+
     await pressButton('Keep watching');
 
     expect(await waitForConnection(player, 2)).toMatchObject({ startPositionSec: 900 });

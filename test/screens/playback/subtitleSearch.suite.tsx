@@ -1,4 +1,5 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { DeviceEventEmitter, Platform } from 'react-native';
 
 import { items } from '~/db/catalog/schema';
 import { SubtitleError } from '~/services/subtitles';
@@ -105,6 +106,16 @@ describe('a subtitle search', () => {
 
     await expectLastSearch(client, { language: 'de' });
   });
+
+  if (Platform.OS === 'android')
+    it('returns from the language list to the results on the back button', async () => {
+      await openPanel();
+      await pressButton('Language');
+
+      await act(() => DeviceEventEmitter.emit('hardwareBackPress'));
+
+      expect(await findButton(FIRST_RESULT)).toBeOnTheScreen();
+    });
 
   it('appends the next page at the end of the list', async () => {
     await renderPanel(({ services }) =>

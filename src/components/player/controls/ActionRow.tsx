@@ -17,7 +17,7 @@ type Props = {
 /** The pills below the seek bar. They wrap in portrait and scroll in landscape. */
 export function ActionRow({ panelName, onPanelChange, onSubtitleSearch }: Props) {
   const { t } = useTranslator();
-  const { isLandscape } = usePlayerLayout();
+  const { isLandscape, hasRoomForLabels } = usePlayerLayout();
   const { itemType, itemId } = usePlayer().request;
   const kind = usePlayback((state) => state.item?.kind);
   const rateLabel = t('player.rate', { count: usePlayback((state) => state.rate) });
@@ -46,7 +46,12 @@ export function ActionRow({ panelName, onPanelChange, onSubtitleSearch }: Props)
         onPress={openPlaybackPanel}
       />
       {onlineSubtitle.isAvailable && (
-        <ControlPill icon="search" label={t('player.searchSubtitles')} onPress={onSubtitleSearch} />
+        <ControlPill
+          icon="search"
+          label={t('player.searchSubtitles')}
+          isIconOnly={!hasRoomForLabels && (isLandscape || kind === 'episode')}
+          onPress={onSubtitleSearch}
+        />
       )}
       {kind === 'live' && (
         <ControlPill

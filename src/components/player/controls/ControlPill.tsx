@@ -8,6 +8,7 @@ type Props = {
   onPress: () => void;
   icon?: IconName;
   isPrimary?: boolean;
+  isIconOnly?: boolean;
   /** Defaults to `label`. */
   accessibilityLabel?: string;
 };
@@ -17,6 +18,7 @@ export function ControlPill({
   onPress,
   icon,
   isPrimary = false,
+  isIconOnly = false,
   accessibilityLabel = label,
 }: Props) {
   const color = isPrimary ? 'onPrimary' : 'text';
@@ -26,11 +28,13 @@ export function ControlPill({
       aria-label={accessibilityLabel}
       hitSlop={2}
       onPress={() => onPress()}
-      className={`h-11 grow flex-row items-center justify-center gap-1.5 rounded-full px-3 active:opacity-70 ${isPrimary ? 'bg-primary' : 'bg-surfaceRaised'}`}>
+      className={`h-11 min-w-11 grow flex-row items-center justify-center gap-1.5 rounded-full px-3 active:opacity-70 ${isPrimary ? 'bg-primary' : 'bg-surfaceRaised'}`}>
       {icon && <Icon name={icon} size={18} color={color} />}
-      <AppText variant="label" color={color} numberOfLines={1} className="px-0.5">
-        {label}
-      </AppText>
+      {!isIconOnly && (
+        <AppText variant="label" color={color} numberOfLines={1} className="px-0.5">
+          {label}
+        </AppText>
+      )}
     </Pressable>
   );
 }

@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { useTranslator } from '~/i18n/useTranslator';
 import { COUNTDOWN_SEC } from '~/playback/countdown';
@@ -17,6 +17,8 @@ export function NextEpisodeCard() {
   const { store, playRequest } = usePlayer();
   const item = usePlayback((state) => state.item);
   const remainingSec = usePlayback((state) => state.countdown?.remainingSec);
+  // A taller card would cover other controls, so enlarged text takes the space of the images.
+  const hasImages = useWindowDimensions().fontScale <= 1;
   useAnnouncement(remainingSec ? t('player.countdown', { seconds: COUNTDOWN_SEC }) : undefined);
   if (!remainingSec || item?.kind !== 'episode' || !item.nextEpisode) return null;
 
@@ -24,13 +26,15 @@ export function NextEpisodeCard() {
   return (
     <View className="w-60 max-w-full gap-2 rounded-card border border-border bg-surface p-2.5">
       <View className="flex-row items-center gap-2.5">
-        <Artwork
-          url={nextEpisode.imageUrl ?? series.posterUrl}
-          className="h-11 w-14 rounded-thumbnail">
-          <AppText variant="headline" color="textMuted">
-            {nextEpisode.number}
-          </AppText>
-        </Artwork>
+        {hasImages && (
+          <Artwork
+            url={nextEpisode.imageUrl ?? series.posterUrl}
+            className="h-11 w-14 rounded-thumbnail">
+            <AppText variant="headline" color="textMuted">
+              {nextEpisode.number}
+            </AppText>
+          </Artwork>
+        )}
         <View className="flex-1">
           <AppText variant="label">{t('player.countdown', { seconds: remainingSec })}</AppText>
           <AppText variant="caption" color="textMuted" numberOfLines={1}>
@@ -46,7 +50,7 @@ export function NextEpisodeCard() {
         />
         <ControlPill
           isPrimary
-          icon="play"
+          icon={hasImages ? 'play' : undefined}
           label={t('player.playNow')}
           onPress={() => playRequest({ itemType: 'episode', itemId: nextEpisode.id })}
         />

@@ -39,8 +39,8 @@ function PictureInPictureButton({ isSupported }: { isSupported: boolean }) {
 
   function showDenial(): void {
     showToast({
-      message: t('player.pictureInPictureDenied'),
-      action: { label: t('player.openSettings'), onPress: player.openPictureInPictureSettings },
+      messageKey: 'player.pictureInPictureDenied',
+      action: { labelKey: 'player.openSettings', onPress: player.openPictureInPictureSettings },
     });
   }
 
@@ -58,11 +58,11 @@ function PictureInPictureButton({ isSupported }: { isSupported: boolean }) {
 
   function explainEngineLimit(): void {
     const switchAction = {
-      label: t('player.switchEngine'),
+      labelKey: 'player.switchEngine' as const,
       onPress: () => store.dispatch({ type: 'switch-engine', engine: 'native' }),
     };
     showToast({
-      message: t('player.pictureInPictureUnsupported'),
+      messageKey: 'player.pictureInPictureUnsupported',
       action: canSwitchEngine(store.getState()) ? switchAction : undefined,
     });
   }

@@ -1,7 +1,7 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet, View } from 'react-native';
 
-import { isInterrupted, isLive } from '~/playback/playbackState';
+import { getLiveChannel, isCountingDown, isInterrupted } from '~/playback/playbackState';
 
 import { ActionRow } from './ActionRow';
 import { ChannelSummary } from './ChannelSummary';
@@ -44,8 +44,9 @@ export function PlayerControls({
 }: Props) {
   const { isLandscape, hasRoomForCard, insets } = usePlayerLayout();
   const hasItem = usePlayback((state) => state.item !== null);
-  const isChannel = usePlayback(isLive);
+  const channel = usePlayback(getLiveChannel);
   const hasInterruption = usePlayback(isInterrupted);
+  const hasCountdown = usePlayback(isCountingDown);
   const isAbovePanel = panelName !== null && !isLandscape;
   const padding = {
     paddingTop: isAbovePanel ? 0 : Math.max(insets.top + 8, MARGIN),
@@ -59,7 +60,7 @@ export function PlayerControls({
       <View className="flex-1 bg-black" style={padding}>
         {!isAbovePanel && <PlayerHeader />}
         <PlaybackInterruption isBesidePanel={panelName !== null} />
-        {isChannel && panelName === null && (
+        {channel && panelName === null && (
           <ZappingRow onChannelStep={onChannelStep} onListPress={() => onPanelChange('channels')} />
         )}
         {panelName === null && (
@@ -99,7 +100,7 @@ export function PlayerControls({
               {isLandscape && panelName === null && toolButtons}
               <OutputButtons />
             </PlayerHeader>
-            {usesUpperHalf && toolRow}
+            {usesUpperHalf && !hasCountdown && toolRow}
           </Fade>
         </>
       )}
@@ -116,7 +117,11 @@ export function PlayerControls({
       {hasControls && (
         <Fade>
           {!isLandscape && !usesUpperHalf && toolRow}
-          {isChannel ? <ChannelSummary /> : <SeekBar onInteraction={onInteraction} />}
+          {channel ? (
+            <ChannelSummary channel={channel} />
+          ) : (
+            <SeekBar onInteraction={onInteraction} />
+          )}
           <ActionRow
             panelName={panelName}
             onPanelChange={onPanelChange}

@@ -4,6 +4,7 @@ import { Pressable, View } from 'react-native';
 import { useTranslator } from '~/i18n/useTranslator';
 import {
   canSkip,
+  isCountingDown,
   isLive,
   isWaitingForVideo,
   SKIP_SEC,
@@ -22,7 +23,7 @@ export function TransportButtons({ onChannelStep }: { onChannelStep: StepChannel
   const { isLandscape, hasRoomForCard } = usePlayerLayout();
   const isChannel = usePlayback(isLive);
   const hasSkipButtons = usePlayback(canSkip);
-  const hasCountdown = usePlayback((state) => state.countdown !== null);
+  const hasCountdown = usePlayback(isCountingDown);
   const avoidsCard = hasCountdown && isLandscape && !hasRoomForCard;
   const renderSideButton = (direction: Direction) =>
     isChannel ? (

@@ -6,6 +6,7 @@ import { useTranslator } from '~/i18n/useTranslator';
 import { ChannelPanelList } from './ChannelPanelList';
 import { ChoiceRow } from './ChoiceRow';
 import { PlayerPanel } from './PlayerPanel';
+import { RowDivider } from './RowDivider';
 import { useCategoryFilter } from '../../categories/useCategoryFilter';
 import { AppText } from '../../common/AppText';
 import { Icon } from '../../common/Icon';
@@ -37,6 +38,7 @@ export function ChannelPanel({ onClose }: { onClose: () => void }) {
         <FlatList
           data={[null, ...visibleCategories.filter(({ requiresPin }) => !requiresPin)]}
           keyExtractor={(category) => category?.id ?? 'all'}
+          ItemSeparatorComponent={RowDivider}
           renderItem={({ item: category }) => (
             <ChoiceRow
               label={category?.label ?? t('categories.all-live')}

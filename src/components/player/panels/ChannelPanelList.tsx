@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { ScrollView } from 'react-native';
 
 import { useChannelPagesAround } from '~/data/query.channelPages';
 import { useTranslator } from '~/i18n/useTranslator';
@@ -9,6 +8,7 @@ import { ChannelPanelRow, ROW_HEIGHT } from './ChannelPanelRow';
 import { AppText } from '../../common/AppText';
 import { PagedList } from '../../common/PagedList';
 import { ReadError } from '../../common/ReadError';
+import { ScrollingStatus } from '../../common/ScrollingStatus';
 import { RowSkeleton } from '../../common/Skeleton';
 import { EpgPageProvider } from '../../epg/EpgPageProvider';
 import { usePlayer } from '../usePlayback';
@@ -26,9 +26,9 @@ export function ChannelPanelList({ categoryId }: { categoryId: string | null }) 
   if (pages.status === 'pending') return <RowSkeleton />;
   if (pages.status === 'error')
     return (
-      <ScrollView>
+      <ScrollingStatus>
         <ReadError onRetry={pages.refetch} />
-      </ScrollView>
+      </ScrollingStatus>
     );
   if (pages.items.length === 0)
     return (

@@ -1,10 +1,11 @@
-import { useEffect, type ReactNode } from 'react';
-import { BackHandler, KeyboardAvoidingView, Platform, StyleSheet, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import Animated, { FadeInDown, FadeInRight } from 'react-native-reanimated';
 
 import { useTranslator } from '~/i18n/useTranslator';
 
+import { useHardwareBack } from './useHardwareBack';
 import { AppText } from '../../common/AppText';
 import { IconButton } from '../../common/IconButton';
 import { useIsKeyboardVisible } from '../../common/useIsKeyboardVisible';
@@ -24,15 +25,7 @@ const DISMISS_DISTANCE = 40;
 export function PlayerPanel({ name, title, onClose, children }: Props) {
   const { isLandscape, insets, videoHeight, getPanelWidth } = usePlayerLayout();
   const isKeyboardVisible = useIsKeyboardVisible();
-
-  useEffect(() => {
-    if (Platform.OS !== 'android') return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onClose();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [onClose]);
+  useHardwareBack(onClose);
 
   const hasRoomForHeader = !(isLandscape && isKeyboardVisible);
   const frame = isLandscape
@@ -78,7 +71,12 @@ function PanelHeader({ title, onClose }: Pick<Props, 'title' | 'onClose'>) {
         )}
         <View className="flex-row items-center justify-between gap-3">
           {typeof title === 'string' ? (
-            <AppText role="heading" variant="section" className="flex-1">
+            <AppText
+              role="heading"
+              variant="section"
+              numberOfLines={1}
+              adjustsFontSizeToFit
+              className="flex-1">
               {title}
             </AppText>
           ) : (

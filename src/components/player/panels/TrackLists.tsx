@@ -1,4 +1,4 @@
-import { Children, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { useTurnOffOnlineSubtitle } from '~/data/actions.subtitles';
@@ -9,6 +9,7 @@ import { getLanguageName, getTrackName } from '~/playback/tracks';
 import type { MediaTrack } from '~/services/player';
 import { playerStore$ } from '~/store/store-player';
 
+import { ChoiceCard } from './ChoiceCard';
 import { ChoiceRow } from './ChoiceRow';
 import { PanelSection } from './PanelSection';
 import { AppText } from '../../common/AppText';
@@ -87,12 +88,7 @@ function TrackCard({ title, children }: { title: string; children: ReactNode }) 
   return (
     <View className={isLandscape ? 'flex-1' : 'flex-none'}>
       <PanelSection title={title}>
-        <View
-          role="radiogroup"
-          aria-label={title}
-          className="gap-px overflow-hidden rounded-card bg-border">
-          {Children.map(children, (row) => row && <View className="bg-surface">{row}</View>)}
-        </View>
+        <ChoiceCard label={title}>{children}</ChoiceCard>
       </PanelSection>
     </View>
   );
