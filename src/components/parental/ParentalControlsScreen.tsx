@@ -14,6 +14,7 @@ import { Screen } from '../common/Screen';
 import { ScrollBody } from '../common/ScrollBody';
 import { showToast } from '../common/showToast';
 import { TitleBar } from '../common/TitleBar';
+import { useHardwareBack } from '../player/panels/useHardwareBack';
 
 export function ParentalControlsScreen() {
   // Otherwise a category that the guardian locks here would stay open until the unlock ends.
@@ -33,19 +34,7 @@ function GuardianControls() {
   // PIN setup is not a route, because a deep link could open a route without the current PIN.
   const [isSettingPin, setIsSettingPin] = useState(false);
 
-  function handlePinSaved(): void {
-    setIsSettingPin(false);
-    showToast(t('parental.pinSaved'));
-  }
-
-  if (isSettingPin) {
-    return (
-      <Screen>
-        <TitleBar leading="close" onLeadingPress={() => setIsSettingPin(false)} />
-        <PinSetup hint={t('parental.setupHint')} onSaved={handlePinSaved} />
-      </Screen>
-    );
-  }
+  if (isSettingPin) return <PinSetupScreen onClose={() => setIsSettingPin(false)} />;
 
   const pinSection = <PinSection onSetPin={() => setIsSettingPin(true)} />;
   return (
@@ -61,6 +50,23 @@ function GuardianControls() {
           <InlineNote icon="key-outline" message={t('parental.resetExplanation')} />
         </ScrollBody>
       )}
+    </Screen>
+  );
+}
+
+function PinSetupScreen({ onClose }: { onClose: () => void }) {
+  const { t } = useTranslator();
+  useHardwareBack(onClose);
+
+  function handlePinSaved(): void {
+    onClose();
+    showToast(t('parental.pinSaved'));
+  }
+
+  return (
+    <Screen>
+      <TitleBar leading="close" onLeadingPress={onClose} />
+      <PinSetup hint={t('parental.setupHint')} onSaved={handlePinSaved} />
     </Screen>
   );
 }

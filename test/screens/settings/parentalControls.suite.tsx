@@ -1,4 +1,5 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { DeviceEventEmitter, Platform } from 'react-native';
 
 import { listCategoryPreferences } from '~/db/user/categoryPreferences';
 import { addFavorite } from '~/db/user/favorites';
@@ -87,6 +88,16 @@ describe('Parental Controls', () => {
 
     expect(await verifyPin(services, '1397')).toBe(true);
   });
+
+  if (Platform.OS === 'android')
+    it('closes only the PIN setup on the back button', async () => {
+      await renderParentalControls();
+      await pressButton('Change PIN');
+
+      await act(() => DeviceEventEmitter.emit('hardwareBackPress'));
+
+      expect(await findButton('Change PIN')).toBeOnTheScreen();
+    });
 
   it('turns off', async () => {
     await renderParentalControls();
