@@ -1,6 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { Controller, useForm, type Control } from 'react-hook-form';
+import { Keyboard } from 'react-native';
 
 import { useSubtitleSignIn } from '~/data/actions.subtitles';
 import { useTranslator } from '~/i18n/useTranslator';
@@ -24,6 +25,8 @@ export function SubtitleSignInForm() {
 
   const submitForm = handleSubmit(
     (login) => {
+      // The keyboard would cover the busy button and the message of a failed sign-in.
+      Keyboard.dismiss();
       if (!isPending) signIn(login);
     },
     () => notificationAsync(NotificationFeedbackType.Error)

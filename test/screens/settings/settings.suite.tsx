@@ -1,10 +1,11 @@
 import { screen } from '@testing-library/react-native';
+import { Keyboard } from 'react-native';
 
 import { getPlayerHref } from '~/components/navigation/hrefs';
 
 import { waitForConnection } from '../../playerActions';
 import { renderApp, renderAppWithPlaylist } from '../../renderApp';
-import { navigateTo, selectOption } from '../../userActions';
+import { navigateTo, pressButton, selectOption, typeText } from '../../userActions';
 
 const renderSettings = () => renderAppWithPlaylist({ initialUrl: '/settings' });
 
@@ -34,6 +35,18 @@ describe('Settings', () => {
     await navigateTo(getPlayerHref('live', 'live:101'));
 
     expect(await waitForConnection(services.player, 1)).toMatchObject({ engine: 'alt' });
+  });
+
+  it('dismisses the keyboard on a subtitle sign-in', async () => {
+    const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
+    await renderApp({ initialUrl: '/subtitle-account' });
+    await typeText('Username', 'deniz');
+    await typeText('Password', 'wrong');
+
+    await pressButton('Sign in');
+
+    await screen.findByText('The username or password is wrong.');
+    expect(dismissKeyboard).toHaveBeenCalledTimes(1);
   });
 
   it('credits TMDB and libVLC under About', async () => {
