@@ -38,7 +38,7 @@ export const aboutTexts = {
   // TMDB's API terms prescribe the English wording.
   tmdbNotice: {
     en: 'This application uses TMDB and the TMDB APIs but is not endorsed, certified, or otherwise approved by TMDB.',
-    tr: 'Bu uygulama TMDB’yi ve TMDB API’lerini kullanır; ancak TMDB tarafından desteklenmemiş, sertifikalandırılmamış veya başka bir şekilde onaylanmamıştır.',
+    tr: 'Bu uygulama TMDB’yi ve TMDB API’lerini kullanır; ancak TMDB’den destek, sertifika veya başka bir onay almamıştır.',
   },
   vlcNotice: {
     en: 'The VLC player engine uses libVLC, ©\u00a0VideoLAN and the VLC authors. View its source code.',

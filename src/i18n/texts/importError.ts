@@ -17,7 +17,7 @@ export const importErrorTexts = {
   expired: { en: 'Your subscription has expired', tr: 'Aboneliğinizin süresi dolmuş' },
   'expired-hint': {
     en: 'Renew it with your provider, then try again.',
-    tr: 'Sağlayıcınızdan süreyi uzatıp yeniden deneyin.',
+    tr: 'Aboneliğinizi yeniledikten sonra tekrar deneyin.',
   },
   banned: { en: 'Your provider has disabled this account', tr: 'Sağlayıcınız bu hesabı kapatmış' },
   'banned-hint': {

@@ -8,8 +8,8 @@ export const loadingTexts = {
   movies: { en: 'Movies', tr: 'Film' },
   episodes: { en: 'Episodes', tr: 'Bölüm' },
   series: { en: 'Series', tr: 'Dizi' },
-  downloading: { en: 'Downloading', tr: 'İndiriliyor' },
-  processing: { en: 'Processing', tr: 'İşleniyor' },
+  downloading: { en: 'Downloading', tr: 'İndirme' },
+  processing: { en: 'Processing', tr: 'İşleme' },
   done: { en: 'Done', tr: 'Tamamlandı' },
   failed: { en: 'Failed', tr: 'Başarısız' },
   durationNote: {
