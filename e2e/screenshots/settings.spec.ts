@@ -1,9 +1,19 @@
 import { captureScreen } from './captureScreen';
-import { enterPin, openTab, scrollToEnd, waitForText } from './previewActions';
+import { enterPin, openTab, waitForText } from './previewActions';
 import { LONG_TITLE_ACCOUNT } from '../../dev/provider/accounts';
 import { SUBTITLE_ACCOUNT } from '../../dev/subtitles/accounts';
 import { addM3uPlaylist } from '../addPlaylist';
 import { clickButton, fillField, test } from '../fixtures';
+
+const SMALL_SIZE = { width: 320, height: 568 };
+
+/** Captures only the small size, because a larger viewport would reset the scroll offset. */
+async function captureScrollEnd(page, name) {
+  await page.setViewportSize(SMALL_SIZE);
+  await page.mouse.move(160, 300);
+  await page.mouse.wheel(0, 10_000);
+  await captureScreen(page, name, [SMALL_SIZE]);
+}
 
 test.beforeEach(async ({ page }) => {
   await addM3uPlaylist(page, LONG_TITLE_ACCOUNT);
@@ -12,13 +22,11 @@ test.beforeEach(async ({ page }) => {
 
 test('Settings and About', async ({ page }) => {
   await captureScreen(page, 'settings/settings');
-  await scrollToEnd(page);
-  await captureScreen(page, 'settings/settings-end');
+  await captureScrollEnd(page, 'settings/settings-end');
 
   await clickButton(page, 'About Seyir');
   await captureScreen(page, 'settings/about');
-  await scrollToEnd(page);
-  await captureScreen(page, 'settings/about-end');
+  await captureScrollEnd(page, 'settings/about-end');
 });
 
 test('the subtitle account', async ({ page }) => {
@@ -29,8 +37,7 @@ test('the subtitle account', async ({ page }) => {
   await fillField(page, 'Password', 'wrong');
   await clickButton(page, 'Sign in');
   await waitForText(page, 'The username or password is wrong.');
-  await scrollToEnd(page);
-  await captureScreen(page, 'settings/sign-in-error');
+  await captureScrollEnd(page, 'settings/sign-in-error');
 
   await fillField(page, 'Password', SUBTITLE_ACCOUNT.password);
   await clickButton(page, 'Sign in');
@@ -47,8 +54,7 @@ test('Parental Controls and PIN Prompt', async ({ page }) => {
   await enterPin(page);
   await page.getByText('PIN saved').waitFor({ state: 'detached' });
   await captureScreen(page, 'settings/parental-on');
-  await scrollToEnd(page);
-  await captureScreen(page, 'settings/parental-on-end');
+  await captureScrollEnd(page, 'settings/parental-on-end');
   await page.getByRole('searchbox').fill('xyz');
   await captureScreen(page, 'settings/parental-empty');
   await clickButton(page, 'Back');
@@ -65,4 +71,13 @@ test('Parental Controls and PIN Prompt', async ({ page }) => {
   await page.goto('/parental-controls');
   await waitForText(page, 'Your PIN could not be read');
   await captureScreen(page, 'settings/pin-error');
+
+  await page.evaluate(async () => {
+    const { services, settingsStore$ } = window.preview;
+    await services.secrets.deleteSecret('parental.pin');
+    await services.secrets.deleteSecret(`playlist.${settingsStore$.activePlaylistId.get()}`);
+  });
+  await page.goto('/');
+  await waitForText(page, 'Choose a new PIN');
+  await captureScreen(page, 'settings/pin-after-restore');
 });
