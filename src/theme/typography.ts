@@ -32,3 +32,11 @@ export const TEXT_STYLES = {
 export const INPUT_TEXT_STYLE: TextStyle = { ...REGULAR, fontSize: 16 };
 
 export type TextVariant = keyof typeof TEXT_STYLES;
+
+/** Headings grow less than body text, so that a long word still fits on a small phone. */
+export const MAX_HEADING_SCALES: Partial<Record<TextVariant, number>> = {
+  largeTitle: 1.3,
+  title: 1.4,
+  section: 1.6,
+  counter: 1.1,
+};

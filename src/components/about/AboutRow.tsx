@@ -23,7 +23,12 @@ export function AboutRow({ icon, title, text, url }: Props) {
     <>
       <Icon name={icon} size={24} color="primary" />
       <View className="flex-1 gap-0.5">
-        <AppText variant="rowTitle">{title}</AppText>
+        <View className="flex-row items-center justify-between gap-3">
+          <AppText variant="rowTitle" className="shrink">
+            {title}
+          </AppText>
+          {url !== undefined && <Icon name="open-outline" size={18} color="textMuted" />}
+        </View>
         <AppText variant="secondary" color="textMuted">
           {text}
         </AppText>
@@ -44,7 +49,6 @@ export function AboutRow({ icon, title, text, url }: Props) {
       onPress={() => openBrowserAsync(url).catch(() => showToast(t('about.linkFailed')))}
       className={`${ROW_CLASSES} active:opacity-70`}>
       {content}
-      <Icon name="open-outline" size={18} color="textMuted" />
     </Pressable>
   );
 }

@@ -1,11 +1,10 @@
-import { Image } from 'expo-image';
 import { View } from 'react-native';
 
 import { useTranslator } from '~/i18n/useTranslator';
 
 import { AboutRow } from './AboutRow';
 import { APP_VERSION } from './appVersion';
-import appIcon from '../../../assets/icon.png';
+import { AppLogo } from '../common/AppLogo';
 import { AppText } from '../common/AppText';
 import { ListSection } from '../common/ListSection';
 import { Screen } from '../common/Screen';
@@ -19,10 +18,10 @@ export function AboutScreen() {
       <TitleBar title={t('about.title')} />
       <ScrollBody>
         <View className="items-center gap-1 px-4 pb-2">
-          <View aria-hidden className="mb-2 size-20 overflow-hidden rounded-card">
-            <Image source={appIcon} style={{ flex: 1 }} />
-          </View>
-          <AppText variant="title">Seyir</AppText>
+          <AppLogo />
+          <AppText variant="title" className="mt-2">
+            Seyir
+          </AppText>
           <AppText variant="secondary" color="textMuted">
             {t('about.version', { version: APP_VERSION })}
           </AppText>

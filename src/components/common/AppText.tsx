@@ -3,7 +3,7 @@ import { Text, type TextProps } from 'react-native';
 
 import type { ColorToken } from '~/theme/palettes';
 import { useTheme } from '~/theme/ThemeProvider';
-import { TEXT_STYLES, type TextVariant } from '~/theme/typography';
+import { MAX_HEADING_SCALES, TEXT_STYLES, type TextVariant } from '~/theme/typography';
 
 type Props = TextProps & { variant?: TextVariant; color?: ColorToken };
 
@@ -12,9 +12,10 @@ export const MaxFontScaleContext = createContext(2);
 
 export function AppText({ variant = 'body', color = 'text', style, ...textProps }: Props) {
   const { colors } = useTheme();
+  const maxFontScale = Math.min(use(MaxFontScaleContext), MAX_HEADING_SCALES[variant] ?? Infinity);
   return (
     <Text
-      maxFontSizeMultiplier={use(MaxFontScaleContext)}
+      maxFontSizeMultiplier={maxFontScale}
       {...textProps}
       style={[TEXT_STYLES[variant], { color: colors[color] }, style]}
     />

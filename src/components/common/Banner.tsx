@@ -2,19 +2,24 @@ import { View } from 'react-native';
 
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
+import { useHasLargeText } from './useTextScaleLayout';
 
 type Props = { icon: IconName; title: string; hint: string; hasChevron?: boolean };
 
 /** A warning above content that stays usable. */
 export function Banner({ icon, title, hint, hasChevron = false }: Props) {
+  // A banner does not scroll, so with large text its hint would leave no room for the content.
+  const hasLargeText = useHasLargeText();
   return (
     <View className="mx-4 my-1.5 flex-row items-center gap-3 rounded-poster bg-surface px-4 py-2.5">
       <Icon name={icon} size={22} color="warning" />
       <View className="flex-1">
         <AppText variant="label">{title}</AppText>
-        <AppText variant="caption" color="textMuted">
-          {hint}
-        </AppText>
+        {!hasLargeText && (
+          <AppText variant="caption" color="textMuted">
+            {hint}
+          </AppText>
+        )}
       </View>
       {hasChevron && <Icon name="chevron-forward" size={18} color="textMuted" />}
     </View>

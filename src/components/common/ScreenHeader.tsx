@@ -12,7 +12,6 @@ export function ScreenHeader({ title, children }: { title: string; children?: Re
         variant="largeTitle"
         numberOfLines={1}
         adjustsFontSizeToFit
-        maxFontSizeMultiplier={1.3}
         className="flex-1">
         {title}
       </AppText>

@@ -12,7 +12,7 @@ export function SectionHeading({ title, detail, children }: Props) {
         {title}
       </AppText>
       {detail !== undefined && (
-        <AppText variant="secondary" color="textMuted">
+        <AppText variant="secondary" color="textMuted" maxFontSizeMultiplier={1.5}>
           {detail}
         </AppText>
       )}

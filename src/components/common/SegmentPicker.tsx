@@ -20,6 +20,9 @@ export function SegmentPicker<Value extends string>({
   onChange,
   isCompact = false,
 }: Props<Value>) {
+  const trackClass = isCompact ? 'bg-background' : 'bg-surface';
+  const sizeClasses = isCompact ? 'min-h-[30px] min-w-[72px] px-3' : 'min-h-[38px] flex-1 px-2';
+
   function selectValue(newValue: Value): void {
     void selectionAsync();
     onChange(newValue);
@@ -29,7 +32,7 @@ export function SegmentPicker<Value extends string>({
     <View
       role="radiogroup"
       aria-label={label}
-      className={`flex-row rounded-full p-[3px] ${isCompact ? 'bg-background' : 'bg-surface'}`}>
+      className={`flex-row rounded-full p-[3px] ${trackClass}`}>
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
@@ -40,12 +43,13 @@ export function SegmentPicker<Value extends string>({
             aria-checked={isSelected}
             hitSlop={{ top: 9, bottom: 9 }}
             onPress={() => selectValue(option.value)}
-            className={`items-center justify-center rounded-full active:opacity-70 ${isCompact ? 'min-h-[30px] min-w-[72px] px-3' : 'min-h-[38px] flex-1 px-1'} ${isSelected ? 'bg-primary' : isCompact ? 'bg-background' : 'bg-surface'}`}>
+            className={`items-center justify-center rounded-full active:opacity-70 ${sizeClasses} ${isSelected ? 'bg-primary' : trackClass}`}>
             <AppText
               variant="label"
               color={isSelected ? 'onPrimary' : 'textMuted'}
               numberOfLines={1}
               adjustsFontSizeToFit
+              maxFontSizeMultiplier={1.5}
               className="text-center">
               {option.label}
             </AppText>

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
+import { IconBadge, type Tone } from './IconBadge';
 import { useAnnouncement } from './useAnnouncement';
 import { useIsCompactHeight } from './useTextScaleLayout';
 
@@ -10,7 +11,7 @@ type Props = {
   icon: IconName;
   title: string;
   hint?: string;
-  tone?: 'primary' | 'warning' | 'danger';
+  tone?: Tone;
   /** The actions. */
   children?: ReactNode;
 };
@@ -25,10 +26,7 @@ export function StatusMessage({ icon, title, hint, tone = 'primary', children }:
       {isCompact ? (
         <Icon name={icon} size={36} color={tone} />
       ) : (
-        <View
-          className={`mb-2 size-[88px] items-center justify-center rounded-full ${tone === 'primary' ? 'bg-primarySoft' : 'bg-surfaceRaised'}`}>
-          <Icon name={icon} size={40} color={tone} />
-        </View>
+        <IconBadge icon={icon} tone={tone} />
       )}
       <AppText role="heading" variant={isCompact ? 'section' : 'title'} className="text-center">
         {title}

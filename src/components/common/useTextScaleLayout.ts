@@ -1,7 +1,7 @@
 import { useWindowDimensions } from 'react-native';
 
 const LARGE_FONT_SCALE = 1.5;
-const MIN_REGULAR_HEIGHT = 660;
+const DEFAULT_MIN_HEIGHT = 660;
 
 export function useHasLargeText(): boolean {
   return useWindowDimensions().fontScale >= LARGE_FONT_SCALE;
@@ -11,8 +11,8 @@ export function useColumnCount(): number {
   return useHasLargeText() ? 2 : 3;
 }
 
-/** True on a small phone, in landscape, and where large text leaves as little room. */
-export function useIsCompactHeight(): boolean {
+/** True when the window is shorter than `minHeight`, which grows with the system's text size. */
+export function useIsCompactHeight(minHeight = DEFAULT_MIN_HEIGHT): boolean {
   const { height, fontScale } = useWindowDimensions();
-  return height / Math.max(fontScale, 1) < MIN_REGULAR_HEIGHT;
+  return height < minHeight * Math.max(fontScale, 1);
 }

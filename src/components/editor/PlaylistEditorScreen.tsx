@@ -7,6 +7,7 @@ import { EMPTY_FORM_VALUES } from '~/iptv/playlistForm';
 import { PlaylistForm } from './PlaylistForm';
 import { ReadError } from '../common/ReadError';
 import { Screen } from '../common/Screen';
+import { ScrollingStatus } from '../common/ScrollingStatus';
 import { RowSkeleton } from '../common/Skeleton';
 import { TitleBar } from '../common/TitleBar';
 import { PinGate } from '../parental/PinGate';
@@ -39,7 +40,13 @@ function StoredPlaylistForm({ playlist }: { playlist: Playlist }) {
     return (
       <>
         <TitleBar leading="close" title={t('editor.editTitle')} />
-        {isError ? <ReadError onRetry={refetch} /> : <RowSkeleton />}
+        {isError ? (
+          <ScrollingStatus>
+            <ReadError onRetry={refetch} />
+          </ScrollingStatus>
+        ) : (
+          <RowSkeleton />
+        )}
       </>
     );
   }

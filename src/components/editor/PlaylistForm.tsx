@@ -110,9 +110,9 @@ export function PlaylistForm({ defaultValues, editedPlaylistId, areSecretsMissin
           submitBehavior="submit"
           onSubmitEditing={() => form.setFocus(type === 'api' ? 'serverUrl' : 'm3uUrl')}
           accessory={
-            <AppText
-              variant="caption"
-              color="textMuted">{`${[...name.trim()].length}/${MAX_PLAYLIST_NAME_LENGTH}`}</AppText>
+            <AppText variant="caption" color="textMuted" maxFontSizeMultiplier={1.3}>
+              {`${[...name.trim()].length}/${MAX_PLAYLIST_NAME_LENGTH}`}
+            </AppText>
           }
         />
         {type === 'api' ? (

@@ -1,33 +1,29 @@
 import { useKeepAwake } from 'expo-keep-awake';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { getTotalItemCount, type CatalogCounts } from '~/db/catalog/counts';
 import { useTranslator } from '~/i18n/useTranslator';
 
 import { AppText } from '../common/AppText';
 import { Icon, type IconName } from '../common/Icon';
+import { IconBadge } from '../common/IconBadge';
+import { useIsCompactHeight } from '../common/useTextScaleLayout';
 
-// On a shorter window, the icon would push the stages out of view.
+// On a shorter window, the icons would push the stages out of view.
 const MIN_ICON_WINDOW_HEIGHT = 720;
 
 /** Displays the running counts of an import, and keeps the screen awake meanwhile. */
 export function ImportCounts({ counts }: { counts: CatalogCounts }) {
   const { t, formatNumber } = useTranslator();
   const itemCount = getTotalItemCount(counts);
-  const hasIcon = useWindowDimensions().height >= MIN_ICON_WINDOW_HEIGHT;
+  const isCompact = useIsCompactHeight(MIN_ICON_WINDOW_HEIGHT);
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
 
   return (
-    <View className={hasIcon ? 'gap-7 pt-6' : 'gap-4'}>
+    <View className={isCompact ? 'gap-4' : 'gap-7 pt-6'}>
       <View accessible className="items-center">
-        {hasIcon && (
-          <View className="mb-4 size-[88px] items-center justify-center rounded-full bg-primarySoft">
-            <Icon name="cloud-download-outline" size={42} color="primary" />
-          </View>
-        )}
-        <AppText variant="counter" maxFontSizeMultiplier={1.1}>
-          {formatNumber(itemCount)}
-        </AppText>
+        {!isCompact && <IconBadge icon="cloud-download-outline" />}
+        <AppText variant="counter">{formatNumber(itemCount)}</AppText>
         <AppText color="textMuted">{t('loading.itemsFound', { count: itemCount })}</AppText>
       </View>
       <View className="flex-row gap-3">
@@ -45,16 +41,17 @@ export function ImportCounts({ counts }: { counts: CatalogCounts }) {
 
 function CountTile({ icon, label, count }: { icon: IconName; label: string; count: number }) {
   const { formatNumber } = useTranslator();
+  const isCompact = useIsCompactHeight(MIN_ICON_WINDOW_HEIGHT);
   return (
     <View
       accessible
       aria-label={`${label}: ${formatNumber(count)}`}
-      className="flex-1 items-center rounded-card bg-surface px-1 py-3.5">
-      <Icon name={icon} size={22} color="primary" />
-      <AppText variant="headline" maxFontSizeMultiplier={1.3} className="mt-2">
+      className="flex-1 items-center gap-1 rounded-card bg-surface px-1 py-3">
+      {!isCompact && <Icon name={icon} size={22} color="primary" />}
+      <AppText variant="headline" maxFontSizeMultiplier={1.3}>
         {formatNumber(count)}
       </AppText>
-      <AppText variant="caption" color="textMuted" className="text-center">
+      <AppText variant="caption" color="textMuted" maxFontSizeMultiplier={1.3}>
         {label}
       </AppText>
     </View>

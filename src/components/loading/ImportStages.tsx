@@ -31,17 +31,18 @@ export function ImportStages(state: ImportState) {
   const { t, formatByteCount } = useTranslator();
   useAnnouncement(t(`loading.${state.stage}`));
 
-  function getDetail(stage: ImportStage, status: StageStatus): string {
+  function getDetail(stage: ImportStage, status: StageStatus): string | null {
     if (status === 'failed') return t('loading.failed');
     return stage === 'downloading' && state.receivedBytes > 0
       ? formatByteCount(state.receivedBytes)
-      : '';
+      : null;
   }
 
   return (
     <ListSection>
       {STAGES.map((stage) => {
         const status = getStageStatus(stage, state);
+        const detail = getDetail(stage, status);
         return (
           <View
             key={stage}
@@ -50,15 +51,16 @@ export function ImportStages(state: ImportState) {
             aria-busy={status === 'running'}
             className="min-h-14 flex-row items-center gap-3 px-4 py-2">
             <View className="w-6 items-center">{STATUS_INDICATORS[status]}</View>
-            <AppText
-              variant="rowTitle"
-              color={status === 'pending' ? 'textMuted' : 'text'}
-              className="flex-1">
-              {t(`loading.${stage}`)}
-            </AppText>
-            <AppText variant="secondary" color="textMuted">
-              {getDetail(stage, status)}
-            </AppText>
+            <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-3">
+              <AppText variant="rowTitle" color={status === 'pending' ? 'textMuted' : 'text'}>
+                {t(`loading.${stage}`)}
+              </AppText>
+              {detail !== null && (
+                <AppText variant="secondary" color="textMuted">
+                  {detail}
+                </AppText>
+              )}
+            </View>
           </View>
         );
       })}

@@ -43,7 +43,7 @@ export const CategoryLockRow = memo(function CategoryLockRow({
           accessible
           className="shrink grow gap-0.5"
           style={{ flexBasis: MIN_NAME_WIDTH * fontScale }}>
-          <AppText numberOfLines={3}>{name}</AppText>
+          <AppText>{name}</AppText>
           <AppText variant="caption" color="textMuted">
             {joinCaption([
               t(`parental.count-${kind}`, { count: itemCount }),

@@ -7,9 +7,10 @@ import { PIN_LENGTH } from '~/db/user/pin';
 import { PinDots } from './PinDots';
 import { PinKeypad } from './PinKeypad';
 import { AppText } from '../common/AppText';
-import { Icon } from '../common/Icon';
+import { IconBadge } from '../common/IconBadge';
 import { useAnnouncement } from '../common/useAnnouncement';
 import { useScrollBottomPadding } from '../common/useScrollBottomPadding';
+import { useIsCompactHeight } from '../common/useTextScaleLayout';
 
 type Props = {
   title: string;
@@ -25,6 +26,8 @@ type Props = {
 const MIN_REGULAR_WINDOW_HEIGHT = 760;
 const REGULAR_KEY_SIZE = 72;
 const COMPACT_KEY_SIZE = 56;
+// Keeps the dots and the whole keypad in view together.
+const MAX_FONT_SCALE = 1.3;
 
 export function PinEntry({
   title,
@@ -39,7 +42,8 @@ export function PinEntry({
   const [digits, setDigits] = useState('');
   const [rejectionCount, setRejectionCount] = useState(0);
   const isSubmitting = digits.length === PIN_LENGTH;
-  const isCompact = height < MIN_REGULAR_WINDOW_HEIGHT;
+  const hasCompactKeys = height < MIN_REGULAR_WINDOW_HEIGHT;
+  const hasBadge = !useIsCompactHeight(MIN_REGULAR_WINDOW_HEIGHT);
   // The Player is the only screen that rotates, and its gate rotates with it.
   const isLandscape = width > height;
 
@@ -71,23 +75,33 @@ export function PinEntry({
       contentInsetAdjustmentBehavior="automatic"
       contentContainerStyle={{ paddingHorizontal: 16, paddingBottom }}>
       <View
-        className={`items-center ${isLandscape ? 'flex-row px-8' : ''} ${isCompact ? 'gap-2' : 'gap-5'}`}>
+        className={`items-center ${isLandscape ? 'flex-row px-8' : ''} ${hasCompactKeys ? 'gap-2' : 'gap-5'}`}>
         <View className={`items-center gap-1 ${isLandscape ? 'flex-1' : ''}`}>
-          {!isCompact && <LockBadge isLockedOut={isLockedOut} />}
+          {hasBadge && (
+            <IconBadge
+              icon={isLockedOut ? 'hourglass-outline' : 'lock-closed'}
+              tone={isLockedOut ? 'danger' : 'primary'}
+              size={72}
+            />
+          )}
           <AppText role="heading" variant="title" className="text-center">
             {title}
           </AppText>
-          <AppText color="textMuted" className="text-center">
+          <AppText color="textMuted" maxFontSizeMultiplier={MAX_FONT_SCALE} className="text-center">
             {hint}
           </AppText>
           <PinDots digitCount={digits.length} rejectionCount={rejectionCount} />
-          <AppText variant="label" color="danger" className="min-h-5 text-center">
+          <AppText
+            variant="label"
+            color="danger"
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            className="min-h-5 text-center">
             {errorMessage}
           </AppText>
           {isLandscape && children}
         </View>
         <PinKeypad
-          keySize={isCompact ? COMPACT_KEY_SIZE : REGULAR_KEY_SIZE}
+          keySize={hasCompactKeys ? COMPACT_KEY_SIZE : REGULAR_KEY_SIZE}
           isDisabled={isLockedOut}
           onDigit={appendDigit}
           onDelete={deleteDigit}
@@ -95,18 +109,5 @@ export function PinEntry({
         {!isLandscape && children}
       </View>
     </ScrollView>
-  );
-}
-
-function LockBadge({ isLockedOut }: { isLockedOut: boolean }) {
-  return (
-    <View
-      className={`mb-3 size-[72px] items-center justify-center rounded-full ${isLockedOut ? 'bg-surfaceRaised' : 'bg-primarySoft'}`}>
-      <Icon
-        name={isLockedOut ? 'hourglass-outline' : 'lock-closed'}
-        size={32}
-        color={isLockedOut ? 'danger' : 'primary'}
-      />
-    </View>
   );
 }

@@ -1,3 +1,5 @@
+import truncate from 'lodash/truncate';
+
 import { useVerifyPin } from '~/data/actions.parental';
 import { usePinAttempts } from '~/data/query.parental';
 import { MAX_ATTEMPT_COUNT, type PinAttempts } from '~/db/user/pin';
@@ -9,7 +11,7 @@ import { PinEntry } from './PinEntry';
 import { useRemainingSeconds } from './useRemainingSeconds';
 import { PillButton } from '../common/PillButton';
 import { Screen } from '../common/Screen';
-import { ScrollBody } from '../common/ScrollBody';
+import { ScrollingStatus } from '../common/ScrollingStatus';
 import { StatusMessage } from '../common/StatusMessage';
 import { TitleBar } from '../common/TitleBar';
 
@@ -19,6 +21,9 @@ type Props = {
   isModal?: boolean;
   onAccepted?: () => void;
 };
+
+// A longer name would push the keypad off a small phone.
+const CATEGORY_NAME_TRUNCATION = { length: 32, omission: '…' };
 
 /** A whole screen that asks for the PIN. */
 export function PinPrompt({ categoryName, isModal, onAccepted }: Props) {
@@ -31,7 +36,7 @@ export function PinPrompt({ categoryName, isModal, onAccepted }: Props) {
         <PinForm attempts={attempts.data} categoryName={categoryName} onAccepted={onAccepted} />
       )}
       {attempts.isError && (
-        <ScrollBody>
+        <ScrollingStatus>
           <StatusMessage
             icon="lock-closed-outline"
             tone="danger"
@@ -40,7 +45,7 @@ export function PinPrompt({ categoryName, isModal, onAccepted }: Props) {
             <PillButton icon="refresh" label={t('common.retry')} onPress={attempts.refetch} />
             <ForgotPinButton />
           </StatusMessage>
-        </ScrollBody>
+        </ScrollingStatus>
       )}
     </Screen>
   );
@@ -75,7 +80,7 @@ function PinForm({ attempts, categoryName, onAccepted }: Props & { attempts: Pin
       title={t(isLockedOut ? 'parental.tooManyAttempts' : 'parental.enterPin')}
       hint={
         categoryName
-          ? t('parental.categoryLocked', { name: categoryName })
+          ? t('parental.categoryLocked', { name: truncate(categoryName, CATEGORY_NAME_TRUNCATION) })
           : t('parental.pinRequired')
       }
       errorMessage={getErrorMessage()}

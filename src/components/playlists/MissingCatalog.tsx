@@ -42,11 +42,20 @@ export function MissingCatalog() {
     );
   }
 
-  const { title, hint } = playlist?.lastError
-    ? describeImportFailure(translator, playlist.lastError)
-    : { title: t('playlists.missingTitle'), hint: t('playlists.missingHint') };
+  if (playlist?.lastError) {
+    const { title, hint } = describeImportFailure(translator, playlist.lastError);
+    return (
+      <StatusMessage icon="alert-circle-outline" tone="danger" title={title} hint={hint}>
+        <RefreshPlaylistButton />
+      </StatusMessage>
+    );
+  }
+
   return (
-    <StatusMessage icon="cloud-download-outline" title={title} hint={hint}>
+    <StatusMessage
+      icon="albums-outline"
+      title={t('playlists.missingTitle')}
+      hint={t('playlists.missingHint')}>
       <RefreshPlaylistButton />
     </StatusMessage>
   );

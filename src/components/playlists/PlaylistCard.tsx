@@ -10,11 +10,13 @@ import { PlaylistActions } from './PlaylistActions';
 import { PlaylistAvatar } from './PlaylistAvatar';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
+import { useHasLargeText } from '../common/useTextScaleLayout';
 
 type Props = { playlist: Playlist; isActive: boolean };
 
 export function PlaylistCard({ playlist, isActive }: Props) {
   const translator = useTranslator();
+  const hasLargeText = useHasLargeText();
   const summary = describePlaylist(translator, playlist);
   const facts = listPlaylistFacts(translator, playlist, new Date());
 
@@ -32,18 +34,14 @@ export function PlaylistCard({ playlist, isActive }: Props) {
         aria-label={[playlist.name, summary, ...facts.map(({ text }) => text)].join(', ')}
         onPress={selectPlaylist}
         className="flex-row gap-3 p-3.5 active:opacity-70">
-        <PlaylistAvatar name={playlist.name} isActive={isActive} />
+        {!hasLargeText && <PlaylistAvatar name={playlist.name} isActive={isActive} />}
         <View className="flex-1 gap-1">
           <View className="mb-1">
             <View className="min-h-7 flex-row items-center gap-2">
               <AppText variant="headline" className="flex-1">
                 {playlist.name}
               </AppText>
-              {isActive ? (
-                <ActiveBadge />
-              ) : (
-                <Icon name="ellipse-outline" size={24} color="textMuted" />
-              )}
+              <SelectionMark isActive={isActive} hasLabel={!hasLargeText} />
             </View>
             <AppText variant="secondary" color="textMuted">
               {summary}
@@ -59,12 +57,14 @@ export function PlaylistCard({ playlist, isActive }: Props) {
   );
 }
 
-function ActiveBadge() {
+function SelectionMark({ isActive, hasLabel }: { isActive: boolean; hasLabel: boolean }) {
   const { t } = useTranslator();
+  if (!isActive) return <Icon name="ellipse-outline" size={24} color="textMuted" />;
+  if (!hasLabel) return <Icon name="checkmark-circle" size={24} color="primary" />;
   return (
     <View className="min-h-7 flex-row items-center gap-1 rounded-full bg-primarySoft px-2">
       <Icon name="checkmark-circle" size={16} color="primary" />
-      <AppText variant="badge" color="primary" maxFontSizeMultiplier={1.3}>
+      <AppText variant="badge" color="primary">
         {t('playlists.active')}
       </AppText>
     </View>

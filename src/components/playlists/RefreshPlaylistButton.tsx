@@ -12,7 +12,7 @@ export function RefreshPlaylistButton() {
   return (
     <PillButton
       variant="soft"
-      icon="refresh"
+      icon="cloud-download-outline"
       label={t('playlists.refreshPlaylist')}
       onPress={() => router.navigate(getLoadingHref(playlistId))}
     />

@@ -10,6 +10,7 @@ import { SubtitleSignOutButton } from './SubtitleSignOutButton';
 import { ReadError } from '../common/ReadError';
 import { Screen } from '../common/Screen';
 import { ScrollBody } from '../common/ScrollBody';
+import { ScrollingStatus } from '../common/ScrollingStatus';
 import { RowSkeleton } from '../common/Skeleton';
 import { TitleBar } from '../common/TitleBar';
 
@@ -26,8 +27,15 @@ export function SubtitleAccountScreen() {
 }
 
 function AccountContent() {
-  const { data: quota, isError, refetch } = useSubtitleQuota();
-  if (!quota) return isError ? <ReadError onRetry={refetch} /> : <RowSkeleton />;
+  const { data: quota, isPending, refetch } = useSubtitleQuota();
+  if (isPending) return <RowSkeleton />;
+  if (!quota) {
+    return (
+      <ScrollingStatus>
+        <ReadError onRetry={refetch} />
+      </ScrollingStatus>
+    );
+  }
   return (
     <ScrollBody>
       <SubtitleAccountSummary quota={quota} />

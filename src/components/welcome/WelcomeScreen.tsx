@@ -6,8 +6,8 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useTranslator } from '~/i18n/useTranslator';
 import { useTheme } from '~/theme/ThemeProvider';
 
-import appIcon from '../../../assets/icon.png';
 import welcomeArtwork from '../../../assets/welcome-artwork.webp';
+import { AppLogo } from '../common/AppLogo';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 import { PillButton } from '../common/PillButton';
@@ -35,9 +35,7 @@ export function WelcomeScreen() {
             locations={[0, 0.25, 0.6, 0.98]}
             style={StyleSheet.absoluteFill}
           />
-          <View className="size-[76px] overflow-hidden rounded-card border border-border">
-            <Image source={appIcon} style={StyleSheet.absoluteFill} />
-          </View>
+          <AppLogo />
         </View>
         <View className="items-center gap-2 px-6 py-4">
           <AppText role="heading" variant="largeTitle" className="text-center">
