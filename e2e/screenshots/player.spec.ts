@@ -5,11 +5,7 @@ import { addM3uPlaylist } from '../addPlaylist';
 import { clickButton, selectOption, test } from '../fixtures';
 
 const STREAM_URL_PATTERN = /\/(live|movie)\/long\//;
-// From the shortest to the tallest, because a taller screen reduces the scroll offset.
-const SMALL_SIZES = [
-  { width: 568, height: 320 },
-  { width: 320, height: 568 },
-];
+const SHORTEST_SIZE = { width: 568, height: 320 };
 
 /** Runs in the page. Keeps a toast on the screen. */
 function cancelLongTimeouts() {
@@ -37,9 +33,9 @@ test('an episode', async ({ page }) => {
   await clickButton(page, 'Playback options');
   await captureBothOrientations(page, 'player/options');
   await selectOption(page, '90 min');
-  await page.setViewportSize(SMALL_SIZES[0]);
+  await page.setViewportSize(SHORTEST_SIZE);
   await page.getByText(/^No sound or no picture/).scrollIntoViewIfNeeded();
-  await captureScreen(page, 'player/options-end', SMALL_SIZES);
+  await captureScreen(page, 'player/options-end', [SHORTEST_SIZE]);
 
   await page.clock.setFixedTime(Date.now() + 90 * 60_000);
   await waitForText(page, 'The sleep timer has ended');
