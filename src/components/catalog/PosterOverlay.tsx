@@ -26,7 +26,7 @@ export function PosterOverlay({ badge, progressRatio }: PosterOverlayProps) {
         </View>
       )}
       {progressRatio !== undefined && (
-        <View className="mt-auto px-1">
+        <View className="-mb-0.5 mt-auto rounded-full bg-scrim p-0.5">
           <ProgressBar ratio={progressRatio} />
         </View>
       )}

@@ -46,7 +46,11 @@ export function DetailTopBar({ item, hasBackdrop, isScrolled }: Props) {
           />
           <View className="flex-1">
             {isScrolled && (
-              <AppText variant="headline" numberOfLines={1} className="text-center">
+              <AppText
+                variant="headline"
+                numberOfLines={1}
+                maxFontSizeMultiplier={1.3}
+                className="text-center">
                 {item.title}
               </AppText>
             )}

@@ -7,6 +7,7 @@ import { useTranslator } from '~/i18n/useTranslator';
 
 import { addDayHeadings, type DatedHistoryItem } from './describeHistory';
 import { HISTORY_ROW_HEIGHT, HistoryRow } from './HistoryRow';
+import { ListStatus } from '../catalog/ListStatus';
 import { PagedList } from '../common/PagedList';
 import { PillButton } from '../common/PillButton';
 import { ScrollingStatus } from '../common/ScrollingStatus';
@@ -14,7 +15,6 @@ import { SectionHeading } from '../common/SectionHeading';
 import { RowSkeleton } from '../common/Skeleton';
 import { StatusMessage } from '../common/StatusMessage';
 import { goBack } from '../navigation/goBack';
-import { CatalogError } from '../playlists/CatalogError';
 
 function renderHistoryItem({ item: { entry, item, dayHeading } }: { item: DatedHistoryItem }) {
   return (
@@ -39,31 +39,24 @@ export function HistoryList({ pages }: { pages: PagedItems<HistoryItem> }) {
     [translator, pages.items]
   );
 
-  if (pages.status === 'pending') return <RowSkeleton />;
-  if (pages.status === 'error') {
-    return (
-      <ScrollingStatus>
-        <CatalogError error={pages.error} onRetry={pages.refetch} />
-      </ScrollingStatus>
-    );
-  }
-  if (items.length === 0) {
-    return (
-      <ScrollingStatus>
-        <StatusMessage
-          icon="time-outline"
-          title={t('history.emptyTitle')}
-          hint={t('history.emptyHint')}>
-          <PillButton label={t('history.browse')} onPress={goBack} />
-        </StatusMessage>
-      </ScrollingStatus>
-    );
-  }
+  const emptyState = (
+    <ScrollingStatus>
+      <StatusMessage
+        icon="time-outline"
+        title={t('history.emptyTitle')}
+        hint={t('history.emptyHint')}>
+        <PillButton label={t('history.browse')} onPress={goBack} />
+      </StatusMessage>
+    </ScrollingStatus>
+  );
+
   return (
-    <PagedList
-      pages={{ items, loadNextPage: pages.loadNextPage }}
-      estimatedItemSize={HISTORY_ROW_HEIGHT}
-      renderItem={renderHistoryItem}
-    />
+    <ListStatus pages={pages} skeleton={<RowSkeleton />} emptyState={emptyState}>
+      <PagedList
+        pages={{ items, loadNextPage: pages.loadNextPage }}
+        estimatedItemSize={HISTORY_ROW_HEIGHT}
+        renderItem={renderHistoryItem}
+      />
+    </ListStatus>
   );
 }
