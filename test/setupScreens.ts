@@ -26,7 +26,9 @@ process.env.EXPO_ROUTER_IMPORT_MODE = 'sync';
 configure({ asyncUtilTimeout: 15_000 });
 
 // React reads the clock for every component, and the preset's jest.fn() records each call.
-performance.now = () => Date.now();
+// This clock follows `advanceClock`, and ignores a fake date.
+const SystemDate = Date;
+performance.now = () => SystemDate.now();
 
 // Legend List renders rows, and accepts presses on them, only after layout events.
 function emitLayoutOnMount(Component, height) {
