@@ -11,16 +11,17 @@ import { IconButton } from '../common/IconButton';
 type Props = { category: CategoryOption; onChange: (changes: CategoryPreferenceChanges) => void };
 
 export function CategoryEditRow({ category, onChange }: Props) {
-  const { t, formatNumber } = useTranslator();
-  const { label, itemCount, pinned, hidden } = category;
+  const { t } = useTranslator();
+  const { kind, label, itemCount, pinned, hidden } = category;
   return (
-    <View className="min-h-[52px] flex-row items-center gap-1 py-1 pl-4 pr-1">
+    <View className="min-h-[52px] flex-row items-center gap-1 py-2 pl-4 pr-1">
       <View accessible className="flex-1">
-        <AppText color={hidden ? 'textMuted' : 'text'} numberOfLines={2}>
-          {label}
-        </AppText>
+        <AppText color={hidden ? 'textMuted' : 'text'}>{label}</AppText>
         <AppText variant="caption" color="textMuted">
-          {joinCaption([formatNumber(itemCount), hidden && t('categories.hidden')])}
+          {joinCaption([
+            t(`categories.count-${kind}`, { count: itemCount }),
+            hidden && t('categories.hidden'),
+          ])}
         </AppText>
       </View>
       <IconButton

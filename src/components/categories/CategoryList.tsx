@@ -37,9 +37,11 @@ export function CategoryList({ categories, header, renderRow }: Props) {
       )}
       ListHeaderComponent={header}
       ListEmptyComponent={
-        <AppText color="textMuted" className="p-4 text-center">
-          {t('categories.noMatch')}
-        </AppText>
+        <View className="p-4">
+          <AppText color="textMuted" className="text-center">
+            {t('categories.noMatch')}
+          </AppText>
+        </View>
       }
       {...LIST_SCROLL_PROPS}
       style={{ flex: 1 }}

@@ -3,6 +3,7 @@ import { useMemo, useState } from 'react';
 import { View } from 'react-native';
 
 import { useUpdateCategories } from '~/data/actions.categories';
+import { useCategories } from '~/data/query.categories';
 import type { CategoryPreferenceChanges } from '~/db/user/categoryPreferences';
 import { useTranslator } from '~/i18n/useTranslator';
 import type { ContentKind } from '~/iptv/types';
@@ -17,11 +18,31 @@ import { useCategoryFilter, type CategoryOption } from './useCategoryFilter';
 import { AppText } from '../common/AppText';
 import { Chip } from '../common/Chip';
 import { PickerSheet } from '../common/PickerSheet';
+import { ScrollingStatus } from '../common/ScrollingStatus';
 import { SearchField } from '../common/SearchField';
 import { showToast } from '../common/showToast';
+import { RowSkeleton } from '../common/Skeleton';
 import { goBack } from '../navigation/goBack';
+import { CatalogError } from '../playlists/CatalogError';
 
 export function CategoryPickerSheet({ kind }: { kind: ContentKind }) {
+  const { t } = useTranslator();
+  const { status, error, refetch } = useCategories();
+  if (status === 'success') return <CategoryPicker kind={kind} />;
+  return (
+    <PickerSheet title={t('categories.title')}>
+      {status === 'pending' ? (
+        <RowSkeleton />
+      ) : (
+        <ScrollingStatus>
+          <CatalogError error={error} onRetry={refetch} />
+        </ScrollingStatus>
+      )}
+    </PickerSheet>
+  );
+}
+
+function CategoryPicker({ kind }: { kind: ContentKind }) {
   const { t } = useTranslator();
   const [filterText, setFilterText] = useState('');
   const [isEditing, setIsEditing] = useState(false);

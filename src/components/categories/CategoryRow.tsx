@@ -34,7 +34,6 @@ export function CategoryRow({ label, itemCount, pinned, requiresPin, isSelected,
         <AppText
           variant={isSelected ? 'rowTitle' : 'body'}
           color={isSelected ? 'primary' : 'text'}
-          numberOfLines={2}
           className="shrink">
           {label}
         </AppText>

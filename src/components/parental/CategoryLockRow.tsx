@@ -46,7 +46,7 @@ export const CategoryLockRow = memo(function CategoryLockRow({
           <AppText>{name}</AppText>
           <AppText variant="caption" color="textMuted">
             {joinCaption([
-              t(`parental.count-${kind}`, { count: itemCount }),
+              t(`categories.count-${kind}`, { count: itemCount }),
               locked && t('categories.locked'),
             ])}
           </AppText>

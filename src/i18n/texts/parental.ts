@@ -75,9 +75,6 @@ export const parentalTexts = {
   adult: { en: 'Adult', tr: 'Yetişkin' },
   adultLabel: { en: 'Adult: {{name}}', tr: 'Yetişkin: {{name}}' },
   lockLabel: { en: 'Lock {{name}}', tr: '{{name}} kategorisini kilitle' },
-  'count-live': { en: { one: '1 channel', other: '{{count}} channels' }, tr: '{{count}} kanal' },
-  'count-movie': { en: { one: '1 movie', other: '{{count}} movies' }, tr: '{{count}} film' },
-  'count-series': { en: '{{count}} series', tr: '{{count}} dizi' },
   noCategories: { en: 'No categories', tr: 'Kategori yok' },
   noCategoriesHint: {
     en: 'This playlist has none of this type.',

@@ -1,12 +1,13 @@
-import { act, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
+import * as categoriesModule from '~/db/catalog/categories';
 import * as itemPagesModule from '~/db/catalog/itemPages';
 import { isUnlocked$ } from '~/store/store-lock';
 
 import { formatPlaylist } from '../../formatPlaylist';
 import { installLockedPlaylist } from '../../lockedLibrary';
 import { enterPin } from '../../parentalActions';
-import { renderApp, renderAppWithPlaylist } from '../../renderApp';
+import { installPlaylist, renderApp, renderAppWithPlaylist } from '../../renderApp';
 import { serveBody } from '../../testProvider';
 import {
   findButton,
@@ -77,6 +78,21 @@ describe('category picker', () => {
     await waitFor(() =>
       expect(listButtonLabels(/\|/)).toEqual(['TR | Deniz', 'DE | Sport', 'DE | Kinder'])
     );
+  });
+});
+
+describe('category picker after a failed read', () => {
+  it('lists the categories on Retry', async () => {
+    const listCategories = jest.spyOn(categoriesModule, 'listCategories');
+    const { services } = await installPlaylist(serveBody(formatPlaylist([{ name: 'Kuzey' }])));
+    listCategories.mockRejectedValue(new Error('SQLITE_IOERR'));
+    await renderApp({ services, initialUrl: '/sheets/categories?kind=live' });
+    await findButton('Retry');
+    listCategories.mockRestore();
+
+    await pressButton('Retry');
+
+    expect(await screen.findByRole('radio', { name: 'General · 1' })).toBeOnTheScreen();
   });
 });
 
