@@ -30,7 +30,9 @@ export function PickerSheet({ title, subtitle, onClose = goBack, children }: Pro
             </AppText>
           )}
         </View>
-        <IconButton icon="close" label={t('common.close')} onPress={onClose} />
+        <View className="self-start">
+          <IconButton icon="close" label={t('common.close')} onPress={onClose} />
+        </View>
       </View>
       {children}
     </View>

@@ -19,7 +19,8 @@ const MAX_QUERY_LENGTH = 200;
 export function SearchField({ label, value, onChangeText, autoFocus }: Props) {
   const { t } = useTranslator();
   return (
-    <View className="min-h-11 flex-row items-center gap-2 rounded-full bg-surface pl-3.5 pr-0.5">
+    <View
+      className={`min-h-11 flex-row items-center gap-2 rounded-full bg-surface pl-3.5 ${value === '' ? 'pr-4' : 'pr-0.5'}`}>
       <Icon name="search" color="textMuted" />
       <AppTextInput
         role="searchbox"

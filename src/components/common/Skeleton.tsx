@@ -61,6 +61,23 @@ export function GridSkeleton({ columnCount }: { columnCount: number }) {
   );
 }
 
+export function DetailSkeleton() {
+  return (
+    <Skeleton>
+      <View className="gap-4 px-4 pt-20">
+        <View className="flex-row items-end gap-4">
+          <View className="aspect-[2/3] w-[104px] rounded-poster bg-surface" />
+          <View className="flex-1">
+            <TextSkeleton />
+          </View>
+        </View>
+        <View className="h-[52px] rounded-full bg-surface" />
+        <TextSkeleton />
+      </View>
+    </Skeleton>
+  );
+}
+
 function TextSkeleton() {
   return (
     <View className="gap-2">

@@ -12,12 +12,21 @@ type Props = {
   title: string;
   hint?: string;
   tone?: Tone;
+  /** Replaces the icon, except where height is scarce. */
+  illustration?: ReactNode;
   /** The actions. */
   children?: ReactNode;
 };
 
 /** An empty or error state, centered in the space that is left. */
-export function StatusMessage({ icon, title, hint, tone = 'primary', children }: Props) {
+export function StatusMessage({
+  icon,
+  title,
+  hint,
+  tone = 'primary',
+  illustration,
+  children,
+}: Props) {
   useAnnouncement(tone === 'primary' ? undefined : title);
   const isCompact = useIsCompactHeight();
   return (
@@ -26,7 +35,7 @@ export function StatusMessage({ icon, title, hint, tone = 'primary', children }:
       {isCompact ? (
         <Icon name={icon} size={36} color={tone} />
       ) : (
-        <IconBadge icon={icon} tone={tone} />
+        (illustration ?? <IconBadge icon={icon} tone={tone} />)
       )}
       <AppText role="heading" variant={isCompact ? 'section' : 'title'} className="text-center">
         {title}

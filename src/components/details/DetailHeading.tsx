@@ -11,6 +11,7 @@ import { TOP_BAR_HEIGHT } from './DetailTopBar';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 import { Poster } from '../common/Poster';
+import { useHasLargeText } from '../common/useTextScaleLayout';
 
 type Props = {
   item: Movie | Series;
@@ -25,6 +26,7 @@ const MAX_GENRE_COUNT = 3;
 
 export function DetailHeading({ item, details, hasBackdrop, lengthText }: Props) {
   const { top } = useSafeAreaInsets();
+  const hasLargeText = useHasLargeText();
   const posterUrl = item.posterUrl ?? details?.posterUrl ?? null;
   const genreText = details?.genres.slice(0, MAX_GENRE_COUNT).join(', ') || item.categoryName;
   const caption = joinCaption([item.year ?? details?.year, lengthText]);
@@ -46,10 +48,10 @@ export function DetailHeading({ item, details, hasBackdrop, lengthText }: Props)
           <AppText variant="secondary" color="textMuted">
             {joinCaption([genreText, item.label])}
           </AppText>
-          <View className="flex-row flex-wrap items-center gap-x-1">
+          <View className={`gap-1 ${hasLargeText ? 'flex-col' : 'flex-row'} items-start`}>
             {details?.rating ? <Rating rating={details.rating} /> : null}
             <AppText variant="secondary" color="textMuted" className="shrink">
-              {details?.rating && caption ? `· ${caption}` : caption}
+              {details?.rating && caption && !hasLargeText ? `· ${caption}` : caption}
             </AppText>
           </View>
         </View>

@@ -7,17 +7,21 @@ import { joinCaption } from '~/utils/text';
 import { TOP_BAR_HEIGHT } from './DetailTopBar';
 import { AppText } from '../common/AppText';
 import { Poster } from '../common/Poster';
+import { useIsCompactHeight } from '../common/useTextScaleLayout';
 
-// Keeps Play on the first screen of a small phone.
+// Both keep Play on the first screen.
 const POSTER_WIDTH_PER_WINDOW_HEIGHT = 0.3;
+const SMALL_POSTER_WIDTH = 104;
 
 /** The heading of a movie that has no details. */
 export function PosterHeading({ movie }: { movie: Movie }) {
   const { top } = useSafeAreaInsets();
   const { height } = useWindowDimensions();
+  const isSmall = useIsCompactHeight() || movie.posterUrl === null;
+  const width = isSmall ? SMALL_POSTER_WIDTH : height * POSTER_WIDTH_PER_WINDOW_HEIGHT;
   return (
     <View className="items-center gap-1 px-4 pb-2" style={{ paddingTop: top + TOP_BAR_HEIGHT }}>
-      <View className="my-4" style={{ width: height * POSTER_WIDTH_PER_WINDOW_HEIGHT }}>
+      <View className="my-4" style={{ width }}>
         <Poster title={movie.title} posterUrl={movie.posterUrl} />
       </View>
       <AppText role="heading" variant="title" maxFontSizeMultiplier={1.3} className="text-center">

@@ -13,6 +13,7 @@ import { DetailSections } from './DetailSections';
 import { DetailTopBar } from './DetailTopBar';
 import { EPISODE_CELL_HEIGHT, EpisodeCell } from './EpisodeCell';
 import { EpisodeSkeleton } from './EpisodeSkeleton';
+import { ItemFallback } from './ItemFallback';
 import { MissingEpisodes } from './MissingEpisodes';
 import { SeasonPicker } from './SeasonPicker';
 import { SeriesPlayActions } from './SeriesPlayActions';
@@ -20,7 +21,6 @@ import { SeriesSummary } from './SeriesSummary';
 import { useHasBackdrop } from './useHasBackdrop';
 import { useIsScrolled } from './useIsScrolled';
 import { useWatchedToggle } from './useWatchedToggle';
-import { ItemFallback } from '../common/ItemFallback';
 import { PagedList } from '../common/PagedList';
 import { ItemLockGate } from '../parental/ItemLockGate';
 

@@ -14,7 +14,7 @@ import { Screen } from '../common/Screen';
 import { ScrollBody } from '../common/ScrollBody';
 import { showToast } from '../common/showToast';
 import { TitleBar } from '../common/TitleBar';
-import { useHardwareBack } from '../player/panels/useHardwareBack';
+import { useHardwareBack } from '../common/useHardwareBack';
 
 export function ParentalControlsScreen() {
   // Otherwise a category that the guardian locks here would stay open until the unlock ends.

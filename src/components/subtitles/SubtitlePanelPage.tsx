@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { TitleBar } from '../common/TitleBar';
-import { useHardwareBack } from '../player/panels/useHardwareBack';
+import { useHardwareBack } from '../common/useHardwareBack';
 
 type Props = { title: string; onBack: () => void; children: ReactNode };
 

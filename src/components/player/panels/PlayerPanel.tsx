@@ -5,9 +5,9 @@ import Animated, { FadeInDown, FadeInRight } from 'react-native-reanimated';
 
 import { useTranslator } from '~/i18n/useTranslator';
 
-import { useHardwareBack } from './useHardwareBack';
 import { AppText } from '../../common/AppText';
 import { IconButton } from '../../common/IconButton';
+import { useHardwareBack } from '../../common/useHardwareBack';
 import { useIsKeyboardVisible } from '../../common/useIsKeyboardVisible';
 import { layerStyles, usePlayerLayout, type PanelName } from '../layout';
 

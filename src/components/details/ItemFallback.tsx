@@ -2,11 +2,11 @@ import type { UseQueryResult } from '@tanstack/react-query';
 
 import { useTranslator } from '~/i18n/useTranslator';
 
-import { Screen } from './Screen';
-import { ScrollingStatus } from './ScrollingStatus';
-import { RowSkeleton } from './Skeleton';
-import { StatusMessage } from './StatusMessage';
-import { TitleBar } from './TitleBar';
+import { Screen } from '../common/Screen';
+import { ScrollingStatus } from '../common/ScrollingStatus';
+import { DetailSkeleton } from '../common/Skeleton';
+import { StatusMessage } from '../common/StatusMessage';
+import { TitleBar } from '../common/TitleBar';
 import { CatalogError } from '../playlists/CatalogError';
 
 /** The screen of an item whose `query` is pending, has failed or has found nothing. */
@@ -15,7 +15,7 @@ export function ItemFallback({ query }: { query: UseQueryResult }) {
   return (
     <Screen>
       <TitleBar />
-      {query.isPending && <RowSkeleton />}
+      {query.isPending && <DetailSkeleton />}
       {query.isError && (
         <ScrollingStatus>
           <CatalogError error={query.error} onRetry={query.refetch} />
