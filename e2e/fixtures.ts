@@ -3,12 +3,8 @@ import { test as base, expect } from '@playwright/test';
 import { PORTS } from '../dev/ports';
 
 const LOOPBACK_HOSTS = ['localhost', '127.0.0.1'];
-const IGNORED_WARNINGS = [
-  // Chromium logs each failed request itself.
-  'Failed to load resource',
-  // In a browser, a covered screen has `display: none`, so the rows of its list measure 0.
-  '[legend-list] No unused container available',
-];
+// Chromium logs each failed request itself.
+const IGNORED_WARNING = 'Failed to load resource';
 
 export const PROVIDER_URL = `http://localhost:${PORTS.provider}`;
 
@@ -22,7 +18,7 @@ export const test = base.extend({
     page.on('pageerror', (error) => warnings.push(error.message));
     page.on('console', (message) => {
       const text = message.text();
-      const isIgnored = IGNORED_WARNINGS.some((prefix) => text.startsWith(prefix));
+      const isIgnored = text.startsWith(IGNORED_WARNING);
       if (['warning', 'error'].includes(message.type()) && !isIgnored) warnings.push(text);
     });
 

@@ -24,6 +24,19 @@
         scrollbar-width: none;
       }
 
+      /* On a phone, a covered screen keeps its layout. With `display: none`, its list's rows would
+         measure 0, and the list would load one page after another. */
+      #root [inert][style*='display: none'],
+      #root [class*='tabContent'][data-state='inactive'] {
+        display: flex !important;
+        position: absolute;
+        inset: 0;
+        visibility: hidden;
+      }
+      #root [class*='tabContent'][data-state='inactive'] {
+        bottom: 60px;
+      }
+
       /* In a browser, NativeTabs is a text bar at the top. These rules imitate the phone's bar. */
       #root [class*='tabContent'] {
         min-height: 0;
