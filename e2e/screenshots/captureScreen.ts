@@ -19,12 +19,19 @@ const APPEARANCES = [
 const SETTLE_DELAY_MS = 400;
 const TEXTS = Object.values(TEXTS_BY_AREA).flatMap(Object.values);
 
-/** Saves the current screen in both sizes, themes and languages as one image, and checks its text. */
-export async function captureScreen(page, name, sizes = PORTRAIT_SIZES) {
+/**
+ * Saves the current screen in both sizes, themes and languages as one image, and checks its text.
+ * `prepare` runs for each variant, because a new size or language moves the scroll position.
+ */
+export async function captureScreen(page, name, { sizes = PORTRAIT_SIZES, prepare } = {}) {
   const images = [];
   for (const size of sizes) {
     for (const appearance of APPEARANCES) {
       await applyVariant(page, size, appearance);
+      if (prepare) {
+        await prepare(page);
+        await page.waitForTimeout(SETTLE_DELAY_MS);
+      }
       images.push(await page.screenshot());
       const faults = await page.evaluate(findTextFaults, { texts: TEXTS, ...appearance });
       expect.soft(faults, `${name}, ${size.width} wide, ${appearance.language}`).toEqual([]);
@@ -40,7 +47,7 @@ export async function captureBothOrientations(page, name) {
     height: width,
   }));
   await captureScreen(page, name);
-  await captureScreen(page, `${name}-landscape`, landscapeSizes);
+  await captureScreen(page, `${name}-landscape`, { sizes: landscapeSizes });
 }
 
 async function applyVariant(page, size, appearance) {

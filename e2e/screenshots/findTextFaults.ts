@@ -34,6 +34,10 @@ export function findTextFaults({ texts, language }) {
 
   // react-native-web renders an outermost Text with dir="auto".
   return [...document.querySelectorAll('[dir="auto"]:not(input)')]
-    .filter((element) => element.checkVisibility({ opacityProperty: true }) && findFault(element))
+    .filter(
+      (element) =>
+        element.checkVisibility({ opacityProperty: true, visibilityProperty: true }) &&
+        findFault(element)
+    )
     .map((element) => `${findFault(element)}: ${element.textContent}`);
 }

@@ -39,6 +39,8 @@ for (const [name, library] of Object.entries(LIBRARIES)) {
     await clickButton(page, 'Categories');
     await captureScreen(page, `${name}/categories`);
     await clickButton(page, 'Edit');
+    await page.getByRole('button', { name: /^Pin / }).first().click();
+    await clickButton(page, /^Hide .*18/);
     await captureScreen(page, `${name}/categories-edit`);
     await clickButton(page, 'Close');
 
@@ -47,10 +49,20 @@ for (const [name, library] of Object.entries(LIBRARIES)) {
       await captureScreen(page, `${name}/${kind}-grid`);
       await clickPoster(page, library[kind]);
       await captureScreen(page, `${name}/${kind}-detail`);
-      await scrollToEnd(page);
-      await captureScreen(page, `${name}/${kind}-detail-end`);
+      await captureScreen(page, `${name}/${kind}-detail-end`, { prepare: scrollToEnd });
       await clickButton(page, 'Back');
     }
+
+    await clickPoster(page, library.series);
+    await page
+      .getByRole('button', { name: /^Mark episode/ })
+      .nth(1)
+      .click();
+    const watchedMark = page.getByRole('button', { name: /as unwatched|izlenmedi olarak/ });
+    await captureScreen(page, `${name}/episodes`, {
+      prepare: () => watchedMark.evaluate((element) => element.scrollIntoView({ block: 'center' })),
+    });
+    await clickButton(page, 'Back');
 
     await page.getByRole('searchbox').fill(library.query);
     await waitForText(page, /^Search everywhere/);
@@ -71,6 +83,7 @@ for (const [name, library] of Object.entries(LIBRARIES)) {
 
 test('the 300,000-item library', async ({ page }) => {
   await addApiPlaylist(page, LARGE_ACCOUNT);
+  await page.getByRole('button', { name: 'Guide' }).waitFor();
   await captureScreen(page, 'demo/large-live');
 
   await openTab(page, 'Movies');

@@ -35,7 +35,7 @@ test('an episode', async ({ page }) => {
   await selectOption(page, '90 min');
   await page.setViewportSize(SHORTEST_SIZE);
   await page.getByText(/^No sound or no picture/).scrollIntoViewIfNeeded();
-  await captureScreen(page, 'player/options-end', [SHORTEST_SIZE]);
+  await captureScreen(page, 'player/options-end', { sizes: [SHORTEST_SIZE] });
 
   await page.clock.setFixedTime(Date.now() + 90 * 60_000);
   await waitForText(page, 'The sleep timer has ended');

@@ -53,8 +53,7 @@ test('Welcome and Playlist Editor', async ({ page }) => {
 
   await clickButton(page, 'Advanced');
   await clickButton(page, 'Show programmes earlier');
-  await scrollToEnd(page);
-  await captureScreen(page, 'playlists/editor-advanced');
+  await captureScreen(page, 'playlists/editor-advanced', { prepare: scrollToEnd });
 });
 
 test('Loading', async ({ page }) => {
@@ -104,8 +103,7 @@ test('Playlists', async ({ page }) => {
   await captureScreen(page, 'playlists/playlists');
 
   await setConnected(page, false);
-  await scrollToEnd(page);
-  await captureScreen(page, 'playlists/playlists-offline');
+  await captureScreen(page, 'playlists/playlists-offline', { prepare: scrollToEnd });
 
   await page.route(DOWNLOAD_URL_PATTERN, (route) =>
     route.fulfill({ body: '{"errorMessage":""}\n' })

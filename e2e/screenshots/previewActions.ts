@@ -17,7 +17,8 @@ export function waitForText(page, text) {
 }
 
 export async function scrollToEnd(page) {
-  await page.mouse.move(195, 600);
+  const { width, height } = page.viewportSize();
+  await page.mouse.move(width * 0.75, height * 0.7);
   await page.mouse.wheel(0, 5000);
 }
 

@@ -1,19 +1,9 @@
 import { captureScreen } from './captureScreen';
-import { enterPin, openTab, waitForText } from './previewActions';
+import { enterPin, openTab, scrollToEnd, waitForText } from './previewActions';
 import { LONG_TITLE_ACCOUNT } from '../../dev/provider/accounts';
 import { SUBTITLE_ACCOUNT } from '../../dev/subtitles/accounts';
 import { addM3uPlaylist } from '../addPlaylist';
 import { clickButton, fillField, test } from '../fixtures';
-
-const SMALL_SIZE = { width: 320, height: 568 };
-
-/** Captures only the small size, because a larger viewport would reset the scroll offset. */
-async function captureScrollEnd(page, name) {
-  await page.setViewportSize(SMALL_SIZE);
-  await page.mouse.move(160, 300);
-  await page.mouse.wheel(0, 10_000);
-  await captureScreen(page, name, [SMALL_SIZE]);
-}
 
 test.beforeEach(async ({ page }) => {
   await addM3uPlaylist(page, LONG_TITLE_ACCOUNT);
@@ -22,11 +12,11 @@ test.beforeEach(async ({ page }) => {
 
 test('Settings and About', async ({ page }) => {
   await captureScreen(page, 'settings/settings');
-  await captureScrollEnd(page, 'settings/settings-end');
+  await captureScreen(page, 'settings/settings-end', { prepare: scrollToEnd });
 
   await clickButton(page, 'About Seyir');
   await captureScreen(page, 'settings/about');
-  await captureScrollEnd(page, 'settings/about-end');
+  await captureScreen(page, 'settings/about-end', { prepare: scrollToEnd });
 });
 
 test('the subtitle account', async ({ page }) => {
@@ -37,7 +27,7 @@ test('the subtitle account', async ({ page }) => {
   await fillField(page, 'Password', 'wrong');
   await clickButton(page, 'Sign in');
   await waitForText(page, 'The username or password is wrong.');
-  await captureScrollEnd(page, 'settings/sign-in-error');
+  await captureScreen(page, 'settings/sign-in-error', { prepare: scrollToEnd });
 
   await fillField(page, 'Password', SUBTITLE_ACCOUNT.password);
   await clickButton(page, 'Sign in');
@@ -54,7 +44,7 @@ test('Parental Controls and PIN Prompt', async ({ page }) => {
   await enterPin(page);
   await page.getByText('PIN saved').waitFor({ state: 'detached' });
   await captureScreen(page, 'settings/parental-on');
-  await captureScrollEnd(page, 'settings/parental-on-end');
+  await captureScreen(page, 'settings/parental-on-end', { prepare: scrollToEnd });
   await page.getByRole('searchbox').fill('xyz');
   await captureScreen(page, 'settings/parental-empty');
   await clickButton(page, 'Back');

@@ -20,7 +20,7 @@ const HREFS_BY_SCREEN = {
   categories: '/sheets/categories?kind=live',
   guide: '/guide',
   'movie-detail': '/movie-detail?itemId=movie:202',
-  'series-detail': '/series-detail?itemId=series:301',
+  'series-detail': '/series-detail?itemId=series;Drama;harbor crossing;2023;',
 };
 const CATEGORY_READ_PATTERN = /from "categories"/;
 
@@ -33,8 +33,8 @@ const STATES = {
 
 for (const [stateName, enterState] of Object.entries(STATES)) {
   test(`the ${stateName} state of each library screen`, async ({ page }) => {
-    await addApiPlaylist(page);
-    await waitForText(page, 'Guide');
+    await addM3uPlaylist(page);
+    await page.getByRole('button', { name: 'Guide' }).waitFor();
     await enterState(page);
     await page.reload();
     await waitForText(page, 'Live');
@@ -60,8 +60,12 @@ test('the empty state of each library screen', async ({ page }) => {
   }
 });
 
-test('Search before a query', async ({ page }) => {
+test('a search without a result or a query', async ({ page }) => {
   await addM3uPlaylist(page);
+  await page.getByRole('searchbox').fill('xyz');
+  await waitForText(page, 'No results');
+  await captureScreen(page, 'states/tab-search-empty');
+
   await navigateTo(page, '/search');
   await captureScreen(page, 'states/search-prompt');
 });
