@@ -13,12 +13,7 @@ export function Poster({ title, posterUrl }: Props) {
       {/* Leaves the top to a badge, and the bottom edge to a progress bar. */}
       <View className="size-full justify-end gap-1 px-2.5 pb-4">
         <Icon name="film-outline" color="textMuted" />
-        <AppText
-          variant="tile"
-          numberOfLines={4}
-          adjustsFontSizeToFit
-          minimumFontScale={0.75}
-          allowFontScaling={false}>
+        <AppText variant="tile" numberOfLines={4} allowFontScaling={false}>
           {title}
         </AppText>
       </View>
