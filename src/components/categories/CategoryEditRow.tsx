@@ -16,7 +16,9 @@ export function CategoryEditRow({ category, onChange }: Props) {
   return (
     <View className="min-h-[52px] flex-row items-center gap-1 py-2 pl-4 pr-1">
       <View accessible className="flex-1">
-        <AppText color={hidden ? 'textMuted' : 'text'}>{label}</AppText>
+        <AppText color={hidden ? 'textMuted' : 'text'} maxFontSizeMultiplier={1.6}>
+          {label}
+        </AppText>
         <AppText variant="caption" color="textMuted">
           {joinCaption([
             t(`categories.count-${kind}`, { count: itemCount }),
