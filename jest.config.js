@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 // Keeps Node's fetch instead of the expo/fetch stub.
 process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
 process.env.TZ = 'Europe/Istanbul';
@@ -32,12 +34,24 @@ const createScreenProject = (platform) => ({
   preset: `jest-expo/${platform}`,
   resolver: 'react-native-reanimated/jest/resolver',
   testMatch: ['**/*.test.tsx'],
+  // Libraries have no class names, and their worklets do not run here, so they skip those plugins.
+  transform: {
+    '/node_modules/.+\\.[jt]sx?$': [
+      'babel-jest',
+      {
+        configFile: false,
+        babelrc: false,
+        presets: [['babel-preset-expo', { worklets: false, reanimated: false }]],
+        caller: { name: 'metro', bundler: 'jest', platform },
+      },
+    ],
+  },
   setupFilesAfterEnv: ['<rootDir>/test/setupScreens.ts'],
 });
 
 module.exports = {
-  // The default leaves one core idle, which doubles the run time on two cores.
-  maxWorkers: '100%',
+  // Screen tests wait for real timers, so one worker per core would leave the cores partly idle.
+  maxWorkers: availableParallelism() + 1,
   testTimeout: 60_000,
   projects: [
     { ...sharedConfig, displayName: 'node', testEnvironment: 'node', testMatch: ['**/*.test.ts'] },
