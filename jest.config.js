@@ -53,6 +53,8 @@ module.exports = {
   // Screen tests wait for real timers, so one worker per core would leave the cores partly idle.
   maxWorkers: availableParallelism() + 1,
   testTimeout: 60_000,
+  // A worker without open handles still takes longer than the default 500 ms to shut down.
+  workerGracefulExitTimeout: 5000,
   projects: [
     { ...sharedConfig, displayName: 'node', testEnvironment: 'node', testMatch: ['**/*.test.ts'] },
     createScreenProject('ios'),
