@@ -24,6 +24,11 @@
         scrollbar-width: none;
       }
 
+      /* A browser can scroll a view with `overflow: hidden`, and a phone cannot. */
+      #root .overflow-hidden {
+        overflow: clip;
+      }
+
       /* On a phone, a covered screen keeps its layout. With `display: none`, its list's rows would
          measure 0, and the list would load one page after another. */
       #root [inert][style*='display: none'],
