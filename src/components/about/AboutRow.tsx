@@ -1,8 +1,9 @@
 import { openBrowserAsync } from 'expo-web-browser';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
 import { useTranslator } from '~/i18n/useTranslator';
 
+import { AppPressable } from '../common/AppPressable';
 import { AppText } from '../common/AppText';
 import { Icon, type IconName } from '../common/Icon';
 import { showToast } from '../common/showToast';
@@ -44,11 +45,11 @@ export function AboutRow({ icon, title, text, url }: Props) {
     );
   }
   return (
-    <Pressable
+    <AppPressable
       role="link"
       onPress={() => openBrowserAsync(url).catch(() => showToast(t('about.linkFailed')))}
-      className={`${ROW_CLASSES} active:opacity-70`}>
+      className={ROW_CLASSES}>
       {content}
-    </Pressable>
+    </AppPressable>
   );
 }

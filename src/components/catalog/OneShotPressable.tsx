@@ -1,9 +1,11 @@
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useState } from 'react';
-import { Pressable, type GestureResponderEvent, type PressableProps } from 'react-native';
+import type { GestureResponderEvent } from 'react-native';
+
+import { AppPressable, type AppPressableProps } from '../common/AppPressable';
 
 /** Opens another screen. A press disables it until its own screen is focused again. */
-export function OneShotPressable({ onPress, ...props }: PressableProps) {
+export function OneShotPressable({ onPress, ...props }: AppPressableProps) {
   const [wasPressed, setWasPressed] = useState(false);
   useFocusEffect(useCallback(() => setWasPressed(false), []));
 
@@ -12,5 +14,5 @@ export function OneShotPressable({ onPress, ...props }: PressableProps) {
     onPress?.(event);
   }
 
-  return <Pressable {...props} disabled={wasPressed} onPress={handlePress} />;
+  return <AppPressable {...props} disabled={wasPressed} onPress={handlePress} />;
 }

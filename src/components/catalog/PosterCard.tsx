@@ -1,6 +1,6 @@
 import { Link, useRoute, type Href } from 'expo-router';
 import { memo, type ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
 import { usePrefetchDetails } from '~/data/query.tmdb';
 import type { Movie, Series } from '~/db/catalog/items';
@@ -11,6 +11,7 @@ import { joinCaption } from '~/utils/text';
 import { formatItemCaption } from './formatItemCaption';
 import { OneShotPressable } from './OneShotPressable';
 import { PosterOverlay, type PosterOverlayProps } from './PosterOverlay';
+import { AppPressable } from '../common/AppPressable';
 import { AppText } from '../common/AppText';
 import { Poster } from '../common/Poster';
 import { getDetailHref } from '../navigation/hrefs';
@@ -38,7 +39,7 @@ export const PosterCard = memo(function PosterCard(props: Props) {
   const opensDetails = href === undefined;
   // Without `push`, a similar title would replace its screen. With it, each tap opens one.
   const isOnDetailScreen = useRoute().name.endsWith('-detail');
-  const CardPressable = isOnDetailScreen ? OneShotPressable : Pressable;
+  const CardPressable = isOnDetailScreen ? OneShotPressable : AppPressable;
   const poster = (
     // The zoom source takes exactly one native child.
     <View collapsable={false}>
@@ -53,8 +54,7 @@ export const PosterCard = memo(function PosterCard(props: Props) {
         <CardPressable
           role="button"
           aria-label={joinCaption([item.title, caption, badge?.label])}
-          onPressIn={opensDetails ? () => prefetchDetails(item) : undefined}
-          className="active:opacity-70">
+          onPressIn={opensDetails ? () => prefetchDetails(item) : undefined}>
           {opensDetails ? <Link.AppleZoom>{poster}</Link.AppleZoom> : poster}
           <HighlightedText variant="label" text={item.title} search={search} className="mt-1.5" />
           <AppText variant="caption" color="textMuted" numberOfLines={1} className="min-h-4">

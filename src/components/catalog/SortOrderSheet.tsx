@@ -1,10 +1,11 @@
 import { useValue } from '@legendapp/state/react';
 import { selectionAsync } from 'expo-haptics';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
 import { useTranslator } from '~/i18n/useTranslator';
 import { sortOrders$, type SortOrder } from '~/store/store-browsing';
 
+import { AppPressable } from '../common/AppPressable';
 import { AppText } from '../common/AppText';
 import { Icon, type IconName } from '../common/Icon';
 import { ListSection } from '../common/ListSection';
@@ -33,14 +34,14 @@ export function SortOrderSheet({ kind }: { kind: 'movie' | 'series' }) {
       <ScrollBody>
         <ListSection>
           {OPTIONS.map(({ sortOrder, icon }) => (
-            <Pressable
+            <AppPressable
               key={sortOrder}
               role="radio"
               aria-label={t(`catalog.sort-${sortOrder}`)}
               aria-checked={sortOrder === selectedOrder}
               accessibilityHint={t(`catalog.sortHint-${sortOrder}`)}
               onPress={() => selectOrder(sortOrder)}
-              className="min-h-16 flex-row items-center gap-3 px-4 py-2 active:opacity-70">
+              className="min-h-16 flex-row items-center gap-3 px-4 py-2">
               <Icon name={icon} size={24} color="primary" />
               <View className="flex-1">
                 <AppText>{t(`catalog.sort-${sortOrder}`)}</AppText>
@@ -49,7 +50,7 @@ export function SortOrderSheet({ kind }: { kind: 'movie' | 'series' }) {
                 </AppText>
               </View>
               {sortOrder === selectedOrder && <Icon name="checkmark" size={22} color="primary" />}
-            </Pressable>
+            </AppPressable>
           ))}
         </ListSection>
       </ScrollBody>

@@ -1,10 +1,11 @@
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
 import { useTranslator } from '~/i18n/useTranslator';
 import { joinCaption } from '~/utils/text';
 
 import { openCategoryPicker } from './openCategoryPicker';
 import type { CategoryFilter, CategoryOption } from './useCategoryFilter';
+import { AppPressable } from '../common/AppPressable';
 import { Chip, type ChipProps } from '../common/Chip';
 import { ChipRow } from '../common/ChipRow';
 import { Icon } from '../common/Icon';
@@ -63,14 +64,13 @@ export function CategoryChips({ filter, favorites }: Props) {
 
   return (
     <View className="flex-row items-center gap-2 pl-4">
-      <Pressable
-        role="button"
+      <AppPressable
         aria-label={t('categories.title')}
         hitSlop={6}
         onPress={openPicker}
-        className="h-9 w-11 items-center justify-center rounded-full bg-surface active:opacity-70">
+        className="h-9 w-11 items-center justify-center rounded-full bg-surface">
         <Icon name="list" color="primary" />
-      </Pressable>
+      </AppPressable>
       <View className="flex-1">
         <ChipRow
           options={chips}

@@ -1,8 +1,9 @@
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
 import { useTranslator } from '~/i18n/useTranslator';
 import { joinCaption } from '~/utils/text';
 
+import { AppPressable } from '../common/AppPressable';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 
@@ -18,7 +19,7 @@ type Props = {
 export function CategoryRow({ label, itemCount, pinned, requiresPin, isSelected, onPress }: Props) {
   const { t, formatNumber } = useTranslator();
   return (
-    <Pressable
+    <AppPressable
       role="radio"
       aria-checked={isSelected}
       aria-label={joinCaption([
@@ -28,7 +29,7 @@ export function CategoryRow({ label, itemCount, pinned, requiresPin, isSelected,
         formatNumber(itemCount),
       ])}
       onPress={() => onPress()}
-      className={`min-h-[52px] flex-row items-center gap-3 px-4 py-2 active:opacity-70 ${isSelected ? 'bg-primarySoft' : 'bg-surface'}`}>
+      className={`min-h-[52px] flex-row items-center gap-3 px-4 py-2 ${isSelected ? 'bg-primarySoft' : 'bg-surface'}`}>
       <View className="flex-1 flex-row items-center gap-2">
         {pinned && <Icon name="bookmark" size={14} color="primary" />}
         <AppText
@@ -50,6 +51,6 @@ export function CategoryRow({ label, itemCount, pinned, requiresPin, isSelected,
       <AppText variant="secondary" color="textMuted">
         {formatNumber(itemCount)}
       </AppText>
-    </Pressable>
+    </AppPressable>
   );
 }

@@ -1,6 +1,6 @@
 import { selectionAsync } from 'expo-haptics';
-import { Pressable } from 'react-native';
 
+import { AppPressable } from './AppPressable';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 
@@ -22,17 +22,16 @@ export function Chip({ label, isSelected, onPress, icon, accessibilityLabel = la
   }
 
   return (
-    <Pressable
-      role="button"
+    <AppPressable
       aria-label={accessibilityLabel}
       aria-selected={isSelected}
       hitSlop={{ top: 6, bottom: 6 }}
       onPress={handlePress}
-      className={`min-h-9 min-w-11 max-w-full flex-row items-center justify-center gap-1.5 rounded-full px-3.5 active:opacity-70 ${isSelected ? 'bg-primary' : 'bg-surface'}`}>
+      className={`min-h-9 min-w-11 max-w-full flex-row items-center justify-center gap-1.5 rounded-full px-3.5 ${isSelected ? 'bg-primary' : 'bg-surface'}`}>
       {icon && <Icon name={icon} size={14} color={color} />}
       <AppText variant="label" color={color} numberOfLines={1} className="shrink">
         {label}
       </AppText>
-    </Pressable>
+    </AppPressable>
   );
 }

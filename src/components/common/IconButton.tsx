@@ -1,7 +1,6 @@
-import { Pressable } from 'react-native';
-
 import type { ColorToken } from '~/theme/palettes';
 
+import { AppPressable } from './AppPressable';
 import { Icon, type IconName } from './Icon';
 
 const BACKGROUND_CLASSES = {
@@ -22,13 +21,12 @@ type Props = {
 
 export function IconButton({ icon, label, onPress, color, background = 'surface' }: Props) {
   return (
-    <Pressable
-      role="button"
+    <AppPressable
       aria-label={label}
       hitSlop={2}
       onPress={() => onPress()}
-      className={`size-11 items-center justify-center rounded-full active:opacity-70 ${BACKGROUND_CLASSES[background]}`}>
+      className={`size-11 items-center justify-center rounded-full ${BACKGROUND_CLASSES[background]}`}>
       <Icon name={icon} size={22} color={color} />
-    </Pressable>
+    </AppPressable>
   );
 }

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
+import { AppPressable } from './AppPressable';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 
@@ -33,14 +34,13 @@ export function ListRow({ icon, title, value, onPress, children }: Props) {
   );
   if (!onPress) return <View className={ROW_CLASSES}>{content}</View>;
   return (
-    <Pressable
-      role="button"
+    <AppPressable
       aria-label={title}
       aria-valuetext={value}
       onPress={() => onPress()}
-      className={`${ROW_CLASSES} active:opacity-70`}>
+      className={ROW_CLASSES}>
       {content}
       <Icon name="chevron-forward" size={18} color="textMuted" />
-    </Pressable>
+    </AppPressable>
   );
 }

@@ -1,5 +1,4 @@
-import { Pressable } from 'react-native';
-
+import { AppPressable } from './AppPressable';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Spinner } from './Spinner';
@@ -29,17 +28,16 @@ export function PillButton({
 }: Props) {
   const { className, color } = VARIANTS[variant];
   return (
-    <Pressable
-      role="button"
+    <AppPressable
       aria-label={label}
       aria-busy={isBusy}
       disabled={isDisabled || isBusy}
       onPress={() => onPress()}
-      className={`min-h-[52px] flex-row items-center justify-center gap-2 rounded-full px-5 py-2 active:opacity-70 ${className} ${isDisabled ? 'opacity-40' : ''}`}>
+      className={`min-h-[52px] flex-row items-center justify-center gap-2 rounded-full px-5 py-2 ${className} ${isDisabled ? 'opacity-40' : ''}`}>
       {isBusy ? <Spinner color={color} /> : icon && <Icon name={icon} color={color} />}
       <AppText variant="headline" color={color} className="shrink text-center">
         {label}
       </AppText>
-    </Pressable>
+    </AppPressable>
   );
 }

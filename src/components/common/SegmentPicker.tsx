@@ -1,6 +1,7 @@
 import { selectionAsync } from 'expo-haptics';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
+import { AppPressable } from './AppPressable';
 import { AppText } from './AppText';
 
 type Props<Value extends string> = {
@@ -36,14 +37,14 @@ export function SegmentPicker<Value extends string>({
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
-          <Pressable
+          <AppPressable
             key={option.value}
             role="radio"
             aria-label={option.label}
             aria-checked={isSelected}
             hitSlop={{ top: 9, bottom: 9 }}
             onPress={() => selectValue(option.value)}
-            className={`items-center justify-center rounded-full active:opacity-70 ${sizeClasses} ${isSelected ? 'bg-primary' : trackClass}`}>
+            className={`items-center justify-center rounded-full ${sizeClasses} ${isSelected ? 'bg-primary' : trackClass}`}>
             <AppText
               variant="label"
               color={isSelected ? 'onPrimary' : 'textMuted'}
@@ -53,7 +54,7 @@ export function SegmentPicker<Value extends string>({
               className="text-center">
               {option.label}
             </AppText>
-          </Pressable>
+          </AppPressable>
         );
       })}
     </View>

@@ -1,11 +1,12 @@
 import { router } from 'expo-router';
 import { memo } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
 import { useTranslator } from '~/i18n/useTranslator';
 import type { ContinueWatchingItem } from '~/playback/continueWatching';
 
 import { PosterCard } from '../catalog/PosterCard';
+import { AppPressable } from '../common/AppPressable';
 import { Icon } from '../common/Icon';
 import { describeProgress } from '../details/describeProgress';
 import { getDetailHref, getPlayerHref } from '../navigation/hrefs';
@@ -35,15 +36,14 @@ export const ContinueWatchingCard = memo(function ContinueWatchingCard({
         badge={{ icon: 'play', label: description?.timeLeft ?? t('details.upNext') }}
         progressRatio={description?.ratio}
       />
-      <Pressable
-        role="button"
+      <AppPressable
         aria-label={t('details.openDetails', { title: item.title })}
         onPress={() => router.navigate(getDetailHref(item.kind, item.id))}
-        className="absolute bottom-0 right-0 size-11 items-end justify-end active:opacity-70">
+        className="absolute bottom-0 right-0 size-11 items-end justify-end">
         <View className="bg-background pl-1">
           <Icon name="information-circle-outline" size={18} color="textMuted" />
         </View>
-      </Pressable>
+      </AppPressable>
     </View>
   );
 });

@@ -1,10 +1,11 @@
 import { router } from 'expo-router';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
 import { useContinueWatching } from '~/data/query.continueWatching';
 import { useTranslator } from '~/i18n/useTranslator';
 
 import { ContinueWatchingCard } from './ContinueWatchingCard';
+import { AppPressable } from '../common/AppPressable';
 import { AppText } from '../common/AppText';
 import { CardRow } from '../common/CardRow';
 import { Icon } from '../common/Icon';
@@ -16,17 +17,16 @@ export function ContinueWatchingRow({ kind }: { kind: 'movie' | 'series' }) {
   if (items.length === 0) return null;
   return (
     <View className="-mx-4 pb-1">
-      <Pressable
-        role="button"
+      <AppPressable
         aria-label={t('details.continueWatching')}
         accessibilityHint={t('details.opensHistory')}
         onPress={() => router.navigate('/history')}
-        className="min-h-11 max-w-full flex-row items-center gap-1 self-start px-4 active:opacity-70">
+        className="min-h-11 max-w-full flex-row items-center gap-1 self-start px-4">
         <AppText variant="section" className="shrink">
           {t('details.continueWatching')}
         </AppText>
         <Icon name="chevron-forward" color="textMuted" />
-      </Pressable>
+      </AppPressable>
       <CardRow
         // The title that was played last moves to the front, so the row scrolls back to it.
         key={items[0]?.item.id}

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { memo } from 'react';
-import { Pressable, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import type { WatchedChange } from '~/data/actions.episodes';
 import type { Episode } from '~/db/catalog/episodes';
@@ -12,6 +12,7 @@ import { DarkScope } from '~/theme/ThemeProvider';
 import { joinCaption } from '~/utils/text';
 
 import { describeProgress } from './describeProgress';
+import { AppPressable } from '../common/AppPressable';
 import { AppText } from '../common/AppText';
 import { Artwork } from '../common/Artwork';
 import { IconButton } from '../common/IconButton';
@@ -48,11 +49,10 @@ export const EpisodeCell = memo(function EpisodeCell(props: Props) {
 
   return (
     <View className="ml-4 min-h-20 flex-row items-center border-b border-surfaceRaised pr-1.5">
-      <Pressable
-        role="button"
+      <AppPressable
         aria-label={joinCaption([title, status])}
         onPress={() => router.navigate(getPlayerHref('episode', episode.id))}
-        className="flex-1 flex-row items-center gap-3 py-2 active:opacity-70">
+        className="flex-1 flex-row items-center gap-3 py-2">
         {fontScale <= MAX_FONT_SCALE_WITH_STILL && (
           <View className={hasWideStill ? 'aspect-video w-2/5 max-w-28' : 'size-[63px]'}>
             <Artwork
@@ -77,7 +77,7 @@ export const EpisodeCell = memo(function EpisodeCell(props: Props) {
             {status}
           </AppText>
         </View>
-      </Pressable>
+      </AppPressable>
       <EpisodeHeart episode={episode} />
       <IconButton
         icon={isWatched ? 'checkmark-circle' : 'checkmark-circle-outline'}

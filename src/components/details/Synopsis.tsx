@@ -1,9 +1,9 @@
 import truncate from 'lodash/truncate';
 import { useState } from 'react';
-import { Pressable } from 'react-native';
 
 import { useTranslator } from '~/i18n/useTranslator';
 
+import { AppPressable } from '../common/AppPressable';
 import { AppText } from '../common/AppText';
 
 type Props = {
@@ -19,17 +19,16 @@ export function Synopsis({ text, collapsedLength }: Props) {
 
   const excerpt = truncate(text, { length: collapsedLength, separator: /[,.;:]? /, omission: '…' });
   return (
-    <Pressable
-      role="button"
+    <AppPressable
       aria-expanded={isExpanded}
       onPress={() => setIsExpanded(!isExpanded)}
-      className="px-4 pb-2 active:opacity-70">
+      className="px-4 pb-2">
       <AppText>
         {isExpanded ? text : excerpt}{' '}
         <AppText variant="rowTitle" color="primary">
           {t(isExpanded ? 'details.less' : 'details.more')}
         </AppText>
       </AppText>
-    </Pressable>
+    </AppPressable>
   );
 }

@@ -1,18 +1,16 @@
-import { Pressable } from 'react-native';
-
+import { AppPressable } from '../common/AppPressable';
 import { AppText } from '../common/AppText';
 
 export function TextButton({ label, onPress }: { label: string; onPress: () => void }) {
   return (
-    <Pressable
-      role="button"
+    <AppPressable
       aria-label={label}
       hitSlop={2}
       onPress={() => onPress()}
-      className="min-h-11 shrink justify-center active:opacity-70">
+      className="min-h-11 shrink justify-center">
       <AppText variant="label" color="primary">
         {label}
       </AppText>
-    </Pressable>
+    </AppPressable>
   );
 }

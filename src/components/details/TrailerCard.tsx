@@ -1,10 +1,11 @@
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
 import { useTranslator } from '~/i18n/useTranslator';
 import { DarkScope } from '~/theme/ThemeProvider';
 import { joinCaption } from '~/utils/text';
 
 import { openTrailer } from './openTrailer';
+import { AppPressable } from '../common/AppPressable';
 import { AppText } from '../common/AppText';
 import { Artwork } from '../common/Artwork';
 import { Icon } from '../common/Icon';
@@ -15,11 +16,10 @@ export function TrailerCard({ trailerKey, imageUrl }: Props) {
   const translator = useTranslator();
   const { t } = translator;
   return (
-    <Pressable
-      role="button"
+    <AppPressable
       aria-label={joinCaption([t('details.trailer'), t('details.opensInBrowser')])}
       onPress={() => openTrailer(translator, trailerKey)}
-      className="mx-4 active:opacity-70">
+      className="mx-4">
       <Artwork url={imageUrl} className="aspect-video w-full rounded-poster" />
       <DarkScope className="absolute inset-0 items-center justify-center">
         <View className="size-14 items-center justify-center rounded-full bg-scrim pl-1">
@@ -30,6 +30,6 @@ export function TrailerCard({ trailerKey, imageUrl }: Props) {
           <Icon name="open-outline" size={14} />
         </View>
       </DarkScope>
-    </Pressable>
+    </AppPressable>
   );
 }

@@ -1,9 +1,10 @@
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
 import { useTranslator } from '~/i18n/useTranslator';
 
 import { EditorField } from './EditorField';
 import { GuideOffsetField } from './GuideOffsetField';
+import { AppPressable } from '../common/AppPressable';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 
@@ -17,17 +18,16 @@ export function AdvancedSection({
   const { t } = useTranslator();
   return (
     <View>
-      <Pressable
-        role="button"
+      <AppPressable
         aria-label={t('editor.advanced')}
         aria-expanded={isExpanded}
         onPress={onToggle}
-        className="min-h-12 flex-row items-center gap-1.5 px-1 active:opacity-70">
+        className="min-h-12 flex-row items-center gap-1.5 px-1">
         <AppText variant="label" color="primary">
           {t('editor.advanced')}
         </AppText>
         <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={18} color="primary" />
-      </Pressable>
+      </AppPressable>
       {isExpanded && (
         <View className="gap-4">
           <AppText variant="secondary" color="textMuted" className="px-1">

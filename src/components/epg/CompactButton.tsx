@@ -1,6 +1,7 @@
-import { Pressable, useWindowDimensions } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 
 import { MAX_FONT_SCALE } from './guideLayout';
+import { AppPressable } from '../common/AppPressable';
 import { AppText } from '../common/AppText';
 import { Icon, type IconName } from '../common/Icon';
 import { IconButton } from '../common/IconButton';
@@ -28,16 +29,15 @@ export function CompactButton({ label, onPress, icon, variant = 'surface' }: Pro
 
   const { className, color } = VARIANTS[variant];
   return (
-    <Pressable
-      role="button"
+    <AppPressable
       aria-label={label}
       hitSlop={2}
       onPress={() => onPress()}
-      className={`h-11 flex-row items-center gap-2 rounded-full px-4 active:opacity-70 ${className}`}>
+      className={`h-11 flex-row items-center gap-2 rounded-full px-4 ${className}`}>
       {icon && <Icon name={icon} size={18} color={color} />}
       <AppText variant="label" color={color} maxFontSizeMultiplier={MAX_FONT_SCALE}>
         {label}
       </AppText>
-    </Pressable>
+    </AppPressable>
   );
 }

@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
-import { Pressable } from 'react-native';
 
 import { useTranslator } from '~/i18n/useTranslator';
 
 import { formatDay } from './formatGuideTime';
 import { CHANNEL_COLUMN_WIDTH, RULER_HEIGHT } from './guideLayout';
+import { AppPressable } from '../common/AppPressable';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 
@@ -15,17 +15,17 @@ export function DayButton({ timeSec, nowSec }: Props) {
   const translator = useTranslator();
   const dayText = formatDay(translator, timeSec, nowSec);
   return (
-    <Pressable
-      role="button"
+    <AppPressable
       aria-label={translator.t('epg.chooseDay')}
       aria-valuetext={dayText}
       onPress={() => router.navigate({ pathname: '/sheets/guide-day', params: { timeSec } })}
       style={{ width: CHANNEL_COLUMN_WIDTH, height: RULER_HEIGHT }}
-      className="absolute left-0 top-0 flex-row items-center justify-center gap-1 bg-background px-1 active:bg-surface">
+      pressedClassName="active:bg-surface"
+      className="absolute left-0 top-0 flex-row items-center justify-center gap-1 bg-background px-1">
       <AppText variant="label" className="shrink" numberOfLines={1} adjustsFontSizeToFit>
         {dayText}
       </AppText>
       <Icon name="chevron-down" size={14} color="textMuted" />
-    </Pressable>
+    </AppPressable>
   );
 }

@@ -1,6 +1,6 @@
 import { selectionAsync } from 'expo-haptics';
 import { router } from 'expo-router';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
 import { useGuideRange } from '~/data/query.epg';
 import { useClock } from '~/data/useClock';
@@ -10,6 +10,7 @@ import { joinCaption } from '~/utils/text';
 
 import { formatDay } from './formatGuideTime';
 import { getTimeline, listDayTimes } from './guideLayout';
+import { AppPressable } from '../common/AppPressable';
 import { AppText } from '../common/AppText';
 import { PickerSheet } from '../common/PickerSheet';
 import { ScrollBody } from '../common/ScrollBody';
@@ -53,19 +54,19 @@ function DayOption({ timeSec, nowSec, isSelected }: DayOptionProps) {
 
   return (
     <View className={`p-1 ${hasLargeText ? 'w-full' : 'min-w-[33.3%]'}`}>
-      <Pressable
+      <AppPressable
         role="radio"
         aria-label={joinCaption([dayText, dateText])}
         aria-checked={isSelected}
         onPress={selectDay}
-        className={`items-center rounded-poster px-2 py-3 active:opacity-70 ${isSelected ? 'bg-primary' : 'bg-surface'}`}>
+        className={`items-center rounded-poster px-2 py-3 ${isSelected ? 'bg-primary' : 'bg-surface'}`}>
         <AppText variant="label" color={isSelected ? 'onPrimary' : 'text'}>
           {dayText}
         </AppText>
         <AppText variant="caption" color={isSelected ? 'onPrimary' : 'textMuted'}>
           {dateText}
         </AppText>
-      </Pressable>
+      </AppPressable>
     </View>
   );
 }

@@ -1,11 +1,12 @@
 import { useMemo, type ReactNode } from 'react';
-import { Animated, Pressable, type PressableProps } from 'react-native';
+import { Animated } from 'react-native';
 
 import type { TimeRange } from '~/iptv/xmltv/programmes';
 
 import { CELL_GAP, CHANNEL_COLUMN_WIDTH, getTimeX } from './guideLayout';
+import { AppPressable, type AppPressableProps } from '../common/AppPressable';
 
-type Props = Omit<PressableProps, 'children'> & {
+type Props = Omit<AppPressableProps, 'children'> & {
   range: TimeRange;
   timeline: TimeRange;
   scrollX: Animated.Value;
@@ -36,13 +37,12 @@ export function GuideCell({
   );
 
   return (
-    <Pressable
-      role="button"
+    <AppPressable
       {...pressableProps}
       style={{ left, width }}
-      className={`absolute bottom-0.5 top-0.5 justify-center overflow-hidden rounded-still active:opacity-70 ${isHighlighted ? 'bg-primarySoft' : 'bg-surface'}`}>
+      className={`absolute bottom-0.5 top-0.5 justify-center overflow-hidden rounded-still ${isHighlighted ? 'bg-primarySoft' : 'bg-surface'}`}>
       <Animated.View style={{ ...CONTENT_STYLE, ...stickyStyle }}>{children}</Animated.View>
-    </Pressable>
+    </AppPressable>
   );
 }
 

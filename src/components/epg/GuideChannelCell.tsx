@@ -27,7 +27,8 @@ export const GuideChannelCell = memo(function GuideChannelCell({ channel, scroll
       onAccessibilityAction={toggleFavorite}
       onPress={() => router.navigate(getPlayerHref('live', channel.id))}
       onLongPress={toggleFavorite}
-      className="flex-1 items-center justify-center gap-0.5 bg-background px-1 active:bg-surface">
+      pressedClassName="active:bg-surface"
+      className="flex-1 items-center justify-center gap-0.5 bg-background px-1">
       <ChannelLogo
         name={channel.name}
         logoUrl={channel.logoUrl}

@@ -21,7 +21,7 @@ export function NoProgrammeCell({ channel, scrollX, isLoading }: Props) {
       style={{ left: CHANNEL_COLUMN_WIDTH, width: width - CHANNEL_COLUMN_WIDTH - CELL_GAP }}
       aria-label={joinCaption([t(isLoading ? 'common.loading' : 'epg.noProgramme'), channel.name])}
       onPress={() => router.navigate(getPlayerHref('live', channel.id))}
-      className="my-0.5 flex-1 justify-center rounded-still bg-surface px-2.5 active:opacity-70">
+      className="my-0.5 flex-1 justify-center rounded-still bg-surface px-2.5">
       {!isLoading && (
         <AppText variant="secondary" color="textMuted" numberOfLines={2}>
           {t('epg.noProgramme')}

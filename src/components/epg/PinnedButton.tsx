@@ -1,8 +1,9 @@
-import { Animated, Pressable, type PressableProps, type ViewStyle } from 'react-native';
+import { Animated, type ViewStyle } from 'react-native';
 
 import { ROW_HEIGHT } from './guideLayout';
+import { AppPressable, type AppPressableProps } from '../common/AppPressable';
 
-type Props = Omit<PressableProps, 'style'> & {
+type Props = Omit<AppPressableProps, 'style'> & {
   scrollX: Animated.Value;
   style: Pick<ViewStyle, 'left' | 'width' | 'zIndex'>;
 };
@@ -21,7 +22,7 @@ export function PinnedButton({ scrollX, style, ...pressableProps }: Props) {
         height: ROW_HEIGHT,
         transform: [{ translateX: scrollX }],
       }}>
-      <Pressable role="button" pressRetentionOffset={PRESS_RETENTION_OFFSET} {...pressableProps} />
+      <AppPressable pressRetentionOffset={PRESS_RETENTION_OFFSET} {...pressableProps} />
     </Animated.View>
   );
 }

@@ -1,5 +1,5 @@
 import { memo } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import Animated from 'react-native-reanimated';
 
 import type { FavoriteItem } from '~/db/user/favoriteItems';
@@ -8,6 +8,7 @@ import { joinCaption } from '~/utils/text';
 
 import { useFavoriteRemoval } from './useFavoriteRemoval';
 import { PosterCard } from '../catalog/PosterCard';
+import { AppPressable } from '../common/AppPressable';
 import { Icon } from '../common/Icon';
 import { getPlayerHref } from '../navigation/hrefs';
 
@@ -22,15 +23,14 @@ export const FavoritePosterCard = memo(function FavoritePosterCard({ favorite }:
   const episodeCode = episode && t('common.episodeCode', episode);
 
   const heart = (
-    <Pressable
-      role="button"
+    <AppPressable
       aria-label={t('favorites.removeItem', { title: joinCaption([item.title, episodeCode]) })}
       onPress={startRemoval}
-      className="size-12 items-end p-1.5 active:opacity-70">
+      className="size-12 items-end p-1.5">
       <View className="size-8 items-center justify-center rounded-full bg-scrim">
         <Icon name="heart" size={18} color="primary" />
       </View>
-    </Pressable>
+    </AppPressable>
   );
 
   return (

@@ -1,8 +1,7 @@
-import { Pressable } from 'react-native';
-
 import { useClearHistory } from '~/data/actions.history';
 import { useTranslator } from '~/i18n/useTranslator';
 
+import { AppPressable } from '../common/AppPressable';
 import { AppText } from '../common/AppText';
 import { useConfirmedDeletion } from '../common/useConfirmedDeletion';
 
@@ -17,15 +16,14 @@ export function ClearHistoryButton() {
   };
 
   return (
-    <Pressable
-      role="button"
+    <AppPressable
       aria-label={t('history.clearLabel')}
       hitSlop={2}
       onPress={() => confirmAndDelete(confirmation, clearHistory)}
-      className="min-h-11 justify-center rounded-full bg-surface px-4 active:opacity-70">
+      className="min-h-11 justify-center rounded-full bg-surface px-4">
       <AppText variant="label" color="danger" maxFontSizeMultiplier={1.3}>
         {t('history.clear')}
       </AppText>
-    </Pressable>
+    </AppPressable>
   );
 }

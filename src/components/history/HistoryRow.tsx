@@ -1,12 +1,13 @@
 import { router } from 'expo-router';
 import { memo } from 'react';
-import { Pressable, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { useDeleteHistoryEntries } from '~/data/actions.history';
 import type { HistoryItem } from '~/db/user/historyPages';
 import { useTranslator } from '~/i18n/useTranslator';
 
 import { describeHistoryEntry, getHistoryAction, type HistoryAction } from './describeHistory';
+import { AppPressable } from '../common/AppPressable';
 import { AppText } from '../common/AppText';
 import { Artwork } from '../common/Artwork';
 import { ChannelLogo } from '../common/ChannelLogo';
@@ -46,11 +47,10 @@ export const HistoryRow = memo(function HistoryRow({ entry, item }: Props) {
 
   return (
     <View className="flex-row items-center">
-      <Pressable
-        role="button"
+      <AppPressable
         aria-label={`${title}, ${caption}, ${t(`history.${action}`)}`}
         onPress={() => router.navigate(getPlayerHref(entry.itemType, entry.itemId))}
-        className="flex-1 flex-row items-center gap-3 py-2 pl-4 active:opacity-70">
+        className="flex-1 flex-row items-center gap-3 py-2 pl-4">
         <Thumbnail item={item} />
         <View
           className={`flex-1 gap-2 ${isActionInline ? 'flex-row items-center' : 'items-start'}`}>
@@ -72,7 +72,7 @@ export const HistoryRow = memo(function HistoryRow({ entry, item }: Props) {
           </View>
           <ActionPill action={action} />
         </View>
-      </Pressable>
+      </AppPressable>
       <IconButton
         icon="close"
         label={t('history.removeLabel', { title })}

@@ -1,11 +1,12 @@
 import { router } from 'expo-router';
-import { Pressable, View, type PressableProps } from 'react-native';
+import { View } from 'react-native';
 
 import { useNowNext } from '~/data/query.epg';
 import type { LiveChannel } from '~/db/catalog/items';
 import { useTranslator } from '~/i18n/useTranslator';
 import { joinCaption } from '~/utils/text';
 
+import { AppPressable, type AppPressableProps } from '../common/AppPressable';
 import { ChannelLogo } from '../common/ChannelLogo';
 import { Icon } from '../common/Icon';
 import { ProgrammeSummary } from '../epg/ProgrammeSummary';
@@ -13,7 +14,7 @@ import { getPlayerHref } from '../navigation/hrefs';
 import { HighlightedText } from '../search/HighlightedText';
 
 type Props = Pick<
-  PressableProps,
+  AppPressableProps,
   'onLongPress' | 'accessibilityActions' | 'onAccessibilityAction'
 > & {
   channel: LiveChannel;
@@ -27,7 +28,7 @@ export function ChannelButton({ channel, search, hasFavoriteMark, ...pressablePr
   const { t } = useTranslator();
   const { current, nowSec } = useNowNext(channel);
   return (
-    <Pressable
+    <AppPressable
       {...pressableProps}
       role="button"
       aria-label={joinCaption([
@@ -36,7 +37,7 @@ export function ChannelButton({ channel, search, hasFavoriteMark, ...pressablePr
         current?.title,
       ])}
       onPress={() => router.navigate(getPlayerHref('live', channel.id))}
-      className="min-h-[76px] flex-row items-center gap-3 px-4 py-2 active:opacity-70">
+      className="min-h-[76px] flex-row items-center gap-3 px-4 py-2">
       <ChannelLogo name={channel.name} logoUrl={channel.logoUrl} />
       <View className="flex-1">
         <View className="flex-row items-center gap-1.5">
@@ -50,6 +51,6 @@ export function ChannelButton({ channel, search, hasFavoriteMark, ...pressablePr
         </View>
         {current && <ProgrammeSummary programme={current} nowSec={nowSec} />}
       </View>
-    </Pressable>
+    </AppPressable>
   );
 }

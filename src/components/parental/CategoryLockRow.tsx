@@ -1,12 +1,13 @@
 import { selectionAsync } from 'expo-haptics';
 import { memo } from 'react';
-import { Pressable, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import type { Category } from '~/db/catalog/categories';
 import { useTranslator } from '~/i18n/useTranslator';
 import { joinCaption } from '~/utils/text';
 
 import type { LockChanges } from './useCategoryLocks';
+import { AppPressable } from '../common/AppPressable';
 import { AppSwitch } from '../common/AppSwitch';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
@@ -80,17 +81,17 @@ function AdultFlag({ name, isAdult, onChange }: AdultFlagProps) {
   }
 
   return (
-    <Pressable
+    <AppPressable
       role="checkbox"
       aria-label={t('parental.adultLabel', { name })}
       aria-checked={isAdult}
       hitSlop={{ top: 8, bottom: 8 }}
       onPress={handlePress}
-      className={`min-h-8 flex-row items-center gap-1 rounded-full border px-2.5 active:opacity-70 ${isAdult ? 'border-primarySoft bg-primarySoft' : 'border-border bg-surface'}`}>
+      className={`min-h-8 flex-row items-center gap-1 rounded-full border px-2.5 ${isAdult ? 'border-primarySoft bg-primarySoft' : 'border-border bg-surface'}`}>
       <Icon name={isAdult ? 'checkmark' : 'add'} size={14} color={color} />
       <AppText variant="badge" color={color} maxFontSizeMultiplier={1.3}>
         {t('parental.adult')}
       </AppText>
-    </Pressable>
+    </AppPressable>
   );
 }

@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
-import { Pressable } from 'react-native';
 
 import { useResetPin } from '~/data/actions.parental';
 import { useTranslator } from '~/i18n/useTranslator';
 
+import { AppPressable } from '../common/AppPressable';
 import { AppText } from '../common/AppText';
 import { Spinner } from '../common/Spinner';
 import { useConfirmedDeletion } from '../common/useConfirmedDeletion';
@@ -26,18 +26,17 @@ export function ForgotPinButton() {
   }
 
   return (
-    <Pressable
-      role="button"
+    <AppPressable
       aria-label={t('parental.forgotPin')}
       aria-busy={resetPin.isPending}
       disabled={resetPin.isPending}
       hitSlop={2}
       onPress={confirmReset}
-      className="min-h-11 flex-row items-center justify-center gap-2 px-4 active:opacity-70">
+      className="min-h-11 flex-row items-center justify-center gap-2 px-4">
       {resetPin.isPending && <Spinner />}
       <AppText variant="label" color="primary">
         {t('parental.forgotPin')}
       </AppText>
-    </Pressable>
+    </AppPressable>
   );
 }

@@ -1,9 +1,10 @@
 import { selectionAsync } from 'expo-haptics';
 import type { ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
 import { useTranslator } from '~/i18n/useTranslator';
 
+import { AppPressable } from '../common/AppPressable';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 
@@ -70,14 +71,14 @@ function Key({ label, keySize, isDisabled, className, onPress, children }: KeyPr
   }
 
   return (
-    <Pressable
-      role="button"
+    <AppPressable
       aria-label={label}
       disabled={isDisabled}
       onPress={handlePress}
-      className={`items-center justify-center rounded-full active:bg-surfaceRaised ${className}`}
+      pressedClassName="active:bg-surfaceRaised"
+      className={`items-center justify-center rounded-full ${className}`}
       style={{ width: keySize, height: keySize }}>
       {children}
-    </Pressable>
+    </AppPressable>
   );
 }

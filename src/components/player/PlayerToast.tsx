@@ -1,5 +1,5 @@
 import { createContext, use, useEffect, useState, type ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
 import type { TextKey } from '~/i18n/translator';
 import { useTranslator } from '~/i18n/useTranslator';
@@ -8,6 +8,7 @@ import { getCurrentAttempt } from '~/playback/playbackState';
 import { Fade } from './Fade';
 import { usePlayerLayout } from './layout';
 import { usePlayer } from './usePlayback';
+import { AppPressable } from '../common/AppPressable';
 import { AppText } from '../common/AppText';
 import { useAnnouncement } from '../common/useAnnouncement';
 
@@ -80,17 +81,16 @@ function ToastCard({ toast, onDismiss }: { toast: Toast; onDismiss: () => void }
           {message}
         </AppText>
         {action && (
-          <Pressable
-            role="button"
+          <AppPressable
             onPress={() => {
               onDismiss();
               action.onPress();
             }}
-            className="ml-auto min-h-12 justify-center active:opacity-70">
+            className="ml-auto min-h-12 justify-center">
             <AppText variant="label" color="primary">
               {t(action.labelKey)}
             </AppText>
-          </Pressable>
+          </AppPressable>
         )}
       </View>
     </Fade>

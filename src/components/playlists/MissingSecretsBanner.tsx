@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
-import { Pressable } from 'react-native';
 
 import { useCategories } from '~/data/query.categories';
 import { useActivePlaylistId, usePlaylistSecrets } from '~/data/query.playlists';
 import { useTranslator } from '~/i18n/useTranslator';
 
+import { AppPressable } from '../common/AppPressable';
 import { Banner } from '../common/Banner';
 import { getEditorHref } from '../navigation/hrefs';
 
@@ -17,16 +17,13 @@ export function MissingSecretsBanner() {
 
   if (secrets.data !== null || !hasCatalog) return null;
   return (
-    <Pressable
-      role="button"
-      onPress={() => router.navigate(getEditorHref(playlistId))}
-      className="active:opacity-70">
+    <AppPressable onPress={() => router.navigate(getEditorHref(playlistId))}>
       <Banner
         icon="key-outline"
         title={t('importError.credentials-missing')}
         hint={t('playlists.missingSecretsHint')}
         hasChevron
       />
-    </Pressable>
+    </AppPressable>
   );
 }

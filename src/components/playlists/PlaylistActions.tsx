@@ -1,11 +1,12 @@
 import { router } from 'expo-router';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
 import { useDeletePlaylist } from '~/data/actions.playlists';
 import type { Playlist } from '~/db/user/playlists';
 import { useTranslator } from '~/i18n/useTranslator';
 import type { ColorToken } from '~/theme/palettes';
 
+import { AppPressable } from '../common/AppPressable';
 import { AppText } from '../common/AppText';
 import { Icon, type IconName } from '../common/Icon';
 import { useConfirmedDeletion } from '../common/useConfirmedDeletion';
@@ -70,15 +71,14 @@ function ActionButton({
   onPress,
 }: ActionButtonProps) {
   return (
-    <Pressable
-      role="button"
+    <AppPressable
       aria-label={`${label}: ${playlistName}`}
       onPress={() => onPress()}
-      className="min-h-12 grow flex-row items-center justify-center gap-1.5 px-2 active:opacity-70">
+      className="min-h-12 grow flex-row items-center justify-center gap-1.5 px-2">
       <Icon name={icon} size={18} color={color} />
       <AppText variant="label" color={color}>
         {label}
       </AppText>
-    </Pressable>
+    </AppPressable>
   );
 }

@@ -1,5 +1,5 @@
 import { selectionAsync } from 'expo-haptics';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
 import { activatePlaylist } from '~/data/actions.playlists';
 import type { Playlist } from '~/db/user/playlists';
@@ -8,6 +8,7 @@ import { useTranslator } from '~/i18n/useTranslator';
 import { describePlaylist, listPlaylistFacts, type PlaylistFact } from './describePlaylist';
 import { PlaylistActions } from './PlaylistActions';
 import { PlaylistAvatar } from './PlaylistAvatar';
+import { AppPressable } from '../common/AppPressable';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 import { useHasLargeText } from '../common/useTextScaleLayout';
@@ -28,12 +29,12 @@ export function PlaylistCard({ playlist, isActive }: Props) {
   return (
     <View
       className={`rounded-card border-2 bg-surface ${isActive ? 'border-primary' : 'border-surface'}`}>
-      <Pressable
+      <AppPressable
         role="radio"
         aria-checked={isActive}
         aria-label={[playlist.name, summary, ...facts.map(({ text }) => text)].join(', ')}
         onPress={selectPlaylist}
-        className="flex-row gap-3 p-3.5 active:opacity-70">
+        className="flex-row gap-3 p-3.5">
         {!hasLargeText && <PlaylistAvatar name={playlist.name} isActive={isActive} />}
         <View className="flex-1 gap-1">
           <View className="mb-1">
@@ -51,7 +52,7 @@ export function PlaylistCard({ playlist, isActive }: Props) {
             <FactLine key={fact.icon} {...fact} />
           ))}
         </View>
-      </Pressable>
+      </AppPressable>
       <PlaylistActions playlist={playlist} />
     </View>
   );

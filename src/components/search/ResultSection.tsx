@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
 import { useTranslator } from '~/i18n/useTranslator';
 import type { ContentKind } from '~/iptv/types';
 
 import { formatMatchCount } from './formatMatchCount';
+import { AppPressable } from '../common/AppPressable';
 import { Icon } from '../common/Icon';
 import { SectionHeading } from '../common/SectionHeading';
 
@@ -31,15 +32,14 @@ export function ResultSection({ kind, matchCount, onShowAll, className, children
   return (
     <View className="pt-2">
       {matchCount > children.length ? (
-        <Pressable
-          role="button"
+        <AppPressable
           aria-label={t('search.showAll', { results })}
           onPress={() => onShowAll(kind)}
-          className="px-4 active:opacity-70">
+          className="px-4">
           <SectionHeading title={title} detail={results}>
             <Icon name="chevron-forward" size={18} color="textMuted" />
           </SectionHeading>
-        </Pressable>
+        </AppPressable>
       ) : (
         <View className="px-4">
           <SectionHeading title={title} detail={results} />

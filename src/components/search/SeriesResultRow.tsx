@@ -1,5 +1,5 @@
 import { Link } from 'expo-router';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
 import { usePrefetchDetails } from '~/data/query.tmdb';
 import type { Series } from '~/db/catalog/items';
@@ -8,6 +8,7 @@ import { joinCaption } from '~/utils/text';
 
 import { HighlightedText } from './HighlightedText';
 import { formatItemCaption } from '../catalog/formatItemCaption';
+import { AppPressable } from '../common/AppPressable';
 import { AppText } from '../common/AppText';
 import { Artwork } from '../common/Artwork';
 import { Icon } from '../common/Icon';
@@ -18,11 +19,11 @@ export function SeriesResultRow({ series, search }: { series: Series; search: st
   const caption = joinCaption([formatItemCaption(useTranslator(), series), series.categoryName]);
   return (
     <Link asChild href={getDetailHref('series', series.id)}>
-      <Pressable
+      <AppPressable
         role="button"
         aria-label={joinCaption([series.title, caption])}
         onPressIn={() => prefetchDetails(series)}
-        className="flex-row items-center gap-3 px-4 py-1.5 active:opacity-70">
+        className="flex-row items-center gap-3 px-4 py-1.5">
         <Link.AppleZoom>
           <View collapsable={false}>
             <Artwork url={series.posterUrl} className="h-[72px] w-12 rounded-thumbnail">
@@ -37,7 +38,7 @@ export function SeriesResultRow({ series, search }: { series: Series; search: st
           </AppText>
         </View>
         <Icon name="chevron-forward" size={18} color="textMuted" />
-      </Pressable>
+      </AppPressable>
     </Link>
   );
 }

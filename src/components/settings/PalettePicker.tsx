@@ -1,11 +1,12 @@
 import { selectionAsync } from 'expo-haptics';
-import { Pressable, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { useTranslator } from '~/i18n/useTranslator';
 import { settingsStore$ } from '~/store/store-settings';
 import { PALETTES, type Palette } from '~/theme/palettes';
 import { ThemeProvider, useTheme } from '~/theme/ThemeProvider';
 
+import { AppPressable } from '../common/AppPressable';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 
@@ -33,12 +34,12 @@ function Swatch({ palette, isSelected }: { palette: Palette; isSelected: boolean
   }
 
   return (
-    <Pressable
+    <AppPressable
       role="radio"
       aria-label={palette.name[language]}
       aria-checked={isSelected}
       onPress={selectPalette}
-      className={`items-center gap-0.5 py-0.5 active:opacity-70 ${fontScale > MAX_FOUR_COLUMN_FONT_SCALE ? 'w-1/2' : 'w-1/4'}`}>
+      className={`items-center gap-0.5 py-0.5 ${fontScale > MAX_FOUR_COLUMN_FONT_SCALE ? 'w-1/2' : 'w-1/4'}`}>
       <View
         className={`rounded-full border-2 p-[3px] ${isSelected ? 'border-primary' : 'border-surface'}`}>
         <ThemeProvider mode="dark" palette={palette}>
@@ -50,6 +51,6 @@ function Swatch({ palette, isSelected }: { palette: Palette; isSelected: boolean
       <AppText variant="caption" color={isSelected ? 'text' : 'textMuted'}>
         {palette.name[language]}
       </AppText>
-    </Pressable>
+    </AppPressable>
   );
 }

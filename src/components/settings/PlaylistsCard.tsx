@@ -1,10 +1,11 @@
 import { router } from 'expo-router';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
 import { useActivePlaylist, usePlaylists } from '~/data/query.playlists';
 import { useTranslator } from '~/i18n/useTranslator';
 import { joinCaption } from '~/utils/text';
 
+import { AppPressable } from '../common/AppPressable';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 import { PlaylistAvatar } from '../playlists/PlaylistAvatar';
@@ -20,12 +21,11 @@ export function PlaylistsCard() {
     t('settings.playlistCount', { count: playlists.length }),
   ]);
   return (
-    <Pressable
-      role="button"
+    <AppPressable
       aria-label={t('common.playlists')}
       aria-valuetext={summary}
       onPress={() => router.navigate('/playlists')}
-      className="flex-row items-center gap-3 rounded-card bg-surface px-4 py-3 active:opacity-70">
+      className="flex-row items-center gap-3 rounded-card bg-surface px-4 py-3">
       <PlaylistAvatar name={activePlaylist.name} />
       <View className="flex-1">
         <AppText variant="rowTitle">{t('common.playlists')}</AppText>
@@ -34,6 +34,6 @@ export function PlaylistsCard() {
         </AppText>
       </View>
       <Icon name="chevron-forward" size={18} color="textMuted" />
-    </Pressable>
+    </AppPressable>
   );
 }

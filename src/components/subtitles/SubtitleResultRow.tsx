@@ -1,10 +1,11 @@
 import { memo } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
 import { useTranslator } from '~/i18n/useTranslator';
 import { joinCaption } from '~/utils/text';
 
 import type { SubtitleRow } from './subtitleRows';
+import { AppPressable } from '../common/AppPressable';
 import { AppText } from '../common/AppText';
 import { Icon, type IconName } from '../common/Icon';
 import { Spinner } from '../common/Spinner';
@@ -50,14 +51,13 @@ export const SubtitleResultRow = memo(function SubtitleResultRow({
     <View
       className={`bg-surface ${isFirst ? 'rounded-t-card' : ''} ${isLast ? 'rounded-b-card' : ''}`}>
       {!isFirst && <RowDivider />}
-      <Pressable
-        role="button"
+      <AppPressable
         aria-label={`${releaseName}, ${caption}`}
         aria-selected={status === 'applied'}
         aria-busy={isBusy}
         disabled={isDisabled}
         onPress={() => onPress(row)}
-        className="min-h-16 flex-row items-center gap-3 px-4 py-2.5 active:opacity-70">
+        className="min-h-16 flex-row items-center gap-3 px-4 py-2.5">
         <View className="flex-1 gap-0.5">
           <AppText variant="label" numberOfLines={4}>
             {addBreakOpportunities(releaseName)}
@@ -67,7 +67,7 @@ export const SubtitleResultRow = memo(function SubtitleResultRow({
           </AppText>
         </View>
         {isBusy ? <Spinner /> : <Icon name={STATUS_ICONS[status]} size={26} color="primary" />}
-      </Pressable>
+      </AppPressable>
     </View>
   );
 });

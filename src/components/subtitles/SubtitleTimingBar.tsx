@@ -1,11 +1,12 @@
 import { selectionAsync } from 'expo-haptics';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
 import { useShiftOnlineSubtitle } from '~/data/actions.subtitles';
 import type { SubtitleTarget } from '~/data/query.subtitles';
 import { useTranslator } from '~/i18n/useTranslator';
 
 import { describeSubtitleError } from './describeSubtitleError';
+import { AppPressable } from '../common/AppPressable';
 import { AppText } from '../common/AppText';
 import { InlineError } from '../common/InlineMessage';
 
@@ -44,16 +45,15 @@ function StepButton({ stepMs, onPress }: { stepMs: number; onPress: (stepMs: num
   const { t, formatNumber } = useTranslator();
   const seconds = formatNumber(Math.abs(stepMs) / 1000);
   return (
-    <Pressable
-      role="button"
+    <AppPressable
       aria-label={t(stepMs < 0 ? 'subtitles.shiftEarlier' : 'subtitles.shiftLater', { seconds })}
       hitSlop={2}
       onPress={() => {
         void selectionAsync();
         onPress(stepMs);
       }}
-      className="h-11 w-12 items-center justify-center rounded-full bg-surfaceRaised active:opacity-70">
+      className="h-11 w-12 items-center justify-center rounded-full bg-surfaceRaised">
       <AppText variant="label">{`${stepMs < 0 ? '−' : '+'}${seconds}`}</AppText>
-    </Pressable>
+    </AppPressable>
   );
 }

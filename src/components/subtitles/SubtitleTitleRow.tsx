@@ -1,10 +1,11 @@
 import { useState } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
 import { useTranslator } from '~/i18n/useTranslator';
 import type { SubtitleSubject } from '~/services/subtitles';
 import { joinCaption } from '~/utils/text';
 
+import { AppPressable } from '../common/AppPressable';
 import { AppText } from '../common/AppText';
 import { FormField } from '../common/FormField';
 import { Icon } from '../common/Icon';
@@ -60,12 +61,11 @@ export function SubtitleTitleRow({ subject: { title, episode }, isCorrected, onS
     episode && t('subtitles.episode', episode),
   ]);
   return (
-    <Pressable
-      role="button"
+    <AppPressable
       aria-label={t('subtitles.editTitle')}
       aria-valuetext={`${title}, ${caption}`}
       onPress={() => setDraftTitle(title)}
-      className="min-h-[68px] flex-row items-center gap-3 px-4 py-3 active:opacity-70">
+      className="min-h-[68px] flex-row items-center gap-3 px-4 py-3">
       <Icon name="film-outline" size={24} color="primary" />
       <View className="flex-1">
         <AppText variant="rowTitle" numberOfLines={2}>
@@ -76,6 +76,6 @@ export function SubtitleTitleRow({ subject: { title, episode }, isCorrected, onS
         </AppText>
       </View>
       <Icon name="pencil" size={18} color="textMuted" />
-    </Pressable>
+    </AppPressable>
   );
 }

@@ -1,5 +1,4 @@
-import { Pressable } from 'react-native';
-
+import { AppPressable } from '../../common/AppPressable';
 import { AppText } from '../../common/AppText';
 import { Icon, type IconName } from '../../common/Icon';
 
@@ -23,18 +22,17 @@ export function ControlPill({
 }: Props) {
   const color = isPrimary ? 'onPrimary' : 'text';
   return (
-    <Pressable
-      role="button"
+    <AppPressable
       aria-label={accessibilityLabel}
       hitSlop={2}
       onPress={() => onPress()}
-      className={`h-11 min-w-11 grow flex-row items-center justify-center gap-1.5 rounded-full px-3 active:opacity-70 ${isPrimary ? 'bg-primary' : 'bg-surfaceRaised'}`}>
+      className={`h-11 min-w-11 grow flex-row items-center justify-center gap-1.5 rounded-full px-3 ${isPrimary ? 'bg-primary' : 'bg-surfaceRaised'}`}>
       {icon && <Icon name={icon} size={18} color={color} />}
       {!isIconOnly && (
         <AppText variant="label" color={color} numberOfLines={1} className="px-0.5">
           {label}
         </AppText>
       )}
-    </Pressable>
+    </AppPressable>
   );
 }

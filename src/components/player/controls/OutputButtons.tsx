@@ -1,4 +1,4 @@
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
 import { useIsCategoryProtected } from '~/data/query.parental';
 import { useServices } from '~/data/useServices';
@@ -6,6 +6,7 @@ import { useTranslator } from '~/i18n/useTranslator';
 import { canSwitchEngine } from '~/playback/playbackState';
 import { useTheme } from '~/theme/ThemeProvider';
 
+import { AppPressable } from '../../common/AppPressable';
 import { useShowPlayerToast } from '../PlayerToast';
 import { usePlayback, usePlayer } from '../usePlayback';
 
@@ -68,19 +69,18 @@ function PictureInPictureButton({ isSupported }: { isSupported: boolean }) {
   }
 
   return (
-    <Pressable
-      role="button"
+    <AppPressable
       aria-label={t('player.pictureInPicture')}
       hitSlop={2}
       disabled={!hasStarted}
       onPress={isSupported ? startPictureInPicture : explainEngineLimit}
-      className={`size-11 items-center justify-center rounded-full bg-surface active:opacity-70 ${hasStarted ? '' : 'opacity-40'}`}>
+      className={`size-11 items-center justify-center rounded-full bg-surface ${hasStarted ? '' : 'opacity-40'}`}>
       {/* Ionicons has no picture-in-picture glyph. */}
       <View
         className="h-[17px] w-[22px] items-end justify-end border-[1.5px] border-text p-0.5"
         style={{ borderRadius: 4 }}>
         <View className="h-1.5 w-2 bg-text" style={{ borderRadius: 1.5 }} />
       </View>
-    </Pressable>
+    </AppPressable>
   );
 }

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
 import { useTranslator } from '~/i18n/useTranslator';
 import {
@@ -11,6 +11,7 @@ import {
   type Direction,
 } from '~/playback/playbackState';
 
+import { AppPressable } from '../../common/AppPressable';
 import { AppText } from '../../common/AppText';
 import { Icon } from '../../common/Icon';
 import { Spinner } from '../../common/Spinner';
@@ -111,12 +112,11 @@ type RoundButtonProps = {
 
 function RoundButton({ label, onPress, isLarge = false, children }: RoundButtonProps) {
   return (
-    <Pressable
-      role="button"
+    <AppPressable
       aria-label={label}
       onPress={() => onPress()}
-      className={`items-center justify-center rounded-full bg-scrim active:opacity-70 ${isLarge ? 'size-[76px]' : 'size-14'}`}>
+      className={`items-center justify-center rounded-full bg-scrim ${isLarge ? 'size-[76px]' : 'size-14'}`}>
       {children}
-    </Pressable>
+    </AppPressable>
   );
 }

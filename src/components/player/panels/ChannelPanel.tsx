@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { FlatList, Pressable } from 'react-native';
+import { FlatList } from 'react-native';
 
 import { useTranslator } from '~/i18n/useTranslator';
 
@@ -8,6 +8,7 @@ import { ChoiceRow } from './ChoiceRow';
 import { PlayerPanel } from './PlayerPanel';
 import { RowDivider } from './RowDivider';
 import { useCategoryFilter } from '../../categories/useCategoryFilter';
+import { AppPressable } from '../../common/AppPressable';
 import { AppText } from '../../common/AppText';
 import { Icon } from '../../common/Icon';
 
@@ -19,17 +20,16 @@ export function ChannelPanel({ onClose }: { onClose: () => void }) {
   const [isPickingCategory, setIsPickingCategory] = useState(false);
 
   const categoryButton = (
-    <Pressable
-      role="button"
+    <AppPressable
       aria-expanded={isPickingCategory}
       accessibilityHint={t('categories.title')}
       onPress={() => setIsPickingCategory(!isPickingCategory)}
-      className="min-h-11 shrink flex-row items-center gap-2 active:opacity-70">
+      className="min-h-11 shrink flex-row items-center gap-2">
       <AppText variant="section" numberOfLines={1} className="shrink">
         {selectedCategory?.label ?? t('categories.all-live')}
       </AppText>
       <Icon name={isPickingCategory ? 'chevron-up' : 'chevron-down'} size={18} color="textMuted" />
-    </Pressable>
+    </AppPressable>
   );
 
   return (

@@ -1,10 +1,11 @@
 import { memo } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
 import { useNowNext } from '~/data/query.epg';
 import type { LiveChannel } from '~/db/catalog/items';
 import { joinCaption } from '~/utils/text';
 
+import { AppPressable } from '../../common/AppPressable';
 import { AppText } from '../../common/AppText';
 import { ChannelLogo } from '../../common/ChannelLogo';
 import { Icon } from '../../common/Icon';
@@ -27,12 +28,11 @@ export const ChannelPanelRow = memo(function ChannelPanelRow({
   }
 
   return (
-    <Pressable
-      role="button"
+    <AppPressable
       aria-label={joinCaption([channel.name, programme?.title])}
       aria-selected={isPlaying}
       onPress={playChannel}
-      className={`flex-row items-center gap-3 rounded-poster p-2 active:opacity-70 ${isPlaying ? 'bg-primarySoft' : 'bg-background'}`}>
+      className={`flex-row items-center gap-3 rounded-poster p-2 ${isPlaying ? 'bg-primarySoft' : 'bg-background'}`}>
       <ChannelLogo
         name={channel.name}
         logoUrl={channel.logoUrl}
@@ -58,6 +58,6 @@ export const ChannelPanelRow = memo(function ChannelPanelRow({
           </View>
         )}
       </View>
-    </Pressable>
+    </AppPressable>
   );
 });

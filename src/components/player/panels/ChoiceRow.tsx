@@ -1,6 +1,6 @@
 import { selectionAsync } from 'expo-haptics';
-import { Pressable } from 'react-native';
 
+import { AppPressable } from '../../common/AppPressable';
 import { AppText } from '../../common/AppText';
 import { Icon } from '../../common/Icon';
 
@@ -13,12 +13,12 @@ export function ChoiceRow({ label, isSelected, onPress }: Props) {
   }
 
   return (
-    <Pressable
+    <AppPressable
       role="radio"
       aria-label={label}
       aria-checked={isSelected}
       onPress={selectChoice}
-      className="min-h-12 flex-row items-center gap-2 px-4 py-2 active:opacity-70">
+      className="min-h-12 flex-row items-center gap-2 px-4 py-2">
       <AppText
         variant={isSelected ? 'rowTitle' : 'body'}
         color={isSelected ? 'primary' : 'text'}
@@ -27,6 +27,6 @@ export function ChoiceRow({ label, isSelected, onPress }: Props) {
         {label}
       </AppText>
       {isSelected && <Icon name="checkmark" color="primary" />}
-    </Pressable>
+    </AppPressable>
   );
 }

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
 import { useTurnOffOnlineSubtitle } from '~/data/actions.subtitles';
 import { useOnlineSubtitle } from '~/data/query.subtitles';
@@ -12,6 +12,7 @@ import { playerStore$ } from '~/store/store-player';
 import { ChoiceCard } from './ChoiceCard';
 import { ChoiceRow } from './ChoiceRow';
 import { PanelSection } from './PanelSection';
+import { AppPressable } from '../../common/AppPressable';
 import { AppText } from '../../common/AppText';
 import { Icon } from '../../common/Icon';
 import { usePlayerLayout } from '../layout';
@@ -67,16 +68,15 @@ export function TrackLists({ onSubtitleSearch }: { onSubtitleSearch: () => void 
           <ChoiceRow isSelected label={t('player.downloadedSubtitle')} onPress={onSubtitleSearch} />
         )}
         {onlineSubtitle.isAvailable && (
-          <Pressable
-            role="button"
+          <AppPressable
             aria-label={t('player.searchSubtitles')}
             onPress={() => onSubtitleSearch()}
-            className="min-h-12 flex-row items-center gap-2 px-4 py-2 active:opacity-70">
+            className="min-h-12 flex-row items-center gap-2 px-4 py-2">
             <Icon name="search" size={18} color="primary" />
             <AppText variant="label" color="primary" className="flex-1">
               {t('player.searchSubtitles')}
             </AppText>
-          </Pressable>
+          </AppPressable>
         )}
       </TrackCard>
     </View>
