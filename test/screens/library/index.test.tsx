@@ -1,9 +1,3 @@
-import './browsing.suite';
-import './categories.suite';
-import './continueWatching.suite';
-import './favorites.suite';
-import './history.suite';
-import './movieDetail.suite';
-import './renderCounts.suite';
-import './search.suite';
-import './seriesDetail.suite';
+import { loadSuites } from '../../loadSuites';
+
+loadSuites(__dirname);

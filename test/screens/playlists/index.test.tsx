@@ -1,4 +1,3 @@
-import './editor.suite';
-import './failures.suite';
-import './firstImport.suite';
-import './playlistsScreen.suite';
+import { loadSuites } from '../../loadSuites';
+
+loadSuites(__dirname);

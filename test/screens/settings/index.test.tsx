@@ -1,5 +1,3 @@
-import './lockedItems.suite';
-import './parentalControls.suite';
-import './pinStorage.suite';
-import './settings.suite';
-import './unlock.suite';
+import { loadSuites } from '../../loadSuites';
+
+loadSuites(__dirname);
