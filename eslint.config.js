@@ -7,8 +7,11 @@ const LAYERS = [
   'app',
   'components',
   'data',
+  'jobs',
   'importer',
   'playback',
+  'subtitles',
+  'parental',
   'api',
   'db',
   'iptv',
@@ -18,7 +21,7 @@ const LAYERS = [
   'i18n',
   'utils',
 ];
-const REACT_FREE_LAYERS = ['importer', 'playback', 'api', 'db', 'iptv'];
+const REACT_FREE_LAYERS = LAYERS.slice(LAYERS.indexOf('jobs'), LAYERS.indexOf('store'));
 const TEST_FILES = ['**/*.test.{ts,tsx}'];
 
 const layerZones = LAYERS.slice(1).map((layer, index) => ({

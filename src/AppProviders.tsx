@@ -4,6 +4,7 @@ import { useEffect, useMemo, useState, type ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { createQueryClient, observeConnectivity } from '~/data/queryClient';
+import { useAppStateTracking } from '~/data/useAppStateTracking';
 import { ServicesContext } from '~/data/useServices';
 import { createTranslator } from '~/i18n/translator';
 import { TranslatorContext } from '~/i18n/useTranslator';
@@ -19,6 +20,7 @@ export function AppProviders({ services, children }: { services: Services; child
   const language = useValue(settingsStore$.language);
   const translator = useMemo(() => createTranslator(language), [language]);
 
+  useAppStateTracking();
   useEffect(() => observeConnectivity(services.connectivity), [services]);
   useEffect(() => services.dialogs.setSystemTheme(themeMode), [services, themeMode]);
 
