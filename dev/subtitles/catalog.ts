@@ -1,4 +1,4 @@
-import { cleanTitle } from '~/iptv/titles';
+import { cleanTitle } from '~/iptv/names/titles';
 import { formatSrtTimestamp } from '~/playback/subtitles/srt';
 import { formatTimecode } from '~/utils/formatTimecode';
 

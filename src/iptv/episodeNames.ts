@@ -1,6 +1,6 @@
 import { trimTrailing } from '~/utils/text';
 
-import { cleanTitle, hasOnlyTags } from './titles';
+import { cleanTitle, hasOnlyTags } from './names/titles';
 
 export type EpisodeName = {
   /** The text before the season and episode marker, not yet cleaned. */

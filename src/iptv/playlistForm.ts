@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { foldText } from '~/utils/text';
 
-import { normalizeName } from './names';
+import { normalizeName } from './names/normalizeName';
 import { findLinkLogin, normalizeServerUrl, type XtreamLogin } from './xtream/urls';
 
 export const MAX_PLAYLIST_NAME_LENGTH = 40;

@@ -1,5 +1,5 @@
 import { parseEpisodeName, type EpisodeName } from '../episodeNames';
-import { cleanTitle } from '../titles';
+import { cleanTitle } from '../names/titles';
 import type { M3uEntry } from './parser';
 import type { StreamUrlInfo } from './streamUrls';
 

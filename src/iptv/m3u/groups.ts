@@ -1,7 +1,7 @@
 import { splitSeasonSuffix } from '../episodeNames';
 import { createNamedCategoryId } from '../ids';
 import { isAdultGroup, isFilmGroup } from '../keywords';
-import { normalizeName } from '../names';
+import { normalizeName } from '../names/normalizeName';
 import type { CategoryRecord, ContentKind } from '../types';
 
 export type Group = {

@@ -1,6 +1,6 @@
 import { foldText, splitOnce } from '~/utils/text';
 
-import { normalizeName } from '../names';
+import { normalizeName } from '../names/normalizeName';
 import type { StreamOptions } from '../types';
 
 // A playlist channel matches the guide channel that shares its earliest key.

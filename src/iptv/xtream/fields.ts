@@ -1,4 +1,4 @@
-import { normalizeName } from '../names';
+import { normalizeName } from '../names/normalizeName';
 
 // Panels disagree on the JSON type of every field, so each reader accepts any value.
 

@@ -1,7 +1,7 @@
 import { createPasswordMasker } from '../credentials';
 import { createStreamItemId } from '../ids';
 import { isHeading } from '../keywords';
-import { cleanTitle } from '../titles';
+import { cleanTitle } from '../names/titles';
 import type { ContentKind, ItemRecord, StreamOptions } from '../types';
 import type { XtreamAccount } from './account';
 import type { CategoryIndex } from './categories';
