@@ -1,6 +1,8 @@
 const { defineConfig } = require('eslint/config');
 const expoConfig = require('eslint-config-expo/flat');
 
+const noFeatureCycles = require('./dev/eslint/noFeatureCycles');
+
 // A directory of src/ may import only the directories after it. See docs/architecture.md.
 const LAYERS = [
   'device',
@@ -34,6 +36,11 @@ const barrelImports = [
   { name: '@expo/vector-icons', message: 'Use ~/components/common/Icon.' },
   { name: 'zod/mini', message: 'Import zod; Metro would bundle a second copy of its core.' },
 ];
+const pressableImport = {
+  name: 'react-native',
+  importNames: ['Pressable', 'TouchableHighlight', 'TouchableOpacity'],
+  message: 'Use ~/components/common/AppPressable.',
+};
 
 module.exports = defineConfig([
   { ignores: ['drizzle', 'dist', '**/.expo', 'dev/media', 'dev/.data', 'test-results'] },
@@ -68,7 +75,12 @@ module.exports = defineConfig([
       // Errors and URLs can hold a password.
       'no-console': 'error',
       'no-restricted-globals': ['error', 'window', 'document', 'localStorage', 'Buffer', '__DEV__'],
-      'no-restricted-imports': ['error', { paths: barrelImports }],
+      'no-restricted-imports': ['error', { paths: [...barrelImports, pressableImport] }],
+      'no-restricted-properties': [
+        'error',
+        { property: 'toSorted', message: 'Hermes lacks it. Use lodash/sortBy, or sort a copy.' },
+        { object: 'Array', property: 'fromAsync', message: 'Hermes lacks it. Use for await.' },
+      ],
       'import/no-nodejs-modules': 'error',
       'import/no-cycle': ['error', { ignoreExternal: true }],
       'import/no-restricted-paths': [
@@ -76,6 +88,15 @@ module.exports = defineConfig([
         { zones: [...layerZones, { target: './src', from: ['./dev', './test', './e2e'] }] },
       ],
     },
+  },
+  {
+    files: ['src/components/**/*.{ts,tsx}'],
+    plugins: { seyir: { rules: { 'no-feature-cycles': noFeatureCycles } } },
+    rules: { 'seyir/no-feature-cycles': 'error' },
+  },
+  {
+    files: ['src/components/common/AppPressable.tsx'],
+    rules: { 'no-restricted-imports': ['error', { paths: barrelImports }] },
   },
   {
     files: [`src/{${REACT_FREE_LAYERS.join(',')}}/**/*.ts`],

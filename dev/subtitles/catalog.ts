@@ -1,5 +1,5 @@
 import { cleanTitle } from '~/iptv/names/titles';
-import { formatSrtTimestamp } from '~/playback/subtitles/srt';
+import { formatSrtTimestamp } from '~/subtitles/srt';
 import { formatTimecode } from '~/utils/formatTimecode';
 
 import { DEMO_MOVIES, DEMO_SERIES } from '../provider/demoLibrary';

@@ -1,10 +1,10 @@
 import { ArtworkPasswordProvider } from '~/components/common/ArtworkPasswordProvider';
-import { BackgroundTasks } from '~/components/navigation/BackgroundTasks';
-import { CrashScreen } from '~/components/navigation/CrashScreen';
-import { LaunchGate } from '~/components/navigation/LaunchGate';
-import { RootStack } from '~/components/navigation/RootStack';
 import { NewPinGate } from '~/components/parental/NewPinGate';
 import { useRelockInBackground } from '~/components/parental/useRelockInBackground';
+import { BackgroundTasks } from '~/components/shell/BackgroundTasks';
+import { CrashScreen } from '~/components/shell/CrashScreen';
+import { LaunchGate } from '~/components/shell/LaunchGate';
+import { RootStack } from '~/components/shell/RootStack';
 
 export const unstable_settings = {
   // Puts the tabs under a screen that a deep link opens, so that Back has a destination.

@@ -1,15 +1,15 @@
 import { useMutation, useQueryClient, type UseMutationResult } from '@tanstack/react-query';
 
 import { setAppliedSubtitleFile, type SubtitledItem } from '~/db/user/subtitleFiles';
-import { requestSubtitleLink } from '~/playback/subtitles/requests';
+import type { SubtitleLogin } from '~/services/subtitles';
+import { requestSubtitleLink } from '~/subtitles/requests';
 import {
   downloadSubtitle,
   listSavedSubtitles,
   shiftAppliedSubtitle,
   type SubtitleChoice,
-} from '~/playback/subtitles/savedFiles';
-import { signInToSubtitles, signOutOfSubtitles } from '~/playback/subtitles/session';
-import type { SubtitleLogin } from '~/services/subtitles';
+} from '~/subtitles/savedFiles';
+import { signInToSubtitles, signOutOfSubtitles } from '~/subtitles/session';
 
 import { useActivePlaylistId } from './query.playlists';
 import {

@@ -8,11 +8,11 @@ import uniqBy from 'lodash/uniqBy';
 import { useMemo } from 'react';
 
 import type { SubtitledItem, SubtitleFile } from '~/db/user/subtitleFiles';
-import { readSubtitleQuota, type SubtitleQuota } from '~/playback/subtitles/quota';
-import { searchSubtitlePage } from '~/playback/subtitles/requests';
-import { getSubtitleLocation, listSavedSubtitles } from '~/playback/subtitles/savedFiles';
-import type { SubtitleContext } from '~/playback/subtitles/session';
 import type { SubtitleQuery, SubtitleResult, SubtitleSubject } from '~/services/subtitles';
+import { readSubtitleQuota, type SubtitleQuota } from '~/subtitles/quota';
+import { searchSubtitlePage } from '~/subtitles/requests';
+import { getSubtitleLocation, listSavedSubtitles } from '~/subtitles/savedFiles';
+import type { SubtitleContext } from '~/subtitles/session';
 
 import { useActivePlaylistId } from './query.playlists';
 import { reloadQueries } from './queryClient';

@@ -15,8 +15,8 @@ import { listEngines } from '~/playback/engineChoice';
 import type { PlaybackContent, PlaybackItem, PlaybackRequest } from '~/playback/playbackItem';
 import { getResumePositionSec } from '~/playback/resume';
 import { createStreamSource, type StoredStream } from '~/playback/streamSource';
-import { findAppliedSubtitle } from '~/playback/subtitles/savedFiles';
 import type { EngineName } from '~/services/player';
+import { findAppliedSubtitle } from '~/subtitles/savedFiles';
 import { ImportError } from '~/utils/errors';
 
 type ReadContext = {

@@ -1,4 +1,4 @@
-import { HomeTabs } from '~/components/navigation/HomeTabs';
+import { HomeTabs } from '~/components/shell/HomeTabs';
 import { WelcomeScreen } from '~/components/welcome/WelcomeScreen';
 import { useHasPlaylist } from '~/data/query.playlists';
 

@@ -1,5 +1,5 @@
 import { FavoritesScreen } from '~/components/favorites/FavoritesScreen';
-import { TabScreen } from '~/components/navigation/TabScreen';
+import { TabScreen } from '~/components/shell/TabScreen';
 
 export default function FavoritesRoute() {
   return (

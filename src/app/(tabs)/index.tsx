@@ -1,5 +1,5 @@
 import { LiveScreen } from '~/components/live/LiveScreen';
-import { TabScreen } from '~/components/navigation/TabScreen';
+import { TabScreen } from '~/components/shell/TabScreen';
 
 export default function LiveRoute() {
   return (

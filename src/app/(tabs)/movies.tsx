@@ -1,5 +1,5 @@
-import { PosterGridScreen } from '~/components/catalog/PosterGridScreen';
-import { TabScreen } from '~/components/navigation/TabScreen';
+import { PosterGridScreen } from '~/components/browse/PosterGridScreen';
+import { TabScreen } from '~/components/shell/TabScreen';
 
 export default function MoviesRoute() {
   return (

@@ -1,5 +1,5 @@
-import { TabScreen } from '~/components/navigation/TabScreen';
 import { SettingsScreen } from '~/components/settings/SettingsScreen';
+import { TabScreen } from '~/components/shell/TabScreen';
 
 export default function SettingsRoute() {
   return (

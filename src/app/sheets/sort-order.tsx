@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 
-import { SortOrderSheet } from '~/components/catalog/SortOrderSheet';
+import { SortOrderSheet } from '~/components/browse/SortOrderSheet';
 
 export default function SortOrderRoute() {
   const { kind } = useLocalSearchParams<{ kind?: string }>();

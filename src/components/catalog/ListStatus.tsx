@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 
 import type { PagedItems } from '~/data/useCatalogQuery';
 
+import { CatalogError } from './CatalogError';
 import { ScrollingStatus } from '../common/ScrollingStatus';
-import { CatalogError } from '../playlists/CatalogError';
 
 type Props = {
   pages: PagedItems<unknown>;

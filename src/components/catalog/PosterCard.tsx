@@ -13,9 +13,9 @@ import { OneShotPressable } from './OneShotPressable';
 import { PosterOverlay, type PosterOverlayProps } from './PosterOverlay';
 import { AppPressable } from '../common/AppPressable';
 import { AppText } from '../common/AppText';
+import { HighlightedText } from '../common/HighlightedText';
 import { Poster } from '../common/Poster';
 import { getDetailHref } from '../navigation/hrefs';
-import { HighlightedText } from '../search/HighlightedText';
 
 type Props = PosterOverlayProps & {
   item: Movie | Series;

@@ -15,6 +15,7 @@ import { CategoryEditRow } from './CategoryEditRow';
 import { CategoryList } from './CategoryList';
 import { CategoryRow } from './CategoryRow';
 import { useCategoryFilter, type CategoryOption } from './useCategoryFilter';
+import { CatalogError } from '../catalog/CatalogError';
 import { AppText } from '../common/AppText';
 import { Chip } from '../common/Chip';
 import { PickerSheet } from '../common/PickerSheet';
@@ -23,7 +24,6 @@ import { SearchField } from '../common/SearchField';
 import { showToast } from '../common/showToast';
 import { RowSkeleton } from '../common/Skeleton';
 import { goBack } from '../navigation/goBack';
-import { CatalogError } from '../playlists/CatalogError';
 
 export function CategoryPickerSheet({ kind }: { kind: ContentKind }) {
   const { t } = useTranslator();

@@ -5,10 +5,10 @@ import { View } from 'react-native';
 import { useTranslator } from '~/i18n/useTranslator';
 import type { ContinueWatchingItem } from '~/playback/continueWatching';
 
+import { describeProgress } from '../catalog/describeProgress';
 import { PosterCard } from '../catalog/PosterCard';
 import { AppPressable } from '../common/AppPressable';
 import { Icon } from '../common/Icon';
-import { describeProgress } from '../details/describeProgress';
 import { getDetailHref, getPlayerHref } from '../navigation/hrefs';
 
 const CARD_WIDTH = 150;

@@ -8,9 +8,9 @@ import type { Movie, Series } from '~/db/catalog/items';
 import { useTranslator } from '~/i18n/useTranslator';
 import { ThemeProvider, useTheme } from '~/theme/ThemeProvider';
 
+import { FavoriteButton } from '../catalog/FavoriteButton';
 import { AppText } from '../common/AppText';
 import { IconButton } from '../common/IconButton';
-import { FavoriteButton } from '../favorites/FavoriteButton';
 import { goBack } from '../navigation/goBack';
 
 type Props = { item: Movie | Series; hasBackdrop: boolean; isScrolled: boolean };

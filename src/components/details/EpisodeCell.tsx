@@ -11,13 +11,13 @@ import type { TmdbEpisode } from '~/services/tmdb';
 import { DarkScope } from '~/theme/ThemeProvider';
 import { joinCaption } from '~/utils/text';
 
-import { describeProgress } from './describeProgress';
+import { describeProgress } from '../catalog/describeProgress';
+import { useFavoriteToggle } from '../catalog/useFavoriteToggle';
 import { AppPressable } from '../common/AppPressable';
 import { AppText } from '../common/AppText';
 import { Artwork } from '../common/Artwork';
 import { IconButton } from '../common/IconButton';
 import { ProgressBar } from '../common/ProgressBar';
-import { useFavoriteToggle } from '../favorites/useFavoriteToggle';
 import { getPlayerHref } from '../navigation/hrefs';
 
 type Props = {

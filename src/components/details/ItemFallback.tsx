@@ -2,12 +2,12 @@ import type { UseQueryResult } from '@tanstack/react-query';
 
 import { useTranslator } from '~/i18n/useTranslator';
 
+import { CatalogError } from '../catalog/CatalogError';
 import { Screen } from '../common/Screen';
 import { ScrollingStatus } from '../common/ScrollingStatus';
 import { DetailSkeleton } from '../common/Skeleton';
 import { StatusMessage } from '../common/StatusMessage';
 import { TitleBar } from '../common/TitleBar';
-import { CatalogError } from '../playlists/CatalogError';
 
 /** The screen of an item whose `query` is pending, has failed or has found nothing. */
 export function ItemFallback({ query }: { query: UseQueryResult }) {

@@ -2,9 +2,9 @@ import { describeImportFailure } from '~/i18n/describeImportFailure';
 import { useTranslator } from '~/i18n/useTranslator';
 import { ImportError } from '~/utils/errors';
 
+import { CatalogError } from '../catalog/CatalogError';
 import { PillButton } from '../common/PillButton';
 import { StatusMessage } from '../common/StatusMessage';
-import { CatalogError } from '../playlists/CatalogError';
 
 type Props = {
   /** Null when the provider lists no episodes. */

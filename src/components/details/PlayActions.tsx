@@ -4,9 +4,9 @@ import { View } from 'react-native';
 import type { Progress } from '~/db/user/history';
 import { useTranslator } from '~/i18n/useTranslator';
 
-import { describeProgress } from './describeProgress';
 import { openTrailer } from './openTrailer';
 import { TextButton } from './TextButton';
+import { describeProgress } from '../catalog/describeProgress';
 import { AppText } from '../common/AppText';
 import { PillButton } from '../common/PillButton';
 import { ProgressBar } from '../common/ProgressBar';

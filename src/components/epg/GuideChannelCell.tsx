@@ -6,9 +6,9 @@ import type { LiveChannel } from '~/db/catalog/items';
 
 import { CHANNEL_COLUMN_WIDTH } from './guideLayout';
 import { PinnedButton } from './PinnedButton';
+import { useFavoriteToggle } from '../catalog/useFavoriteToggle';
 import { AppText } from '../common/AppText';
 import { ChannelLogo } from '../common/ChannelLogo';
-import { useFavoriteToggle } from '../favorites/useFavoriteToggle';
 import { getPlayerHref } from '../navigation/hrefs';
 
 type Props = { channel: LiveChannel; scrollX: Animated.Value };

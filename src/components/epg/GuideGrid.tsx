@@ -4,7 +4,6 @@ import { useClock } from '~/data/useClock';
 import { useTranslator } from '~/i18n/useTranslator';
 import type { TimeRange } from '~/iptv/xmltv/programmes';
 
-import { CompactButton } from './CompactButton';
 import { DayButton } from './DayButton';
 import { getTimeX, RULER_HEIGHT } from './guideLayout';
 import { GuideRows } from './GuideRows';
@@ -13,6 +12,7 @@ import { TimeRuler } from './TimeRuler';
 import { useGuideChannels } from './useGuideChannels';
 import { useGuideScroll } from './useGuideScroll';
 import { CategoryChips } from '../categories/CategoryChips';
+import { CompactButton } from '../common/CompactButton';
 import { OfflineBanner } from '../common/OfflineBanner';
 import { TitleBar } from '../common/TitleBar';
 

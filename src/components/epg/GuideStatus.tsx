@@ -1,12 +1,12 @@
 import { useTranslator } from '~/i18n/useTranslator';
 
 import type { GuideChannels } from './useGuideChannels';
-import { CatalogEmpty } from '../catalog/CatalogEmpty';
+import { CatalogEmpty } from '../browse/CatalogEmpty';
+import { CatalogError } from '../catalog/CatalogError';
 import { PillButton } from '../common/PillButton';
 import { ScrollingStatus } from '../common/ScrollingStatus';
 import { RowSkeleton } from '../common/Skeleton';
 import { StatusMessage } from '../common/StatusMessage';
-import { CatalogError } from '../playlists/CatalogError';
 
 /** Explains why the grid has no rows. */
 export function GuideStatus({ channels }: { channels: GuideChannels }) {

@@ -15,8 +15,8 @@ import { ScreenHeader } from '../common/ScreenHeader';
 import { SegmentPicker } from '../common/SegmentPicker';
 import { HistoryButton } from '../history/HistoryButton';
 import { ChannelList } from '../live/ChannelList';
+import { openSearch } from '../navigation/openSearch';
 import { PlaylistButton } from '../playlists/PlaylistButton';
-import { openSearch } from '../search/openSearch';
 
 export function FavoritesScreen() {
   const { t } = useTranslator();

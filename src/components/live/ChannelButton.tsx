@@ -8,10 +8,10 @@ import { joinCaption } from '~/utils/text';
 
 import { AppPressable, type AppPressableProps } from '../common/AppPressable';
 import { ChannelLogo } from '../common/ChannelLogo';
+import { HighlightedText } from '../common/HighlightedText';
 import { Icon } from '../common/Icon';
 import { ProgrammeSummary } from '../epg/ProgrammeSummary';
 import { getPlayerHref } from '../navigation/hrefs';
-import { HighlightedText } from '../search/HighlightedText';
 
 type Props = Pick<
   AppPressableProps,

@@ -3,7 +3,7 @@ import { memo } from 'react';
 import type { LiveChannel } from '~/db/catalog/items';
 
 import { ChannelButton } from './ChannelButton';
-import { useFavoriteToggle } from '../favorites/useFavoriteToggle';
+import { useFavoriteToggle } from '../catalog/useFavoriteToggle';
 
 type Props = { channel: LiveChannel; search: string };
 

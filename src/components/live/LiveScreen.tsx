@@ -4,10 +4,10 @@ import { useItemPages } from '~/data/query.items';
 
 import { ChannelList } from './ChannelList';
 import { ChannelRow } from './ChannelRow';
-import { CatalogEmpty } from '../catalog/CatalogEmpty';
-import { CatalogHeader } from '../catalog/CatalogHeader';
+import { CatalogEmpty } from '../browse/CatalogEmpty';
+import { CatalogHeader } from '../browse/CatalogHeader';
+import { SearchEverywhereRow } from '../browse/SearchEverywhereRow';
 import { useCategoryFilter } from '../categories/useCategoryFilter';
-import { SearchEverywhereRow } from '../search/SearchEverywhereRow';
 
 export function LiveScreen() {
   const [search, setSearch] = useState('');

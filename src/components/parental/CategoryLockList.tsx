@@ -9,6 +9,7 @@ import { createNameMatcher } from '~/utils/createNameMatcher';
 
 import { CategoryLockRow } from './CategoryLockRow';
 import { useCategoryLocks } from './useCategoryLocks';
+import { CatalogError } from '../catalog/CatalogError';
 import { AppText } from '../common/AppText';
 import { InlineNote } from '../common/InlineMessage';
 import { PagedList } from '../common/PagedList';
@@ -18,7 +19,6 @@ import { SegmentPicker } from '../common/SegmentPicker';
 import { RowSkeleton } from '../common/Skeleton';
 import { StatusMessage } from '../common/StatusMessage';
 import { useIsKeyboardVisible } from '../common/useIsKeyboardVisible';
-import { CatalogError } from '../playlists/CatalogError';
 
 const ROW_HEIGHT = 64;
 

@@ -7,13 +7,13 @@ import { useTranslator } from '~/i18n/useTranslator';
 import { ImportError } from '~/utils/errors';
 
 import { usePlayer } from './usePlayback';
+import { CatalogError } from '../catalog/CatalogError';
 import { PillButton } from '../common/PillButton';
 import { Screen } from '../common/Screen';
 import { ScrollingStatus } from '../common/ScrollingStatus';
 import { StatusMessage } from '../common/StatusMessage';
 import { TitleBar } from '../common/TitleBar';
 import { getEditorHref } from '../navigation/hrefs';
-import { CatalogError } from '../playlists/CatalogError';
 
 type Props = {
   /** Null for an item that the playlist does not have. */

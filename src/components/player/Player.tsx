@@ -8,6 +8,7 @@ import { isInterrupted } from '~/playback/playbackState';
 import { PlayerControls } from './controls/PlayerControls';
 import { EngineView } from './EngineView';
 import { GestureSurface } from './GestureSurface';
+import { GuideThrottle } from './GuideThrottle';
 import { ItemError } from './ItemError';
 import { KeepAwake } from './KeepAwake';
 import { layerStyles, usePlayerLayout, type PanelName } from './layout';
@@ -15,6 +16,7 @@ import { ChannelPanel } from './panels/ChannelPanel';
 import { PlaybackPanel } from './panels/PlaybackPanel';
 import { PlayerPanel } from './panels/PlayerPanel';
 import { PlayerToastProvider } from './PlayerToast';
+import { OnlineSubtitlesPanel } from './subtitles/OnlineSubtitlesPanel';
 import { useAutoAdvance } from './useAutoAdvance';
 import { useChannelStepping } from './useChannelStepping';
 import { useControlsVisibility } from './useControlsVisibility';
@@ -23,8 +25,6 @@ import { useItemLoading } from './useItemLoading';
 import { usePlayback, usePlayer } from './usePlayback';
 import { usePlaybackInputs } from './usePlaybackInputs';
 import { WaitingIndicator } from './WaitingIndicator';
-import { GuideThrottle } from '../epg/GuideThrottle';
-import { OnlineSubtitlesPanel } from '../subtitles/OnlineSubtitlesPanel';
 
 export function Player() {
   usePlaybackInputs();

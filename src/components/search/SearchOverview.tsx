@@ -4,10 +4,11 @@ import { ScrollView, View } from 'react-native';
 import type { SearchPreviews } from '~/data/query.items';
 import { CONTENT_KINDS, type ContentKind } from '~/iptv/types';
 
-import { NoResults } from './NoResults';
 import { ResultSection } from './ResultSection';
 import { SeriesResultRow } from './SeriesResultRow';
+import { CatalogError } from '../catalog/CatalogError';
 import { CatalogPoster } from '../catalog/CatalogPoster';
+import { NoResults } from '../common/NoResults';
 import { LIST_SCROLL_PROPS } from '../common/PagedList';
 import { ScrollingStatus } from '../common/ScrollingStatus';
 import { RowSkeleton } from '../common/Skeleton';
@@ -15,7 +16,6 @@ import { useScrollBottomPadding } from '../common/useScrollBottomPadding';
 import { useColumnCount } from '../common/useTextScaleLayout';
 import { EpgPageProvider } from '../epg/EpgPageProvider';
 import { ChannelRow } from '../live/ChannelRow';
-import { CatalogError } from '../playlists/CatalogError';
 
 type Props = {
   search: string;

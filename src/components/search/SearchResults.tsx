@@ -6,12 +6,12 @@ import { CONTENT_KINDS, type ContentKind } from '~/iptv/types';
 import { joinCaption } from '~/utils/text';
 
 import { formatMatchCount } from './formatMatchCount';
-import { NoResults } from './NoResults';
 import { SearchOverview } from './SearchOverview';
 import { CatalogPoster } from '../catalog/CatalogPoster';
 import { PosterGrid } from '../catalog/PosterGrid';
 import { Chip } from '../common/Chip';
 import { ChipRow } from '../common/ChipRow';
+import { NoResults } from '../common/NoResults';
 import { OfflineBanner } from '../common/OfflineBanner';
 import { ChannelList } from '../live/ChannelList';
 import { ChannelRow } from '../live/ChannelRow';

@@ -3,8 +3,8 @@ import { View } from 'react-native';
 
 import { useTranslator } from '~/i18n/useTranslator';
 
-import { DebouncedSearchField } from './DebouncedSearchField';
 import { SearchResults } from './SearchResults';
+import { DebouncedSearchField } from '../common/DebouncedSearchField';
 import { IconButton } from '../common/IconButton';
 import { Screen } from '../common/Screen';
 import { ScrollingStatus } from '../common/ScrollingStatus';

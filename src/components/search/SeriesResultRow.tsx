@@ -6,11 +6,11 @@ import type { Series } from '~/db/catalog/items';
 import { useTranslator } from '~/i18n/useTranslator';
 import { joinCaption } from '~/utils/text';
 
-import { HighlightedText } from './HighlightedText';
 import { formatItemCaption } from '../catalog/formatItemCaption';
 import { AppPressable } from '../common/AppPressable';
 import { AppText } from '../common/AppText';
 import { Artwork } from '../common/Artwork';
+import { HighlightedText } from '../common/HighlightedText';
 import { Icon } from '../common/Icon';
 import { getDetailHref } from '../navigation/hrefs';
 

@@ -5,7 +5,7 @@ import {
   SIGNED_IN_DAILY_LIMIT,
   SIGNED_OUT_DAILY_LIMIT,
   type SubtitleQuota,
-} from '~/playback/subtitles/quota';
+} from '~/subtitles/quota';
 
 import { AppText } from '../common/AppText';
 import { ProgressBar } from '../common/ProgressBar';

@@ -5,8 +5,8 @@ import { Keyboard } from 'react-native';
 
 import { useSubtitleSignIn } from '~/data/actions.subtitles';
 import { useTranslator } from '~/i18n/useTranslator';
-import { subtitleLoginSchema, type LoginFormErrorCode } from '~/playback/subtitles/loginForm';
 import type { SubtitleLogin } from '~/services/subtitles';
+import { subtitleLoginSchema, type LoginFormErrorCode } from '~/subtitles/loginForm';
 
 import { describeSubtitleError } from './describeSubtitleError';
 import { FormField, type FormFieldProps } from '../common/FormField';

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { SUBTITLE_ACCOUNT_KEY } from '~/db/user/subtitleAccount';
-import { signInToSubtitles } from '~/playback/subtitles/session';
+import { signInToSubtitles } from '~/subtitles/session';
 
 import { FIRST_RESULT, installTitles, renderPanel, spendDownloads } from './subtitleActions';
 import { SUBTITLE_ACCOUNT } from '../../../dev/subtitles/accounts';

@@ -3,12 +3,12 @@ import { ExpoRoot } from 'expo-router';
 import { getMockContext } from 'expo-router/testing-library';
 
 import { AppProviders } from '~/AppProviders';
+import { OnlineSubtitlesPanel } from '~/components/player/subtitles/OnlineSubtitlesPanel';
 import { PlayerContext } from '~/components/player/usePlayback';
-import { OnlineSubtitlesPanel } from '~/components/subtitles/OnlineSubtitlesPanel';
 import { StorageContext } from '~/data/useStorage';
 import { incrementUsedDownloadCount } from '~/db/user/subtitleQuota';
 import { createPlaybackStore } from '~/playback/playbackStore';
-import { getQuotaDate } from '~/playback/subtitles/quota';
+import { getQuotaDate } from '~/subtitles/quota';
 
 import { formatPlaylist } from '../../formatPlaylist';
 import { findItemByTitle, playItem } from '../../playerActions';

@@ -8,7 +8,7 @@ import { isInArchive } from '~/playback/catchup';
 import { joinCaption } from '~/utils/text';
 
 import { AppText } from '../../common/AppText';
-import { CompactButton } from '../../epg/CompactButton';
+import { CompactButton } from '../../common/CompactButton';
 import { formatTimeRange } from '../../epg/formatGuideTime';
 import { usePlayerLayout } from '../layout';
 import { usePlayer } from '../usePlayback';

@@ -3,8 +3,8 @@ import { useNavigation } from 'expo-router';
 import { useTranslator } from '~/i18n/useTranslator';
 import { getLiveChannel } from '~/playback/playbackState';
 
+import { FavoriteButton } from '../../catalog/FavoriteButton';
 import { IconButton } from '../../common/IconButton';
-import { FavoriteButton } from '../../favorites/FavoriteButton';
 import { usePlayerLayout } from '../layout';
 import { usePlayback } from '../usePlayback';
 

@@ -1,6 +1,6 @@
 import type { SubtitleFile } from '~/db/user/subtitleFiles';
-import type { SubtitleChoice } from '~/playback/subtitles/savedFiles';
 import type { SubtitleResult } from '~/services/subtitles';
+import type { SubtitleChoice } from '~/subtitles/savedFiles';
 
 export type SubtitleRow = SubtitleChoice &
   Partial<SubtitleResult> & { id: string; status: 'available' | 'saved' | 'applied' };

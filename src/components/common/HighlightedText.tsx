@@ -1,8 +1,8 @@
 import { splitAtMatches } from '~/iptv/searchText';
 import type { TextVariant } from '~/theme/typography';
 
-import { AppText } from '../common/AppText';
-import { useHasLargeText } from '../common/useTextScaleLayout';
+import { AppText } from './AppText';
+import { useHasLargeText } from './useTextScaleLayout';
 
 type Props = { text: string; search?: string; variant: TextVariant; className?: string };
 

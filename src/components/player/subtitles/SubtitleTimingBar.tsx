@@ -5,10 +5,10 @@ import { useShiftOnlineSubtitle } from '~/data/actions.subtitles';
 import type { SubtitleTarget } from '~/data/query.subtitles';
 import { useTranslator } from '~/i18n/useTranslator';
 
-import { describeSubtitleError } from './describeSubtitleError';
-import { AppPressable } from '../common/AppPressable';
-import { AppText } from '../common/AppText';
-import { InlineError } from '../common/InlineMessage';
+import { AppPressable } from '../../common/AppPressable';
+import { AppText } from '../../common/AppText';
+import { InlineError } from '../../common/InlineMessage';
+import { describeSubtitleError } from '../../subtitles/describeSubtitleError';
 
 const SMALL_STEP_MS = 500;
 const LARGE_STEP_MS = 5000;

@@ -1,14 +1,14 @@
 import { useTranslator } from '~/i18n/useTranslator';
 import type { ContentKind } from '~/iptv/types';
 
+import { SearchEverywhereRow } from './SearchEverywhereRow';
+import { RefreshPlaylistButton } from '../catalog/RefreshPlaylistButton';
 import { openCategoryPicker } from '../categories/openCategoryPicker';
 import { useCategoryFilter } from '../categories/useCategoryFilter';
+import { NoResults } from '../common/NoResults';
 import { PillButton } from '../common/PillButton';
 import { ScrollingStatus } from '../common/ScrollingStatus';
 import { StatusMessage } from '../common/StatusMessage';
-import { RefreshPlaylistButton } from '../playlists/RefreshPlaylistButton';
-import { NoResults } from '../search/NoResults';
-import { SearchEverywhereRow } from '../search/SearchEverywhereRow';
 
 type Props = { kind: ContentKind; search?: string };
 

@@ -5,11 +5,11 @@ import { useTranslator } from '~/i18n/useTranslator';
 import type { SubtitleSubject } from '~/services/subtitles';
 import { joinCaption } from '~/utils/text';
 
-import { AppPressable } from '../common/AppPressable';
-import { AppText } from '../common/AppText';
-import { FormField } from '../common/FormField';
-import { Icon } from '../common/Icon';
-import { IconButton } from '../common/IconButton';
+import { AppPressable } from '../../common/AppPressable';
+import { AppText } from '../../common/AppText';
+import { FormField } from '../../common/FormField';
+import { Icon } from '../../common/Icon';
+import { IconButton } from '../../common/IconButton';
 
 type Props = {
   subject: SubtitleSubject;

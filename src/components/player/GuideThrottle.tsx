@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 import { useStorage } from '~/data/useStorage';
 import { isConnecting } from '~/playback/playbackState';
 
-import { usePlayback } from '../player/usePlayback';
+import { usePlayback } from './usePlayback';
 
 /** Throttles a running guide import while the Player reads an item and opens its stream. */
 export function GuideThrottle() {

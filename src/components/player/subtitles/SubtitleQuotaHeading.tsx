@@ -1,10 +1,10 @@
 import { View } from 'react-native';
 
 import { useTranslator } from '~/i18n/useTranslator';
-import type { SubtitleQuota } from '~/playback/subtitles/quota';
+import type { SubtitleQuota } from '~/subtitles/quota';
 
-import { AppText } from '../common/AppText';
-import { Icon } from '../common/Icon';
+import { AppText } from '../../common/AppText';
+import { Icon } from '../../common/Icon';
 
 type Props = { resultCount: number | null; quota: SubtitleQuota };
 

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { AppText } from '../common/AppText';
-import { Icon, type IconName } from '../common/Icon';
-import { useAnnouncement } from '../common/useAnnouncement';
-import { useIsCompactHeight } from '../common/useTextScaleLayout';
+import { AppText } from '../../common/AppText';
+import { Icon, type IconName } from '../../common/Icon';
+import { useAnnouncement } from '../../common/useAnnouncement';
+import { useIsCompactHeight } from '../../common/useTextScaleLayout';
 
 type Props = {
   icon: IconName;

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 
-import { TitleBar } from '../common/TitleBar';
-import { useHardwareBack } from '../common/useHardwareBack';
+import { TitleBar } from '../../common/TitleBar';
+import { useHardwareBack } from '../../common/useHardwareBack';
 
 type Props = { title: string; onBack: () => void; children: ReactNode };
 

@@ -3,10 +3,10 @@ import { incrementUsedDownloadCount, saveQuotaReport } from '~/db/user/subtitleQ
 import { readSubtitleQuota } from './quota';
 import { requestSubtitleLink, searchSubtitlePage } from './requests';
 import { signInToSubtitles, signOutOfSubtitles } from './session';
-import { FREE_SUBTITLE_ACCOUNT, SUBTITLE_ACCOUNT } from '../../../dev/subtitles/accounts';
-import { createStandInSubtitleClient } from '../../../dev/subtitles/createStandInSubtitleClient';
-import { startSubtitleServer } from '../../../dev/subtitles/startSubtitleServer';
-import { createTestStorage } from '../../../test/testStorage';
+import { FREE_SUBTITLE_ACCOUNT, SUBTITLE_ACCOUNT } from '../../dev/subtitles/accounts';
+import { createStandInSubtitleClient } from '../../dev/subtitles/createStandInSubtitleClient';
+import { startSubtitleServer } from '../../dev/subtitles/startSubtitleServer';
+import { createTestStorage } from '../../test/testStorage';
 
 const FILE_ID = 500_001;
 

@@ -1,10 +1,9 @@
 import { useWindowDimensions } from 'react-native';
 
-import { MAX_FONT_SCALE } from './guideLayout';
-import { AppPressable } from '../common/AppPressable';
-import { AppText } from '../common/AppText';
-import { Icon, type IconName } from '../common/Icon';
-import { IconButton } from '../common/IconButton';
+import { AppPressable } from './AppPressable';
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+import { IconButton } from './IconButton';
 
 const VARIANTS = {
   surface: { className: 'bg-surface', color: 'text' },
@@ -13,6 +12,7 @@ const VARIANTS = {
 
 /** On a narrower screen, an icon and a label together would truncate the title beside them. */
 const MIN_LABELLED_SCREEN_WIDTH = 350;
+const MAX_FONT_SCALE = 1.3;
 
 type Props = {
   label: string;

@@ -2,8 +2,8 @@ import { View } from 'react-native';
 
 import { useTranslator } from '~/i18n/useTranslator';
 
-import { openSearch } from './openSearch';
 import { ListRow } from '../common/ListRow';
+import { openSearch } from '../navigation/openSearch';
 
 /** Leads the results of a tab's search box, and opens Search with the same query. */
 export function SearchEverywhereRow({ query }: { query: string }) {

@@ -1,8 +1,8 @@
 import { useTranslator } from '~/i18n/useTranslator';
-import { SIGNED_IN_DAILY_LIMIT, type SubtitleQuota } from '~/playback/subtitles/quota';
+import { SIGNED_IN_DAILY_LIMIT, type SubtitleQuota } from '~/subtitles/quota';
 
 import { SubtitleNotice } from './SubtitleNotice';
-import { PillButton } from '../common/PillButton';
+import { PillButton } from '../../common/PillButton';
 
 type Props = { quota: SubtitleQuota; onSignInPress: () => void };
 

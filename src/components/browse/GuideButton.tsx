@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import { useHasGuide } from '~/data/query.epg';
 import { useTranslator } from '~/i18n/useTranslator';
 
-import { CompactButton } from './CompactButton';
+import { CompactButton } from '../common/CompactButton';
 
 const openGuide = () => router.navigate('/guide');
 

@@ -9,19 +9,19 @@ import {
 } from '~/data/query.subtitleSubject';
 import { SUBTITLE_LANGUAGE_NAMES } from '~/i18n/subtitleLanguages';
 import { useTranslator } from '~/i18n/useTranslator';
-import type { SubtitleQuota } from '~/playback/subtitles/quota';
 import { subtitleStore$ } from '~/store/store-subtitles';
+import type { SubtitleQuota } from '~/subtitles/quota';
 
 import { SubtitleLanguageList } from './SubtitleLanguageList';
 import { SubtitlePanelPage } from './SubtitlePanelPage';
 import { SubtitleResults } from './SubtitleResults';
-import { SubtitleSignInForm } from './SubtitleSignInForm';
 import { SubtitleTitleRow } from './SubtitleTitleRow';
-import { ListRow } from '../common/ListRow';
-import { ListSection } from '../common/ListSection';
-import { ReadError } from '../common/ReadError';
-import { ScrollingStatus } from '../common/ScrollingStatus';
-import { RowSkeleton } from '../common/Skeleton';
+import { ListRow } from '../../common/ListRow';
+import { ListSection } from '../../common/ListSection';
+import { ReadError } from '../../common/ReadError';
+import { ScrollingStatus } from '../../common/ScrollingStatus';
+import { RowSkeleton } from '../../common/Skeleton';
+import { SubtitleSignInForm } from '../../subtitles/SubtitleSignInForm';
 
 /** The body of the Player's sheet. It never navigates, so playback continues behind it. */
 export function OnlineSubtitlesPanel(target: SubtitleTarget) {

@@ -1,8 +1,8 @@
 import { useTranslator } from '~/i18n/useTranslator';
 
-import { ScrollingStatus } from '../common/ScrollingStatus';
-import { StatusMessage } from '../common/StatusMessage';
-import { useAnnouncement } from '../common/useAnnouncement';
+import { ScrollingStatus } from './ScrollingStatus';
+import { StatusMessage } from './StatusMessage';
+import { useAnnouncement } from './useAnnouncement';
 
 export function NoResults() {
   const { t } = useTranslator();

@@ -2,15 +2,15 @@ import { View } from 'react-native';
 
 import { useTranslator } from '~/i18n/useTranslator';
 
+import { GuideButton } from './GuideButton';
 import { CategoryChips } from '../categories/CategoryChips';
 import type { CategoryFilter } from '../categories/useCategoryFilter';
+import { DebouncedSearchField } from '../common/DebouncedSearchField';
 import { OfflineBanner } from '../common/OfflineBanner';
 import { ScreenHeader } from '../common/ScreenHeader';
-import { GuideButton } from '../epg/GuideButton';
 import { HistoryButton } from '../history/HistoryButton';
 import { MissingSecretsBanner } from '../playlists/MissingSecretsBanner';
 import { PlaylistButton } from '../playlists/PlaylistButton';
-import { DebouncedSearchField } from '../search/DebouncedSearchField';
 
 type Props = { filter: CategoryFilter; onSearch: (search: string) => void };
 

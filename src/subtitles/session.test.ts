@@ -2,9 +2,9 @@ import { readSubtitleAccount } from '~/db/user/subtitleAccount';
 import { SubtitleError } from '~/services/subtitles';
 
 import { requestWithSession, signInToSubtitles, signOutOfSubtitles } from './session';
-import { SUBTITLE_ACCOUNT } from '../../../dev/subtitles/accounts';
-import { createFakeSubtitleClient } from '../../../test/fakes/createFakeSubtitleClient';
-import { createTestStorage } from '../../../test/testStorage';
+import { SUBTITLE_ACCOUNT } from '../../dev/subtitles/accounts';
+import { createFakeSubtitleClient } from '../../test/fakes/createFakeSubtitleClient';
+import { createTestStorage } from '../../test/testStorage';
 
 const getToken = async (session) => session?.token;
 

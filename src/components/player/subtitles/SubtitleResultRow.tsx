@@ -5,11 +5,11 @@ import { useTranslator } from '~/i18n/useTranslator';
 import { joinCaption } from '~/utils/text';
 
 import type { SubtitleRow } from './subtitleRows';
-import { AppPressable } from '../common/AppPressable';
-import { AppText } from '../common/AppText';
-import { Icon, type IconName } from '../common/Icon';
-import { Spinner } from '../common/Spinner';
-import { RowDivider } from '../player/panels/RowDivider';
+import { AppPressable } from '../../common/AppPressable';
+import { AppText } from '../../common/AppText';
+import { Icon, type IconName } from '../../common/Icon';
+import { Spinner } from '../../common/Spinner';
+import { RowDivider } from '../panels/RowDivider';
 
 type Props = {
   row: SubtitleRow;

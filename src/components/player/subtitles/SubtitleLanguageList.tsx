@@ -5,8 +5,8 @@ import {
 } from '~/i18n/subtitleLanguages';
 import { useTranslator } from '~/i18n/useTranslator';
 
-import { ChoiceCard } from '../player/panels/ChoiceCard';
-import { ChoiceRow } from '../player/panels/ChoiceRow';
+import { ChoiceCard } from '../panels/ChoiceCard';
+import { ChoiceRow } from '../panels/ChoiceRow';
 
 type Props = {
   selectedLanguage: SubtitleLanguage;

@@ -4,9 +4,9 @@ import { View } from 'react-native';
 import { useTranslator } from '~/i18n/useTranslator';
 import { getCurrentAttempt } from '~/playback/playbackState';
 
-import { InlineError } from '../common/InlineMessage';
-import { PillButton } from '../common/PillButton';
-import { usePlayback, usePlayer } from '../player/usePlayback';
+import { InlineError } from '../../common/InlineMessage';
+import { PillButton } from '../../common/PillButton';
+import { usePlayback, usePlayer } from '../usePlayback';
 
 /** Replaces `children` on the native engine, to which a failed VLC stream falls back. */
 export function SubtitleEngineGate({ children }: { children: ReactNode }) {

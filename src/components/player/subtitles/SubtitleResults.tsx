@@ -5,10 +5,9 @@ import { useApplyOnlineSubtitle } from '~/data/actions.subtitles';
 import { useSavedSubtitles, useSubtitleSearch, type SubtitleTarget } from '~/data/query.subtitles';
 import { useNetworkState } from '~/data/useNetworkState';
 import { useTranslator } from '~/i18n/useTranslator';
-import type { SubtitleQuota } from '~/playback/subtitles/quota';
 import { hasSubtitleErrorCode, type SubtitleSubject } from '~/services/subtitles';
+import type { SubtitleQuota } from '~/subtitles/quota';
 
-import { describeSubtitleError } from './describeSubtitleError';
 import { SubtitleEngineGate } from './SubtitleEngineGate';
 import { SubtitleLimitNotice } from './SubtitleLimitNotice';
 import { SubtitleQuotaHeading } from './SubtitleQuotaHeading';
@@ -16,9 +15,10 @@ import { SubtitleResultRow } from './SubtitleResultRow';
 import { createSubtitleRows } from './subtitleRows';
 import { SubtitleSearchStatus } from './SubtitleSearchStatus';
 import { SubtitleTimingBar } from './SubtitleTimingBar';
-import { InlineError } from '../common/InlineMessage';
-import { PagedList } from '../common/PagedList';
-import { useIsKeyboardVisible } from '../common/useIsKeyboardVisible';
+import { InlineError } from '../../common/InlineMessage';
+import { PagedList } from '../../common/PagedList';
+import { useIsKeyboardVisible } from '../../common/useIsKeyboardVisible';
+import { describeSubtitleError } from '../../subtitles/describeSubtitleError';
 
 type Props = {
   target: SubtitleTarget;

@@ -9,10 +9,10 @@ import {
   listSavedSubtitles,
   shiftAppliedSubtitle,
 } from './savedFiles';
-import { createSubtitleLink, FAKE_SRT } from '../../../test/fakes/createFakeSubtitleClient';
-import { formatPlaylist } from '../../../test/formatPlaylist';
-import { provider, serveBody } from '../../../test/testProvider';
-import { addM3uPlaylist, createTestStorage } from '../../../test/testStorage';
+import { createSubtitleLink, FAKE_SRT } from '../../test/fakes/createFakeSubtitleClient';
+import { formatPlaylist } from '../../test/formatPlaylist';
+import { provider, serveBody } from '../../test/testProvider';
+import { addM3uPlaylist, createTestStorage } from '../../test/testStorage';
 
 let storage;
 let item;

@@ -8,13 +8,13 @@ import { sortOrders$ } from '~/store/store-browsing';
 
 import { CatalogEmpty } from './CatalogEmpty';
 import { CatalogHeader } from './CatalogHeader';
-import { CatalogPoster } from './CatalogPoster';
-import { PosterGrid } from './PosterGrid';
+import { SearchEverywhereRow } from './SearchEverywhereRow';
 import { SortButton } from './SortButton';
+import { CatalogPoster } from '../catalog/CatalogPoster';
+import { PosterGrid } from '../catalog/PosterGrid';
 import { useCategoryFilter } from '../categories/useCategoryFilter';
 import { SectionHeading } from '../common/SectionHeading';
 import { ContinueWatchingRow } from '../continueWatching/ContinueWatchingRow';
-import { SearchEverywhereRow } from '../search/SearchEverywhereRow';
 
 export function PosterGridScreen({ kind }: { kind: 'movie' | 'series' }) {
   const { t, formatNumber } = useTranslator();

@@ -1,7 +1,7 @@
 import debounce from 'lodash/debounce';
 import { useEffect, useMemo, useState } from 'react';
 
-import { SearchField } from '../common/SearchField';
+import { SearchField } from './SearchField';
 
 type Props = {
   label: string;

@@ -3,10 +3,10 @@ import { View } from 'react-native';
 import type { SubtitleSearch } from '~/data/query.subtitles';
 import { useTranslator } from '~/i18n/useTranslator';
 
-import { describeSubtitleError } from './describeSubtitleError';
 import { SubtitleNotice } from './SubtitleNotice';
-import { PillButton } from '../common/PillButton';
-import { Spinner } from '../common/Spinner';
+import { PillButton } from '../../common/PillButton';
+import { Spinner } from '../../common/Spinner';
+import { describeSubtitleError } from '../../subtitles/describeSubtitleError';
 
 type Props = { search: SubtitleSearch; isConnected: boolean };
 
