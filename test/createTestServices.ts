@@ -1,6 +1,7 @@
 import { createHash, randomUUID } from 'node:crypto';
 
 import { createTestStorageServices } from './createTestStorageServices';
+import { createFakeClipboard } from './fakes/createFakeClipboard';
 import { createFakeConnectivity } from './fakes/createFakeConnectivity';
 import { createFakePlayer } from './fakes/createFakePlayer';
 import { createFakeSubtitleClient } from './fakes/createFakeSubtitleClient';
@@ -14,6 +15,7 @@ export function createTestServices(dataDirectory = createDataDirectory()) {
       createSalt: randomUUID,
       hashText: async (text) => createHash('sha256').update(text).digest('hex'),
     },
+    clipboard: createFakeClipboard(),
     connectivity: createFakeConnectivity(),
     dialogs: { requestConfirmation: jest.fn(async () => true), setSystemTheme: jest.fn() },
     player: createFakePlayer(),

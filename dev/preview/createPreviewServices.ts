@@ -1,3 +1,4 @@
+import { deviceClipboardService } from '~/device/deviceClipboardService';
 import type { ConnectivityService } from '~/services/connectivity';
 import type { DialogService } from '~/services/dialogs';
 import type { CryptoService } from '~/services/secrets';
@@ -43,6 +44,7 @@ export function createPreviewServices(): Services {
   return {
     ...createPreviewStorageServices(),
     crypto: browserCrypto,
+    clipboard: deviceClipboardService,
     connectivity: browserConnectivity,
     dialogs: browserDialogs,
     player: previewPlayerService,

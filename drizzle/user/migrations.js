@@ -2,12 +2,13 @@
 
 import journal from './meta/_journal.json';
 import m0000 from './0000_initial.sql';
+import m0001 from './0001_add_max_connection_count.sql';
 
   export default {
     journal,
     migrations: {
-      m0000
+      m0000,
+m0001
     }
   }
   
-// SQL digest: 6e991c95162fdc99

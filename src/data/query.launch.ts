@@ -1,17 +1,18 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
-import { openStorage, type Storage } from '~/db/storage';
+import { openStorage } from '~/db/storage';
 import { deleteStaleSecrets } from '~/db/user/secretIndex';
 import { deleteExpiredTmdbEntries } from '~/db/user/tmdbCache';
 import { recoverStorage } from '~/importer/recoverStorage';
 
+import { createRuntime, type Runtime } from './createRuntime';
 import { getNeedsNewPinQuery } from './query.parental';
 import { getPlaylistsQuery } from './query.playlists';
 import { queryKeys } from './queryKeys';
 import { useServices } from './useServices';
 
 /** Opens user.db and reads the playlists, so that the first screen is known before it renders. */
-export function useLaunch(): UseQueryResult<Storage> {
+export function useLaunch(): UseQueryResult<Runtime> {
   const services = useServices();
   return useQuery({
     queryKey: queryKeys.launch,
@@ -25,7 +26,7 @@ export function useLaunch(): UseQueryResult<Storage> {
       await client.prefetchQuery(getNeedsNewPinQuery(storage));
       // A failed cleanup, as on a full disk, is repeated at the next launch.
       deleteExpiredTmdbEntries(storage.userDatabase).catch(() => undefined);
-      return storage;
+      return createRuntime({ services, storage, queryClient: client });
     },
   });
 }

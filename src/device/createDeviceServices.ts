@@ -4,6 +4,7 @@ import { createIndexedSecretStore } from '~/db/user/secretIndex';
 import type { Services } from '~/services/services';
 
 import { createDeviceConnectivity } from './createDeviceConnectivity';
+import { deviceClipboardService } from './deviceClipboardService';
 import { deviceDialogService } from './deviceDialogService';
 import { deviceFileService } from './deviceFileService';
 import { deviceCryptoService, deviceSecretStore } from './deviceSecrets';
@@ -18,6 +19,7 @@ export function createDeviceServices(): Services {
     files: deviceFileService,
     secrets: createIndexedSecretStore(deviceSecretStore),
     crypto: deviceCryptoService,
+    clipboard: deviceClipboardService,
     connectivity: createDeviceConnectivity(),
     dialogs: deviceDialogService,
     player: devicePlayerService,

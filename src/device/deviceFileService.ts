@@ -33,11 +33,11 @@ async function downloadFile({
     onProgress: ({ bytesWritten }) => onProgress(bytesWritten),
   });
   // On Android, the task's promise can stay pending after a cancel in the middle of the body.
-  const abortion = new Promise((_, reject) =>
+  const abortPromise = new Promise((_, reject) =>
     signal.addEventListener('abort', () => reject(new Error('signal is aborted')))
   );
   try {
-    await Promise.race([task.downloadAsync(), abortion]);
+    await Promise.race([task.downloadAsync(), abortPromise]);
   } catch (error) {
     const status = HTTP_STATUS_PATTERN.exec(String(error))?.[1];
     throw status ? new HttpStatusError(Number(status)) : error;

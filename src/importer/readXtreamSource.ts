@@ -87,6 +87,7 @@ export async function readXtreamSource(
     playlistChanges: {
       workingUserAgent: userAgent,
       accountExpiresAt: account.expiresAt,
+      maxConnectionCount: account.maxConnectionCount,
       serverTimeZone: account.serverTimeZone,
       serverUtcOffsetMinutes: account.serverUtcOffsetMinutes,
     },

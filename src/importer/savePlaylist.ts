@@ -13,6 +13,7 @@ import { findLinkLogin } from '~/iptv/xtream/urls';
 
 const UNKNOWN_ACCOUNT_DETAILS = {
   accountExpiresAt: null,
+  maxConnectionCount: null,
   serverTimeZone: null,
   serverUtcOffsetMinutes: null,
 };

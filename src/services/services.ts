@@ -1,3 +1,4 @@
+import type { ClipboardService } from './clipboard';
 import type { ConnectivityService } from './connectivity';
 import type { DialogService } from './dialogs';
 import type { FileService } from './files';
@@ -16,6 +17,7 @@ export type StorageServices = {
 /** Everything that cannot run off a phone, or must not reach the internet in a test. */
 export type Services = StorageServices & {
   crypto: CryptoService;
+  clipboard: ClipboardService;
   connectivity: ConnectivityService;
   dialogs: DialogService;
   player: PlayerService;

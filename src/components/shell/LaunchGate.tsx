@@ -3,7 +3,7 @@ import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { useEffect, type ReactNode } from 'react';
 
 import { useLaunch } from '~/data/query.launch';
-import { StorageContext } from '~/data/useStorage';
+import { RuntimeContext } from '~/data/useRuntime';
 import { useTranslator } from '~/i18n/useTranslator';
 import { FONT_ASSETS } from '~/theme/typography';
 
@@ -18,14 +18,16 @@ export function LaunchGate({ children }: { children: ReactNode }) {
   const { t } = useTranslator();
   const [areFontsLoaded, fontError] = useFonts({ ...FONT_ASSETS, ...ICON_FONT_ASSETS });
   const launch = useLaunch();
+  const runtime = launch.data;
   const isSettled = (areFontsLoaded || fontError !== null) && !launch.isPending;
 
+  useEffect(() => runtime?.start(), [runtime]);
   useEffect(() => {
     if (isSettled) hideSplashScreen();
   }, [isSettled]);
 
   if (!isSettled) return <Screen />;
-  if (launch.data) return <StorageContext value={launch.data}>{children}</StorageContext>;
+  if (runtime) return <RuntimeContext value={runtime}>{children}</RuntimeContext>;
   return (
     <Screen>
       <ScrollingStatus>

@@ -8,6 +8,13 @@ import { playlists } from './schema.playlists';
 export type Playlist = typeof playlists.$inferSelect;
 export type NewPlaylist = typeof playlists.$inferInsert;
 
+/** An unknown limit counts as one, the most common limit. */
+export function getConnectionLimit({
+  maxConnectionCount,
+}: Pick<Playlist, 'maxConnectionCount'>): number {
+  return maxConnectionCount ?? 1;
+}
+
 export function listPlaylists(database: Database): Promise<Playlist[]> {
   return database.select().from(playlists).orderBy(asc(playlists.createdAt)).all();
 }

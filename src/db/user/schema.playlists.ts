@@ -29,6 +29,8 @@ export const playlists = sqliteTable('playlists', {
   workingUserAgent: text(),
   /** Null for an M3U playlist, and for an account that does not expire. */
   accountExpiresAt: text(),
+  /** Read it through `getConnectionLimit`. Null when the provider has stated no limit. */
+  maxConnectionCount: integer(),
   /** The zone of catch-up times, as the provider names it. */
   serverTimeZone: text(),
   /** The offset at the last sign-in, for a `serverTimeZone` that is absent or unknown. */

@@ -5,7 +5,7 @@ import { getMockContext } from 'expo-router/testing-library';
 import { AppProviders } from '~/AppProviders';
 import { OnlineSubtitlesPanel } from '~/components/player/subtitles/OnlineSubtitlesPanel';
 import { PlayerContext } from '~/components/player/usePlayback';
-import { StorageContext } from '~/data/useStorage';
+import { RuntimeContext } from '~/data/useRuntime';
 import { incrementUsedDownloadCount } from '~/db/user/subtitleQuota';
 import { createPlaybackStore } from '~/playback/playbackStore';
 import { getQuotaDate } from '~/subtitles/quota';
@@ -46,11 +46,11 @@ export async function renderPanel(prepare = () => {}) {
   const PanelRoute = () => <OnlineSubtitlesPanel itemType="movie" itemId={movie.id} />;
   await render(
     <AppProviders services={installation.services}>
-      <StorageContext value={installation.storage}>
+      <RuntimeContext value={{ storage: installation.storage }}>
         <PlayerContext value={{ store: createPlaybackStore() }}>
           <ExpoRoot context={getMockContext({ index: PanelRoute })} location="/" />
         </PlayerContext>
-      </StorageContext>
+      </RuntimeContext>
     </AppProviders>
   );
   return { ...installation, client: installation.services.subtitles };

@@ -1,0 +1,1 @@
+ALTER TABLE `playlists` ADD `max_connection_count` integer;
