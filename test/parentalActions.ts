@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { savePin } from '~/db/user/pin';
+import { savePin } from '~/parental/pin';
 import { settingsStore$ } from '~/store/store-settings';
 
 import { pressButton } from './userActions';

@@ -6,8 +6,8 @@ import { timeoutManager } from '@tanstack/react-query';
 import { configure } from '@testing-library/react-native';
 import { ScrollView, View } from 'react-native';
 
+import { lockPolicy } from '~/data/lockPolicy';
 import { getDefaultSortOrders, sortOrders$ } from '~/store/store-browsing';
-import { isUnlocked$ } from '~/store/store-lock';
 import { getDefaultPlayerPreferences, playerStore$ } from '~/store/store-player';
 import { getDefaultSettings, settingsStore$ } from '~/store/store-settings';
 import { subtitleStore$ } from '~/store/store-subtitles';
@@ -71,7 +71,7 @@ afterEach(() => {
 beforeEach(() => {
   jest.clearAllMocks();
   settingsStore$.set(getDefaultSettings());
-  isUnlocked$.set(false);
+  lockPolicy.endUnlock();
   playerStore$.set(getDefaultPlayerPreferences());
   sortOrders$.set(getDefaultSortOrders());
   subtitleStore$.language.set(null);

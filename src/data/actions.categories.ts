@@ -5,10 +5,8 @@ import {
   type UseMutationResult,
 } from '@tanstack/react-query';
 
-import {
-  updateCategoryPreferences,
-  type CategoryPreferenceChanges,
-} from '~/db/user/categoryPreferences';
+import type { CategoryPreferenceChanges } from '~/db/user/categoryPreferences';
+import { updateCategories } from '~/parental/categories';
 
 import { useActivePlaylistId } from './query.playlists';
 import { reloadQueries } from './queryClient';
@@ -19,11 +17,11 @@ type CategoryUpdate = { categoryIds: string[]; changes: CategoryPreferenceChange
 
 export function useUpdateCategories(): UseMutationResult<void, Error, CategoryUpdate> {
   const queryClient = useQueryClient();
-  const { userDatabase } = useStorage();
+  const storage = useStorage();
   const playlistId = useActivePlaylistId();
   return useMutation({
     async mutationFn({ categoryIds, changes }) {
-      await updateCategoryPreferences(userDatabase, playlistId, categoryIds, changes);
+      await updateCategories(storage, playlistId, categoryIds, changes);
       await reloadQueries(queryClient, queryKeys.getAreaKey(playlistId, 'categories'));
 
       const changesScope = Object.keys(changes).some((name) => name !== 'pinned');

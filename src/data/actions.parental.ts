@@ -1,12 +1,13 @@
 import { useMutation, useQueryClient, type UseMutationResult } from '@tanstack/react-query';
 
-import { PIN_SECRET_KEY, savePin, verifyPin } from '~/db/user/pin';
 import { listPlaylists } from '~/db/user/playlists';
 import { deleteAllSecrets } from '~/db/user/secretIndex';
-import { isUnlocked$ } from '~/store/store-lock';
+import { PIN_SECRET_KEY, savePin, verifyPin } from '~/parental/pin';
 import { settingsStore$ } from '~/store/store-settings';
+import { createErrorLogger } from '~/utils/diagnostics';
 
 import { useDeletePlaylist } from './actions.playlists';
+import { lockPolicy } from './lockPolicy';
 import { reloadQueries } from './queryClient';
 import { queryKeys } from './queryKeys';
 import { useServices } from './useServices';
@@ -40,7 +41,7 @@ export function useDisableParentalControls(): () => void {
   return () => {
     settingsStore$.parentalEnabled.set(false);
     // A record that remains has no effect, because turning the controls on sets a new PIN.
-    secrets.deleteSecret(PIN_SECRET_KEY).catch(() => undefined);
+    secrets.deleteSecret(PIN_SECRET_KEY).catch(createErrorLogger('deletePin'));
   };
 }
 
@@ -54,7 +55,7 @@ export function useResetPin(): UseMutationResult<void, Error, void> {
       for (const { id } of await listPlaylists(userDatabase)) await deletePlaylist(id);
       await deleteAllSecrets(secrets);
       settingsStore$.parentalEnabled.set(false);
-      isUnlocked$.set(false);
+      lockPolicy.endUnlock();
       queryClient.removeQueries({ queryKey: queryKeys.getSubtitleServiceKey() });
     },
   });

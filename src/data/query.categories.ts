@@ -1,8 +1,8 @@
 import { useQuery, type QueryKey, type UseQueryResult } from '@tanstack/react-query';
 
-import { applyCategoryPreferences, listCategories, type Category } from '~/db/catalog/categories';
+import type { Category } from '~/db/catalog/categories';
 import type { Storage } from '~/db/storage';
-import { listCategoryPreferences } from '~/db/user/categoryPreferences';
+import { openCatalog } from '~/parental/categories';
 
 import { useActivePlaylistId } from './query.playlists';
 import { queryKeys } from './queryKeys';
@@ -14,13 +14,7 @@ export function getCategoriesQuery(
 ): { queryKey: QueryKey; queryFn: () => Promise<Category[]> } {
   return {
     queryKey: queryKeys.getAreaKey(playlistId, 'categories'),
-    async queryFn() {
-      const categories = await listCategories(await storage.catalogs.getDatabase(playlistId));
-      return applyCategoryPreferences(
-        categories,
-        await listCategoryPreferences(storage.userDatabase, playlistId)
-      );
-    },
+    queryFn: async () => (await openCatalog(storage, playlistId)).categories,
   };
 }
 

@@ -1,17 +1,15 @@
 import { useValue } from '@legendapp/state/react';
 import { useQuery, type QueryKey, type UseQueryResult } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { AppState } from 'react-native';
 
 import type { Category } from '~/db/catalog/categories';
-import { findItem } from '~/db/catalog/items';
 import type { Storage } from '~/db/storage';
-import { PIN_SECRET_KEY, readPinAttempts, type PinAttempts } from '~/db/user/pin';
 import { listPlaylists } from '~/db/user/playlists';
-import { parseEpisodeId } from '~/iptv/ids';
 import type { ItemType } from '~/iptv/types';
-import { settingsStore$ } from '~/store/store-settings';
+import { PIN_SECRET_KEY, readPinAttempts, type PinAttempts } from '~/parental/pin';
+import { appState$ } from '~/store/store-appState';
 
+import { lockPolicy } from './lockPolicy';
 import { useCategories } from './query.categories';
 import { useActivePlaylistId } from './query.playlists';
 import { queryKeys } from './queryKeys';
@@ -29,9 +27,7 @@ export function usePinAttempts(): UseQueryResult<PinAttempts> {
   const { data, refetch } = attempts;
   const hasLockout = Boolean(data?.lockoutEndMs);
   useEffect(() => {
-    if (!hasLockout) return;
-    const subscription = AppState.addEventListener('change', () => void refetch());
-    return () => subscription.remove();
+    if (hasLockout) return appState$.onChange(() => void refetch());
   }, [hasLockout, refetch]);
 
   return attempts;
@@ -48,7 +44,7 @@ export function getNeedsNewPinQuery({ userDatabase, secrets }: Storage): {
   return {
     queryKey: [...queryKeys.pin, 'needsNewPin'],
     async queryFn() {
-      if (!settingsStore$.parentalEnabled.peek()) return false;
+      if (!lockPolicy.isEnabled()) return false;
       const playlists = await listPlaylists(userDatabase);
       for (const key of [PIN_SECRET_KEY, ...playlists.map(({ passwordRef }) => passwordRef)]) {
         if ((await secrets.getSecret(key)) !== null) return false;
@@ -62,34 +58,20 @@ export function useNeedsNewPin(): boolean {
   return useQuery(getNeedsNewPinQuery(useStorage())).data ?? false;
 }
 
-/** Returns the category if it is locked and parental controls are on, even during an unlock. */
-function useProtectedCategory(categoryId: string | null | undefined): Category | undefined {
-  const parentalEnabled = useValue(settingsStore$.parentalEnabled);
-  const { data: categories } = useCategories();
-  return parentalEnabled
-    ? categories?.find(({ id, locked }) => id === categoryId && locked)
-    : undefined;
-}
-
 export function useIsCategoryProtected(categoryId: string | undefined): boolean {
-  return useProtectedCategory(categoryId) !== undefined;
+  const category = useCategories().data?.find(({ id }) => id === categoryId);
+  return useValue(() => category !== undefined && lockPolicy.isCategoryProtected(category));
 }
 
-/** `useProtectedCategory` for the category of an item. An episode has its series' category. */
-export function useProtectedItemCategory(itemType: ItemType, itemId: string): Category | undefined {
-  const { catalogs } = useStorage();
+/** Returns the category that protects the item, even during an unlock. Null until it is known. */
+export function useProtectingCategory(itemType: ItemType, itemId: string): Category | null {
+  const storage = useStorage();
   const playlistId = useActivePlaylistId();
-  const { data: categoryId } = useQuery({
-    queryKey: queryKeys.getAreaKey(playlistId, 'items', 'categoryId', itemType, itemId),
-    enabled: useValue(settingsStore$.parentalEnabled),
-    async queryFn() {
-      // This scope includes locked items, so only the category id leaves the function.
-      const scope = { database: await catalogs.getDatabase(playlistId), excludedCategoryIds: [] };
-      const item = await (itemType === 'episode'
-        ? findItem(scope, 'series', parseEpisodeId(itemId).seriesId)
-        : findItem(scope, itemType, itemId));
-      return item?.categoryId ?? null;
-    },
+  const isEnabled = useValue(lockPolicy.isEnabled);
+  const { data = null } = useQuery({
+    queryKey: queryKeys.getAreaKey(playlistId, 'categories', { itemType, itemId, isEnabled }),
+    enabled: isEnabled,
+    queryFn: () => lockPolicy.findProtectingCategory(storage, { playlistId, itemType, itemId }),
   });
-  return useProtectedCategory(categoryId);
+  return data;
 }

@@ -1,4 +1,4 @@
-import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import { Platform } from 'react-native';
 
 import { diagnoseAccount, type AccountProblem } from '~/api/xtreamAccount';
@@ -6,7 +6,7 @@ import type { PlaybackItem, PlaybackRequest } from '~/playback/playbackItem';
 import type { EngineName } from '~/services/player';
 import { settingsStore$ } from '~/store/store-settings';
 
-import { getCategoriesQuery } from './query.categories';
+import { lockPolicy } from './lockPolicy';
 import { useActivePlaylistId } from './query.playlists';
 import { queryKeys } from './queryKeys';
 import { readPlaybackItem } from './readPlaybackItem';
@@ -26,25 +26,24 @@ type PlaybackItemReader = (
  * notifies through timers, which Android suspends in picture-in-picture.
  */
 export function usePlaybackItemReader(): PlaybackItemReader {
-  const queryClient = useQueryClient();
   const storage = useStorage();
   const playlistId = useActivePlaylistId();
   const { openScope } = useCatalogAccess();
 
   return async (request, chosenEngine) => {
-    const { engine, parentalEnabled } = settingsStore$.peek();
+    const { engine } = settingsStore$.peek();
     const scope = await openScope();
-    const categories = await queryClient.fetchQuery(getCategoriesQuery(storage, playlistId));
     // A variant opens without the viewer's choice, so an unlock does not apply to it.
-    const excludedCategoryIds = categories
-      .filter(({ locked, hidden }) => (locked && parentalEnabled) || hidden)
-      .map(({ id }) => id);
+    const variantScope = await lockPolicy.openScope(storage, playlistId, {
+      excludesHidden: true,
+      ignoresUnlock: true,
+    });
     return readPlaybackItem(
       {
         storage,
         playlistId,
         scope,
-        variantScope: { ...scope, excludedCategoryIds },
+        variantScope,
         preferredEngine: chosenEngine ?? engine,
         platform: Platform.OS,
       },

@@ -1,11 +1,10 @@
 import { useValue } from '@legendapp/state/react';
-import { useQueryClient, type QueryKey } from '@tanstack/react-query';
+import type { QueryKey } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
 import type { CatalogScope } from '~/db/catalog/items';
-import { isLockActive$ } from '~/store/store-lock';
 
-import { getCategoriesQuery } from './query.categories';
+import { lockPolicy } from './lockPolicy';
 import { useActivePlaylistId } from './query.playlists';
 import { queryKeys, type QueryArea } from './queryKeys';
 import { useStorage } from './useStorage';
@@ -24,10 +23,9 @@ export type CatalogAccess = {
  * active, and with `excludesHidden`, which lists and search pass, hidden categories too.
  */
 export function useCatalogAccess(excludesHidden = false): CatalogAccess {
-  const queryClient = useQueryClient();
   const storage = useStorage();
   const playlistId = useActivePlaylistId();
-  const isLockActive = useValue(isLockActive$);
+  const isLockActive = useValue(lockPolicy.isLockActive);
 
   return useMemo(
     () => ({
@@ -38,14 +36,10 @@ export function useCatalogAccess(excludesHidden = false): CatalogAccess {
         }),
         meta: { hasCatalogScope: true },
       }),
-      async openScope() {
-        const categories = await queryClient.fetchQuery(getCategoriesQuery(storage, playlistId));
-        const excludedCategoryIds = categories
-          .filter(({ locked, hidden }) => (locked && isLockActive) || (hidden && excludesHidden))
-          .map(({ id }) => id);
-        return { database: await storage.catalogs.getDatabase(playlistId), excludedCategoryIds };
-      },
+      // An unlock that starts during the read must not put its rows under the locked key.
+      openScope: () =>
+        lockPolicy.openScope(storage, playlistId, { excludesHidden, ignoresUnlock: isLockActive }),
     }),
-    [queryClient, storage, playlistId, isLockActive, excludesHidden]
+    [storage, playlistId, isLockActive, excludesHidden]
   );
 }

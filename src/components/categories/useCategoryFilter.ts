@@ -3,13 +3,13 @@ import sortBy from 'lodash/sortBy';
 import sumBy from 'lodash/sumBy';
 import { useEffect, useMemo } from 'react';
 
+import { lockPolicy } from '~/data/lockPolicy';
 import { useCategories } from '~/data/query.categories';
 import { useActivePlaylistId } from '~/data/query.playlists';
 import type { Category } from '~/db/catalog/categories';
 import { useTranslator } from '~/i18n/useTranslator';
 import type { ContentKind } from '~/iptv/types';
 import { selectedCategoryIds$ } from '~/store/store-browsing';
-import { isLockActive$ } from '~/store/store-lock';
 
 import { useRequirePin } from '../parental/useRequirePin';
 
@@ -78,7 +78,7 @@ const isExcluded = ({ hidden, requiresPin }: CategoryOption) => hidden || requir
 function useCategoryOptions(kind: ContentKind): CategoryOption[] {
   const { t } = useTranslator();
   const { data } = useCategories();
-  const isLockActive = useValue(isLockActive$);
+  const isLockActive = useValue(lockPolicy.isLockActive);
   return useMemo(
     () =>
       (data ?? [])
@@ -86,7 +86,7 @@ function useCategoryOptions(kind: ContentKind): CategoryOption[] {
         .map((category) => ({
           ...category,
           label: category.name ?? t('common.uncategorized'),
-          requiresPin: category.locked && isLockActive,
+          requiresPin: isLockActive && lockPolicy.isCategoryProtected(category),
         })),
     [data, kind, isLockActive, t]
   );

@@ -1,10 +1,10 @@
 import { useValue } from '@legendapp/state/react';
 import type { ReactNode } from 'react';
 
-import { useProtectedItemCategory } from '~/data/query.parental';
+import { lockPolicy } from '~/data/lockPolicy';
+import { useProtectingCategory } from '~/data/query.parental';
 import { useTranslator } from '~/i18n/useTranslator';
 import type { ItemType } from '~/iptv/types';
-import { isLockActive$ } from '~/store/store-lock';
 
 import { PinPrompt } from './PinPrompt';
 
@@ -16,8 +16,8 @@ type Props = { itemType: ItemType; itemId: string; children: ReactNode };
  */
 export function ItemLockGate({ itemType, itemId, children }: Props) {
   const { t } = useTranslator();
-  const isLockActive = useValue(isLockActive$);
-  const category = useProtectedItemCategory(itemType, itemId);
+  const isLockActive = useValue(lockPolicy.isLockActive);
+  const category = useProtectingCategory(itemType, itemId);
   if (!isLockActive || !category) return children;
   return <PinPrompt categoryName={category.name ?? t('common.uncategorized')} />;
 }

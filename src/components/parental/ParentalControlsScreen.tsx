@@ -1,9 +1,8 @@
 import { useValue } from '@legendapp/state/react';
 import { useEffect, useState } from 'react';
 
+import { lockPolicy } from '~/data/lockPolicy';
 import { useTranslator } from '~/i18n/useTranslator';
-import { isUnlocked$ } from '~/store/store-lock';
-import { settingsStore$ } from '~/store/store-settings';
 
 import { CategoryLockList } from './CategoryLockList';
 import { PinGate } from './PinGate';
@@ -18,9 +17,7 @@ import { useHardwareBack } from '../common/useHardwareBack';
 
 export function ParentalControlsScreen() {
   // Otherwise a category that the guardian locks here would stay open until the unlock ends.
-  useEffect(() => {
-    isUnlocked$.set(false);
-  }, []);
+  useEffect(() => lockPolicy.endUnlock(), []);
   return (
     <PinGate>
       <GuardianControls />
@@ -30,7 +27,7 @@ export function ParentalControlsScreen() {
 
 function GuardianControls() {
   const { t } = useTranslator();
-  const parentalEnabled = useValue(settingsStore$.parentalEnabled);
+  const parentalEnabled = useValue(lockPolicy.isEnabled);
   // PIN setup is not a route, because a deep link could open a route without the current PIN.
   const [isSettingPin, setIsSettingPin] = useState(false);
 

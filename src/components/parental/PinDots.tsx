@@ -8,8 +8,8 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 
-import { PIN_LENGTH } from '~/db/user/pin';
 import { useTranslator } from '~/i18n/useTranslator';
+import { PIN_LENGTH } from '~/parental/pin';
 
 type Props = {
   digitCount: number;

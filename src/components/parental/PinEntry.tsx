@@ -2,7 +2,8 @@ import { NotificationFeedbackType, notificationAsync } from 'expo-haptics';
 import { useEffect, useState, type ReactNode } from 'react';
 import { Keyboard, ScrollView, useWindowDimensions, View } from 'react-native';
 
-import { PIN_LENGTH } from '~/db/user/pin';
+import { PIN_LENGTH } from '~/parental/pin';
+import { createErrorLogger } from '~/utils/diagnostics';
 
 import { PinDots } from './PinDots';
 import { PinKeypad } from './PinKeypad';
@@ -58,7 +59,7 @@ export function PinEntry({
     if (newDigits.length < PIN_LENGTH) return;
 
     // The parent displays the cause of a failure through `errorMessage`.
-    const isAccepted = await onSubmit(newDigits).catch(() => false);
+    const isAccepted = await onSubmit(newDigits).catch(createErrorLogger('submitPin'));
     setDigits('');
     if (isAccepted) return;
     setRejectionCount(rejectionCount + 1);

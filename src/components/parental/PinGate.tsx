@@ -1,10 +1,10 @@
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { settingsStore$ } from '~/store/store-settings';
+import { lockPolicy } from '~/data/lockPolicy';
+import { observePinExpiry } from '~/parental/lockPolicy';
 
 import { PinPrompt } from './PinPrompt';
-import { useBackgroundListener } from './useBackgroundListener';
 
 type Props = { isModal?: boolean; children: ReactNode };
 
@@ -13,11 +13,11 @@ type Props = { isModal?: boolean; children: ReactNode };
  * after the background. The screen then stays mounted and hidden, so that a form keeps its text.
  */
 export function PinGate({ isModal, children }: Props) {
-  const [isOpen, setIsOpen] = useState(() => !settingsStore$.parentalEnabled.peek());
+  const [isOpen, setIsOpen] = useState(() => !lockPolicy.isEnabled());
   const [hasOpened, setHasOpened] = useState(isOpen);
   if (isOpen && !hasOpened) setHasOpened(true);
 
-  useBackgroundListener(() => setIsOpen(!settingsStore$.parentalEnabled.peek()));
+  useEffect(() => observePinExpiry(() => setIsOpen(!lockPolicy.isEnabled())), []);
 
   return (
     <>

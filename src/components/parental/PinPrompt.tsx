@@ -1,10 +1,10 @@
 import truncate from 'lodash/truncate';
 
 import { useVerifyPin } from '~/data/actions.parental';
+import { lockPolicy } from '~/data/lockPolicy';
 import { usePinAttempts } from '~/data/query.parental';
-import { MAX_ATTEMPT_COUNT, type PinAttempts } from '~/db/user/pin';
 import { useTranslator } from '~/i18n/useTranslator';
-import { isUnlocked$ } from '~/store/store-lock';
+import { MAX_ATTEMPT_COUNT, type PinAttempts } from '~/parental/pin';
 
 import { ForgotPinButton } from './ForgotPinButton';
 import { PinEntry } from './PinEntry';
@@ -69,7 +69,7 @@ function PinForm({ attempts, categoryName, onAccepted }: Props & { attempts: Pin
     return verifyPin.mutateAsync(pin, {
       onSuccess(isCorrect) {
         if (!isCorrect) return;
-        if (categoryName !== undefined) isUnlocked$.set(true);
+        if (categoryName !== undefined) lockPolicy.startUnlock();
         onAccepted?.();
       },
     });

@@ -1,7 +1,7 @@
 import { useValue } from '@legendapp/state/react';
 import { useEffect } from 'react';
 
-import { pinRequest$ } from '~/store/store-lock';
+import { pinRequest$ } from '~/store/store-pinRequest';
 
 import { PinPrompt } from './PinPrompt';
 import { goBack } from '../navigation/goBack';

@@ -1,8 +1,8 @@
 import { useValue } from '@legendapp/state/react';
 
 import { useDisableParentalControls } from '~/data/actions.parental';
+import { lockPolicy } from '~/data/lockPolicy';
 import { useTranslator } from '~/i18n/useTranslator';
-import { settingsStore$ } from '~/store/store-settings';
 
 import { AppSwitch } from '../common/AppSwitch';
 import { ListRow } from '../common/ListRow';
@@ -10,7 +10,7 @@ import { ListSection } from '../common/ListSection';
 
 export function PinSection({ onSetPin }: { onSetPin: () => void }) {
   const { t } = useTranslator();
-  const parentalEnabled = useValue(settingsStore$.parentalEnabled);
+  const parentalEnabled = useValue(lockPolicy.isEnabled);
   const disableParentalControls = useDisableParentalControls();
 
   return (

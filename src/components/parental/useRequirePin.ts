@@ -1,8 +1,8 @@
 import { when } from '@legendapp/state';
 import { useRouter } from 'expo-router';
 
-import { isUnlocked$, pinRequest$ } from '~/store/store-lock';
-import { settingsStore$ } from '~/store/store-settings';
+import { lockPolicy } from '~/data/lockPolicy';
+import { pinRequest$ } from '~/store/store-pinRequest';
 
 /**
  * Returns a function that asks for the PIN while parental controls are on, and resolves to true
@@ -12,8 +12,8 @@ import { settingsStore$ } from '~/store/store-settings';
 export function useRequirePin(): (categoryName?: string) => Promise<boolean> {
   const router = useRouter();
   return async (categoryName) => {
-    if (!settingsStore$.parentalEnabled.peek()) return true;
-    if (categoryName !== undefined && isUnlocked$.peek()) return true;
+    if (!lockPolicy.isEnabled()) return true;
+    if (categoryName !== undefined && lockPolicy.isUnlocked()) return true;
     // The second press of a double tap.
     if (pinRequest$.isOpen.peek()) return false;
 

@@ -1,9 +1,8 @@
 import { useValue } from '@legendapp/state/react';
 import { router } from 'expo-router';
 
+import { lockPolicy } from '~/data/lockPolicy';
 import { useTranslator } from '~/i18n/useTranslator';
-import { isUnlocked$ } from '~/store/store-lock';
-import { settingsStore$ } from '~/store/store-settings';
 
 import { AppearanceSection } from './AppearanceSection';
 import { PlaybackSection } from './PlaybackSection';
@@ -17,8 +16,8 @@ import { ScrollBody } from '../common/ScrollBody';
 
 export function SettingsScreen() {
   const { t } = useTranslator();
-  const parentalEnabled = useValue(settingsStore$.parentalEnabled);
-  const isUnlocked = useValue(isUnlocked$);
+  const parentalEnabled = useValue(lockPolicy.isEnabled);
+  const isUnlocked = useValue(lockPolicy.isUnlocked);
 
   return (
     <>
@@ -29,7 +28,7 @@ export function SettingsScreen() {
             variant="soft"
             icon="lock-closed"
             label={t('settings.lockNow')}
-            onPress={() => isUnlocked$.set(false)}
+            onPress={lockPolicy.endUnlock}
           />
         )}
         <PlaylistsCard />

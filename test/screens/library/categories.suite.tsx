@@ -1,8 +1,8 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
+import { lockPolicy } from '~/data/lockPolicy';
 import * as categoriesModule from '~/db/catalog/categories';
 import * as itemPagesModule from '~/db/catalog/itemPages';
-import { isUnlocked$ } from '~/store/store-lock';
 
 import { formatPlaylist } from '../../formatPlaylist';
 import { installLockedPlaylist } from '../../lockedLibrary';
@@ -109,15 +109,15 @@ describe('a locked category that was opened with the PIN', () => {
   });
 
   it('closes when the lock returns', async () => {
-    await act(() => isUnlocked$.set(false));
+    await act(() => lockPolicy.endUnlock());
 
     expect(queryButton(/^Midnight Chess/)).toBeNull();
     expect(await findButton('All')).toBeSelected();
   });
 
   it('stays closed after the next unlock', async () => {
-    await act(() => isUnlocked$.set(false));
-    await act(() => isUnlocked$.set(true));
+    await act(() => lockPolicy.endUnlock());
+    await act(() => lockPolicy.startUnlock());
 
     expect(await findButton('All')).toBeSelected();
   });

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { getPlayerHref } from '~/components/navigation/hrefs';
-import { isUnlocked$ } from '~/store/store-lock';
+import { lockPolicy } from '~/data/lockPolicy';
 
 import { installLockedLibrary, installLockedPlaylist } from '../../lockedLibrary';
 import { waitForConnection } from '../../playerActions';
@@ -14,7 +14,7 @@ export const CHANNELS = [
 ];
 
 export const findPinPrompt = () => screen.findByText('Enter your PIN');
-export const startUnlock = () => isUnlocked$.set(true);
+export const startUnlock = () => lockPolicy.startUnlock();
 
 /** Launches at `initialUrl` with `CHANNELS` and parental controls on. */
 export async function renderScreen(initialUrl) {

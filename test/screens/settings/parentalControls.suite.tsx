@@ -1,10 +1,10 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { DeviceEventEmitter, Platform } from 'react-native';
 
+import { lockPolicy } from '~/data/lockPolicy';
 import { listCategoryPreferences } from '~/db/user/categoryPreferences';
 import { addFavorite } from '~/db/user/favorites';
-import { verifyPin } from '~/db/user/pin';
-import { isLockActive$ } from '~/store/store-lock';
+import { verifyPin } from '~/parental/pin';
 import { settingsStore$ } from '~/store/store-settings';
 
 import { CHANNELS, findPinPrompt, renderScreen, startUnlock } from './lockActions';
@@ -76,7 +76,7 @@ describe('Parental Controls', () => {
 
     await enterPin('1397');
     await enterPin('1397');
-    expect(isLockActive$.peek()).toBe(true);
+    expect(lockPolicy.isLockActive()).toBe(true);
   });
 
   it('changes the PIN', async () => {
@@ -104,7 +104,7 @@ describe('Parental Controls', () => {
 
     await setSwitch('Require PIN', false);
 
-    expect(isLockActive$.peek()).toBe(false);
+    expect(lockPolicy.isLockActive()).toBe(false);
   });
 
   it('locks a category that is found by name, also on a covered tab', async () => {
@@ -173,6 +173,6 @@ describe('Parental Controls', () => {
 
     await pressButton('Lock categories again');
 
-    expect(isLockActive$.peek()).toBe(true);
+    expect(lockPolicy.isLockActive()).toBe(true);
   });
 });

@@ -1,10 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
-import { PIN_SECRET_KEY } from '~/db/user/pin';
+import { lockPolicy } from '~/data/lockPolicy';
 import { listPlaylists } from '~/db/user/playlists';
 import { deleteAllSecrets } from '~/db/user/secretIndex';
 import { deleteFiles } from '~/importer/deleteFiles';
-import { isLockActive$ } from '~/store/store-lock';
+import { PIN_SECRET_KEY } from '~/parental/pin';
 import { settingsStore$ } from '~/store/store-settings';
 
 import { CHANNELS, renderScreen } from './lockActions';
@@ -28,7 +28,7 @@ describe('lock rule 5: secure storage fails closed', () => {
     await renderApp({ services, initialUrl: '/parental-controls' });
 
     expect(await screen.findByText('Your PIN could not be read')).toBeOnTheScreen();
-    expect(isLockActive$.peek()).toBe(true);
+    expect(lockPolicy.isLockActive()).toBe(true);
   });
 
   it('after a restore, asks for a new PIN and the credentials, and keeps favorites and history', async () => {
@@ -82,7 +82,7 @@ describe('lock rule 6: Forgot PIN', () => {
     await pressButton('Forgot PIN?');
 
     await waitForToast('Could not delete. Try again.');
-    expect(isLockActive$.peek()).toBe(true);
+    expect(lockPolicy.isLockActive()).toBe(true);
   });
 });
 

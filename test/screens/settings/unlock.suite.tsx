@@ -1,7 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { getDetailHref } from '~/components/navigation/hrefs';
-import { isLockActive$, isUnlocked$ } from '~/store/store-lock';
+import { lockPolicy } from '~/data/lockPolicy';
 
 import { findPinPrompt, renderLink, renderScreen, startPlayback, startUnlock } from './lockActions';
 import { isSnapshotCovered } from '../../doubles/expoScreenCapture';
@@ -20,7 +20,7 @@ describe("lock rule 3: the guardian's actions need the PIN, even during an unloc
     await renderScreen('/parental-controls');
 
     await findPinPrompt();
-    expect(isLockActive$.peek()).toBe(true);
+    expect(lockPolicy.isLockActive()).toBe(true);
   });
 
   it("displays no playlist's link before it", async () => {
@@ -51,7 +51,7 @@ it("lock rule 3: the PIN for a guardian's action starts no unlock", async () => 
   await enterPin();
 
   await waitFor(() => expect(services.dialogs.requestConfirmation).toHaveBeenCalled());
-  expect(isLockActive$.peek()).toBe(true);
+  expect(lockPolicy.isLockActive()).toBe(true);
 });
 
 describe('lock rule 4: the background ends an unlock', () => {
@@ -97,7 +97,7 @@ describe('lock rule 4: the background ends an unlock', () => {
 
     await setAppState('active');
 
-    expect(isUnlocked$.peek()).toBe(false);
+    expect(lockPolicy.isUnlocked()).toBe(false);
   });
 
   it('gives a locked item no lock-screen title and no picture-in-picture', async () => {

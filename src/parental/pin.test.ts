@@ -1,7 +1,7 @@
 import { createHash, randomUUID } from 'node:crypto';
 
 import { PIN_SECRET_KEY, readPinAttempts, savePin, verifyPin } from './pin';
-import { createMemorySecretStore } from '../../../dev/node/createNodeStorageServices';
+import { createMemorySecretStore } from '../../dev/node/createNodeStorageServices';
 
 const START_MS = Date.UTC(2027, 0, 8, 18);
 const HOUR_MS = 3_600_000;
