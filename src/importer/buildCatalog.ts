@@ -7,24 +7,31 @@ import type { CatalogChanges } from '~/db/user/catalogReferences';
 import type { Playlist } from '~/db/user/playlists';
 import { readPlaylistSecrets } from '~/db/user/playlistSecrets';
 import { DEFAULT_IMPORT_LIMITS, type ImportLimits } from '~/iptv/limits';
+import type { ContentKind } from '~/iptv/types';
 import type { FileLocation } from '~/services/files';
 import { ImportError, throwIfCancelled } from '~/utils/errors';
 
 import type { CatalogSourceResult } from './catalogSource';
 import { readM3uSource } from './readM3uSource';
 import { readXtreamSource } from './readXtreamSource';
+import type { Scheduler } from './scheduler';
 import { assertLibraryComplete } from './smallerLibrary';
 
 export type ImportProgress = {
   stage: 'downloading' | 'processing';
   receivedBytes: number;
   counts: CatalogCounts;
+  /** The kind that an API import is reading. */
+  kind?: ContentKind;
 };
 
 export type BuildOptions = {
   limits?: ImportLimits;
   timeoutMs?: number;
   signal?: AbortSignal;
+  scheduler?: Scheduler;
+  /** Ends an API import after the channels, unless the provider has none. */
+  channelsOnly?: boolean;
   /**
    * The counts of a `SmallerLibraryError` that the viewer accepted. The new library is compared
    * with them instead of the active catalog, because this download can be cut too.
@@ -67,8 +74,9 @@ async function writeCatalog(
   storage: Storage,
   playlist: Playlist,
   database: Database,
-  { limits = DEFAULT_IMPORT_LIMITS, timeoutMs, signal, onProgress }: BuildOptions
+  options: BuildOptions
 ): Promise<CatalogSourceResult> {
+  const { limits = DEFAULT_IMPORT_LIMITS, timeoutMs, signal, scheduler, onProgress } = options;
   const secrets = await readPlaylistSecrets(storage.secrets, playlist);
   if (!secrets)
     throw new ImportError('credentials-missing', `No secrets exist for playlistId=${playlist.id}`);
@@ -77,7 +85,9 @@ async function writeCatalog(
   // An API import downloads its later lists during the `processing` stage.
   let stage: ImportProgress['stage'] = 'downloading';
   let receivedBytes = 0;
-  const reportProgress = () => onProgress?.({ stage, receivedBytes, counts: writer.getCounts() });
+  let kind: ContentKind | undefined;
+  const reportProgress = () =>
+    onProgress?.({ stage, kind, receivedBytes, counts: writer.getCounts() });
 
   const readSource = playlist.type === 'api' ? readXtreamSource : readM3uSource;
   const sourceResult = await readSource({
@@ -89,6 +99,12 @@ async function writeCatalog(
     limits,
     timeoutMs,
     signal,
+    scheduler,
+    channelsOnly: options.channelsOnly,
+    onKindStart(startedKind) {
+      kind = startedKind;
+      reportProgress();
+    },
     onDownloadProgress(byteCount) {
       receivedBytes = byteCount;
       reportProgress();
@@ -97,6 +113,7 @@ async function writeCatalog(
       stage = 'processing';
       reportProgress();
       await writer.waitForCapacity();
+      await scheduler?.waitForNextChunk();
       throwIfCancelled(signal);
     },
   });

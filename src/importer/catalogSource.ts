@@ -2,7 +2,10 @@ import type { CatalogWriter } from '~/db/catalog/writer';
 import type { NewPlaylist, Playlist } from '~/db/user/playlists';
 import type { PlaylistSecrets } from '~/db/user/playlistSecrets';
 import type { ImportLimits } from '~/iptv/limits';
+import type { ContentKind } from '~/iptv/types';
 import type { FileService } from '~/services/files';
+
+import type { Scheduler } from './scheduler';
 
 /** What a function needs to read one type of playlist into the catalog writer. */
 export type CatalogSourceContext = {
@@ -13,6 +16,10 @@ export type CatalogSourceContext = {
   limits: ImportLimits;
   timeoutMs?: number;
   signal?: AbortSignal;
+  scheduler?: Scheduler;
+  channelsOnly?: boolean;
+  /** Called by a source that reads one kind after another. */
+  onKindStart: (kind: ContentKind) => void;
   onDownloadProgress: (receivedBytes: number) => void;
   /** Reports progress, applies back-pressure and throws after a cancel. Await it after each chunk. */
   onChunkProcessed: () => Promise<void>;

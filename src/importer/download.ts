@@ -7,12 +7,15 @@ import type { Credentials } from '~/iptv/types';
 import type { FileLocation, FileService } from '~/services/files';
 import { ImportError, throwIfCancelled } from '~/utils/errors';
 
+import { runTransfer, type Scheduler } from './scheduler';
+
 export type ProviderDownload = {
   url: string;
   userAgent: string;
   limits: ImportLimits;
   timeoutMs?: number;
   signal?: AbortSignal;
+  scheduler?: Scheduler;
   onProgress?: (receivedBytes: number) => void;
 };
 
@@ -31,7 +34,9 @@ export async function withDownloadedFile<Result>(
   const location: FileLocation = { directory: 'downloads', name: `${uuid.v4()}.download` };
   try {
     const { userAgent } = await requestFromProvider(download.userAgent, (requestUserAgent) =>
-      downloadOnce(files, { ...download, userAgent: requestUserAgent }, location)
+      runTransfer(download, (signal) =>
+        downloadOnce(files, { ...download, signal, userAgent: requestUserAgent }, location)
+      )
     );
     return await readFile({ location, userAgent });
   } finally {

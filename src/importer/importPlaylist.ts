@@ -58,6 +58,7 @@ async function replaceCatalog(
     catalog = await buildCatalog(storage, playlist, location, options);
     throwIfCancelled(options.signal);
     const playlistChanges: Partial<NewPlaylist> = {
+      hasChannelsOnly: false,
       ...catalog.playlistChanges,
       catalogGeneration: generation,
       status: 'ready',

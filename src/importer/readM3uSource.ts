@@ -13,7 +13,7 @@ import { withDownloadedFile } from './download';
 const MAX_GUIDE_COUNT = 3;
 
 export async function readM3uSource(context: CatalogSourceContext): Promise<CatalogSourceResult> {
-  const { files, playlist, writer, limits, timeoutMs, signal } = context;
+  const { files, playlist, writer, limits, timeoutMs, signal, scheduler } = context;
   const url = context.secrets.m3uUrl;
   if (url === null) throw new ImportError('credentials-missing', 'secrets.m3uUrl is null');
 
@@ -35,6 +35,7 @@ export async function readM3uSource(context: CatalogSourceContext): Promise<Cata
     limits,
     timeoutMs,
     signal,
+    scheduler,
     onProgress: context.onDownloadProgress,
   };
   return withDownloadedFile(files, download, async ({ location, userAgent }) => {

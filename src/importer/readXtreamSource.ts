@@ -13,6 +13,7 @@ import { ImportError } from '~/utils/errors';
 
 import type { CatalogSourceContext, CatalogSourceResult } from './catalogSource';
 import { withDownloadedFile } from './download';
+import { runTransfer } from './scheduler';
 
 export const LIST_ACTIONS: Record<ContentKind, { categories: string; items: string }> = {
   live: { categories: 'get_live_categories', items: 'get_live_streams' },
@@ -24,7 +25,7 @@ export const LIST_ACTIONS: Record<ContentKind, { categories: string; items: stri
 export async function readXtreamSource(
   context: CatalogSourceContext
 ): Promise<CatalogSourceResult> {
-  const { files, playlist, writer, limits, timeoutMs, signal } = context;
+  const { files, playlist, writer, limits, timeoutMs, signal, scheduler } = context;
   const login = findApiLogin(playlist, context.secrets);
   if (!login) throw new ImportError('credentials-missing', 'secrets hold no API login');
   let userAgent = getUserAgent(playlist);
@@ -38,7 +39,7 @@ export async function readXtreamSource(
       receivedBytes = previousBytes + listBytes;
       context.onDownloadProgress(receivedBytes);
     };
-    const download = { url, userAgent, limits, timeoutMs, signal, onProgress };
+    const download = { url, userAgent, limits, timeoutMs, signal, scheduler, onProgress };
     await withDownloadedFile(files, download, async (file) => {
       userAgent = file.userAgent;
       const parser = createListParser(limits, onRow);
@@ -50,18 +51,22 @@ export async function readXtreamSource(
     });
   }
 
-  const account = await createXtreamClient({
-    login,
-    userAgent,
-    onUserAgentChange(acceptedUserAgent) {
-      userAgent = acceptedUserAgent;
-    },
-    timeoutMs,
-    signal,
-  }).getAccount();
+  const account = await runTransfer(context, (transferSignal) =>
+    createXtreamClient({
+      login,
+      userAgent,
+      onUserAgentChange(acceptedUserAgent) {
+        userAgent = acceptedUserAgent;
+      },
+      timeoutMs,
+      signal: transferSignal,
+    }).getAccount()
+  );
   assertAccountActive(account);
 
+  let hasChannelsOnly = false;
   for (const kind of CONTENT_KINDS) {
+    context.onKindStart(kind);
     const categoryIndex = createCategoryIndex(kind);
     let categoryCount = 0;
     await readList(getApiUrl(login, { action: LIST_ACTIONS[kind].categories }), (row) => {
@@ -79,12 +84,16 @@ export async function readXtreamSource(
       assertNoAccountError(row);
       skippedCount++;
     });
+
+    hasChannelsOnly = Boolean(context.channelsOnly) && writer.getCounts().live > 0;
+    if (hasChannelsOnly) break;
   }
 
   writer.addGuideUrl(getMaskedGuideUrl(login));
   return {
     skippedCount,
     playlistChanges: {
+      hasChannelsOnly,
       workingUserAgent: userAgent,
       accountExpiresAt: account.expiresAt,
       maxConnectionCount: account.maxConnectionCount,

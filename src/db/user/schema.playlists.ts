@@ -20,6 +20,8 @@ export const playlists = sqliteTable('playlists', {
   lastError: text({ mode: 'json' }).$type<ImportFailure>(),
   /** Names the active catalog file. Null until the first import succeeds. */
   catalogGeneration: text(),
+  /** The active catalog is from a first import that ended after the channels. */
+  hasChannelsOnly: integer({ mode: 'boolean' }).notNull().default(false),
   /** Names the active EPG file. Null while the playlist has no guide. */
   epgGeneration: text(),
   epgRefreshedAt: text(),

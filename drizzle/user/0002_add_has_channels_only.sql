@@ -1,0 +1,1 @@
+ALTER TABLE `playlists` ADD `has_channels_only` integer DEFAULT false NOT NULL;
