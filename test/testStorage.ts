@@ -2,6 +2,7 @@ import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
+import { createFullScope } from '~/db/catalog/scope';
 import { openStorage } from '~/db/storage';
 import { importPlaylist } from '~/importer/importPlaylist';
 import { savePlaylist } from '~/importer/savePlaylist';
@@ -39,6 +40,6 @@ export async function addApiPlaylist(storage, serverUrl, credentials, name = 'Ho
   return playlistId;
 }
 
-export async function openScope(storage, playlistId, excludedCategoryIds = []) {
-  return { database: await storage.catalogs.getDatabase(playlistId), excludedCategoryIds };
+export async function openScope(storage, playlistId, lockedCategoryIds = []) {
+  return { ...createFullScope(await storage.catalogs.getDatabase(playlistId)), lockedCategoryIds };
 }

@@ -10,6 +10,7 @@ import {
 } from '~/db/catalog/episodes';
 import { listItemPage, type ItemCursor } from '~/db/catalog/itemPages';
 import type { CatalogScope, ItemByKind, Series } from '~/db/catalog/items';
+import { createFullScope } from '~/db/catalog/scope';
 import type { Storage } from '~/db/storage';
 import { ensureSeriesEpisodes } from '~/importer/providerInfo';
 import type { ContentKind } from '~/iptv/types';
@@ -25,7 +26,7 @@ export async function createReport(
   { isSummary, search, now }: InspectOptions
 ): Promise<object> {
   const database = await storage.catalogs.getDatabase(playlistId);
-  const scope = { database, excludedCategoryIds: [] };
+  const scope = createFullScope(database);
   if (!isSummary) {
     for (const { id } of await listItems(scope, 'series'))
       await ensureSeriesEpisodes(storage, playlistId, id);

@@ -1,13 +1,16 @@
 import journal from './meta/_journal.json';
 import m0000 from './0000_initial.sql';
 import m0001 from './0001_search_index.sql';
+import m0002 from './0002_versions.sql';
+import m0003 from './0003_version_defaults.sql';
 
   export default {
     journal,
     migrations: {
       m0000,
-m0001
+m0001,
+m0002,
+m0003
     }
   }
   
-// SQL digest: c27be8a6e7915177

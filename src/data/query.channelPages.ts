@@ -12,7 +12,7 @@ export function useChannelPagesAround(
   position: number,
   categoryId: string | null
 ): PagedItems<LiveChannel> & { loadPreviousPage(): void } {
-  const { getQueryOptions, openScope } = useCatalogAccess(true);
+  const { getQueryOptions, openScope } = useCatalogAccess();
   const initialPageParam: ChannelCursor = { beforePosition: position, afterPosition: position - 1 };
   const query = useInfiniteQuery({
     ...getQueryOptions('items', ['channelsAround', position, categoryId]),

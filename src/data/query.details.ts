@@ -46,7 +46,6 @@ export function useSimilarTitles(item: Movie | Series, titles: TmdbTitle[]): Sim
   const { data } = useCatalogQuery({
     area: 'details',
     keyParts: ['similar', item.id, titles],
-    excludesHidden: true,
     enabled: titles.length > 0,
     read: (scope) => resolveSimilarTitles(scope, item, titles),
   });

@@ -16,7 +16,6 @@ export function useItemPages<Kind extends ContentKind>(
   return useCatalogPages({
     area: 'items',
     keyParts: ['pages', filter],
-    excludesHidden: true,
     readPage: (scope, cursor: ItemCursor | null) => listItemPage(scope, filter, cursor),
   });
 }
@@ -25,7 +24,6 @@ export function useSearchPreviews(search: string): UseQueryResult<SearchPreviews
   return useCatalogQuery({
     area: 'items',
     keyParts: ['searchPreviews', search],
-    excludesHidden: true,
     read: async (scope) => ({
       live: await readSearchPreview(scope, 'live', search),
       movie: await readSearchPreview(scope, 'movie', search),

@@ -35,7 +35,6 @@ export function usePlaybackItemReader(): PlaybackItemReader {
     const scope = await openScope();
     // A variant opens without the viewer's choice, so an unlock does not apply to it.
     const variantScope = await lockPolicy.openScope(storage, playlistId, {
-      excludesHidden: true,
       ignoresUnlock: true,
     });
     return readPlaybackItem(

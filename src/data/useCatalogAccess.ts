@@ -18,11 +18,8 @@ export type CatalogAccess = {
   openScope(): Promise<CatalogScope>;
 };
 
-/**
- * The only source of a `CatalogScope` for screens. It excludes locked categories while the lock is
- * active, and with `excludesHidden`, which lists and search pass, hidden categories too.
- */
-export function useCatalogAccess(excludesHidden = false): CatalogAccess {
+/** The only source of a `CatalogScope` for screens. */
+export function useCatalogAccess(): CatalogAccess {
   const storage = useStorage();
   const playlistId = useActivePlaylistId();
   const isLockActive = useValue(lockPolicy.isLockActive);
@@ -30,16 +27,12 @@ export function useCatalogAccess(excludesHidden = false): CatalogAccess {
   return useMemo(
     () => ({
       getQueryOptions: (area, keyParts) => ({
-        queryKey: queryKeys.getAreaKey(playlistId, area, ...keyParts, {
-          isLockActive,
-          excludesHidden,
-        }),
+        queryKey: queryKeys.getAreaKey(playlistId, area, ...keyParts, { isLockActive }),
         meta: { hasCatalogScope: true },
       }),
       // An unlock that starts during the read must not put its rows under the locked key.
-      openScope: () =>
-        lockPolicy.openScope(storage, playlistId, { excludesHidden, ignoresUnlock: isLockActive }),
+      openScope: () => lockPolicy.openScope(storage, playlistId, { ignoresUnlock: isLockActive }),
     }),
-    [storage, playlistId, isLockActive, excludesHidden]
+    [storage, playlistId, isLockActive]
   );
 }

@@ -18,7 +18,6 @@ type CatalogRead = {
   area: QueryArea;
   /** Must hold every input of the read, apart from the scope and the active playlist. */
   keyParts: unknown[];
-  excludesHidden?: boolean;
   enabled?: boolean;
 };
 
@@ -37,11 +36,10 @@ export type PagedItems<Item> = {
 export function useCatalogQuery<Result>({
   area,
   keyParts,
-  excludesHidden,
   enabled = true,
   read,
 }: CatalogRead & { read: (scope: CatalogScope) => Promise<Result> }): UseQueryResult<Result> {
-  const { getQueryOptions, openScope } = useCatalogAccess(excludesHidden);
+  const { getQueryOptions, openScope } = useCatalogAccess();
   return useQuery({
     ...getQueryOptions(area, keyParts),
     enabled: useIsFocused() && enabled,
@@ -53,13 +51,12 @@ export function useCatalogQuery<Result>({
 export function useCatalogPages<Item, Cursor>({
   area,
   keyParts,
-  excludesHidden,
   enabled = true,
   readPage,
 }: CatalogRead & {
   readPage: (scope: CatalogScope, cursor: Cursor | null) => Promise<Page<Item, Cursor>>;
 }): PagedItems<Item> {
-  const { getQueryOptions, openScope } = useCatalogAccess(excludesHidden);
+  const { getQueryOptions, openScope } = useCatalogAccess();
   const { data, status, error, hasNextPage, fetchNextPage, refetch } = useInfiniteQuery<
     Page<Item, Cursor>,
     Error,

@@ -1,17 +1,15 @@
 import { observable, type Observable } from '@legendapp/state';
 
 import type { Category } from '~/db/catalog/categories';
-import { findItem, type CatalogScope } from '~/db/catalog/items';
+import { createFullScope, type CatalogScope } from '~/db/catalog/scope';
+import { listItemCategoryIds } from '~/db/catalog/streamCategories';
 import type { Storage } from '~/db/storage';
-import { parseEpisodeId } from '~/iptv/ids';
 import type { ItemType } from '~/iptv/types';
 import { appState$ } from '~/store/store-appState';
 
 import { categoryRevision$, openCatalog } from './categories';
 
 export type ScopeOptions = {
-  /** For lists and search. Favorites, history and links also reach hidden categories. */
-  excludesHidden?: boolean;
   /** For what opens without the viewer's choice, or outlasts the unlock. */
   ignoresUnlock?: boolean;
 };
@@ -69,24 +67,22 @@ export function createLockPolicy(isEnabled$: Observable<boolean>): LockPolicy {
       return () => unsubscribers.forEach((unsubscribe) => unsubscribe());
     },
 
-    async openScope(storage, playlistId, { excludesHidden, ignoresUnlock } = {}) {
+    async openScope(storage, playlistId, { ignoresUnlock } = {}) {
       const { database, categories } = await openCatalog(storage, playlistId);
       const isLocked = ignoresUnlock ? isCategoryProtected : isCategoryLocked;
-      const excludedCategoryIds = categories
-        .filter((category) => isLocked(category) || (category.hidden && excludesHidden))
-        .map(({ id }) => id);
-      return { database, excludedCategoryIds };
+      return {
+        ...createFullScope(database),
+        lockedCategoryIds: categories.filter(isLocked).map(({ id }) => id),
+        hiddenCategoryIds: categories.filter(({ hidden }) => hidden).map(({ id }) => id),
+      };
     },
 
     async findProtectingCategory(storage, { playlistId, itemType, itemId }) {
       if (!isEnabled()) return null;
       const { database, categories } = await openCatalog(storage, playlistId);
-      const scope = { database, excludedCategoryIds: [] };
-      const item = await (itemType === 'episode'
-        ? findItem(scope, 'series', parseEpisodeId(itemId).seriesId)
-        : findItem(scope, itemType, itemId));
-      const category = categories.find(({ id }) => id === item?.categoryId);
-      return category && isCategoryProtected(category) ? category : null;
+      const { streamCategoryIds } = await listItemCategoryIds(database, itemType, itemId);
+      const streamCategories = categories.filter(({ id }) => streamCategoryIds.includes(id));
+      return streamCategories.find(isCategoryProtected) ?? null;
     },
   };
 }

@@ -40,7 +40,7 @@ describe('movies', () => {
   it('omits a movie of an excluded category', async () => {
     await history.playMovie('Deep Hush', 600);
     const { categoryId } = await history.findByTitle('movie', 'Deep Hush');
-    history.context.scope.excludedCategoryIds = [categoryId];
+    history.context.scope.lockedCategoryIds = [categoryId];
 
     expect(await listItems('movie')).toEqual([]);
   });
@@ -91,7 +91,7 @@ describe('series', () => {
   it('omits a series of an excluded category', async () => {
     await history.playEpisode('Ninety Pines', { season: 1, number: 1 });
     const { categoryId } = await history.findByTitle('series', 'Ninety Pines');
-    history.context.scope.excludedCategoryIds = [categoryId];
+    history.context.scope.lockedCategoryIds = [categoryId];
 
     expect(await listItems('series')).toEqual([]);
   });

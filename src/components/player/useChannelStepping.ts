@@ -17,9 +17,7 @@ export type StepChannel = (direction: Direction) => void;
 export function useChannelStepping(): StepChannel {
   const { t } = useTranslator();
   const { request, playRequest } = usePlayer();
-  // A favorite in a hidden category can be playing, although no list has it.
-  const playableAccess = useCatalogAccess();
-  const listedAccess = useCatalogAccess(true);
+  const { openScope } = useCatalogAccess();
   const { categoryId } = useCategoryFilter('live');
   // Rapid steps run in order, and each continues from the last without waiting for a render.
   const [enqueueTask] = useState(createTaskQueue);
@@ -31,9 +29,9 @@ export function useChannelStepping(): StepChannel {
 
   async function playAdjacentChannel(direction: Direction): Promise<void> {
     const channelId = channelIdRef.current;
-    const channel = await findItem(await playableAccess.openScope(), 'live', channelId);
+    const channel = await findItem(await openScope(), 'live', channelId);
     if (!channel) return;
-    const adjacentChannel = await findAdjacentChannel(await listedAccess.openScope(), {
+    const adjacentChannel = await findAdjacentChannel(await openScope(), {
       fromPosition: channel.position,
       direction,
       categoryId: channel.categoryId === categoryId ? categoryId : null,

@@ -23,7 +23,7 @@ it.each([
   const excludedChannels = excluded ? await findItemsByTitle(scope, 'live', excluded) : [];
 
   const adjacentChannel = await findAdjacentChannel(
-    { ...scope, excludedCategoryIds: excludedChannels.map(({ categoryId }) => categoryId) },
+    { ...scope, lockedCategoryIds: excludedChannels.map(({ categoryId }) => categoryId) },
     {
       fromPosition: channel.position,
       direction,

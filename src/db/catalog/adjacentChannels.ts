@@ -1,9 +1,9 @@
-import { and, asc, desc, eq, gt, lt, sql } from 'drizzle-orm';
+import { and, asc, desc, gt, lt } from 'drizzle-orm';
 
 import { PAGE_SIZE } from '../paging';
-import { matchCategories } from './itemFilter';
+import { matchCategoryFilter } from './itemFilter';
 import { selectItems, type CatalogScope, type LiveChannel } from './items';
-import { categories, items } from './schema';
+import { items } from './schema';
 
 type ChannelStep = {
   fromPosition: number;
@@ -25,19 +25,15 @@ async function listAdjacentChannels(
   limit: number
 ): Promise<LiveChannel[]> {
   const [compare, order] = direction === 1 ? [gt, asc] : [lt, desc];
-  const isListed = and(
-    await matchCategories(scope, { kind: 'live', categoryId }),
-    eq(items.categoryPosition, categories.position),
-    compare(items.position, fromPosition)
-  );
-  return selectItems(scope, 'live', {
-    where: sql`items.position IN (
-      SELECT items.position FROM categories CROSS JOIN items INDEXED BY items_by_category
-      WHERE ${isListed} ORDER BY ${order(items.position)} LIMIT ${limit}
-    )`,
-    orderBy: [asc(items.position)],
+  const channels = await selectItems(scope, 'live', {
+    where: and(
+      compare(items.position, fromPosition),
+      matchCategoryFilter(scope, { kind: 'live', categoryId }, items)
+    ),
+    orderBy: [order(items.position)],
     limit,
   });
+  return direction === 1 ? channels : channels.reverse();
 }
 
 /** Returns the next or previous channel, and wraps around at both ends. */

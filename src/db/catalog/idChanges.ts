@@ -16,9 +16,10 @@ import {
 } from './categorySuccessors';
 import { findEpisode } from './episodes';
 import { findItemsByTitle } from './itemPages';
-import { findItems, type CatalogScope, type ItemByKind } from './items';
+import { findItems, type ItemByKind } from './items';
 import { items } from './schema';
 import { episodes } from './schema.episodes';
+import { createFullScope } from './scope';
 import {
   listReferencedEpisodes,
   listReferencedItemIds,
@@ -100,7 +101,7 @@ async function listRemovedItems(
 ): Promise<Item[]> {
   const removedIds = await listExclusiveIds(previousCatalog, newCatalog, itemIds);
   const itemLists = await Promise.all(
-    CONTENT_KINDS.map((kind) => findItems(getFullScope(previousCatalog), kind, removedIds))
+    CONTENT_KINDS.map((kind) => findItems(createFullScope(previousCatalog), kind, removedIds))
   );
   return itemLists.flat();
 }
@@ -123,7 +124,7 @@ async function findAddedItemId(
 ): Promise<string | undefined> {
   const title = item.kind === 'live' ? item.name : item.title;
   const matches = await findItemsByTitle(
-    getFullScope(catalogs.newCatalog),
+    createFullScope(catalogs.newCatalog),
     item.kind,
     title,
     categoryId
@@ -163,7 +164,7 @@ async function findEpisodeChange(
 }
 
 async function findEpisodeStreamId(catalog: Database, episodeId: string): Promise<string> {
-  const match = await findEpisode(getFullScope(catalog), episodeId);
+  const match = await findEpisode(createFullScope(catalog), episodeId);
   const streamId = match && findStreamId(parseStreamUrl(match.episode.streamUrl));
   return streamId ?? parseEpisodeId(episodeId).key;
 }
@@ -185,10 +186,6 @@ async function listExclusiveIds(
     ({ id, title }) => `${id};${title}`
   );
   return rows.map(({ id }) => id);
-}
-
-function getFullScope(database: Database): CatalogScope {
-  return { database, excludedCategoryIds: [] };
 }
 
 function getCategoryName({ kind, name }: CategoryRecord): string {

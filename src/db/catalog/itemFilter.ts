@@ -1,12 +1,9 @@
-import { and, eq, type SQL } from 'drizzle-orm';
+import { and, eq, sql, type Column, type SQL } from 'drizzle-orm';
 
 import type { ContentKind } from '~/iptv/types';
 import type { SortOrder } from '~/store/store-browsing';
 
-import { matchScope } from './exclusions';
-import type { CatalogScope } from './items';
-import { loadLayout } from './layout';
-import { categories } from './schema';
+import { matchVisible, type CatalogScope, type ItemTable } from './scope';
 
 export type ItemFilter<Kind extends ContentKind = ContentKind> = {
   kind: Kind;
@@ -18,29 +15,19 @@ export type ItemFilter<Kind extends ContentKind = ContentKind> = {
   sortOrder?: Kind extends 'live' ? never : SortOrder;
 };
 
-// Up to either limit, reading past the excluded items is cheaper than a lookup in every category.
-const MAX_SKIPPED_CATEGORY_COUNT = 8;
-const MAX_SKIPPED_CATEGORY_RATIO = 0.1;
+export type CategoryFilter = Pick<ItemFilter, 'kind' | 'categoryId'>;
 
-export async function excludesFewCategories(
-  { database, excludedCategoryIds }: CatalogScope,
-  { categoryId }: Pick<ItemFilter, 'categoryId'>
-): Promise<boolean> {
-  if (categoryId !== null) return false;
-  const excludedCount = excludedCategoryIds.length;
-  if (excludedCount <= MAX_SKIPPED_CATEGORY_COUNT) return true;
-  const { categoriesById } = await loadLayout(database);
-  return excludedCount <= categoriesById.size * MAX_SKIPPED_CATEGORY_RATIO;
-}
-
-/** Returns the condition on `categories` that selects those whose items `filter` lists. */
-export async function matchCategories(
+/** Returns the condition that `item` is in a visible category that `filter` selects. */
+export function matchCategoryFilter(
   scope: CatalogScope,
-  { kind, categoryId }: Pick<ItemFilter, 'kind' | 'categoryId'>
-): Promise<SQL | undefined> {
+  { kind, categoryId }: CategoryFilter,
+  item: ItemTable & { kind: Column }
+): SQL | undefined {
   return and(
-    eq(categories.kind, kind),
-    categoryId === null ? undefined : eq(categories.id, categoryId),
-    await matchScope(scope, categories.position)
+    eq(item.kind, kind),
+    categoryId === null
+      ? undefined
+      : eq(item.categoryPosition, sql`(SELECT position FROM categories WHERE id = ${categoryId})`),
+    matchVisible(scope, item)
   );
 }

@@ -60,10 +60,7 @@ it('sorts within one category', async () => {
 it.each(SORT_ORDERS)('omits an excluded category from All in %s order', async (sortOrder) => {
   const { scope } = await importEntries(MOVIES);
 
-  const titles = await listTitles(
-    { ...scope, excludedCategoryIds: ['movie;Comedy'] },
-    { sortOrder }
-  );
+  const titles = await listTitles({ ...scope, lockedCategoryIds: ['movie;Comedy'] }, { sortOrder });
 
   expect(titles.sort()).toEqual(['Defter', 'Zeytin']);
 });
@@ -71,7 +68,7 @@ it.each(SORT_ORDERS)('omits an excluded category from All in %s order', async (s
 it('ignores an excluded category that the catalog does not have', async () => {
   const { scope } = await importEntries(MOVIES);
 
-  const titles = await listTitles({ ...scope, excludedCategoryIds: ['movie;Removed'] }, {});
+  const titles = await listTitles({ ...scope, lockedCategoryIds: ['movie;Removed'] }, {});
 
   expect(titles).toEqual(['Zeytin', 'Çınar', 'Defter', 'amber']);
 });
@@ -80,7 +77,7 @@ it('lists nothing for a selected category that is excluded', async () => {
   const { scope } = await importEntries(MOVIES);
   const categoryId = 'movie;Comedy';
 
-  expect(await listTitles({ ...scope, excludedCategoryIds: [categoryId] }, { categoryId })).toEqual(
+  expect(await listTitles({ ...scope, lockedCategoryIds: [categoryId] }, { categoryId })).toEqual(
     []
   );
 });

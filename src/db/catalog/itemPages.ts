@@ -1,12 +1,12 @@
-import { and, eq, gt, inArray, sql, type SQL } from 'drizzle-orm';
+import { and, sql, type SQL } from 'drizzle-orm';
 
 import type { ContentKind } from '~/iptv/types';
 import type { SortOrder } from '~/store/store-browsing';
 
 import { createPage, PAGE_SIZE, type Page } from '../paging';
-import { excludesFewCategories, matchCategories, type ItemFilter } from './itemFilter';
+import { matchCategoryFilter, type ItemFilter } from './itemFilter';
 import { selectItems, type CatalogScope, type ItemByKind } from './items';
-import { categories, IS_SORTABLE, items } from './schema';
+import { IS_SORTABLE, items } from './schema';
 import { listItemsAt, listMatchPositions, MATCH_BATCH_SIZE } from './search';
 
 export type ItemCursor = {
@@ -18,11 +18,11 @@ export type ItemCursor = {
 
 type ItemPage<Kind extends ContentKind> = Page<ItemByKind[Kind], ItemCursor>;
 
-/** Each key is unique, and follows `category_position` in its index. */
-const SORT_ORDERS: Record<SortOrder, { sortKey: SQL; index: SQL }> = {
-  provider: { sortKey: sql`items.position`, index: sql`items_by_category` },
-  title: { sortKey: sql`items.search_text, items.position`, index: sql`items_by_title` },
-  year: { sortKey: sql`items.year_sort_key`, index: sql`items_by_year` },
+/** Each key is unique, and follows `kind` in its index. */
+const SORT_KEYS: Record<SortOrder, SQL> = {
+  provider: sql`items.position`,
+  title: sql`items.title_sort_key, items.position`,
+  year: sql`items.year_sort_key, items.position`,
 };
 
 /** Returns the page after `cursor`. */
@@ -53,43 +53,19 @@ async function listSortedPage<Kind extends ContentKind>(
   cursor: ItemCursor | null
 ): Promise<ItemPage<Kind>> {
   const sortOrder: SortOrder = filter.sortOrder ?? 'provider';
-  const usesKindIndex = sortOrder === 'provider' && (await excludesFewCategories(scope, filter));
+  const sortKey = SORT_KEYS[sortOrder];
   const pageItems = await selectItems(scope, filter.kind, {
-    where: usesKindIndex
-      ? and(eq(items.kind, filter.kind), gt(items.position, cursor?.position ?? 0))
-      : inArray(
-          items.position,
-          mergeCategories(await matchCategories(scope, filter), sortOrder, cursor)
-        ),
-    orderBy: [SORT_ORDERS[sortOrder].sortKey],
+    where: and(
+      sortOrder === 'provider' ? undefined : IS_SORTABLE,
+      cursor
+        ? sql`(${sortKey}) > (SELECT ${sortKey} FROM items WHERE position = ${cursor.position})`
+        : undefined,
+      matchCategoryFilter(scope, filter, items)
+    ),
+    orderBy: [sortKey],
     limit: PAGE_SIZE,
   });
   return createPage(pageItems, ({ position }) => ({ position }));
-}
-
-/**
- * Returns a subquery of the page's positions. SQLite reads each category in index order, and leaves
- * it at the first row that is past the page. So one index serves both a category and All.
- */
-function mergeCategories(
-  isListedCategory: SQL | undefined,
-  sortOrder: SortOrder,
-  cursor: ItemCursor | null
-): SQL {
-  const { sortKey, index } = SORT_ORDERS[sortOrder];
-  const isListedItem = and(
-    isListedCategory,
-    eq(items.categoryPosition, categories.position),
-    sortOrder === 'provider' ? undefined : IS_SORTABLE,
-    cursor
-      ? sql`(${sortKey}) > (SELECT ${sortKey} FROM items WHERE position = ${cursor.position})`
-      : undefined
-  );
-  // Without INDEXED BY, the planner sorts every item for the first page.
-  return sql`(
-    SELECT items.position FROM categories CROSS JOIN items INDEXED BY ${index}
-    WHERE ${isListedItem} ORDER BY ${sortKey} LIMIT ${PAGE_SIZE}
-  )`;
 }
 
 async function listMatchPage<Kind extends ContentKind>(

@@ -1,17 +1,28 @@
-import { and, eq, inArray, sql, type SQL } from 'drizzle-orm';
-import mapValues from 'lodash/mapValues';
+import { and, asc, eq, inArray, not, sql, type SQL } from 'drizzle-orm';
+import type { SelectedFields } from 'drizzle-orm/sqlite-core';
+import uniqBy from 'lodash/uniqBy';
 
 import type { ContentKind, StreamOptions } from '~/iptv/types';
 
-import { selectValues, type Database } from '../database';
-import { matchScope } from './exclusions';
+import { selectValues } from '../database';
 import { categories, items } from './schema';
 import { episodes } from './schema.episodes';
+import { matchUnlocked, matchVisible, type CatalogScope } from './scope';
 
-/** Every catalog query requires a scope, so that no caller can omit the parental filter. */
-export type CatalogScope = { database: Database; excludedCategoryIds: readonly string[] };
+export type { CatalogScope };
 
-type BaseItem = { id: string; position: number; categoryId: string; categoryName: string | null };
+type BaseItem = {
+  id: string;
+  /** Equal for the versions of one channel or title. */
+  groupKey: string;
+  position: number;
+  categoryId: string;
+  /** The provider's name of the category. */
+  categoryName: string | null;
+  providerName: string;
+  /** For lookups. Screens display `name` or `title`, which depend on `mergesVersions`. */
+  cleanName: string;
+};
 type Playable = { streamUrl: string; streamOptions: StreamOptions | null };
 type Titled = {
   title: string;
@@ -29,19 +40,29 @@ export type Series = BaseItem & Titled & { kind: 'series'; seasonCount: number }
 
 export type ItemByKind = { live: LiveChannel; movie: Movie; series: Series };
 
+type ItemSelection = {
+  /** Must restrict the rows to the requested kind, by any indexed column. */
+  where: SQL | undefined;
+  orderBy?: SQL[];
+  limit?: number;
+};
+
+/** SQLite's value for no limit. */
+const UNLIMITED = -1;
+
 const baseColumns = {
   id: items.id,
+  groupKey: items.groupKey,
   kind: items.kind,
   position: items.position,
   categoryId: categories.id,
   categoryName: categories.name,
+  providerName: items.providerName,
+  cleanName: items.title,
 };
-const playableColumns = {
-  streamUrl: items.streamUrl,
-  streamOptions: sql`json(${items.streamOptions})`,
-};
+const playableColumns = { streamUrl: items.streamUrl, streamOptions: items.streamOptions };
+const channelColumns = { logoUrl: items.imageUrl, epgChannelId: items.epgChannelId };
 const titledColumns = {
-  title: items.title,
   year: items.year,
   label: items.label,
   posterUrl: items.imageUrl,
@@ -49,60 +70,47 @@ const titledColumns = {
 };
 const seasonCount = sql<number>`(SELECT count(DISTINCT ${episodes.season}) FROM ${episodes} WHERE ${episodes.seriesId} = ${items.id})`;
 
-const COLUMNS_BY_KIND = {
-  live: {
-    ...baseColumns,
-    ...playableColumns,
-    name: items.title,
-    logoUrl: items.imageUrl,
-    epgChannelId: items.epgChannelId,
-  },
-  movie: { ...baseColumns, ...playableColumns, ...titledColumns },
-  series: { ...baseColumns, ...titledColumns, seasonCount },
-} satisfies { [Kind in ContentKind]: Record<keyof ItemByKind[Kind], unknown> };
+function getColumnsByKind({ mergesVersions }: CatalogScope) {
+  const displayName = mergesVersions ? items.title : items.providerName;
+  return {
+    live: { ...baseColumns, ...playableColumns, ...channelColumns, name: displayName },
+    movie: { ...baseColumns, ...playableColumns, ...titledColumns, title: displayName },
+    series: { ...baseColumns, ...titledColumns, title: displayName, seasonCount },
+  } satisfies { [Kind in ContentKind]: Record<keyof ItemByKind[Kind], unknown> };
+}
 
-// Drizzle's mapping of each column takes longer than the query itself, so SQLite builds the object.
-const JSON_BY_KIND = mapValues(COLUMNS_BY_KIND, (columns) => {
-  const pairs = Object.entries(columns).flatMap(([name, column]) => [sql.raw(`'${name}'`), column]);
-  return sql<string>`json_object(${sql.join(pairs, sql`, `)})`;
-});
-
-type ItemSelection = {
-  /** Must restrict the rows to the requested kind, by any indexed column. */
-  where: SQL | undefined;
-  orderBy?: SQL[];
-  limit: number;
-};
-
-/** The base of every query that returns channels, movies or series. */
+/** The base of every query that returns channels, movies or series. It omits locked rows. */
 export async function selectItems<Kind extends ContentKind>(
   scope: CatalogScope,
   kind: Kind,
-  { where, orderBy = [], limit }: ItemSelection
+  { where, orderBy = [], limit = UNLIMITED }: ItemSelection
 ): Promise<ItemByKind[Kind][]> {
-  const isInScope = await matchScope(scope, items.categoryPosition);
+  const columns: SelectedFields = getColumnsByKind(scope)[kind];
   const rows = await scope.database
-    .select({ json: JSON_BY_KIND[kind] })
+    .select(columns)
     .from(items)
     // CROSS JOIN keeps `items` as the outer loop, so that its index provides the order.
     .crossJoin(categories)
-    .where(and(where, isInScope, eq(categories.position, items.categoryPosition)))
+    .where(and(where, matchUnlocked(scope, items), eq(categories.position, items.categoryPosition)))
     .orderBy(...orderBy)
     .limit(limit);
-  return rows.map(({ json }) => JSON.parse(json));
+  return rows as ItemByKind[Kind][];
 }
 
-/** Returns the items in no particular order, without those that are absent or excluded. */
+/**
+ * Returns the items in no particular order, without those that are absent or locked. Of the rows
+ * that have one id, it returns the first visible one, or else the first hidden one.
+ */
 export async function findItems<Kind extends ContentKind>(
   scope: CatalogScope,
   kind: Kind,
   itemIds: readonly string[]
 ): Promise<ItemByKind[Kind][]> {
-  const foundItems = await selectItems(scope, kind, {
+  const rows = await selectItems(scope, kind, {
     where: inArray(items.id, selectValues(itemIds)),
-    limit: itemIds.length,
+    orderBy: [not(matchVisible(scope, items)), asc(items.position)],
   });
-  return foundItems.filter((item) => item.kind === kind);
+  return uniqBy(rows, 'id').filter((item) => item.kind === kind);
 }
 
 export async function findItem<Kind extends ContentKind>(

@@ -15,6 +15,11 @@ export const episodes = sqliteTable(
     durationSec: integer(),
     /** A still, with the password masked. Only the provider API has these. */
     imageUrl: text(),
+    synopsis: text(),
+    /** `YYYY-MM-DD`. */
+    airDate: text(),
+    /** Unix time. */
+    addedAtSec: integer(),
     streamOptions: text({ mode: 'json' }).$type<StreamOptions>(),
   },
   (table) => [index('episodes_by_series').on(table.seriesId, table.season, table.number)]

@@ -164,9 +164,9 @@ describe('filters', () => {
   it.each([1, 9, 15, 20])('omits %i excluded categories of 20', async (excludedCount) => {
     const names = range(20).map((index) => `Harbor ${index}`);
     const { scope } = await importEntries(names.map((name) => ({ name, group: name })));
-    const excludedCategoryIds = names.slice(0, excludedCount).map((name) => `live;${name}`);
+    const lockedCategoryIds = names.slice(0, excludedCount).map((name) => `live;${name}`);
 
-    const foundNames = await searchChannels({ ...scope, excludedCategoryIds }, 'harbor');
+    const foundNames = await searchChannels({ ...scope, lockedCategoryIds }, 'harbor');
 
     expect(foundNames).toEqual(names.slice(excludedCount));
   });
@@ -177,14 +177,14 @@ describe('filters', () => {
       group: 'Music',
     }));
     const { scope } = await importEntries([...excludedEntries, { name: 'Harbor News' }]);
-    const lockedScope = { ...scope, excludedCategoryIds: ['live;Music'] };
+    const lockedScope = { ...scope, lockedCategoryIds: ['live;Music'] };
 
     expect(await searchChannels(lockedScope, 'harbor')).toEqual(['Harbor News']);
   });
 
   it('does not count the matches of an excluded category', async () => {
     const { scope } = await importEntries(entries);
-    const lockedScope = { ...scope, excludedCategoryIds: ['live;News'] };
+    const lockedScope = { ...scope, lockedCategoryIds: ['live;News'] };
 
     expect(await readSearchPreview(lockedScope, 'live', 'news')).toEqual({
       items: [],

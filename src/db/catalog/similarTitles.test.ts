@@ -79,7 +79,7 @@ it.each(['', '?!', '"Deep" OR (Hush*', 'NEAR'])('treats the title %j as text', a
 });
 
 it('omits a title whose only item is in an excluded category', async () => {
-  scope.excludedCategoryIds = ['movie;General'];
+  scope.lockedCategoryIds = ['movie;General'];
 
   expect(await resolveItemTitles({ title: 'Deep Hush', year: 2023 })).toEqual([]);
 });

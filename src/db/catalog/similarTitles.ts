@@ -7,8 +7,7 @@ import type { TmdbTitle } from '~/services/tmdb';
 
 import type { Database } from '../database';
 import type { CatalogScope, Movie, Series } from './items';
-import { loadLayout } from './layout';
-import { listItemsAt, matchRange } from './search';
+import { listItemsAt } from './search';
 
 /** `item` is null when the playlist does not have the title. */
 export type SimilarTitle = TmdbTitle & { item: Movie | Series | null };
@@ -40,7 +39,10 @@ export async function resolveSimilarTitles(
 ): Promise<SimilarTitle[]> {
   const copies = await listCopies(scope.database, source, titles);
   const copyPositions = copies.map(({ position }) => position);
-  const includedItems = await listItemsAt(scope, source.kind, copyPositions);
+  const unlockedItems = await listItemsAt(scope, source.kind, copyPositions);
+  const includedItems = unlockedItems.filter(
+    ({ categoryId }) => !scope.hiddenCategoryIds.includes(categoryId)
+  );
 
   const similarTitles = titles.flatMap((title, index) => {
     const positions = copies.flatMap((copy) => (copy.titleIndex === index ? copy.position : []));
@@ -71,7 +73,6 @@ async function listCandidates(
   source: SourceItem,
   titles: TmdbTitle[]
 ): Promise<CandidateRow[]> {
-  const { kinds } = await loadLayout(database);
   const columns = sql`title_index, items.position, items.title, items.year, items.tmdb_id`;
   const isCompatible = sql`(items.year IS NULL OR abs(items.year - searches.year) <= ${YEAR_TOLERANCE})
     AND items.kind = ${source.kind} AND items.id <> ${source.id}`;
@@ -81,11 +82,11 @@ async function listCandidates(
         value->>'maxLength' AS max_length, value->>'matchExpression' AS match_expression
       FROM json_each(${JSON.stringify(titles.map(createSearch))})
     )
-    SELECT ${columns} FROM searches CROSS JOIN items INDEXED BY items_by_tmdb_id
+    SELECT ${columns} FROM searches CROSS JOIN items
     WHERE items.tmdb_id = searches.id AND ${isCompatible}
     UNION
     SELECT ${columns} FROM searches CROSS JOIN item_search CROSS JOIN items
-    WHERE item_search MATCH searches.match_expression AND ${matchRange(kinds[source.kind])}
+    WHERE item_search MATCH searches.match_expression
       AND items.position = item_search.rowid
       AND ${isCompatible} AND length(items.search_text) <= searches.max_length
     ORDER BY title_index, position`);

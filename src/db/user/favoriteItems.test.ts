@@ -49,7 +49,7 @@ it('removes only the given favorite', async () => {
 
 it('omits a favorite whose category is excluded', async () => {
   const library = await importWithFavorites(['Kuzey'], ['Kuzey']);
-  const scope = { ...library.scope, excludedCategoryIds: ['live;General'] };
+  const scope = { ...library.scope, lockedCategoryIds: ['live;General'] };
 
   expect(await listNames({ ...library, scope })).toEqual([]);
 });

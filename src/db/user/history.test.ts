@@ -47,8 +47,8 @@ function addEntries(channelIndexes, intervalMs = 1000) {
   return storage.userDatabase.insert(history).values(entries);
 }
 
-async function readPage({ cursor = null, excludedCategoryIds = [], id = playlistId } = {}) {
-  const scope = await openScope(storage, id, excludedCategoryIds);
+async function readPage({ cursor = null, lockedCategoryIds = [], id = playlistId } = {}) {
+  const scope = await openScope(storage, id, lockedCategoryIds);
   const { items, nextCursor } = await listHistoryPage(storage.userDatabase, id, scope, cursor);
   return { names: items.map(({ item }) => item.name), nextCursor };
 }
@@ -74,7 +74,7 @@ it('pages through entries that have the same updatedAt without a gap or a repeat
 it('reads past whole pages of excluded entries', async () => {
   await addEntries(range(130));
 
-  const page = await readPage({ excludedCategoryIds: [createNamedCategoryId('live', 'Sports')] });
+  const page = await readPage({ lockedCategoryIds: [createNamedCategoryId('live', 'Sports')] });
 
   expect(page).toEqual({ names: ['Channel 2', 'Channel 1', 'Channel 0'], nextCursor: null });
 });

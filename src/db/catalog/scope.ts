@@ -1,0 +1,71 @@
+import { inArray, notInArray, sql, type Column, type SQL } from 'drizzle-orm';
+
+import { selectValues, type Database } from '../database';
+import { categories } from './schema';
+
+/** Every catalog query requires a scope, so that no caller can omit the parental filter. */
+export type CatalogScope = {
+  database: Database;
+  /** Adult and manually locked categories. Their streams are locked wherever they are listed. */
+  lockedCategoryIds: readonly string[];
+  /** New categories, which are locked until their review. Their streams stay open elsewhere. */
+  unreviewedCategoryIds: readonly string[];
+  /** Lists and searches omit their rows. A lookup by id or by group does not. */
+  hiddenCategoryIds: readonly string[];
+  /** When false, each version is listed on its own, under the provider's name. */
+  mergesVersions: boolean;
+};
+
+/** `items`, or an alias of it. */
+export type ItemTable = Record<'id' | 'groupKey' | 'categoryPosition', Column>;
+
+/** For work that displays nothing, such as matching after a refresh. */
+export function createFullScope(database: Database): CatalogScope {
+  return {
+    database,
+    lockedCategoryIds: [],
+    unreviewedCategoryIds: [],
+    hiddenCategoryIds: [],
+    mergesVersions: true,
+  };
+}
+
+/** Returns the value or column that is equal for the rows which `scope` displays as one. */
+export function getMergeKey<Key>(scope: CatalogScope, item: { id: Key; groupKey: Key }): Key {
+  return scope.mergesVersions ? item.groupKey : item.id;
+}
+
+/** Returns the condition that neither the category nor the stream of `item` is locked. */
+export function matchUnlocked(scope: CatalogScope, item: ItemTable): SQL {
+  const { lockedCategoryIds, unreviewedCategoryIds } = scope;
+  const isCategoryOpen = excludeCategories(item, [...lockedCategoryIds, ...unreviewedCategoryIds]);
+  if (lockedCategoryIds.length === 0) return isCategoryOpen;
+  return sql`${isCategoryOpen} AND NOT EXISTS (
+    SELECT 1 FROM ${selectStreamListings(item.id)}
+    WHERE category_position IN ${selectCategoryPositions(lockedCategoryIds)})`;
+}
+
+/** Returns the condition that the category of `item` is not hidden. */
+export function matchVisible(scope: CatalogScope, item: ItemTable): SQL {
+  return excludeCategories(item, scope.hiddenCategoryIds);
+}
+
+/** Returns a subquery of the rows that have `itemId`, or one of that item's URLs. */
+export function selectStreamListings(itemId: Column | string): SQL {
+  return sql`(
+    SELECT listing.category_position FROM items AS listing WHERE listing.id = ${itemId}
+    UNION ALL
+    SELECT listing.category_position FROM shared_urls AS own_url
+    JOIN shared_urls AS other_url USING (stream_url)
+    JOIN items AS listing ON listing.id = other_url.item_id
+    WHERE own_url.item_id = ${itemId})`;
+}
+
+function excludeCategories(item: ItemTable, categoryIds: readonly string[]): SQL {
+  if (categoryIds.length === 0) return sql`TRUE`;
+  return notInArray(item.categoryPosition, selectCategoryPositions(categoryIds));
+}
+
+function selectCategoryPositions(categoryIds: readonly string[]): SQL {
+  return sql`(SELECT position FROM categories WHERE ${inArray(categories.id, selectValues(categoryIds))})`;
+}
