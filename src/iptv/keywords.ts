@@ -12,10 +12,3 @@ export function isFilmGroup(groupName: string): boolean {
 export function isAdultGroup(groupName: string): boolean {
   return ADULT_PATTERN.test(foldText(groupName));
 }
-
-const HEADING_PATTERN = /^(?:[#=*~_•★☆●■▬━═─-]\s*){2}.*(?:\s*[#=*~_•★☆●■▬━═─-]){2}$/;
-
-/** Providers insert entries such as `### SPOR ###` to divide a channel list. */
-export function isHeading(name: string): boolean {
-  return HEADING_PATTERN.test(name);
-}

@@ -4,7 +4,7 @@ import { decodePercentEncoding, foldText, trimTrailing } from '~/utils/text';
 import type { MaskPassword } from '../credentials';
 import { parseEpisodeRemainder, splitSeasonSuffix, type EpisodeName } from '../episodeNames';
 import { createNamedItemId, createStreamItemId } from '../ids';
-import { isHeading } from '../keywords';
+import { isHeading } from '../names/headings';
 import { normalizeName } from '../names/normalizeName';
 import { cleanTitle } from '../names/titles';
 import type { CatalogEntry, ItemRecord } from '../types';

@@ -1,77 +1,164 @@
 import { memoizeParser } from '~/utils/memoizeParser';
 import { trimTrailing } from '~/utils/text';
 
+import type { CategoryName } from './categories';
+import { createNameKey, foldWords, joinWords } from './nameKeys';
+import { findPrefix, type Prefix } from './prefixes';
+import { isBareCode, parseCountryCode, parseRegionCode, type RegionCode } from './regions';
+import {
+  getQuality,
+  getTag,
+  getTranslation,
+  joinTags,
+  splitSuperscripts,
+  type Quality,
+  type Tag,
+  type Translation,
+} from './tags';
+
 export type CleanTitle = {
   title: string;
   year: number | null;
-  /** Language, dubbing and subtitle tags, such as `TR Dublaj`. */
+  /** Language, origin, dubbing and subtitle tags, such as `TR Dublaj`. */
   languageLabel: string | null;
-  /** The language tags followed by the quality tags, such as `TR Dublaj 4K`. */
+  /** The platform, language and quality tags, such as `NF TR Dublaj 4K`. */
   label: string | null;
 };
 
-const MIN_RELEASE_YEAR = 1900;
-const MAX_RELEASE_YEAR = new Date().getFullYear() + 1;
-
-type TagType = 'languageCode' | 'languageName' | 'translation' | 'quality' | 'encoding';
-
-const TAG_WORDS: Record<TagType, string> = {
-  languageCode: 'TR EN DE FR NL ES IT PT RU AR AZ PL GR KU UK US TUR ENG GER',
-  languageName:
-    'türkçe turkce turkish ingilizce i̇ngilizce english german french dual multi sub subs dub',
-  translation:
-    'dublaj dublajlı dublajli altyazı altyazi altyazılı altyazili dubbed subbed multisub vostfr',
-  quality: 'sd hd fhd uhd 4k 8k hdr hdr10 480p 576p 720p 1080p 1080i 2160p',
-  encoding:
-    'x264 x265 h264 h265 hevc xvid webrip webdl web-dl bluray blu-ray brrip bdrip dvdrip hdrip hdtv remux aac ac3 dts 10bit',
+export type TitleName = CleanTitle & {
+  /** The language of this version, from the name or else the category. */
+  code: RegionCode | null;
+  translation: Translation | null;
+  quality: Quality | null;
+  /** Null for a name without a letter or digit. */
+  nameKey: string | null;
 };
-
-const TAG_TYPES = new Map(
-  (Object.keys(TAG_WORDS) as TagType[]).flatMap((type) =>
-    TAG_WORDS[type].split(' ').map((word) => [word, type] as const)
-  )
-);
-
-const FILE_EXTENSION_PATTERN = /\.(?:mkv|mp4|avi)$/i;
-const PREFIX_PATTERN =
-  /^(?:[[|(]([^\]|)]{2,24})[\]|)]\s*[-:|]?|([A-Z\d][A-Z\d -]{1,15}?)\s*(?:[:|]|\s[-–]\s))\s*/;
-const WORD_SEPARATOR_PATTERN = /[\s,/|+-]+/;
-const YEAR_PATTERN = /^\d{4}$/;
-const TRAILING_SEPARATORS = ' -–|:,_';
-// Each suffix costs a scan of the text before it.
-const MAX_SUFFIX_COUNT = 12;
 
 type Tags = { year: number | null; languages: string[]; qualities: string[] };
 
+type TitleParts = Tags & {
+  title: string;
+  platform: string | null;
+  /** The country in a suffix such as `(US)`, as the provider wrote it. */
+  origin: string | null;
+  /** Text after the year that may name another video, such as `Trailer`. */
+  note: string;
+};
+
+const MIN_RELEASE_YEAR = 1900;
+// Providers list few older films, so the number in `Çanakkale 1915` is part of the title.
+const MIN_BARE_YEAR = 1930;
+const MAX_RELEASE_YEAR = new Date().getFullYear() + 1;
+// A premiere and a local release are often in consecutive years.
+export const YEAR_TOLERANCE = 1;
+
+const FILE_EXTENSION_PATTERN = /\.(?:mkv|mp4|avi)$/i;
+const WORD_SEPARATOR_PATTERN = /[\s,/|+-]+/;
+const YEAR_PATTERN = /^\d{4}$/;
+const ORIGIN_PATTERN = /^[A-Z]{2}$/;
+const NOTE_PATTERN = /^(.+\((\d{4})\)) [-–|: ]*(.+)$/;
+const PART_PATTERN = /\d|\b(?:part|partie|parte|teil|vol|chapter|[ivx]+)\b|bölüm|kısım/i;
+const PLATFORM_CODE_PATTERN = /^[A-Z][A-Z+]{1,4}$/;
+const PLATFORM_NAME_PATTERN = /^[A-ZÇĞİÖŞÜ+]{2,}$/;
+const TRAILING_SEPARATORS = ' -–|:,_';
+const MAX_PREFIX_COUNT = 3;
+// Each suffix costs a scan of the text before it.
+const MAX_SUFFIX_COUNT = 12;
+
+// The form `WORD: ` also starts titles, so there a platform must be known or name the category.
+const PLATFORMS = new Set(
+  'NF NETFLIX AMZ AMAZON DISNEY DISNEY+ D+ A+ HBO EXXEN TABII BLUTV GAIN'.split(' ')
+);
+// These have the form of a platform's code in `CSI - Miami`.
+const TITLE_ACRONYMS = new Set(
+  'CSI NCIS FBI JFK SAS SWAT LOL UFC WWE AEW NBA LEGO TRON REC'.split(' ')
+);
+
+/** `providerYear` is the year that an API row states beside the name. */
+export function parseTitleName(
+  name: string,
+  category: CategoryName,
+  providerYear: number | null = null
+): TitleName {
+  const parts = splitTitle(name, category.displayName, providerYear);
+  const { title, languageLabel, label } = describeTitle(parts);
+  const year = parts.year ?? providerYear;
+  const language = parseLanguage(parts.languages.join(' '));
+  const foldedTitle = joinWords(foldWords(parts.note ? `${title} ${parts.note}` : title));
+  const origin = parts.origin ? `(${parseCountryCode(parts.origin)})` : '';
+  return {
+    title,
+    year,
+    languageLabel,
+    label,
+    code: language.code ?? category.code,
+    translation: language.translation ?? category.translation,
+    quality: getQuality(parts.qualities) ?? category.quality,
+    nameKey: foldedTitle ? createNameKey(category.kind, foldedTitle + origin, year) : null,
+  };
+}
+
 /** Removes the tags, quality marks and release year around a movie or series name. */
 export function cleanTitle(name: string): CleanTitle {
-  const tags: Tags = { year: null, languages: [], qualities: [] };
-  const title = removePrefixes(removeSuffixes(replaceFileNameDots(name), tags), tags);
-  const languageLabel = joinTags(tags.languages);
-  return {
-    title: title || name,
-    year: tags.year,
-    languageLabel,
-    label:
-      tags.qualities.length > 0 ? joinTags([...tags.languages, ...tags.qualities]) : languageLabel,
-  };
+  return describeTitle(splitTitle(name, '', null));
 }
 
 /** Returns true for text such as `[TR] 1080p`, which has no word but tags. */
 export function hasOnlyTags(text: string): boolean {
-  return text.split(/[\s.[\]()]+/).every((word) => word === '' || getTagType(word) !== undefined);
+  return text.split(/[\s.[\]()]+/).every((word) => {
+    const type = getTagType(word);
+    return word === '' || (type !== null && type !== 'note');
+  });
 }
 
-function joinTags(words: string[]): string | null {
-  return words.length > 1 ? [...new Set(words)].join(' ') : (words[0] ?? null);
+function splitTitle(name: string, categoryName: string, providerYear: number | null): TitleParts {
+  const { text, tagWords } = splitSuperscripts(name);
+  const parts: TitleParts = {
+    title: replaceFileNameDots(text),
+    year: null,
+    languages: [],
+    qualities: tagWords,
+    platform: null,
+    origin: null,
+    note: '',
+  };
+  removeSuffixes(parts, providerYear);
+  if (parts.year === null) removeNote(parts);
+  removePrefixes(parts, categoryName);
+  parts.title ||= name;
+  return parts;
 }
 
-function getTagType(word: string): TagType | undefined {
-  // Language codes match in upper case only: "It" and "Us" are titles.
-  return TAG_TYPES.get(word) ?? TAG_TYPES.get(word.toLowerCase());
+function describeTitle({
+  title,
+  year,
+  languages,
+  qualities,
+  platform,
+  origin,
+}: TitleParts): CleanTitle {
+  const languageLabel = joinTags(origin ? [...languages, origin] : languages);
+  // Beside a language, an origin would read as a second language.
+  let labelWords = origin && languages.length === 0 ? [origin] : languages;
+  if (platform) labelWords = [platform, ...labelWords];
+  return { title, year, languageLabel, label: joinTags(labelWords.concat(qualities)) };
 }
 
-function isReleaseYear(word: string): boolean {
+const parseLanguage = memoizeParser((languageTags) => {
+  const words = languageTags.split(' ');
+  return {
+    code: words.map(parseRegionCode).find((code) => code !== null),
+    translation: getTranslation(words),
+  };
+});
+
+function getTagType(word: string): Tag['type'] | null {
+  if (isBareCode(word)) return 'language';
+  const type = getTag(word)?.type ?? null;
+  return type === 'feed' || type === 'backup' ? null : type;
+}
+
+export function isReleaseYear(word: string): boolean {
   return (
     word.length === 4 &&
     YEAR_PATTERN.test(word) &&
@@ -85,7 +172,7 @@ function replaceFileNameDots(name: string): string {
   if (!name.includes('.')) return name;
   const baseName = name.replace(FILE_EXTENSION_PATTERN, '');
   const parts = baseName.split('.');
-  const hasDottedTag = parts.slice(1).some((part) => getTagType(part) !== undefined);
+  const hasDottedTag = parts.slice(1).some((part) => /^\S+$/.test(part) && hasOnlyTags(part));
   const hasDottedWords = !baseName.includes(' ') && /[a-zçğıöşü]{2}\.[A-ZÇĞİÖŞÜ\d]/.test(baseName);
   // A release group follows the codec, as in `x264-GROUP`.
   return hasDottedTag || hasDottedWords
@@ -99,9 +186,9 @@ const parseTags = memoizeParser((text): Tags | null => {
   for (const word of getTagType(text) ? [text] : text.trim().split(WORD_SEPARATOR_PATTERN)) {
     const type = getTagType(word);
     if (isReleaseYear(word)) tags.year ??= Number(word);
-    else if (type === undefined) return null;
-    else if (type === 'quality') tags.qualities.push(word);
-    else if (type !== 'encoding') tags.languages.push(word);
+    else if (type === null) return null;
+    else if (type === 'quality' || word === '3D') tags.qualities.push(word);
+    else if (type === 'language' || type === 'translation') tags.languages.push(word);
   }
   return tags;
 });
@@ -113,46 +200,119 @@ function collectTags(text: string, tags: Tags): boolean {
 
   tags.year ??= newTags.year;
   // Suffixes are read from right to left, so new words go before those already collected.
-  tags.languages.unshift(...newTags.languages);
-  tags.qualities.unshift(...newTags.qualities);
+  if (newTags.languages.length > 0) tags.languages = newTags.languages.concat(tags.languages);
+  if (newTags.qualities.length > 0) tags.qualities = newTags.qualities.concat(tags.qualities);
   return true;
 }
 
-function removePrefixes(text: string, tags: Tags): string {
-  const match = PREFIX_PATTERN.exec(text);
-  if (!match || match[0].length === text.length) return text;
-  const prefix = match[1] ?? match[2] ?? '';
-  // "2001: A Space Odyssey" starts with its title, not with a year.
-  if (isReleaseYear(prefix) || !collectTags(prefix, tags)) return text;
-  return removePrefixes(text.slice(match[0].length), tags);
+function removePrefixes(parts: TitleParts, categoryName: string): void {
+  let hasRegion = false;
+  for (let prefixCount = 0; prefixCount < MAX_PREFIX_COUNT; prefixCount++) {
+    const prefix = findPrefix(parts.title);
+    // `NL - IT: CHAPTER TWO` has one prefix.
+    if (!prefix || (hasRegion && prefix.code !== null && prefix.form !== 'symbol')) return;
+    const otherWords = prefix.words.filter((word) => !isPrefixTag(word));
+    const [platform] = otherWords;
+    if (otherWords.length > 1) return;
+    if (platform && !isPlatform(platform, prefix, prefixCount === 0, categoryName)) return;
+
+    parts.platform ??= platform ?? null;
+    parts.languages = prefix.words.filter(isLanguageTag).concat(parts.languages);
+    parts.qualities = prefix.words.filter(isQualityTag).concat(parts.qualities);
+    parts.title = parts.title.slice(prefix.length);
+    hasRegion ||= prefix.code !== null;
+  }
 }
 
-function removeSuffixes(name: string, tags: Tags): string {
-  let text = trimTrailing(name, TRAILING_SEPARATORS);
+function isPrefixTag(word: string): boolean {
+  return isLanguageTag(word) || isQualityTag(word) || getTagType(word) === 'encoding';
+}
+
+function isQualityTag(word: string): boolean {
+  return word === '3D' || getTagType(word) === 'quality';
+}
+
+const isLanguageTag = memoizeParser((word) => {
+  const type = getTagType(word);
+  const isCode = ORIGIN_PATTERN.test(word) && parseRegionCode(word) !== null;
+  return isCode || type === 'language' || type === 'translation';
+});
+
+/** Tells `NF - `, `DIS:` and `TABII : ` from the start of `13: The Musical` or `CSI: Miami`. */
+function isPlatform(word: string, prefix: Prefix, isFirst: boolean, categoryName: string): boolean {
+  if (PLATFORMS.has(word)) return true;
+  if (!PLATFORM_NAME_PATTERN.test(word) || TITLE_ACRONYMS.has(word)) return false;
+  if (prefix.form === 'symbol') return true;
+  if (!isFirst) return false;
+  const isCode = PLATFORM_CODE_PATTERN.test(word) && (prefix.form === 'dash' || prefix.isGeneric);
+  return isCode || categoryName.toUpperCase().split(' ').includes(word);
+}
+
+function removeSuffixes(parts: TitleParts, providerYear: number | null): void {
+  parts.title = trimTrailing(parts.title, TRAILING_SEPARATORS);
   for (let suffixCount = 0; suffixCount < MAX_SUFFIX_COUNT; suffixCount++) {
+    const text = parts.title;
     const lastCharacter = text[text.length - 1];
     const isBracketed = lastCharacter === ')' || lastCharacter === ']';
     const startIndex = text.lastIndexOf(isBracketed ? (lastCharacter === ')' ? '(' : '[') : ' ');
-    if (startIndex <= 0) return text;
+    if (startIndex <= 0) return;
 
     const suffix = text.slice(startIndex + 1, isBracketed ? -1 : undefined);
     const rest = text.slice(0, startIndex);
-    if (!isBracketed && isTitleWord(suffix, rest, tags)) return text;
+    if (!isBracketed && isTitleWord(suffix, rest, parts, providerYear)) return;
+    if (lastCharacter === ')' && isOrigin(suffix)) parts.origin = suffix;
     // Square brackets always hold a provider's note; parentheses can belong to the title.
-    if (!collectTags(suffix, tags) && lastCharacter !== ']') return text;
-    text = trimTrailing(rest, TRAILING_SEPARATORS);
+    else if (!collectTags(suffix, parts) && lastCharacter !== ']') return;
+    parts.title = trimTrailing(rest, TRAILING_SEPARATORS);
   }
-  return text;
+}
+
+function isOrigin(text: string): boolean {
+  return ORIGIN_PATTERN.test(text) && !isQualityTag(text) && parseCountryCode(text) !== null;
+}
+
+/** Removes the text after the year in `Finch (2021) TOM HANKS`, unless it numbers a part. */
+function removeNote(parts: TitleParts): void {
+  if (!parts.title.includes(') ')) return;
+  const [, titleWithYear, year = '', note = ''] = NOTE_PATTERN.exec(parts.title) ?? [];
+  if (!titleWithYear || !isReleaseYear(year)) return;
+
+  parts.title = titleWithYear;
+  removeSuffixes(parts, null);
+  if (PART_PATTERN.test(note)) parts.title += ` ${note}`;
+  // Providers add an actor's name in capitals.
+  else if (note !== note.toUpperCase()) parts.note = note;
 }
 
 /** Tells the last word of `Johnny English`, `THIS IS US` or `TR - 1917` from a tag. */
-function isTitleWord(word: string, precedingText: string, tags: Tags): boolean {
+function isTitleWord(
+  word: string,
+  precedingText: string,
+  tags: Tags,
+  providerYear: number | null
+): boolean {
   const type = getTagType(word);
-  if (type === undefined && !isReleaseYear(word)) return true;
-  if (hasOnlyTags(precedingText.replace(/[-–:|]/g, ' '))) return true;
-  if (type !== 'languageCode' && type !== 'languageName') return false;
-  const followsSeparator =
-    '-–|)]'.includes(precedingText.slice(-1)) || isReleaseYear(precedingText.slice(-4));
+  if (type === null && !isReleaseYear(word)) return true;
+  if (isOnlyPrefix(precedingText)) return true;
+
+  const followsSeparator = '-–|)]'.includes(precedingText.slice(-1));
+  if (type === null) return !followsSeparator && !isPlausibleBareYear(Number(word), providerYear);
+  if (type !== 'language' && type !== 'note') return false;
+
+  const followsYear = isReleaseYear(trimTrailing(precedingText, ')').slice(-4));
+  if (type === 'note') return !followsYear;
   const precedesTranslation = getTagType(tags.languages[0] ?? '') === 'translation';
-  return !followsSeparator && !precedesTranslation && word !== 'TR';
+  return !followsSeparator && !followsYear && !precedesTranslation && word !== 'TR';
+}
+
+function isOnlyPrefix(text: string): boolean {
+  return text
+    .split(/[-–:|┃\s.[\]()]+/)
+    .every((word) => word === '' || PLATFORMS.has(word) || isPrefixTag(word));
+}
+
+function isPlausibleBareYear(year: number, providerYear: number | null): boolean {
+  return providerYear === null
+    ? year >= MIN_BARE_YEAR
+    : Math.abs(year - providerYear) <= YEAR_TOLERANCE;
 }

@@ -1,6 +1,6 @@
 import { createPasswordMasker } from '../credentials';
 import { createStreamItemId } from '../ids';
-import { isHeading } from '../keywords';
+import { isHeading } from '../names/headings';
 import { cleanTitle } from '../names/titles';
 import type { ContentKind, ItemRecord, StreamOptions } from '../types';
 import type { XtreamAccount } from './account';

@@ -1,0 +1,149 @@
+import type { ContentKind } from '../types';
+import { isFeedTag, splitFeedTags } from './feedTags';
+import { parseHeading } from './headings';
+import { createNameKey, foldWords, joinWords } from './nameKeys';
+import { findPrefixOrJoinedCode, trimOrnaments } from './prefixes';
+import {
+  findRegionWords,
+  getCountry,
+  getRegionType,
+  isBareCode,
+  parseCountryCode,
+  parseRegionCode,
+  type RegionCode,
+  type RegionMatch,
+} from './regions';
+import {
+  getQuality,
+  getTag,
+  getTranslation,
+  joinTags,
+  type Quality,
+  type Translation,
+} from './tags';
+
+export type CategoryName = {
+  kind: ContentKind;
+  /** Empty for the group of uncategorized items. */
+  displayName: string;
+  code: RegionCode | null;
+  /** The ISO 3166 code, where `code` is a country. */
+  country: string | null;
+  /** What the prefix alone would mean: `GB` in `UK| UKRAINE`. */
+  prefixCode: RegionCode | null;
+  /** The removed tags, which tell `SPORT SD` from `SPORT HEVC`. */
+  label: string | null;
+  /** The default for items whose names state none. */
+  quality: Quality | null;
+  /** The default for titles whose names state none. */
+  translation: Translation | null;
+  isRadio: boolean;
+  nameKey: string;
+};
+
+const MAX_PREFIX_COUNT = 3;
+const RADIO_PATTERN = /\b(?:radios?|radyo(?:lar)?)\b|радио/;
+const FLAG_PATTERN = /[\u{1f1e6}-\u{1f1ff}]{2}/u;
+const FLAG_LETTER_OFFSET = 0x1f1e6 - 'A'.charCodeAt(0);
+// Providers abbreviate these topics to the code of a country.
+const TOPIC_CODE_PATTERN = /^(?:hr horse racing|mu music|ki kids)\b/;
+
+/** It is slow beside the rules for items, so call it once for each category. */
+export function parseCategoryName(kind: ContentKind, providerName: string | null): CategoryName {
+  const name = providerName ?? '';
+  const { rest, prefixCode, prefixTags } = splitPrefixes(parseHeading(name) || name);
+  const { text, tagWords: suffixTags } = splitFeedTags(rest);
+  const tagWords = [...prefixTags, ...suffixTags];
+  // `TR | HEVC` has no name but its tag.
+  const displayName = text || joinTags(tagWords) || name;
+  const foldedName = foldWords(name);
+  const code = TOPIC_CODE_PATTERN.test(foldedName)
+    ? null
+    : (selectRegion(kind, prefixCode, text) ?? findBareCode(text) ?? findFlagCountry(name));
+  const qualities = new Set(tagWords.flatMap((word) => getTag(word)?.quality ?? []));
+  return {
+    kind,
+    displayName,
+    code,
+    country: getCountry(code),
+    prefixCode,
+    label: text ? joinTags(tagWords) : null,
+    quality: qualities.size === 1 ? getQuality(tagWords) : null,
+    translation: getTranslation(foldedName.split(' ')),
+    isRadio: kind === 'live' && RADIO_PATTERN.test(foldedName),
+    // A name of symbols alone is its own key.
+    nameKey: createNameKey(
+      kind,
+      joinWords(foldWords(displayName)) || name.replaceAll('|', ''),
+      code
+    ),
+  };
+}
+
+function splitPrefixes(name: string) {
+  let rest = name;
+  let prefixCode: RegionCode | null = null;
+  const prefixTags: string[] = [];
+  const keptWords: string[] = [];
+  for (let prefixCount = 0; prefixCount < MAX_PREFIX_COUNT; prefixCount++) {
+    const prefix = findPrefixOrJoinedCode(rest);
+    // The first word of `SPORT | EFL` or `NETFLIX | KIDS` is part of the name.
+    if (!prefix || !(prefix.isGeneric || isBareCode(prefix.words[0] ?? ''))) break;
+    if (trimOrnaments(rest.slice(prefix.length)) === '') break;
+    rest = rest.slice(prefix.length);
+    // In `EU | FR | SPORT`, the country follows its area.
+    if (prefixCode === null || getRegionType(prefixCode) === 'area' || isCountryName(prefix.words))
+      prefixCode = prefix.code ?? prefixCode;
+    if (prefix.isGeneric) prefixTags.push(...prefix.words.filter(isFeedTag));
+    else keptWords.push(...prefix.words.slice(1));
+  }
+  return { rest: [...keptWords, rest].join(' '), prefixCode, prefixTags };
+}
+
+function isCountryName(words: string[]): boolean {
+  return findRegionWords(words.join(' '))[0]?.type === 'country';
+}
+
+/** A country's name overrides the prefix, because providers improvise codes: `CH| CHINA`. */
+function selectRegion(
+  kind: ContentKind,
+  prefixCode: RegionCode | null,
+  text: string
+): RegionCode | null {
+  const matches = findRegionWords(text);
+  const findCode = (isMatch: (match: RegionMatch) => boolean) => matches.find(isMatch)?.code;
+  const prefixType = prefixCode === null ? null : getRegionType(prefixCode);
+  const isCountry = (match: RegionMatch) =>
+    match.type === 'country' ||
+    (match.type === 'ambiguousCountry' &&
+      prefixType !== 'country' &&
+      match.text === foldWords(text));
+
+  if (prefixType === 'country' || prefixType === 'language') {
+    // The prefix of `DE | KOREA FILME` is the language of the titles.
+    if (kind !== 'live') return prefixCode;
+    // The last word of `AR | MBC USA` is an audience.
+    const isAudience = (match: RegionMatch) => match.wordIndex > 0 && match.text.length <= 3;
+    return findCode((match) => isCountry(match) && !isAudience(match)) ?? prefixCode;
+  }
+  return (
+    findCode(isCountry) ??
+    findCode(({ type }) => type === 'adjective' || type === 'language') ??
+    findCode(({ type }) => type === 'area') ??
+    prefixCode
+  );
+}
+
+/** Only at either end: the `DE` of `CINE DE TERROR` is a word. */
+function findBareCode(text: string): RegionCode | null {
+  const words = text.split(/[ _|()[\]]+/).filter(Boolean);
+  const code = [words[0], words.at(-1)].find((word) => isBareCode(word ?? ''));
+  return code ? parseRegionCode(code) : null;
+}
+
+function findFlagCountry(name: string): string | null {
+  const letters = [...(FLAG_PATTERN.exec(name)?.[0] ?? '')].map((symbol) =>
+    String.fromCharCode((symbol.codePointAt(0) ?? 0) - FLAG_LETTER_OFFSET)
+  );
+  return parseCountryCode(letters.join(''));
+}

@@ -1,0 +1,147 @@
+import { memoizeParser } from '~/utils/memoizeParser';
+
+import type { CategoryName } from './categories';
+import { isFeedTag, splitFeedTags } from './feedTags';
+import { createNameKey, foldWords, joinWords } from './nameKeys';
+import { findPrefixOrJoinedCode, type Prefix } from './prefixes';
+import { getCountry, parseGuideIdCountry, type RegionCode } from './regions';
+import { getQuality, getTag, joinTags, type Quality } from './tags';
+
+export type ChannelName = {
+  displayName: string;
+  code: RegionCode | null;
+  quality: Quality | null;
+  /** The removed tags, such as `FHD HEVC`. They tell the versions of a channel apart. */
+  label: string | null;
+  isBackup: boolean;
+  /** A numbered event channel that has no event now. */
+  isEmptySlot: boolean;
+  /** The name states an event, as in `PPV 3: Lodos vs Poyraz`. */
+  hasEvent: boolean;
+  isRadio: boolean;
+  /** Null for a name without a letter or digit. */
+  nameKey: string | null;
+};
+
+/** What a name says without its category. */
+export type CleanChannelName = {
+  displayName: string;
+  /** The folded words that identify the channel, in one spelling. */
+  words: string;
+  prefixCode: RegionCode | null;
+  tagWords: string[];
+};
+
+const MAX_PREFIX_COUNT = 3;
+const PACKAGE_NAME_PATTERN = /^[A-Z+]{2,10}$/;
+const SLOT_NUMBER_PATTERN = /\d ?[:|-]$/;
+const NO_EVENT_PATTERN =
+  /\b(?:no (?:event|match|game)s?|sin eventos?|(?:etkinlik|yayin|mac) yok)\b/;
+const EVENT_PATTERN = /\d ?[:|] \D| vs?\.? | VS\.? | @ |\d:\d\d/;
+const SLOT_NAME_PATTERN = /^(?:ppv|events?|eventos?|live|feed|stream|match|game)+\d+$/;
+const RADIO_PATTERN = /\b(?:radio(?! canada)|radyo(?:su)?|fm)\b/;
+const TELEVISION_PATTERN = /\btv\b/;
+// `Star TV` and `STAR` are one channel, but `ATV` and `A` are not.
+const MIN_LENGTH_BEFORE_TV = 3;
+
+const SPELLINGS = new Map(
+  Object.entries({
+    one: '1',
+    two: '2',
+    three: '3',
+    four: '4',
+    five: '5',
+    plus: '+',
+    and: '',
+    sports: 'sport',
+    international: 'int',
+  })
+);
+const MAX_CACHED_WORD_COUNT = 20_000;
+
+export function parseChannelName(
+  name: string,
+  category: CategoryName,
+  epgChannelId?: string | null
+): ChannelName {
+  const { displayName, words, prefixCode, tagWords } = cleanChannelName(name);
+  const code =
+    selectRegion(prefixCode, category) ?? (epgChannelId ? parseGuideIdCountry(epgChannelId) : null);
+  const quality = getQuality(tagWords);
+  const isEmptySlot = SLOT_NUMBER_PATTERN.test(name.slice(-3)) || NO_EVENT_PATTERN.test(words);
+  const isRadio =
+    quality === null &&
+    (category.isRadio || RADIO_PATTERN.test(words)) &&
+    !TELEVISION_PATTERN.test(words);
+
+  const foldedName = removeTvSuffix(joinWords(words));
+  // Each category numbers its own event slots, so their keys have no code.
+  const keyCode = isEmptySlot || SLOT_NAME_PATTERN.test(foldedName) ? null : code;
+  return {
+    displayName,
+    code,
+    quality: quality ?? category.quality,
+    label: joinTags(tagWords),
+    isBackup: tagWords.some((word) => getTag(word)?.type === 'backup'),
+    isEmptySlot,
+    hasEvent: !isEmptySlot && EVENT_PATTERN.test(displayName),
+    isRadio,
+    nameKey: foldedName
+      ? createNameKey('live', isRadio ? `${foldedName}(radio)` : foldedName, keyCode)
+      : null,
+  };
+}
+
+export function cleanChannelName(name: string): CleanChannelName {
+  let rest = name;
+  let prefixCode: RegionCode | null = null;
+  let packageName = '';
+  let prefixTags: string[] = [];
+  for (let prefixCount = 0; prefixCount < MAX_PREFIX_COUNT; prefixCount++) {
+    const prefix = findPrefixOrJoinedCode(rest);
+    if (!prefix) break;
+    if (isGenericPrefix(prefix, prefixCode)) {
+      prefixCode = prefix.code ?? prefixCode;
+      prefixTags = prefixTags.concat(prefix.words.filter(isFeedTag));
+    } else if (prefixCount === 0 && isPackagePrefix(prefix)) packageName = `${prefix.words[0]} `;
+    else break;
+    rest = rest.slice(prefix.length);
+  }
+
+  const { text, tagWords } = splitFeedTags(rest);
+  return {
+    displayName: text || name,
+    // An unknown package can be a brand, and `SKY: NEWS` is not `BBC: NEWS`.
+    words: (packageName + text).split(' ').map(foldChannelWord).filter(Boolean).join(' '),
+    prefixCode,
+    tagWords: prefixTags.concat(tagWords),
+  };
+}
+
+function isGenericPrefix(prefix: Prefix, earlierCode: RegionCode | null): boolean {
+  // `Brazil - Chile` and `UK: BRAZIL - CHILE` are matches.
+  const isSecondCountry = prefix.code !== null && getCountry(earlierCode) !== null;
+  const isCode = prefix.isUpperCase && prefix.words.every((word) => word.length <= 4);
+  return prefix.isGeneric && !isSecondCountry && (prefix.form !== 'dash' || isCode);
+}
+
+function isPackagePrefix({ form, words }: Prefix): boolean {
+  return form !== 'dash' && PACKAGE_NAME_PATTERN.test(words.join(' '));
+}
+
+// Some providers disguise brands, as in `E$PN`.
+const foldChannelWord = memoizeParser((word) => {
+  const foldedWord = foldWords(word.replaceAll('$', 's'));
+  return SPELLINGS.get(foldedWord) ?? foldedWord;
+}, MAX_CACHED_WORD_COUNT);
+
+function removeTvSuffix(foldedName: string): string {
+  const hasSuffix = foldedName.endsWith('tv') && foldedName.length - 2 >= MIN_LENGTH_BEFORE_TV;
+  return hasSuffix ? foldedName.slice(0, -2) : foldedName;
+}
+
+/** The category knows better what `UK:` means in `UK| UKRAINE`, and `LA:` in `LA| PERU`. */
+function selectRegion(prefixCode: RegionCode | null, category: CategoryName): RegionCode | null {
+  if (prefixCode === null || prefixCode === category.prefixCode) return category.code;
+  return getCountry(prefixCode) ?? category.country ?? prefixCode;
+}

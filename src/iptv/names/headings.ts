@@ -1,0 +1,29 @@
+import { findPrefix } from './prefixes';
+
+// Any symbol, except a flag's letters and the punctuation that starts or ends real names.
+const SYMBOL = `(?![.…!?¡¿'"“”‘’()[\\]\\u{1f1e6}-\\u{1f1ff}])[\\p{S}\\p{P}]\\ufe0f? ?`;
+const LEADING_RUN_PATTERN = new RegExp(`^(?:${SYMBOL}){2,}`, 'u');
+const TRAILING_RUN_PATTERN = new RegExp(`(?:${SYMBOL}){2,40}$`, 'u');
+const ORDINARY_END_PATTERN = /[A-Za-z\d)\]]/;
+
+/**
+ * Providers divide a list with entries that have a run of symbols on both sides, such as
+ * `### SPOR ###`. Returns the text between the runs, which can be empty, or null for other names.
+ */
+export function parseHeading(name: string): string | null {
+  if (ORDINARY_END_PATTERN.test(name.charAt(name.length - 1))) return null;
+  return removeSymbolRuns(name) ?? removeSymbolRuns(name.slice(findPrefix(name)?.length));
+}
+
+export function isHeading(name: string): boolean {
+  return parseHeading(name) !== null;
+}
+
+function removeSymbolRuns(text: string): string | null {
+  const leadingRun = LEADING_RUN_PATTERN.exec(text)?.[0];
+  if (leadingRun === undefined) return null;
+  const rest = text.slice(leadingRun.length);
+  if (rest === '') return leadingRun.length > 3 ? '' : null;
+  const trailingRun = TRAILING_RUN_PATTERN.exec(rest);
+  return trailingRun && rest.slice(0, trailingRun.index).trim();
+}

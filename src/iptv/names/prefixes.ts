@@ -1,0 +1,86 @@
+import { memoizeParser } from '~/utils/memoizeParser';
+
+import { foldWords } from './nameKeys';
+import { isBareCode, parseRegionCode, type RegionCode } from './regions';
+import { getTag } from './tags';
+
+/** The start of a name that has the form of a prefix. Each kind of name decides if it is one. */
+export type Prefix = {
+  /** The number of characters, with brackets, separators and spaces. */
+  length: number;
+  words: string[];
+  /** Titles contain `CSI: ` (colon) and `JFK - ` (dash), but not `|EN|`, `TR:` or `TR ➤` (symbol). */
+  form: 'colon' | 'dash' | 'symbol';
+  code: RegionCode | null;
+  isUpperCase: boolean;
+  /** Every word is a region, a tag or a word such as `VIP`, so none identifies the item. */
+  isGeneric: boolean;
+};
+
+/** The contents of a character class: bullets, arrows, box drawing, shapes, dingbats and emoji. */
+const ORNAMENTS =
+  '¦«·»•‣‹›\\u2190-\\u23ff\\u2500-\\u2bff\\u3008-\\u3011\\ud83c-\\ud83e\\udc00-\\udfff\\ufe0f\\uff5c';
+
+const PREFIX_PATTERN = new RegExp(
+  `^([[(|{ ${ORNAMENTS}]{0,8})` +
+    `([A-Za-zÇĞİÖŞÜ\\d+]{1,10}(?:[ /-][A-ZÇĞİÖŞÜ\\d][A-Za-zÇĞİÖŞÜ\\d+]{0,9}){0,2})` +
+    `( ?[\\])}|:>${ORNAMENTS}]{1,4}(?: ?[-–:] )?| ?[-–—/] | [-–—]) ?`
+);
+// `TR-ULUSAL` and `DE_SPORT` have a prefix, but `AL-JAZEERA` has none.
+const JOINED_CODE_PATTERN = /^([A-Z]{2,3})[-_/]/;
+const LEADING_ORNAMENT_PATTERN = new RegExp(`^[-–—|:/*=~_ ${ORNAMENTS}]+`);
+const TRAILING_ORNAMENT_PATTERN = new RegExp(`[-–—|:/*=~_#&, ${ORNAMENTS}]`);
+
+const PACKAGE_WORDS = new Set(
+  'vip gold premium prime sat ott iptv vod srs live film films filme movie movies dizi serie series'.split(
+    ' '
+  )
+);
+
+export function findPrefix(name: string): Prefix | null {
+  const text = PREFIX_PATTERN.exec(name)?.[0];
+  return text !== undefined && text.length < name.length ? parsePrefix(text) : null;
+}
+
+/** Also finds a code that is joined to the name, which a title such as `DE-LOVELY` resembles. */
+export function findPrefixOrJoinedCode(name: string): Prefix | null {
+  const prefix = findPrefix(name);
+  if (prefix) return prefix;
+  const code = JOINED_CODE_PATTERN.exec(name)?.[1];
+  return code && isBareCode(code) && name.length > code.length + 1 ? parsePrefix(`${code}|`) : null;
+}
+
+// A provider has few prefixes, and repeats each on thousands of names.
+const parsePrefix = memoizeParser((text): Prefix => {
+  const [, opening = '', body = '', separator = ''] = PREFIX_PATTERN.exec(text) ?? [];
+  const words = parseRegionCode(body) ? [body] : body.split(/[ /-]/);
+  const codes = words.map(parseRegionCode);
+  return {
+    length: text.length,
+    words,
+    form: opening === '' ? getForm(separator, text) : 'symbol',
+    code: codes.find((code) => code !== null) ?? null,
+    isUpperCase: body === body.toUpperCase(),
+    isGeneric: words.every((word, index) => codes[index] !== null || isGenericWord(word)),
+  };
+});
+
+function getForm(separator: string, text: string): Prefix['form'] {
+  if ('-–—/'.includes(separator.trim())) return 'dash';
+  return text.endsWith(': ') ? 'colon' : 'symbol';
+}
+
+function isGenericWord(word: string): boolean {
+  const tag = getTag(word);
+  return tag ? tag.type !== 'note' : PACKAGE_WORDS.has(foldWords(word));
+}
+
+/** Removes the symbols, emoji and separators at both ends of `text`. */
+export function trimOrnaments(text: string): string {
+  let endIndex = text.length;
+  // A pattern that is anchored at the end takes quadratic time.
+  while (endIndex > 0 && TRAILING_ORNAMENT_PATTERN.test(text.charAt(endIndex - 1))) endIndex--;
+  // The second half of a surrogate pair is an ornament only after the first half of an emoji.
+  if ((text.codePointAt(endIndex - 1) ?? 0) > 0xffff) endIndex++;
+  return text.slice(0, endIndex).replace(LEADING_ORNAMENT_PATTERN, '');
+}
