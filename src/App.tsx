@@ -9,9 +9,11 @@ import { AppProviders } from './AppProviders';
 
 void preventAutoHideAsync();
 
-const routeModules = require.context('./app');
+export const ROUTE_MODULES = require.context('./app');
 
-export function App({ services }: { services: Services }) {
+type Props = { services: Services; routeModules?: typeof ROUTE_MODULES };
+
+export function App({ services, routeModules = ROUTE_MODULES }: Props) {
   return (
     <AppProviders services={services}>
       <ExpoRoot context={routeModules} />

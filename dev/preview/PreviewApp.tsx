@@ -1,10 +1,11 @@
 import axios from 'axios';
 import { Toaster } from 'burnt/web';
-import { App } from '~/App';
+import { App, ROUTE_MODULES } from '~/App';
 
 import { adaptScrollEvents } from './adaptScrollEvents';
 import { createPreviewServices } from './createPreviewServices';
 import { exposeControls } from './exposeControls';
+import { addPhoneFrame } from './PhoneFrame';
 
 adaptScrollEvents();
 
@@ -13,11 +14,12 @@ axios.defaults.adapter = 'fetch';
 
 const services = createPreviewServices();
 exposeControls(services);
+const routeModules = addPhoneFrame(ROUTE_MODULES);
 
 export function PreviewApp() {
   return (
     <>
-      <App services={services} />
+      <App services={services} routeModules={routeModules} />
       <Toaster position="top-center" />
     </>
   );

@@ -39,7 +39,7 @@
         visibility: hidden;
       }
       #root [class*='tabContent'][data-state='inactive'] {
-        bottom: 60px;
+        bottom: calc(60px + var(--bottom-inset));
       }
 
       /* In a browser, NativeTabs is a text bar at the top. These rules imitate the phone's bar. */
@@ -49,7 +49,8 @@
       #root [class*='navigationMenuRoot'] {
         position: static;
         order: 1;
-        flex: 0 0 60px;
+        flex: 0 0 calc(60px + var(--bottom-inset));
+        padding-bottom: calc(5px + var(--bottom-inset));
         max-width: none;
         border-radius: 0;
         transform: none;

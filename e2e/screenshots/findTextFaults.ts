@@ -1,8 +1,9 @@
 /**
- * Runs in the page. Lists the displayed texts that are untranslated or outside the screen, and the
- * interface texts that are truncated. A title from the playlist may be truncated.
+ * Runs in the page. Lists the displayed texts that are untranslated or outside the safe area, and
+ * the interface texts that are truncated. A title from the playlist may be truncated.
  */
-export function findTextFaults({ texts, language }) {
+export function findTextFaults({ textsJson, language, insets }) {
+  const texts = JSON.parse(textsJson);
   const isInterfaceText = (text, textLanguage) =>
     texts.some((entry) => entry[textLanguage] === text);
 
@@ -12,11 +13,13 @@ export function findTextFaults({ texts, language }) {
     return isScrollView || isInScrollView(element.parentElement, overflowProperty);
   }
 
-  function isOutsideScreen(element) {
+  function isOutsideSafeArea(element) {
     const { left, right, top, bottom } = element.getBoundingClientRect();
+    const overflowX = Math.max(insets.left - left, right - (innerWidth - insets.right));
+    const overflowY = Math.max(insets.top - top, bottom - (innerHeight - insets.bottom));
     return (
-      ((left < -1 || right > innerWidth + 1) && !isInScrollView(element, 'overflowX')) ||
-      ((top < -1 || bottom > innerHeight + 1) && !isInScrollView(element, 'overflowY'))
+      (overflowX > 1 && !isInScrollView(element, 'overflowX')) ||
+      (overflowY > 1 && !isInScrollView(element, 'overflowY'))
     );
   }
 
@@ -29,7 +32,7 @@ export function findTextFaults({ texts, language }) {
     if (text.includes('[missing')) return 'untranslated';
     if (isInterfaceText(text, 'en') && !isInterfaceText(text, language)) return 'untranslated';
     if (isInterfaceText(text, language) && isTruncated(element)) return 'truncated';
-    return isOutsideScreen(element) ? 'outside the screen' : null;
+    return isOutsideSafeArea(element) ? 'outside the safe area' : null;
   }
 
   // react-native-web renders an outermost Text with dir="auto".
