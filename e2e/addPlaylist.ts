@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 
 import { clickButton, fillField, PROVIDER_URL, selectOption } from './fixtures';
-import { DEMO_ACCOUNT } from '../dev/provider/accounts';
+import { DEMO_ACCOUNT, RESELLER_ACCOUNT } from '../dev/provider/accounts';
 import { getPlaylistUrl } from '../dev/provider/urls';
 
 export async function openEditor(page) {
@@ -39,4 +39,9 @@ export async function addApiPlaylist(page, account = DEMO_ACCOUNT) {
   await openEditor(page);
   await submitApiForm(page, account);
   await waitForHome(page);
+}
+
+/** Its first channels, movies and series are the demo library's, in several versions each. */
+export function addResellerPlaylist(page) {
+  return addApiPlaylist(page, RESELLER_ACCOUNT);
 }

@@ -1,9 +1,12 @@
+import once from 'lodash/once';
 import type { Credentials } from '~/iptv/types';
 
 import { DEMO_CHANNELS, demoLibrary } from './demoLibrary';
 import { generateLibrary } from './generateLibrary';
 import type { ProviderLibrary } from './library';
 import { longTitleLibrary } from './longTitleLibrary';
+import { generateChannels } from './reseller/generateChannels';
+import { generateMovies, generateSeries } from './reseller/generateTitles';
 
 export type ProviderAccount = Credentials & {
   description: string;
@@ -29,6 +32,17 @@ export const LARGE_ACCOUNT: ProviderAccount = {
   username: 'large',
   password: 'seyir-demo',
   library: generateLibrary(300_000),
+};
+
+export const RESELLER_ACCOUNT: ProviderAccount = {
+  description: 'A reseller: 40 countries, duplicates and untidy names',
+  username: 'reseller',
+  password: 'seyir-demo',
+  library: {
+    listChannels: once(generateChannels),
+    listMovies: once(generateMovies),
+    listSeries: once(generateSeries),
+  },
 };
 
 export const EXPIRED_ACCOUNT: ProviderAccount = {
@@ -74,6 +88,7 @@ export const NO_GUIDE_ACCOUNT: ProviderAccount = {
 
 export const DEFAULT_ACCOUNTS = [
   DEMO_ACCOUNT,
+  RESELLER_ACCOUNT,
   LARGE_ACCOUNT,
   EXPIRED_ACCOUNT,
   ONE_CONNECTION_ACCOUNT,

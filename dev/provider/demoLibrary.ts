@@ -42,7 +42,7 @@ const SERIES_ROWS: [...row: Required<DemoRow>, episodeCounts: number[]][] = [
   ['The Ninth Arch (2021)', 'Crime', 'the-ninth-arch', [6]],
 ];
 
-const EPISODE_TITLES = [
+export const EPISODE_TITLES = [
   'Last Departure',
   'Slack Water',
   'The Far Pier',

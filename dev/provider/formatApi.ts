@@ -10,6 +10,7 @@ import {
   type ProviderLibrary,
   type ProviderMovie,
   type ProviderSeries,
+  type ProviderTitle,
 } from './library';
 import { getArtworkUrl } from './urls';
 
@@ -93,7 +94,7 @@ function* listItemRows<Item extends ListedItem>(
 
 function getChannelFields(origin: string, channel: ProviderChannel): object {
   return {
-    stream_type: 'live',
+    stream_type: channel.isRadio ? 'radio_streams' : 'live',
     stream_id: channel.streamId,
     stream_icon: getArtworkUrl(origin, channel.artwork),
     epg_channel_id: channel.epgChannelId,
@@ -107,24 +108,31 @@ function getMovieFields(origin: string, movie: ProviderMovie): object {
     stream_type: 'movie',
     stream_id: movie.streamId,
     stream_icon: getArtworkUrl(origin, movie.artwork),
+    added: movie.addedAtSec?.toString(),
+    rating: movie.rating?.toString(),
     container_extension: 'mp4',
   };
 }
 
 function getSeriesFields(origin: string, series: ProviderSeries): object {
-  return { series_id: series.seriesId, cover: getArtworkUrl(origin, series.artwork) };
+  return {
+    series_id: series.seriesId,
+    cover: getArtworkUrl(origin, series.artwork),
+    last_modified: series.addedAtSec?.toString(),
+    rating: series.rating?.toString(),
+  };
 }
 
 function getBackdropUrl(origin: string, { artwork }: ListedItem): string {
   return getArtworkUrl(origin, artwork?.replace('poster-', 'backdrop-') ?? null);
 }
 
-function getInfo(origin: string, item: ListedItem): object {
+function getInfo(origin: string, item: ProviderTitle): object {
   return {
     plot: 'A stranger arrives on the last ferry with a letter that was posted thirty years ago.',
     genre: item.group,
     cast: 'Defne Aral, Tomas Reed, Mina Okur',
-    rating: '7.4',
+    rating: String(item.rating ?? 7.4),
     backdrop_path: [getBackdropUrl(origin, item)],
   };
 }
@@ -136,6 +144,10 @@ function getEpisodeRow(origin: string, series: ProviderSeries, episode: Provider
     episode_num: episode.number,
     title: formatEpisodeName(series, episode),
     container_extension: 'mp4',
-    info: { movie_image: getBackdropUrl(origin, series) },
+    info: {
+      movie_image: getBackdropUrl(origin, series),
+      plot: episode.plot,
+      releasedate: episode.airDate,
+    },
   };
 }

@@ -6,13 +6,16 @@ const CHANNEL_RATIO = 0.1;
 const MOVIE_RATIO = 0.25;
 const EPISODES_PER_SEASON = 12;
 
-const TITLE_WORDS =
+export const ENGLISH_WORDS =
   `Amber Anchor Autumn Bridge Canyon Cedar Compass Copper Crossing Delta Echo Ember Fable
   Ferry Glass Harvest Hollow Lantern Meadow Mirror North Orchard Paper Quarry Raven Signal Summit
-  Thunder Valley Velvet Akşam Ayna Bozkır Çınar Defter Düş Eylül Fener Göçmen Güneşli Hasret Ilgaz
+  Thunder Valley Velvet`.split(/\s+/);
+export const TURKISH_WORDS =
+  `Akşam Ayna Bozkır Çınar Defter Düş Eylül Fener Göçmen Güneşli Hasret Ilgaz
   Işık İskele Kervan Liman Mevsim Nehir Öykü Poyraz Sığınak Şafak Tılsım Ufuk Ülke Vapur Yayla Zeytin`.split(
     /\s+/
   );
+const TITLE_WORDS = [...ENGLISH_WORDS, ...TURKISH_WORDS];
 const COUNTRY_CODES = ['TR', 'DE', 'UK', 'FR', 'NL', 'US', 'AZ', 'ES'];
 const CHANNEL_GENRES = ['Ulusal', 'Haber', 'Spor', 'Belgesel', 'Çocuk', 'Müzik', 'News', 'Sports'];
 const VIDEO_GENRES = ['Aksiyon', 'Komedi', 'Dram', 'Gerilim', 'Animasyon', 'Crime', 'Family'];
@@ -72,6 +75,6 @@ export function generateLibrary(entryCount: number, seed = 1): ProviderLibrary {
   };
 }
 
-function generateTitle(random: Random, wordCount: number): string {
+export function generateTitle(random: Random, wordCount: number): string {
   return Array.from({ length: wordCount }, () => random.pickItem(TITLE_WORDS)).join(' ');
 }

@@ -7,25 +7,36 @@ export type ProviderChannel = {
   epgChannelId: string | null;
   /** 0 when the channel has no catch-up archive. */
   archiveDays: number;
+  isRadio?: boolean;
+  /** How the guide lists this channel. When absent, it uses the channel's own id and name. */
+  guideChannel?: GuideChannel | null;
 };
 
-export type ProviderMovie = {
-  streamId: number;
+export type GuideChannel = Pick<ProviderChannel, 'streamId' | 'name' | 'group' | 'epgChannelId'>;
+
+export type ProviderTitle = {
   /** As providers write it, with the year and tags. */
   name: string;
   group: string;
   artwork: string | null;
+  addedAtSec?: number;
+  /** Out of 10, and 0 for an unrated title. */
+  rating?: number;
 };
 
-export type ProviderEpisode = { streamId: number; season: number; number: number; title: string };
+export type ProviderMovie = ProviderTitle & { streamId: number };
 
-export type ProviderSeries = {
-  seriesId: number;
-  name: string;
-  group: string;
-  artwork: string | null;
-  episodes: ProviderEpisode[];
+export type ProviderEpisode = {
+  streamId: number;
+  season: number;
+  number: number;
+  title: string;
+  plot?: string;
+  /** `YYYY-MM-DD`. */
+  airDate?: string;
 };
+
+export type ProviderSeries = ProviderTitle & { seriesId: number; episodes: ProviderEpisode[] };
 
 /** The content of one subscription. Every call lists the same items in the same order. */
 export type ProviderLibrary = {

@@ -1,7 +1,7 @@
 import escape from 'lodash/escape';
 import type { TimeRange } from '~/iptv/xmltv/programmes';
 
-import type { ProviderChannel } from '../library';
+import type { GuideChannel } from '../library';
 import { listSchedule } from './schedule';
 
 export function formatXmltvTime(timeSec: number): string {
@@ -9,7 +9,7 @@ export function formatXmltvTime(timeSec: number): string {
 }
 
 /** Yields an XMLTV guide for `range`, one element at a time. */
-export function* formatXmltv(channels: ProviderChannel[], range: TimeRange): Generator<string> {
+export function* formatXmltv(channels: GuideChannel[], range: TimeRange): Generator<string> {
   yield '<?xml version="1.0" encoding="UTF-8"?>\n<!DOCTYPE tv SYSTEM "xmltv.dtd">\n<tv>\n';
   for (const { epgChannelId, name } of channels)
     yield `<channel id="${epgChannelId}"><display-name>${escape(name)}</display-name></channel>\n`;

@@ -2,11 +2,13 @@ import { Router } from 'express';
 import { DAY_SEC, getNowSec } from '~/iptv/xmltv/programmes';
 
 import { findAccount, type ProviderAccount } from '../accounts';
-import type { ProviderChannel } from '../library';
+import type { GuideChannel, ProviderChannel } from '../library';
 import { sendText } from '../sendText';
 import { formatArchiveManifest, parseServerTime } from './archive';
 import { formatXmltv } from './formatXmltv';
 import { listSchedule } from './schedule';
+
+type GuidedChannel = ProviderChannel & { guideChannel: GuideChannel };
 
 const GUIDE_REACH_SEC = 3 * DAY_SEC;
 /** As at real providers, most channels of a large account have no guide. */
@@ -30,16 +32,18 @@ export function createGuideRouter(accounts: ProviderAccount[]): Router {
     .get('/player_api.php', ({ query }, response, next) => {
       const account = findAccount(accounts, query);
       if (!account || query.action !== 'get_short_epg') return next();
-      const channel = findGuideChannel(account, Number(query.stream_id));
+      const channel = findGuidedChannel(account, Number(query.stream_id));
       const listingCount = Number(query.limit ?? DEFAULT_LISTING_COUNT);
-      response.json({ epg_listings: channel ? formatListings(channel, listingCount) : [] });
+      response.json({
+        epg_listings: channel ? formatListings(channel.guideChannel, listingCount) : [],
+      });
     })
     .get(
       '/timeshift/:username/:password/:minutes/:start/:streamId.m3u8',
       ({ params }, response) => {
         const account = findAccount(accounts, params);
         if (!account) return response.sendStatus(401);
-        const archiveDays = findGuideChannel(account, Number(params.streamId))?.archiveDays ?? 0;
+        const archiveDays = findGuidedChannel(account, Number(params.streamId))?.archiveDays ?? 0;
         const ageSec = getNowSec() - parseServerTime(params.start);
         const isArchived = ageSec >= 0 && ageSec < archiveDays * DAY_SEC;
         if (!isArchived) return response.sendStatus(404);
@@ -49,20 +53,26 @@ export function createGuideRouter(accounts: ProviderAccount[]): Router {
     );
 }
 
-function listGuideChannels({ library }: ProviderAccount): ProviderChannel[] {
+/** Returns the channels that have a guide, each with the guide's listing of it. */
+function listGuidedChannels({ library }: ProviderAccount): GuidedChannel[] {
   const channels = [];
   for (const channel of library.listChannels()) {
-    if (channel.epgChannelId) channels.push(channel);
+    const { guideChannel = channel } = channel;
+    if (guideChannel?.epgChannelId) channels.push({ ...channel, guideChannel });
     if (channels.length === MAX_GUIDE_CHANNEL_COUNT) break;
   }
   return channels;
 }
 
-function findGuideChannel(account: ProviderAccount, streamId: number): ProviderChannel | undefined {
-  return listGuideChannels(account).find((channel) => channel.streamId === streamId);
+function listGuideChannels(account: ProviderAccount): GuideChannel[] {
+  return [...new Set(listGuidedChannels(account).map(({ guideChannel }) => guideChannel))];
 }
 
-function formatListings(channel: ProviderChannel, listingCount: number): object[] {
+function findGuidedChannel(account: ProviderAccount, streamId: number): GuidedChannel | undefined {
+  return listGuidedChannels(account).find((channel) => channel.streamId === streamId);
+}
+
+function formatListings(channel: GuideChannel, listingCount: number): object[] {
   const range = { startSec: getNowSec(), endSec: getNowSec() + DAY_SEC };
   return [...listSchedule(channel, range)].slice(0, listingCount).map((programme) => ({
     title: encodeBase64(programme.title),

@@ -1,6 +1,6 @@
 import { DAY_SEC, type Programme, type TimeRange } from '~/iptv/xmltv/programmes';
 
-import type { ProviderChannel } from '../library';
+import type { GuideChannel } from '../library';
 import { LONG_GROUP } from '../longTitleLibrary';
 import { createRandom } from '../random';
 
@@ -26,6 +26,15 @@ const TITLES_BY_GROUP: Record<string, string[]> = {
     'Hill Climb Highlights',
     'Match Point',
   ],
+  Football: [
+    'Lodos SK - Poyrazspor',
+    'Maç Önü',
+    'Harbor United - Tuff Rovers',
+    'Haftanın Golleri',
+    'Yayla Gençlik - Lodos SK',
+    'Full Time',
+    'Kıyı Ligi Özetleri',
+  ],
   Documentary: [
     'Wild Rivers',
     'Owls at Dusk',
@@ -46,7 +55,7 @@ const DESCRIPTIONS = [
 
 /** Yields the programmes that overlap `range`. A channel's schedule for a day never changes. */
 export function* listSchedule(
-  channel: ProviderChannel,
+  channel: GuideChannel,
   { startSec, endSec }: TimeRange
 ): Generator<ScheduledProgramme> {
   for (let dayIndex = Math.floor(startSec / DAY_SEC); dayIndex * DAY_SEC < endSec; dayIndex++) {
@@ -56,7 +65,7 @@ export function* listSchedule(
 }
 
 function* generateDay(
-  { streamId, group }: ProviderChannel,
+  { streamId, group }: GuideChannel,
   dayIndex: number
 ): Generator<ScheduledProgramme> {
   const random = createRandom(streamId * dayIndex);
