@@ -1,7 +1,6 @@
 import { ArtworkPasswordProvider } from '~/components/common/ArtworkPasswordProvider';
 import { NewPinGate } from '~/components/parental/NewPinGate';
 import { useRelockInBackground } from '~/components/parental/useRelockInBackground';
-import { BackgroundTasks } from '~/components/shell/BackgroundTasks';
 import { CrashScreen } from '~/components/shell/CrashScreen';
 import { LaunchGate } from '~/components/shell/LaunchGate';
 import { RootStack } from '~/components/shell/RootStack';
@@ -21,7 +20,6 @@ export default function RootLayout() {
       <ArtworkPasswordProvider>
         <NewPinGate>
           <RootStack />
-          <BackgroundTasks />
         </NewPinGate>
       </ArtworkPasswordProvider>
     </LaunchGate>

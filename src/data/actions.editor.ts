@@ -10,6 +10,7 @@ import type { PlaylistForm } from '~/iptv/playlistForm';
 
 import { reloadQueries } from './queryClient';
 import { queryKeys } from './queryKeys';
+import { useRuntime } from './useRuntime';
 import { useStorage } from './useStorage';
 
 async function reloadEditedQueries(queryClient: QueryClient, playlistId: string): Promise<void> {
@@ -23,10 +24,13 @@ export function useSavePlaylist(
   editedPlaylistId: string | undefined
 ): UseMutationResult<string, Error, PlaylistForm> {
   const queryClient = useQueryClient();
-  const storage = useStorage();
+  const { storage, jobs } = useRuntime();
   return useMutation({
     async mutationFn(form) {
-      const playlistId = await savePlaylist(storage, form, editedPlaylistId);
+      const saveForm = () => savePlaylist(storage, form, editedPlaylistId);
+      const playlistId = editedPlaylistId
+        ? await jobs.runWithoutJobs(editedPlaylistId, saveForm)
+        : await saveForm();
       await reloadEditedQueries(queryClient, playlistId);
       return playlistId;
     },

@@ -1,70 +1,32 @@
-import { useQueryClient, type QueryClient } from '@tanstack/react-query';
-import throttle from 'lodash/throttle';
-import { useEffect, useState } from 'react';
+import { useQueryClient } from '@tanstack/react-query';
 
-import { EMPTY_COUNTS, type CatalogCounts } from '~/db/catalog/counts';
-import type { Storage } from '~/db/storage';
-import type { ImportProgress } from '~/importer/buildCatalog';
-import { importPlaylist, type ImportOptions, type ImportResult } from '~/importer/importPlaylist';
-import type { ImportError } from '~/utils/errors';
+import type { Playlist } from '~/db/user/playlists';
+import { createImportJob } from '~/jobs/catalogJobs';
+import type { ImportChoices } from '~/jobs/job';
 
-import { reloadQueries } from './queryClient';
+import { activatePlaylist } from './actions.playlists';
 import { queryKeys } from './queryKeys';
-import { useStorage } from './useStorage';
+import { useRuntime } from './useRuntime';
 
-export type ImportStage = ImportProgress['stage'] | 'done';
-export type ImportState = Omit<ImportProgress, 'stage'> & {
-  stage: ImportStage;
-  error?: ImportError;
-};
-
-const PROGRESS_INTERVAL_MS = 100;
-
-/** Runs `importPlaylist`, and reloads the queries that it changes. */
-export async function refreshPlaylist(
-  queryClient: QueryClient,
-  storage: Storage,
-  playlistId: string,
-  options: ImportOptions
-): Promise<ImportResult> {
-  try {
-    return await importPlaylist(storage, playlistId, {
-      ...options,
-      onStart: () => void reloadQueries(queryClient, queryKeys.playlists),
-      // Lists keep their rows during the refetch, and with them their scroll position.
-      onActivate: () => void reloadQueries(queryClient, queryKeys.getPlaylistKey(playlistId)),
-    });
-  } finally {
-    await reloadQueries(queryClient, queryKeys.playlists);
-  }
-}
-
-/** Imports the playlist on mount, and cancels the import on unmount. */
-export function usePlaylistImport(playlistId: string, acceptedCounts?: CatalogCounts): ImportState {
+/** Returns a function that starts the import that Loading displays. */
+export function useStartImport(): (playlistId: string, choices?: ImportChoices) => void {
   const queryClient = useQueryClient();
-  const storage = useStorage();
-  const [state, setState] = useState<ImportState>({
-    stage: 'downloading',
-    receivedBytes: 0,
-    counts: EMPTY_COUNTS,
-  });
+  const { jobs, jobEnvironment } = useRuntime();
 
-  useEffect(() => {
-    const controller = new AbortController();
-    const { signal } = controller;
-    const onProgress = throttle(setState, PROGRESS_INTERVAL_MS);
+  return (playlistId, choices) => {
+    // The cache has a playlist that was saved after the caller's last render.
+    const playlists = queryClient.getQueryData<Playlist[]>(queryKeys.playlists);
+    const playlist = playlists?.find(({ id }) => id === playlistId);
+    if (!playlist) return;
 
-    function finishImport(result: Partial<ImportState>): void {
-      onProgress.flush();
-      if (!signal.aborted) setState((current) => ({ ...current, ...result }));
-    }
+    const job = createImportJob(jobEnvironment, playlist, choices);
+    const state = jobs.getJobState(job.key);
+    const isAlreadyStarted = state?.status === 'active' && !state.isAutomatic;
+    if (isAlreadyStarted && !choices) return;
 
-    refreshPlaylist(queryClient, storage, playlistId, { signal, acceptedCounts, onProgress }).then(
-      ({ counts }) => finishImport({ stage: 'done', counts }),
-      (error: ImportError) => finishImport({ error })
-    );
-    return () => controller.abort();
-  }, [queryClient, storage, playlistId, acceptedCounts]);
-
-  return state;
+    void jobs.startJob(job).then((outcome) => {
+      if (outcome === 'succeeded' && playlist.catalogGeneration === null)
+        activatePlaylist(playlistId);
+    });
+  };
 }

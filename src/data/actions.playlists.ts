@@ -5,7 +5,7 @@ import { settingsStore$ } from '~/store/store-settings';
 
 import { reloadQueries } from './queryClient';
 import { queryKeys } from './queryKeys';
-import { useStorage } from './useStorage';
+import { useRuntime } from './useRuntime';
 
 /** Every query key holds the playlist's id, so the next render has no row of the previous one. */
 export function activatePlaylist(playlistId: string): void {
@@ -15,11 +15,11 @@ export function activatePlaylist(playlistId: string): void {
 /** After the active playlist is deleted, `useActivePlaylistId` returns the oldest one left. */
 export function useDeletePlaylist(): UseMutationResult<void, Error, string> {
   const queryClient = useQueryClient();
-  const storage = useStorage();
+  const { storage, jobs } = useRuntime();
   return useMutation({
     async mutationFn(playlistId) {
       try {
-        await deletePlaylist(storage, playlistId);
+        await jobs.runWithoutJobs(playlistId, () => deletePlaylist(storage, playlistId));
       } finally {
         await reloadQueries(queryClient, queryKeys.playlists);
       }

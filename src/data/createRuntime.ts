@@ -1,22 +1,45 @@
 import type { QueryClient } from '@tanstack/react-query';
 
 import type { Storage } from '~/db/storage';
+import { createJobRunner, type JobRunner } from '~/jobs/createJobRunner';
+import type { JobEnvironment } from '~/jobs/job';
+import { listDueJobs } from '~/jobs/listDueJobs';
 import type { Services } from '~/services/services';
+import { appState$ } from '~/store/store-appState';
+import { settingsStore$ } from '~/store/store-settings';
+import { systemClock } from '~/utils/clock';
+
+import { createJobEnvironment } from './createJobEnvironment';
 
 /** The objects that outlive every screen. They are created once, when the storage is open. */
 export type Runtime = {
   storage: Storage;
+  jobs: JobRunner;
+  jobEnvironment: JobEnvironment;
   /** Starts observing the app state and the network. Returns a function that stops all work. */
   start(): () => void;
 };
 
 type RuntimeDependencies = { services: Services; storage: Storage; queryClient: QueryClient };
 
-export function createRuntime({ storage }: RuntimeDependencies): Runtime {
+export function createRuntime({ services, storage, queryClient }: RuntimeDependencies): Runtime {
+  const jobEnvironment = createJobEnvironment(storage, queryClient);
+  const jobs = createJobRunner({
+    clock: systemClock,
+    connectivity: services.connectivity,
+    appState$,
+    listDueJobs: (conditions) => listDueJobs(jobEnvironment, conditions),
+  });
+
   return {
     storage,
+    jobs,
+    jobEnvironment,
     start() {
-      const stopFunctions: (() => void)[] = [];
+      const stopFunctions = [
+        jobs.start(),
+        settingsStore$.activePlaylistId.onChange(jobs.checkDueJobs),
+      ];
       return () => stopFunctions.forEach((stop) => stop());
     },
   };

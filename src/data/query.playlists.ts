@@ -2,7 +2,12 @@ import { useValue } from '@legendapp/state/react';
 import { useQuery, type QueryKey, type UseQueryResult } from '@tanstack/react-query';
 
 import type { Storage } from '~/db/storage';
-import { findPlaylist, listPlaylists, type Playlist } from '~/db/user/playlists';
+import {
+  findPlaylist,
+  listPlaylists,
+  selectActivePlaylist,
+  type Playlist,
+} from '~/db/user/playlists';
 import { readPlaylistSecrets, type PlaylistSecrets } from '~/db/user/playlistSecrets';
 import { settingsStore$ } from '~/store/store-settings';
 
@@ -38,11 +43,10 @@ export function usePlaylist(playlistId: string | undefined): Playlist | undefine
   return usePlaylistsSelection((playlists) => playlists.find(({ id }) => id === playlistId));
 }
 
-/** Falls back to the oldest playlist when the settings name none that exists. */
 export function useActivePlaylistId(): string {
   const storedId = useValue(settingsStore$.activePlaylistId);
   const activeId = usePlaylistsSelection(
-    (playlists) => (playlists.find(({ id }) => id === storedId) ?? playlists[0])?.id
+    (playlists) => selectActivePlaylist(playlists, storedId)?.id
   );
   return activeId ?? NO_PLAYLIST_ID;
 }

@@ -23,8 +23,6 @@ export const queryKeys = {
     area,
     ...parts,
   ],
-  /** Outside the playlist key, so that invalidating the playlist does not restart the import. */
-  getEpgRefreshKey: (...parts: unknown[]): QueryKey => ['epgRefresh', ...parts],
   getTmdbKey: (...parts: unknown[]): QueryKey => ['tmdb', ...parts],
   getSubtitleServiceKey: (...parts: unknown[]): QueryKey => ['subtitleService', ...parts],
 };

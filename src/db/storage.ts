@@ -3,8 +3,6 @@ import type { StorageServices } from '~/services/services';
 
 import { openDatabase, type Database } from './database';
 import { createDatabasePool, type DatabasePool } from './databasePool';
-import { createImportCoordinator, type ImportCoordinator } from './importCoordinator';
-import { createImportThrottle, type ImportThrottle } from './importThrottle';
 import { findPlaylist } from './user/playlists';
 import catalogMigrations from '../../drizzle/catalog/migrations';
 import epgMigrations from '../../drizzle/epg/migrations';
@@ -16,8 +14,6 @@ export type Storage = StorageServices & {
   catalogs: DatabasePool;
   /** Read it through `findEpgDatabase`. */
   guides: DatabasePool;
-  imports: ImportCoordinator;
-  guideThrottle: ImportThrottle;
 };
 
 /** The playlist was never imported, or the system has purged its catalog file. */
@@ -94,7 +90,5 @@ export async function openStorage(services: StorageServices): Promise<Storage> {
     userDatabase,
     catalogs,
     guides,
-    imports: createImportCoordinator(),
-    guideThrottle: createImportThrottle(),
   };
 }

@@ -7,6 +7,7 @@ import {
   type FileService,
 } from '~/services/files';
 import { HttpStatusError } from '~/utils/errors';
+import { rejectOnAbort } from '~/utils/rejectOnAbort';
 import { encodeUrl } from '~/utils/urls';
 
 import { getDirectory, getFile } from './directories';
@@ -32,12 +33,9 @@ async function downloadFile({
     sessionType: 'foreground',
     onProgress: ({ bytesWritten }) => onProgress(bytesWritten),
   });
-  // On Android, the task's promise can stay pending after a cancel in the middle of the body.
-  const abortPromise = new Promise((_, reject) =>
-    signal.addEventListener('abort', () => reject(new Error('signal is aborted')))
-  );
   try {
-    await Promise.race([task.downloadAsync(), abortPromise]);
+    // On Android, the task's promise can stay pending after a cancel in the middle of the body.
+    await rejectOnAbort(task.downloadAsync(), signal);
   } catch (error) {
     const status = HTTP_STATUS_PATTERN.exec(String(error))?.[1];
     throw status ? new HttpStatusError(Number(status)) : error;

@@ -3,7 +3,7 @@ import { deletePlaylistRow, findPlaylist } from '~/db/user/playlists';
 
 import { deleteFiles } from './deleteFiles';
 
-/** Cancels the playlist's imports, and deletes its secrets, rows, databases and subtitle files. */
+/** Deletes the secrets, rows, databases and subtitle files of a playlist that has no active job. */
 export async function deletePlaylist(storage: Storage, playlistId: string): Promise<void> {
   const { userDatabase, secrets, files } = storage;
   const playlist = await findPlaylist(userDatabase, playlistId);
@@ -14,7 +14,6 @@ export async function deletePlaylist(storage: Storage, playlistId: string): Prom
   // Without the row, no import starts, no database reopens, and launch removes any file left.
   await deletePlaylistRow(userDatabase, playlistId);
 
-  await storage.imports.cancelImports(playlistId);
   await storage.catalogs.closeDatabase(playlistId);
   await storage.guides.closeDatabase(playlistId);
   await deleteFiles(files, 'catalogs', (fileName) => fileName.includes(`-${playlistId}-`));

@@ -22,7 +22,7 @@ export type ImportResult = { counts: CatalogCounts; skippedCount: number };
 
 /**
  * Writes a new catalog file, and activates it in one transaction. A failure before that leaves the
- * previous library as it was. Cancels a running import of the same playlist.
+ * previous library as it was. Imports of one playlist must not overlap.
  * Rejects with `ImportError`.
  */
 export async function importPlaylist(
@@ -31,10 +31,7 @@ export async function importPlaylist(
   options: ImportOptions = {}
 ): Promise<ImportResult> {
   try {
-    return await storage.imports.runImport(
-      { playlistId, kind: 'catalog', signal: options.signal },
-      (signal) => replaceCatalog(storage, playlistId, { ...options, signal })
-    );
+    return await replaceCatalog(storage, playlistId, options);
   } catch (error) {
     throw toImportError(error, 'unexpected');
   }

@@ -6,6 +6,7 @@ import { FormProvider, useForm, useWatch, type FieldErrors } from 'react-hook-fo
 import { Keyboard } from 'react-native';
 
 import { useSavePlaylist } from '~/data/actions.editor';
+import { useStartImport } from '~/data/actions.imports';
 import { usePlaylists } from '~/data/query.playlists';
 import { useTranslator } from '~/i18n/useTranslator';
 import {
@@ -52,10 +53,12 @@ export function PlaylistForm({ defaultValues, editedPlaylistId, areSecretsMissin
   const { mutate: savePlaylist, isPending, isSuccess, isError } = useSavePlaylist(editedPlaylistId);
   const isSaving = form.formState.isSubmitting || isPending || isSuccess;
   const allowRemoval = useDiscardConfirmation(form.formState.isDirty);
+  const startImport = useStartImport();
   const isKeyboardVisible = useIsKeyboardVisible();
 
   function openLoading(playlistId: string): void {
     allowRemoval();
+    startImport(playlistId);
     router.replace(getLoadingHref(playlistId));
   }
 

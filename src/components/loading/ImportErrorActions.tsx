@@ -1,19 +1,23 @@
 import { router } from 'expo-router';
 
-import type { CatalogCounts } from '~/db/catalog/counts';
+import { useSwitchToProviderApi } from '~/data/actions.editor';
+import { usePlaylistSecrets } from '~/data/query.playlists';
 import type { Playlist } from '~/db/user/playlists';
+import { findApiLogin } from '~/db/user/playlistSecrets';
 import { useTranslator } from '~/i18n/useTranslator';
 import { SmallerLibraryError } from '~/importer/smallerLibrary';
+import type { ImportChoices } from '~/jobs/job';
 import type { ImportError, ImportErrorCode } from '~/utils/errors';
 
-import { ProviderApiOffer } from './ProviderApiOffer';
+import { InlineError } from '../common/InlineMessage';
 import { PillButton } from '../common/PillButton';
 import { getEditorHref } from '../navigation/hrefs';
+import { useRequirePin } from '../parental/useRequirePin';
 
 type Props = {
   playlist: Playlist;
   error: ImportError;
-  onRetry: (acceptedCounts?: CatalogCounts) => void;
+  onRetry: (choices?: ImportChoices) => void;
 };
 
 // Providers also refuse a link with status 200, and a web page or an empty list.
@@ -38,11 +42,39 @@ export function ImportErrorActions({ playlist, error, onRetry }: Props) {
         <PillButton
           variant="secondary"
           label={t('loading.acceptSmallerLibrary')}
-          onPress={() => onRetry(error.counts)}
+          onPress={() => onRetry({ acceptedCounts: error.counts })}
         />
       ) : (
         <PillButton variant="secondary" label={t('editor.editTitle')} onPress={openEditor} />
       )}
+    </>
+  );
+}
+
+type ProviderApiOfferProps = { playlist: Playlist; onSwitched: () => void };
+
+/** Renders nothing unless `playlist` is a `get.php` link, whose login the API also takes. */
+function ProviderApiOffer({ playlist, onSwitched }: ProviderApiOfferProps) {
+  const { t } = useTranslator();
+  const secrets = usePlaylistSecrets(playlist.id).data;
+  const login = secrets && findApiLogin(playlist, secrets);
+  const { mutate: switchToApi, isPending, isError } = useSwitchToProviderApi(playlist.id);
+  const requirePin = useRequirePin();
+
+  async function acceptOffer(serverUrl: string): Promise<void> {
+    if (await requirePin()) switchToApi(serverUrl, { onSuccess: () => onSwitched() });
+  }
+
+  if (playlist.type === 'api' || !login) return null;
+  return (
+    <>
+      <PillButton
+        variant="soft"
+        label={t('loading.tryProviderApi')}
+        isBusy={isPending}
+        onPress={() => void acceptOffer(login.serverUrl)}
+      />
+      {isError && <InlineError message={t('editor.saveFailed')} />}
     </>
   );
 }

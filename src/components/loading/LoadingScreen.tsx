@@ -1,24 +1,119 @@
-import { Redirect } from 'expo-router';
-import { useState } from 'react';
+import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
+import { Redirect, router } from 'expo-router';
+import { useEffect, useState } from 'react';
 
-import { usePlaylist } from '~/data/query.playlists';
-import type { CatalogCounts } from '~/db/catalog/counts';
+import { useStartImport } from '~/data/actions.imports';
+import { useActivePlaylistId, usePlaylist } from '~/data/query.playlists';
+import { useJobState } from '~/data/useJobState';
+import { useRuntime } from '~/data/useRuntime';
+import { EMPTY_COUNTS } from '~/db/catalog/counts';
+import type { Playlist } from '~/db/user/playlists';
+import { useTranslator } from '~/i18n/useTranslator';
+import { getImportJobKey } from '~/jobs/catalogJobs';
+import { toImportError } from '~/utils/errors';
 
-import { ImportAttempt } from './ImportAttempt';
+import { ImportCounts } from './ImportCounts';
+import { ImportErrorActions } from './ImportErrorActions';
+import { ImportErrorMessage } from './ImportErrorMessage';
+import { ImportStages } from './ImportStages';
+import { AppText } from '../common/AppText';
+import { OfflineBanner } from '../common/OfflineBanner';
+import { PillButton } from '../common/PillButton';
+import { Screen } from '../common/Screen';
+import { ScreenFooter } from '../common/ScreenFooter';
+import { ScrollBody } from '../common/ScrollBody';
+import { TitleBar } from '../common/TitleBar';
+import { goBack } from '../navigation/goBack';
 
-type Attempt = { index: number; acceptedCounts?: CatalogCounts };
+const DONE_DISPLAY_DURATION_MS = 600;
 
+const openHome = () => router.dismissTo('/');
+
+/** Displays the import that `useStartImport` has started. */
 export function LoadingScreen({ playlistId }: { playlistId: string }) {
   const playlist = usePlaylist(playlistId);
-  const [attempt, setAttempt] = useState<Attempt>({ index: 0 });
+  return playlist ? <PlaylistImport playlist={playlist} /> : <Redirect href="/" />;
+}
 
-  if (!playlist) return <Redirect href="/" />;
+function PlaylistImport({ playlist }: { playlist: Playlist }) {
+  const { t } = useTranslator();
+  const { jobs } = useRuntime();
+  const startImport = useStartImport();
+  const [playlistBeforeImport] = useState(playlist);
+  const isFirstImport = playlistBeforeImport.catalogGeneration === null;
+  const jobKey = getImportJobKey(playlistBeforeImport);
+  const state = useJobState(jobKey);
+  const isDone = state?.status === 'succeeded';
+  // After the refresh of an inactive playlist, Home would display another library.
+  const opensHome = useActivePlaylistId() === playlist.id || isFirstImport;
+
+  useEffect(() => {
+    if (!isDone) return;
+    void notificationAsync(NotificationFeedbackType.Success);
+    const timer = setTimeout(opensHome ? openHome : goBack, DONE_DISPLAY_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [isDone, opensHome]);
+
+  // A first import switches the library when it ends, so Android's Back must not leave it running.
+  useEffect(() => {
+    if (isFirstImport) return () => jobs.cancelJob(jobKey);
+  }, [jobs, jobKey, isFirstImport]);
+
+  function cancelImport(): void {
+    jobs.cancelJob(jobKey);
+    goBack();
+  }
+
+  if (!state) return <Redirect href="/" />;
+  const error = state.status === 'failed' ? toImportError(state.error, 'unexpected') : null;
   return (
-    <ImportAttempt
-      key={attempt.index}
-      playlist={playlist}
-      acceptedCounts={attempt.acceptedCounts}
-      onRetry={(acceptedCounts) => setAttempt({ index: attempt.index + 1, acceptedCounts })}
-    />
+    <Screen>
+      <TitleBar
+        leading={error ? 'close' : 'none'}
+        title={t(isFirstImport ? 'loading.addingTitle' : 'loading.refreshingTitle', {
+          name: playlist.name,
+        })}
+      />
+      {!isFirstImport && <OfflineBanner />}
+      <ScrollBody>
+        {error ? (
+          <ImportErrorMessage playlist={playlist} error={error} />
+        ) : (
+          <ImportCounts counts={state.progress.counts ?? EMPTY_COUNTS} />
+        )}
+        <ImportStages state={state} />
+        {!error && (
+          <AppText variant="secondary" color="textMuted" className="text-center">
+            {t(state.waitReason === 'playback' ? 'loading.playbackNote' : 'loading.durationNote')}
+          </AppText>
+        )}
+      </ScrollBody>
+      <ScreenFooter>
+        {error ? (
+          <ImportErrorActions
+            playlist={playlist}
+            error={error}
+            onRetry={(choices) => startImport(playlist.id, choices)}
+          />
+        ) : (
+          <>
+            {!isFirstImport && (
+              <PillButton
+                variant="soft"
+                label={t('loading.continueInBackground')}
+                isDisabled={isDone}
+                onPress={goBack}
+              />
+            )}
+            <PillButton
+              variant="secondary"
+              label={t('common.cancel')}
+              isDisabled={isDone}
+              onPress={cancelImport}
+            />
+          </>
+        )}
+      </ScreenFooter>
+    </Screen>
   );
 }

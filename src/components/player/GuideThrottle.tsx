@@ -1,18 +1,12 @@
 import { useEffect } from 'react';
 
-import { useStorage } from '~/data/useStorage';
-import { isConnecting } from '~/playback/playbackState';
+import { useActivePlaylistId } from '~/data/query.playlists';
+import { useRuntime } from '~/data/useRuntime';
 
-import { usePlayback } from './usePlayback';
-
-/** Throttles a running guide import while the Player reads an item and opens its stream. */
+/** Keeps jobs off the provider's connection while the Player is mounted. */
 export function GuideThrottle() {
-  const { guideThrottle } = useStorage();
-  const isOpening = usePlayback((state) => state.status === 'idle' || isConnecting(state));
-
-  useEffect(() => {
-    if (isOpening) return guideThrottle.engage();
-  }, [guideThrottle, isOpening]);
-
+  const { jobs } = useRuntime();
+  const playlistId = useActivePlaylistId();
+  useEffect(() => jobs.reserveConnection(playlistId).release, [jobs, playlistId]);
   return null;
 }

@@ -10,12 +10,14 @@ import { AppPressable } from '../common/AppPressable';
 import { AppText } from '../common/AppText';
 import { Icon, type IconName } from '../common/Icon';
 import { useConfirmedDeletion } from '../common/useConfirmedDeletion';
-import { getEditorHref, getLoadingHref } from '../navigation/hrefs';
+import { getEditorHref } from '../navigation/hrefs';
+import { useOpenImport } from '../navigation/useOpenImport';
 import { useRequirePin } from '../parental/useRequirePin';
 
 export function PlaylistActions({ playlist: { id, name } }: { playlist: Playlist }) {
   const { t } = useTranslator();
   const requirePin = useRequirePin();
+  const openImport = useOpenImport();
   const confirmAndDelete = useConfirmedDeletion();
   const { mutateAsync: deletePlaylist } = useDeletePlaylist();
 
@@ -35,7 +37,7 @@ export function PlaylistActions({ playlist: { id, name } }: { playlist: Playlist
         icon="refresh"
         label={t('playlists.refresh')}
         playlistName={name}
-        onPress={() => router.navigate(getLoadingHref(id))}
+        onPress={() => openImport(id)}
       />
       <ActionButton
         icon="create-outline"

@@ -15,6 +15,14 @@ export function getConnectionLimit({
   return maxConnectionCount ?? 1;
 }
 
+/** Falls back to the oldest playlist when `storedId` names none that exists. */
+export function selectActivePlaylist(
+  allPlaylists: Playlist[],
+  storedId: string | null
+): Playlist | undefined {
+  return allPlaylists.find(({ id }) => id === storedId) ?? allPlaylists[0];
+}
+
 export function listPlaylists(database: Database): Promise<Playlist[]> {
   return database.select().from(playlists).orderBy(asc(playlists.createdAt)).all();
 }

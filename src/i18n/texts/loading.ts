@@ -12,6 +12,12 @@ export const loadingTexts = {
   processing: { en: 'Processing', tr: 'İşleme' },
   done: { en: 'Done', tr: 'Tamamlandı' },
   failed: { en: 'Failed', tr: 'Başarısız' },
+  paused: { en: 'Paused', tr: 'Duraklatıldı' },
+  continueInBackground: { en: 'Continue in background', tr: 'Arka planda sürdür' },
+  playbackNote: {
+    en: 'Playback is using your provider’s connection. Loading continues when you stop watching.',
+    tr: 'Sağlayıcı bağlantınızı şu anda yayın kullanıyor. İzlemeyi bırakınca yükleme devam eder.',
+  },
   durationNote: {
     en: 'Large playlists can take a few minutes. Keep Seyir open.',
     tr: 'Büyük listeler birkaç dakika sürebilir. Seyir’i açık tutun.',

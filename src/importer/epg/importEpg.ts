@@ -10,6 +10,7 @@ import { DEFAULT_IMPORT_LIMITS, type ImportLimits } from '~/iptv/limits';
 import { getNowSec, HOUR_SEC } from '~/iptv/xmltv/programmes';
 import { ImportError, throwIfCancelled, toImportError } from '~/utils/errors';
 
+import type { Scheduler } from '../scheduler';
 import { listGuideUrls } from './guideUrls';
 import { writeEpg, type WrittenEpg } from './writeEpg';
 
@@ -22,6 +23,7 @@ export type EpgImportOptions = {
   nowSec?: number;
   limits?: ImportLimits;
   signal?: AbortSignal;
+  scheduler?: Scheduler;
 };
 
 const MAX_GUIDE_AGE_SEC = 12 * HOUR_SEC;
@@ -41,27 +43,22 @@ export function isEpgStale(
  * Writes a new EPG file, and activates it with one update of the playlist's row. A failure leaves
  * the previous guide as it was. Rejects with `ImportError`.
  */
-export function importEpg(
+export async function importEpg(
   storage: Storage,
   playlistId: string,
   options: EpgImportOptions
 ): Promise<void> {
-  return storage.imports.runImport(
-    { playlistId, kind: 'epg', signal: options.signal },
-    async (signal) => {
-      try {
-        await replaceEpg(storage, playlistId, { ...options, signal });
-      } catch (cause) {
-        const error = toImportError(cause, 'unexpected');
-        // An early retry would download the same oversized guide.
-        if (error.code === 'size-limit-exceeded')
-          await updatePlaylist(storage.userDatabase, playlistId, {
-            epgRefreshedAt: new Date().toISOString(),
-          });
-        throw error;
-      }
-    }
-  );
+  try {
+    await replaceEpg(storage, playlistId, options);
+  } catch (cause) {
+    const error = toImportError(cause, 'unexpected');
+    // An early retry would download the same oversized guide.
+    if (error.code === 'size-limit-exceeded')
+      await updatePlaylist(storage.userDatabase, playlistId, {
+        epgRefreshedAt: new Date().toISOString(),
+      });
+    throw error;
+  }
 }
 
 async function replaceEpg(
@@ -83,10 +80,18 @@ async function replaceEpg(
   const location = getEpgLocation(playlistId, generation);
   let activeGeneration: string | null = null;
   try {
-    const writeOptions = { urls, language, nowSec, limits, maskPassword, signal };
+    const writeOptions = {
+      urls,
+      language,
+      nowSec,
+      limits,
+      maskPassword,
+      signal,
+      scheduler: options.scheduler,
+    };
     const epg = await writeEpg(storage, playlist, location, writeOptions);
     throwIfCancelled(signal);
-    if (await isWorseThanActiveEpg(storage, playlistId, epg, nowSec))
+    if (await hasLostScheduledChannels(storage, playlistId, epg, nowSec))
       throw new ImportError(
         'incomplete',
         `Guide has scheduledChannelCount=${epg.scheduledChannelCount}`
@@ -99,7 +104,7 @@ async function replaceEpg(
 }
 
 /** A provider serves an empty guide while it rebuilds it, and one of several sources can be down. */
-async function isWorseThanActiveEpg(
+async function hasLostScheduledChannels(
   storage: Storage,
   playlistId: string,
   { scheduledChannelCount, hasFailedSource }: WrittenEpg,

@@ -2,7 +2,6 @@ import noop from 'lodash/noop';
 
 import type { Database } from '~/db/database';
 import { createEpgWriter } from '~/db/epg/writer';
-import type { ImportThrottle } from '~/db/importThrottle';
 import { runTransaction } from '~/db/transaction';
 import { PASSWORD_PLACEHOLDER, type MaskPassword } from '~/iptv/credentials';
 import { DAY_SEC, GUIDE_DAY_COUNT } from '~/iptv/xmltv/programmes';
@@ -23,17 +22,16 @@ export type XmltvSourceContext = {
   language: string;
   nowSec: number;
   maskPassword: MaskPassword;
-  throttle: ImportThrottle;
 };
 
 type ChannelHandlers = Pick<XmltvScannerOptions, 'isChannelSkipped' | 'onChannel'>;
 
 /** Downloads one guide into `context.database`. After a failure, it has added no programme. */
 export async function readXmltvSource(
-  { files, database, language, nowSec, maskPassword, throttle }: XmltvSourceContext,
+  { files, database, language, nowSec, maskPassword }: XmltvSourceContext,
   download: ProviderDownload
 ): Promise<void> {
-  const { limits, signal } = download;
+  const { limits, signal, scheduler } = download;
   const minEndSec = nowSec - GUIDE_DAY_COUNT * DAY_SEC;
   const maxStartSec = nowSec + GUIDE_DAY_COUNT * DAY_SEC;
   // A guide can come from a third party, and its own placeholder would get the real password.
@@ -54,7 +52,7 @@ export async function readXmltvSource(
     for await (const text of readGuideText(files, location, limits)) {
       scanner.write(text);
       await writer.flushIfNeeded();
-      await throttle.waitForNextChunk();
+      await scheduler?.waitForNextChunk();
       throwIfCancelled(signal);
     }
     scanner.end();

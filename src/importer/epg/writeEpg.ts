@@ -9,6 +9,7 @@ import { getUserAgent } from '~/iptv/userAgents';
 import type { FileLocation } from '~/services/files';
 import { throwIfCancelled } from '~/utils/errors';
 
+import type { Scheduler } from '../scheduler';
 import { readXmltvSource } from './readXmltvSource';
 
 export type EpgWriteOptions = {
@@ -18,6 +19,7 @@ export type EpgWriteOptions = {
   limits: ImportLimits;
   maskPassword: MaskPassword;
   signal?: AbortSignal;
+  scheduler?: Scheduler;
 };
 
 export type WrittenEpg = {
@@ -31,17 +33,16 @@ export async function writeEpg(
   storage: Storage,
   playlist: Playlist,
   location: FileLocation,
-  { urls, language, nowSec, limits, maskPassword, signal }: EpgWriteOptions
+  { urls, language, nowSec, limits, maskPassword, signal, scheduler }: EpgWriteOptions
 ): Promise<WrittenEpg> {
   const database = await openEpgFile(storage, location);
   try {
     await copyPlaylistKeys(await storage.catalogs.getDatabase(playlist.id), database);
 
-    const { files, guideThrottle: throttle } = storage;
-    const context = { files, database, language, nowSec, maskPassword, throttle };
+    const context = { files: storage.files, database, language, nowSec, maskPassword };
     const errors: unknown[] = [];
     for (const url of urls) {
-      const download = { url, userAgent: getUserAgent(playlist), limits, signal };
+      const download = { url, userAgent: getUserAgent(playlist), limits, signal, scheduler };
       await readXmltvSource(context, download).catch((error: unknown) => errors.push(error));
       throwIfCancelled(signal);
     }

@@ -1,0 +1,75 @@
+import { hasDefaultKeys } from '~/db/catalog/defaultKeys';
+import { getCatalogLocation, type Storage } from '~/db/storage';
+import type { Playlist } from '~/db/user/playlists';
+import { importPlaylist } from '~/importer/importPlaylist';
+
+import type { FindDueJob, ImportChoices, Job, JobEnvironment } from './job';
+
+const MAX_CATALOG_AGE_MS = 24 * 60 * 60_000;
+const RETRY_DELAY_MS = 60 * 60_000;
+const MISSING_ITEMS_RETRY_DELAY_MS = 60_000;
+
+/** A first import has its own key, so that the refresh that follows it does not replace its state. */
+export function getImportJobKey({ id, catalogGeneration }: Playlist): string {
+  return `${catalogGeneration === null ? 'firstImport' : 'refresh'}:${id}`;
+}
+
+/** Creates the import that the viewer starts. */
+export function createImportJob(
+  { storage, reportChange }: JobEnvironment,
+  playlist: Playlist,
+  choices: ImportChoices = {}
+): Job {
+  return {
+    key: getImportJobKey(playlist),
+    name: 'importPlaylist',
+    playlist,
+    priority: 'high',
+    usesProviderConnection: true,
+    allowsMetered: true,
+    retryDelayMs: playlist.hasChannelsOnly ? MISSING_ITEMS_RETRY_DELAY_MS : RETRY_DELAY_MS,
+    importChoices: choices,
+    async run(context) {
+      try {
+        const { counts } = await importPlaylist(storage, playlist.id, {
+          ...choices,
+          signal: context.signal,
+          scheduler: context,
+          onProgress: context.reportProgress,
+          onStart: () => void reportChange(playlist.id, 'playlists'),
+          onActivate: () => void reportChange(playlist.id, 'catalog'),
+        });
+        context.reportProgress({ counts });
+      } finally {
+        await reportChange(playlist.id, 'playlists');
+      }
+    },
+  };
+}
+
+export const findDueRefresh: FindDueJob = async (environment, playlist, conditions) => {
+  const { storage } = environment;
+  const { id, catalogGeneration, lastRefreshedAt } = playlist;
+  if (!catalogGeneration || !lastRefreshedAt) return null;
+
+  const job = createImportJob(environment, playlist);
+  if (playlist.hasChannelsOnly) return { ...job, priority: 'normal' };
+  if (!conditions.isActivePlaylist) return null;
+  if (await isCatalogPurged(storage, id, catalogGeneration))
+    return { ...job, priority: 'normal', retryDelayMs: MISSING_ITEMS_RETRY_DELAY_MS };
+
+  // The age is negative after the phone's clock has been set back.
+  const isStale = Math.abs(conditions.nowMs - Date.parse(lastRefreshedAt)) > MAX_CATALOG_AGE_MS;
+  // A migrated catalog has no groups until it is imported again.
+  const isDue = isStale || (await hasDefaultKeys(await storage.catalogs.getDatabase(id)));
+  return isDue ? { ...job, priority: 'low', allowsMetered: false } : null;
+};
+
+async function isCatalogPurged(
+  { files }: Storage,
+  playlistId: string,
+  generation: string
+): Promise<boolean> {
+  const { directory, name } = getCatalogLocation(playlistId, generation);
+  return !(await files.listFileNames(directory)).includes(name);
+}

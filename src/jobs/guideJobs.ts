@@ -1,0 +1,59 @@
+import { findEpgDatabase, type Storage } from '~/db/storage';
+import type { Playlist } from '~/db/user/playlists';
+import { readPlaylistSecrets } from '~/db/user/playlistSecrets';
+import { listGuideUrls } from '~/importer/epg/guideUrls';
+import { importEpg, isEpgStale } from '~/importer/epg/importEpg';
+import { createErrorLogger } from '~/utils/diagnostics';
+
+import { getImportJobKey } from './catalogJobs';
+import type { FindDueJob } from './job';
+
+const RETRY_DELAY_MS = 15 * 60_000;
+
+export const findDueGuideImport: FindDueJob = async (environment, playlist, conditions) => {
+  const { storage, getSettings, reportChange } = environment;
+  if (!conditions.isActivePlaylist) return null;
+  const isDue =
+    isEpgStale(playlist, conditions.nowMs / 1000) || (await isGuideUnreadable(storage, playlist));
+  if (!isDue) return null;
+
+  return {
+    key: `guide:${playlist.id}`,
+    name: 'importEpg',
+    playlist,
+    priority: 'low',
+    usesProviderConnection: await hasProviderGuide(storage, playlist),
+    allowsMetered: true,
+    // A guide holds only the channels of the catalog that it was imported for.
+    blockedByKey: getImportJobKey(playlist),
+    retryDelayMs: RETRY_DELAY_MS,
+    async run(context) {
+      await importEpg(storage, playlist.id, {
+        language: getSettings().language,
+        signal: context.signal,
+        scheduler: context,
+      });
+      void reportChange(playlist.id, 'guide');
+      await reportChange(playlist.id, 'playlists');
+    },
+  };
+};
+
+/** True when the system has purged the EPG file, or the file is damaged. */
+async function isGuideUnreadable(storage: Storage, playlist: Playlist): Promise<boolean> {
+  if (playlist.epgGeneration === null) return false;
+  return !(await findEpgDatabase(storage, playlist.id).catch(createErrorLogger('openEpgFile')));
+}
+
+/** A guide from another host takes none of the provider's connections. */
+async function hasProviderGuide(storage: Storage, playlist: Playlist): Promise<boolean> {
+  const providerUrl = playlist.serverUrl ?? playlist.m3uUrl;
+  if (providerUrl === null) return true;
+  const { hostname } = new URL(providerUrl);
+  const secrets = await readPlaylistSecrets(storage.secrets, playlist);
+  const guideUrls = await listGuideUrls(storage, playlist.id, secrets);
+  // A provider can serve `xmltv.php` under a second host name.
+  return guideUrls.some(
+    (url) => url.toLowerCase().includes(hostname) || url.includes('/xmltv.php')
+  );
+}
