@@ -58,9 +58,10 @@ for (const [name, library] of Object.entries(LIBRARIES)) {
       .getByRole('button', { name: /^Mark episode/ })
       .nth(1)
       .click();
-    const watchedMark = page.getByRole('button', { name: /as unwatched|izlenmedi olarak/ });
+    const watchedButton = page.getByRole('button', { name: /as unwatched|izlenmedi olarak/ });
     await captureScreen(page, `${name}/episodes`, {
-      prepare: () => watchedMark.evaluate((element) => element.scrollIntoView({ block: 'center' })),
+      prepare: () =>
+        watchedButton.evaluate((element) => element.scrollIntoView({ block: 'center' })),
     });
     await clickButton(page, 'Back');
 

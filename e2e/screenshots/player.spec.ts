@@ -7,7 +7,7 @@ import { clickButton, selectOption, test } from '../fixtures';
 const STREAM_URL_PATTERN = /\/(live|movie)\/long\//;
 const SHORTEST_SIZE = { width: 568, height: 320 };
 
-/** Runs in the page. Keeps a toast on the screen. */
+/** Runs in the page. Prevents the dismissal of a toast. */
 function cancelLongTimeouts() {
   const { setTimeout } = window;
   window.setTimeout = (callback, delayMs) => (delayMs > 5000 ? 0 : setTimeout(callback, delayMs));

@@ -27,7 +27,7 @@ export async function enterPin(page, pin = PIN) {
   await expect(page.getByLabel('4 of 4 digits entered')).toBeHidden();
 }
 
-/** Changes only what the app is told, because the preview's storage is reached over HTTP. */
+/** Changes only `navigator.onLine` and its events, because the preview's storage is reached over HTTP. */
 export function setConnected(page, isConnected) {
   return page.evaluate((value) => {
     Object.defineProperty(navigator, 'onLine', { value, configurable: true });

@@ -73,7 +73,7 @@ describe('requestLink', () => {
     expect(link.quotaReport.remaining).toBe(4);
   });
 
-  it("gives the file's host the app's user-agent, and no key or token", async () => {
+  it("sends the file's host the app's user-agent, and no key or token", async () => {
     const link = await client.requestLink(FILE_ID, await client.signIn(SUBTITLE_ACCOUNT));
 
     expect(link.headers).toEqual({ 'User-Agent': expect.stringMatching(/^Seyir v/) });
@@ -88,7 +88,7 @@ describe('requestLink', () => {
     });
   });
 
-  it("does not mistake an account's exhausted quota for a rejected token", async () => {
+  it("distinguishes an account's exhausted quota from a rejected token", async () => {
     const session = await client.signIn(FREE_SUBTITLE_ACCOUNT);
     for (let count = 0; count < 20; count++) await client.requestLink(FILE_ID, session);
 
@@ -97,7 +97,7 @@ describe('requestLink', () => {
     });
   });
 
-  it('does not mistake an unknown file for an exhausted quota', async () => {
+  it('distinguishes an unknown file from an exhausted quota', async () => {
     await expect(client.requestLink(1, null)).rejects.toMatchObject({ code: 'refused' });
   });
 
@@ -168,7 +168,7 @@ describe('failures', () => {
     expect(server.requests).toHaveLength(expectedCount);
   });
 
-  it('keeps the password out of a network error', async () => {
+  it('omits the password from a network error', async () => {
     await server.close();
 
     const error = await client.signIn(SUBTITLE_ACCOUNT).catch((reason) => reason);

@@ -7,6 +7,7 @@ import {
   type SubtitleQuery,
   type SubtitleSession,
 } from '~/services/subtitles';
+import { logError } from '~/utils/diagnostics';
 
 import {
   DEFAULT_SUBTITLE_HOST,
@@ -56,7 +57,8 @@ export function createSubtitleClient({
         baseURL: `${getOrigin(session?.host ?? DEFAULT_SUBTITLE_HOST)}/api/v1`,
         headers: session ? { Authorization: `Bearer ${session.token}` } : {},
       })
-      .catch(() => {
+      .catch((error: unknown) => {
+        logError('sendSubtitleRequest', error);
         // An axios error holds the request, and with it the login or the token.
         throw new SubtitleError('unreachable', `No response for url=${request.url}`);
       });

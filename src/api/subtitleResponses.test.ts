@@ -13,7 +13,7 @@ function parseResults(data) {
   return parseSubtitlePage({ total_pages: 1, total_count: data.length, data }, QUERY).results;
 }
 
-it('fills in the fields that a result omits', () => {
+it('uses defaults for the fields that a result omits', () => {
   expect(parseResults([createEntry({ release: null })])).toEqual([
     { fileId: 7, releaseName: 'Ninety Pines', downloadCount: 0, isHearingImpaired: false },
   ]);

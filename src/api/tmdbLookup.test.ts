@@ -115,7 +115,7 @@ describe('the cache', () => {
     client.getDetails.mockRejectedValue(new Error('Network Error'));
   }
 
-  it('keeps a movie and a series with the same id apart', async () => {
+  it('stores a movie and a series with the same id separately', async () => {
     client.addTitle('tv', { title: 'Deep Hush', synopsis: 'Series' });
     await findDetails(lookup);
 

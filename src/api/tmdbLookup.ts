@@ -18,7 +18,7 @@ export type TmdbContext = { client: TmdbClient; database: Database; language: La
 
 export type TmdbLookup = LocalTitle & { type: TmdbType; providerTmdbId: number | null };
 
-// Each check is one request.
+// Each candidate needs one request for its translations.
 const MAX_TRANSLATION_CHECK_COUNT = 3;
 
 /** Resolves to null when TMDB has no title that is certain to be the one in `lookup`. */

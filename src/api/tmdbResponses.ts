@@ -65,16 +65,16 @@ const seasonSchema = z.object({
 });
 
 export function parseTitleList(body: unknown, imageBaseUrl: string): TmdbTitle[] {
-  return toTitles(titleListSchema.parse(body), imageBaseUrl);
+  return mapTitles(titleListSchema.parse(body), imageBaseUrl);
 }
 
 export function parseDetails(body: unknown, imageBaseUrl: string, language: Language): TmdbDetails {
   const details = detailsSchema.parse(body);
   return {
-    ...toTitle(details, imageBaseUrl),
+    ...mapTitle(details, imageBaseUrl),
     synopsis: details.overview?.trim() || null,
     rating: details.vote_average || null,
-    durationSec: toSeconds(details.runtime),
+    durationSec: convertToSeconds(details.runtime),
     genres: details.genres.flatMap(({ name }) => name || []),
     backdropUrl: getImageUrl(imageBaseUrl, 'w1280', details.backdrop_path),
     trailerKey: getTrailerKey(details.videos.results, language),
@@ -84,7 +84,7 @@ export function parseDetails(body: unknown, imageBaseUrl: string, language: Lang
         name: member.name,
         photoUrl: getImageUrl(imageBaseUrl, 'w185', member.profile_path),
       })),
-    similarTitles: toTitles(details.similar, imageBaseUrl),
+    similarTitles: mapTitles(details.similar, imageBaseUrl),
   };
 }
 
@@ -98,18 +98,21 @@ export function parseEpisodes(body: unknown, imageBaseUrl: string): TmdbEpisode[
   return seasonSchema.parse(body).episodes.map((episode) => ({
     number: episode.episode_number,
     title: episode.name && !GENERIC_EPISODE_NAME_PATTERN.test(episode.name) ? episode.name : null,
-    durationSec: toSeconds(episode.runtime),
+    durationSec: convertToSeconds(episode.runtime),
     stillUrl: getImageUrl(imageBaseUrl, 'w300', episode.still_path),
   }));
 }
 
-function toTitles({ results }: z.infer<typeof titleListSchema>, imageBaseUrl: string): TmdbTitle[] {
+function mapTitles(
+  { results }: z.infer<typeof titleListSchema>,
+  imageBaseUrl: string
+): TmdbTitle[] {
   return uniqBy(results, 'id')
     .filter(({ adult }) => !adult)
-    .map((result) => toTitle(result, imageBaseUrl));
+    .map((result) => mapTitle(result, imageBaseUrl));
 }
 
-function toTitle(result: z.infer<typeof titleSchema>, imageBaseUrl: string): TmdbTitle {
+function mapTitle(result: z.infer<typeof titleSchema>, imageBaseUrl: string): TmdbTitle {
   const title = result.title ?? result.name ?? '';
   return {
     id: result.id,
@@ -121,7 +124,7 @@ function toTitle(result: z.infer<typeof titleSchema>, imageBaseUrl: string): Tmd
   };
 }
 
-function toSeconds(runtimeMinutes: number | null | undefined): number | null {
+function convertToSeconds(runtimeMinutes: number | null | undefined): number | null {
   return runtimeMinutes ? runtimeMinutes * 60 : null;
 }
 

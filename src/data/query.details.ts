@@ -11,7 +11,7 @@ import { useCatalogQuery } from './useCatalogQuery';
 export type DetailsState = {
   /** Null until TMDB or the provider has answered with details. A failure is not reported. */
   details: TitleDetails | null;
-  /** The id of TMDB's match. It is the provider's unverified id only when TMDB cannot be asked. */
+  /** The id of TMDB's match. It is the provider's unverified id only when TMDB is unavailable. */
   tmdbId: number | null;
   isLoading: boolean;
   refetch: () => void;

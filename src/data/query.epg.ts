@@ -89,7 +89,7 @@ function useStoredProgrammes(
   });
 
   if (isError || data === null) return NO_PROGRAMMES;
-  // The previous result bridges the move to an adjacent range, but not a jump to a distant one.
+  // The previous result is a placeholder only for a `range` that overlaps or adjoins its own.
   const isAdjacent =
     data && data.range.startSec <= range.endSec && data.range.endSec >= range.startSec;
   return isAdjacent ? data.byChannelId[channel.id] : undefined;
@@ -97,15 +97,14 @@ function useStoredProgrammes(
 
 /** Re-renders on each minute, and when the programme changes. */
 export function useNowNext(channel: LiveChannel): NowNext & { nowSec: number } {
-  const { nowSec, scheduleUpdate } = useClock();
+  const { nowSec, scheduleTick } = useClock();
   const startSec = floorTime(nowSec, NOW_NEXT_WINDOW_SEC);
   const endSec = startSec + NOW_NEXT_WINDOW_SEC;
   const programmes = useProgrammes(channel, { startSec, endSec }, nowSec);
   const { current, next } = findNowNext(programmes ?? NO_PROGRAMMES, nowSec);
 
   const changeSec = Math.min(current?.endSec ?? next?.startSec ?? endSec, endSec);
-  // Timers do not count the time that the phone sleeps, so each update schedules a new one.
-  useEffect(() => scheduleUpdate(changeSec), [scheduleUpdate, changeSec, nowSec]);
+  useEffect(() => scheduleTick(changeSec), [scheduleTick, changeSec]);
 
   return { current, next, nowSec };
 }

@@ -6,6 +6,7 @@ import type { LiveChannel } from '~/db/catalog/items';
 import { getStreamId } from '~/iptv/ids';
 import { removeOverlaps, shiftRange, type ProgrammeDetails } from '~/iptv/xmltv/programmes';
 import { createRateLimiter } from '~/utils/createRateLimiter';
+import { logError } from '~/utils/diagnostics';
 
 import type { EpgAccess } from './useEpgAccess';
 import { useNetworkState } from './useNetworkState';
@@ -38,7 +39,7 @@ export function useShortEpg(
   const storage = useStorage();
   const { isConnected } = useNetworkState();
   const streamId = getStreamId(channel.id) ?? '';
-  // A panel has listings only for channels that it has linked to a guide channel.
+  // A provider has listings only for channels that it has linked to a guide channel.
   const isEnabled = isNeeded && isConnected && channel.epgChannelId !== null;
 
   async function fetchProgrammes(signal: AbortSignal): Promise<ProgrammeDetails[]> {
@@ -57,8 +58,11 @@ export function useShortEpg(
     refetchInterval: CACHE_DURATION_MS,
     async queryFn({ client, signal }) {
       // A failure is cached like a result, so that scrolling does not repeat a refused request.
-      const programmes = await runRateLimited(() => fetchProgrammes(signal), signal).catch(() =>
-        getCachedShortEpg(client, access, channel.id)
+      const programmes = await runRateLimited(() => fetchProgrammes(signal), signal).catch(
+        (error: unknown) => {
+          if (!signal.aborted) logError('fetchShortEpg', error);
+          return getCachedShortEpg(client, access, channel.id);
+        }
       );
       if (programmes.length > 0) client.setQueryData(access.getQueryKey('hasShortEpg'), true);
       return programmes;

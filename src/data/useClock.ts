@@ -1,31 +1,18 @@
-import { useCallback, useEffect, useState } from 'react';
-import { AppState } from 'react-native';
+import { useEffect, useState } from 'react';
 
-import { floorTime, getNowSec } from '~/iptv/xmltv/programmes';
+import { getNowSec } from '~/iptv/xmltv/programmes';
+import { appState$ } from '~/store/store-appState';
+import { systemClock } from '~/utils/clock';
+import { createTicker, type Ticker } from '~/utils/createTicker';
 
-type Clock = {
-  nowSec: number;
-  /** Schedules one more update at `timeSec`. Returns a function that cancels it. */
-  scheduleUpdate: (timeSec: number) => () => void;
-};
+const ticker = createTicker(systemClock);
 
-/** The current time. It updates on each minute, and when the app returns to the foreground. */
-export function useClock(): Clock {
+// Timers do not count the time that the app is suspended.
+appState$.onChange(ticker.emitTick);
+
+/** The current time. All callers update together: on each minute, and when the app state changes. */
+export function useClock(): { nowSec: number } & Pick<Ticker, 'scheduleTick'> {
   const [nowSec, setNowSec] = useState(getNowSec);
-
-  const scheduleUpdate = useCallback((timeSec: number) => {
-    // A timer can fire a few milliseconds early.
-    const updateClock = () => setNowSec(Math.max(timeSec, getNowSec()));
-    const timer = setTimeout(updateClock, Math.max(0, timeSec * 1000 - Date.now()));
-    return () => clearTimeout(timer);
-  }, []);
-
-  useEffect(() => scheduleUpdate(floorTime(nowSec, 60) + 60), [scheduleUpdate, nowSec]);
-
-  useEffect(() => {
-    const subscription = AppState.addEventListener('change', () => setNowSec(getNowSec()));
-    return () => subscription.remove();
-  }, []);
-
-  return { nowSec, scheduleUpdate };
+  useEffect(() => ticker.subscribe(setNowSec), []);
+  return { nowSec, scheduleTick: ticker.scheduleTick };
 }

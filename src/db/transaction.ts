@@ -1,4 +1,5 @@
 import type { SqlConnection } from '~/services/sql';
+import { createErrorLogger } from '~/utils/diagnostics';
 
 /** The caller must have exclusive use of `connection` until the returned promise settles. */
 export async function runTransaction<Result>(
@@ -12,7 +13,7 @@ export async function runTransaction<Result>(
     return result;
   } catch (error) {
     // ROLLBACK fails when SQLite has already rolled back, as it does on a full disk.
-    await connection.executeSql('ROLLBACK').catch(() => undefined);
+    await connection.executeSql('ROLLBACK').catch(createErrorLogger('rollBackTransaction'));
     throw error;
   }
 }

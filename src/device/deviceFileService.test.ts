@@ -22,7 +22,7 @@ jest.mock('expo-file-system', () => {
 
 const destination = { directory: 'downloads', name: 'a' };
 
-function downloadWith(downloadAsync, signal = new AbortController().signal) {
+function startDownload(downloadAsync, signal = new AbortController().signal) {
   File.createDownloadTask.mockReturnValue({ downloadAsync });
   return deviceFileService.downloadFile({
     url: 'http://tv.example/my list',
@@ -34,7 +34,7 @@ function downloadWith(downloadAsync, signal = new AbortController().signal) {
 }
 
 it('starts a foreground download of the encoded URL', async () => {
-  await downloadWith(async () => {});
+  await startDownload(async () => {});
 
   expect(File.createDownloadTask.mock.lastCall).toMatchObject([
     'http://tv.example/my%20list',
@@ -44,7 +44,7 @@ it('starts a foreground download of the encoded URL', async () => {
 });
 
 it("reads the status from the native error's text", async () => {
-  const download = downloadWith(() =>
+  const download = startDownload(() =>
     Promise.reject(new Error('Unable to download a file: HTTP 403'))
   );
 
@@ -53,7 +53,7 @@ it("reads the status from the native error's text", async () => {
 
 it('rejects on abort when the native promise never settles', async () => {
   const controller = new AbortController();
-  const download = downloadWith(() => new Promise(() => controller.abort()), controller.signal);
+  const download = startDownload(() => new Promise(() => controller.abort()), controller.signal);
 
   await expect(download).rejects.toThrow('signal is aborted');
 });
@@ -72,7 +72,7 @@ it('closes the file handle when the reader stops early', async () => {
 it.each([
   ['ios', 'cache/catalogs/a.db'],
   ['android', 'document/catalogs/a.db'],
-])('keeps catalogs out of the %s cloud backup', (platform, expectedUri) => {
+])('excludes catalogs from the %s cloud backup', (platform, expectedUri) => {
   Platform.OS = platform;
 
   expect(deviceFileService.getFileUri({ directory: 'catalogs', name: 'a.db' })).toBe(expectedUri);

@@ -18,7 +18,7 @@ it.each([
   expect(createTranslator(language).t('catalog.seasonCount', { count })).toBe(expectedText);
 });
 
-it("inserts the viewer's text as it is", () => {
+it("inserts the viewer's text unescaped", () => {
   expect(createTranslator('en').t('loading.addingTitle', { name: '$& {{name}}' })).toBe(
     'Adding “$& {{name}}”'
   );

@@ -20,7 +20,7 @@ async function requestLinks(linkCount) {
 }
 
 /** Spends downloads as another phone behind the same address does. */
-async function requestLinksElsewhere(linkCount) {
+async function requestLinksFromOtherPhone(linkCount) {
   for (let count = 0; count < linkCount; count++) await context.client.requestLink(FILE_ID, null);
 }
 
@@ -32,7 +32,7 @@ beforeEach(async () => {
 afterEach(() => server.close());
 
 describe('the local count', () => {
-  it('blocks the sixth download without asking the service', async () => {
+  it('blocks the sixth download without a request', async () => {
     await requestLinks(5);
 
     await expect(requestLinks(1)).rejects.toMatchObject({ code: 'quota-exhausted' });
@@ -76,7 +76,7 @@ describe('the local count', () => {
 
 describe("the service's count", () => {
   it('applies when it is lower', async () => {
-    await requestLinksElsewhere(3);
+    await requestLinksFromOtherPhone(3);
 
     await requestLinks(1);
 
@@ -84,7 +84,7 @@ describe("the service's count", () => {
   });
 
   it('is recorded from a refusal', async () => {
-    await requestLinksElsewhere(5);
+    await requestLinksFromOtherPhone(5);
 
     await requestLinks(1).catch(() => {});
 
@@ -110,16 +110,19 @@ describe("the service's count", () => {
 it.each([
   ['2027-01-08T03:00:00+03:00', null],
   ['2027-01-09T03:00:00+03:00', '2027-01-09T03:00:00+03:00'],
-])('with both counts used up and resetAt=%s, has serviceResetAt=%s', async (resetAt, expected) => {
-  const { userDatabase } = context.storage;
-  for (let count = 0; count < 5; count++)
-    await incrementUsedDownloadCount(userDatabase, '2027-01-08');
-  await saveQuotaReport(userDatabase, { signedIn: false, remaining: 0, resetAt });
+])(
+  'with both quotas exhausted and resetAt=%s, has serviceResetAt=%s',
+  async (resetAt, expected) => {
+    const { userDatabase } = context.storage;
+    for (let count = 0; count < 5; count++)
+      await incrementUsedDownloadCount(userDatabase, '2027-01-08');
+    await saveQuotaReport(userDatabase, { signedIn: false, remaining: 0, resetAt });
 
-  const { serviceResetAt } = await readQuota(new Date('2027-01-08T02:00:00+03:00'));
+    const { serviceResetAt } = await readQuota(new Date('2027-01-08T02:00:00+03:00'));
 
-  expect(serviceResetAt).toBe(expected);
-});
+    expect(serviceResetAt).toBe(expected);
+  }
+);
 
 it('counts a download once when its token had to be renewed', async () => {
   await signInToSubtitles(context, SUBTITLE_ACCOUNT);

@@ -13,6 +13,7 @@ import {
   type SubtitleSession,
 } from '~/services/subtitles';
 import { createTaskQueue } from '~/utils/createTaskQueue';
+import { createErrorLogger } from '~/utils/diagnostics';
 
 export type SubtitleContext = { storage: Storage; client: SubtitleClient };
 
@@ -39,7 +40,8 @@ export function signOutOfSubtitles({ storage, client }: SubtitleContext): Promis
     const account = await readSubtitleAccount(storage.secrets);
     await deleteSubtitleAccount(storage.secrets);
     // Signing out works offline: a token that the service has not revoked expires by itself.
-    if (account) void client.signOut(account.session).catch(() => undefined);
+    if (account)
+      void client.signOut(account.session).catch(createErrorLogger('revokeSubtitleToken'));
   });
 }
 

@@ -12,7 +12,7 @@ it.each([
   );
 });
 
-it('leaves a time in the dialogue unchanged', () => {
+it('does not shift a timestamp in the text of a cue', () => {
   const srtText = '1\n00:00:01,000 --> 00:00:02,000\nThe log ends at 00:10:00,000.\n';
 
   expect(shiftSrt(srtText, 500)).toContain('The log ends at 00:10:00,000.');

@@ -5,7 +5,7 @@ export function createTaskQueue(): EnqueueTask {
   let lastTask: Promise<unknown> = Promise.resolve();
   return (task) => {
     const result = lastTask.then(task);
-    lastTask = result.catch(() => undefined);
+    lastTask = Promise.allSettled([result]);
     return result;
   };
 }

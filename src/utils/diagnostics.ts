@@ -24,8 +24,8 @@ export function logError(operation: string, error: unknown): void {
   entries.push({
     loggedAt: new Date().toISOString(),
     operation,
-    errorName: toIdentifier(name) ?? typeof error,
-    errorCode: toIdentifier(code),
+    errorName: parseIdentifier(name) ?? typeof error,
+    errorCode: parseIdentifier(code),
     frames: typeof stack === 'string' ? parseFrames(stack.replace(String(message), '')) : [],
   });
   if (entries.length > MAX_ENTRY_COUNT) entries.shift();
@@ -41,7 +41,7 @@ export function listDiagnosticEntries(): DiagnosticEntry[] {
   return [...entries];
 }
 
-function toIdentifier(value: unknown): string | null {
+function parseIdentifier(value: unknown): string | null {
   return typeof value === 'string' && IDENTIFIER_PATTERN.test(value) ? value : null;
 }
 

@@ -17,7 +17,7 @@ export function createTmdbDetails(fields) {
   };
 }
 
-/** A `TmdbClient` that knows only the titles that a test adds. A search returns all of its type. */
+/** A `TmdbClient` that contains only the titles that a test adds. A search returns all of its type. */
 export function createFakeTmdb() {
   const titlesByType = { movie: [], tv: [] };
   return {

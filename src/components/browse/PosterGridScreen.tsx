@@ -1,19 +1,23 @@
 import { useValue } from '@legendapp/state/react';
+import { router } from 'expo-router';
 import { useState } from 'react';
 import { View } from 'react-native';
 
 import { useItemPages } from '~/data/query.items';
 import { useTranslator } from '~/i18n/useTranslator';
-import { sortOrders$ } from '~/store/store-browsing';
+import { sortOrders$, type SortOrder } from '~/store/store-browsing';
+import { joinCaption } from '~/utils/text';
 
 import { CatalogEmpty } from './CatalogEmpty';
 import { CatalogHeader } from './CatalogHeader';
 import { SearchEverywhereRow } from './SearchEverywhereRow';
-import { SortButton } from './SortButton';
 import { CatalogPoster } from '../catalog/CatalogPoster';
 import { PosterGrid } from '../catalog/PosterGrid';
 import { useCategoryFilter } from '../categories/useCategoryFilter';
+import { Chip } from '../common/Chip';
+import { IconButton } from '../common/IconButton';
 import { SectionHeading } from '../common/SectionHeading';
+import { useHasLargeText } from '../common/useTextScaleLayout';
 import { ContinueWatchingRow } from '../continueWatching/ContinueWatchingRow';
 
 export function PosterGridScreen({ kind }: { kind: 'movie' | 'series' }) {
@@ -47,5 +51,28 @@ export function PosterGridScreen({ kind }: { kind: 'movie' | 'series' }) {
         emptyState={<CatalogEmpty kind={kind} search={search} />}
       />
     </>
+  );
+}
+
+type SortButtonProps = { kind: 'movie' | 'series'; sortOrder: SortOrder };
+
+/** With large text it has no label, so that the heading beside it is not truncated. */
+function SortButton({ kind, sortOrder }: SortButtonProps) {
+  const { t } = useTranslator();
+  const hasLargeText = useHasLargeText();
+  const orderLabel = t(`catalog.sort-${sortOrder}`);
+  const fullLabel = joinCaption([t('catalog.sort'), orderLabel]);
+  const openSheet = () => router.navigate({ pathname: '/sheets/sort-order', params: { kind } });
+
+  if (hasLargeText)
+    return <IconButton icon="swap-vertical" label={fullLabel} onPress={openSheet} />;
+  return (
+    <Chip
+      icon="swap-vertical"
+      label={sortOrder === 'provider' ? t('catalog.sort') : orderLabel}
+      accessibilityLabel={fullLabel}
+      isSelected={false}
+      onPress={openSheet}
+    />
   );
 }

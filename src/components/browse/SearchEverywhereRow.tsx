@@ -5,7 +5,7 @@ import { useTranslator } from '~/i18n/useTranslator';
 import { ListRow } from '../common/ListRow';
 import { openSearch } from '../navigation/openSearch';
 
-/** Leads the results of a tab's search box, and opens Search with the same query. */
+/** The header of a tab's search results. It opens Search with the same query. */
 export function SearchEverywhereRow({ query }: { query: string }) {
   const { t } = useTranslator();
   return (

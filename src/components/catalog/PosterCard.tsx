@@ -1,6 +1,6 @@
-import { Link, useRoute, type Href } from 'expo-router';
-import { memo, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { Link, useFocusEffect, useRoute, type Href } from 'expo-router';
+import { memo, useCallback, useState, type ReactNode } from 'react';
+import { View, type GestureResponderEvent } from 'react-native';
 
 import { usePrefetchDetails } from '~/data/query.tmdb';
 import type { Movie, Series } from '~/db/catalog/items';
@@ -9,9 +9,8 @@ import { DarkScope } from '~/theme/ThemeProvider';
 import { joinCaption } from '~/utils/text';
 
 import { formatItemCaption } from './formatItemCaption';
-import { OneShotPressable } from './OneShotPressable';
 import { PosterOverlay, type PosterOverlayProps } from './PosterOverlay';
-import { AppPressable } from '../common/AppPressable';
+import { AppPressable, type AppPressableProps } from '../common/AppPressable';
 import { AppText } from '../common/AppText';
 import { HighlightedText } from '../common/HighlightedText';
 import { Poster } from '../common/Poster';
@@ -66,3 +65,16 @@ export const PosterCard = memo(function PosterCard(props: Props) {
     </View>
   );
 });
+
+/** Opens another screen. A press disables it until its own screen is focused again. */
+function OneShotPressable({ onPress, ...props }: AppPressableProps) {
+  const [wasPressed, setWasPressed] = useState(false);
+  useFocusEffect(useCallback(() => setWasPressed(false), []));
+
+  function handlePress(event: GestureResponderEvent): void {
+    setWasPressed(true);
+    onPress?.(event);
+  }
+
+  return <AppPressable {...props} disabled={wasPressed} onPress={handlePress} />;
+}

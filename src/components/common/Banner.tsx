@@ -8,7 +8,7 @@ type Props = { icon: IconName; title: string; hint: string; hasChevron?: boolean
 
 /** A warning above content that stays usable. */
 export function Banner({ icon, title, hint, hasChevron = false }: Props) {
-  // A banner does not scroll, so with large text its hint would leave no room for the content.
+  // A banner does not scroll, so with large text its hint would take most of the screen's height.
   const hasLargeText = useHasLargeText();
   return (
     <View className="mx-4 my-1.5 flex-row items-center gap-3 rounded-poster bg-surface px-4 py-2.5">

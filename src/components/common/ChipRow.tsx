@@ -10,7 +10,7 @@ type Props<Option> = {
   paddingLeft?: number;
 };
 
-// Keeps the end of the previous chip in view, which shows that the row scrolls back.
+// Keeps the end of the previous chip visible, which indicates that the row is scrolled.
 const SCROLL_MARGIN = 72;
 
 /** A horizontal row that mounts every chip. */

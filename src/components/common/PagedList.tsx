@@ -44,7 +44,7 @@ export const LIST_SCROLL_PROPS = Platform.select<ListScrollProps>({
     keyboardDismissMode: 'on-drag',
     contentInsetAdjustmentBehavior: 'automatic',
   },
-  // Inside an Android form sheet, only a nested-scrolling list takes the drag from the sheet.
+  // Inside an Android form sheet, the sheet intercepts each drag unless nested scrolling is on.
   android: {
     nestedScrollEnabled: true,
     keyboardShouldPersistTaps: 'handled',
@@ -52,7 +52,7 @@ export const LIST_SCROLL_PROPS = Platform.select<ListScrollProps>({
   },
 });
 
-/** When a refresh inserts rows above, a scrolled list keeps its rows and any other shows the new ones. */
+/** When a refresh inserts rows above, the visible rows stay unless the offset is below 8. */
 export const REFRESH_ANCHORING = { data: true, autoscrollToTopThreshold: 8 };
 
 const getItemKey = ({ id }: { id: string }) => id;

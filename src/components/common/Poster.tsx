@@ -10,7 +10,7 @@ type Props = { title: string; posterUrl: string | null };
 export function Poster({ title, posterUrl }: Props) {
   return (
     <Artwork url={posterUrl} className="aspect-[2/3] w-full rounded-poster">
-      {/* Leaves the top to a badge, and the bottom edge to a progress bar. */}
+      {/* `PosterOverlay` covers the top with a badge, and the bottom with a progress bar. */}
       <View className="size-full justify-end gap-1 px-2.5 pb-4">
         <Icon name="film-outline" color="textMuted" />
         <AppText variant="tile" numberOfLines={4} allowFontScaling={false}>

@@ -1,7 +1,7 @@
 import clamp from 'lodash/clamp';
 import { View } from 'react-native';
 
-/** Decorative: the row around it states the progress in words. `ratio` is from 0 to 1. */
+/** Decorative: the parent's label states the progress. `ratio` is from 0 to 1. */
 export function ProgressBar({ ratio }: { ratio: number }) {
   return (
     <View aria-hidden className="h-[3px] overflow-hidden rounded-full bg-border">

@@ -12,13 +12,13 @@ type Props = {
   title: string;
   hint?: string;
   tone?: Tone;
-  /** Replaces the icon, except where height is scarce. */
+  /** Replaces the icon, except in a window of compact height. */
   illustration?: ReactNode;
   /** The actions. */
   children?: ReactNode;
 };
 
-/** An empty or error state, centered in the space that is left. */
+/** An empty or error state, centered in its parent. */
 export function StatusMessage({
   icon,
   title,

@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
-/** Has the screen reader speak `message` whenever it changes. */
+/** Announces `message` to the screen reader whenever it changes. */
 export function useAnnouncement(message: string | undefined): void {
   useEffect(() => {
     if (message) AccessibilityInfo.announceForAccessibility(message);

@@ -3,6 +3,7 @@ import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { useServices } from '~/data/useServices';
 import { useTranslator } from '~/i18n/useTranslator';
 import type { Confirmation } from '~/services/dialogs';
+import { logError } from '~/utils/diagnostics';
 
 import { showToast } from './showToast';
 
@@ -23,7 +24,8 @@ export function useConfirmedDeletion(): ConfirmAndDelete {
     try {
       await runDeletion();
       void notificationAsync(NotificationFeedbackType.Success);
-    } catch {
+    } catch (error) {
+      logError('runDeletion', error);
       showToast(t('playlists.deleteFailed'));
     }
   };

@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent } from 'react';
 import { BackHandler, Platform } from 'react-native';
 
-/** Takes over Android's back button. The caller that mounted last receives the press. */
+/** Overrides Android's back button. The caller that mounted last receives the press. */
 export function useHardwareBack(onBack: () => void): void {
   const handleBack = useEffectEvent(onBack);
   useEffect(() => {

@@ -1,14 +1,16 @@
-import { View } from 'react-native';
+import { LinearGradient } from 'expo-linear-gradient';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { Movie, Series } from '~/db/catalog/items';
 import { useTranslator } from '~/i18n/useTranslator';
 import type { TitleDetails } from '~/iptv/titleDetails';
+import { useTheme } from '~/theme/ThemeProvider';
 import { joinCaption } from '~/utils/text';
 
-import { Backdrop } from './Backdrop';
 import { TOP_BAR_HEIGHT } from './DetailTopBar';
 import { AppText } from '../common/AppText';
+import { Artwork } from '../common/Artwork';
 import { Icon } from '../common/Icon';
 import { Poster } from '../common/Poster';
 import { useHasLargeText } from '../common/useTextScaleLayout';
@@ -40,7 +42,7 @@ export function DetailHeading({ item, details, hasBackdrop, lengthText }: Props)
           <Poster title={item.title} posterUrl={posterUrl} />
           <View className="absolute inset-x-0 top-0 aspect-[2/3] rounded-poster border border-border" />
         </View>
-        {/* The padding keeps a long title off the backdrop. */}
+        {/* The padding prevents a long title from overlapping the backdrop. */}
         <View className={`flex-1 justify-end gap-1 ${hasBackdrop ? 'pt-11' : 'pt-0'}`}>
           <AppText role="heading" variant="title" maxFontSizeMultiplier={1.3}>
             {item.title}
@@ -70,6 +72,37 @@ function Rating({ rating }: { rating: number }) {
       className="flex-row items-center gap-1">
       <Icon name="star" size={14} color="warning" />
       <AppText variant="label">{ratingText}</AppText>
+    </View>
+  );
+}
+
+type BackdropProps = { backdropUrl: string | null; posterUrl: string | null };
+
+const HEIGHT_BELOW_STATUS_BAR = 210;
+const POSTER_BLUR_RADIUS = 40;
+const STATUS_BAR_SCRIM_COLORS = ['#00000099', '#00000000'] as const;
+
+/** Fills the top of its parent. The blurred poster is displayed until `backdropUrl` has loaded. */
+function Backdrop({ backdropUrl, posterUrl }: BackdropProps) {
+  const { colors } = useTheme();
+  const { top } = useSafeAreaInsets();
+  return (
+    <View className="absolute inset-x-0 top-0" style={{ height: top + HEIGHT_BELOW_STATUS_BAR }}>
+      <Artwork url={posterUrl} blurRadius={POSTER_BLUR_RADIUS} className="size-full">
+        <View className="size-full bg-primary opacity-30" />
+      </Artwork>
+      <Artwork url={backdropUrl} className="absolute inset-0 !bg-transparent" />
+      <LinearGradient
+        colors={STATUS_BAR_SCRIM_COLORS}
+        locations={[0, 0.35]}
+        style={StyleSheet.absoluteFill}
+      />
+      <LinearGradient
+        // On iOS, a gradient from `transparent` passes through gray.
+        colors={[`${colors.background}00`, colors.background]}
+        locations={[0.6, 0.96]}
+        style={StyleSheet.absoluteFill}
+      />
     </View>
   );
 }

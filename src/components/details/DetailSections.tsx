@@ -1,16 +1,24 @@
+import clamp from 'lodash/clamp';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { useSimilarTitles } from '~/data/query.details';
 import type { Movie, Series } from '~/db/catalog/items';
+import type { SimilarTitle } from '~/db/catalog/similarTitles';
 import { useTranslator } from '~/i18n/useTranslator';
 import type { TitleDetails } from '~/iptv/titleDetails';
+import type { CastMember } from '~/services/tmdb';
+import { DarkScope } from '~/theme/ThemeProvider';
+import { joinCaption } from '~/utils/text';
 
-import { CastCard } from './CastCard';
-import { SimilarTitleCard } from './SimilarTitleCard';
-import { TrailerCard } from './TrailerCard';
+import { openTrailer } from './openTrailer';
+import { PosterCard } from '../catalog/PosterCard';
+import { AppPressable } from '../common/AppPressable';
 import { AppText } from '../common/AppText';
+import { Artwork } from '../common/Artwork';
 import { CardRow } from '../common/CardRow';
+import { Icon } from '../common/Icon';
+import { Poster } from '../common/Poster';
 import { SectionHeading } from '../common/SectionHeading';
 
 /** The cast, the trailer and the similar titles. A section without content is omitted. */
@@ -61,6 +69,75 @@ function Section({ title, children }: { title: string; children: ReactNode }) {
         <SectionHeading title={title} />
       </View>
       {children}
+    </View>
+  );
+}
+
+const CAST_CARD_WIDTH = 68;
+
+function CastCard({ member }: { member: CastMember }) {
+  const { fontScale } = useWindowDimensions();
+  return (
+    <View
+      className="items-center gap-1.5"
+      style={{ width: CAST_CARD_WIDTH * Math.max(1, fontScale) }}>
+      <Artwork url={member.photoUrl} className="size-16 rounded-full">
+        <Icon name="person" size={28} color="textMuted" />
+      </Artwork>
+      <AppText variant="caption" numberOfLines={3} className="text-center">
+        {member.name}
+      </AppText>
+    </View>
+  );
+}
+
+type TrailerCardProps = { trailerKey: string; imageUrl: string | null };
+
+function TrailerCard({ trailerKey, imageUrl }: TrailerCardProps) {
+  const translator = useTranslator();
+  const { t } = translator;
+  return (
+    <AppPressable
+      aria-label={joinCaption([t('details.trailer'), t('details.opensInBrowser')])}
+      onPress={() => openTrailer(translator, trailerKey)}
+      className="mx-4">
+      <Artwork url={imageUrl} className="aspect-video w-full rounded-poster" />
+      <DarkScope className="absolute inset-0 items-center justify-center">
+        <View className="size-14 items-center justify-center rounded-full bg-scrim pl-1">
+          <Icon name="play" size={26} />
+        </View>
+        <View className="absolute bottom-2.5 left-2.5 flex-row items-center gap-1 rounded-full bg-scrim px-2 py-[3px]">
+          <AppText variant="badge">{t('details.opensInBrowser')}</AppText>
+          <Icon name="open-outline" size={14} />
+        </View>
+      </DarkScope>
+    </AppPressable>
+  );
+}
+
+const SIMILAR_CARD_WIDTH = 104;
+const MAX_WIDTH_SCALE = 1.5;
+
+function SimilarTitleCard({ similarTitle }: { similarTitle: SimilarTitle }) {
+  const { t } = useTranslator();
+  const { fontScale } = useWindowDimensions();
+  const width = SIMILAR_CARD_WIDTH * clamp(fontScale, 1, MAX_WIDTH_SCALE);
+  const { item, title, posterUrl } = similarTitle;
+
+  if (item) {
+    return <PosterCard item={{ ...item, posterUrl: item.posterUrl ?? posterUrl }} width={width} />;
+  }
+  return (
+    <View accessible aria-label={joinCaption([title, t('details.unavailable')])} style={{ width }}>
+      <View className="opacity-40">
+        <Poster title={title} posterUrl={posterUrl} />
+      </View>
+      <AppText variant="label" color="textMuted" numberOfLines={1} className="mt-1.5">
+        {title}
+      </AppText>
+      <AppText variant="caption" color="textMuted" numberOfLines={1}>
+        {t('details.unavailable')}
+      </AppText>
     </View>
   );
 }

@@ -9,7 +9,7 @@ import { AppText } from '../common/AppText';
 import { Poster } from '../common/Poster';
 import { useIsCompactHeight } from '../common/useTextScaleLayout';
 
-// Both keep Play on the first screen.
+// Both widths keep Play visible without scrolling.
 const POSTER_WIDTH_PER_WINDOW_HEIGHT = 0.3;
 const SMALL_POSTER_WIDTH = 104;
 

@@ -19,7 +19,7 @@ type Props = {
   children: ReactNode;
 };
 
-// Keeps the first episodes on the first screen.
+// Keeps the first episodes visible without scrolling.
 const COLLAPSED_SYNOPSIS_LENGTH = 130;
 
 /** Everything above the season picker. */

@@ -16,7 +16,7 @@ type Props = Omit<AppPressableProps, 'children'> & {
 
 // `maxWidth` bounds the bitmap that iOS allocates for the text of a day-long programme.
 const CONTENT_STYLE = { gap: 2, paddingHorizontal: 10, maxWidth: 400 };
-const MIN_READABLE_WIDTH = 48;
+const MIN_CONTENT_WIDTH = 48;
 const FADE_DISTANCE = 16;
 
 /** A button that spans `range`. */
@@ -49,7 +49,7 @@ export function GuideCell({
 /** Keeps the content beside the channel column while the cell scrolls under it, then fades it out. */
 function createStickyStyle(scrollX: Animated.Value, left: number, width: number) {
   const startOffset = left - CHANNEL_COLUMN_WIDTH;
-  const fadeOffset = startOffset + Math.max(0, width - MIN_READABLE_WIDTH);
+  const fadeOffset = startOffset + Math.max(0, width - MIN_CONTENT_WIDTH);
   const translateX = scrollX.interpolate({
     inputRange: [startOffset, startOffset + width],
     outputRange: [0, width],

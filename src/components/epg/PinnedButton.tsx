@@ -12,7 +12,7 @@ type Props = Omit<AppPressableProps, 'style'> & {
 // as outside its bounds. A horizontal drag still cancels it, by starting a scroll.
 const PRESS_RETENTION_OFFSET = { left: Infinity, right: Infinity };
 
-/** A button in a row of the grid. It moves with `scrollX`, which keeps it still on the screen. */
+/** A button in a row of the grid. It is translated by `scrollX`, so its position is fixed. */
 export function PinnedButton({ scrollX, style, ...pressableProps }: Props) {
   return (
     <Animated.View

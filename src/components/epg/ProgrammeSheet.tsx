@@ -1,4 +1,5 @@
 import type { UseQueryResult } from '@tanstack/react-query';
+import { router } from 'expo-router';
 import { View } from 'react-native';
 
 import { useProgrammeDetails } from '~/data/query.epg';
@@ -6,18 +7,22 @@ import { useItem } from '~/data/query.items';
 import { useClock } from '~/data/useClock';
 import type { LiveChannel } from '~/db/catalog/items';
 import { useTranslator } from '~/i18n/useTranslator';
+import { includesTime, type Programme } from '~/iptv/xmltv/programmes';
+import { isInArchive } from '~/playback/catchup';
 import { joinCaption } from '~/utils/text';
 
 import { formatDay, formatTimeRange } from './formatGuideTime';
-import { ProgrammeActions } from './ProgrammeActions';
 import { AppText } from '../common/AppText';
 import { ChannelLogo } from '../common/ChannelLogo';
+import { InlineNote } from '../common/InlineMessage';
 import { PickerSheet } from '../common/PickerSheet';
+import { PillButton } from '../common/PillButton';
 import { ReadError } from '../common/ReadError';
 import { ScrollBody } from '../common/ScrollBody';
 import { ScrollingStatus } from '../common/ScrollingStatus';
 import { RowSkeleton } from '../common/Skeleton';
 import { StatusMessage } from '../common/StatusMessage';
+import { getPlayerHref, type PlayerStart } from '../navigation/hrefs';
 
 export function ProgrammeSheet({ channelId, startSec }: { channelId: string; startSec: number }) {
   const channelQuery = useItem('live', channelId);
@@ -78,5 +83,41 @@ function ProgrammeFallback({ query }: { query: UseQueryResult }) {
         </ScrollingStatus>
       )}
     </PickerSheet>
+  );
+}
+
+type ProgrammeActionsProps = { channel: LiveChannel; programme: Programme; nowSec: number };
+
+function ProgrammeActions({ channel, programme, nowSec }: ProgrammeActionsProps) {
+  const { t } = useTranslator();
+  const { startSec, endSec } = programme;
+  const isCurrent = includesTime(programme, nowSec);
+  const canReplay = isInArchive(channel, programme, nowSec);
+  // iOS presents a screen that is pushed over a sheet as another modal.
+  const openPlayer = (start?: PlayerStart) =>
+    router.replace(getPlayerHref('live', channel.id, start));
+
+  return (
+    <View className="gap-3">
+      {endSec <= nowSec && !canReplay && (
+        <InlineNote icon="time-outline" message={t('epg.notInArchive')} />
+      )}
+      {canReplay && (
+        <PillButton
+          variant={isCurrent ? 'soft' : 'primary'}
+          icon={isCurrent ? 'play-skip-back' : 'play'}
+          label={t(isCurrent ? 'epg.startOver' : 'epg.replay')}
+          onPress={() =>
+            openPlayer({ catchupStartSec: startSec, catchupDurationSec: endSec - startSec })
+          }
+        />
+      )}
+      <PillButton
+        variant={isCurrent ? 'primary' : 'soft'}
+        icon="tv-outline"
+        label={t('epg.watchLive')}
+        onPress={openPlayer}
+      />
+    </View>
   );
 }

@@ -30,7 +30,7 @@ type GuideScroll = {
 };
 
 /**
- * Opens at the current time, and follows the route's `timeSec`. The native driver moves the pinned
+ * Starts at the current time, and scrolls to each new `timeSec`. The native driver moves the pinned
  * views in the frame of the scroll, which Reanimated does not while React commits new cells.
  */
 export function useGuideScroll(timeline: TimeRange): GuideScroll {

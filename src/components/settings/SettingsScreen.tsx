@@ -1,18 +1,27 @@
 import { useValue } from '@legendapp/state/react';
 import { router } from 'expo-router';
+import { View } from 'react-native';
 
 import { lockPolicy } from '~/data/lockPolicy';
+import { useActivePlaylist, usePlaylists } from '~/data/query.playlists';
+import { useSubtitleQuota } from '~/data/query.subtitles';
+import { useServices } from '~/data/useServices';
 import { useTranslator } from '~/i18n/useTranslator';
+import { settingsStore$ } from '~/store/store-settings';
+import { joinCaption } from '~/utils/text';
 
 import { AppearanceSection } from './AppearanceSection';
-import { PlaybackSection } from './PlaybackSection';
-import { PlaylistsCard } from './PlaylistsCard';
 import { APP_VERSION } from '../about/appVersion';
+import { AppPressable } from '../common/AppPressable';
+import { AppText } from '../common/AppText';
+import { Icon } from '../common/Icon';
 import { ListRow } from '../common/ListRow';
 import { ListSection } from '../common/ListSection';
 import { PillButton } from '../common/PillButton';
 import { ScreenHeader } from '../common/ScreenHeader';
 import { ScrollBody } from '../common/ScrollBody';
+import { SegmentPicker } from '../common/SegmentPicker';
+import { PlaylistAvatar } from '../playlists/PlaylistAvatar';
 
 export function SettingsScreen() {
   const { t } = useTranslator();
@@ -50,5 +59,75 @@ export function SettingsScreen() {
         </ListSection>
       </ScrollBody>
     </>
+  );
+}
+
+function PlaylistsCard() {
+  const { t } = useTranslator();
+  const playlists = usePlaylists();
+  const activePlaylist = useActivePlaylist();
+  if (!activePlaylist) return null;
+
+  const summary = joinCaption([
+    t('settings.activePlaylist', { name: activePlaylist.name }),
+    t('settings.playlistCount', { count: playlists.length }),
+  ]);
+  return (
+    <AppPressable
+      aria-label={t('common.playlists')}
+      aria-valuetext={summary}
+      onPress={() => router.navigate('/playlists')}
+      className="flex-row items-center gap-3 rounded-card bg-surface px-4 py-3">
+      <PlaylistAvatar name={activePlaylist.name} />
+      <View className="flex-1">
+        <AppText variant="rowTitle">{t('common.playlists')}</AppText>
+        <AppText variant="secondary" color="textMuted">
+          {summary}
+        </AppText>
+      </View>
+      <Icon name="chevron-forward" size={18} color="textMuted" />
+    </AppPressable>
+  );
+}
+
+function PlaybackSection() {
+  const { t } = useTranslator();
+  const { subtitles } = useServices();
+  const engine = useValue(settingsStore$.engine);
+
+  return (
+    <ListSection title={t('settings.playback')}>
+      <ListRow icon="play-circle-outline" title={t('settings.engine')}>
+        <SegmentPicker
+          isCompact
+          label={t('settings.engine')}
+          options={[
+            { value: 'native', label: t('settings.nativeEngine') },
+            { value: 'alt', label: 'VLC' },
+          ]}
+          value={engine}
+          onChange={(value) => settingsStore$.engine.set(value)}
+        />
+      </ListRow>
+      {subtitles && <SubtitleAccountRow />}
+      <ListRow
+        icon="time-outline"
+        title={t('common.history')}
+        onPress={() => router.navigate('/history')}
+      />
+    </ListSection>
+  );
+}
+
+function SubtitleAccountRow() {
+  const { t } = useTranslator();
+  const quota = useSubtitleQuota().data;
+  return (
+    <ListRow
+      icon="chatbox-ellipses-outline"
+      title={t('subtitles.serviceName')}
+      value={quota && (quota.username ?? t('subtitles.signedOut'))}
+      onPress={() => router.navigate('/subtitle-account')}
+    />
   );
 }

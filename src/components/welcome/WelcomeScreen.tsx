@@ -14,7 +14,7 @@ import { PillButton } from '../common/PillButton';
 import { ScreenFooter } from '../common/ScreenFooter';
 import { getEditorHref } from '../navigation/hrefs';
 
-const FACTS = [
+const NOTES = [
   { icon: 'key-outline', textKey: 'welcome.bringLogin' },
   { icon: 'phone-portrait-outline', textKey: 'welcome.storedOnPhone' },
   { icon: 'information-circle-outline', textKey: 'welcome.noContent' },
@@ -45,7 +45,7 @@ export function WelcomeScreen() {
             {t('welcome.subtitle')}
           </AppText>
           <View className="my-3 max-w-full gap-4">
-            {FACTS.map(({ icon, textKey }) => (
+            {NOTES.map(({ icon, textKey }) => (
               <View key={textKey} className="flex-row items-center gap-3">
                 <Icon name={icon} color="primary" />
                 <AppText variant="secondary" className="shrink">

@@ -10,7 +10,7 @@ const DELETE_KEYS_WITHOUT_PROGRAMMES = `
     SELECT 1 FROM programmes WHERE channel_position = channel_keys.channel_position
   )`;
 
-const DELETE_REPEATED_KEYS = `
+const DELETE_DUPLICATE_KEYS = `
   DELETE FROM channel_keys WHERE rowid NOT IN (SELECT min(rowid) FROM channel_keys GROUP BY key)`;
 
 // With min(), SQLite takes channel_position from the row that has the lowest priority.
@@ -30,8 +30,8 @@ const DELETE_PLAYLIST_KEYS = 'DELETE FROM playlist_keys';
 const DELETE_UNMATCHED_PROGRAMMES =
   'DELETE FROM programmes WHERE channel_position NOT IN (SELECT position FROM channels)';
 
-// Of the programmes with one start time, the first that has a stop time stays.
-const DELETE_REPEATED_PROGRAMMES = `
+// Of the programmes with one start time, the first that has a stop time is kept.
+const DELETE_DUPLICATE_PROGRAMMES = `
   DELETE FROM programmes WHERE rowid IN (
     SELECT position FROM (
       SELECT rowid AS position, row_number() OVER (
@@ -59,11 +59,11 @@ const END_AT_NEXT_START = `
 /** Keeps the matched channels, and makes the programmes of each one a sequence without overlaps. */
 export async function finalizeEpg(database: Database): Promise<void> {
   await database.executeSql(DELETE_KEYS_WITHOUT_PROGRAMMES);
-  await database.executeSql(DELETE_REPEATED_KEYS);
+  await database.executeSql(DELETE_DUPLICATE_KEYS);
   await database.executeSql(DELETE_UNMATCHED_CHANNELS);
   await database.executeSql(DELETE_UNMATCHED_KEYS);
   await database.executeSql(DELETE_PLAYLIST_KEYS);
   await database.executeSql(DELETE_UNMATCHED_PROGRAMMES);
-  await database.executeSql(DELETE_REPEATED_PROGRAMMES);
+  await database.executeSql(DELETE_DUPLICATE_PROGRAMMES);
   await database.executeSql(END_AT_NEXT_START);
 }

@@ -1,6 +1,8 @@
 import dayjs from 'dayjs';
 import { and, eq, lt } from 'drizzle-orm';
 
+import { createErrorLogger } from '~/utils/diagnostics';
+
 import type { Database } from '../database';
 import { tmdbCache, tmdbMatches } from './schema.tmdbCache';
 
@@ -62,7 +64,7 @@ export async function readThroughCache<Value>(
 ): Promise<Value> {
   async function refreshEntry(): Promise<Value> {
     const value = await fetchValue();
-    await entry.write(value);
+    await entry.write(value).catch(createErrorLogger('writeTmdbEntry'));
     return value;
   }
 
@@ -70,7 +72,7 @@ export async function readThroughCache<Value>(
   if (!cached) return refreshEntry();
   if (dayjs().diff(cached.fetchedAt, 'day') >= REVALIDATION_AGE_DAYS) {
     // After a failure the entry is still old, so the next read tries again.
-    refreshEntry().catch(() => undefined);
+    refreshEntry().catch(createErrorLogger('revalidateTmdbEntry'));
   }
   return cached.value;
 }

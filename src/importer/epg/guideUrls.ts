@@ -5,7 +5,7 @@ import { unmaskPassword } from '~/iptv/credentials';
 import { getMaskedGuideUrl } from '~/iptv/xtream/urls';
 import { ImportError } from '~/utils/errors';
 
-/** Returns the XMLTV sources of a playlist. For a channel that several have, the first one wins. */
+/** Returns the XMLTV sources of a playlist. For each channel, an earlier source has precedence. */
 export async function listGuideUrls(
   { catalogs }: Storage,
   playlistId: string,

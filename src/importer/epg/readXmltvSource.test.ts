@@ -26,7 +26,7 @@ it('drops a catchup-id that holds the password placeholder', async () => {
   ]);
 });
 
-it('keeps no programme of a source that is cut after several batches', async () => {
+it('keeps no programme of a source that is truncated after several batches', async () => {
   const { importGuides, readSchedule } = await createGuideFixture();
   const longGuide = formatGuide(
     range(600).map((index) =>

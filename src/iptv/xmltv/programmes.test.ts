@@ -18,7 +18,7 @@ it.each([
   expect([current?.title, next?.title]).toEqual([currentTitle, nextTitle]);
 });
 
-it('turns unordered, repeated and overlapping ranges into a sequence', () => {
+it('sorts ranges, and removes duplicates and overlaps', () => {
   const ranges = [
     { startSec: 200, endSec: 300 },
     { startSec: 100, endSec: 250 },

@@ -36,7 +36,7 @@ export function shiftRange<Range extends TimeRange>(range: Range, shiftSec: numb
   return { ...range, startSec: range.startSec + shiftSec, endSec: range.endSec + shiftSec };
 }
 
-/** Sorts `ranges`, drops repeated starts, and ends each range at the next start at the latest. */
+/** Sorts `ranges`, drops duplicate starts, and ends each range at the next start at the latest. */
 export function removeOverlaps<Range extends TimeRange>(ranges: Range[]): Range[] {
   const sortedRanges = sortBy(uniqBy(ranges, 'startSec'), 'startSec');
   return sortedRanges.map((range, index) => ({

@@ -3,7 +3,7 @@ const TIME_PATTERN =
   /^(\d{4})-?(\d\d)-?(\d\d)(?:[T ]?(\d\d)(?::?(\d\d)(?::?(\d\d)(?:\.\d+)?)?)?)?\s*(.*)$/;
 const NUMERIC_ZONE_PATTERN = /^(?:UTC|GMT)?\s*([+-])(\d\d?):?(\d\d)?$/;
 
-/** Ambiguous abbreviations, such as IST, are left out. */
+/** Ambiguous abbreviations, such as IST, are omitted. */
 const OFFSET_HOURS_BY_ZONE: Record<string, number> = {
   '': 0,
   Z: 0,

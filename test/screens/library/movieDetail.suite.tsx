@@ -123,7 +123,7 @@ describe('Movie Detail', () => {
     expect(screen.getByText('Documentary')).toBeOnTheScreen();
   });
 
-  it('withholds a match by title alone until the provider has answered', async () => {
+  it('displays no title-only match until the provider has responded', async () => {
     const installation = await installApiPlaylist();
     const catalog = await installation.storage.catalogs.getDatabase(installation.playlistId);
     await catalog.update(items).set({ year: null, tmdbId: null });

@@ -96,7 +96,7 @@ describe('a subtitle search', () => {
     await expectLastSearch(client, { title: 'Night Harbor', tmdbId: null });
   });
 
-  it('remembers the chosen language', async () => {
+  it('persists the chosen language', async () => {
     await renderPanel();
     await pressButton('Language');
     await selectOption('German');

@@ -1,5 +1,6 @@
 import { useValue } from '@legendapp/state/react';
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
 
 import { useSubtitleQuota, type SubtitleTarget } from '~/data/query.subtitles';
 import {
@@ -7,13 +8,15 @@ import {
   useSubtitledTitle,
   type SubtitledTitle,
 } from '~/data/query.subtitleSubject';
-import { SUBTITLE_LANGUAGE_NAMES } from '~/i18n/subtitleLanguages';
+import {
+  listSubtitleLanguages,
+  SUBTITLE_LANGUAGE_NAMES,
+  type SubtitleLanguage,
+} from '~/i18n/subtitleLanguages';
 import { useTranslator } from '~/i18n/useTranslator';
 import { subtitleStore$ } from '~/store/store-subtitles';
 import type { SubtitleQuota } from '~/subtitles/quota';
 
-import { SubtitleLanguageList } from './SubtitleLanguageList';
-import { SubtitlePanelPage } from './SubtitlePanelPage';
 import { SubtitleResults } from './SubtitleResults';
 import { SubtitleTitleRow } from './SubtitleTitleRow';
 import { ListRow } from '../../common/ListRow';
@@ -21,7 +24,11 @@ import { ListSection } from '../../common/ListSection';
 import { ReadError } from '../../common/ReadError';
 import { ScrollingStatus } from '../../common/ScrollingStatus';
 import { RowSkeleton } from '../../common/Skeleton';
+import { TitleBar } from '../../common/TitleBar';
+import { useHardwareBack } from '../../common/useHardwareBack';
 import { SubtitleSignInForm } from '../../subtitles/SubtitleSignInForm';
+import { ChoiceCard } from '../panels/ChoiceCard';
+import { ChoiceRow } from '../panels/ChoiceRow';
 
 /** The body of the Player's sheet. It never navigates, so playback continues behind it. */
 export function OnlineSubtitlesPanel(target: SubtitleTarget) {
@@ -102,5 +109,39 @@ function PanelPages({ target, subtitledTitle, quota }: PanelPagesProps) {
         />
       </ListSection>
     </SubtitleResults>
+  );
+}
+
+type SubtitlePanelPageProps = { title: string; onBack: () => void; children: ReactNode };
+
+/** A page that replaces the results inside the panel. */
+function SubtitlePanelPage({ title, onBack, children }: SubtitlePanelPageProps) {
+  useHardwareBack(onBack);
+  return (
+    <ScrollView keyboardShouldPersistTaps="handled" style={{ flex: 1 }}>
+      <TitleBar title={title} onLeadingPress={onBack} />
+      <View className="gap-4 px-4 pb-4">{children}</View>
+    </ScrollView>
+  );
+}
+
+type SubtitleLanguageListProps = {
+  selectedLanguage: SubtitleLanguage;
+  onSelect: (language: SubtitleLanguage) => void;
+};
+
+function SubtitleLanguageList({ selectedLanguage, onSelect }: SubtitleLanguageListProps) {
+  const { t, language: interfaceLanguage } = useTranslator();
+  return (
+    <ChoiceCard label={t('subtitles.language')}>
+      {listSubtitleLanguages(interfaceLanguage).map((language) => (
+        <ChoiceRow
+          key={language}
+          label={SUBTITLE_LANGUAGE_NAMES[language][interfaceLanguage]}
+          isSelected={language === selectedLanguage}
+          onPress={() => onSelect(language)}
+        />
+      ))}
+    </ChoiceCard>
   );
 }

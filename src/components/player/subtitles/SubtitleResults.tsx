@@ -2,22 +2,30 @@ import { useEffect, useMemo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useApplyOnlineSubtitle } from '~/data/actions.subtitles';
-import { useSavedSubtitles, useSubtitleSearch, type SubtitleTarget } from '~/data/query.subtitles';
+import {
+  useSavedSubtitles,
+  useSubtitleSearch,
+  type SubtitleSearch,
+  type SubtitleTarget,
+} from '~/data/query.subtitles';
 import { useNetworkState } from '~/data/useNetworkState';
 import { useTranslator } from '~/i18n/useTranslator';
 import { hasSubtitleErrorCode, type SubtitleSubject } from '~/services/subtitles';
-import type { SubtitleQuota } from '~/subtitles/quota';
+import { SIGNED_IN_DAILY_LIMIT, type SubtitleQuota } from '~/subtitles/quota';
 
 import { SubtitleEngineGate } from './SubtitleEngineGate';
-import { SubtitleLimitNotice } from './SubtitleLimitNotice';
-import { SubtitleQuotaHeading } from './SubtitleQuotaHeading';
 import { SubtitleResultRow } from './SubtitleResultRow';
 import { createSubtitleRows } from './subtitleRows';
-import { SubtitleSearchStatus } from './SubtitleSearchStatus';
 import { SubtitleTimingBar } from './SubtitleTimingBar';
+import { AppText } from '../../common/AppText';
+import { Icon, type IconName } from '../../common/Icon';
 import { InlineError } from '../../common/InlineMessage';
 import { PagedList } from '../../common/PagedList';
+import { PillButton } from '../../common/PillButton';
+import { Spinner } from '../../common/Spinner';
+import { useAnnouncement } from '../../common/useAnnouncement';
 import { useIsKeyboardVisible } from '../../common/useIsKeyboardVisible';
+import { useIsCompactHeight } from '../../common/useTextScaleLayout';
 import { describeSubtitleError } from '../../subtitles/describeSubtitleError';
 
 type Props = {
@@ -109,5 +117,139 @@ export function SubtitleResults({
         </SubtitleEngineGate>
       )}
     </>
+  );
+}
+
+type SubtitleQuotaHeadingProps = { resultCount: number | null; quota: SubtitleQuota };
+
+function SubtitleQuotaHeading({
+  resultCount,
+  quota: { remaining, limit },
+}: SubtitleQuotaHeadingProps) {
+  const { t } = useTranslator();
+  const color = remaining > 0 ? 'primary' : 'warning';
+  return (
+    <View className="flex-row flex-wrap items-center justify-between gap-2 pl-4">
+      <AppText role="heading" variant="label" color="textMuted">
+        {resultCount === null
+          ? t('subtitles.downloadsToday')
+          : t('subtitles.resultCount', { count: resultCount })}
+      </AppText>
+      <View
+        className={`flex-row items-center gap-1.5 rounded-full px-2.5 py-1 ${remaining > 0 ? 'bg-primarySoft' : 'bg-surfaceRaised'}`}>
+        <Icon name="download-outline" size={16} color={color} />
+        <AppText variant="label" color={color}>
+          {t('subtitles.quotaLeft', { remaining, limit })}
+        </AppText>
+      </View>
+    </View>
+  );
+}
+
+type SubtitleLimitNoticeProps = { quota: SubtitleQuota; onSignInPress: () => void };
+
+function SubtitleLimitNotice({
+  quota: { signedIn, serviceResetAt },
+  onSignInPress,
+}: SubtitleLimitNoticeProps) {
+  const { t, formatDate } = useTranslator();
+  const resetText = serviceResetAt
+    ? t('subtitles.resetAtTime', { time: formatDate(serviceResetAt, 'HH:mm') })
+    : t('subtitles.resetAtMidnight');
+  const signInOffer = t('subtitles.signInOffer', { limit: SIGNED_IN_DAILY_LIMIT });
+
+  return (
+    <SubtitleNotice
+      icon="hourglass-outline"
+      tone="warning"
+      title={t('subtitles.limitTitle')}
+      hint={signedIn ? resetText : `${resetText} ${signInOffer}`}>
+      <PillButton
+        variant="secondary"
+        icon="download-outline"
+        label={t('subtitles.download')}
+        isDisabled
+        onPress={() => undefined}
+      />
+      {!signedIn && <PillButton label={t('subtitles.signIn')} onPress={onSignInPress} />}
+    </SubtitleNotice>
+  );
+}
+
+type SubtitleSearchStatusProps = { search: SubtitleSearch; isConnected: boolean };
+
+/** The offline, loading, error or empty state below the results. */
+function SubtitleSearchStatus({ search, isConnected }: SubtitleSearchStatusProps) {
+  const { t } = useTranslator();
+
+  if (!isConnected)
+    return (
+      <SubtitleNotice
+        icon="cloud-offline-outline"
+        tone="warning"
+        title={t('common.offlineTitle')}
+        hint={t('subtitles.offlineHint')}
+      />
+    );
+
+  if (search.isLoading)
+    return (
+      <View className="py-8">
+        <Spinner />
+      </View>
+    );
+
+  if (search.error)
+    return (
+      <SubtitleNotice
+        icon="alert-circle-outline"
+        tone="danger"
+        title={t('subtitles.searchFailedTitle')}
+        hint={describeSubtitleError(t, search.error)}>
+        <PillButton icon="refresh" label={t('common.retry')} onPress={search.retry} />
+      </SubtitleNotice>
+    );
+
+  if (search.totalCount !== 0) return null;
+  return (
+    <SubtitleNotice
+      icon="search"
+      tone="primary"
+      title={t('subtitles.emptyTitle')}
+      hint={t('subtitles.emptyHint')}
+    />
+  );
+}
+
+type SubtitleNoticeProps = {
+  icon: IconName;
+  tone: 'primary' | 'warning' | 'danger';
+  title: string;
+  hint: string;
+  /** The actions. */
+  children?: ReactNode;
+};
+
+/** A status card for the Player's sheet. At a compact height, it has no icon. */
+function SubtitleNotice({ icon, tone, title, hint, children }: SubtitleNoticeProps) {
+  useAnnouncement(title);
+  const isCompact = useIsCompactHeight();
+  return (
+    <View className="gap-3">
+      <View className={`items-center gap-1 rounded-card bg-surface ${isCompact ? 'p-3' : 'p-6'}`}>
+        {!isCompact && (
+          <View className="mb-2 size-14 items-center justify-center rounded-full bg-surfaceRaised">
+            <Icon name={icon} size={26} color={tone} />
+          </View>
+        )}
+        <AppText role="heading" variant="headline" className="text-center">
+          {title}
+        </AppText>
+        <AppText variant="secondary" color="textMuted" className="text-center">
+          {hint}
+        </AppText>
+      </View>
+      {children}
+    </View>
   );
 }

@@ -19,7 +19,7 @@ type Props = {
 
 const MAX_TITLE_LENGTH = 200;
 
-/** Displays the searched title, and turns into a text field when it is pressed. */
+/** Displays the searched title, or after a press a text field that edits it. */
 export function SubtitleTitleRow({ subject: { title, episode }, isCorrected, onSubmit }: Props) {
   const { t } = useTranslator();
   const [draftTitle, setDraftTitle] = useState<string | null>(null);
