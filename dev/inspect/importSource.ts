@@ -26,9 +26,13 @@ export async function importSource(
     return { playlistId: storedPlaylist.id, skippedCount: 0 };
   }
 
-  const form = createForm(options.sourceUrl, options);
-  const playlistId = await savePlaylist(storage, form, storedPlaylist?.id);
-  const { skippedCount } = await importPlaylist(storage, playlistId);
+  const form = {
+    ...createForm(options.sourceUrl, options),
+    textEncoding: options.textEncoding ?? storedPlaylist?.textEncoding,
+  };
+  const playlistId = storedPlaylist?.id ?? (await savePlaylist(storage, form));
+  const editedForm = storedPlaylist && form;
+  const { skippedCount } = await importPlaylist(storage, playlistId, { editedForm });
   return { playlistId, skippedCount };
 }
 

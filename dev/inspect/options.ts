@@ -6,6 +6,7 @@ export type InspectOptions = {
   sourceUrl?: string;
   username?: string;
   password?: string;
+  textEncoding?: string;
   epgUrl?: string;
   now: Date;
   search?: string;
@@ -22,6 +23,14 @@ function toUrl(fileOrUrl: string): string {
   return fileOrUrl.includes('://') ? fileOrUrl : pathToFileURL(resolvePath(fileOrUrl)).href;
 }
 
+function toCanonicalLabel(label: string): string {
+  try {
+    return new TextDecoder(label).encoding;
+  } catch (cause) {
+    throw new UsageError(`--encoding=${label} is not a TextDecoder label`, { cause });
+  }
+}
+
 export function parseOptions(args: string[]): InspectOptions {
   const {
     values,
@@ -32,6 +41,7 @@ export function parseOptions(args: string[]): InspectOptions {
     options: {
       username: { type: 'string' },
       password: { type: 'string' },
+      encoding: { type: 'string' },
       epg: { type: 'string' },
       now: { type: 'string' },
       search: { type: 'string' },
@@ -46,6 +56,7 @@ export function parseOptions(args: string[]): InspectOptions {
     sourceUrl: source && toUrl(source),
     username: values.username,
     password: values.password,
+    textEncoding: values.encoding && toCanonicalLabel(values.encoding),
     epgUrl: values.epg && toUrl(values.epg),
     now,
     search: values.search,

@@ -12,7 +12,7 @@ import { getDirectoryPath, getFilePath } from './filePaths';
 export function createNodeFileService(dataDirectory: string): FileService {
   return {
     async downloadFile(request) {
-      const body = await openBody(request);
+      const { body, totalBytes } = await openBody(request);
       const file = await open(getFilePath(dataDirectory, request.destination), 'w');
       try {
         let receivedBytes = 0;
@@ -20,7 +20,7 @@ export function createNodeFileService(dataDirectory: string): FileService {
         for await (const chunk of Readable.from(body, { signal: request.signal })) {
           await file.appendFile(chunk);
           receivedBytes += chunk.length;
-          request.onProgress(receivedBytes);
+          request.onProgress(receivedBytes, totalBytes);
         }
       } finally {
         await file.close();
@@ -35,13 +35,16 @@ export function createNodeFileService(dataDirectory: string): FileService {
   };
 }
 
-async function openBody({
-  url,
-  headers,
-  signal,
-}: DownloadRequest): Promise<AsyncIterable<Uint8Array> | Uint8Array[]> {
-  if (url.startsWith('file:')) return (await open(fileURLToPath(url))).createReadStream();
+type OpenBody = { body: AsyncIterable<Uint8Array> | Uint8Array[]; totalBytes: number | null };
+
+async function openBody({ url, headers, signal }: DownloadRequest): Promise<OpenBody> {
+  if (url.startsWith('file:')) {
+    const file = await open(fileURLToPath(url));
+    const { size } = await file.stat();
+    return { body: file.createReadStream(), totalBytes: size };
+  }
   const response = await fetch(url, { headers, signal });
   if (!response.ok) throw new HttpStatusError(response.status);
-  return response.body ?? [];
+  const totalBytes = Number(response.headers.get('Content-Length')) || null;
+  return { body: response.body ?? [], totalBytes };
 }

@@ -76,7 +76,7 @@ function createFileService(sendRequest: SendRequest, baseUrl: string): FileServi
         for (const event of lines.map((line): DownloadEvent => JSON.parse(line))) {
           if ('httpStatus' in event) throw new HttpStatusError(event.httpStatus);
           if ('errorMessage' in event) throw new Error(event.errorMessage);
-          onProgress(event.receivedBytes);
+          onProgress(event.receivedBytes, event.totalBytes);
         }
       }
     },

@@ -125,7 +125,7 @@ function createFileRouter(files: FileService, profileDirectory: string): Router 
           headers,
           destination: toLocation(params),
           signal: controller.signal,
-          onProgress: (receivedBytes) => sendEvent({ receivedBytes }),
+          onProgress: (receivedBytes, totalBytes) => sendEvent({ receivedBytes, totalBytes }),
         })
         .catch((error: unknown) =>
           sendEvent(

@@ -1,3 +1,5 @@
 /** One line of the storage server's response to a download request. */
 export type DownloadEvent =
-  { receivedBytes: number } | { httpStatus: number } | { errorMessage: string };
+  | { receivedBytes: number; totalBytes: number | null }
+  | { httpStatus: number }
+  | { errorMessage: string };

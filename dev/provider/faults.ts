@@ -1,12 +1,22 @@
 import { Router, type Response } from 'express';
 
+import { sendText } from './sendText';
+
 const PARTIAL_BODY = '#EXTM3U\n#EXTINF:-1,First channel\nhttp://127.0.0.1/1.ts\n#EXTINF:-1,Sec';
 
 const FAULT_RESPONSES = {
   '403': (response: Response) => response.sendStatus(403),
+  '404': (response: Response) => response.sendStatus(404),
+  '429': (response: Response) => response.sendStatus(429),
+  '502': (response: Response) => response.sendStatus(502),
+  '503': (response: Response) => response.sendStatus(503),
   '512': (response: Response) => response.status(512).end(),
   '884': (response: Response) => response.status(884).end(),
   blocked: (response: Response) => response.send('Blocked'),
+  html: (response: Response) => response.send('<html><body>Access denied</body></html>'),
+  empty: (response: Response) => response.end(),
+  error: (response: Response) => response.json({ error: 'Too many requests' }),
+  huge: (response: Response) => sendText(response, Array<string>(400).fill(' '.repeat(1024 ** 2))),
   stall: (response: Response) => response.write(PARTIAL_BODY),
   cut: (response: Response) =>
     response

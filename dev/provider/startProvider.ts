@@ -17,8 +17,11 @@ import { startServer, type ListenOptions, type RunningServer } from '../node/sta
 export type ProviderState = {
   accounts: ProviderAccount[];
   faults: Fault[];
-  /** Fixed response bodies by path. They take precedence over the routes. */
-  bodiesByPath: Map<string, string | Buffer>;
+  /**
+   * Fixed response bodies by path. They take precedence over the routes. An array is sent in
+   * chunks, without a declared length.
+   */
+  bodiesByPath: Map<string, string | Buffer | string[]>;
   /** Fixed `player_api.php` bodies by action. The key of the sign-in request is the empty string. */
   bodiesByAction: Map<string, string>;
   /** An added entry simulates another device that uses the account. */
@@ -52,9 +55,10 @@ export async function startProvider(options?: ListenOptions): Promise<Provider> 
       else guideRouter(request, response, next);
     })
     .use(createFaultRouter(state.faults))
-    .use((request, response, next) => {
+    .use(async (request, response, next) => {
       const body = state.bodiesByPath.get(request.path);
       if (body === undefined) next();
+      else if (Array.isArray(body)) await sendText(response, body);
       else response.end(body);
     })
     .get('/player_api.php', ({ query }, response, next) => {

@@ -4,13 +4,15 @@ import journal from './meta/_journal.json';
 import m0000 from './0000_initial.sql';
 import m0001 from './0001_add_max_connection_count.sql';
 import m0002 from './0002_add_has_channels_only.sql';
+import m0003 from './0003_playlist_import_settings.sql';
 
   export default {
     journal,
     migrations: {
       m0000,
 m0001,
-m0002
+m0002,
+m0003
     }
   }
   

@@ -1,17 +1,29 @@
 import { create as createAxios, isAxiosError } from 'axios';
+import compact from 'lodash/compact';
 
 import type { ProviderInfo } from '~/db/catalog/providerDetails';
 import { createPasswordMasker } from '~/iptv/credentials';
 import type { ProgrammeDetails } from '~/iptv/xmltv/programmes';
-import { assertNoAccountError, parseAccount, type XtreamAccount } from '~/iptv/xtream/account';
+import {
+  assertNoAccountError,
+  assertNoServerError,
+  parseAccount,
+  type XtreamAccount,
+} from '~/iptv/xtream/account';
 import { parseDetails, type ProviderDetails } from '~/iptv/xtream/details';
 import { parseEpisodes } from '~/iptv/xtream/episodes';
 import { parseJson, readObject } from '~/iptv/xtream/fields';
 import { parseShortEpg } from '~/iptv/xtream/shortEpg';
 import { getApiUrl, type XtreamLogin } from '~/iptv/xtream/urls';
-import { HttpStatusError, ImportError, throwIfCancelled } from '~/utils/errors';
+import {
+  HttpStatusError,
+  ImportError,
+  throwIfCancelled,
+  UnexpectedBodyError,
+} from '~/utils/errors';
+import { PROVIDER_TIMEOUT_MS } from '~/utils/providerTimeouts';
 
-import { PROVIDER_TIMEOUT_MS, requestFromProvider } from './providerRequest';
+import { requestFromProvider } from './providerRequest';
 
 /**
  * The calls that have a small response. The importer downloads the lists to files instead.
@@ -33,6 +45,10 @@ export type XtreamClientOptions = {
   signal?: AbortSignal;
 };
 
+const MAX_SIGN_IN_BYTES = 1024 ** 2;
+/** A series with thousands of episodes takes several megabytes. */
+const MAX_ACTION_BYTES = 32 * 1024 ** 2;
+
 export function createXtreamClient({
   login,
   userAgent,
@@ -46,31 +62,44 @@ export function createXtreamClient({
     headers: { 'Cache-Control': 'no-store' },
   });
 
-  async function fetchJson(url: string, requestUserAgent: string): Promise<unknown> {
+  async function fetchJson(
+    url: string,
+    requestUserAgent: string,
+    maxBytes: number
+  ): Promise<unknown> {
     // On Android, the `timeout` option of axios fails like any other network error.
     const timeoutSignal = AbortSignal.timeout(timeoutMs);
+    const sizeController = new AbortController();
     const { data } = await http
       .get<string>(url, {
         headers: { 'User-Agent': requestUserAgent },
-        signal: signal ? AbortSignal.any([signal, timeoutSignal]) : timeoutSignal,
+        signal: AbortSignal.any(compact([signal, timeoutSignal, sizeController.signal])),
+        maxContentLength: maxBytes,
+        // The XMLHttpRequest adapter, which a phone uses, ignores `maxContentLength`.
+        onDownloadProgress({ loaded, total = loaded }) {
+          if (Math.max(loaded, total) > maxBytes) sizeController.abort();
+        },
       })
       .catch((error: unknown) => {
         throwIfCancelled(signal);
         if (timeoutSignal.aborted)
           throw new ImportError('timeout', `No response within timeoutMs=${timeoutMs}`);
+        if (sizeController.signal.aborted || String(error).includes('maxContentLength'))
+          throw createResponseSizeError(maxBytes);
         const status = isAxiosError(error) ? error.response?.status : undefined;
         // A body that is cut off also has a response, with status 200.
         throw status && status !== 200 ? new HttpStatusError(status) : error;
       });
     // `trim` also removes a byte order mark.
     const json = parseJson(data.trim());
-    if (json === undefined) throw new ImportError('invalid-format', 'Response is not JSON');
+    if (json === undefined) throw new UnexpectedBodyError('invalid-format', 'Response is not JSON');
     return json;
   }
 
   async function sendRequest(parameters?: Record<string, string | number>): Promise<unknown> {
+    const maxBytes = parameters ? MAX_ACTION_BYTES : MAX_SIGN_IN_BYTES;
     const response = await requestFromProvider(userAgent, (requestUserAgent) =>
-      fetchJson(getApiUrl(login, parameters), requestUserAgent)
+      fetchJson(getApiUrl(login, parameters), requestUserAgent, maxBytes)
     );
     if (response.userAgent !== userAgent) await onUserAgentChange(response.userAgent);
     return response.result;
@@ -83,7 +112,11 @@ export function createXtreamClient({
   }
 
   return {
-    getAccount: async () => parseAccount(await sendRequest()),
+    async getAccount() {
+      const response = await sendRequest();
+      assertNoServerError(response);
+      return parseAccount(response);
+    },
     async getMovieDetails(streamId) {
       const response = await sendAction('get_vod_info', { vod_id: streamId });
       return parseDetails(response, createPasswordMasker(login));
@@ -98,4 +131,10 @@ export function createXtreamClient({
     getShortEpg: async (streamId, limit) =>
       parseShortEpg(await sendAction('get_short_epg', { stream_id: streamId, limit })),
   };
+}
+
+function createResponseSizeError(maxBytes: number): ImportError {
+  return new ImportError('size-limit-exceeded', `Response exceeds maxBytes=${maxBytes}`, {
+    limit: { name: 'maxResponseBytes', value: maxBytes },
+  });
 }

@@ -31,7 +31,8 @@ async function downloadFile({
     headers,
     signal,
     sessionType: 'foreground',
-    onProgress: ({ bytesWritten }) => onProgress(bytesWritten),
+    onProgress: ({ bytesWritten, totalBytes }) =>
+      onProgress(bytesWritten, totalBytes > 0 ? totalBytes : null),
   });
   try {
     // On Android, the task's promise can stay pending after a cancel in the middle of the body.

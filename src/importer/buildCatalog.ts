@@ -1,3 +1,4 @@
+import { listCategories } from '~/db/catalog/categories';
 import { countCatalog, getTotalItemCount, type CatalogCounts } from '~/db/catalog/counts';
 import { findCatalogChanges } from '~/db/catalog/idChanges';
 import { createCatalogWriter } from '~/db/catalog/writer';
@@ -7,15 +8,18 @@ import type { CatalogChanges } from '~/db/user/catalogReferences';
 import type { Playlist } from '~/db/user/playlists';
 import { readPlaylistSecrets } from '~/db/user/playlistSecrets';
 import { DEFAULT_IMPORT_LIMITS, type ImportLimits } from '~/iptv/limits';
-import type { ContentKind } from '~/iptv/types';
+import type { PlaylistForm } from '~/iptv/playlistForm';
+import type { CategoryRecord, ContentKind } from '~/iptv/types';
 import type { FileLocation } from '~/services/files';
+import { createErrorLogger } from '~/utils/diagnostics';
 import { ImportError, throwIfCancelled } from '~/utils/errors';
 
-import type { CatalogSourceResult } from './catalogSource';
+import type { CatalogSourceContext, CatalogSourceResult } from './catalogSource';
 import { readM3uSource } from './readM3uSource';
 import { readXtreamSource } from './readXtreamSource';
+import { getFormColumns, getFormSecrets } from './savePlaylist';
 import type { Scheduler } from './scheduler';
-import { assertLibraryComplete } from './smallerLibrary';
+import { assertLibraryComplete, type Library } from './smallerLibrary';
 
 export type ImportProgress = {
   stage: 'downloading' | 'processing';
@@ -37,10 +41,15 @@ export type BuildOptions = {
    * with them instead of the active catalog, because this download can be cut too.
    */
   acceptedCounts?: CatalogCounts;
+  /** Is imported in place of the stored login or link, and saved only when the import succeeds. */
+  editedForm?: PlaylistForm;
   onProgress?: (progress: ImportProgress) => void;
 };
 
 export type BuiltCatalog = CatalogSourceResult & { counts: CatalogCounts; changes: CatalogChanges };
+
+type ImportSource = Pick<CatalogSourceContext, 'playlist' | 'secrets'>;
+type ActiveLibrary = Library & { categories: CategoryRecord[] };
 
 const NO_CHANGES: CatalogChanges = { idChanges: [], inheritedPreferences: [] };
 
@@ -51,36 +60,79 @@ export async function buildCatalog(
   location: FileLocation,
   options: BuildOptions
 ): Promise<BuiltCatalog> {
+  const source = await readImportSource(storage, playlist, options.editedForm);
+  // A missing or damaged catalog must not prevent its own replacement.
+  const activeLibrary = await readActiveLibrary(storage, source.playlist).catch(
+    createErrorLogger('readActiveLibrary')
+  );
+  const activeCategories = activeLibrary?.categories ?? [];
+
   const database = await openCatalogFile(storage, location);
   try {
-    const sourceResult = await writeCatalog(storage, playlist, database, options);
+    const sourceResult = await writeCatalog(
+      storage,
+      { ...source, activeCategories },
+      database,
+      options
+    );
     const counts = await countCatalog(database);
     if (getTotalItemCount(counts) === 0)
       throw new ImportError('empty-playlist', 'Catalog has itemCount=0');
-
-    // A missing or damaged catalog must not prevent its own replacement.
-    const comparison = await compareWithActiveCatalog(storage, playlist, database).catch(
-      () => null
+    await assertLibraryComplete(
+      { database, counts, bodyEnd: sourceResult.bodyEnd },
+      activeLibrary,
+      options.acceptedCounts
     );
-    const expectedCounts = options.acceptedCounts ?? comparison?.previousCounts;
-    if (expectedCounts) assertLibraryComplete(counts, expectedCounts);
-    return { ...sourceResult, counts, changes: comparison?.changes ?? NO_CHANGES };
+
+    const changes =
+      activeLibrary &&
+      (await findCatalogChanges(storage.userDatabase, playlist.id, {
+        previousCatalog: activeLibrary.database,
+        newCatalog: database,
+      }).catch(createErrorLogger('findCatalogChanges')));
+    return { ...sourceResult, counts, changes: changes ?? NO_CHANGES };
   } finally {
     await database.close();
   }
 }
 
-async function writeCatalog(
+async function readImportSource(
   storage: Storage,
   playlist: Playlist,
+  editedForm: PlaylistForm | undefined
+): Promise<ImportSource> {
+  if (editedForm) {
+    const editedPlaylist = { ...playlist, ...getFormColumns(editedForm, playlist) };
+    return { playlist: editedPlaylist, secrets: getFormSecrets(editedForm) };
+  }
+  const secrets = await readPlaylistSecrets(storage.secrets, playlist);
+  if (!secrets)
+    throw new ImportError('credentials-missing', `No secrets exist for playlistId=${playlist.id}`);
+  return { playlist, secrets };
+}
+
+async function readActiveLibrary(
+  { catalogs }: Storage,
+  playlist: Playlist
+): Promise<ActiveLibrary | undefined> {
+  if (!playlist.catalogGeneration) return undefined;
+  const database = await catalogs.getDatabase(playlist.id);
+  const counts = await countCatalog(database);
+  return {
+    database,
+    // An API import lists no episodes, so the active catalog's episodes are not comparable.
+    counts: playlist.type === 'api' ? { ...counts, episode: 0 } : counts,
+    categories: await listCategories(database),
+  };
+}
+
+async function writeCatalog(
+  storage: Storage,
+  { playlist, secrets, activeCategories }: ImportSource & { activeCategories: CategoryRecord[] },
   database: Database,
   options: BuildOptions
 ): Promise<CatalogSourceResult> {
   const { limits = DEFAULT_IMPORT_LIMITS, timeoutMs, signal, scheduler, onProgress } = options;
-  const secrets = await readPlaylistSecrets(storage.secrets, playlist);
-  if (!secrets)
-    throw new ImportError('credentials-missing', `No secrets exist for playlistId=${playlist.id}`);
-
   const writer = createCatalogWriter(database);
   // An API import downloads its later lists during the `processing` stage.
   let stage: ImportProgress['stage'] = 'downloading';
@@ -95,9 +147,11 @@ async function writeCatalog(
     // One refusal must not replace the custom user-agent permanently, so each import tries it first.
     playlist: playlist.customUserAgent ? { ...playlist, workingUserAgent: null } : playlist,
     secrets,
+    activeCategories,
     writer,
     limits,
     timeoutMs,
+    hasSlowFirstByte: playlist.hasSlowFirstByte,
     signal,
     scheduler,
     channelsOnly: options.channelsOnly,
@@ -119,18 +173,4 @@ async function writeCatalog(
   });
   await writer.finishWriting();
   return sourceResult;
-}
-
-async function compareWithActiveCatalog(
-  { catalogs, userDatabase }: Storage,
-  playlist: Playlist,
-  newCatalog: Database
-): Promise<{ previousCounts: CatalogCounts; changes: CatalogChanges }> {
-  const previousCatalog = await catalogs.getDatabase(playlist.id);
-  const counts = await countCatalog(previousCatalog);
-  return {
-    // An API import lists no episodes, so the previous catalog's episodes are not comparable.
-    previousCounts: playlist.type === 'api' ? { ...counts, episode: 0 } : counts,
-    changes: await findCatalogChanges(userDatabase, playlist.id, { previousCatalog, newCatalog }),
-  };
 }

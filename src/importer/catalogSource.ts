@@ -1,20 +1,24 @@
 import type { CatalogWriter } from '~/db/catalog/writer';
 import type { NewPlaylist, Playlist } from '~/db/user/playlists';
-import type { PlaylistSecrets } from '~/db/user/playlistSecrets';
+import type { StoredPlaylistSecrets } from '~/db/user/playlistSecrets';
 import type { ImportLimits } from '~/iptv/limits';
-import type { ContentKind } from '~/iptv/types';
+import type { CategoryRecord, ContentKind } from '~/iptv/types';
 import type { FileService } from '~/services/files';
 
 import type { Scheduler } from './scheduler';
+import type { BodyEnd } from './smallerLibrary';
 
 /** What a function needs to read one type of playlist into the catalog writer. */
 export type CatalogSourceContext = {
   files: FileService;
   playlist: Playlist;
-  secrets: PlaylistSecrets;
+  secrets: StoredPlaylistSecrets;
+  /** The categories of the library that the import replaces. */
+  activeCategories: CategoryRecord[];
   writer: CatalogWriter;
   limits: ImportLimits;
   timeoutMs?: number;
+  hasSlowFirstByte: boolean;
   signal?: AbortSignal;
   scheduler?: Scheduler;
   channelsOnly?: boolean;
@@ -30,4 +34,6 @@ export type CatalogSourceResult = {
   skippedCount: number;
   /** Stored by the update that activates the catalog. */
   playlistChanges: Partial<NewPlaylist>;
+  /** Set for M3U text, whose syntax has no end marker. */
+  bodyEnd?: BodyEnd;
 };

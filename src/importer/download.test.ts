@@ -78,6 +78,27 @@ describe('inactivity timeout', () => {
     ).resolves.toBe(DEFAULT_USER_AGENT);
   });
 
+  it('fails after 30 s without a first byte', async () => {
+    await expect(downloadBody({}, createDelayedFileService([37_000]))).rejects.toMatchObject({
+      failure: { code: 'timeout', firstByteTimeoutMs: 30_000 },
+    });
+  });
+
+  it('waits 55 s for the first byte with hasSlowFirstByte', async () => {
+    await expect(
+      downloadBody({ hasSlowFirstByte: true }, createDelayedFileService([54_999]))
+    ).resolves.toBe(DEFAULT_USER_AGENT);
+  });
+
+  it.each([[[55_000]], [[37_000, 30_000]]])(
+    'fails after the delays %j with hasSlowFirstByte',
+    async (delaysMs) => {
+      await expect(
+        downloadBody({ hasSlowFirstByte: true }, createDelayedFileService(delaysMs))
+      ).rejects.toMatchObject({ code: 'timeout' });
+    }
+  );
+
   it('fails after 30 s without data', async () => {
     await expect(downloadBody({}, createDelayedFileService([1, 30_000]))).rejects.toMatchObject({
       code: 'timeout',

@@ -1,11 +1,12 @@
 import uuid from 'react-native-uuid';
 
-import { PROVIDER_TIMEOUT_MS, requestFromProvider } from '~/api/providerRequest';
+import { requestFromProvider } from '~/api/providerRequest';
 import { splitUserinfo } from '~/iptv/credentials';
 import { createLimitError, type ImportLimits } from '~/iptv/limits';
 import type { Credentials } from '~/iptv/types';
 import type { FileLocation, FileService } from '~/services/files';
-import { ImportError, throwIfCancelled } from '~/utils/errors';
+import { ImportError, throwIfCancelled, toImportError } from '~/utils/errors';
+import { EXTENDED_FIRST_BYTE_TIMEOUT_MS, PROVIDER_TIMEOUT_MS } from '~/utils/providerTimeouts';
 
 import { runTransfer, type Scheduler } from './scheduler';
 
@@ -14,6 +15,8 @@ export type ProviderDownload = {
   userAgent: string;
   limits: ImportLimits;
   timeoutMs?: number;
+  /** Selects `EXTENDED_FIRST_BYTE_TIMEOUT_MS`. */
+  hasSlowFirstByte?: boolean;
   signal?: AbortSignal;
   scheduler?: Scheduler;
   onProgress?: (receivedBytes: number) => void;
@@ -23,22 +26,32 @@ export type DownloadedFile = {
   location: FileLocation;
   /** The user-agent that the provider accepted. */
   userAgent: string;
+  /** A body without a declared length can be cut without a transport error. */
+  hasDeclaredLength: boolean;
 };
 
-/** Downloads to a temporary file, calls `readFile`, and deletes the file: it can hold a password. */
+/**
+ * Downloads to a temporary file, calls `readFile`, and deletes the file: it can hold a password.
+ * When `readFile` throws `UnexpectedBodyError`, both run again with the alternate user-agent.
+ */
 export async function withDownloadedFile<Result>(
   files: FileService,
   download: ProviderDownload,
   readFile: (file: DownloadedFile) => Promise<Result>
 ): Promise<Result> {
   const location: FileLocation = { directory: 'downloads', name: `${uuid.v4()}.download` };
-  try {
-    const { userAgent } = await requestFromProvider(download.userAgent, (requestUserAgent) =>
-      runTransfer(download, (signal) =>
-        downloadOnce(files, { ...download, signal, userAgent: requestUserAgent }, location)
-      )
+
+  async function downloadAndRead(userAgent: string): Promise<Result> {
+    const { hasDeclaredLength } = await runTransfer(download, (signal) =>
+      downloadOnce(files, { ...download, signal, userAgent }, location)
     );
-    return await readFile({ location, userAgent });
+    return readFile({ location, userAgent, hasDeclaredLength }).catch((error: unknown) => {
+      throw toImportError(error, 'unexpected');
+    });
+  }
+
+  try {
+    return (await requestFromProvider(download.userAgent, downloadAndRead)).result;
   } finally {
     await files.deleteFile(location);
   }
@@ -48,24 +61,27 @@ async function downloadOnce(
   files: FileService,
   download: ProviderDownload,
   destination: FileLocation
-): Promise<void> {
+): Promise<Pick<DownloadedFile, 'hasDeclaredLength'>> {
   const { limits, signal, timeoutMs = PROVIDER_TIMEOUT_MS } = download;
+  const firstByteTimeoutMs = download.hasSlowFirstByte ? EXTENDED_FIRST_BYTE_TIMEOUT_MS : timeoutMs;
   throwIfCancelled(signal);
 
   const controller = new AbortController();
   let timer: ReturnType<typeof setTimeout> | undefined;
+  let hasDeclaredLength: boolean | undefined;
 
-  function restartTimer(): void {
+  function restartTimer(delayMs: number, details?: { firstByteTimeoutMs: number }): void {
     clearTimeout(timer);
     timer = setTimeout(
-      () => controller.abort(new ImportError('timeout', `No data for timeoutMs=${timeoutMs}`)),
-      timeoutMs
+      () => controller.abort(new ImportError('timeout', `No data for delayMs=${delayMs}`, details)),
+      delayMs
     );
   }
 
-  function handleProgress(receivedBytes: number): void {
+  function handleProgress(receivedBytes: number, totalBytes: number | null): void {
     if (controller.signal.aborted) return;
-    restartTimer();
+    hasDeclaredLength ??= totalBytes !== null;
+    restartTimer(timeoutMs);
     if (receivedBytes > limits.maxBodyBytes)
       controller.abort(createLimitError(limits, 'maxBodyBytes', receivedBytes));
     else download.onProgress?.(receivedBytes);
@@ -80,7 +96,7 @@ async function downloadOnce(
   };
 
   signal?.addEventListener('abort', handleCancel);
-  restartTimer();
+  restartTimer(firstByteTimeoutMs, { firstByteTimeoutMs });
   try {
     await files.downloadFile({
       url,
@@ -96,6 +112,7 @@ async function downloadOnce(
     signal?.removeEventListener('abort', handleCancel);
   }
   if (controller.signal.aborted) throw controller.signal.reason;
+  return { hasDeclaredLength: hasDeclaredLength ?? false };
 }
 
 function encodeBasicAuthorization({ username, password }: Credentials): string {

@@ -1,4 +1,3 @@
-import noop from 'lodash/noop';
 import uuid from 'react-native-uuid';
 
 import { getTotalItemCount, type CatalogCounts } from '~/db/catalog/counts';
@@ -6,10 +5,12 @@ import { deleteDatabaseFiles } from '~/db/database';
 import { getCatalogLocation, type Storage } from '~/db/storage';
 import { activateCatalog } from '~/db/user/catalogReferences';
 import { getPlaylist, updatePlaylist, type NewPlaylist, type Playlist } from '~/db/user/playlists';
-import { throwIfCancelled, toImportError, type ImportError } from '~/utils/errors';
+import { createErrorLogger } from '~/utils/diagnostics';
+import { throwIfCancelled, toImportError, type ImportFailure } from '~/utils/errors';
 
 import { buildCatalog, type BuildOptions, type BuiltCatalog } from './buildCatalog';
 import { getIdleStatus } from './recoverStorage';
+import { savePlaylist } from './savePlaylist';
 
 export type ImportOptions = BuildOptions & {
   /** Called when the playlist's status has become `loading`. */
@@ -54,8 +55,10 @@ async function replaceCatalog(
     options.onStart?.();
     catalog = await buildCatalog(storage, playlist, location, options);
     throwIfCancelled(options.signal);
+    if (options.editedForm) await savePlaylist(storage, options.editedForm, playlistId);
     const playlistChanges: Partial<NewPlaylist> = {
       hasChannelsOnly: false,
+      kindFailures: {},
       ...catalog.playlistChanges,
       catalogGeneration: generation,
       status: 'ready',
@@ -67,23 +70,40 @@ async function replaceCatalog(
   } catch (error) {
     // Deleting comes first: on a full disk, it frees the space that the update needs.
     // `recoverStorage` completes any cleanup of this function that fails.
-    await deleteDatabaseFiles(files, location).catch(noop);
-    await recordFailure(storage, playlist, toImportError(error, 'unexpected')).catch(noop);
-    throw error;
+    await deleteDatabaseFiles(files, location).catch(createErrorLogger('deleteFailedCatalog'));
+    const importError = toImportError(error, 'unexpected');
+    const changes = getFailureChanges(playlist, importError.failure, options);
+    await updatePlaylist(userDatabase, playlistId, changes).catch(
+      createErrorLogger('recordFailure')
+    );
+    throw importError;
   }
 
   const closing = storage.catalogs.closeDatabase(playlistId);
   options.onActivate?.();
-  await closing.catch(noop);
+  await closing.catch(createErrorLogger('closePreviousCatalog'));
   if (playlist.catalogGeneration) {
     const previousLocation = getCatalogLocation(playlistId, playlist.catalogGeneration);
-    await deleteDatabaseFiles(files, previousLocation).catch(noop);
+    await deleteDatabaseFiles(files, previousLocation).catch(
+      createErrorLogger('deletePreviousCatalog')
+    );
   }
   return { counts: catalog.counts, skippedCount: catalog.skippedCount };
 }
 
-function recordFailure(storage: Storage, playlist: Playlist, error: ImportError): Promise<void> {
-  const lastError = error.code === 'cancelled' ? playlist.lastError : error.failure;
-  const status = getIdleStatus({ ...playlist, lastError });
-  return updatePlaylist(storage.userDatabase, playlist.id, { status, lastError });
+function getFailureChanges(
+  playlist: Playlist,
+  failure: ImportFailure,
+  { editedForm }: ImportOptions
+): Partial<NewPlaylist> {
+  const hasSlowFirstByte = playlist.hasSlowFirstByte || failure.firstByteTimeoutMs !== undefined;
+  // The failure of an unsaved edit says nothing about the stored login.
+  if (failure.code === 'cancelled' || editedForm)
+    return { hasSlowFirstByte, status: getIdleStatus(playlist) };
+  return {
+    hasSlowFirstByte,
+    status: 'error',
+    lastError: failure,
+    ...(failure.code === 'expired' && { accountExpiresAt: failure.expiresAt }),
+  };
 }

@@ -1,23 +1,39 @@
-import { createPasswordMasker, findUrlCredentials } from '~/iptv/credentials';
+import { createPasswordMasker, findUrlCredentials, type MaskPassword } from '~/iptv/credentials';
 import { assertWithinLimit } from '~/iptv/limits';
 import type { Attributes } from '~/iptv/m3u/attributes';
 import { createM3uEntryMapper } from '~/iptv/m3u/entryMapper';
 import { createM3uParser } from '~/iptv/m3u/parser';
 import { getUserAgent } from '~/iptv/userAgents';
-import { decodeChunks } from '~/utils/decodeChunks';
-import { ImportError } from '~/utils/errors';
+import { ImportError, UnexpectedBodyError } from '~/utils/errors';
 
 import type { CatalogSourceContext, CatalogSourceResult } from './catalogSource';
-import { withDownloadedFile } from './download';
+import { withDownloadedFile, type DownloadedFile } from './download';
+import { parseBody } from './parseBody';
 
 const MAX_GUIDE_COUNT = 3;
 
 export async function readM3uSource(context: CatalogSourceContext): Promise<CatalogSourceResult> {
-  const { files, playlist, writer, limits, timeoutMs, signal, scheduler } = context;
   const url = context.secrets.m3uUrl;
   if (url === null) throw new ImportError('credentials-missing', 'secrets.m3uUrl is null');
 
   const maskPassword = createPasswordMasker(findUrlCredentials(url));
+  const download = {
+    ...context,
+    url,
+    userAgent: getUserAgent(context.playlist),
+    onProgress: context.onDownloadProgress,
+  };
+  return withDownloadedFile(context.files, download, (file) =>
+    readM3uFile(context, file, maskPassword)
+  );
+}
+
+async function readM3uFile(
+  context: CatalogSourceContext,
+  { location, userAgent, hasDeclaredLength }: DownloadedFile,
+  maskPassword: MaskPassword
+): Promise<CatalogSourceResult> {
+  const { writer, limits } = context;
   const mapEntry = createM3uEntryMapper(maskPassword);
   let entryCount = 0;
   let unmappedCount = 0;
@@ -28,29 +44,16 @@ export async function readM3uSource(context: CatalogSourceContext): Promise<Cata
     if (catalogEntry) writer.addEntry(catalogEntry);
     else unmappedCount++;
   });
+  const summary = await parseBody(context, location, parser);
+  if (entryCount === 0) throw new UnexpectedBodyError('empty-playlist', 'Body has entryCount=0');
 
-  const download = {
-    url,
-    userAgent: getUserAgent(playlist),
-    limits,
-    timeoutMs,
-    signal,
-    scheduler,
-    onProgress: context.onDownloadProgress,
+  for (const guideUrl of getGuideUrls(summary.headerAttributes))
+    writer.addGuideUrl(maskPassword(guideUrl));
+  return {
+    skippedCount: summary.skippedCount + unmappedCount,
+    playlistChanges: { workingUserAgent: userAgent },
+    bodyEnd: { isInsideEntry: summary.endsInsideEntry, hasDeclaredLength },
   };
-  return withDownloadedFile(files, download, async ({ location, userAgent }) => {
-    for await (const text of decodeChunks(files.readChunks(location))) {
-      parser.write(text);
-      await context.onChunkProcessed();
-    }
-    const { headerAttributes, skippedCount } = parser.end();
-    for (const guideUrl of getGuideUrls(headerAttributes))
-      writer.addGuideUrl(maskPassword(guideUrl));
-    return {
-      skippedCount: skippedCount + unmappedCount,
-      playlistChanges: { workingUserAgent: userAgent },
-    };
-  });
 }
 
 function getGuideUrls(headerAttributes: Attributes): string[] {

@@ -34,6 +34,17 @@ async function getFailureTitle(account = DEMO_ACCOUNT, options = {}) {
   return describeImportFailure(createTranslator('en'), failure).title;
 }
 
+/** Answers each request for `action` with `fault`. */
+function failAction(action, fault) {
+  const { downloadFile } = storage.files;
+  storage.files.downloadFile = (request) => {
+    if (request.url.endsWith(`action=${action}`)) provider.faults.push(fault);
+    return downloadFile(request);
+  };
+}
+
+const readPlaylist = () => findPlaylist(storage.userDatabase, playlistId);
+
 async function findChannel() {
   return findItem(await openScope(storage, playlistId), 'live', 'live:101');
 }
@@ -134,6 +145,11 @@ describe('failure message', () => {
     ['403', 'Provider refused the request (403)'],
     ['512', 'Provider refused the request (512)'],
     ['884', 'Provider refused the request (884)'],
+    ['429', 'The provider is down or busy'],
+    ['502', 'The provider is down or busy'],
+    ['503', 'The provider is down or busy'],
+    ['error', 'The provider is down or busy'],
+    ['huge', 'The server’s answer is larger than 1 MB'],
     ['blocked', 'This is not a playlist'],
     ['cut', 'Could not reach the provider'],
   ])('for the repeated fault %s is "%s"', async (fault, expected) => {
@@ -158,7 +174,6 @@ describe('failure message', () => {
 
   it.each([
     ['[{"series_id":1,"name":"Lodos"},{"ser', 'The playlist looks incomplete'],
-    ['<html></html>', 'This is not a playlist'],
     ['{"user_info":{"auth":0}}', 'Wrong username or password'],
   ])('for the list %s is "%s"', async (body, expected) => {
     provider.bodiesByAction.set('get_series', body);
@@ -173,4 +188,91 @@ it('stops at a cancel during sign-in', async () => {
   await expect(
     importAccount(DEMO_ACCOUNT, { signal: AbortSignal.timeout(100) })
   ).rejects.toMatchObject({ code: 'cancelled' });
+});
+
+describe('a failed series list', () => {
+  it.each(['404', '503', 'error', 'html'])(
+    'lets the other kinds of a first import succeed after the fault %s',
+    async (fault) => {
+      failAction('get_series', fault);
+
+      expect((await importAccount()).counts).toMatchObject({ live: 13, movie: 12, series: 0 });
+    }
+  );
+
+  it('is recorded for its tab', async () => {
+    provider.bodiesByAction.set('get_series', 'false');
+
+    await importAccount();
+
+    expect((await readPlaylist()).kindFailures).toEqual({
+      series: { code: 'provider-unavailable' },
+    });
+  });
+
+  it('is no longer recorded after a successful refresh', async () => {
+    provider.bodiesByAction.set('get_series', 'false');
+    await importAccount();
+    provider.bodiesByAction.clear();
+
+    await importPlaylist(storage, playlistId);
+
+    expect((await readPlaylist()).kindFailures).toEqual({});
+  });
+
+  it.each([
+    ['404', 'incomplete'],
+    ['503', 'provider-unavailable'],
+  ])('with the fault %s, fails the refresh of a library with series as %s', async (fault, code) => {
+    await importAccount();
+    failAction('get_series', fault);
+
+    await expect(importPlaylist(storage, playlistId)).rejects.toMatchObject({ code });
+  });
+});
+
+it('names the cause when every list fails', async () => {
+  for (const action of ['get_live_streams', 'get_vod_streams', 'get_series'])
+    failAction(action, '403');
+
+  expect(await getFailureTitle()).toBe('Provider refused the request (403)');
+});
+
+describe('a category list without categories', () => {
+  it.each([
+    ['[]', 'incomplete'],
+    ['null', 'incomplete'],
+    ['false', 'incomplete'],
+    ['[{"category_id":null}]', 'incomplete'],
+    ['{"error":"Busy"}', 'provider-unavailable'],
+    ['{"error":{"code":5}}', 'provider-unavailable'],
+  ])('as %s, fails a refresh as %s and keeps the catalog', async (body, code) => {
+    await importAccount();
+    const { catalogGeneration } = await readPlaylist();
+    provider.bodiesByAction.set('get_live_categories', body);
+
+    await expect(importPlaylist(storage, playlistId)).rejects.toMatchObject({ code });
+
+    expect(await readPlaylist()).toMatchObject({ catalogGeneration });
+  });
+
+  it('is accepted from a provider that has never listed any', async () => {
+    provider.bodiesByAction.set('get_live_categories', '[]');
+    provider.bodiesByAction.set(
+      'get_live_streams',
+      '[{"stream_id":1,"name":"Vadi"},{"stream_id":2,"name":"Gece","is_adult":1}]'
+    );
+    await importAccount();
+
+    expect((await importPlaylist(storage, playlistId)).counts.live).toBe(2);
+  });
+});
+
+it('stores the date that an expired account reports', async () => {
+  await importAccount();
+  provider.bodiesByAction.set('', '{"user_info":{"status":"Expired","exp_date":"1798761600"}}');
+
+  await expect(importPlaylist(storage, playlistId)).rejects.toMatchObject({ code: 'expired' });
+
+  expect((await readPlaylist()).accountExpiresAt).toBe('2027-01-01T00:00:00.000Z');
 });

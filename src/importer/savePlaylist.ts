@@ -6,10 +6,16 @@ import {
   readPlaylistSecrets,
   writePlaylistSecrets,
   type PlaylistSecrets,
+  type StoredPlaylistSecrets,
 } from '~/db/user/playlistSecrets';
 import { findUrlCredentials } from '~/iptv/credentials';
 import type { PlaylistForm, PlaylistFormValues } from '~/iptv/playlistForm';
+import { DEFAULT_TEXT_ENCODING } from '~/iptv/textEncodings';
+import type { Credentials } from '~/iptv/types';
 import { findLinkLogin } from '~/iptv/xtream/urls';
+
+type Account = Pick<Playlist, 'serverUrl' | 'm3uUrl' | 'username'>;
+type FormColumns = Partial<Playlist> & Account & Pick<Playlist, 'name' | 'type'>;
 
 const UNKNOWN_ACCOUNT_DETAILS = {
   accountExpiresAt: null,
@@ -26,37 +32,21 @@ export async function savePlaylist(
 ): Promise<string> {
   const id = editedPlaylistId ?? uuid.v4();
   const playlist = await findPlaylist(userDatabase, id);
-  const credentials = form.type === 'api' ? form : findUrlCredentials(form.m3uUrl);
-  const account = {
-    serverUrl: form.type === 'api' ? form.serverUrl : null,
-    m3uUrl: form.type === 'm3u' ? new URL(form.m3uUrl).origin : null,
-    username: credentials?.username ?? null,
-  };
-  const isAccountReplaced = playlist && getAccountKey(playlist) !== getAccountKey(account);
-  const customUserAgent = form.userAgent || null;
+  const previousSecrets = playlist ? await readPlaylistSecrets(secrets, playlist) : null;
+  const newSecrets = getFormSecrets(form);
   const columns = {
-    ...account,
-    name: form.name,
-    type: form.type,
+    ...getFormColumns(form, playlist),
     passwordRef: `playlist.${id}`,
-    customUserAgent,
-    // The working user-agent takes precedence, so a new custom one has to reset it.
-    workingUserAgent:
-      playlist?.customUserAgent === customUserAgent ? playlist.workingUserAgent : null,
-    epgOffsetMinutes: form.epgOffsetMinutes ?? 0,
-    // The edit can name another guide, so the guide becomes due.
-    epgRefreshedAt: null,
-    ...(isAccountReplaced && UNKNOWN_ACCOUNT_DETAILS),
+    // Another guide is due at once.
+    ...(newSecrets.epgUrl !== previousSecrets?.epgUrl && { epgRefreshedAt: null }),
   };
 
-  const previousSecrets = playlist ? await readPlaylistSecrets(secrets, playlist) : null;
   await writePlaylistSecrets(secrets, columns, {
-    loginPassword: credentials?.password ?? null,
-    m3uUrl: form.type === 'm3u' ? form.m3uUrl : null,
-    epgUrl: form.epgUrl || null,
-    replacedAccount: isAccountReplaced
-      ? getCatalogAccount(playlist, previousSecrets)
-      : previousSecrets?.replacedAccount,
+    ...newSecrets,
+    replacedAccount:
+      playlist && !isSameAccount(playlist, columns)
+        ? getCatalogAccount(playlist, previousSecrets)
+        : previousSecrets?.replacedAccount,
   });
   try {
     if (playlist) await updatePlaylist(userDatabase, id, columns);
@@ -71,12 +61,43 @@ export async function savePlaylist(
   return id;
 }
 
-function getAccountKey({
-  serverUrl,
-  m3uUrl,
-  username,
-}: Pick<Playlist, 'serverUrl' | 'm3uUrl' | 'username'>): string {
-  return `${username}@${serverUrl ?? m3uUrl}`;
+/** Returns the columns that `form` sets in a new row, or changes in `playlist`. */
+export function getFormColumns(form: PlaylistForm, playlist: Playlist | undefined): FormColumns {
+  const account = {
+    serverUrl: form.type === 'api' ? form.serverUrl : null,
+    m3uUrl: form.type === 'm3u' ? new URL(form.m3uUrl).origin : null,
+    username: findFormCredentials(form)?.username ?? null,
+  };
+  const customUserAgent = form.userAgent || null;
+  return {
+    ...account,
+    name: form.name,
+    type: form.type,
+    customUserAgent,
+    // The working user-agent takes precedence, so a new custom one has to reset it.
+    workingUserAgent:
+      playlist?.customUserAgent === customUserAgent ? playlist.workingUserAgent : null,
+    textEncoding: form.textEncoding ?? DEFAULT_TEXT_ENCODING,
+    epgOffsetMinutes: form.epgOffsetMinutes ?? 0,
+    ...(playlist && !isSameAccount(playlist, account) && UNKNOWN_ACCOUNT_DETAILS),
+  };
+}
+
+export function getFormSecrets(form: PlaylistForm): StoredPlaylistSecrets {
+  return {
+    loginPassword: findFormCredentials(form)?.password ?? null,
+    m3uUrl: form.m3uUrl || null,
+    epgUrl: form.epgUrl || null,
+  };
+}
+
+function findFormCredentials(form: PlaylistForm): Credentials | null {
+  return form.type === 'api' ? form : findUrlCredentials(form.m3uUrl);
+}
+
+function isSameAccount(first: Account, second: Account): boolean {
+  const getServer = ({ serverUrl, m3uUrl }: Account) => serverUrl ?? m3uUrl;
+  return first.username === second.username && getServer(first) === getServer(second);
 }
 
 function getCatalogAccount(
@@ -103,6 +124,7 @@ export function getFormValues(
     userAgent: playlist.customUserAgent ?? '',
     epgUrl: secrets?.epgUrl ?? '',
     epgOffsetMinutes: playlist.epgOffsetMinutes,
+    textEncoding: playlist.textEncoding,
   };
 }
 

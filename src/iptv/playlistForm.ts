@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { foldText } from '~/utils/text';
 
 import { normalizeName } from './names/normalizeName';
+import { DEFAULT_TEXT_ENCODING } from './textEncodings';
 import { findLinkLogin, normalizeServerUrl, type XtreamLogin } from './xtream/urls';
 
 export const MAX_PLAYLIST_NAME_LENGTH = 40;
@@ -20,15 +21,20 @@ export type PlaylistFormErrorCode =
   | 'userAgentInvalid';
 
 /** An empty text selects the default. */
-type AdvancedSettings = { userAgent: string; epgUrl: string; epgOffsetMinutes: number };
+type AdvancedSettings = {
+  userAgent: string;
+  epgUrl: string;
+  epgOffsetMinutes: number;
+  textEncoding: string;
+};
 
 /** The editor's state. It keeps the fields of both types, so that switching types loses no text. */
 export type PlaylistFormValues = XtreamLogin &
   AdvancedSettings & { name: string; type: 'api' | 'm3u'; m3uUrl: string };
 
-/** A validated form. */
+/** A validated form. An API form can have the link that its login came from, for the editor. */
 export type PlaylistForm = { name: string } & Partial<AdvancedSettings> &
-  (({ type: 'api' } & XtreamLogin) | { type: 'm3u'; m3uUrl: string });
+  (({ type: 'api'; m3uUrl?: string } & XtreamLogin) | { type: 'm3u'; m3uUrl: string });
 
 export const EMPTY_FORM_VALUES: PlaylistFormValues = {
   name: '',
@@ -40,6 +46,7 @@ export const EMPTY_FORM_VALUES: PlaylistFormValues = {
   userAgent: '',
   epgUrl: '',
   epgOffsetMinutes: 0,
+  textEncoding: DEFAULT_TEXT_ENCODING,
 };
 
 const HTTP_SCHEME_PATTERN = /^https?:\/\//i;
@@ -112,6 +119,7 @@ export function createPlaylistFormSchema(
     ),
     epgUrl: z.optional(optionalUrlSchema),
     epgOffsetMinutes: z.optional(z.int()),
+    textEncoding: z.optional(z.string()),
   };
   return z.pipe(
     z.transform(cleanValues),

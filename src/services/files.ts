@@ -13,7 +13,11 @@ export type DownloadRequest = {
   headers: Record<string, string>;
   destination: FileLocation;
   signal: AbortSignal;
-  onProgress: (receivedBytes: number) => void;
+  /**
+   * `totalBytes` is null when the response declares no length. A last call can follow, with the
+   * file's size as both values.
+   */
+  onProgress: (receivedBytes: number, totalBytes: number | null) => void;
 };
 
 export const READ_CHUNK_BYTES = 64 * 1024;

@@ -1,6 +1,12 @@
-/** Decodes UTF-8, including characters that span chunks, and removes a byte order mark. */
-export async function* decodeChunks(chunks: AsyncIterable<Uint8Array>): AsyncGenerator<string> {
-  const decoder = new TextDecoder();
+/**
+ * Decodes text, including characters that span chunks, and removes a byte order mark. `encoding` is
+ * a `TextDecoder` label, and defaults to UTF-8.
+ */
+export async function* decodeChunks(
+  chunks: AsyncIterable<Uint8Array>,
+  encoding?: string
+): AsyncGenerator<string> {
+  const decoder = new TextDecoder(encoding);
   for await (const chunk of chunks) yield decoder.decode(chunk, { stream: true });
   yield decoder.decode();
 }

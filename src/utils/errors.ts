@@ -1,10 +1,14 @@
+import { logError } from './diagnostics';
+
 export type ImportErrorCode =
   | 'refused'
+  | 'provider-unavailable'
   | 'unauthorized'
   | 'expired'
   | 'timeout'
   | 'unreachable'
   | 'invalid-format'
+  | 'text-encoding'
   | 'hls-manifest'
   | 'empty-playlist'
   | 'incomplete'
@@ -20,11 +24,15 @@ export type ImportLimitName = 'maxEntryCount' | 'maxBodyBytes' | 'maxLineLength'
 export type ImportFailure = {
   code: ImportErrorCode;
   httpStatus?: number;
-  limit?: { name: ImportLimitName; value: number };
+  limit?: { name: ImportLimitName | 'maxResponseBytes'; value: number };
+  /** With `timeout`: the download had not started after this time. */
+  firstByteTimeoutMs?: number;
   /** With `invalid-format`: the list has more consecutive malformed rows than this. */
   maxMalformedRowCount?: number;
   /** With `expired`: the provider ended the account, so renewing it does not help. */
   isBanned?: boolean;
+  /** With `expired`: the ISO time that the provider states, or null when it states none. */
+  expiresAt?: string | null;
 };
 
 export class ImportError extends Error {
@@ -42,6 +50,9 @@ export class ImportError extends Error {
   }
 }
 
+/** The body is another kind of document, such as a web page, so nothing of it has been stored. */
+export class UnexpectedBodyError extends ImportError {}
+
 export class HttpStatusError extends Error {
   constructor(readonly status: number) {
     super(`Response has status=${status}`);
@@ -51,9 +62,10 @@ export class HttpStatusError extends Error {
 
 const STORAGE_FULL_PATTERN = /SQLITE_FULL|disk is full|ENOSPC|no space left|enough space/i;
 
-/** Drops the original message, because native errors quote the request URL. */
+/** Logs the original error and drops its message, because native errors quote the request URL. */
 export function toImportError(error: unknown, fallbackCode: ImportErrorCode): ImportError {
   if (error instanceof ImportError) return error;
+  logError('toImportError', error);
   const code = STORAGE_FULL_PATTERN.test(String(error)) ? 'storage-full' : fallbackCode;
   const errorName = error instanceof Error ? error.name : typeof error;
   return new ImportError(code, `Import failed with code=${code}, errorName=${errorName}`);

@@ -11,7 +11,7 @@ type CatalogAccount = {
   catalogLogin: XtreamLogin | null;
 };
 
-type StoredPlaylistSecrets = {
+export type StoredPlaylistSecrets = {
   /** From the login, or from the M3U link. Null when the link shows no password. */
   loginPassword: string | null;
   m3uUrl: string | null;

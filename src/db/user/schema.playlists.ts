@@ -1,6 +1,10 @@
 import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
+import { DEFAULT_TEXT_ENCODING } from '~/iptv/textEncodings';
+import type { ContentKind } from '~/iptv/types';
 import type { ImportFailure } from '~/utils/errors';
+
+export type KindFailures = Partial<Record<ContentKind, ImportFailure>>;
 
 export const playlists = sqliteTable('playlists', {
   id: text().primaryKey(),
@@ -18,6 +22,8 @@ export const playlists = sqliteTable('playlists', {
   itemCount: integer().notNull().default(0),
   lastRefreshedAt: text(),
   lastError: text({ mode: 'json' }).$type<ImportFailure>(),
+  /** Why the active catalog lacks a kind, where the provider failed to list it. */
+  kindFailures: text({ mode: 'json' }).$type<KindFailures>().notNull().default({}),
   /** Names the active catalog file. Null until the first import succeeds. */
   catalogGeneration: text(),
   /** The active catalog is from a first import that ended after the channels. */
@@ -26,6 +32,10 @@ export const playlists = sqliteTable('playlists', {
   epgGeneration: text(),
   epgRefreshedAt: text(),
   epgOffsetMinutes: integer().notNull().default(0),
+  /** The `TextDecoder` label of the playlist's text. */
+  textEncoding: text().notNull().default(DEFAULT_TEXT_ENCODING),
+  /** True once a download has timed out before its first byte. Later ones wait longer. */
+  hasSlowFirstByte: integer({ mode: 'boolean' }).notNull().default(false),
   customUserAgent: text(),
   /** The user-agent that the provider accepted last. */
   workingUserAgent: text(),

@@ -9,6 +9,14 @@ export const importErrorTexts = {
     en: 'Check that your subscription is active and your details are correct.',
     tr: 'Aboneliğinizin etkin, bilgilerinizin doğru olduğundan emin olun.',
   },
+  'provider-unavailable': {
+    en: 'The provider is down or busy',
+    tr: 'Sağlayıcı şu anda kapalı veya yoğun',
+  },
+  'provider-unavailable-hint': {
+    en: 'The problem is on the provider’s side. Try again in a few minutes.',
+    tr: 'Sorun sağlayıcıdan kaynaklanıyor. Birkaç dakika sonra yeniden deneyin.',
+  },
   unauthorized: { en: 'Wrong username or password', tr: 'Kullanıcı adı veya şifre yanlış' },
   'unauthorized-hint': {
     en: 'Compare them with the details that your provider sent you.',
@@ -26,8 +34,12 @@ export const importErrorTexts = {
   },
   timeout: { en: 'The provider stopped responding', tr: 'Sağlayıcı yanıt vermiyor' },
   'timeout-hint': {
-    en: 'Nothing arrived for 30 seconds. The server may be busy.',
-    tr: '30 saniye boyunca veri gelmedi. Sunucu yoğun olabilir.',
+    en: 'Nothing arrived for {{timeoutSec}} seconds. The server may be busy.',
+    tr: '{{timeoutSec}} saniye boyunca veri gelmedi. Sunucu yoğun olabilir.',
+  },
+  'slow-start-hint': {
+    en: 'Nothing arrived for {{timeoutSec}} seconds. A large playlist can be slow to start, so Retry waits longer.',
+    tr: '{{timeoutSec}} saniye boyunca veri gelmedi. Büyük listeler geç başlayabilir; yeniden denediğinizde daha uzun beklenecek.',
   },
   unreachable: { en: 'Could not reach the provider', tr: 'Sağlayıcıya ulaşılamadı' },
   'unreachable-hint': {
@@ -38,6 +50,14 @@ export const importErrorTexts = {
   'invalid-format-hint': {
     en: 'The address returned something else, such as a web page. Check it for typos. If it is correct, your provider may be blocking the request.',
     tr: 'Adresten web sayfası gibi başka bir içerik geldi. Yazımını kontrol edin. Adres doğruysa sağlayıcınız isteği engelliyor olabilir.',
+  },
+  'text-encoding': {
+    en: 'The playlist’s letters could not be read',
+    tr: 'Listedeki harfler okunamadı',
+  },
+  'text-encoding-hint': {
+    en: 'It was saved in another text encoding. Choose the one for its language.',
+    tr: 'Liste başka bir metin kodlamasıyla kaydedilmiş. Diline uygun olanı seçin.',
   },
   'malformed-rows': {
     en: 'More than {{limit}} entries in a row are damaged',
@@ -78,6 +98,14 @@ export const importErrorTexts = {
   maxLineLength: {
     en: 'One entry is larger than {{limit}}',
     tr: 'Bir kayıt {{limit}} sınırını aşıyor',
+  },
+  maxResponseBytes: {
+    en: 'The server’s answer is larger than {{limit}}',
+    tr: 'Sunucunun yanıtı {{limit}} sınırını aşıyor',
+  },
+  'maxResponseBytes-hint': {
+    en: 'This does not look like a provider API. Check the server URL.',
+    tr: 'Bu adres bir sağlayıcı API’sine benzemiyor. Sunucu adresini kontrol edin.',
   },
   'storage-full': { en: 'Your phone is out of space', tr: 'Telefonunuzda yer kalmadı' },
   'storage-full-hint': {

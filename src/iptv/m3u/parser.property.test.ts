@@ -96,7 +96,7 @@ it('gives a result or an ImportError for arbitrary bytes', () => {
     try {
       return mapM3u(text).constructor;
     } catch (error) {
-      return error.constructor;
+      return error instanceof ImportError ? ImportError : error.constructor;
     }
   }
 

@@ -1,4 +1,4 @@
-import { ImportError } from '~/utils/errors';
+import { ImportError, UnexpectedBodyError } from '~/utils/errors';
 import { splitOnce } from '~/utils/text';
 
 import type { ImportLimits } from '../limits';
@@ -26,6 +26,8 @@ export type M3uSummary = {
   headerAttributes: Attributes;
   /** Number of `#EXTINF` entries without a URL. */
   skippedCount: number;
+  /** True when the text ends within an `#EXTINF` line, or before that line's URL. */
+  endsInsideEntry: boolean;
 };
 
 export type M3uParser = { write(text: string): void; end(): M3uSummary };
@@ -34,6 +36,7 @@ const EXTINF_LENGTH = '#EXTINF:'.length;
 const URL_PATTERN = /^[a-z][a-z\d+.-]{1,15}:\/\//i;
 const DIRECTIVE_PATTERN = /^#([\w-]+):?\s*/;
 const DRM_PROPERTY_PATTERN = /^inputstream\.adaptive\.(?:license_type|license_key|drm)/i;
+const CUT_EXTINF_PATTERN = /^#(?:E|EX|EXT|EXTI|EXTIN)$/;
 const MARKUP_START_PATTERN = /^[<{[]/;
 
 /** Creates a streaming M3U parser. `onEntry` also receives the attributes of `#EXTM3U`. */
@@ -47,6 +50,7 @@ export function createM3uParser(
   let hasUnknownText = false;
   let hasExtinfLines = false;
   let defaultGroup = '';
+  let lastLine = '';
 
   // State of the entry whose URL has not been read yet.
   let info: AttributeLine | null = null;
@@ -139,11 +143,12 @@ export function createM3uParser(
     hasUnknownText = true;
     // A URL on its own line in an error page must not make the page a playlist.
     if (!isPlaylist && MARKUP_START_PATTERN.test(line)) {
-      throw new ImportError('invalid-format', 'Body is HTML or JSON, not M3U');
+      throw new UnexpectedBodyError('invalid-format', 'Body is HTML or JSON, not M3U');
     }
   }
 
   const lineSplitter = createLineSplitter(limits, (line) => {
+    lastLine = line;
     if (line.startsWith('#EXTINF:')) readExtinf(line);
     else if (line[0] === '#') readDirective(line);
     else if (URL_PATTERN.test(line)) readUrl(line);
@@ -154,10 +159,11 @@ export function createM3uParser(
     write: lineSplitter.write,
     end() {
       lineSplitter.end();
+      const endsInsideEntry = info !== null || CUT_EXTINF_PATTERN.test(lastLine);
       skipUnfinishedEntry();
       if (hasUnknownText && !isPlaylist)
-        throw new ImportError('invalid-format', 'Body has no M3U directive or URL');
-      return { headerAttributes, skippedCount };
+        throw new UnexpectedBodyError('invalid-format', 'Body has no M3U directive or URL');
+      return { headerAttributes, skippedCount, endsInsideEntry };
     },
   };
 }

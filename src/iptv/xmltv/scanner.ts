@@ -1,4 +1,4 @@
-import { ImportError } from '~/utils/errors';
+import { ImportError, UnexpectedBodyError } from '~/utils/errors';
 import { memoizeParser } from '~/utils/memoizeParser';
 
 import { assertWithinLimit, type ImportLimits } from '../limits';
@@ -110,7 +110,7 @@ export function createXmltvScanner(options: XmltvScannerOptions): TextSink {
     },
     end() {
       if (rootState === 'absent')
-        throw new ImportError('invalid-format', 'Body has no <tv> element');
+        throw new UnexpectedBodyError('invalid-format', 'Body has no <tv> element');
       if (rootState === 'open') throw new ImportError('incomplete', 'Body ends before </tv>');
     },
   };

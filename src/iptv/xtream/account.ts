@@ -43,11 +43,18 @@ export function parseAccount(response: unknown): XtreamAccount {
   };
 }
 
-export function assertAccountActive({ status }: XtreamAccount): void {
+/** Throws for a sign-in response such as `{"error":"…"}`, which says nothing about the account. */
+export function assertNoServerError(response: unknown): void {
+  const { user_info, error, errors, message, status } = readObject(response);
+  if (user_info === undefined && (error || errors || message || status === 'error'))
+    throw new ImportError('provider-unavailable', 'Sign-in returned an error object');
+}
+
+export function assertAccountActive({ status, expiresAt }: XtreamAccount): void {
   const message = `Account has status=${status}`;
   if (status === 'rejected') throw new ImportError('unauthorized', message);
-  if (status === 'expired') throw new ImportError('expired', message);
-  if (status === 'banned') throw new ImportError('expired', message, { isBanned: true });
+  if (status === 'expired') throw new ImportError('expired', message, { expiresAt });
+  if (status === 'banned') throw new ImportError('expired', message, { expiresAt, isBanned: true });
 }
 
 /**

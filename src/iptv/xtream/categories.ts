@@ -46,6 +46,11 @@ export function createCategoryIndex(kind: ContentKind): CategoryIndex {
   };
 }
 
+/** False for the categories that hold the items which the provider leaves uncategorized. */
+export function isListedCategory({ id, kind, name }: CategoryRecord): boolean {
+  return name !== null && id !== `${createNamedCategoryId(kind, null)};adult`;
+}
+
 /** Locks apply to categories, so the adult items of a general category get one of their own. */
 function toAdultCategory({ id, kind, name }: CategoryRecord): CategoryRecord {
   return { id: `${id};adult`, kind, name: `${name ?? ''} 18+`.trim(), isAdult: true };

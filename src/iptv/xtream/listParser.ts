@@ -1,52 +1,44 @@
-import { ImportError } from '~/utils/errors';
+import { ImportError, UnexpectedBodyError } from '~/utils/errors';
 
-import { createLimitError, type ImportLimits } from '../limits';
+import { assertWithinLimit, type ImportLimits } from '../limits';
 import { parseJson, readObject } from './fields';
-import {
-  findLastObjectBoundary,
-  findSeparator,
-  findToken,
-  hasArrayEnd,
-  isRowRemainder,
-  splitAtSeparators,
-  type ListType,
-} from './rowBoundaries';
-import type { TextSink } from '../m3u/lineSplitter';
 
-/** Some panels send this for a kind that the subscription lacks. */
-const ABSENT_LIST = 'null';
+/**
+ * The JSON type of the response. PHP encodes an array with gaps in its indexes as an object of
+ * rows, and some panels send `null` or `false` instead of a list.
+ */
+export type ListType = 'array' | 'object' | 'null' | 'false';
+
+export type ListParser = { write(text: string): void; end(): ListType };
+
+const LIST_TYPES_BY_OPENING: [string, ListType][] = [
+  ['[', 'array'],
+  ['{', 'object'],
+  ['null', 'null'],
+  ['false', 'false'],
+];
 const MAX_CONSECUTIVE_MALFORMED_ROWS = 1000;
-const LIST_CONTINUATION_PATTERN = /^[\s\]}]*,/;
+
+// A string ends at a quote before a delimiter, or with the text. An unescaped quote inside a name
+// therefore invalidates its own row only.
+const STRING_PATTERN = /"(?:[^\\]|\\.)*?(?:"(?=\s*[,:\]}])|\\?$)/;
+const TOKEN_PATTERN = new RegExp(`${STRING_PATTERN.source}|[[\\]{},]`, 'gs');
+const DELIMITER_PATTERN = /^[,\]}]/;
 
 /**
  * Parses a JSON list that arrives in chunks, and holds one chunk and `maxLineLength` characters at
- * most. Calls `onRow` with each element, or with undefined for a malformed one.
+ * most. Calls `onRow` with each element, or with undefined for a balanced one that is not valid
+ * JSON. Unbalanced brackets throw `ImportError`.
  */
-export function createListParser(limits: ImportLimits, onRow: (row: unknown) => void): TextSink {
-  const { maxLineLength } = limits;
-  /** `closing` follows a closing bracket, which was a stray one if another row comes after it. */
-  let state: 'start' | 'open' | 'closing' | 'closed' = 'start';
-  let listType: ListType = 'array';
+export function createListParser(limits: ImportLimits, onRow: (row: unknown) => void): ListParser {
+  let listType: ListType | undefined;
+  let isClosed = false;
+  let malformedRowCount = 0;
   let pendingText = '';
   // The progress through `pendingText`, so that a long row is scanned once.
   let rowStartIndex = 0;
   let scanIndex = 0;
   let depth = 0;
-  let malformedRowCount = 0;
-  let firstKey: string | undefined;
-
-  function openList(): void {
-    pendingText = pendingText.trimStart();
-    if (pendingText.startsWith('[') || pendingText.startsWith('{')) {
-      state = 'open';
-      listType = pendingText.startsWith('[') ? 'array' : 'object';
-      startRow(1);
-    } else if (pendingText.startsWith(ABSENT_LIST)) {
-      state = 'closed';
-    } else if (!ABSENT_LIST.startsWith(pendingText)) {
-      throw new ImportError('invalid-format', 'Response does not start with a JSON list');
-    }
-  }
 
   function startRow(index: number): void {
     rowStartIndex = index;
@@ -54,138 +46,92 @@ export function createListParser(limits: ImportLimits, onRow: (row: unknown) => 
     depth = 0;
   }
 
-  const isRowTooLong = (endIndex: number) => endIndex - rowStartIndex > maxLineLength;
-
-  /** Cuts the text at `maxLineLength`, because the chunks decide how much more has arrived. */
-  const getRowText = (endIndex: number) =>
-    pendingText.slice(rowStartIndex, Math.min(endIndex, rowStartIndex + maxLineLength));
+  function openList(): void {
+    pendingText = pendingText.trimStart();
+    const match = LIST_TYPES_BY_OPENING.find(([opening]) =>
+      opening.startsWith(pendingText.slice(0, opening.length))
+    );
+    if (!match) throw new UnexpectedBodyError('invalid-format', 'Response is no JSON list');
+    const [opening, type] = match;
+    if (pendingText.length < opening.length) return;
+    listType = type;
+    isClosed = type === 'null' || type === 'false';
+    startRow(opening.length);
+  }
 
   /**
    * The fast path: one `JSON.parse` call for all rows before the last `},{`. Returns false when
    * that boundary lies inside a row or a row is malformed, because the text is then not valid JSON.
    */
   function readRowBatch(): boolean {
-    if (state !== 'open' || listType !== 'array') return false;
-    if (malformedRowCount > 0 || isRowTooLong(pendingText.length)) return false;
-    const commaIndex = findLastObjectBoundary(pendingText, scanIndex);
-    const rows = commaIndex !== -1 && parseJson(`[${getRowText(commaIndex)}]`);
+    const commaIndex = pendingText.lastIndexOf('},{') + 1;
+    if (listType !== 'array' || commaIndex <= scanIndex) return false;
+    if (pendingText.length - rowStartIndex > limits.maxLineLength) return false;
+    const rows = parseJson(`[${pendingText.slice(rowStartIndex, commaIndex)}]`);
     if (!Array.isArray(rows)) return false;
     for (const row of rows) onRow(row);
-    firstKey ??= getFirstKey(rows[0]);
+    malformedRowCount = 0;
     startRow(commaIndex + 1);
     return true;
   }
 
   /** The exact path: reads one row at a time, until more text is needed. */
   function readRows(): void {
-    let hasProgress = true;
-    while (hasProgress && (state === 'open' || state === 'closing'))
-      hasProgress = state === 'open' ? readRow() : reopenList();
-  }
-
-  function readRow(): boolean {
-    const endIndex = scanToRowEnd();
-    if (isRowTooLong(endIndex)) {
-      if (resynchronizeRows(endIndex)) return true;
-      throw createLimitError(limits, 'maxLineLength', endIndex - rowStartIndex);
+    while (!isClosed) {
+      const endIndex = scanToRowEnd();
+      assertWithinLimit(limits, 'maxLineLength', endIndex - rowStartIndex);
+      if (endIndex === pendingText.length) return;
+      readRow(pendingText.slice(rowStartIndex, endIndex));
+      isClosed = pendingText[endIndex] !== ',';
+      startRow(endIndex + 1);
     }
-    if (endIndex === pendingText.length) return false;
-
-    const rowText = getRowText(endIndex);
-    const row = parseRow(rowText);
-    if (row === undefined && resynchronizeRows(endIndex)) return true;
-    emitRow(rowText, row);
-    if (pendingText[endIndex] !== ',') state = 'closing';
-    startRow(endIndex + 1);
-    return true;
   }
 
   /** Returns the index of the comma or bracket after the row, or else the length of the text. */
   function scanToRowEnd(): number {
-    const listEnd = listType === 'array' ? ']' : '}';
-    let match = findToken(pendingText, scanIndex);
-    while (match) {
+    TOKEN_PATTERN.lastIndex = scanIndex;
+    for (;;) {
+      const match = TOKEN_PATTERN.exec(pendingText);
+      if (!match) return pendingText.length;
       const { 0: token, index } = match;
-      if (depth === 0 && (token === ',' || token === listEnd)) return index;
+      if (depth === 0 && DELIMITER_PATTERN.test(token)) return index;
       if (token === '[' || token === '{') depth++;
-      if ((token === ']' || token === '}') && depth > 0) depth--;
+      if (token === ']' || token === '}') depth--;
       // The last string can continue in the next chunk.
       scanIndex = token.startsWith('"') ? index : index + 1;
-      match = findToken(pendingText, index + token.length);
     }
-    return pendingText.length;
   }
 
-  /**
-   * A row with an unclosed bracket or quote seems to include the rows after it. Emits those before
-   * `endIndex` except the last, where scanning resumes. Returns false when it finds only one row.
-   */
-  function resynchronizeRows(endIndex: number): boolean {
-    const rowTexts = splitAtSeparators(getRowText(endIndex), listType, firstKey).slice(0, -1);
-    for (const rowText of rowTexts) consumeRow(rowText);
-    return rowTexts.length > 0;
-  }
-
-  function reopenList(): boolean {
-    const trailingText = getRowText(pendingText.length);
-    const commaIndex = findSeparator(trailingText, listType);
-    if (commaIndex === -1) {
-      if (isRowTooLong(pendingText.length)) state = 'closed';
-      return false;
-    }
-    state = 'open';
-    consumeRow(trailingText.slice(0, commaIndex));
-    return true;
-  }
-
-  function consumeRow(rowText: string): void {
-    emitRow(rowText, parseRow(rowText));
-    startRow(rowStartIndex + rowText.length + 1);
-  }
-
-  function isRow(rowText: string): boolean {
-    return malformedRowCount > 0 ? !isRowRemainder(rowText) : rowText.trim() !== '';
-  }
-
-  function parseRow(rowText: string): unknown {
-    if (!isRow(rowText)) return undefined;
-    if (listType === 'array') return parseJson(rowText);
-    return Object.values(readObject(parseJson(`{${rowText}}`)))[0];
-  }
-
-  function emitRow(rowText: string, row: unknown): void {
-    if (!isRow(rowText)) return;
+  function readRow(rowText: string): void {
+    if (rowText.trim() === '') return;
+    const row =
+      listType === 'array'
+        ? parseJson(rowText)
+        : Object.values(readObject(parseJson(`{${rowText}}`)))[0];
     malformedRowCount = row === undefined ? malformedRowCount + 1 : 0;
     if (malformedRowCount > MAX_CONSECUTIVE_MALFORMED_ROWS) throw createMalformedListError();
-    firstKey ??= getFirstKey(row);
     onRow(row);
   }
 
   return {
     write(text) {
-      if (state === 'closed') return;
       pendingText = pendingText.slice(rowStartIndex) + text;
       scanIndex -= rowStartIndex;
       rowStartIndex = 0;
-      if (state === 'start') openList();
-      if (!readRowBatch()) readRows();
+      // Of the text after the list, `end` needs only the first character.
+      if (isClosed) pendingText = pendingText.trimStart().slice(0, 1);
+      if (!listType) openList();
+      if (listType && !isClosed && !readRowBatch()) readRows();
     },
     end() {
-      if (state === 'start') throw new ImportError('invalid-format', 'Response has no JSON list');
+      if (!listType) throw new UnexpectedBodyError('invalid-format', 'Response has no JSON list');
       readRows();
-      while (state === 'open' && resynchronizeRows(pendingText.length)) readRows();
-
-      const remainingText = getRowText(pendingText.length);
-      if (state === 'open' && listType === 'array' && hasArrayEnd(remainingText))
-        emitRow(remainingText, undefined);
-      else if (state === 'open' || LIST_CONTINUATION_PATTERN.test(remainingText))
-        throw new ImportError('incomplete', 'JSON list is unterminated');
+      // A delimiter after the list shows that a stray bracket closed it.
+      if (!isClosed || DELIMITER_PATTERN.test(pendingText.slice(rowStartIndex).trimStart()))
+        throw new ImportError('incomplete', 'JSON list has unbalanced brackets');
+      return listType;
     },
   };
-}
-
-function getFirstKey(row: unknown): string | undefined {
-  return Object.keys(readObject(row))[0];
 }
 
 function createMalformedListError(): ImportError {

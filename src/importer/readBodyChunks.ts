@@ -1,0 +1,58 @@
+import { Gunzip } from 'fflate';
+
+import { assertWithinLimit, type ImportLimits } from '~/iptv/limits';
+import { READ_CHUNK_BYTES, type FileLocation, type FileService } from '~/services/files';
+import { toImportError } from '~/utils/errors';
+
+// Inflating runs in JavaScript. Small reads keep each task short, because every read yields.
+const GZIP_CHUNK_BYTES = 2048;
+const GZIP_SIGNATURE = [0x1f, 0x8b];
+
+/**
+ * Yields the content of a plain or gzip file. `limits` applies to the decompressed size, and
+ * `chunkBytes` to a plain file.
+ */
+export async function* readBodyChunks(
+  files: FileService,
+  location: FileLocation,
+  limits: ImportLimits,
+  chunkBytes?: number
+): AsyncGenerator<Uint8Array> {
+  yield* (await isGzipFile(files, location))
+    ? inflateChunks(files.readChunks(location, GZIP_CHUNK_BYTES), limits)
+    : files.readChunks(location, chunkBytes);
+}
+
+/** Servers label gzip files inconsistently, so neither the extension nor a header is reliable. */
+async function isGzipFile(files: FileService, location: FileLocation): Promise<boolean> {
+  for await (const header of files.readChunks(location, GZIP_SIGNATURE.length))
+    return GZIP_SIGNATURE.every((byte, index) => header[index] === byte);
+  return false;
+}
+
+async function* inflateChunks(
+  chunks: AsyncIterable<Uint8Array>,
+  limits: ImportLimits
+): AsyncGenerator<Uint8Array> {
+  const inflatedChunks: Uint8Array[] = [];
+  let byteCount = 0;
+  const gunzip = new Gunzip((inflatedChunk) => {
+    // One read can inflate to 2 MB.
+    for (let index = 0; index < inflatedChunk.length; index += READ_CHUNK_BYTES)
+      inflatedChunks.push(inflatedChunk.subarray(index, index + READ_CHUNK_BYTES));
+    byteCount += inflatedChunk.length;
+  });
+
+  function inflateChunk(chunk: Uint8Array, isLast: boolean): Uint8Array[] {
+    try {
+      gunzip.push(chunk, isLast);
+    } catch (error) {
+      throw toImportError(error, isLast ? 'incomplete' : 'invalid-format');
+    }
+    assertWithinLimit(limits, 'maxBodyBytes', byteCount);
+    return inflatedChunks.splice(0);
+  }
+
+  for await (const chunk of chunks) yield* inflateChunk(chunk, false);
+  yield* inflateChunk(new Uint8Array(), true);
+}
