@@ -1,6 +1,13 @@
-import { onlineManager, QueryClient, type QueryKey } from '@tanstack/react-query';
+import {
+  MutationCache,
+  onlineManager,
+  QueryCache,
+  QueryClient,
+  type QueryKey,
+} from '@tanstack/react-query';
 
 import type { ConnectivityService } from '~/services/connectivity';
+import { createErrorLogger, logError } from '~/utils/diagnostics';
 
 /**
  * Queries read SQLite, so they run offline and stay fresh until a write invalidates them. A failed
@@ -8,6 +15,10 @@ import type { ConnectivityService } from '~/services/connectivity';
  */
 export function createQueryClient(): QueryClient {
   return new QueryClient({
+    queryCache: new QueryCache({
+      onError: (error, { queryKey }) => logError(`runQuery:${getQueryName(queryKey)}`, error),
+    }),
+    mutationCache: new MutationCache({ onError: createErrorLogger('runMutation') }),
     defaultOptions: {
       queries: {
         networkMode: 'always',
@@ -18,6 +29,11 @@ export function createQueryClient(): QueryClient {
       mutations: { networkMode: 'always', gcTime: 0 },
     },
   });
+}
+
+/** Returns a literal of `queryKeys`. The other parts of a key can hold a title or a search text. */
+function getQueryName([root, , area]: QueryKey): string {
+  return String(root === 'playlist' ? area : root);
 }
 
 /** By default, React Query listens to browser events, which a phone does not have. */

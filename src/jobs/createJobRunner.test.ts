@@ -25,7 +25,10 @@ describe('a started job', () => {
 
     await job.attempts[0].fail(new ImportError('timeout', 'timeoutMs=30000'));
 
-    expect(listDiagnosticEntries().at(-1)).toMatchObject({ operation: 'importEpg', errorCode: 'timeout' });
+    expect(listDiagnosticEntries().at(-1)).toMatchObject({
+      operation: 'importEpg',
+      errorCode: 'timeout',
+    });
   });
 
   it('records no error after a cancel', async () => {
@@ -157,7 +160,9 @@ describe('a due job', () => {
 
   it('does not start from a list that a later check has outdated', async () => {
     const job = fixture.createJob();
-    const outdatedList = new Promise((resolve) => fixture.clock.startTimer(() => resolve([job]), 10));
+    const outdatedList = new Promise((resolve) =>
+      fixture.clock.startTimer(() => resolve([job]), 10)
+    );
     fixture.listDueJobs.mockReturnValueOnce(outdatedList);
     void fixture.runner.checkDueJobs();
 

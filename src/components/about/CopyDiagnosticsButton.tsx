@@ -33,7 +33,13 @@ export function CopyDiagnosticsButton() {
   );
 }
 
-function formatEntry({ loggedAt, operation, errorName, errorCode, frames }: DiagnosticEntry): string {
+function formatEntry({
+  loggedAt,
+  operation,
+  errorName,
+  errorCode,
+  frames,
+}: DiagnosticEntry): string {
   return [
     `${loggedAt} ${operation} ${errorName} code=${errorCode}`,
     ...frames.map((frame) => `  at ${frame}`),

@@ -7,6 +7,7 @@ import { RuntimeContext } from '~/data/useRuntime';
 import { useTranslator } from '~/i18n/useTranslator';
 import { FONT_ASSETS } from '~/theme/typography';
 
+import { CopyDiagnosticsButton } from '../about/CopyDiagnosticsButton';
 import { ICON_FONT_ASSETS } from '../common/Icon';
 import { PillButton } from '../common/PillButton';
 import { Screen } from '../common/Screen';
@@ -37,6 +38,7 @@ export function LaunchGate({ children }: { children: ReactNode }) {
           title={t('common.storageErrorTitle')}
           hint={t('common.storageErrorHint')}>
           <PillButton icon="refresh" label={t('common.retry')} onPress={() => launch.refetch()} />
+          <CopyDiagnosticsButton />
         </StatusMessage>
       </ScrollingStatus>
     </Screen>

@@ -48,5 +48,12 @@ export const aboutTexts = {
     en: 'libVLC is licensed under the GNU Lesser General Public License, version 2.1 or later.',
     tr: 'libVLC, GNU Kısıtlı Genel Kamu Lisansı’nın 2.1 veya sonraki bir sürümüyle lisanslanmıştır.',
   },
+  copyDiagnostics: { en: 'Copy diagnostics', tr: 'Hata kaydını kopyala' },
+  diagnosticsNote: {
+    en: 'Copies the errors since Seyir was opened, for a bug report. They hold no address, login or title.',
+    tr: 'Sorun bildirebilmeniz için Seyir açıldığından beri oluşan hataları kopyalar. Kayıtta adres, giriş bilgisi veya içerik adı bulunmaz.',
+  },
+  diagnosticsCopied: { en: 'Diagnostics copied', tr: 'Hata kaydı kopyalandı' },
+  copyFailed: { en: 'Diagnostics could not be copied', tr: 'Hata kaydı kopyalanamadı' },
   linkFailed: { en: 'The link could not be opened', tr: 'Bağlantı açılamadı' },
 } satisfies Texts;
