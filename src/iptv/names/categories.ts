@@ -2,7 +2,7 @@ import type { ContentKind } from '../types';
 import { isFeedTag, splitFeedTags } from './feedTags';
 import { parseHeading } from './headings';
 import { createNameKey, foldWords, joinWords } from './nameKeys';
-import { findPrefixOrJoinedCode, trimOrnaments } from './prefixes';
+import { findPrefixOrJoinedCode, removeSpacedCode, trimOrnaments } from './prefixes';
 import {
   findRegionWords,
   getCountry,
@@ -54,18 +54,19 @@ export function parseCategoryName(kind: ContentKind, providerName: string | null
   const { rest, prefixCode, prefixTags } = splitPrefixes(parseHeading(name) || name);
   const { text, tagWords: suffixTags } = splitFeedTags(rest);
   const tagWords = [...prefixTags, ...suffixTags];
-  // `TR | HEVC` has no name but its tag.
-  const displayName = text || joinTags(tagWords) || name;
   const foldedName = foldWords(name);
   const code = TOPIC_CODE_PATTERN.test(foldedName)
     ? null
     : (selectRegion(kind, prefixCode, text) ?? findBareCode(text) ?? findFlagCountry(name));
+  const country = getCountry(code);
+  // `TR | HEVC` has no name but its tag.
+  const displayName = removeSpacedCode(text, country) || joinTags(tagWords) || name;
   const qualities = new Set(tagWords.flatMap((word) => getTag(word)?.quality ?? []));
   return {
     kind,
     displayName,
     code,
-    country: getCountry(code),
+    country,
     prefixCode,
     label: text ? joinTags(tagWords) : null,
     quality: qualities.size === 1 ? getQuality(tagWords) : null,
@@ -134,10 +135,14 @@ function selectRegion(
   );
 }
 
-/** Only at either end: the `DE` of `CINE DE TERROR` is a word. */
+/** Only at either end, and not where it is a word: `CINE DE TERROR`, `EN YENİLER`, `THIS IS US`. */
 function findBareCode(text: string): RegionCode | null {
   const words = text.split(/[ _|()[\]]+/).filter(Boolean);
-  const code = [words[0], words.at(-1)].find((word) => isBareCode(word ?? ''));
+  const code = words.find(
+    (word, index) =>
+      isBareCode(word) &&
+      (index === 0 ? word !== 'EN' : index === words.length - 1 && !text.endsWith(' US'))
+  );
   return code ? parseRegionCode(code) : null;
 }
 

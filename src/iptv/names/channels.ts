@@ -3,7 +3,7 @@ import { memoizeParser } from '~/utils/memoizeParser';
 import type { CategoryName } from './categories';
 import { isFeedTag, splitFeedTags } from './feedTags';
 import { createNameKey, foldWords, joinWords } from './nameKeys';
-import { findPrefixOrJoinedCode, type Prefix } from './prefixes';
+import { findPrefixOrJoinedCode, removeSpacedCode, type Prefix } from './prefixes';
 import { getCountry, parseGuideIdCountry, type RegionCode } from './regions';
 import { getQuality, getTag, joinTags, type Quality } from './tags';
 
@@ -64,7 +64,9 @@ export function parseChannelName(
   category: CategoryName,
   epgChannelId?: string | null
 ): ChannelName {
-  const { displayName, words, prefixCode, tagWords } = cleanChannelName(name);
+  const { displayName, words, prefixCode, tagWords } = cleanChannelName(
+    removeSpacedCode(name, category.country)
+  );
   const code =
     selectRegion(prefixCode, category) ?? (epgChannelId ? parseGuideIdCountry(epgChannelId) : null);
   const quality = getQuality(tagWords);

@@ -1,9 +1,9 @@
-import { findPrefix } from './prefixes';
-
 // Any symbol, except a flag's letters and the punctuation that starts or ends real names.
 const SYMBOL = `(?![.…!?¡¿'"“”‘’()[\\]\\u{1f1e6}-\\u{1f1ff}])[\\p{S}\\p{P}]\\ufe0f? ?`;
 const LEADING_RUN_PATTERN = new RegExp(`^(?:${SYMBOL}){2,}`, 'u');
-const TRAILING_RUN_PATTERN = new RegExp(`(?:${SYMBOL}){2,40}$`, 'u');
+// Looking back from the end takes linear time.
+const TRAILING_RUN_PATTERN = new RegExp(`$(?<=((?:${SYMBOL}){2,}))`, 'u');
+const CODE_PREFIX_PATTERN = /^\W?[A-Z]{2,4}(?: [-:|]|\W) ?/;
 const ORDINARY_END_PATTERN = /[A-Za-z\d)\]]/;
 
 /**
@@ -12,7 +12,10 @@ const ORDINARY_END_PATTERN = /[A-Za-z\d)\]]/;
  */
 export function parseHeading(name: string): string | null {
   if (ORDINARY_END_PATTERN.test(name.charAt(name.length - 1))) return null;
-  return removeSymbolRuns(name) ?? removeSymbolRuns(name.slice(findPrefix(name)?.length));
+  // `ATV ★★★★` is no rule after a prefix.
+  return (
+    removeSymbolRuns(name) ?? (removeSymbolRuns(name.replace(CODE_PREFIX_PATTERN, '')) || null)
+  );
 }
 
 export function isHeading(name: string): boolean {
@@ -24,6 +27,6 @@ function removeSymbolRuns(text: string): string | null {
   if (leadingRun === undefined) return null;
   const rest = text.slice(leadingRun.length);
   if (rest === '') return leadingRun.length > 3 ? '' : null;
-  const trailingRun = TRAILING_RUN_PATTERN.exec(rest);
-  return trailingRun && rest.slice(0, trailingRun.index).trim();
+  const trailingRun = TRAILING_RUN_PATTERN.exec(rest)?.[1];
+  return trailingRun ? rest.slice(0, -trailingRun.length).trim() : null;
 }

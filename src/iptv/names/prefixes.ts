@@ -9,8 +9,11 @@ export type Prefix = {
   /** The number of characters, with brackets, separators and spaces. */
   length: number;
   words: string[];
-  /** Titles contain `CSI: ` (colon) and `JFK - ` (dash), but not `|EN|`, `TR:` or `TR ➤` (symbol). */
-  form: 'colon' | 'dash' | 'symbol';
+  /**
+   * Real titles start with `CSI: ` or `(UN)` (punctuation), `JFK - ` (dash) and `FBI : ` (spaced
+   * colon), but hardly with `|EN|`, `TR:` or `TR ➤` (symbol).
+   */
+  form: 'punctuation' | 'dash' | 'spacedColon' | 'symbol';
   code: RegionCode | null;
   isUpperCase: boolean;
   /** Every word is a region, a tag or a word such as `VIP`, so none identifies the item. */
@@ -23,11 +26,12 @@ const ORNAMENTS =
 
 const PREFIX_PATTERN = new RegExp(
   `^([[(|{ ${ORNAMENTS}]{0,8})` +
-    `([A-Za-zÇĞİÖŞÜ\\d+]{1,10}(?:[ /-][A-ZÇĞİÖŞÜ\\d][A-Za-zÇĞİÖŞÜ\\d+]{0,9}){0,2})` +
-    `( ?[\\])}|:>${ORNAMENTS}]{1,4}(?: ?[-–:] )?| ?[-–—/] | [-–—]) ?`
+    `([A-Za-zÀ-ž\\d+]{1,10}(?:[ /-][A-ZÇĞİÖŞÜ\\d][A-Za-zÀ-ž\\d+]{0,9}){0,2})` +
+    `( ?[\\])}|:>=~*${ORNAMENTS}]{1,4}(?: ?[-–:] )?| ?[-–—/] | [-–—]) ?`
 );
 // `TR-ULUSAL` and `DE_SPORT` have a prefix, but `AL-JAZEERA` has none.
 const JOINED_CODE_PATTERN = /^([A-Z]{2,3})[-_/]/;
+const SPACED_CODE_PATTERN = /^(?!US )([A-Z]{2}) (?=[A-Za-zÀ-ž]{3})/;
 const LEADING_ORNAMENT_PATTERN = new RegExp(`^[-–—|:/*=~_ ${ORNAMENTS}]+`);
 const TRAILING_ORNAMENT_PATTERN = new RegExp(`[-–—|:/*=~_#&, ${ORNAMENTS}]`);
 
@@ -50,6 +54,13 @@ export function findPrefixOrJoinedCode(name: string): Prefix | null {
   return code && isBareCode(code) && name.length > code.length + 1 ? parsePrefix(`${code}|`) : null;
 }
 
+/** Removes the `TR` of `TR ULUSAL` where it repeats `country`, but not the `US` of `US OPEN`. */
+export function removeSpacedCode(text: string, country: string | null): string {
+  const code = SPACED_CODE_PATTERN.exec(text)?.[1];
+  const isPrefix = code !== undefined && isBareCode(code) && parseRegionCode(code) === country;
+  return isPrefix ? text.slice(code.length + 1) : text;
+}
+
 // A provider has few prefixes, and repeats each on thousands of names.
 const parsePrefix = memoizeParser((text): Prefix => {
   const [, opening = '', body = '', separator = ''] = PREFIX_PATTERN.exec(text) ?? [];
@@ -58,16 +69,18 @@ const parsePrefix = memoizeParser((text): Prefix => {
   return {
     length: text.length,
     words,
-    form: opening === '' ? getForm(separator, text) : 'symbol',
+    form: getForm(opening, separator, text),
     code: codes.find((code) => code !== null) ?? null,
     isUpperCase: body === body.toUpperCase(),
     isGeneric: words.every((word, index) => codes[index] !== null || isGenericWord(word)),
   };
 });
 
-function getForm(separator: string, text: string): Prefix['form'] {
+function getForm(opening: string, separator: string, text: string): Prefix['form'] {
+  if (opening !== '') return opening === '(' ? 'punctuation' : 'symbol';
   if ('-–—/'.includes(separator.trim())) return 'dash';
-  return text.endsWith(': ') ? 'colon' : 'symbol';
+  if (text.endsWith(' : ')) return 'spacedColon';
+  return text.endsWith(': ') ? 'punctuation' : 'symbol';
 }
 
 function isGenericWord(word: string): boolean {

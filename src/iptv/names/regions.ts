@@ -1,4 +1,5 @@
 import { alpha2ToAlpha3, alpha3ToAlpha2 } from 'i18n-iso-countries';
+import arabic from 'i18n-iso-countries/langs/ar.json';
 import german from 'i18n-iso-countries/langs/de.json';
 import english from 'i18n-iso-countries/langs/en.json';
 import spanish from 'i18n-iso-countries/langs/es.json';
@@ -119,7 +120,7 @@ function getSpellingKey(name: string): string {
 const getRegionWords = once(() => {
   const regionWords = new Map<string, RegionWord>();
   // A later entry replaces an earlier one, so English decides where two languages disagree.
-  for (const locale of [french, german, spanish, turkish, english]) {
+  for (const locale of [arabic, french, german, spanish, turkish, english]) {
     for (const [code, names] of Object.entries(locale.countries)) {
       for (const name of [names].flat().map(foldWords)) {
         const type = AMBIGUOUS_COUNTRY_NAMES.has(name) ? 'ambiguousCountry' : 'country';

@@ -53,12 +53,13 @@ const MIN_LINE_COUNTS: Record<Quality, number> = {
   '8K': 4320,
 };
 const RESOLUTION_PATTERN = /^(\d{3,4})[pi](?:[2356]\d)?$/;
+const INITIALS_PATTERN = /^[A-Z]\.[A-Z]\b/i;
 const FRAME_RATE_PATTERN = /^\d{2,3}fps$/;
 const NUMBERED_BACKUP_PATTERN = /^(?:op|opc|opcion|option|backup|bk|yedek|alt)\d{1,2}$/;
 
 // Unicode normalization leaves small capitals as they are.
 const SMALL_CAPITALS = 'ᴀʙᴄᴅᴇғꜰʜᴋʟᴘʀꜱᴜᴠᴡ';
-const SMALL_CAPITAL_LETTERS = 'abcdeffhklprsuvw';
+const SMALL_CAPITAL_LETTERS = 'ABCDEFFHKLPRSUVW';
 const SMALL_CAPITAL_PATTERN = new RegExp(`[${SMALL_CAPITALS}]`, 'g');
 
 const SUPERSCRIPT =
@@ -71,6 +72,7 @@ const MAX_CACHED_WORD_COUNT = 20_000;
 
 /** `text` is a word or a phrase, in any case and with any punctuation: `H.265`, `LOW BIT`. */
 export const getTag = memoizeParser((text): Tag | null => {
+  if (INITIALS_PATTERN.test(text)) return null;
   const word = foldWords(replaceSmallCapitals(text)).replaceAll(' ', '');
   const lineCount = RESOLUTION_PATTERN.exec(word)?.[1];
   if (lineCount) {

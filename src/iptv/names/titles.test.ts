@@ -1,4 +1,9 @@
-import { cleanTitle } from './titles';
+import { parseCategoryName } from './categories';
+import { cleanTitle, parseTitleName } from './titles';
+
+function parseMovie(name, { categoryName = 'Drama', providerYear } = {}) {
+  return parseTitleName(name, parseCategoryName('movie', categoryName), providerYear);
+}
 
 it.each([
   ['Deep Hush (2023)', 'Deep Hush', 2023, null],
@@ -20,6 +25,93 @@ it.each([
   'R.A.I.N.',
   'Hush (Part Two)',
   '2001: The Ferry',
+  '13: The Ferry',
+  'RNLI: Night Shift',
+  'CSI - Harbor',
+  'It: The Ferry',
+  'DE-LIGHTFUL',
+  'HUSH - Part Two',
+  '(UN)MOORED',
+  'RE:TURN',
+  'Liman 1915',
+  'Harbor Horror',
+  'Harbor Raw',
+  'Hush 3D',
+  'Hush and H.D.',
 ])('leaves %j as it is', (name) => {
   expect(cleanTitle(name)).toMatchObject({ title: name, year: null, label: null });
+});
+
+it.each([
+  'TR:Deep Hush 2023',
+  'ES- Deep Hush (LQ) (2023)',
+  '|EN| Deep Hush - 2023',
+  '┃SW┃ Deep Hush ⁴ᴷ (2023)',
+  'MULTI:Deep Hush 2023 3D',
+  '4K-AMZ - Deep Hush (2023)',
+  'D+ - Deep Hush (2023) DEFNE ARAL',
+  'QX - Deep Hush (2023)',
+  'ZIRVE:Deep Hush 2023 Korku',
+  'ZRV : Deep Hush (2023)',
+  '[Netflix] Deep Hush (2023)',
+  'ESP: Deep Hush (2023)',
+  'TR | NF - DEEP HUSH (2023)',
+])('reads %j as a version of Deep Hush', (name) => {
+  expect(parseMovie(name).nameKey).toBe('movie:deephush|2023');
+});
+
+it.each([
+  ['EX - 13: The Ferry (2022)', '13: The Ferry', 2022],
+  ['NL - IT: THE FERRY', 'IT: THE FERRY', null],
+  ['FR - RNLI : Brest', 'RNLI : Brest', null],
+  ['TR:Kum 2049 2017 3D', 'Kum 2049', 2017],
+  ['SW - 1984', '1984', null],
+  ['Liman - 1915', 'Liman', 1915],
+  ['DE - 1670 (2023) (PL)', '1670', 2023],
+  ['Kum (2021) Part Two', 'Kum Part Two', 2021],
+])('finds the title within %j', (name, title, year) => {
+  expect(parseMovie(name)).toMatchObject({ title, year });
+});
+
+it('removes an unknown word before a colon where it names the category', () => {
+  expect(parseMovie('ZIRVE: Kum', { categoryName: 'TR/DIZI ➤ ZIRVE' }).title).toBe('Kum');
+});
+
+it('keeps the first word of a series whose group has its whole name', () => {
+  expect(parseMovie('RNLI: Brest', { categoryName: 'RNLI Brest' }).title).toBe('RNLI: Brest');
+});
+
+it.each([
+  [2020, 'Harbor Light 1984', 2020],
+  [1985, 'Harbor Light', 1984],
+])('reads a trailing number beside providerYear=%d', (providerYear, title, year) => {
+  expect(parseMovie('Harbor Light 1984', { providerYear })).toMatchObject({ title, year });
+});
+
+it.each([
+  ['Kum (2021)', 'Kum (1984)'],
+  ['The Pier (2020) (US)', 'The Pier (2020) (GB)'],
+  ['Kum (2021)', 'Kum (2021) Trailer'],
+  ['Kum (2021) CD1', 'Kum (2021) CD2'],
+  ['Kum 1 2', 'Kum 12'],
+  ['दिल', 'दाल'],
+])('gives %j and %j different keys', (first, second) => {
+  expect(parseMovie(first).nameKey).not.toBe(parseMovie(second).nameKey);
+});
+
+it('describes a version by its tags', () => {
+  expect(parseMovie('4K-DE - Kum (2021) (US) [Altyazılı]')).toMatchObject({
+    label: 'DE Altyazılı 4K',
+    code: 'DE',
+    translation: 'subtitled',
+    quality: '4K',
+  });
+});
+
+it('describes a version without tags by its category', () => {
+  expect(parseMovie('Kum', { categoryName: 'TR/FILM ➤ DUBLAJ 4K' })).toMatchObject({
+    code: 'TR',
+    translation: 'dubbed',
+    quality: '4K',
+  });
 });

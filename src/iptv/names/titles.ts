@@ -58,7 +58,8 @@ const YEAR_PATTERN = /^\d{4}$/;
 const ORIGIN_PATTERN = /^[A-Z]{2}$/;
 const NOTE_PATTERN = /^(.+\((\d{4})\)) [-–|: ]*(.+)$/;
 const PART_PATTERN = /\d|\b(?:part|partie|parte|teil|vol|chapter|[ivx]+)\b|bölüm|kısım/i;
-const PLATFORM_CODE_PATTERN = /^[A-Z][A-Z+]{1,4}$/;
+// A longer code has no vowels, unlike the title in `DUNE - Part Two`.
+const PLATFORM_CODE_PATTERN = /^[A-Z](?:[A-Z]{0,2}|[^AEIOU]{3,4})\+?$/;
 const PLATFORM_NAME_PATTERN = /^[A-ZÇĞİÖŞÜ+]{2,}$/;
 const TRAILING_SEPARATORS = ' -–|:,_';
 const MAX_PREFIX_COUNT = 3;
@@ -69,9 +70,9 @@ const MAX_SUFFIX_COUNT = 12;
 const PLATFORMS = new Set(
   'NF NETFLIX AMZ AMAZON DISNEY DISNEY+ D+ A+ HBO EXXEN TABII BLUTV GAIN'.split(' ')
 );
-// These have the form of a platform's code in `CSI - Miami`.
+// These have the form of a prefix in `CSI - Miami`, `RE:BORN` and `WALL·E`.
 const TITLE_ACRONYMS = new Set(
-  'CSI NCIS FBI JFK SAS SWAT LOL UFC WWE AEW NBA LEGO TRON REC'.split(' ')
+  'CSI NCIS FBI JFK SAS SWAT LOL UFC WWE AEW NBA REC WALL RE AI ET MI GI'.split(' ')
 );
 
 /** `providerYear` is the year that an API row states beside the name. */
@@ -80,7 +81,7 @@ export function parseTitleName(
   category: CategoryName,
   providerYear: number | null = null
 ): TitleName {
-  const parts = splitTitle(name, category.displayName, providerYear);
+  const parts = splitTitle(name, category.prefixCode ? category.displayName : '', providerYear);
   const { title, languageLabel, label } = describeTitle(parts);
   const year = parts.year ?? providerYear;
   const language = parseLanguage(parts.languages.join(' '));
@@ -211,6 +212,7 @@ function removePrefixes(parts: TitleParts, categoryName: string): void {
     const prefix = findPrefix(parts.title);
     // `NL - IT: CHAPTER TWO` has one prefix.
     if (!prefix || (hasRegion && prefix.code !== null && prefix.form !== 'symbol')) return;
+    if (TITLE_ACRONYMS.has(prefix.words[0] ?? '')) return;
     const otherWords = prefix.words.filter((word) => !isPrefixTag(word));
     const [platform] = otherWords;
     if (otherWords.length > 1) return;
@@ -240,12 +242,13 @@ const isLanguageTag = memoizeParser((word) => {
 
 /** Tells `NF - `, `DIS:` and `TABII : ` from the start of `13: The Musical` or `CSI: Miami`. */
 function isPlatform(word: string, prefix: Prefix, isFirst: boolean, categoryName: string): boolean {
-  if (PLATFORMS.has(word)) return true;
-  if (!PLATFORM_NAME_PATTERN.test(word) || TITLE_ACRONYMS.has(word)) return false;
+  if (PLATFORMS.has(prefix.form === 'symbol' ? word.toUpperCase() : word)) return true;
+  if (!PLATFORM_NAME_PATTERN.test(word)) return false;
   if (prefix.form === 'symbol') return true;
   if (!isFirst) return false;
-  const isCode = PLATFORM_CODE_PATTERN.test(word) && (prefix.form === 'dash' || prefix.isGeneric);
-  return isCode || categoryName.toUpperCase().split(' ').includes(word);
+  const isCode =
+    PLATFORM_CODE_PATTERN.test(word) && (prefix.form !== 'punctuation' || prefix.isGeneric);
+  return isCode || categoryName.toUpperCase() === word;
 }
 
 function removeSuffixes(parts: TitleParts, providerYear: number | null): void {
