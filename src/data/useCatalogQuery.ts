@@ -77,8 +77,12 @@ export function useCatalogPages<Item, Cursor>({
       status,
       error,
       refetch: () => void refetch(),
-      loadNextPage() {
-        if (hasNextPage) void fetchNextPage({ cancelRefetch: false });
+      async loadNextPage() {
+        if (!hasNextPage) return;
+        const result = await fetchNextPage({ cancelRefetch: false });
+        // During a refetch, the first call only waits for that refetch.
+        if (result.isSuccess && result.data.pages.length === data?.pages.length)
+          await fetchNextPage({ cancelRefetch: false });
       },
     }),
     [data, status, error, hasNextPage, fetchNextPage, refetch]

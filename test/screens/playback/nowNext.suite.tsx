@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import * as programmesModule from '~/db/epg/programmes';
 import { openStorage } from '~/db/storage';
 import { importEpg } from '~/importer/epg/importEpg';
 
@@ -10,7 +11,6 @@ import {
   expectStreamUri,
   fakeScheduleDate,
   formatSchedule,
-  installImportedGuide,
   parseTimeMs,
   PLAYER_URL,
   renderWithGuide,
@@ -20,7 +20,7 @@ import { DEMO_ACCOUNT } from '../../../dev/provider/accounts';
 import { createTestServices } from '../../createTestServices';
 import { formatPlaylist } from '../../formatPlaylist';
 import { renderApp, renderAppWithPlaylist } from '../../renderApp';
-import { setAppState } from '../../setAppState';
+import { leaveAppAndReturn } from '../../setAppState';
 import { provider, serveBody } from '../../testProvider';
 import { addApiPlaylist } from '../../testStorage';
 import { findButton, pressButton, queryButton } from '../../userActions';
@@ -45,26 +45,18 @@ describe('Live with a guide', () => {
     await screen.findByText('Evening Bulletin');
 
     jest.setSystemTime(parseTimeMs('10T21:25:29.800'));
-    await setAppState('active');
+    await leaveAppAndReturn();
 
     expect(await screen.findByText('Market Watch')).toBeOnTheScreen();
   });
 
   it('reads the programmes of a page with one query', async () => {
-    const { services } = await installImportedGuide(createCopies(60));
-    const { openConnection } = services.sql;
-    const executeSpies = [];
-    services.sql.openConnection = async (location) => {
-      const connection = await openConnection(location);
-      executeSpies.push(jest.spyOn(connection, 'executeSql'));
-      return connection;
-    };
+    const listProgrammes = jest.spyOn(programmesModule, 'listProgrammes');
 
-    await renderApp({ services });
+    await renderWithGuide('/', createCopies(60));
     await screen.findAllByText('Evening Bulletin');
 
-    const statements = executeSpies.flatMap(({ mock }) => mock.calls.map(([sql]) => sql));
-    expect(statements.filter((sql) => sql.includes('channel_keys'))).toHaveLength(1);
+    expect(listProgrammes).toHaveBeenCalledTimes(1);
   });
 
   it('has no Guide button without a guide', async () => {
