@@ -1,6 +1,6 @@
 import { act } from '@testing-library/react-native';
 
-/** React's scheduler and the Player's tick keep their real timers. */
+/** React's scheduler keeps its real timers. */
 export function fakeTimeouts() {
   jest.useFakeTimers({
     doNotFake: [

@@ -8,6 +8,7 @@ export function createStream(uri, overrides = {}) {
     source: { uri, headers: {} },
     engines: ['native', 'alt'],
     hasDrm: false,
+    isLocal: false,
     variantName: null,
     ...overrides,
   };
@@ -16,7 +17,6 @@ export function createStream(uri, overrides = {}) {
 export function createMovie(overrides = {}) {
   return {
     kind: 'movie',
-    request: {},
     movie: { id: 'movie-1' },
     streams: [createStream('movie')],
     startPositionSec: 0,
@@ -27,7 +27,6 @@ export function createMovie(overrides = {}) {
 export function createChannel(uris = ['channel']) {
   return {
     kind: 'live',
-    request: {},
     streams: uris.map((uri) => createStream(uri)),
     startPositionSec: 0,
   };
@@ -36,7 +35,6 @@ export function createChannel(uris = ['channel']) {
 export function createEpisode(overrides = {}) {
   return {
     kind: 'episode',
-    request: {},
     episode: { id: 'episode-3' },
     nextEpisode: { id: 'episode-4' },
     streams: [createStream('episode')],
@@ -45,10 +43,12 @@ export function createEpisode(overrides = {}) {
   };
 }
 
+export const getItemId = ({ channel, movie, episode }) => (channel ?? movie ?? episode).id;
+
 /** Runs the reducer on a simulated clock, with an engine that releases each stream at once. */
 export function loadItem(item) {
   const driver = {
-    state: INITIAL_STATE,
+    state: { ...INITIAL_STATE, isConnectionReserved: true },
     nowMs: 0,
     connections: [],
     checkpoints: [],
@@ -57,7 +57,7 @@ export function loadItem(item) {
       driver.state = reducePlayback(previousState, action, driver.nowMs);
       const { source, engine, startPositionSec, checkpoint } = driver.state;
       if (checkpoint !== previousState.checkpoint)
-        driver.checkpoints.push({ itemId: checkpoint.target.itemId, ...checkpoint.progress });
+        driver.checkpoints.push({ itemId: getItemId(checkpoint.item), ...checkpoint.progress });
       if (source === previousState.source) return;
       if (source)
         driver.connections.push({

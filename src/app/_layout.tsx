@@ -1,6 +1,7 @@
 import { ArtworkPasswordProvider } from '~/components/common/ArtworkPasswordProvider';
 import { NewPinGate } from '~/components/parental/NewPinGate';
 import { useRelockInBackground } from '~/components/parental/useRelockInBackground';
+import { PlayerHost } from '~/components/player/PlayerHost';
 import { CrashScreen } from '~/components/shell/CrashScreen';
 import { LaunchGate } from '~/components/shell/LaunchGate';
 import { RootStack } from '~/components/shell/RootStack';
@@ -20,6 +21,7 @@ export default function RootLayout() {
       <ArtworkPasswordProvider>
         <NewPinGate>
           <RootStack />
+          <PlayerHost />
         </NewPinGate>
       </ArtworkPasswordProvider>
     </LaunchGate>

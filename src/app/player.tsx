@@ -1,9 +1,9 @@
 import { useLocalSearchParams } from 'expo-router';
 
 import { PlayerScreen } from '~/components/player/PlayerScreen';
-import { parsePlaybackRequest } from '~/playback/playbackRequest';
+import { parsePlaybackLink } from '~/playback/playbackRequest';
 
 export default function PlayerRoute() {
-  const request = parsePlaybackRequest(useLocalSearchParams());
-  return <PlayerScreen key={JSON.stringify(request)} initialRequest={request} />;
+  const parameters = useLocalSearchParams<{ orientation?: string }>();
+  return <PlayerScreen link={parsePlaybackLink(parameters)} orientation={parameters.orientation} />;
 }

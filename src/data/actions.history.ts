@@ -6,11 +6,8 @@ import {
   clearHistory,
   deleteHistoryEntries,
   markWatched,
-  saveHistoryEntry,
   type HistoryTarget,
-  type Progress,
 } from '~/db/user/history';
-import { saveProgress } from '~/playback/resume';
 
 import { useActivePlaylistId } from './query.playlists';
 import { reloadQueries } from './queryClient';
@@ -35,10 +32,6 @@ function useHistoryWrite<Inputs extends unknown[]>(
   );
 }
 
-function recordChannel(database: Database, playlistId: string, channelId: string): Promise<void> {
-  return saveHistoryEntry(database, playlistId, { itemType: 'live', itemId: channelId });
-}
-
 function updateWatched(
   database: Database,
   playlistId: string,
@@ -47,15 +40,6 @@ function updateWatched(
   if (isWatched) return markWatched(database, playlistId, targets);
   const itemIds = targets.map(({ itemId }) => itemId);
   return deleteHistoryEntries(database, playlistId, itemIds);
-}
-
-/** The returned function is stable, causes no render, and still works after an unmount. */
-export function useSaveProgress(): (target: HistoryTarget, progress: Progress) => Promise<void> {
-  return useHistoryWrite(saveProgress);
-}
-
-export function useRecordChannel(): (channelId: string) => Promise<void> {
-  return useHistoryWrite(recordChannel);
 }
 
 export function useMarkWatched(): UseMutationResult<void, Error, WatchedUpdate> {

@@ -15,9 +15,10 @@ export function activatePlaylist(playlistId: string): void {
 /** After the active playlist is deleted, `useActivePlaylistId` returns the oldest one left. */
 export function useDeletePlaylist(): UseMutationResult<void, Error, string> {
   const queryClient = useQueryClient();
-  const { storage, jobs } = useRuntime();
+  const { storage, jobs, playback } = useRuntime();
   return useMutation({
     async mutationFn(playlistId) {
+      if (playback.getState().request?.playlistId === playlistId) await playback.stopPlayback();
       try {
         await jobs.runWithoutJobs(playlistId, () => deletePlaylist(storage, playlistId));
       } finally {

@@ -4,18 +4,25 @@ import type { Storage } from '~/db/storage';
 import { createJobRunner, type JobRunner } from '~/jobs/createJobRunner';
 import type { JobEnvironment } from '~/jobs/job';
 import { listDueJobs } from '~/jobs/listDueJobs';
+import {
+  createPlaybackController,
+  type PlaybackController,
+} from '~/playback/createPlaybackController';
 import type { Services } from '~/services/services';
 import { appState$ } from '~/store/store-appState';
 import { settingsStore$ } from '~/store/store-settings';
 import { systemClock } from '~/utils/clock';
 
 import { createJobEnvironment } from './createJobEnvironment';
+import { createPlaybackLibrary } from './createPlaybackLibrary';
+import { lockPolicy } from './lockPolicy';
 
 /** The objects that outlive every screen. They are created once, when the storage is open. */
 export type Runtime = {
   storage: Storage;
   jobs: JobRunner;
   jobEnvironment: JobEnvironment;
+  playback: PlaybackController;
   /** Starts observing the app state and the network. Returns a function that stops all work. */
   start(): () => void;
 };
@@ -30,14 +37,24 @@ export function createRuntime({ services, storage, queryClient }: RuntimeDepende
     appState$,
     listDueJobs: (conditions) => listDueJobs(jobEnvironment, conditions),
   });
+  const playback = createPlaybackController({
+    activePlaylistId$: settingsStore$.activePlaylistId,
+    clock: systemClock,
+    connectivity: services.connectivity,
+    library: createPlaybackLibrary(storage, queryClient),
+    lockPolicy,
+    reserveConnection: jobs.reserveConnection,
+  });
 
   return {
     storage,
     jobs,
     jobEnvironment,
+    playback,
     start() {
       const stopFunctions = [
         jobs.start(),
+        playback.start(),
         settingsStore$.activePlaylistId.onChange(jobs.checkDueJobs),
       ];
       return () => stopFunctions.forEach((stop) => stop());

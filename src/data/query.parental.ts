@@ -10,7 +10,6 @@ import { PIN_SECRET_KEY, readPinAttempts, type PinAttempts } from '~/parental/pi
 import { appState$ } from '~/store/store-appState';
 
 import { lockPolicy } from './lockPolicy';
-import { useCategories } from './query.categories';
 import { useActivePlaylistId } from './query.playlists';
 import { queryKeys } from './queryKeys';
 import { useStorage } from './useStorage';
@@ -56,11 +55,6 @@ export function getNeedsNewPinQuery({ userDatabase, secrets }: Storage): {
 
 export function useNeedsNewPin(): boolean {
   return useQuery(getNeedsNewPinQuery(useStorage())).data ?? false;
-}
-
-export function useIsCategoryProtected(categoryId: string | undefined): boolean {
-  const category = useCategories().data?.find(({ id }) => id === categoryId);
-  return useValue(() => category !== undefined && lockPolicy.isCategoryProtected(category));
 }
 
 /** Returns the category that protects the item, even during an unlock. Null until it is known. */

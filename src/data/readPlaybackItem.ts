@@ -3,7 +3,7 @@ import { findItem, type CatalogScope } from '~/db/catalog/items';
 import { findProviderDetails } from '~/db/catalog/providerDetails';
 import type { Storage } from '~/db/storage';
 import { findHistoryEntry } from '~/db/user/history';
-import { findPlaylist } from '~/db/user/playlists';
+import { findPlaylist, getConnectionLimit } from '~/db/user/playlists';
 import { readPlaylistSecrets } from '~/db/user/playlistSecrets';
 import { ensureSeriesEpisodes } from '~/importer/providerInfo';
 import { parseEpisodeId } from '~/iptv/ids';
@@ -11,8 +11,10 @@ import { ARCHIVE_STEP_SEC } from '~/playback/archivePosition';
 import type { CatchupRange } from '~/playback/catchup';
 import { findCatchupStream } from '~/playback/catchupStream';
 import { findChannelVariants } from '~/playback/channelVariants';
+import { getEngineWith } from '~/playback/engineCapabilities';
 import { listEngines } from '~/playback/engineChoice';
-import type { PlaybackContent, PlaybackItem, PlaybackRequest } from '~/playback/playbackItem';
+import type { PlaybackContent, PlaybackItem } from '~/playback/playbackItem';
+import type { PlaybackRequest } from '~/playback/playbackRequest';
 import { getResumePositionSec } from '~/playback/resume';
 import { createStreamSource, type StoredStream } from '~/playback/streamSource';
 import type { EngineName } from '~/services/player';
@@ -21,7 +23,6 @@ import { ImportError } from '~/utils/errors';
 
 type ReadContext = {
   storage: Storage;
-  playlistId: string;
   scope: CatalogScope;
   /** The scope in which a channel's variants are searched. */
   variantScope: CatalogScope;
@@ -31,7 +32,6 @@ type ReadContext = {
 
 type StoredContent = {
   content: PlaybackContent;
-  categoryId: string;
   streams: (StoredStream & { variantName?: string })[];
   archive?: { range: CatchupRange; getStream(offsetSec: number, nowSec: number): StoredStream };
 };
@@ -41,7 +41,8 @@ export async function readPlaybackItem(
   context: ReadContext,
   request: PlaybackRequest
 ): Promise<PlaybackItem | null> {
-  const { storage, playlistId, platform } = context;
+  const { storage, platform } = context;
+  const { playlistId } = request;
   const playlist = await findPlaylist(storage.userDatabase, playlistId);
   const stored = await findContent(context, request);
   if (!playlist || !stored) return null;
@@ -61,8 +62,8 @@ export async function readPlaybackItem(
   const { archive } = stored;
   return {
     ...stored.content,
-    request,
-    categoryId: stored.categoryId,
+    playlistId,
+    hasSpareConnection: getConnectionLimit(playlist) > 1,
     startPositionSec: request.startSec ?? (entry && getResumePositionSec(entry)) ?? 0,
     expectedDurationSec:
       entry?.durationSec || (await readListedDurationSec(context, stored.content)),
@@ -72,6 +73,7 @@ export async function readPlaybackItem(
         source,
         engines: listEngines(source.uri, engine, platform),
         hasDrm: stream.streamOptions?.hasDrm ?? false,
+        isLocal: source.uri.startsWith('file:'),
         variantName: stream.variantName ?? null,
       };
     }),
@@ -88,7 +90,7 @@ function findContent(
 ): Promise<StoredContent | null> {
   if (request.itemType === 'movie') return findMovieContent(context, request);
   if (request.itemType === 'episode') return findEpisodeContent(context, request);
-  if (request.catchup) return findCatchupContent(context, request.itemId, request.catchup);
+  if (request.catchup) return findCatchupContent(context, request, request.catchup);
   return findChannelContent(context, request);
 }
 
@@ -97,14 +99,12 @@ async function findMovieContent(
   { itemId }: PlaybackRequest
 ): Promise<StoredContent | null> {
   const movie = await findItem(scope, 'movie', itemId);
-  return (
-    movie && { content: { kind: 'movie', movie }, categoryId: movie.categoryId, streams: [movie] }
-  );
+  return movie && { content: { kind: 'movie', movie }, streams: [movie] };
 }
 
 async function findEpisodeContent(
-  { storage, playlistId, scope }: ReadContext,
-  { itemId }: PlaybackRequest
+  { storage, scope }: ReadContext,
+  { playlistId, itemId }: PlaybackRequest
 ): Promise<StoredContent | null> {
   const { seriesId } = parseEpisodeId(itemId);
   if (!(await findItem(scope, 'series', seriesId))) return null;
@@ -114,7 +114,6 @@ async function findEpisodeContent(
   const nextEpisode = await findNextEpisode(scope, match.episode);
   return {
     content: { kind: 'episode', ...match, nextEpisode },
-    categoryId: match.series.categoryId,
     streams: [match.episode],
   };
 }
@@ -128,20 +127,19 @@ async function findChannelContent(
   const variants = await findChannelVariants(variantScope, channel);
   return {
     content: { kind: 'live', channel },
-    categoryId: channel.categoryId,
     streams: [channel, ...variants.map((variant) => ({ ...variant, variantName: variant.name }))],
   };
 }
 
 async function findCatchupContent(
-  { storage, playlistId, scope }: ReadContext,
-  channelId: string,
+  { storage, scope }: ReadContext,
+  { playlistId, itemId }: PlaybackRequest,
   range: CatchupRange
 ): Promise<StoredContent | null> {
-  const channel = await findItem(scope, 'live', channelId);
+  const channel = await findItem(scope, 'live', itemId);
   const catchup = channel && (await findCatchupStream(storage, playlistId, channel, range));
   if (!catchup) return null;
-  const { categoryId, streamOptions } = channel;
+  const { streamOptions } = channel;
   const getStream = (offsetSec: number, nowSec: number) => ({
     streamUrl: catchup.getStreamUrl(offsetSec, nowSec),
     streamOptions,
@@ -150,19 +148,17 @@ async function findCatchupContent(
   const isFile = catchup.getStreamUrl(0, 0) === catchup.getStreamUrl(ARCHIVE_STEP_SEC, 0);
   return {
     content: { kind: 'catchup', channel, programmeTitle: catchup.programmeTitle },
-    categoryId,
     streams: [{ streamUrl: catchup.streamUrl, streamOptions }],
     archive: isFile ? undefined : { range, getStream },
   };
 }
 
-/** Only the alternate engine can display a downloaded subtitle file. */
 async function readStartEngine(
-  { storage, playlistId, preferredEngine }: ReadContext,
-  { itemType, itemId }: PlaybackRequest
+  { storage, preferredEngine }: ReadContext,
+  { playlistId, itemType, itemId }: PlaybackRequest
 ): Promise<EngineName> {
   const subtitleFile = await findAppliedSubtitle(storage, { playlistId, itemType, itemId });
-  return subtitleFile ? 'alt' : preferredEngine;
+  return subtitleFile ? getEngineWith('subtitleFiles') : preferredEngine;
 }
 
 async function readListedDurationSec(

@@ -19,8 +19,8 @@ it('resumes the new file of a replaced episode from its history entry', async ()
   const scope = await openScope(storage, playlistId);
 
   const item = await readPlaybackItem(
-    { storage, playlistId, scope, preferredEngine: 'native', platform: 'ios' },
-    { itemType: 'episode', itemId }
+    { storage, scope, preferredEngine: 'native', platform: 'ios' },
+    { playlistId, itemType: 'episode', itemId }
   );
 
   expect(item).toMatchObject({

@@ -4,7 +4,6 @@ import { createStream, loadItem } from '../../test/playbackDriver';
 function playArchive({ streamDurationSec, positionSec, startSec = -7200 }) {
   const driver = loadItem({
     kind: 'catchup',
-    request: {},
     streams: [createStream('archive')],
     startPositionSec: 0,
     archive: {

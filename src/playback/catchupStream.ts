@@ -6,6 +6,7 @@ import { findProgrammeDetails } from '~/db/epg/programmes';
 import { findEpgDatabase, type Storage } from '~/db/storage';
 import { findPlaylist, updatePlaylist, type Playlist } from '~/db/user/playlists';
 import { getNowSec } from '~/iptv/xmltv/programmes';
+import { logError } from '~/utils/diagnostics';
 
 import { getCatchupUrl, type CatchupRange } from './catchup';
 import type { ServerClock } from './catchupServerTime';
@@ -68,7 +69,8 @@ async function readServerClock(
     const clock = pick(await client.getAccount(), 'serverTimeZone', 'serverUtcOffsetMinutes');
     await updatePlaylist(storage.userDatabase, playlist.id, clock);
     return clock;
-  } catch {
+  } catch (error) {
+    logError('readServerClock', error);
     return playlist;
   }
 }

@@ -1,5 +1,4 @@
 import { isErrorClip, isUnverifiedClip } from './errorClips';
-import { getProgressTarget } from './playbackItem';
 import { isPlaying, type PlaybackState } from './playbackState';
 
 const SAVE_INTERVAL_MS = 10_000;
@@ -25,10 +24,10 @@ export function updateCheckpoint(
   const played = next.item === previous.item ? next : previous;
   if (isErrorClip(played)) return next;
   const { item, positionSec, durationSec } = played;
-  const target = item && getProgressTarget(item);
-  if (!target || (durationSec === null && item.startPositionSec > 0)) return next;
+  if (item?.kind !== 'movie' && item?.kind !== 'episode') return next;
+  if (durationSec === null && item.startPositionSec > 0) return next;
   // A file without a duration cannot seek, so it enters the history with nothing to resume.
   const progress =
     durationSec === null || isUnverifiedClip(played) ? NO_PROGRESS : { positionSec, durationSec };
-  return { ...next, checkpoint: { target, progress, createdAtMs: nowMs } };
+  return { ...next, checkpoint: { item, progress, createdAtMs: nowMs } };
 }

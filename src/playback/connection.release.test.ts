@@ -19,8 +19,10 @@ describe('one connection at a time', () => {
     const actions = constantFrom(
       { type: 'load', item: createChannel(['own', 'hd']) },
       { type: 'load', item: createMovie() },
+      { type: 'load', item: createMovie({ hasSpareConnection: true }) },
+      { type: 'reservation-changed', isConnectionReserved: true },
       { type: 'seek', positionSec: 0 },
-      ...['close', 'retry', 'tick'].map((type) => ({ type })),
+      ...['close', 'stop', 'retry', 'tick'].map((type) => ({ type })),
       ...['native', 'alt'].map((engine) => ({ type: 'switch-engine', engine })),
       ...[true, false].map((isOnline) => ({ type: 'network-changed', isOnline })),
       ...[true, false].map((isInBackground) => ({ type: 'app-state-changed', isInBackground })),
@@ -32,7 +34,7 @@ describe('one connection at a time', () => {
 
     assert(
       property(array(tuple(actions, nat(1500)), { minLength: 60 }), (steps) => {
-        let state = INITIAL_STATE;
+        let state = { ...INITIAL_STATE, isConnectionReserved: true };
         let nowMs = 0;
         let unreleasedSinceMs = -Infinity;
         for (const [action, delayMs] of steps) {

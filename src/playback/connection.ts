@@ -1,5 +1,6 @@
 import { ARCHIVE_STEP_SEC, getArchiveStart, isUnseekableArchive } from './archivePosition';
-import { listAttempts, type AttemptOptions } from './attempts';
+import { listAttempts, type Attempt, type AttemptOptions } from './attempts';
+import { ENGINES, hasCapability } from './engineCapabilities';
 import {
   getCurrentAttempt,
   INITIAL_STATE,
@@ -17,8 +18,6 @@ const STALL_TIMEOUT_MS = 12_000;
 const STABLE_PLAYBACK_MS = 5000;
 const MAX_BACKGROUND_OUTAGE_MS = 120_000;
 const RELEASE_TIMEOUT_MS = 2000;
-// A native player closes its socket after it reports the release.
-const RELEASE_DELAY_MS = 300;
 
 export function closeStream(state: PlaybackState, nowMs: number): PlaybackState {
   if (state.source === null) return state;
@@ -28,15 +27,26 @@ export function closeStream(state: PlaybackState, nowMs: number): PlaybackState 
     seekRequest: null,
     isBuffering: false,
     tracks: INITIAL_STATE.tracks,
+    engineFreeAtMs: nowMs + RELEASE_TIMEOUT_MS,
     connectionFreeAtMs: nowMs + RELEASE_TIMEOUT_MS,
   };
 }
 
 export function confirmRelease(state: PlaybackState, nowMs: number): PlaybackState {
+  const { disconnectDelayMs } = ENGINES[state.engine];
   return {
     ...state,
-    connectionFreeAtMs: Math.min(state.connectionFreeAtMs, nowMs + RELEASE_DELAY_MS),
+    engineFreeAtMs: Math.min(state.engineFreeAtMs, nowMs),
+    connectionFreeAtMs: Math.min(state.connectionFreeAtMs, nowMs + disconnectDelayMs),
   };
+}
+
+/** A local file needs no network. */
+export function isStreamReachable(
+  state: PlaybackState,
+  attempt: Attempt | undefined = getCurrentAttempt(state)
+): boolean {
+  return state.isOnline || attempt?.stream.isLocal === true;
 }
 
 export function markFailed(state: PlaybackState, nowMs: number): PlaybackState {
@@ -48,7 +58,8 @@ function scheduleAttempt(state: PlaybackState, attemptIndex: number, nowMs: numb
   const closedState = closeStream(state, nowMs);
   const attempt = state.attempts[attemptIndex];
   // Index 0 makes a retry begin with the same attempt as this list did.
-  if (!state.isOnline) return { ...closedState, status: 'offline', attemptIndex: 0 };
+  if (!isStreamReachable(state, attempt))
+    return { ...closedState, status: 'offline', attemptIndex: 0 };
   if (!attempt || hasListTimedOut(state, nowMs)) return markFailed(state, nowMs);
   return {
     ...closedState,
@@ -73,7 +84,7 @@ export function startAttempts(
 
 /** Handles a stream that failed, stalled, timed out or ended early. */
 export function recoverStream(state: PlaybackState, nowMs: number): PlaybackState {
-  // A stream that drops right after each reconnect continues its list, so that the list runs out.
+  // A stream that drops right after each reconnect continues its list, so that the list is exhausted.
   return isConnecting(state) || (state.isReconnect && !isStable(state, nowMs))
     ? scheduleAttempt(state, state.attemptIndex + 1, nowMs)
     : startAttempts(state, nowMs, { isReconnect: true });
@@ -89,8 +100,9 @@ function isStable(state: PlaybackState, nowMs: number): boolean {
 /** Applies the attempt and stall timeouts, and opens an attempt that is due. */
 export function updateConnection(state: PlaybackState, nowMs: number): PlaybackState {
   if (isPlaying(state)) return detectStall(state, nowMs);
-  if (!isConnecting(state)) return followNetwork(state, nowMs);
-  if (!state.isOnline || hasListTimedOut(state, nowMs)) return recoverStream(state, nowMs);
+  if (!isConnecting(state)) return applyNetworkState(state, nowMs);
+  if (!isStreamReachable(state) || hasListTimedOut(state, nowMs))
+    return recoverStream(state, nowMs);
   if (state.source === null) return openDueAttempt(state, nowMs);
 
   const timeoutMs = isLive(state) ? LIVE_ATTEMPT_TIMEOUT_MS : FILE_ATTEMPT_TIMEOUT_MS;
@@ -99,14 +111,15 @@ export function updateConnection(state: PlaybackState, nowMs: number): PlaybackS
   return hasTimedOut ? recoverStream(state, nowMs) : state;
 }
 
-function followNetwork(state: PlaybackState, nowMs: number): PlaybackState {
-  if (state.status === 'failed' && !state.isOnline) return { ...state, status: 'offline' };
-  // Sound must not start on a phone that the viewer has put away.
-  const isUnattended =
+function applyNetworkState(state: PlaybackState, nowMs: number): PlaybackState {
+  if (state.status === 'failed' && !isStreamReachable(state))
+    return { ...state, status: 'offline' };
+  // After a long outage, audio must not restart while the app is not visible.
+  const requiresForeground =
     state.isInBackground &&
     !state.isPictureInPicture &&
     nowMs - state.advancedAtMs > MAX_BACKGROUND_OUTAGE_MS;
-  if (state.status !== 'offline' || !state.isOnline || isUnattended) return state;
+  if (state.status !== 'offline' || !state.isOnline || requiresForeground) return state;
   // The first requests on a new network often fail, so these attempts have a backoff.
   return openDueAttempt(startAttempts(state, nowMs, { isReconnect: true }), nowMs);
 }
@@ -114,14 +127,24 @@ function followNetwork(state: PlaybackState, nowMs: number): PlaybackState {
 function detectStall(state: PlaybackState, nowMs: number): PlaybackState {
   const stalledMs = nowMs - state.advancedAtMs;
   const isBuffering = stalledMs >= BUFFERING_DELAY_MS;
-  if (stalledMs >= STALL_TIMEOUT_MS || (isBuffering && !state.isOnline))
+  if (stalledMs >= STALL_TIMEOUT_MS || (isBuffering && !isStreamReachable(state)))
     return recoverStream(state, nowMs);
   return isBuffering === state.isBuffering ? state : { ...state, isBuffering };
 }
 
+/** Returns when the waiting attempt may open, or Infinity if that does not depend on time. */
+export function getOpeningTimeMs(state: PlaybackState): number {
+  const attempt = getCurrentAttempt(state);
+  if (!attempt || !isConnecting(state) || state.source !== null) return Infinity;
+  const dueAtMs = Math.max(state.attemptAtMs, state.engineFreeAtMs);
+  if (attempt.stream.isLocal) return dueAtMs;
+  if (!state.isConnectionReserved) return Infinity;
+  return state.item?.hasSpareConnection ? dueAtMs : Math.max(dueAtMs, state.connectionFreeAtMs);
+}
+
 function openDueAttempt(state: PlaybackState, nowMs: number): PlaybackState {
   const attempt = getCurrentAttempt(state);
-  if (!attempt || nowMs < Math.max(state.attemptAtMs, state.connectionFreeAtMs)) return state;
+  if (!attempt || nowMs < getOpeningTimeMs(state)) return state;
   return {
     ...state,
     engine: attempt.engine,
@@ -129,6 +152,7 @@ function openDueAttempt(state: PlaybackState, nowMs: number): PlaybackState {
     startPositionSec: isLive(state) ? 0 : state.positionSec,
     ...(state.item?.archive && getArchiveStart(state, state.item.archive, nowMs)),
     attemptAtMs: nowMs,
-    isPictureInPicture: state.isPictureInPicture && attempt.engine === 'native',
+    isPictureInPicture:
+      state.isPictureInPicture && hasCapability(attempt.engine, 'pictureInPicture'),
   };
 }

@@ -28,3 +28,11 @@ it.each([
 ])('gives %s only to the alternate engine', (uri) => {
   expect(listEngines(uri, 'native', 'android')).toEqual(['alt']);
 });
+
+it.each([
+  ['android', 'file:///downloads/1.mkv', ['native', 'alt']],
+  ['ios', 'file:///downloads/1.mp4', ['native', 'alt']],
+  ['ios', 'file:///downloads/1.mkv', ['alt', 'native']],
+])('on %s, gives %s to both engines', (platform, uri, expectedEngines) => {
+  expect(listEngines(uri, 'native', platform)).toEqual(expectedEngines);
+});

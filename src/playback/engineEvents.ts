@@ -1,7 +1,7 @@
 import type { PlayerEngineEvent } from '~/services/player';
 
 import { ARCHIVE_STEP_SEC } from './archivePosition';
-import { confirmRelease, markFailed, recoverStream } from './connection';
+import { confirmRelease, isStreamReachable, markFailed, recoverStream } from './connection';
 import { isClipBeforeStart, isErrorClip } from './errorClips';
 import { isConnecting, isLive, type PlaybackState } from './playbackState';
 import { isFinished } from './resume';
@@ -97,7 +97,7 @@ function applyProgress(state: PlaybackState, event: ProgressEvent, nowMs: number
 function applyEnd(state: PlaybackState, nowMs: number): PlaybackState {
   if (state.status !== 'started' || isLive(state)) return recoverStream(state, nowMs);
   if (isErrorClip(state)) return markFailed({ ...state, positionSec: 0 }, nowMs);
-  // A file without a duration cannot seek, so a reconnect would start it over unasked.
+  // A file without a duration cannot seek, so a reconnect would restart it from 0.
   if (state.durationSec === null)
     return hasEndedEarly(state) ? markFailed(state, nowMs) : markEnded(state);
 
@@ -106,9 +106,10 @@ function applyEnd(state: PlaybackState, nowMs: number): PlaybackState {
   return isAtEnd ? markEnded(state) : recoverStream(state, nowMs);
 }
 
-function hasEndedEarly({ item, positionSec, isOnline }: PlaybackState): boolean {
+function hasEndedEarly(state: PlaybackState): boolean {
+  const { item, positionSec } = state;
   const durationSec = item?.expectedDurationSec;
-  return durationSec ? !isFinished({ positionSec, durationSec }) : !isOnline;
+  return durationSec ? !isFinished({ positionSec, durationSec }) : !isStreamReachable(state);
 }
 
 function markEnded(state: PlaybackState): PlaybackState {

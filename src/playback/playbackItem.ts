@@ -1,19 +1,9 @@
 import type { Episode } from '~/db/catalog/episodes';
 import type { LiveChannel, Movie, Series } from '~/db/catalog/items';
 import { getEpisodeTarget, type HistoryTarget } from '~/db/user/history';
-import type { PlayableType } from '~/iptv/types';
 import type { EngineName, StreamSource } from '~/services/player';
 
 import type { CatchupRange } from './catchup';
-
-export type PlaybackRequest = {
-  itemType: PlayableType;
-  itemId: string;
-  /** Overrides the saved position. */
-  startSec?: number;
-  /** Plays this part of a channel's archive. Its `startSec` is a Unix time. */
-  catchup?: CatchupRange;
-};
 
 export type PlaybackContent =
   | { kind: 'live'; channel: LiveChannel }
@@ -26,6 +16,8 @@ export type Stream = {
   /** The result of `listEngines`. */
   engines: EngineName[];
   hasDrm: boolean;
+  /** A file on the device, which needs neither the network nor a provider connection. */
+  isLocal: boolean;
   /** The name of a channel variant. Null for the item's own stream. */
   variantName: string | null;
 };
@@ -36,8 +28,9 @@ export type Archive = CatchupRange & {
 };
 
 export type PlaybackItem = PlaybackContent & {
-  request: PlaybackRequest;
-  categoryId: string;
+  playlistId: string;
+  /** The account is known to allow a second connection. */
+  hasSpareConnection: boolean;
   /** The item's own stream, then a channel's variants. */
   streams: Stream[];
   startPositionSec: number;
@@ -46,9 +39,8 @@ export type PlaybackItem = PlaybackContent & {
   archive?: Archive;
 };
 
-/** Returns null for content that has no saved position. */
-export function getProgressTarget(content: PlaybackContent): HistoryTarget | null {
+export function getHistoryTarget(content: PlaybackContent): HistoryTarget {
   if (content.kind === 'movie') return { itemType: 'movie', itemId: content.movie.id };
   if (content.kind === 'episode') return getEpisodeTarget(content.episode);
-  return null;
+  return { itemType: 'live', itemId: content.channel.id };
 }

@@ -7,16 +7,22 @@ import { updateCheckpoint } from './checkpoints';
 import { closeStream, startAttempts, updateConnection } from './connection';
 import { updateCountdown } from './countdown';
 import { applyEngineEvent, setPaused } from './engineEvents';
-import type { PlaybackItem } from './playbackItem';
 import {
   canSkip,
   getCurrentAttempt,
-  INITIAL_STATE,
+  hasEngineCapability,
   isLive,
   SKIP_SEC,
   type PlaybackAction,
   type PlaybackState,
 } from './playbackState';
+import {
+  closeItem,
+  loadItem,
+  removeProtectedItems,
+  resetPlayback,
+  startRequest,
+} from './requestTransitions';
 
 // An engine cannot start at, or seek to, the very end of a file.
 const END_MARGIN_SEC = 1;
@@ -37,10 +43,30 @@ export function reducePlayback(
 
 function applyAction(state: PlaybackState, action: PlaybackAction, nowMs: number): PlaybackState {
   switch (action.type) {
+    case 'request':
+      return startRequest(state, action.request, nowMs);
+    case 'request-failed':
+      return { ...closeItem(state, nowMs), item: null, requestFailure: action.failure };
     case 'load':
-      return loadItem(state, action.item, nowMs);
+      return loadItem(state, action, nowMs);
+    case 'continue': {
+      const request = state.request && { ...state.request, channelList: action.channelList };
+      return { ...(state.isPaused ? setPaused(state, false, nowMs) : state), request };
+    }
     case 'close':
-      return { ...closeStream(state, nowMs), status: 'idle', attempts: [] };
+      return closeItem(state, nowMs);
+    case 'stop':
+      return resetPlayback(state, nowMs);
+    case 'lock':
+      return removeProtectedItems(state, nowMs);
+    case 'protect':
+      return { ...state, isProtected: true };
+    case 'set-docked':
+      return { ...state, isDocked: action.isDocked };
+    case 'reservation-changed':
+      return { ...state, isConnectionReserved: action.isConnectionReserved };
+    case 'save-failed':
+      return { ...state, hasSaveFailed: true };
     case 'retry':
       return reopenItem(state, nowMs);
     case 'switch-engine':
@@ -77,26 +103,6 @@ function applyAction(state: PlaybackState, action: PlaybackAction, nowMs: number
     case 'tick':
       return state;
   }
-}
-
-function loadItem(state: PlaybackState, item: PlaybackItem, nowMs: number): PlaybackState {
-  // The same request is read again after the PIN prompt or another screen has covered the Player.
-  if (item.request === state.item?.request)
-    return reopenItem({ ...state, item, attempts: [] }, nowMs);
-  const resetState: PlaybackState = {
-    ...state,
-    item,
-    attempts: [],
-    isPaused: false,
-    rate: item.kind === 'live' ? 1 : state.rate,
-    positionSec: item.startPositionSec,
-    durationSec: item.archive?.durationSec ?? null,
-    archiveOffsetSec: 0,
-    streamDurationSec: null,
-    chosenTracks: INITIAL_STATE.chosenTracks,
-    isCountdownCancelled: false,
-  };
-  return startAttempts(resetState, nowMs);
 }
 
 function reopenItem(state: PlaybackState, nowMs: number): PlaybackState {
@@ -161,8 +167,9 @@ function updateSleepTimer(state: PlaybackState, nowMs: number): PlaybackState {
 function updateBackgroundPause(state: PlaybackState, nowMs: number): PlaybackState {
   const isWindowDismissed =
     state.backgroundPauseAtMs !== null && nowMs >= state.backgroundPauseAtMs;
-  // VLC has no lock-screen controls with which the viewer could stop it.
-  const lacksControls = state.isInBackground && state.engine === 'alt' && !state.isPaused;
+  // Without lock-screen controls, the viewer could not stop the audio.
+  const lacksControls =
+    state.isInBackground && !hasEngineCapability(state, 'backgroundAudio') && !state.isPaused;
   if (!isWindowDismissed && !lacksControls) return state;
   return { ...setPaused(state, true, nowMs), backgroundPauseAtMs: null };
 }

@@ -1,4 +1,4 @@
-import { parsePlaybackRequest } from './playbackRequest';
+import { parsePlaybackLink } from './playbackRequest';
 
 it('reads the catch-up range and the start position as numbers', () => {
   const routeParameters = {
@@ -9,7 +9,7 @@ it('reads the catch-up range and the start position as numbers', () => {
     catchupDurationSec: '3600',
   };
 
-  expect(parsePlaybackRequest(routeParameters)).toEqual({
+  expect(parsePlaybackLink(routeParameters)).toEqual({
     itemType: 'live',
     itemId: 'a',
     startSec: 0,
@@ -18,7 +18,21 @@ it('reads the catch-up range and the start position as numbers', () => {
 });
 
 it.each(['abc', '-5', 'Infinity'])('ignores startSec=%s', (startSec) => {
-  expect(
-    parsePlaybackRequest({ itemType: 'movie', itemId: 'a', startSec }).startSec
-  ).toBeUndefined();
+  expect(parsePlaybackLink({ itemType: 'movie', itemId: 'a', startSec }).startSec).toBeUndefined();
+});
+
+it.each([
+  [{ listType: 'favorites' }, { listType: 'favorites' }],
+  [
+    { listType: 'category', categoryId: '7' },
+    { listType: 'category', categoryId: '7' },
+  ],
+  [{ listType: 'search' }, undefined],
+  [{ listType: 'unknown' }, undefined],
+])('reads the channel list of %j', (parameters, expectedList) => {
+  expect(parsePlaybackLink({ itemId: 'a', ...parameters }).channelList).toEqual(expectedList);
+});
+
+it('returns null without an itemId', () => {
+  expect(parsePlaybackLink({ itemType: 'movie' })).toBeNull();
 });

@@ -1,13 +1,16 @@
 import type { Episode } from '~/db/catalog/episodes';
 import type { LiveChannel } from '~/db/catalog/items';
-import type { HistoryTarget, Progress } from '~/db/user/history';
+import type { Progress } from '~/db/user/history';
 import type { EngineName, MediaTrack, PlayerEngineEvent, StreamSource } from '~/services/player';
 
 import type { Attempt } from './attempts';
+import type { ChannelList } from './channelLists';
+import { hasCapability, type EngineCapability } from './engineCapabilities';
 import type { PlaybackItem } from './playbackItem';
+import type { PlaybackRequest } from './playbackRequest';
 
 /**
- * - `idle`: the next item is being read.
+ * - `idle`: there is no request, or its item is being read or could not be read.
  * - `loading`, `reconnecting`: an attempt is waiting or open.
  * - `started`: the stream is playing, buffering or paused.
  * - `stopped`: the sleep timer has closed the stream.
@@ -23,8 +26,25 @@ export type TrackKind = 'audio' | 'subtitle';
 
 export type Tracks = Record<TrackKind, MediaTrack[]> & { defaultAudioTrackId: string | null };
 
+/** Why a request has no item. */
+export type RequestFailure =
+  | { reason: 'locked'; categoryName: string | null }
+  | { reason: 'missing' }
+  | { reason: 'error'; error: unknown };
+
 export type PlaybackState = {
+  /** Null while nothing is playing. */
+  request: PlaybackRequest | null;
+  requestFailure: RequestFailure | null;
+  /** While `status` is `idle`, it can be the item of the previous request. */
   item: PlaybackItem | null;
+  /** `item` plays only because of an unlock. */
+  isProtected: boolean;
+  /** The viewer has moved playback to the mini player. */
+  isDocked: boolean;
+  /** The last two channels, the latest first. */
+  recentChannels: { request: PlaybackRequest; isProtected: boolean }[];
+
   status: PlaybackStatus;
   /** Separate from `status`, so that it survives an engine switch and a reconnect. */
   isPaused: boolean;
@@ -55,7 +75,11 @@ export type PlaybackState = {
   startPositionSec: number;
   streamDurationSec: number | null;
   /** No stream opens before this time. */
+  engineFreeAtMs: number;
+  /** No provider stream opens before this time on an account without a spare connection. */
   connectionFreeAtMs: number;
+  /** No provider stream opens until jobs have freed a connection. */
+  isConnectionReserved: boolean;
 
   tracks: Tracks;
   chosenTracks: Record<TrackKind, MediaTrack | null>;
@@ -69,12 +93,29 @@ export type PlaybackState = {
   countdown: { remainingSec: number; endsAtMs: number } | null;
   isCountdownCancelled: boolean;
   /** Each new object is to be written to the history. */
-  checkpoint: { target: HistoryTarget; progress: Progress; createdAtMs: number } | null;
+  checkpoint: { item: PlaybackItem; progress: Progress; createdAtMs: number } | null;
+  hasSaveFailed: boolean;
 };
 
-export type PlaybackAction =
-  | { type: 'load'; item: PlaybackItem }
+/** Only the controller dispatches these. */
+type ControllerAction =
+  | { type: 'request'; request: PlaybackRequest }
+  | { type: 'request-failed'; failure: RequestFailure }
+  | { type: 'load'; item: PlaybackItem; isProtected: boolean }
+  | { type: 'continue'; channelList: ChannelList | undefined }
   | { type: 'close' }
+  | { type: 'stop' }
+  | { type: 'lock' }
+  | { type: 'protect' }
+  | { type: 'reservation-changed'; isConnectionReserved: boolean }
+  | { type: 'network-changed'; isOnline: boolean }
+  | { type: 'app-state-changed'; isInBackground: boolean }
+  | { type: 'save-failed' }
+  | { type: 'tick' };
+
+export type PlaybackAction =
+  | ControllerAction
+  | { type: 'set-docked'; isDocked: boolean }
   | { type: 'retry' }
   | { type: 'switch-engine'; engine: EngineName }
   | { type: 'set-paused'; isPaused: boolean }
@@ -84,13 +125,15 @@ export type PlaybackAction =
   | { type: 'choose-track'; kind: TrackKind; track: MediaTrack | null }
   | { type: 'set-sleep-timer'; durationMinutes: number | null }
   | { type: 'cancel-countdown' }
-  | { type: 'network-changed'; isOnline: boolean }
-  | { type: 'app-state-changed'; isInBackground: boolean }
-  | { type: 'engine-event'; event: PlayerEngineEvent }
-  | { type: 'tick' };
+  | { type: 'engine-event'; event: PlayerEngineEvent };
 
 export const INITIAL_STATE: PlaybackState = {
+  request: null,
+  requestFailure: null,
   item: null,
+  isProtected: false,
+  isDocked: false,
+  recentChannels: [],
   status: 'idle',
   isPaused: false,
   isBuffering: false,
@@ -111,7 +154,9 @@ export const INITIAL_STATE: PlaybackState = {
   archiveOffsetSec: 0,
   startPositionSec: 0,
   streamDurationSec: null,
+  engineFreeAtMs: 0,
   connectionFreeAtMs: 0,
+  isConnectionReserved: false,
   tracks: { audio: [], subtitle: [], defaultAudioTrackId: null },
   chosenTracks: { audio: null, subtitle: null },
   isOnline: true,
@@ -122,6 +167,7 @@ export const INITIAL_STATE: PlaybackState = {
   countdown: null,
   isCountdownCancelled: false,
   checkpoint: null,
+  hasSaveFailed: false,
 };
 
 export function getCurrentAttempt({ attempts, attemptIndex }: PlaybackState): Attempt | undefined {
@@ -130,6 +176,13 @@ export function getCurrentAttempt({ attempts, attemptIndex }: PlaybackState): At
 
 export function getLiveChannel({ item }: PlaybackState): LiveChannel | null {
   return item?.kind === 'live' ? item.channel : null;
+}
+
+export function getLastChannelRequest(state: PlaybackState): PlaybackRequest | undefined {
+  const { playlistId, itemId } = state.request ?? {};
+  return state.recentChannels
+    .map(({ request }) => request)
+    .find((request) => request.playlistId === playlistId && request.itemId !== itemId);
 }
 
 export function getNextEpisode({ item }: PlaybackState): Episode | null {
@@ -156,6 +209,12 @@ export function isCountingDown({ countdown }: PlaybackState): boolean {
   return countdown !== null;
 }
 
+/** False after a pause, a failure, the last episode or the sleep timer, so that the screen can lock. */
+export function needsScreen(state: PlaybackState): boolean {
+  if (state.requestFailure) return false;
+  return isPlaying(state) || isWaitingForVideo(state) || isCountingDown(state);
+}
+
 export function isLive({ item }: PlaybackState): boolean {
   return item?.kind === 'live';
 }
@@ -166,6 +225,17 @@ export function canSkip(state: PlaybackState): boolean {
   return !isLive(state) && (state.durationSec !== null || !hasStarted);
 }
 
-export function canSwitchEngine(state: PlaybackState): boolean {
-  return getCurrentAttempt(state)?.stream.engines.length === 2;
+/** Returns the engine of the current attempt, which `state.engine` becomes once it opens. */
+export function getTargetEngine(state: PlaybackState): EngineName {
+  return getCurrentAttempt(state)?.engine ?? state.engine;
+}
+
+/** Returns the other engine that may be given the current stream. */
+export function getOtherEngine(state: PlaybackState): EngineName | undefined {
+  const attempt = getCurrentAttempt(state);
+  return attempt?.stream.engines.find((engine) => engine !== attempt.engine);
+}
+
+export function hasEngineCapability(state: PlaybackState, capability: EngineCapability): boolean {
+  return hasCapability(state.engine, capability);
 }

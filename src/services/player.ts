@@ -36,7 +36,7 @@ export type PlayerEngineEvent =
   | { type: 'picture-in-picture-changed'; isActive: boolean }
   | { type: 'ended' }
   | { type: 'failed' }
-  /** Once after each change of `source` to null, when the connection is closed. */
+  /** Once after each change of `source` to null, when the engine can take the next one. */
   | { type: 'released' };
 
 export type PlayerEngineHandle = {
@@ -58,12 +58,12 @@ export type PlayerEngineProps = {
   audioTrackId: string | null;
   /** Null turns embedded subtitles off. */
   subtitleTrackId: string | null;
-  /** Alternate engine only: a subtitle file that is displayed instead of `subtitleTrackId`. */
+  /** With the `subtitleFiles` capability, a file that is displayed instead of `subtitleTrackId`. */
   subtitleUri: string | null;
-  /** Native engine only. Null turns off lock-screen controls and automatic picture-in-picture. */
+  /** Null turns off lock-screen controls and automatic picture-in-picture. */
   nowPlaying: { title: string; subtitle: string | null } | null;
   onEvent: (event: PlayerEngineEvent) => void;
-  /** Native engine only. */
+  /** Set by an engine with the `pictureInPicture` capability. */
   ref?: Ref<PlayerEngineHandle>;
 };
 

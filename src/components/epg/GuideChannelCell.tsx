@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { memo } from 'react';
 import type { Animated } from 'react-native';
 
@@ -9,7 +8,7 @@ import { PinnedButton } from './PinnedButton';
 import { useFavoriteToggle } from '../catalog/useFavoriteToggle';
 import { AppText } from '../common/AppText';
 import { ChannelLogo } from '../common/ChannelLogo';
-import { getPlayerHref } from '../navigation/hrefs';
+import { usePlayChannel } from '../navigation/usePlayChannel';
 
 type Props = { channel: LiveChannel; scrollX: Animated.Value };
 
@@ -18,6 +17,7 @@ export const GuideChannelCell = memo(function GuideChannelCell({ channel, scroll
     { itemType: 'live', itemId: channel.id },
     { showsConfirmation: true }
   );
+  const playChannel = usePlayChannel(channel.id);
   return (
     <PinnedButton
       scrollX={scrollX}
@@ -25,7 +25,7 @@ export const GuideChannelCell = memo(function GuideChannelCell({ channel, scroll
       aria-label={channel.name}
       accessibilityActions={[{ name: 'longpress', label: actionLabel }]}
       onAccessibilityAction={toggleFavorite}
-      onPress={() => router.navigate(getPlayerHref('live', channel.id))}
+      onPress={playChannel}
       onLongPress={toggleFavorite}
       pressedClassName="active:bg-surface"
       className="flex-1 items-center justify-center gap-0.5 bg-background px-1">

@@ -15,6 +15,7 @@ import { CategoryChips } from '../categories/CategoryChips';
 import { CompactButton } from '../common/CompactButton';
 import { OfflineBanner } from '../common/OfflineBanner';
 import { TitleBar } from '../common/TitleBar';
+import { ChannelListContext } from '../navigation/usePlayChannel';
 
 /** A vertical list inside a horizontal scroll view. Both scroll natively. */
 export function GuideGrid({ timeline }: { timeline: TimeRange }) {
@@ -25,7 +26,7 @@ export function GuideGrid({ timeline }: { timeline: TimeRange }) {
   const hasRows = channels.pages.items.length > 0;
 
   return (
-    <>
+    <ChannelListContext value={channels.channelList}>
       <TitleBar title={t('epg.guide')}>
         <CompactButton variant="soft" label={t('epg.now')} onPress={scrollToNow} />
       </TitleBar>
@@ -60,6 +61,6 @@ export function GuideGrid({ timeline }: { timeline: TimeRange }) {
           </View>
         )}
       </View>
-    </>
+    </ChannelListContext>
   );
 }

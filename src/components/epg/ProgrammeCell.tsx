@@ -12,7 +12,8 @@ import { formatTimeRange } from './formatGuideTime';
 import { GuideCell } from './GuideCell';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
-import { getPlayerHref, getProgrammeHref } from '../navigation/hrefs';
+import { getProgrammeHref } from '../navigation/hrefs';
+import { usePlayChannel } from '../navigation/usePlayChannel';
 
 // Each query returns new objects, so `memo` needs the programme's fields as separate props.
 type Props = Programme & {
@@ -36,7 +37,7 @@ export const ProgrammeCell = memo(function ProgrammeCell({
   const timeText = formatTimeRange(translator, programme);
   const isCurrent = includesTime(programme, nowSec);
   const canReplay = !isCurrent && isInArchive(channel, programme, nowSec);
-  const playChannel = () => router.navigate(getPlayerHref('live', channel.id));
+  const playChannel = usePlayChannel(channel.id);
   const openDetails = () => router.navigate(getProgrammeHref(channel.id, startSec));
 
   return (

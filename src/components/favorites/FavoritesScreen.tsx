@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { useFavoriteChannelPages, useFavoritePages } from '~/data/query.favorites';
 import { useTranslator } from '~/i18n/useTranslator';
 import { CONTENT_KINDS, type ContentKind } from '~/iptv/types';
+import { FAVORITE_CHANNELS } from '~/playback/channelLists';
 
 import { FavoriteChannelCard } from './FavoriteChannelCard';
 import { FavoritePosterCard } from './FavoritePosterCard';
@@ -16,6 +17,7 @@ import { SegmentPicker } from '../common/SegmentPicker';
 import { HistoryButton } from '../history/HistoryButton';
 import { ChannelList } from '../live/ChannelList';
 import { openSearch } from '../navigation/openSearch';
+import { ChannelListContext } from '../navigation/usePlayChannel';
 import { PlaylistButton } from '../playlists/PlaylistButton';
 
 export function FavoritesScreen() {
@@ -45,11 +47,13 @@ export function FavoritesScreen() {
 function FavoriteChannels() {
   const pages = useFavoriteChannelPages();
   return (
-    <ChannelList
-      pages={pages}
-      renderChannel={(channel) => <FavoriteChannelCard channel={channel} />}
-      emptyState={<FavoritesEmpty kind="live" />}
-    />
+    <ChannelListContext value={FAVORITE_CHANNELS}>
+      <ChannelList
+        pages={pages}
+        renderChannel={(channel) => <FavoriteChannelCard channel={channel} />}
+        emptyState={<FavoritesEmpty kind="live" />}
+      />
+    </ChannelListContext>
   );
 }
 

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { View } from 'react-native';
 
 import { useNowNext } from '~/data/query.epg';
@@ -11,7 +10,7 @@ import { ChannelLogo } from '../common/ChannelLogo';
 import { HighlightedText } from '../common/HighlightedText';
 import { Icon } from '../common/Icon';
 import { ProgrammeSummary } from '../epg/ProgrammeSummary';
-import { getPlayerHref } from '../navigation/hrefs';
+import { usePlayChannel } from '../navigation/usePlayChannel';
 
 type Props = Pick<
   AppPressableProps,
@@ -27,6 +26,7 @@ type Props = Pick<
 export function ChannelButton({ channel, search, hasFavoriteMark, ...pressableProps }: Props) {
   const { t } = useTranslator();
   const { current, nowSec } = useNowNext(channel);
+  const playChannel = usePlayChannel(channel.id);
   return (
     <AppPressable
       {...pressableProps}
@@ -36,7 +36,7 @@ export function ChannelButton({ channel, search, hasFavoriteMark, ...pressablePr
         hasFavoriteMark && t('favorites.favorite'),
         current?.title,
       ])}
-      onPress={() => router.navigate(getPlayerHref('live', channel.id))}
+      onPress={playChannel}
       className="min-h-[76px] flex-row items-center gap-3 px-4 py-2">
       <ChannelLogo name={channel.name} logoUrl={channel.logoUrl} />
       <View className="flex-1">

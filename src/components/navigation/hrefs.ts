@@ -1,6 +1,8 @@
 import type { Href } from 'expo-router';
+import mapValues from 'lodash/mapValues';
 
 import type { PlayableType } from '~/iptv/types';
+import type { ChannelList } from '~/playback/channelLists';
 
 export type PlayerStart = {
   /** Overrides the saved position. 0 starts over. */
@@ -8,6 +10,7 @@ export type PlayerStart = {
   /** With `catchupDurationSec`, plays a channel's archive from this Unix time. */
   catchupStartSec?: number;
   catchupDurationSec?: number;
+  channelList?: ChannelList;
 };
 
 // expo-router encodes a parameter once and decodes it twice, which would change an id with "%20".
@@ -20,9 +23,10 @@ export function getDetailHref(kind: 'movie' | 'series', itemId: string): Href {
 export function getPlayerHref(
   itemType: PlayableType,
   itemId: string,
-  start: PlayerStart = {}
+  { channelList, ...start }: PlayerStart = {}
 ): Href {
-  return { pathname: '/player', params: { itemType, itemId: encodeItemId(itemId), ...start } };
+  const encodedValues = mapValues({ itemId, ...channelList }, (value = '') => encodeItemId(value));
+  return { pathname: '/player', params: { itemType, ...encodedValues, ...start } };
 }
 
 export function getProgrammeHref(channelId: string, startSec: number): Href {

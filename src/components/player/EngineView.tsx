@@ -1,18 +1,19 @@
-import { memo, useCallback, useMemo } from 'react';
+import { memo, useCallback, useEffect, useMemo } from 'react';
 
-import { useIsCategoryProtected } from '~/data/query.parental';
+import { usePlayback, usePlaybackController } from '~/data/usePlayback';
 import { useServices } from '~/data/useServices';
 import { useTranslator } from '~/i18n/useTranslator';
 import type { PlayerEngineEvent } from '~/services/player';
 
 import { describeItem } from './describeItem';
-import { usePlayback, usePlayer } from './usePlayback';
+import { usePlayerHost } from './usePlayerHost';
 import { useSelectedTracks } from './useSelectedTracks';
 
 export const EngineView = memo(function EngineView() {
   const translator = useTranslator();
   const { engines } = useServices().player;
-  const { store, engineRef } = usePlayer();
+  const playback = usePlaybackController();
+  const { engineRef } = usePlayerHost();
   const engine = usePlayback((state) => state.engine);
   const item = usePlayback((state) => state.item);
   const source = usePlayback((state) => state.source);
@@ -21,16 +22,19 @@ export const EngineView = memo(function EngineView() {
   const isPaused = usePlayback((state) => state.isPaused);
   const rate = usePlayback((state) => state.rate);
   const selectedTracks = useSelectedTracks();
-  const isProtected = useIsCategoryProtected(item?.categoryId);
+  const isProtected = usePlayback((state) => state.isProtected);
 
   const nowPlaying = useMemo(
     () => (item && !isProtected ? describeItem(translator, item) : null),
     [translator, item, isProtected]
   );
   const dispatchEvent = useCallback(
-    (event: PlayerEngineEvent) => store.dispatch({ type: 'engine-event', event }),
-    [store]
+    (event: PlayerEngineEvent) => playback.dispatch({ type: 'engine-event', event }),
+    [playback]
   );
+
+  // An unmounted engine has closed its stream, but can no longer report it.
+  useEffect(() => () => dispatchEvent({ type: 'released' }), [dispatchEvent]);
 
   const Engine = engines[engine];
   return (

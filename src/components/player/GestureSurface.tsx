@@ -8,10 +8,10 @@ import {
   useTapGesture,
 } from 'react-native-gesture-handler';
 
+import { usePlayback, usePlaybackController } from '~/data/usePlayback';
 import { useTranslator } from '~/i18n/useTranslator';
-import { canSkip, isLive, SKIP_SEC, type Direction } from '~/playback/playbackState';
+import { canSkip, isLive, SKIP_SEC } from '~/playback/playbackState';
 
-import { usePlayback, usePlayer } from './usePlayback';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 
@@ -19,8 +19,6 @@ type Props = {
   /** Describes `onTap` to a screen reader. */
   label: string;
   onTap: () => void;
-  /** Live only. 1 for a swipe up or to the left. */
-  onSwipe: (direction: Direction) => void;
 };
 
 const TAP_MAX_DISTANCE = 16;
@@ -31,8 +29,8 @@ const SYSTEM_GESTURE_MARGIN = 32;
 const SKIP_FEEDBACK_MS = 800;
 
 /** Covers the video: a tap, a double tap to skip, and a swipe to change the channel. */
-export function GestureSurface({ label, onTap, onSwipe }: Props) {
-  const { store } = usePlayer();
+export function GestureSurface({ label, onTap }: Props) {
+  const playback = usePlaybackController();
   const { width } = useWindowDimensions();
   const isChannel = usePlayback(isLive);
   const isSkipEnabled = usePlayback(canSkip);
@@ -57,7 +55,7 @@ export function GestureSurface({ label, onTap, onSwipe }: Props) {
     maxDelay: DOUBLE_TAP_MAX_DELAY_MS,
     onActivate({ absoluteX }) {
       const direction = absoluteX < width / 2 ? -1 : 1;
-      store.dispatch({ type: 'skip', direction });
+      playback.dispatch({ type: 'skip', direction });
       setSkippedSec(
         (totalSec) => (Math.sign(totalSec) === direction ? totalSec : 0) + direction * SKIP_SEC
       );
@@ -72,7 +70,8 @@ export function GestureSurface({ label, onTap, onSwipe }: Props) {
     onDeactivate({ translationX, translationY, canceled }) {
       const distance =
         Math.abs(translationX) > Math.abs(translationY) ? translationX : translationY;
-      if (!canceled && Math.abs(distance) >= SWIPE_MIN_DISTANCE) onSwipe(distance < 0 ? 1 : -1);
+      if (!canceled && Math.abs(distance) >= SWIPE_MIN_DISTANCE)
+        void playback.stepChannel(distance < 0 ? 1 : -1);
     },
   });
   const gesture = useCompetingGestures(swipe, useExclusiveGestures(doubleTap, singleTap));

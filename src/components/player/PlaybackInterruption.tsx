@@ -1,11 +1,9 @@
 import { useAccountProblem } from '~/data/query.playback';
+import { usePlayback, usePlaybackController } from '~/data/usePlayback';
 import { useTranslator } from '~/i18n/useTranslator';
-import { getOtherEngine } from '~/playback/engineChoice';
-import { canSwitchEngine, getCurrentAttempt } from '~/playback/playbackState';
-import type { EngineName } from '~/services/player';
+import { getCurrentAttempt, getOtherEngine } from '~/playback/playbackState';
 
 import { PlayerMessage } from './PlayerMessage';
-import { usePlayback, usePlayer } from './usePlayback';
 import { PillButton } from '../common/PillButton';
 
 type Props = { isBesidePanel: boolean };
@@ -13,7 +11,7 @@ type Props = { isBesidePanel: boolean };
 /** Replaces the controls while no stream is open and no attempt is pending. */
 export function PlaybackInterruption({ isBesidePanel }: Props) {
   const { t } = useTranslator();
-  const { store } = usePlayer();
+  const playback = usePlaybackController();
   const status = usePlayback((state) => state.status);
   const attempt = usePlayback(getCurrentAttempt);
 
@@ -37,11 +35,11 @@ export function PlaybackInterruption({ isBesidePanel }: Props) {
         <PillButton
           icon="play"
           label={t('player.keepWatching')}
-          onPress={() => store.dispatch({ type: 'retry' })}
+          onPress={() => playback.dispatch({ type: 'retry' })}
         />
       </PlayerMessage>
     );
-  if (attempt) return <StreamFailure isBesidePanel={isBesidePanel} firstEngine={attempt.engine} />;
+  if (attempt) return <StreamFailure isBesidePanel={isBesidePanel} />;
   // Only DRM leaves an item without attempts.
   return (
     <PlayerMessage
@@ -54,12 +52,12 @@ export function PlaybackInterruption({ isBesidePanel }: Props) {
   );
 }
 
-function StreamFailure({ isBesidePanel, firstEngine }: Props & { firstEngine: EngineName }) {
+function StreamFailure({ isBesidePanel }: Props) {
   const { t } = useTranslator();
-  const { store } = usePlayer();
-  const hasOtherEngine = usePlayback(canSwitchEngine);
+  const playback = usePlaybackController();
+  const otherEngine = usePlayback(getOtherEngine);
   const accountProblem = useAccountProblem();
-  const streamHint = t(hasOtherEngine ? 'player.failedHint' : 'player.unreachableHint');
+  const streamHint = t(otherEngine ? 'player.failedHint' : 'player.unreachableHint');
 
   return (
     <PlayerMessage
@@ -71,16 +69,14 @@ function StreamFailure({ isBesidePanel, firstEngine }: Props & { firstEngine: En
       <PillButton
         icon="refresh"
         label={t('common.retry')}
-        onPress={() => store.dispatch({ type: 'retry' })}
+        onPress={() => playback.dispatch({ type: 'retry' })}
       />
-      {hasOtherEngine && (
+      {otherEngine && (
         <PillButton
           icon="swap-horizontal"
           variant="secondary"
           label={t('player.tryOtherEngine')}
-          onPress={() =>
-            store.dispatch({ type: 'switch-engine', engine: getOtherEngine(firstEngine) })
-          }
+          onPress={() => playback.dispatch({ type: 'switch-engine', engine: otherEngine })}
         />
       )}
     </PlayerMessage>

@@ -1,35 +1,52 @@
-import { useIsFocused } from 'expo-router';
-import { useMemo, useRef, useState } from 'react';
+import { Stack, useFocusEffect } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import { useCallback, useEffect, useEffectEvent } from 'react';
+import { View } from 'react-native';
 
-import type { PlaybackRequest } from '~/playback/playbackItem';
-import { createPlaybackStore } from '~/playback/playbackStore';
-import type { PlayerEngineHandle } from '~/services/player';
-import { DarkScope } from '~/theme/ThemeProvider';
+import { useActivePlaylistId } from '~/data/query.playlists';
+import { usePlaybackController } from '~/data/usePlayback';
+import type { PlaybackLink } from '~/playback/playbackRequest';
 
-import { MAX_FONT_SCALE } from './layout';
-import { Player } from './Player';
-import { PlayerContext } from './usePlayback';
-import { MaxFontScaleContext } from '../common/AppText';
-import { ItemLockGate } from '../parental/ItemLockGate';
+import { usePlayerLayout } from './layout';
+import { goBack } from '../navigation/goBack';
 
-/** A channel change or the next episode replaces `request`, so that the engine stays mounted. */
-export function PlayerScreen({ initialRequest }: { initialRequest: PlaybackRequest }) {
-  const [store] = useState(createPlaybackStore);
-  const [request, playRequest] = useState(initialRequest);
-  const engineRef = useRef<PlayerEngineHandle>(null);
-  const context = useMemo(() => ({ store, request, playRequest, engineRef }), [store, request]);
-  // A deep link can open another screen, and another stream, above this one.
-  const isFocused = useIsFocused();
+type Props = {
+  /** Null displays what is already playing. */
+  link: PlaybackLink | null;
+  /** Overrides the device's orientation and its rotation lock. */
+  orientation?: string;
+};
+
+const FIXED_ORIENTATIONS = ['portrait_up', 'landscape'] as const;
+
+/** The `player` route. `PlayerHost` renders the Player above it, so the stream can outlive it. */
+export function PlayerScreen({ link, orientation }: Props) {
+  const playback = usePlaybackController();
+  const playlistId = useActivePlaylistId();
+  const { isLandscape } = usePlayerLayout();
+
+  const linkKey = JSON.stringify(link);
+  const openLink = useEffectEvent(() => {
+    playback.dispatch({ type: 'set-docked', isDocked: false });
+    if (link) void playback.playRequest({ ...link, playlistId });
+  });
+  useEffect(() => openLink(), [linkKey]);
+  useEffect(() => () => void playback.stopPlayback(), [playback]);
+  useFocusEffect(
+    useCallback(() => {
+      // Playback can be stopped from a screen that a link has opened above this one.
+      if (!playback.getState().request) goBack();
+    }, [playback])
+  );
 
   return (
-    <DarkScope className="flex-1 bg-black">
-      <ItemLockGate itemType={request.itemType} itemId={request.itemId}>
-        <PlayerContext value={context}>
-          <MaxFontScaleContext value={MAX_FONT_SCALE}>
-            {isFocused && <Player />}
-          </MaxFontScaleContext>
-        </PlayerContext>
-      </ItemLockGate>
-    </DarkScope>
+    <View className="flex-1 bg-black">
+      <Stack.Screen
+        options={{
+          orientation: FIXED_ORIENTATIONS.find((name) => name === orientation) ?? 'default',
+        }}
+      />
+      <StatusBar style="light" hidden={isLandscape} />
+    </View>
   );
 }

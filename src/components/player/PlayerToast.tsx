@@ -1,13 +1,13 @@
 import { createContext, use, useEffect, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { usePlaybackController } from '~/data/usePlayback';
 import type { TextKey } from '~/i18n/translator';
 import { useTranslator } from '~/i18n/useTranslator';
 import { getCurrentAttempt } from '~/playback/playbackState';
 
 import { Fade } from './Fade';
 import { usePlayerLayout } from './layout';
-import { usePlayer } from './usePlayback';
 import { AppPressable } from '../common/AppPressable';
 import { AppText } from '../common/AppText';
 import { useAnnouncement } from '../common/useAnnouncement';
@@ -32,18 +32,18 @@ export function useShowPlayerToast(): (toast: Toast) => void {
 
 /** Also tells the viewer when a variant plays in place of the channel. */
 export function PlayerToastProvider({ children }: { children: ReactNode }) {
-  const { store } = usePlayer();
+  const playback = usePlaybackController();
   const [toast, setToast] = useState<Toast | null>(null);
 
   useEffect(
     () =>
-      store.subscribe((state, previousState) => {
+      playback.subscribe((state, previousState) => {
         if (state.item !== previousState.item) setToast(null);
         const name = getCurrentAttempt(state)?.stream.variantName;
         const hasStarted = state.status === 'started' && previousState.status !== 'started';
         if (name && hasStarted) setToast({ messageKey: 'player.variantNotice', values: { name } });
       }),
-    [store]
+    [playback]
   );
 
   useEffect(() => {

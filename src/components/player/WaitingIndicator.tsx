@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 
+import { usePlayback } from '~/data/usePlayback';
 import type { Translator } from '~/i18n/translator';
 import { useTranslator } from '~/i18n/useTranslator';
 import {
@@ -10,7 +11,6 @@ import {
 } from '~/playback/playbackState';
 
 import { layerStyles } from './layout';
-import { usePlayback } from './usePlayback';
 import { AppText } from '../common/AppText';
 import { Spinner } from '../common/Spinner';
 import { useAnnouncement } from '../common/useAnnouncement';

@@ -8,9 +8,9 @@ type PlayerLayout = {
   /** A phone as small as 320 by 568 points. */
   isCompact: boolean;
   /** The next episode's card fits above the seek bar's end without covering a centered button. */
-  hasRoomForCard: boolean;
+  fitsCountdownCard: boolean;
   /** Every pill of the action row fits with its label: in one line in landscape, two in portrait. */
-  hasRoomForLabels: boolean;
+  fitsPillLabels: boolean;
   insets: EdgeInsets;
   /** The height of the video above a panel in portrait. */
   videoHeight: number;
@@ -31,6 +31,7 @@ export const layerStyles = StyleSheet.create({
   /** Passes touches outside its children to the layer below. */
   transparent: { pointerEvents: 'box-none' },
   inert: { pointerEvents: 'none' },
+  hidden: { pointerEvents: 'none', opacity: 0 },
 });
 
 export function usePlayerLayout(): PlayerLayout {
@@ -42,9 +43,8 @@ export function usePlayerLayout(): PlayerLayout {
   return {
     isLandscape,
     isCompact: Math.max(width, height) < MIN_REGULAR_LENGTH,
-    hasRoomForCard: lengthFromCenter >= MIN_LENGTH_FOR_CARD,
-    hasRoomForLabels:
-      unscaledWidth >= MIN_WIDTHS_FOR_LABELS[isLandscape ? 'landscape' : 'portrait'],
+    fitsCountdownCard: lengthFromCenter >= MIN_LENGTH_FOR_CARD,
+    fitsPillLabels: unscaledWidth >= MIN_WIDTHS_FOR_LABELS[isLandscape ? 'landscape' : 'portrait'],
     insets,
     videoHeight: width / VIDEO_ASPECT_RATIO,
     getPanelWidth: (panelName) => Math.min(width, PANEL_WIDTHS[panelName] + insets.right),

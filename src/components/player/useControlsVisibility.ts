@@ -1,10 +1,9 @@
 import debounce from 'lodash/debounce';
 import { useEffect, useMemo, useState } from 'react';
 
+import { usePlayback, usePlaybackController } from '~/data/usePlayback';
 import { useServices } from '~/data/useServices';
 import { isCountingDown, isPlaying } from '~/playback/playbackState';
-
-import { usePlayback, usePlayer } from './usePlayback';
 
 const HIDE_DELAY_MS = 4000;
 
@@ -17,7 +16,7 @@ type ControlsVisibility = {
 /** Hides the controls after 4 s of playback, except with a screen reader or an open panel. */
 export function useControlsVisibility(isPanelOpen: boolean): ControlsVisibility {
   const { player } = useServices();
-  const { store } = usePlayer();
+  const playback = usePlaybackController();
   const [isHidden, setIsHidden] = useState(false);
   const hasFinished = usePlayback((state) => state.status === 'ended' && !isCountingDown(state));
   // The countdown's buttons would move when the controls below them hide.
@@ -42,11 +41,11 @@ export function useControlsVisibility(isPanelOpen: boolean): ControlsVisibility 
   // Neither a new item nor a pause by the system is apparent from the picture alone.
   useEffect(
     () =>
-      store.subscribe(({ item, isPaused }, previousState) => {
+      playback.subscribe(({ item, isPaused }, previousState) => {
         if (item !== previousState.item || (isPaused && !previousState.isPaused))
           setIsHidden(false);
       }),
-    [store]
+    [playback]
   );
 
   return {

@@ -1,12 +1,13 @@
 import { useValue } from '@legendapp/state/react';
 
 import { useOnlineSubtitle } from '~/data/query.subtitles';
-import type { TrackKind } from '~/playback/playbackState';
+import { usePlayback } from '~/data/usePlayback';
+import { hasEngineCapability, type TrackKind } from '~/playback/playbackState';
 import { selectTrack } from '~/playback/tracks';
 import type { PlayerEngineProps } from '~/services/player';
 import { playerStore$ } from '~/store/store-player';
 
-import { usePlayback, usePlayer } from './usePlayback';
+import { usePlayerHost } from './usePlayerHost';
 
 type SelectedTracks = Pick<PlayerEngineProps, 'audioTrackId' | 'subtitleTrackId' | 'subtitleUri'>;
 
@@ -19,11 +20,11 @@ function useSelectedTrackId(kind: TrackKind): string | null {
 }
 
 export function useSelectedTracks(): SelectedTracks {
-  const { itemType, itemId } = usePlayer().request;
-  const engine = usePlayback((state) => state.engine);
+  const { itemType, itemId } = usePlayerHost().request;
+  const supportsFiles = usePlayback((state) => hasEngineCapability(state, 'subtitleFiles'));
   const onlineSubtitle = useOnlineSubtitle({ itemType, itemId });
   const audioTrackId = useSelectedTrackId('audio');
   const subtitleTrackId = useSelectedTrackId('subtitle');
-  const subtitleUri = engine === 'alt' ? onlineSubtitle.subtitleUri : null;
+  const subtitleUri = supportsFiles ? onlineSubtitle.subtitleUri : null;
   return { audioTrackId, subtitleTrackId: subtitleUri ? null : subtitleTrackId, subtitleUri };
 }

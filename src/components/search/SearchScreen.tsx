@@ -1,7 +1,8 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { View } from 'react-native';
 
 import { useTranslator } from '~/i18n/useTranslator';
+import { createChannelList } from '~/playback/channelLists';
 
 import { SearchResults } from './SearchResults';
 import { DebouncedSearchField } from '../common/DebouncedSearchField';
@@ -10,10 +11,12 @@ import { Screen } from '../common/Screen';
 import { ScrollingStatus } from '../common/ScrollingStatus';
 import { StatusMessage } from '../common/StatusMessage';
 import { goBack } from '../navigation/goBack';
+import { ChannelListContext } from '../navigation/usePlayChannel';
 
 export function SearchScreen({ initialQuery }: { initialQuery: string }) {
   const { t } = useTranslator();
   const [search, setSearch] = useState(initialQuery.trim());
+  const channelList = useMemo(() => createChannelList(null, search), [search]);
 
   return (
     <Screen>
@@ -37,7 +40,9 @@ export function SearchScreen({ initialQuery }: { initialQuery: string }) {
           />
         </ScrollingStatus>
       ) : (
-        <SearchResults search={search} />
+        <ChannelListContext value={channelList}>
+          <SearchResults search={search} />
+        </ChannelListContext>
       )}
     </Screen>
   );

@@ -4,11 +4,11 @@ import { getMockContext } from 'expo-router/testing-library';
 
 import { AppProviders } from '~/AppProviders';
 import { OnlineSubtitlesPanel } from '~/components/player/subtitles/OnlineSubtitlesPanel';
-import { PlayerContext } from '~/components/player/usePlayback';
 import { RuntimeContext } from '~/data/useRuntime';
 import { incrementUsedDownloadCount } from '~/db/user/subtitleQuota';
 import { createPlaybackStore } from '~/playback/playbackStore';
 import { getQuotaDate } from '~/subtitles/quota';
+import { systemClock } from '~/utils/clock';
 
 import { formatPlaylist } from '../../formatPlaylist';
 import { findItemByTitle, playItem } from '../../playerActions';
@@ -46,10 +46,9 @@ export async function renderPanel(prepare = () => {}) {
   const PanelRoute = () => <OnlineSubtitlesPanel itemType="movie" itemId={movie.id} />;
   await render(
     <AppProviders services={installation.services}>
-      <RuntimeContext value={{ storage: installation.storage }}>
-        <PlayerContext value={{ store: createPlaybackStore() }}>
-          <ExpoRoot context={getMockContext({ index: PanelRoute })} location="/" />
-        </PlayerContext>
+      <RuntimeContext
+        value={{ storage: installation.storage, playback: createPlaybackStore(systemClock) }}>
+        <ExpoRoot context={getMockContext({ index: PanelRoute })} location="/" />
       </RuntimeContext>
     </AppProviders>
   );

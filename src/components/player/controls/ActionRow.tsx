@@ -1,12 +1,13 @@
 import { ScrollView, View } from 'react-native';
 
 import { useOnlineSubtitle } from '~/data/query.subtitles';
+import { usePlayback } from '~/data/usePlayback';
 import { useTranslator } from '~/i18n/useTranslator';
 
 import { ContinuationPill } from './ContinuationPill';
 import { ControlPill } from './ControlPill';
 import { usePlayerLayout, type PanelName } from '../layout';
-import { usePlayback, usePlayer } from '../usePlayback';
+import { usePlayerHost } from '../usePlayerHost';
 
 type Props = {
   panelName: PanelName | null;
@@ -17,8 +18,8 @@ type Props = {
 /** The pills below the seek bar. They wrap in portrait and scroll in landscape. */
 export function ActionRow({ panelName, onPanelChange, onSubtitleSearch }: Props) {
   const { t } = useTranslator();
-  const { isLandscape, hasRoomForLabels } = usePlayerLayout();
-  const { itemType, itemId } = usePlayer().request;
+  const { isLandscape, fitsPillLabels } = usePlayerLayout();
+  const { itemType, itemId } = usePlayerHost().request;
   const kind = usePlayback((state) => state.item?.kind);
   const rateLabel = t('player.rate', { count: usePlayback((state) => state.rate) });
   const onlineSubtitle = useOnlineSubtitle({ itemType, itemId });
@@ -49,7 +50,7 @@ export function ActionRow({ panelName, onPanelChange, onSubtitleSearch }: Props)
         <ControlPill
           icon="search"
           label={t('player.searchSubtitles')}
-          isIconOnly={!hasRoomForLabels && (isLandscape || kind === 'episode')}
+          isIconOnly={!fitsPillLabels && (isLandscape || kind === 'episode')}
           onPress={onSubtitleSearch}
         />
       )}

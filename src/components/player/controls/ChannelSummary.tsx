@@ -1,23 +1,26 @@
 import { View } from 'react-native';
 
 import { useNowNext } from '~/data/query.epg';
+import { usePlaybackController } from '~/data/usePlayback';
 import type { LiveChannel } from '~/db/catalog/items';
 import { useTranslator } from '~/i18n/useTranslator';
 import type { TimeRange } from '~/iptv/xmltv/programmes';
 import { isInArchive } from '~/playback/catchup';
+import { createSiblingRequest } from '~/playback/playbackRequest';
 import { joinCaption } from '~/utils/text';
 
 import { AppText } from '../../common/AppText';
 import { CompactButton } from '../../common/CompactButton';
 import { formatTimeRange } from '../../epg/formatGuideTime';
 import { usePlayerLayout } from '../layout';
-import { usePlayer } from '../usePlayback';
+import { usePlayerHost } from '../usePlayerHost';
 
 /** The current and the next programme, which replace the seek bar for a live stream. */
 export function ChannelSummary({ channel }: { channel: LiveChannel }) {
   const translator = useTranslator();
   const { t } = translator;
-  const { playRequest } = usePlayer();
+  const playback = usePlaybackController();
+  const { request } = usePlayerHost();
   const { isLandscape } = usePlayerLayout();
   const { current, next, nowSec } = useNowNext(channel);
   const caption = joinCaption([
@@ -27,7 +30,7 @@ export function ChannelSummary({ channel }: { channel: LiveChannel }) {
 
   function restartProgramme({ startSec, endSec }: TimeRange): void {
     const catchup = { startSec, durationSec: endSec - startSec };
-    playRequest({ itemType: 'live', itemId: channel.id, catchup });
+    void playback.playRequest({ ...createSiblingRequest(request, channel.id), catchup });
   }
 
   return (

@@ -1,13 +1,16 @@
+import { usePlayback, usePlaybackController } from '~/data/usePlayback';
 import { useTranslator } from '~/i18n/useTranslator';
+import { createSiblingRequest } from '~/playback/playbackRequest';
 import { getNextEpisode } from '~/playback/playbackState';
 
 import { ControlPill } from './ControlPill';
-import { usePlayback, usePlayer } from '../usePlayback';
+import { usePlayerHost } from '../usePlayerHost';
 
 /** Leads from an episode to the next one, or from a channel's archive to its live stream. */
 export function ContinuationPill() {
   const { t } = useTranslator();
-  const { request, playRequest } = usePlayer();
+  const playback = usePlaybackController();
+  const { request } = usePlayerHost();
   const nextEpisode = usePlayback(getNextEpisode);
 
   if (request.catchup)
@@ -15,7 +18,7 @@ export function ContinuationPill() {
       <ControlPill
         icon="radio-outline"
         label={t('player.backToLive')}
-        onPress={() => playRequest({ itemType: 'live', itemId: request.itemId })}
+        onPress={() => playback.playRequest(createSiblingRequest(request, request.itemId))}
       />
     );
   return (
@@ -24,7 +27,7 @@ export function ContinuationPill() {
         icon="play-skip-forward"
         label={t('player.next')}
         accessibilityLabel={t('player.nextEpisode')}
-        onPress={() => playRequest({ itemType: 'episode', itemId: nextEpisode.id })}
+        onPress={playback.playNextEpisode}
       />
     )
   );

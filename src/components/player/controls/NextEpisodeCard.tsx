@@ -1,5 +1,6 @@
 import { useWindowDimensions, View } from 'react-native';
 
+import { usePlayback, usePlaybackController } from '~/data/usePlayback';
 import { useTranslator } from '~/i18n/useTranslator';
 import { COUNTDOWN_SEC } from '~/playback/countdown';
 
@@ -9,12 +10,11 @@ import { Artwork } from '../../common/Artwork';
 import { ProgressBar } from '../../common/ProgressBar';
 import { useAnnouncement } from '../../common/useAnnouncement';
 import { describeEpisode } from '../describeItem';
-import { usePlayback, usePlayer } from '../usePlayback';
 
 export function NextEpisodeCard() {
   const translator = useTranslator();
   const { t } = translator;
-  const { store, playRequest } = usePlayer();
+  const playback = usePlaybackController();
   const item = usePlayback((state) => state.item);
   const remainingSec = usePlayback((state) => state.countdown?.remainingSec);
   // A taller card would cover other controls, so enlarged text takes the space of the images.
@@ -46,13 +46,13 @@ export function NextEpisodeCard() {
       <View className="flex-row flex-wrap gap-2">
         <ControlPill
           label={t('common.cancel')}
-          onPress={() => store.dispatch({ type: 'cancel-countdown' })}
+          onPress={() => playback.dispatch({ type: 'cancel-countdown' })}
         />
         <ControlPill
           isPrimary
           icon={hasImages ? 'play' : undefined}
           label={t('player.playNow')}
-          onPress={() => playRequest({ itemType: 'episode', itemId: nextEpisode.id })}
+          onPress={playback.playNextEpisode}
         />
       </View>
     </View>

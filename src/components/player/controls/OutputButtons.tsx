@@ -1,14 +1,14 @@
 import { View } from 'react-native';
 
-import { useIsCategoryProtected } from '~/data/query.parental';
+import { usePlayback, usePlaybackController } from '~/data/usePlayback';
 import { useServices } from '~/data/useServices';
 import { useTranslator } from '~/i18n/useTranslator';
-import { canSwitchEngine } from '~/playback/playbackState';
+import { getOtherEngine, hasEngineCapability } from '~/playback/playbackState';
 import { useTheme } from '~/theme/ThemeProvider';
 
 import { AppPressable } from '../../common/AppPressable';
 import { useShowPlayerToast } from '../PlayerToast';
-import { usePlayback, usePlayer } from '../usePlayback';
+import { usePlayerHost } from '../usePlayerHost';
 
 const PICTURE_IN_PICTURE_TIMEOUT_MS = 1500;
 
@@ -16,26 +16,28 @@ const PICTURE_IN_PICTURE_TIMEOUT_MS = 1500;
 export function OutputButtons() {
   const { colors } = useTheme();
   const { AirPlayButton } = useServices().player;
-  const isNativeEngine = usePlayback((state) => state.engine === 'native');
+  const supportsAirPlay = usePlayback((state) => hasEngineCapability(state, 'airPlay'));
   // Picture-in-picture sends the app to the background, which locks a protected item again.
-  const isProtected = useIsCategoryProtected(usePlayback((state) => state.item?.categoryId));
+  const isProtected = usePlayback((state) => state.isProtected);
   return (
     <>
-      {AirPlayButton && isNativeEngine && (
+      {AirPlayButton && supportsAirPlay && (
         <View className="size-11 overflow-hidden rounded-full bg-surface">
           <AirPlayButton color={colors.text} activeColor={colors.primary} />
         </View>
       )}
-      {!isProtected && <PictureInPictureButton isSupported={isNativeEngine} />}
+      {!isProtected && <PictureInPictureButton />}
     </>
   );
 }
 
-function PictureInPictureButton({ isSupported }: { isSupported: boolean }) {
+function PictureInPictureButton() {
   const { t } = useTranslator();
   const { player } = useServices();
-  const { store, engineRef } = usePlayer();
+  const playback = usePlaybackController();
+  const { engineRef } = usePlayerHost();
   const showToast = useShowPlayerToast();
+  const isSupported = usePlayback((state) => hasEngineCapability(state, 'pictureInPicture'));
   const hasStarted = usePlayback((state) => state.status === 'started');
 
   function showDenial(): void {
@@ -46,8 +48,8 @@ function PictureInPictureButton({ isSupported }: { isSupported: boolean }) {
   }
 
   function startPictureInPicture(): void {
-    let hasOpened = store.getState().isPictureInPicture;
-    const unsubscribe = store.subscribe((state) => {
+    let hasOpened = playback.getState().isPictureInPicture;
+    const unsubscribe = playback.subscribe((state) => {
       hasOpened ||= state.isPictureInPicture;
     });
     setTimeout(() => {
@@ -58,13 +60,14 @@ function PictureInPictureButton({ isSupported }: { isSupported: boolean }) {
   }
 
   function explainEngineLimit(): void {
-    const switchAction = {
+    const engine = getOtherEngine(playback.getState());
+    const action = engine && {
       labelKey: 'player.switchEngine' as const,
-      onPress: () => store.dispatch({ type: 'switch-engine', engine: 'native' }),
+      onPress: () => playback.dispatch({ type: 'switch-engine', engine }),
     };
     showToast({
       messageKey: 'player.pictureInPictureUnsupported',
-      action: canSwitchEngine(store.getState()) ? switchAction : undefined,
+      action,
     });
   }
 

@@ -1,23 +1,24 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet, View } from 'react-native';
 
+import { usePlayback, usePlaybackController } from '~/data/usePlayback';
+import { useTranslator } from '~/i18n/useTranslator';
 import { getLiveChannel, isCountingDown, isInterrupted } from '~/playback/playbackState';
 
 import { ActionRow } from './ActionRow';
 import { ChannelSummary } from './ChannelSummary';
 import { ContinuationPill } from './ContinuationPill';
+import { ControlPill } from './ControlPill';
 import { NextEpisodeCard } from './NextEpisodeCard';
 import { OutputButtons } from './OutputButtons';
 import { PlayerHeader } from './PlayerHeader';
 import { SeekBar } from './SeekBar';
 import { ToolButtons } from './ToolButtons';
 import { TransportButtons } from './TransportButtons';
-import { ZappingRow } from './ZappingRow';
+import { IconButton } from '../../common/IconButton';
 import { Fade } from '../Fade';
 import { layerStyles, usePlayerLayout, type PanelName } from '../layout';
 import { PlaybackInterruption } from '../PlaybackInterruption';
-import type { StepChannel } from '../useChannelStepping';
-import { usePlayback } from '../usePlayback';
 
 type Props = {
   isVisible: boolean;
@@ -25,7 +26,6 @@ type Props = {
   onInteraction: () => void;
   onPanelChange: (panelName: PanelName | null) => void;
   onSubtitleSearch: () => void;
-  onChannelStep: StepChannel;
 };
 
 const MARGIN = 16;
@@ -40,9 +40,8 @@ export function PlayerControls({
   onInteraction,
   onPanelChange,
   onSubtitleSearch,
-  onChannelStep,
 }: Props) {
-  const { isLandscape, hasRoomForCard, insets } = usePlayerLayout();
+  const { isLandscape, fitsCountdownCard, insets } = usePlayerLayout();
   const hasItem = usePlayback((state) => state.item !== null);
   const channel = usePlayback(getLiveChannel);
   const hasInterruption = usePlayback(isInterrupted);
@@ -61,7 +60,7 @@ export function PlayerControls({
         {!isAbovePanel && <PlayerHeader />}
         <PlaybackInterruption isBesidePanel={panelName !== null} />
         {channel && panelName === null && (
-          <ZappingRow onChannelStep={onChannelStep} onListPress={() => onPanelChange('channels')} />
+          <ChannelNavigationRow onListPress={() => onPanelChange('channels')} />
         )}
         {panelName === null && (
           <View className="self-center">
@@ -79,7 +78,7 @@ export function PlayerControls({
   const toolButtons = <ToolButtons onOptionsPress={() => onPanelChange('playback')} />;
   const toolRow = <View className="mt-2 flex-row gap-2 self-end">{toolButtons}</View>;
   // A short phone in portrait has more room above the play button than below it.
-  const usesUpperHalf = !isLandscape && !hasRoomForCard;
+  const usesUpperHalf = !isLandscape && !fitsCountdownCard;
   const hasControls = isVisible && hasItem;
   return (
     <View
@@ -106,7 +105,7 @@ export function PlayerControls({
       )}
       {hasControls && (
         <Fade style={StyleSheet.absoluteFill}>
-          <TransportButtons onChannelStep={onChannelStep} />
+          <TransportButtons />
         </Fade>
       )}
       <View
@@ -129,6 +128,29 @@ export function PlayerControls({
           />
         </Fade>
       )}
+    </View>
+  );
+}
+
+/** Leads from a channel that does not play to another one. */
+function ChannelNavigationRow({ onListPress }: { onListPress: () => void }) {
+  const { t } = useTranslator();
+  const playback = usePlaybackController();
+  return (
+    <View className="flex-row justify-center gap-2">
+      <IconButton
+        icon="chevron-up"
+        label={t('player.previousChannel')}
+        onPress={() => playback.stepChannel(-1)}
+      />
+      <View>
+        <ControlPill icon="list" label={t('player.channels')} onPress={onListPress} />
+      </View>
+      <IconButton
+        icon="chevron-down"
+        label={t('player.nextChannel')}
+        onPress={() => playback.stepChannel(1)}
+      />
     </View>
   );
 }

@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { usePlayback } from '~/data/usePlayback';
 import { useTranslator } from '~/i18n/useTranslator';
 
 import { AppText } from '../../common/AppText';
 import { IconButton } from '../../common/IconButton';
 import { goBack } from '../../navigation/goBack';
 import { describeItem } from '../describeItem';
-import { usePlayback } from '../usePlayback';
 
 /** `children` are the trailing buttons. */
 export function PlayerHeader({ children }: { children?: ReactNode }) {

@@ -8,11 +8,11 @@ import {
   useTapGesture,
 } from 'react-native-gesture-handler';
 
+import { usePlayback, usePlaybackController } from '~/data/usePlayback';
 import { useTranslator } from '~/i18n/useTranslator';
 import { formatTimecode } from '~/utils/formatTimecode';
 
 import { AppText } from '../../common/AppText';
-import { usePlayback, usePlayer } from '../usePlayback';
 
 const DRAG_MIN_DISTANCE = 2;
 const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
@@ -20,7 +20,7 @@ const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 /** The only component that a progress event re-renders. A drag seeks once, on release. */
 export function SeekBar({ onInteraction }: { onInteraction: () => void }) {
   const { t } = useTranslator();
-  const { store } = usePlayer();
+  const playback = usePlaybackController();
   const playedSec = usePlayback((state) => Math.floor(state.positionSec));
   const durationSec = usePlayback((state) => Math.floor(state.durationSec ?? 0));
   const [trackWidth, setTrackWidth] = useState(1);
@@ -32,7 +32,7 @@ export function SeekBar({ onInteraction }: { onInteraction: () => void }) {
 
   function seekToTouch({ x }: { x: number }): void {
     onInteraction();
-    store.dispatch({ type: 'seek', positionSec: getPositionSec(x) });
+    playback.dispatch({ type: 'seek', positionSec: getPositionSec(x) });
   }
 
   const drag = usePanGesture({
@@ -56,7 +56,7 @@ export function SeekBar({ onInteraction }: { onInteraction: () => void }) {
   const gesture = useCompetingGestures(drag, tap);
 
   function adjustPosition({ nativeEvent }: AccessibilityActionEvent): void {
-    store.dispatch({ type: 'skip', direction: nativeEvent.actionName === 'increment' ? 1 : -1 });
+    playback.dispatch({ type: 'skip', direction: nativeEvent.actionName === 'increment' ? 1 : -1 });
   }
 
   const percentage = hasDuration ? Math.min(100, (positionSec / durationSec) * 100) : 0;

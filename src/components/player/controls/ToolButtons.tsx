@@ -1,23 +1,22 @@
-import { useNavigation } from 'expo-router';
+import { router } from 'expo-router';
 
+import { usePlayback } from '~/data/usePlayback';
 import { useTranslator } from '~/i18n/useTranslator';
 import { getLiveChannel } from '~/playback/playbackState';
 
 import { FavoriteButton } from '../../catalog/FavoriteButton';
 import { IconButton } from '../../common/IconButton';
 import { usePlayerLayout } from '../layout';
-import { usePlayback } from '../usePlayback';
 
 export function ToolButtons({ onOptionsPress }: { onOptionsPress: () => void }) {
   const { t } = useTranslator();
-  const navigation = useNavigation();
   const { isLandscape } = usePlayerLayout();
   const channel = usePlayback(getLiveChannel);
   const hasSleepTimer = usePlayback((state) => state.sleepTimer !== null);
 
   // The screen follows the device until this is pressed, which also overrides a rotation lock.
   const rotateScreen = () =>
-    navigation.setOptions({ orientation: isLandscape ? 'portrait_up' : 'landscape' });
+    router.setParams({ orientation: isLandscape ? 'portrait_up' : 'landscape' });
 
   return (
     <>

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { usePlayback, usePlaybackController } from '~/data/usePlayback';
 import { useTranslator } from '~/i18n/useTranslator';
 import {
   canSkip,
@@ -16,19 +17,17 @@ import { AppText } from '../../common/AppText';
 import { Icon } from '../../common/Icon';
 import { Spinner } from '../../common/Spinner';
 import { layerStyles, usePlayerLayout } from '../layout';
-import type { StepChannel } from '../useChannelStepping';
-import { usePlayback, usePlayer } from '../usePlayback';
 
 /** Play and pause, between the skip buttons of a file or the channel buttons of a live stream. */
-export function TransportButtons({ onChannelStep }: { onChannelStep: StepChannel }) {
-  const { isLandscape, hasRoomForCard } = usePlayerLayout();
+export function TransportButtons() {
+  const { isLandscape, fitsCountdownCard } = usePlayerLayout();
   const isChannel = usePlayback(isLive);
   const hasSkipButtons = usePlayback(canSkip);
   const hasCountdown = usePlayback(isCountingDown);
-  const avoidsCard = hasCountdown && isLandscape && !hasRoomForCard;
+  const avoidsCard = hasCountdown && isLandscape && !fitsCountdownCard;
   const renderSideButton = (direction: Direction) =>
     isChannel ? (
-      <ChannelButton direction={direction} onPress={() => onChannelStep(direction)} />
+      <ChannelButton direction={direction} />
     ) : (
       hasSkipButtons && <SkipButton direction={direction} />
     );
@@ -45,7 +44,7 @@ export function TransportButtons({ onChannelStep }: { onChannelStep: StepChannel
 
 function PlayButton() {
   const { t } = useTranslator();
-  const { store } = usePlayer();
+  const playback = usePlaybackController();
   const isPaused = usePlayback((state) => state.isPaused);
   const hasEnded = usePlayback((state) => state.status === 'ended');
   const isWaiting = usePlayback(isWaitingForVideo);
@@ -55,7 +54,7 @@ function PlayButton() {
       <RoundButton
         isLarge
         label={t('player.replay')}
-        onPress={() => store.dispatch({ type: 'seek', positionSec: 0 })}>
+        onPress={() => playback.dispatch({ type: 'seek', positionSec: 0 })}>
         <Icon name="reload" size={34} />
       </RoundButton>
     );
@@ -63,7 +62,7 @@ function PlayButton() {
     <RoundButton
       isLarge
       label={t(isPaused ? 'player.play' : 'player.pause')}
-      onPress={() => store.dispatch({ type: 'set-paused', isPaused: !isPaused })}>
+      onPress={() => playback.dispatch({ type: 'set-paused', isPaused: !isPaused })}>
       {isWaiting && !isPaused ? (
         <Spinner size="large" color="text" />
       ) : (
@@ -77,11 +76,11 @@ function PlayButton() {
 
 function SkipButton({ direction }: { direction: Direction }) {
   const { t } = useTranslator();
-  const { store } = usePlayer();
+  const playback = usePlaybackController();
   return (
     <RoundButton
       label={t(direction === 1 ? 'player.skipForward' : 'player.skipBack')}
-      onPress={() => store.dispatch({ type: 'skip', direction })}>
+      onPress={() => playback.dispatch({ type: 'skip', direction })}>
       <View className="absolute pb-1" style={{ transform: [{ scaleX: direction }] }}>
         <Icon name="refresh-outline" size={42} />
       </View>
@@ -92,12 +91,13 @@ function SkipButton({ direction }: { direction: Direction }) {
   );
 }
 
-function ChannelButton({ direction, onPress }: { direction: Direction; onPress: () => void }) {
+function ChannelButton({ direction }: { direction: Direction }) {
+  const playback = usePlaybackController();
   const { t } = useTranslator();
   return (
     <RoundButton
       label={t(direction === 1 ? 'player.nextChannel' : 'player.previousChannel')}
-      onPress={onPress}>
+      onPress={() => playback.stepChannel(direction)}>
       <Icon name={direction === 1 ? 'chevron-down' : 'chevron-up'} size={26} />
     </RoundButton>
   );

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
 import { useChannelPagesAround } from '~/data/query.channelPages';
+import { usePlaybackController } from '~/data/usePlayback';
 import { useTranslator } from '~/i18n/useTranslator';
 import { getLiveChannel } from '~/playback/playbackState';
 
@@ -11,15 +12,14 @@ import { ReadError } from '../../common/ReadError';
 import { ScrollingStatus } from '../../common/ScrollingStatus';
 import { RowSkeleton } from '../../common/Skeleton';
 import { EpgPageProvider } from '../../epg/EpgPageProvider';
-import { usePlayer } from '../usePlayback';
 
 const LEADING_ROW_COUNT = 2;
 
 /** Opens at the playing channel, or at the top of a category that does not hold it. */
 export function ChannelPanelList({ categoryId }: { categoryId: string | null }) {
   const { t } = useTranslator();
-  const { store } = usePlayer();
-  const [initialChannel] = useState(() => getLiveChannel(store.getState()));
+  const playback = usePlaybackController();
+  const [initialChannel] = useState(() => getLiveChannel(playback.getState()));
   const isListed = initialChannel && [null, initialChannel.categoryId].includes(categoryId);
   const pages = useChannelPagesAround(isListed ? initialChannel.position : 0, categoryId);
 
@@ -48,7 +48,7 @@ export function ChannelPanelList({ categoryId }: { categoryId: string | null }) 
       horizontalPadding={8}
       renderItem={({ item, index }) => (
         <EpgPageProvider channels={pages.items} rowIndex={index}>
-          <ChannelPanelRow channel={item} />
+          <ChannelPanelRow channel={item} categoryId={categoryId} />
         </EpgPageProvider>
       )}
     />

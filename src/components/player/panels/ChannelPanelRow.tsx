@@ -2,7 +2,10 @@ import { memo } from 'react';
 import { View } from 'react-native';
 
 import { useNowNext } from '~/data/query.epg';
+import { usePlaybackController } from '~/data/usePlayback';
 import type { LiveChannel } from '~/db/catalog/items';
+import { createChannelList } from '~/playback/channelLists';
+import { createSiblingRequest } from '~/playback/playbackRequest';
 import { joinCaption } from '~/utils/text';
 
 import { AppPressable } from '../../common/AppPressable';
@@ -10,21 +13,25 @@ import { AppText } from '../../common/AppText';
 import { ChannelLogo } from '../../common/ChannelLogo';
 import { Icon } from '../../common/Icon';
 import { ProgressBar } from '../../common/ProgressBar';
-import { usePlayer } from '../usePlayback';
+import { usePlayerHost } from '../usePlayerHost';
 
 export const ROW_HEIGHT = 60;
 
 export const ChannelPanelRow = memo(function ChannelPanelRow({
   channel,
+  categoryId,
 }: {
   channel: LiveChannel;
+  categoryId: string | null;
 }) {
-  const { request, playRequest } = usePlayer();
+  const playback = usePlaybackController();
+  const { request } = usePlayerHost();
   const { current: programme, nowSec } = useNowNext(channel);
   const isPlaying = channel.id === request.itemId;
 
   function playChannel(): void {
-    if (!isPlaying) playRequest({ itemType: 'live', itemId: channel.id });
+    const channelList = createChannelList(categoryId);
+    void playback.playRequest({ ...createSiblingRequest(request, channel.id), channelList });
   }
 
   return (

@@ -1,13 +1,13 @@
 import { ScrollView } from 'react-native';
 
+import { usePlayback, usePlaybackController } from '~/data/usePlayback';
 import { useTranslator } from '~/i18n/useTranslator';
-import { canSwitchEngine, getCurrentAttempt, isLive } from '~/playback/playbackState';
+import { getOtherEngine, getTargetEngine, isLive } from '~/playback/playbackState';
 
 import { PanelSection } from './PanelSection';
 import { PlayerPanel } from './PlayerPanel';
 import { TrackLists } from './TrackLists';
 import { SegmentPicker } from '../../common/SegmentPicker';
-import { usePlayback, usePlayer } from '../usePlayback';
 
 type Props = { onClose: () => void; onSubtitleSearch: () => void };
 
@@ -17,14 +17,14 @@ const SLEEP_DURATIONS_MINUTES = [15, 30, 60, 90];
 export function PlaybackPanel({ onClose, onSubtitleSearch }: Props) {
   const { t } = useTranslator();
   const isChannel = usePlayback(isLive);
-  const hasOtherEngine = usePlayback(canSwitchEngine);
+  const otherEngine = usePlayback(getOtherEngine);
   return (
     <PlayerPanel name="playback" title={t('player.playback')} onClose={onClose}>
       <ScrollView contentContainerClassName="gap-4 px-4 pb-4">
         {!isChannel && <RatePicker />}
         <TrackLists onSubtitleSearch={onSubtitleSearch} />
         <SleepTimerPicker />
-        {hasOtherEngine && <EnginePicker />}
+        {otherEngine && <EnginePicker />}
       </ScrollView>
     </PlayerPanel>
   );
@@ -32,7 +32,7 @@ export function PlaybackPanel({ onClose, onSubtitleSearch }: Props) {
 
 function RatePicker() {
   const { t } = useTranslator();
-  const { store } = usePlayer();
+  const playback = usePlaybackController();
   const currentRate = usePlayback((state) => state.rate);
   return (
     <PanelSection title={t('player.speed')}>
@@ -43,7 +43,7 @@ function RatePicker() {
           label: t('player.rate', { count: rate }),
         }))}
         value={String(currentRate)}
-        onChange={(value) => store.dispatch({ type: 'set-rate', rate: Number(value) })}
+        onChange={(value) => playback.dispatch({ type: 'set-rate', rate: Number(value) })}
       />
     </PanelSection>
   );
@@ -51,7 +51,7 @@ function RatePicker() {
 
 function SleepTimerPicker() {
   const { t, formatDate } = useTranslator();
-  const { store } = usePlayer();
+  const playback = usePlaybackController();
   const sleepTimer = usePlayback((state) => state.sleepTimer);
   const durationOptions = SLEEP_DURATIONS_MINUTES.map((minutes) => ({
     value: String(minutes),
@@ -68,7 +68,7 @@ function SleepTimerPicker() {
         options={[{ value: 'off', label: t('player.off') }, ...durationOptions]}
         value={String(sleepTimer?.durationMinutes ?? 'off')}
         onChange={(value) =>
-          store.dispatch({
+          playback.dispatch({
             type: 'set-sleep-timer',
             durationMinutes: value === 'off' ? null : Number(value),
           })
@@ -80,8 +80,8 @@ function SleepTimerPicker() {
 
 function EnginePicker() {
   const { t } = useTranslator();
-  const { store } = usePlayer();
-  const currentEngine = usePlayback((state) => getCurrentAttempt(state)?.engine ?? state.engine);
+  const playback = usePlaybackController();
+  const currentEngine = usePlayback(getTargetEngine);
   return (
     <PanelSection title={t('settings.engine')} hint={t('player.engineHint')}>
       <SegmentPicker
@@ -91,7 +91,7 @@ function EnginePicker() {
           { value: 'alt', label: 'VLC' },
         ]}
         value={currentEngine}
-        onChange={(engine) => store.dispatch({ type: 'switch-engine', engine })}
+        onChange={(engine) => playback.dispatch({ type: 'switch-engine', engine })}
       />
     </PanelSection>
   );

@@ -27,7 +27,7 @@ export function PlayerPanel({ name, title, onClose, children }: Props) {
   const isKeyboardVisible = useIsKeyboardVisible();
   useHardwareBack(onClose);
 
-  const hasRoomForHeader = !(isLandscape && isKeyboardVisible);
+  const fitsHeader = !(isLandscape && isKeyboardVisible);
   const frame = isLandscape
     ? ({ width: getPanelWidth(name), alignSelf: 'flex-end' } as const)
     : { marginTop: insets.top + (isKeyboardVisible ? 0 : videoHeight) };
@@ -46,7 +46,7 @@ export function PlayerPanel({ name, title, onClose, children }: Props) {
           onAccessibilityEscape={onClose}
           style={padding}
           className={`flex-1 overflow-hidden bg-background ${isLandscape ? 'rounded-l-sheet' : 'rounded-t-sheet'}`}>
-          {hasRoomForHeader && <PanelHeader title={title} onClose={onClose} />}
+          {fitsHeader && <PanelHeader title={title} onClose={onClose} />}
           {children}
         </View>
       </Animated.View>

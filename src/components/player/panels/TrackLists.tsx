@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { useTurnOffOnlineSubtitle } from '~/data/actions.subtitles';
 import { useOnlineSubtitle } from '~/data/query.subtitles';
+import { usePlayback, usePlaybackController } from '~/data/usePlayback';
 import { useTranslator } from '~/i18n/useTranslator';
 import type { TrackKind } from '~/playback/playbackState';
 import { getLanguageName, getTrackName } from '~/playback/tracks';
@@ -16,13 +17,14 @@ import { AppPressable } from '../../common/AppPressable';
 import { AppText } from '../../common/AppText';
 import { Icon } from '../../common/Icon';
 import { usePlayerLayout } from '../layout';
-import { usePlayback, usePlayer } from '../usePlayback';
+import { usePlayerHost } from '../usePlayerHost';
 import { useSelectedTracks } from '../useSelectedTracks';
 
 export function TrackLists({ onSubtitleSearch }: { onSubtitleSearch: () => void }) {
   const { t } = useTranslator();
   const { isLandscape } = usePlayerLayout();
-  const { store, request } = usePlayer();
+  const playback = usePlaybackController();
+  const { request } = usePlayerHost();
   const subtitleTarget = { itemType: request.itemType, itemId: request.itemId };
   const onlineSubtitle = useOnlineSubtitle(subtitleTarget);
   const turnOffOnlineSubtitle = useTurnOffOnlineSubtitle(subtitleTarget);
@@ -30,7 +32,7 @@ export function TrackLists({ onSubtitleSearch }: { onSubtitleSearch: () => void 
   const { audioTrackId, subtitleTrackId, subtitleUri } = useSelectedTracks();
 
   function chooseTrack(kind: TrackKind, track: MediaTrack | null): void {
-    store.dispatch({ type: 'choose-track', kind, track });
+    playback.dispatch({ type: 'choose-track', kind, track });
     const languageName = track && getLanguageName(track);
     // A track without a language says nothing about the viewer's preference.
     if (track === null || languageName !== null) playerStore$.languageNames[kind].set(languageName);

@@ -2,6 +2,7 @@ import { useVideoPlayer, VideoView } from 'expo-video';
 import { useEffect, useEffectEvent, useImperativeHandle, useRef, useState } from 'react';
 
 import type { PlayerEngineProps, StreamSource } from '~/services/player';
+import { createErrorLogger } from '~/utils/diagnostics';
 
 import { openVideoStream, type VideoStream } from './openVideoStream';
 import { clearPlayer, configurePlayer, setLockScreenControls } from './playerSetup';
@@ -72,7 +73,7 @@ export function ExpoVideoEngine({
   useImperativeHandle(ref, () => ({
     startPictureInPicture() {
       // A device without picture-in-picture rejects. As after a denial, no event follows.
-      viewRef.current?.startPictureInPicture().catch(() => undefined);
+      viewRef.current?.startPictureInPicture().catch(createErrorLogger('startPictureInPicture'));
     },
   }));
 

@@ -1,6 +1,7 @@
 import type { VideoPlayer, VideoSource } from 'expo-video';
 
 import type { PlayerEngineEvent, PlayerEngineProps } from '~/services/player';
+import { logError } from '~/utils/diagnostics';
 
 import { watchPauseState } from './watchPauseState';
 import { watchTracks, type TrackSelection } from './watchTracks';
@@ -90,7 +91,10 @@ export function openVideoStream(
       onEvent({ type: 'ended' });
     }),
   ];
-  player.replaceAsync(videoSource).then(handleReplaced, reportFailure);
+  player.replaceAsync(videoSource).then(handleReplaced, (error) => {
+    logError('openVideoStream', error);
+    reportFailure();
+  });
 
   return {
     selectTracks: trackWatcher.selectTracks,

@@ -1,6 +1,7 @@
 import type { VideoPlayer } from 'expo-video';
 
 import type { PlayerEngineEvent } from '~/services/player';
+import { createErrorLogger } from '~/utils/diagnostics';
 
 const PROGRESS_INTERVAL_SEC = 0.5;
 
@@ -29,7 +30,7 @@ export function clearPlayer(
   function reportRelease(): void {
     if (isSubscribed) onEvent({ type: 'released' });
   }
-  player.replaceAsync(null).then(reportRelease, reportRelease);
+  void player.replaceAsync(null).catch(createErrorLogger('clearPlayer')).then(reportRelease);
 
   return () => {
     isSubscribed = false;

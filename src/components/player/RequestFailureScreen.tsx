@@ -1,12 +1,12 @@
 import { router } from 'expo-router';
-import { StatusBar } from 'expo-status-bar';
 
-import { useActivePlaylistId } from '~/data/query.playlists';
+import { usePlaybackController } from '~/data/usePlayback';
 import { describeImportFailure } from '~/i18n/describeImportFailure';
 import { useTranslator } from '~/i18n/useTranslator';
+import type { RequestFailure } from '~/playback/playbackState';
 import { ImportError } from '~/utils/errors';
 
-import { usePlayer } from './usePlayback';
+import { usePlayerHost } from './usePlayerHost';
 import { CatalogError } from '../catalog/CatalogError';
 import { PillButton } from '../common/PillButton';
 import { Screen } from '../common/Screen';
@@ -14,40 +14,38 @@ import { ScrollingStatus } from '../common/ScrollingStatus';
 import { StatusMessage } from '../common/StatusMessage';
 import { TitleBar } from '../common/TitleBar';
 import { getEditorHref } from '../navigation/hrefs';
+import { PinPrompt } from '../parental/PinPrompt';
 
-type Props = {
-  /** Null for an item that the playlist does not have. */
-  error: Error | null;
-};
-
-/** The screen of an item that could not be read. */
-export function ItemError({ error }: Props) {
+/** Replaces the Player while its request has no item. */
+export function RequestFailureScreen({ failure }: { failure: RequestFailure }) {
+  const { t } = useTranslator();
+  if (failure.reason === 'locked')
+    return <PinPrompt categoryName={failure.categoryName ?? t('common.uncategorized')} />;
   return (
     <Screen>
-      <StatusBar style="light" />
       <TitleBar />
       <ScrollingStatus>
-        <ErrorMessage error={error} />
+        {failure.reason === 'error' ? (
+          <ErrorMessage error={failure.error} />
+        ) : (
+          <StatusMessage
+            icon="help-circle-outline"
+            title={t('common.unavailableTitle')}
+            hint={t('common.unavailableHint')}
+          />
+        )}
       </ScrollingStatus>
     </Screen>
   );
 }
 
-function ErrorMessage({ error }: Props) {
+function ErrorMessage({ error }: { error: unknown }) {
   const translator = useTranslator();
   const { t } = translator;
-  const playlistId = useActivePlaylistId();
-  const { request, playRequest } = usePlayer();
-  const repeatRequest = () => playRequest({ ...request });
+  const playback = usePlaybackController();
+  const { request } = usePlayerHost();
+  const repeatRequest = () => playback.playRequest(request);
 
-  if (error === null)
-    return (
-      <StatusMessage
-        icon="help-circle-outline"
-        title={t('common.unavailableTitle')}
-        hint={t('common.unavailableHint')}
-      />
-    );
   if (!(error instanceof ImportError))
     return <CatalogError error={error} onRetry={repeatRequest} />;
   return (
@@ -58,7 +56,7 @@ function ErrorMessage({ error }: Props) {
       {error.code === 'credentials-missing' ? (
         <PillButton
           label={t('editor.editTitle')}
-          onPress={() => router.replace(getEditorHref(playlistId))}
+          onPress={() => router.replace(getEditorHref(request.playlistId))}
         />
       ) : (
         <PillButton icon="refresh" label={t('common.retry')} onPress={repeatRequest} />

@@ -1,0 +1,17 @@
+import { createContext, use, type RefObject } from 'react';
+
+import type { PlaybackRequest } from '~/playback/playbackRequest';
+import type { PlayerEngineHandle } from '~/services/player';
+
+type PlayerHostValue = {
+  request: PlaybackRequest;
+  engineRef: RefObject<PlayerEngineHandle | null>;
+};
+
+export const PlayerHostContext = createContext<PlayerHostValue | null>(null);
+
+export function usePlayerHost(): PlayerHostValue {
+  const value = use(PlayerHostContext);
+  if (!value) throw new Error('usePlayerHost requires PlayerHostContext');
+  return value;
+}

@@ -1,0 +1,16 @@
+import { useSyncExternalStore } from 'react';
+
+import type { PlaybackController } from '~/playback/createPlaybackController';
+import type { PlaybackState } from '~/playback/playbackState';
+
+import { useRuntime } from './useRuntime';
+
+export function usePlaybackController(): PlaybackController {
+  return useRuntime().playback;
+}
+
+/** Re-renders only when the result of `select` changes. `select` must not create an object. */
+export function usePlayback<Selection>(select: (state: PlaybackState) => Selection): Selection {
+  const { subscribe, getState } = usePlaybackController();
+  return useSyncExternalStore(subscribe, () => select(getState()));
+}
