@@ -90,8 +90,8 @@ function splitPrefixes(name: string) {
     const prefix = findPrefixOrJoinedCode(rest);
     // The first word of `SPORT | EFL` or `NETFLIX | KIDS` is part of the name.
     if (!prefix || !(prefix.isGeneric || isBareCode(prefix.words[0] ?? ''))) break;
-    if (trimOrnaments(rest.slice(prefix.length)) === '') break;
-    rest = rest.slice(prefix.length);
+    if (trimOrnaments(rest.slice(prefix.text.length)) === '') break;
+    rest = rest.slice(prefix.text.length);
     // In `EU | FR | SPORT`, the country follows its area.
     if (prefixCode === null || getRegionType(prefixCode) === 'area' || isCountryName(prefix.words))
       prefixCode = prefix.code ?? prefixCode;

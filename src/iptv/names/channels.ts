@@ -16,8 +16,6 @@ export type ChannelName = {
   isBackup: boolean;
   /** A numbered event channel that has no event now. */
   isEmptySlot: boolean;
-  /** The name states an event, as in `PPV 3: Lodos vs Poyraz`. */
-  hasEvent: boolean;
   isRadio: boolean;
   /** Null for a name without a letter or digit. */
   nameKey: string | null;
@@ -53,6 +51,7 @@ const SPELLINGS = new Map(
     five: '5',
     plus: '+',
     and: '',
+    jr: 'junior',
     sports: 'sport',
     international: 'int',
   })
@@ -86,12 +85,16 @@ export function parseChannelName(
     label: joinTags(tagWords),
     isBackup: tagWords.some((word) => getTag(word)?.type === 'backup'),
     isEmptySlot,
-    hasEvent: !isEmptySlot && EVENT_PATTERN.test(displayName),
     isRadio,
     nameKey: foldedName
       ? createNameKey('live', isRadio ? `${foldedName}(radio)` : foldedName, keyCode)
       : null,
   };
+}
+
+/** Returns true for a display name that states an event, as in `PPV 3: Lodos vs Poyraz`. */
+export function isEventName(displayName: string): boolean {
+  return EVENT_PATTERN.test(displayName) && !NO_EVENT_PATTERN.test(foldWords(displayName));
 }
 
 export function cleanChannelName(name: string): CleanChannelName {
@@ -107,7 +110,7 @@ export function cleanChannelName(name: string): CleanChannelName {
       prefixTags = prefixTags.concat(prefix.words.filter(isFeedTag));
     } else if (prefixCount === 0 && isPackagePrefix(prefix)) packageName = `${prefix.words[0]} `;
     else break;
-    rest = rest.slice(prefix.length);
+    rest = rest.slice(prefix.text.length);
   }
 
   const { text, tagWords } = splitFeedTags(rest);

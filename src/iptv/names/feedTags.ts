@@ -1,5 +1,4 @@
 import { memoizeParser } from '~/utils/memoizeParser';
-import { isAscii } from '~/utils/text';
 
 import { trimOrnaments } from './prefixes';
 import { getTag, replaceSmallCapitals, splitSuperscripts } from './tags';
@@ -17,28 +16,39 @@ const MAX_CACHED_TOKEN_COUNT = 20_000;
 
 /** Separates a channel's or category's name from its quality, encoding and backup tags. */
 export function splitFeedTags(name: string): { text: string; tagWords: string[] } {
-  const superscripts = isAscii(name) ? null : splitSuperscripts(name);
-  const tagWords: string[] = [];
+  const superscripts = splitSuperscripts(name);
+  const nameTokens: string[] = [];
+  let tagWords: string[] = [];
   let previousToken = '';
-
-  const text = trimOrnaments(superscripts?.text ?? name).replace(TOKEN_PATTERN, (token) => {
+  for (const token of splitTokens(trimOrnaments(superscripts.text))) {
     const tokenTags = readTokenTags(token, previousToken);
+    if (tokenTags) tagWords = tagWords.concat(tokenTags);
+    else nameTokens.push(token);
     previousToken = token;
-    if (!tokenTags) return token;
-    tagWords.push(...tokenTags);
-    return '';
-  });
+  }
   return {
-    text: tagWords.length > 0 ? trimOrnaments(text).replace(/  +/g, ' ') : text,
-    tagWords: superscripts ? tagWords.concat(superscripts.tagWords) : tagWords,
+    text: trimOrnaments(nameTokens.join(' ')),
+    tagWords: tagWords.concat(superscripts.tagWords),
   };
 }
+
+function splitTokens(text: string): string[] {
+  const words = text.split(' ');
+  return words.some(isPhrasePart) ? (text.match(TOKEN_PATTERN) ?? []) : words;
+}
+
+// `TOKEN_PATTERN` is slow without a JIT, and few names need it.
+const isPhrasePart = memoizeParser(
+  (word) => /[([]|^(?:full|ultra|fps|opc?|backup|yedek)$/i.test(word),
+  MAX_CACHED_TOKEN_COUNT
+);
 
 function readTokenTags(token: string, previousToken: string): string[] | null {
   const tagWords = parseToken(token);
   if (!tagWords) {
     // `Vadi HD [2]` is a backup, but `Event [2]` is not.
-    const isBackupNumber = parseToken(previousToken) && BRACKETED_NUMBER_PATTERN.test(token);
+    const isBackupNumber =
+      token.length === 3 && BRACKETED_NUMBER_PATTERN.test(token) && parseToken(previousToken);
     return isBackupNumber ? [`ALT ${token.charAt(1)}`] : null;
   }
   // The first word of `HD Suisse` or `ALT Radio` is part of the name.

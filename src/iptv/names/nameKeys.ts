@@ -9,14 +9,18 @@ const CHARACTER_AFTER_SEPARATOR = '}';
 
 // Accents and the emoji selector. The marks of other scripts distinguish words, so they stay.
 const IGNORED_MARK_PATTERN = /[\u0300-\u036f]|\ufe0f/g;
+const SPECIAL_CHARACTER_PATTERN = /[^A-Za-z\d ]/;
 const ASCII_SEPARATOR_PATTERN = /[^a-z\d+]+/g;
 const SEPARATOR_PATTERN = /[^\p{L}\p{N}\p{M}+]+/gu;
 const NON_NUMERIC_SPACE_PATTERN = / (?!\d)|(?<!\d) /g;
 
 /** Returns the words of `text` without case, accents and punctuation, joined by spaces. */
 export function foldWords(text: string): string {
-  if (isAscii(text)) return text.toLowerCase().replace(ASCII_SEPARATOR_PATTERN, ' ').trim();
-  const letters = text.normalize('NFKD').replace(IGNORED_MARK_PATTERN, '').replaceAll('ı', 'i');
+  // An import calls this for every name, and most need neither `normalize` nor a Unicode pattern.
+  if (!SPECIAL_CHARACTER_PATTERN.test(text)) return text.toLowerCase().trim();
+  const letters = isAscii(text)
+    ? text
+    : text.normalize('NFKD').replace(IGNORED_MARK_PATTERN, '').replaceAll('ı', 'i');
   const separatorPattern = isAscii(letters) ? ASCII_SEPARATOR_PATTERN : SEPARATOR_PATTERN;
   return letters.toLowerCase().replace(separatorPattern, ' ').trim();
 }

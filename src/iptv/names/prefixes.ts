@@ -6,8 +6,8 @@ import { getTag } from './tags';
 
 /** The start of a name that has the form of a prefix. Each kind of name decides if it is one. */
 export type Prefix = {
-  /** The number of characters, with brackets, separators and spaces. */
-  length: number;
+  /** With its brackets, separators and spaces. */
+  text: string;
   words: string[];
   /**
    * Real titles start with `CSI: ` or `(UN)` (punctuation), `JFK - ` (dash) and `FBI : ` (spaced
@@ -26,7 +26,8 @@ const ORNAMENTS =
 
 const PREFIX_PATTERN = new RegExp(
   `^([[(|{ ${ORNAMENTS}]{0,8})` +
-    `([A-Za-zÀ-ž\\d+]{1,10}(?:[ /-][A-ZÇĞİÖŞÜ\\d][A-Za-zÀ-ž\\d+]{0,9}){0,2})` +
+    // Up to three words. Matching them in a lookahead prevents backtracking.
+    `(?=([A-Za-zÀ-ž\\d+]{1,10}(?:[ /-][A-ZÇĞİÖŞÜ\\d][A-Za-zÀ-ž\\d+]{0,9}){0,2}))\\2` +
     `( ?[\\])}|:>=~*${ORNAMENTS}]{1,4}(?: ?[-–:] )?| ?[-–—/] | [-–—]) ?`
 );
 // `TR-ULUSAL` and `DE_SPORT` have a prefix, but `AL-JAZEERA` has none.
@@ -62,12 +63,12 @@ export function removeSpacedCode(text: string, country: string | null): string {
 }
 
 // A provider has few prefixes, and repeats each on thousands of names.
-const parsePrefix = memoizeParser((text): Prefix => {
+export const parsePrefix = memoizeParser((text): Prefix => {
   const [, opening = '', body = '', separator = ''] = PREFIX_PATTERN.exec(text) ?? [];
   const words = parseRegionCode(body) ? [body] : body.split(/[ /-]/);
   const codes = words.map(parseRegionCode);
   return {
-    length: text.length,
+    text,
     words,
     form: getForm(opening, separator, text),
     code: codes.find((code) => code !== null) ?? null,

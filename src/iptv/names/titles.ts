@@ -1,20 +1,25 @@
 import { memoizeParser } from '~/utils/memoizeParser';
 import { trimTrailing } from '~/utils/text';
 
+import { YEAR_TOLERANCE } from '../titleMatch';
 import type { CategoryName } from './categories';
 import { createNameKey, foldWords, joinWords } from './nameKeys';
-import { findPrefix, type Prefix } from './prefixes';
-import { isBareCode, parseCountryCode, parseRegionCode, type RegionCode } from './regions';
+import { parseCountryCode, parseRegionCode, type RegionCode } from './regions';
 import {
   getQuality,
-  getTag,
   getTranslation,
   joinTags,
   splitSuperscripts,
   type Quality,
-  type Tag,
   type Translation,
 } from './tags';
+import {
+  findTitlePrefix,
+  getTitleTagType,
+  isOnlyPrefix,
+  isQualityTag,
+  type TitlePrefix,
+} from './titlePrefixes';
 
 export type CleanTitle = {
   title: string;
@@ -49,8 +54,6 @@ const MIN_RELEASE_YEAR = 1900;
 // Providers list few older films, so the number in `Çanakkale 1915` is part of the title.
 const MIN_BARE_YEAR = 1930;
 const MAX_RELEASE_YEAR = new Date().getFullYear() + 1;
-// A premiere and a local release are often in consecutive years.
-export const YEAR_TOLERANCE = 1;
 
 const FILE_EXTENSION_PATTERN = /\.(?:mkv|mp4|avi)$/i;
 const WORD_SEPARATOR_PATTERN = /[\s,/|+-]+/;
@@ -58,22 +61,10 @@ const YEAR_PATTERN = /^\d{4}$/;
 const ORIGIN_PATTERN = /^[A-Z]{2}$/;
 const NOTE_PATTERN = /^(.+\((\d{4})\)) [-–|: ]*(.+)$/;
 const PART_PATTERN = /\d|\b(?:part|partie|parte|teil|vol|chapter|[ivx]+)\b|bölüm|kısım/i;
-// A longer code has no vowels, unlike the title in `DUNE - Part Two`.
-const PLATFORM_CODE_PATTERN = /^[A-Z](?:[A-Z]{0,2}|[^AEIOU]{3,4})\+?$/;
-const PLATFORM_NAME_PATTERN = /^[A-ZÇĞİÖŞÜ+]{2,}$/;
 const TRAILING_SEPARATORS = ' -–|:,_';
 const MAX_PREFIX_COUNT = 3;
 // Each suffix costs a scan of the text before it.
 const MAX_SUFFIX_COUNT = 12;
-
-// The form `WORD: ` also starts titles, so there a platform must be known or name the category.
-const PLATFORMS = new Set(
-  'NF NETFLIX AMZ AMAZON DISNEY DISNEY+ D+ A+ HBO EXXEN TABII BLUTV GAIN'.split(' ')
-);
-// These have the form of a prefix in `CSI - Miami`, `RE:BORN` and `WALL·E`.
-const TITLE_ACRONYMS = new Set(
-  'CSI NCIS FBI JFK SAS SWAT LOL UFC WWE AEW NBA REC WALL RE AI ET MI GI'.split(' ')
-);
 
 /** `providerYear` is the year that an API row states beside the name. */
 export function parseTitleName(
@@ -81,6 +72,7 @@ export function parseTitleName(
   category: CategoryName,
   providerYear: number | null = null
 ): TitleName {
+  // A group without a prefix can be a series' own, and then it names no platform.
   const parts = splitTitle(name, category.prefixCode ? category.displayName : '', providerYear);
   const { title, languageLabel, label } = describeTitle(parts);
   const year = parts.year ?? providerYear;
@@ -107,7 +99,7 @@ export function cleanTitle(name: string): CleanTitle {
 /** Returns true for text such as `[TR] 1080p`, which has no word but tags. */
 export function hasOnlyTags(text: string): boolean {
   return text.split(/[\s.[\]()]+/).every((word) => {
-    const type = getTagType(word);
+    const type = getTitleTagType(word);
     return word === '' || (type !== null && type !== 'note');
   });
 }
@@ -153,12 +145,6 @@ const parseLanguage = memoizeParser((languageTags) => {
   };
 });
 
-function getTagType(word: string): Tag['type'] | null {
-  if (isBareCode(word)) return 'language';
-  const type = getTag(word)?.type ?? null;
-  return type === 'feed' || type === 'backup' ? null : type;
-}
-
 export function isReleaseYear(word: string): boolean {
   return (
     word.length === 4 &&
@@ -184,11 +170,11 @@ function replaceFileNameDots(name: string): string {
 /** Returns null unless every word of `text` is a tag or a year. */
 const parseTags = memoizeParser((text): Tags | null => {
   const tags: Tags = { year: null, languages: [], qualities: [] };
-  for (const word of getTagType(text) ? [text] : text.trim().split(WORD_SEPARATOR_PATTERN)) {
-    const type = getTagType(word);
+  for (const word of getTitleTagType(text) ? [text] : text.trim().split(WORD_SEPARATOR_PATTERN)) {
+    const type = getTitleTagType(word);
     if (isReleaseYear(word)) tags.year ??= Number(word);
     else if (type === null) return null;
-    else if (type === 'quality' || word === '3D') tags.qualities.push(word);
+    else if (isQualityTag(word)) tags.qualities.push(word);
     else if (type === 'language' || type === 'translation') tags.languages.push(word);
   }
   return tags;
@@ -200,55 +186,26 @@ function collectTags(text: string, tags: Tags): boolean {
   if (!newTags || (newTags.year !== null && tags.year !== null)) return false;
 
   tags.year ??= newTags.year;
-  // Suffixes are read from right to left, so new words go before those already collected.
-  if (newTags.languages.length > 0) tags.languages = newTags.languages.concat(tags.languages);
-  if (newTags.qualities.length > 0) tags.qualities = newTags.qualities.concat(tags.qualities);
+  prependTags(newTags, tags);
   return true;
 }
 
+/** A name is read from its end, so new words go before those already collected. */
+function prependTags({ languages, qualities }: Omit<Tags, 'year'>, tags: Tags): void {
+  if (languages.length > 0) tags.languages = languages.concat(tags.languages);
+  if (qualities.length > 0) tags.qualities = qualities.concat(tags.qualities);
+}
+
 function removePrefixes(parts: TitleParts, categoryName: string): void {
-  let hasRegion = false;
+  let previousPrefix: TitlePrefix | null = null;
   for (let prefixCount = 0; prefixCount < MAX_PREFIX_COUNT; prefixCount++) {
-    const prefix = findPrefix(parts.title);
-    // `NL - IT: CHAPTER TWO` has one prefix.
-    if (!prefix || (hasRegion && prefix.code !== null && prefix.form !== 'symbol')) return;
-    if (TITLE_ACRONYMS.has(prefix.words[0] ?? '')) return;
-    const otherWords = prefix.words.filter((word) => !isPrefixTag(word));
-    const [platform] = otherWords;
-    if (otherWords.length > 1) return;
-    if (platform && !isPlatform(platform, prefix, prefixCount === 0, categoryName)) return;
-
-    parts.platform ??= platform ?? null;
-    parts.languages = prefix.words.filter(isLanguageTag).concat(parts.languages);
-    parts.qualities = prefix.words.filter(isQualityTag).concat(parts.qualities);
-    parts.title = parts.title.slice(prefix.length);
-    hasRegion ||= prefix.code !== null;
+    const prefix = findTitlePrefix(parts.title, previousPrefix, categoryName);
+    if (!prefix) return;
+    parts.platform ??= prefix.platform;
+    prependTags(prefix, parts);
+    parts.title = parts.title.slice(prefix.text.length);
+    previousPrefix = prefix;
   }
-}
-
-function isPrefixTag(word: string): boolean {
-  return isLanguageTag(word) || isQualityTag(word) || getTagType(word) === 'encoding';
-}
-
-function isQualityTag(word: string): boolean {
-  return word === '3D' || getTagType(word) === 'quality';
-}
-
-const isLanguageTag = memoizeParser((word) => {
-  const type = getTagType(word);
-  const isCode = ORIGIN_PATTERN.test(word) && parseRegionCode(word) !== null;
-  return isCode || type === 'language' || type === 'translation';
-});
-
-/** Tells `NF - `, `DIS:` and `TABII : ` from the start of `13: The Musical` or `CSI: Miami`. */
-function isPlatform(word: string, prefix: Prefix, isFirst: boolean, categoryName: string): boolean {
-  if (PLATFORMS.has(prefix.form === 'symbol' ? word.toUpperCase() : word)) return true;
-  if (!PLATFORM_NAME_PATTERN.test(word)) return false;
-  if (prefix.form === 'symbol') return true;
-  if (!isFirst) return false;
-  const isCode =
-    PLATFORM_CODE_PATTERN.test(word) && (prefix.form !== 'punctuation' || prefix.isGeneric);
-  return isCode || categoryName.toUpperCase() === word;
 }
 
 function removeSuffixes(parts: TitleParts, providerYear: number | null): void {
@@ -294,7 +251,7 @@ function isTitleWord(
   tags: Tags,
   providerYear: number | null
 ): boolean {
-  const type = getTagType(word);
+  const type = getTitleTagType(word);
   if (type === null && !isReleaseYear(word)) return true;
   if (isOnlyPrefix(precedingText)) return true;
 
@@ -304,14 +261,8 @@ function isTitleWord(
 
   const followsYear = isReleaseYear(trimTrailing(precedingText, ')').slice(-4));
   if (type === 'note') return !followsYear;
-  const precedesTranslation = getTagType(tags.languages[0] ?? '') === 'translation';
+  const precedesTranslation = getTitleTagType(tags.languages[0] ?? '') === 'translation';
   return !followsSeparator && !followsYear && !precedesTranslation && word !== 'TR';
-}
-
-function isOnlyPrefix(text: string): boolean {
-  return text
-    .split(/[-–:|┃\s.[\]()]+/)
-    .every((word) => word === '' || PLATFORMS.has(word) || isPrefixTag(word));
 }
 
 function isPlausibleBareYear(year: number, providerYear: number | null): boolean {
