@@ -1,12 +1,10 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { applyCategoryPreferences, listCategories } from '~/db/catalog/categories';
 import { countCatalog } from '~/db/catalog/counts';
 import { listEpisodePage } from '~/db/catalog/episodes';
 import { findItemsByTitle } from '~/db/catalog/itemPages';
 import { findItems } from '~/db/catalog/items';
-import { listCategoryPreferences, updateCategoryPreferences } from '~/db/user/categoryPreferences';
 import { addFavorite, listFavoriteIds } from '~/db/user/favorites';
 import { getEpisodeTarget, saveHistoryEntry } from '~/db/user/history';
 import { listHistoryPage } from '~/db/user/historyPages';
@@ -14,6 +12,7 @@ import { importPlaylist } from '~/importer/importPlaylist';
 import { ensureSeriesEpisodes } from '~/importer/providerInfo';
 import { savePlaylist } from '~/importer/savePlaylist';
 import { CONTENT_KINDS } from '~/iptv/types';
+import { openCatalog, updateCategories } from '~/parental/categories';
 
 import { provider } from './testProvider';
 import { createDataDirectory, createTestStorage, openScope } from './testStorage';
@@ -84,7 +83,7 @@ async function addViewerData(storage, playlistId) {
   );
 
   const { categoryId } = await findByTitle(storage, playlistId, 'live', 'Pofuduk Kids');
-  await updateCategoryPreferences(userDatabase, playlistId, [categoryId], { locked: true });
+  await updateCategories(storage, playlistId, [categoryId], { locked: true });
 }
 
 /** Resolves favorites, history and locks through the active catalog, as the screens do. */
@@ -97,10 +96,7 @@ export async function readViewerData(storage, playlistId) {
     favoriteItems.push(...(await findItems(scope, kind, itemIds)));
   }
   const historyPage = await listHistoryPage(userDatabase, playlistId, scope, null);
-  const categories = applyCategoryPreferences(
-    await listCategories(scope.database),
-    await listCategoryPreferences(userDatabase, playlistId)
-  );
+  const { categories } = await openCatalog(storage, playlistId);
   return {
     favorites: favoriteItems.map((item) => item.name ?? item.title),
     history: historyPage.items.map(({ item, entry }) => `${item.title} at ${entry.positionSec} s`),

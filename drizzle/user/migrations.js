@@ -5,6 +5,7 @@ import m0000 from './0000_initial.sql';
 import m0001 from './0001_add_max_connection_count.sql';
 import m0002 from './0002_add_has_channels_only.sql';
 import m0003 from './0003_playlist_import_settings.sql';
+import m0004 from './0004_known_categories.sql';
 
   export default {
     journal,
@@ -12,7 +13,8 @@ import m0003 from './0003_playlist_import_settings.sql';
       m0000,
 m0001,
 m0002,
-m0003
+m0003,
+m0004
     }
   }
   

@@ -2,10 +2,11 @@ import {
   useMutation,
   useQueryClient,
   type Query,
+  type QueryClient,
   type UseMutationResult,
 } from '@tanstack/react-query';
 
-import type { CategoryPreferenceChanges } from '~/db/user/categoryPreferences';
+import type { CategoryChanges } from '~/db/user/knownCategories';
 import { updateCategories } from '~/parental/categories';
 
 import { useActivePlaylistId } from './query.playlists';
@@ -13,7 +14,7 @@ import { reloadQueries } from './queryClient';
 import { queryKeys } from './queryKeys';
 import { useStorage } from './useStorage';
 
-type CategoryUpdate = { categoryIds: string[]; changes: CategoryPreferenceChanges };
+type CategoryUpdate = { categoryIds: string[]; changes: CategoryChanges };
 
 export function useUpdateCategories(): UseMutationResult<void, Error, CategoryUpdate> {
   const queryClient = useQueryClient();
@@ -22,14 +23,19 @@ export function useUpdateCategories(): UseMutationResult<void, Error, CategoryUp
   return useMutation({
     async mutationFn({ categoryIds, changes }) {
       await updateCategories(storage, playlistId, categoryIds, changes);
-      await reloadQueries(queryClient, queryKeys.getAreaKey(playlistId, 'categories'));
-
-      const changesScope = Object.keys(changes).some((name) => name !== 'pinned');
-      // A reset drops the cached rows, which an invalidation would display until the refetch ends.
-      if (changesScope)
-        void queryClient.resetQueries({
-          predicate: (query: Query) => query.meta?.hasCatalogScope === true,
-        });
+      if (Object.keys(changes).some((name) => name !== 'pinned')) resetScopedQueries(queryClient);
+      await reloadCategories(queryClient, playlistId);
     },
+  });
+}
+
+export function reloadCategories(queryClient: QueryClient, playlistId: string): Promise<void> {
+  return reloadQueries(queryClient, queryKeys.getAreaKey(playlistId, 'categories'));
+}
+
+/** A reset drops the cached rows, which an invalidation would display until the refetch ends. */
+export function resetScopedQueries(queryClient: QueryClient): void {
+  void queryClient.resetQueries({
+    predicate: (query: Query) => query.meta?.hasCatalogScope === true,
   });
 }

@@ -2,10 +2,12 @@ import { useMutation, useQueryClient, type UseMutationResult } from '@tanstack/r
 
 import { listPlaylists } from '~/db/user/playlists';
 import { deleteAllSecrets } from '~/db/user/secretIndex';
+import { skipPendingReviews } from '~/parental/categories';
 import { PIN_SECRET_KEY, savePin, verifyPin } from '~/parental/pin';
 import { settingsStore$ } from '~/store/store-settings';
 import { createErrorLogger } from '~/utils/diagnostics';
 
+import { reloadCategories, resetScopedQueries } from './actions.categories';
 import { useDeletePlaylist } from './actions.playlists';
 import { lockPolicy } from './lockPolicy';
 import { reloadQueries } from './queryClient';
@@ -27,10 +29,20 @@ export function useVerifyPin(): UseMutationResult<boolean, Error, string> {
 export function useSavePin(): UseMutationResult<void, Error, string> {
   const queryClient = useQueryClient();
   const services = useServices();
+  const storage = useStorage();
+
+  async function enableParentalControls(): Promise<void> {
+    await skipPendingReviews(storage);
+    for (const { id } of await listPlaylists(storage.userDatabase))
+      await reloadCategories(queryClient, id);
+    settingsStore$.parentalEnabled.set(true);
+    resetScopedQueries(queryClient);
+  }
+
   return useMutation({
     async mutationFn(pin) {
       await savePin(services, pin);
-      settingsStore$.parentalEnabled.set(true);
+      if (!lockPolicy.isEnabled()) await enableParentalControls();
       await reloadQueries(queryClient, queryKeys.pin);
     },
   });

@@ -1,8 +1,7 @@
 import { useQuery, type QueryKey, type UseQueryResult } from '@tanstack/react-query';
 
-import type { Category } from '~/db/catalog/categories';
 import type { Storage } from '~/db/storage';
-import { openCatalog } from '~/parental/categories';
+import { openCatalog, type Category } from '~/parental/categories';
 
 import { useActivePlaylistId } from './query.playlists';
 import { queryKeys } from './queryKeys';

@@ -2,10 +2,10 @@ import { useValue } from '@legendapp/state/react';
 import { useQuery, type QueryKey, type UseQueryResult } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
-import type { Category } from '~/db/catalog/categories';
 import type { Storage } from '~/db/storage';
 import { listPlaylists } from '~/db/user/playlists';
 import type { ItemType } from '~/iptv/types';
+import type { Category } from '~/parental/categories';
 import { PIN_SECRET_KEY, readPinAttempts, type PinAttempts } from '~/parental/pin';
 import { appState$ } from '~/store/store-appState';
 

@@ -1,4 +1,4 @@
-import { listCategories } from '~/db/catalog/categories';
+import { listCategories, type CatalogCategory } from '~/db/catalog/categories';
 import { countCatalog, getTotalItemCount, type CatalogCounts } from '~/db/catalog/counts';
 import { findCatalogChanges } from '~/db/catalog/idChanges';
 import { createCatalogWriter } from '~/db/catalog/writer';
@@ -46,12 +46,16 @@ export type BuildOptions = {
   onProgress?: (progress: ImportProgress) => void;
 };
 
-export type BuiltCatalog = CatalogSourceResult & { counts: CatalogCounts; changes: CatalogChanges };
+export type BuiltCatalog = CatalogSourceResult & {
+  counts: CatalogCounts;
+  categories: CatalogCategory[];
+  changes: CatalogChanges;
+};
 
 type ImportSource = Pick<CatalogSourceContext, 'playlist' | 'secrets'>;
 type ActiveLibrary = Library & { categories: CategoryRecord[] };
 
-const NO_CHANGES: CatalogChanges = { idChanges: [], inheritedPreferences: [] };
+const NO_CHANGES: CatalogChanges = { idChanges: [] };
 
 /** Writes the provider's library to `location`, and checks that it can replace the active one. */
 export async function buildCatalog(
@@ -90,7 +94,8 @@ export async function buildCatalog(
         previousCatalog: activeLibrary.database,
         newCatalog: database,
       }).catch(createErrorLogger('findCatalogChanges')));
-    return { ...sourceResult, counts, changes: changes ?? NO_CHANGES };
+    const categories = await listCategories(database);
+    return { ...sourceResult, counts, categories, changes: changes ?? NO_CHANGES };
   } finally {
     await database.close();
   }

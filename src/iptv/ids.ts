@@ -1,4 +1,4 @@
-import type { ContentKind } from './types';
+import { CONTENT_KINDS, type ContentKind } from './types';
 
 // Ids are natural keys. Favorites, history and locks store them, so their format must not change.
 // Parts are joined by ";", which no M3U group name contains.
@@ -23,6 +23,12 @@ export function createProviderCategoryId(kind: ContentKind, providerId: string):
 
 export function createNamedCategoryId(kind: ContentKind, name: string | null): string {
   return `${kind};${name ?? ''}`;
+}
+
+/** Returns null for an id that `createNamedCategoryId` did not create. */
+export function parseNamedCategoryId(id: string): { kind: ContentKind; name: string } | null {
+  const kind = CONTENT_KINDS.find((candidate) => id.startsWith(`${candidate};`));
+  return kind ? { kind, name: id.slice(kind.length + 1) } : null;
 }
 
 export function createEpisodeId(seriesId: string, key: string): string {

@@ -1,28 +1,56 @@
 import { observable } from '@legendapp/state';
+import chunk from 'lodash/chunk';
+import keyBy from 'lodash/keyBy';
 
-import { applyCategoryPreferences, listCategories, type Category } from '~/db/catalog/categories';
+import { listCategories, type CatalogCategory } from '~/db/catalog/categories';
+import { hasDefaultKeys } from '~/db/catalog/defaultKeys';
 import type { Database } from '~/db/database';
 import type { Storage } from '~/db/storage';
+import { findCountryChoice, saveCountryChoice, type CountryChoice } from '~/db/user/countryChoices';
 import {
-  listCategoryPreferences,
-  updateCategoryPreferences,
-  type CategoryPreferenceChanges,
-} from '~/db/user/categoryPreferences';
+  clearReviewFlags,
+  findKnownCategories,
+  formatAddress,
+  updateKnownCategories,
+  type CategoryChanges,
+  type KnownCategory,
+} from '~/db/user/knownCategories';
+
+import { hasLock } from './categoryMatching';
+import { nameStoredPreferences } from './nameStoredPreferences';
+import { createCategoryStatements } from './recordCategories';
+
+/** A catalog's category with the viewer's preferences. `lockPolicy` says whether it needs the PIN. */
+export type Category = CatalogCategory &
+  Pick<
+    KnownCategory,
+    'baseKey' | 'code' | 'displayName' | 'tags' | 'needsReview' | 'mayBeRenamedLock'
+  > & {
+    /** As an adult category, or by the guardian. */
+    locked: boolean;
+    hasManualLock: boolean;
+    hidden: boolean;
+    /** The viewer hid or showed the category itself, so the country choice does not apply. */
+    hasOwnVisibility: boolean;
+    pinned: boolean;
+  };
 
 /** The ids in `categories` are valid only in `database`, because a refresh can reassign them. */
 export type OpenCatalog = { database: Database; categories: Category[] };
+
+const CATEGORIES_PER_TASK = 250;
 
 /** Increases after each change of a category preference. */
 export const categoryRevision$ = observable(0);
 
 // Every catalog query needs the categories. A refresh opens another `Database`, and so another entry.
-const categoriesByCatalog = new WeakMap<Database, Promise<Category[]>>();
+let categoriesByCatalog = new WeakMap<Database, Promise<Category[]>>();
 
 /** Returns the playlist's catalog with all its categories in provider order, locked ones too. */
 export async function openCatalog(storage: Storage, playlistId: string): Promise<OpenCatalog> {
   const database = await storage.catalogs.getDatabase(playlistId);
   const categories =
-    categoriesByCatalog.get(database) ?? readCategories(storage, playlistId, database);
+    categoriesByCatalog.get(database) ?? readCategories(storage.userDatabase, playlistId, database);
   categoriesByCatalog.set(database, categories);
   try {
     return { database, categories: await categories };
@@ -32,24 +60,90 @@ export async function openCatalog(storage: Storage, playlistId: string): Promise
   }
 }
 
+/** Call it after every write to `knownCategories` or `countryChoices` outside an import. */
+export function invalidateCategories(): void {
+  categoriesByCatalog = new WeakMap();
+  categoryRevision$.set((revision) => revision + 1);
+}
+
 export async function updateCategories(
   storage: Storage,
   playlistId: string,
   categoryIds: string[],
-  changes: CategoryPreferenceChanges
+  changes: CategoryChanges
 ): Promise<void> {
-  await updateCategoryPreferences(storage.userDatabase, playlistId, categoryIds, changes);
-  categoriesByCatalog.delete(await storage.catalogs.getDatabase(playlistId));
-  categoryRevision$.set((revision) => revision + 1);
+  const { categories } = await openCatalog(storage, playlistId);
+  const ids = new Set(categoryIds);
+  const changedCategories = categories.filter(({ id }) => ids.has(id));
+  await updateKnownCategories(storage.userDatabase, playlistId, changedCategories, changes);
+  invalidateCategories();
+}
+
+export async function chooseCountries(storage: Storage, choice: CountryChoice): Promise<void> {
+  await saveCountryChoice(storage.userDatabase, choice);
+  invalidateCategories();
+}
+
+/** For turning parental controls on: a category that arrived before that needs no review. */
+export async function skipPendingReviews({ userDatabase }: Storage): Promise<void> {
+  await clearReviewFlags(userDatabase);
+  invalidateCategories();
 }
 
 async function readCategories(
-  { userDatabase }: Storage,
+  userDatabase: Database,
   playlistId: string,
-  database: Database
+  catalog: Database
 ): Promise<Category[]> {
-  return applyCategoryPreferences(
-    await listCategories(database),
-    await listCategoryPreferences(userDatabase, playlistId)
-  );
+  const listed = await listCategories(catalog);
+  const categories = await applyPreferences(userDatabase, playlistId, listed);
+  if (categories) return categories;
+
+  // Version 1 imported the catalog, or user.db is a copy from before its import.
+  const isFromVersion1 = await hasDefaultKeys(catalog);
+  await nameStoredPreferences(userDatabase, playlistId, { categories: listed, isFromVersion1 });
+  const [first, ...others] = await createCategoryStatements(userDatabase, playlistId, listed);
+  if (first) await userDatabase.batch([first, ...others]);
+
+  const recordedCategories = await applyPreferences(userDatabase, playlistId, listed);
+  if (!recordedCategories)
+    throw new Error(`known_categories lacks a category of playlistId=${playlistId}`);
+  return recordedCategories;
+}
+
+/** Returns null when user.db lacks one of `listedCategories`. */
+async function applyPreferences(
+  userDatabase: Database,
+  playlistId: string,
+  listedCategories: CatalogCategory[]
+): Promise<Category[] | null> {
+  const keptCodes = (await findCountryChoice(userDatabase, playlistId))?.codes;
+  const categories: Category[] = [];
+  for (const page of chunk(listedCategories, CATEGORIES_PER_TASK)) {
+    const names = page.map(({ name }) => name ?? '');
+    const knownCategories = await findKnownCategories(userDatabase, playlistId, { names });
+    const knownByAddress = keyBy(knownCategories, formatAddress);
+    for (const category of page) {
+      const known = knownByAddress[formatAddress(category)];
+      if (!known) return null;
+      const { baseKey, code, displayName, tags, needsReview, mayBeRenamedLock } = known;
+      const isAdult = known.isAdult ?? category.isAdult;
+      categories.push({
+        ...category,
+        baseKey,
+        code,
+        displayName,
+        tags,
+        needsReview,
+        mayBeRenamedLock,
+        isAdult,
+        locked: hasLock({ locked: known.locked, isAdult }),
+        hasManualLock: known.locked === true,
+        hidden: known.hidden ?? (keptCodes ? !keptCodes.includes(code) : false),
+        hasOwnVisibility: known.hidden !== null,
+        pinned: known.pinned ?? false,
+      });
+    }
+  }
+  return categories;
 }

@@ -1,13 +1,15 @@
 import { observable, type Observable } from '@legendapp/state';
+import partition from 'lodash/partition';
 
-import type { Category } from '~/db/catalog/categories';
 import { createFullScope, type CatalogScope } from '~/db/catalog/scope';
 import { listItemCategoryIds } from '~/db/catalog/streamCategories';
 import type { Storage } from '~/db/storage';
+import { findKnownCategories, type CategoryAddress } from '~/db/user/knownCategories';
 import type { ItemType } from '~/iptv/types';
 import { appState$ } from '~/store/store-appState';
 
-import { categoryRevision$, openCatalog } from './categories';
+import { categoryRevision$, openCatalog, type Category } from './categories';
+import { createKnownCategory, hasLock } from './categoryMatching';
 
 export type ScopeOptions = {
   /** For what opens without the viewer's choice, or outlasts the unlock. */
@@ -16,7 +18,7 @@ export type ScopeOptions = {
 
 export type ItemAddress = { playlistId: string; itemType: ItemType; itemId: string };
 
-type Lockable = Pick<Category, 'locked'>;
+type Lockable = Pick<Category, 'locked' | 'needsReview'>;
 
 /** The synchronous predicates read observables, so `useValue(lockPolicy.isLockActive)` updates. */
 export type LockPolicy = {
@@ -40,7 +42,27 @@ export type LockPolicy = {
   openScope(storage: Storage, playlistId: string, options?: ScopeOptions): Promise<CatalogScope>;
   /** Returns the category that protects the item, or null. An episode has its series' category. */
   findProtectingCategory(storage: Storage, address: ItemAddress): Promise<Category | null>;
+  /** For an item that the catalog lacks, such as a download of a removed title. Needs no catalog. */
+  isStoredCategoryProtected(
+    storage: Storage,
+    playlistId: string,
+    address: CategoryAddress
+  ): Promise<boolean>;
 };
+
+/** True for a category that parental controls lock when they are on. */
+export function hasLockOrReview({ locked, needsReview }: Lockable): boolean {
+  return locked || needsReview;
+}
+
+/** True for a new category that only the missing review keeps locked. */
+export function isAwaitingReview({ locked, needsReview }: Lockable): boolean {
+  return needsReview && !locked;
+}
+
+function locksStreamsEverywhere({ locked, mayBeRenamedLock }: Category): boolean {
+  return locked || mayBeRenamedLock;
+}
 
 export function createLockPolicy(isEnabled$: Observable<boolean>): LockPolicy {
   const isUnlocked$ = observable(false);
@@ -48,7 +70,7 @@ export function createLockPolicy(isEnabled$: Observable<boolean>): LockPolicy {
   const isEnabled = () => isEnabled$.get();
   const isUnlocked = () => isUnlocked$.get();
   const isLockActive = () => isEnabled() && !isUnlocked();
-  const isCategoryProtected = ({ locked }: Lockable) => isEnabled() && locked;
+  const isCategoryProtected = (category: Lockable) => hasLockOrReview(category) && isEnabled();
   const isCategoryLocked = (category: Lockable) => isCategoryProtected(category) && !isUnlocked();
 
   return {
@@ -70,9 +92,14 @@ export function createLockPolicy(isEnabled$: Observable<boolean>): LockPolicy {
     async openScope(storage, playlistId, { ignoresUnlock } = {}) {
       const { database, categories } = await openCatalog(storage, playlistId);
       const isLocked = ignoresUnlock ? isCategoryProtected : isCategoryLocked;
+      const [lockedCategories, unreviewedCategories] = partition(
+        categories.filter(isLocked),
+        locksStreamsEverywhere
+      );
       return {
         ...createFullScope(database),
-        lockedCategoryIds: categories.filter(isLocked).map(({ id }) => id),
+        lockedCategoryIds: lockedCategories.map(({ id }) => id),
+        unreviewedCategoryIds: unreviewedCategories.map(({ id }) => id),
         hiddenCategoryIds: categories.filter(({ hidden }) => hidden).map(({ id }) => id),
       };
     },
@@ -80,9 +107,35 @@ export function createLockPolicy(isEnabled$: Observable<boolean>): LockPolicy {
     async findProtectingCategory(storage, { playlistId, itemType, itemId }) {
       if (!isEnabled()) return null;
       const { database, categories } = await openCatalog(storage, playlistId);
-      const { streamCategoryIds } = await listItemCategoryIds(database, itemType, itemId);
-      const streamCategories = categories.filter(({ id }) => streamCategoryIds.includes(id));
-      return streamCategories.find(isCategoryProtected) ?? null;
+      const { ownCategoryIds, streamCategoryIds } = await listItemCategoryIds(
+        database,
+        itemType,
+        itemId
+      );
+      const lockedCategory = categories.find(
+        (category) => locksStreamsEverywhere(category) && streamCategoryIds.includes(category.id)
+      );
+      if (lockedCategory) return lockedCategory;
+      // A new category does not lock a stream that an open one lists too.
+      const ownCategories = categories.filter(({ id }) => ownCategoryIds.includes(id));
+      return ownCategories.every(isAwaitingReview) ? (ownCategories[0] ?? null) : null;
+    },
+
+    async isStoredCategoryProtected({ userDatabase }, playlistId, address) {
+      if (!isEnabled()) return false;
+      const key = createKnownCategory(playlistId, address);
+      const similarCategories = await findKnownCategories(userDatabase, playlistId, {
+        names: [key.name],
+        keys: [key],
+      });
+      const category = similarCategories.find(
+        ({ kind, name }) => kind === key.kind && name === key.name
+      );
+      const matches = category ? [category] : similarCategories;
+      return (
+        matches.length === 0 ||
+        matches.some((match) => hasLockOrReview({ ...match, locked: hasLock(match) }))
+      );
     },
   };
 }

@@ -6,12 +6,12 @@ import { listItemPage } from '~/db/catalog/itemPages';
 import { findItem } from '~/db/catalog/items';
 import { listProgrammes } from '~/db/epg/programmes';
 import { findEpgDatabase, openStorage } from '~/db/storage';
-import { listCategoryPreferences } from '~/db/user/categoryPreferences';
 import { listFavoriteItemPage } from '~/db/user/favoriteItems';
 import { listHistoryPage } from '~/db/user/historyPages';
 import { listPlaylists } from '~/db/user/playlists';
 import { listSubtitleFiles } from '~/db/user/subtitleFiles';
 import { getUsedDownloadCount } from '~/db/user/subtitleQuota';
+import { openCatalog } from '~/parental/categories';
 
 import { createNodeStorageServices } from '../../dev/node/createNodeStorageServices';
 import { createDataDirectory, openScope } from '../testStorage';
@@ -66,8 +66,10 @@ describe('data stored by version 1.0.0', () => {
   });
 
   it('keeps its category lock', async () => {
-    expect(await listCategoryPreferences(userDatabase, 'home')).toMatchObject([
-      { categoryId: 'movie;Drama', locked: true },
+    expect((await openCatalog(storage, 'home')).categories).toMatchObject([
+      { name: 'News', locked: false, needsReview: false },
+      { name: 'Drama', locked: true, needsReview: false },
+      { name: 'Crime', locked: false, needsReview: false },
     ]);
   });
 

@@ -9,6 +9,7 @@ import { DebouncedSearchField } from '../common/DebouncedSearchField';
 import { OfflineBanner } from '../common/OfflineBanner';
 import { ScreenHeader } from '../common/ScreenHeader';
 import { HistoryButton } from '../history/HistoryButton';
+import { ReviewBanner } from '../parental/ReviewBanner';
 import { MissingSecretsBanner } from '../playlists/MissingSecretsBanner';
 import { PlaylistButton } from '../playlists/PlaylistButton';
 
@@ -39,6 +40,7 @@ export function CatalogHeader({ filter, onSearch }: Props) {
       <CategoryChips filter={filter} />
       <OfflineBanner />
       <MissingSecretsBanner />
+      <ReviewBanner />
     </>
   );
 }

@@ -1,12 +1,12 @@
 import { View } from 'react-native';
 
-import type { CategoryPreferenceChanges } from '~/db/user/categoryPreferences';
+import type { CategoryChanges } from '~/db/user/knownCategories';
 import { useTranslator } from '~/i18n/useTranslator';
 
 import { AppText } from '../common/AppText';
 import { Chip } from '../common/Chip';
 
-type Props = { matchCount: number; onChange: (changes: CategoryPreferenceChanges) => void };
+type Props = { matchCount: number; onChange: (changes: CategoryChanges) => void };
 
 /** Hides or shows every category that matches the picker's filter. */
 export function CategoryEditHeader({ matchCount, onChange }: Props) {

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import type { CategoryPreferenceChanges } from '~/db/user/categoryPreferences';
+import type { CategoryChanges } from '~/db/user/knownCategories';
 import { useTranslator } from '~/i18n/useTranslator';
 import { joinCaption } from '~/utils/text';
 
@@ -8,7 +8,7 @@ import type { CategoryOption } from './useCategoryFilter';
 import { AppText } from '../common/AppText';
 import { IconButton } from '../common/IconButton';
 
-type Props = { category: CategoryOption; onChange: (changes: CategoryPreferenceChanges) => void };
+type Props = { category: CategoryOption; onChange: (changes: CategoryChanges) => void };
 
 export function CategoryEditRow({ category, onChange }: Props) {
   const { t } = useTranslator();

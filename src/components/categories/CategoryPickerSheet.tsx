@@ -4,10 +4,11 @@ import { View } from 'react-native';
 
 import { useUpdateCategories } from '~/data/actions.categories';
 import { useCategories } from '~/data/query.categories';
-import type { CategoryPreferenceChanges } from '~/db/user/categoryPreferences';
+import type { CategoryChanges } from '~/db/user/knownCategories';
 import { useTranslator } from '~/i18n/useTranslator';
 import type { ContentKind } from '~/iptv/types';
 import { createNameMatcher } from '~/utils/createNameMatcher';
+import { logError } from '~/utils/diagnostics';
 import { joinCaption } from '~/utils/text';
 
 import { CategoryEditHeader } from './CategoryEditHeader';
@@ -61,10 +62,11 @@ function CategoryPicker({ kind }: { kind: ContentKind }) {
     if (await selectCategory(category)) goBack();
   }
 
-  function saveChanges(changed: CategoryOption[], changes: CategoryPreferenceChanges): void {
-    updateCategories({ categoryIds: changed.map(({ id }) => id), changes }).catch(() =>
-      showToast(t('categories.saveFailed'))
-    );
+  function saveChanges(changed: CategoryOption[], changes: CategoryChanges): void {
+    updateCategories({ categoryIds: changed.map(({ id }) => id), changes }).catch((error) => {
+      logError('saveCategoryPreferences', error);
+      showToast(t('categories.saveFailed'));
+    });
   }
 
   const choiceHeader = (

@@ -6,9 +6,9 @@ import { useEffect, useMemo } from 'react';
 import { lockPolicy } from '~/data/lockPolicy';
 import { useCategories } from '~/data/query.categories';
 import { useActivePlaylistId } from '~/data/query.playlists';
-import type { Category } from '~/db/catalog/categories';
 import { useTranslator } from '~/i18n/useTranslator';
 import type { ContentKind } from '~/iptv/types';
+import type { Category } from '~/parental/categories';
 import { selectedCategoryIds$ } from '~/store/store-browsing';
 
 import { useRequirePin } from '../parental/useRequirePin';

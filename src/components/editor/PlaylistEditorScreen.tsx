@@ -15,18 +15,14 @@ import { PinGate } from '../parental/PinGate';
 /** Without `playlistId`, creates a playlist. */
 export function PlaylistEditorScreen({ playlistId }: { playlistId?: string }) {
   const playlist = usePlaylist(playlistId);
-
-  if (!playlist) {
-    return (
-      <Screen isModal>
-        <PlaylistForm defaultValues={EMPTY_FORM_VALUES} />
-      </Screen>
-    );
-  }
   return (
     <PinGate isModal>
       <Screen isModal>
-        <StoredPlaylistForm playlist={playlist} />
+        {playlist ? (
+          <StoredPlaylistForm playlist={playlist} />
+        ) : (
+          <PlaylistForm defaultValues={EMPTY_FORM_VALUES} />
+        )}
       </Screen>
     </PinGate>
   );

@@ -5,14 +5,18 @@ import { useCategories } from '~/data/query.categories';
 import { useActivePlaylist, usePlaylists } from '~/data/query.playlists';
 import { useTranslator } from '~/i18n/useTranslator';
 import { CONTENT_KINDS, type ContentKind } from '~/iptv/types';
+import type { Category } from '~/parental/categories';
+import { hasLockOrReview, isAwaitingReview } from '~/parental/lockPolicy';
 import { createNameMatcher } from '~/utils/createNameMatcher';
 
 import { CategoryLockRow } from './CategoryLockRow';
 import { useCategoryLocks } from './useCategoryLocks';
 import { CatalogError } from '../catalog/CatalogError';
 import { AppText } from '../common/AppText';
+import { Chip } from '../common/Chip';
 import { InlineNote } from '../common/InlineMessage';
 import { PagedList } from '../common/PagedList';
+import { PillButton } from '../common/PillButton';
 import { SearchField } from '../common/SearchField';
 import { SectionHeading } from '../common/SectionHeading';
 import { SegmentPicker } from '../common/SegmentPicker';
@@ -20,13 +24,19 @@ import { RowSkeleton } from '../common/Skeleton';
 import { StatusMessage } from '../common/StatusMessage';
 import { useIsKeyboardVisible } from '../common/useIsKeyboardVisible';
 
+type BulkLockProps = {
+  categories: Category[];
+  onLockChange: (categories: Category[], locked: boolean) => void;
+};
+
 const ROW_HEIGHT = 64;
+const MAX_REVIEW_NAME_COUNT = 5;
 
 /** The active playlist's categories with their locks. `header` scrolls with them. */
 export function CategoryLockList({ header }: { header: ReactNode }) {
   const { t } = useTranslator();
   const query = useCategories();
-  const { categories, changeLock } = useCategoryLocks(query.data);
+  const { categories, setLocked, setAdult } = useCategoryLocks(query.data);
   const [kind, setKind] = useState<ContentKind>('live');
   const [search, setSearch] = useState('');
   // Without the upper half of the header, the search field and its results clear the keyboard.
@@ -36,7 +46,8 @@ export function CategoryLockList({ header }: { header: ReactNode }) {
   const matches = categories.filter(
     (category) => category.kind === kind && matchesName(category.name ?? t('common.uncategorized'))
   );
-  const lockedCount = categories.filter(({ locked }) => locked).length;
+  const lockedCount = categories.filter(hasLockOrReview).length;
+  const newCategories = categories.filter(isAwaitingReview);
 
   function renderEmptyState() {
     if (query.isPending) return <RowSkeleton />;
@@ -61,12 +72,16 @@ export function CategoryLockList({ header }: { header: ReactNode }) {
           category={item}
           isFirst={index === 0}
           isLast={index === matches.length - 1}
-          onChange={changeLock}
+          onLockChange={setLocked}
+          onAdultChange={setAdult}
         />
       )}
       ListEmptyComponent={renderEmptyState()}
       ListHeaderComponent={
         <View className="gap-3 pb-3 pt-2">
+          {!isSearching && newCategories.length > 0 && (
+            <ReviewCard categories={newCategories} onLockChange={setLocked} />
+          )}
           {!isSearching && header}
           {!isSearching && <ListHeading lockedCount={lockedCount} />}
           <SegmentPicker
@@ -76,6 +91,7 @@ export function CategoryLockList({ header }: { header: ReactNode }) {
             onChange={setKind}
           />
           <SearchField label={t('categories.find')} value={search} onChangeText={setSearch} />
+          {matches.length > 1 && <BulkLockChips categories={matches} onLockChange={setLocked} />}
         </View>
       }
     />
@@ -104,5 +120,67 @@ function ListHeading({ lockedCount }: { lockedCount: number }) {
         />
       )}
     </>
+  );
+}
+
+function ReviewCard({ categories, onLockChange }: BulkLockProps) {
+  const { t } = useTranslator();
+  const count = categories.length;
+  const names = categories
+    .slice(0, MAX_REVIEW_NAME_COUNT)
+    .map(({ name }) => name ?? t('common.uncategorized'))
+    .join(', ');
+  const otherCount = count - MAX_REVIEW_NAME_COUNT;
+  return (
+    <View className="gap-3 rounded-card bg-surface p-4">
+      <View className="gap-1">
+        <AppText role="heading" variant="headline">
+          {t('parental.reviewTitle', { count })}
+        </AppText>
+        <AppText variant="secondary">
+          {otherCount > 0 ? t('parental.reviewNames', { names, count: otherCount }) : names}
+        </AppText>
+        <AppText variant="secondary" color="textMuted">
+          {t('parental.reviewHint')}
+        </AppText>
+      </View>
+      <PillButton
+        icon="lock-open-outline"
+        label={t('parental.openNew', { count })}
+        onPress={() => onLockChange(categories, false)}
+      />
+      <PillButton
+        variant="secondary"
+        label={t('parental.keepLocked')}
+        onPress={() => onLockChange(categories, true)}
+      />
+    </View>
+  );
+}
+
+/** An adult category opens only by its own switch. */
+function BulkLockChips({ categories, onLockChange }: BulkLockProps) {
+  const { t } = useTranslator();
+  const generalCategories = categories.filter(({ isAdult }) => !isAdult);
+  const hasAdult = generalCategories.length < categories.length;
+  return (
+    <View className="flex-row flex-wrap gap-x-2 gap-y-3">
+      <Chip
+        icon="lock-closed-outline"
+        label={t('parental.lockAll', { count: categories.length })}
+        isSelected={false}
+        onPress={() => onLockChange(categories, true)}
+      />
+      {generalCategories.length > 0 && (
+        <Chip
+          icon="lock-open-outline"
+          label={t(hasAdult ? 'parental.unlockAllButAdult' : 'parental.unlockAll', {
+            count: generalCategories.length,
+          })}
+          isSelected={false}
+          onPress={() => onLockChange(generalCategories, false)}
+        />
+      )}
+    </View>
   );
 }

@@ -2,11 +2,11 @@ import { selectionAsync } from 'expo-haptics';
 import { memo } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
-import type { Category } from '~/db/catalog/categories';
 import { useTranslator } from '~/i18n/useTranslator';
+import type { Category } from '~/parental/categories';
+import { hasLockOrReview, isAwaitingReview } from '~/parental/lockPolicy';
 import { joinCaption } from '~/utils/text';
 
-import type { LockChanges } from './useCategoryLocks';
 import { AppPressable } from '../common/AppPressable';
 import { AppSwitch } from '../common/AppSwitch';
 import { AppText } from '../common/AppText';
@@ -16,7 +16,8 @@ type Props = {
   category: Category;
   isFirst: boolean;
   isLast: boolean;
-  onChange: (categoryId: string, changes: LockChanges) => void;
+  onLockChange: (categories: Category[], locked: boolean) => void;
+  onAdultChange: (category: Category, isAdult: boolean) => void;
 };
 
 type AdultFlagProps = { name: string; isAdult: boolean; onChange: (isAdult: boolean) => void };
@@ -28,11 +29,13 @@ export const CategoryLockRow = memo(function CategoryLockRow({
   category,
   isFirst,
   isLast,
-  onChange,
+  onLockChange,
+  onAdultChange,
 }: Props) {
   const { t } = useTranslator();
   const { fontScale } = useWindowDimensions();
-  const { id, kind, itemCount, isAdult, locked } = category;
+  const { id, kind, itemCount, isAdult } = category;
+  const locked = hasLockOrReview(category);
   const name = category.name ?? t('common.uncategorized');
 
   return (
@@ -48,6 +51,7 @@ export const CategoryLockRow = memo(function CategoryLockRow({
           <AppText variant="caption" color="textMuted">
             {joinCaption([
               t(`categories.count-${kind}`, { count: itemCount }),
+              isAwaitingReview(category) && t('parental.new'),
               locked && t('categories.locked'),
             ])}
           </AppText>
@@ -56,14 +60,14 @@ export const CategoryLockRow = memo(function CategoryLockRow({
           <AdultFlag
             name={name}
             isAdult={isAdult}
-            onChange={(value) => onChange(id, { isAdult: value, locked: value })}
+            onChange={(value) => onAdultChange(category, value)}
           />
           <AppSwitch
             // A recycled switch would animate to the next category's value.
             key={id}
             label={t('parental.lockLabel', { name })}
             value={locked}
-            onChange={(value) => onChange(id, { locked: value })}
+            onChange={(value) => onLockChange([category], value)}
           />
         </View>
       </View>

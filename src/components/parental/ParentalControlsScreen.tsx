@@ -1,14 +1,19 @@
 import { useValue } from '@legendapp/state/react';
 import { useEffect, useState } from 'react';
 
+import { useDisableParentalControls } from '~/data/actions.parental';
 import { lockPolicy } from '~/data/lockPolicy';
+import { useServices } from '~/data/useServices';
 import { useTranslator } from '~/i18n/useTranslator';
+import { observePinExpiry } from '~/parental/lockPolicy';
 
 import { CategoryLockList } from './CategoryLockList';
 import { PinGate } from './PinGate';
-import { PinSection } from './PinSection';
 import { PinSetup } from './PinSetup';
+import { AppSwitch } from '../common/AppSwitch';
 import { InlineNote } from '../common/InlineMessage';
+import { ListRow } from '../common/ListRow';
+import { ListSection } from '../common/ListSection';
 import { Screen } from '../common/Screen';
 import { ScrollBody } from '../common/ScrollBody';
 import { showToast } from '../common/showToast';
@@ -48,6 +53,42 @@ function GuardianControls() {
         </ScrollBody>
       )}
     </Screen>
+  );
+}
+
+function PinSection({ onSetPin }: { onSetPin: () => void }) {
+  const { t } = useTranslator();
+  const { dialogs } = useServices();
+  const parentalEnabled = useValue(lockPolicy.isEnabled);
+  const disableParentalControls = useDisableParentalControls();
+
+  async function confirmAndDisable(): Promise<void> {
+    // A system dialog stays open above the PIN prompt that follows the background.
+    let isPinExpired = false;
+    const unsubscribe = observePinExpiry(() => (isPinExpired = true));
+    const isConfirmed = await dialogs.requestConfirmation({
+      title: t('parental.disableTitle'),
+      message: t('parental.disableMessage'),
+      confirmLabel: t('parental.disableConfirm'),
+      cancelLabel: t('common.cancel'),
+    });
+    unsubscribe();
+    if (isConfirmed && !isPinExpired) disableParentalControls();
+  }
+
+  return (
+    <ListSection>
+      <ListRow icon="shield-checkmark-outline" title={t('parental.requirePin')}>
+        <AppSwitch
+          label={t('parental.requirePin')}
+          value={parentalEnabled}
+          onChange={parentalEnabled ? () => void confirmAndDisable() : onSetPin}
+        />
+      </ListRow>
+      {parentalEnabled && (
+        <ListRow icon="keypad-outline" title={t('parental.changePin')} onPress={onSetPin} />
+      )}
+    </ListSection>
   );
 }
 

@@ -1,11 +1,18 @@
 import { NotificationFeedbackType, notificationAsync } from 'expo-haptics';
+import range from 'lodash/range';
 import { useEffect, useState, type ReactNode } from 'react';
 import { Keyboard, ScrollView, useWindowDimensions, View } from 'react-native';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withSequence,
+  withTiming,
+} from 'react-native-reanimated';
 
+import { useTranslator } from '~/i18n/useTranslator';
 import { PIN_LENGTH } from '~/parental/pin';
 import { createErrorLogger } from '~/utils/diagnostics';
 
-import { PinDots } from './PinDots';
 import { PinKeypad } from './PinKeypad';
 import { AppText } from '../common/AppText';
 import { IconBadge } from '../common/IconBadge';
@@ -24,6 +31,14 @@ type Props = {
   children?: ReactNode;
 };
 
+type PinDotsProps = {
+  digitCount: number;
+  /** Each increase shakes the dots. Reanimated omits the movement under Reduce Motion. */
+  rejectionCount: number;
+};
+
+const SHAKE_OFFSETS = [-12, 12, -8, 8, 0];
+const SHAKE_STEP_MS = 60;
 const MIN_REGULAR_WINDOW_HEIGHT = 760;
 const REGULAR_KEY_SIZE = 72;
 const COMPACT_KEY_SIZE = 56;
@@ -110,5 +125,34 @@ export function PinEntry({
         {!isLandscape && children}
       </View>
     </ScrollView>
+  );
+}
+
+function PinDots({ digitCount, rejectionCount }: PinDotsProps) {
+  const { t } = useTranslator();
+  const offset = useSharedValue(0);
+  const shakeStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
+
+  useEffect(() => {
+    if (rejectionCount === 0) return;
+    const steps = SHAKE_OFFSETS.map((value) => withTiming(value, { duration: SHAKE_STEP_MS }));
+    offset.set(withSequence(...steps));
+  }, [offset, rejectionCount]);
+
+  return (
+    <Animated.View style={shakeStyle}>
+      <View
+        accessible
+        role="img"
+        aria-label={t('parental.enteredDigits', { digitCount, pinLength: PIN_LENGTH })}
+        className="flex-row gap-5 py-3">
+        {range(PIN_LENGTH).map((index) => (
+          <View
+            key={index}
+            className={`size-4 rounded-full border-2 ${index < digitCount ? 'border-primary bg-primary' : 'border-textMuted bg-background'}`}
+          />
+        ))}
+      </View>
+    </Animated.View>
   );
 }

@@ -1,44 +1,30 @@
-import { asc } from 'drizzle-orm';
+import { asc, gt } from 'drizzle-orm';
 
-import { createNamedCategoryId } from '~/iptv/ids';
 import type { CategoryRecord } from '~/iptv/types';
 
 import type { Database } from '../database';
 import { categories } from './schema';
-import type { CategoryPreference } from '../user/categoryPreferences';
 
-export type CatalogCategory = CategoryRecord & { itemCount: number };
+export type CatalogCategory = Pick<CategoryRecord, 'id' | 'kind' | 'name' | 'isAdult'> & {
+  position: number;
+  itemCount: number;
+  groupCount: number;
+};
 
-/** A category with the viewer's preferences applied. `locked` has effect while the lock is active. */
-export type Category = CatalogCategory & { locked: boolean; hidden: boolean; pinned: boolean };
+// Bounds one JavaScript task when a playlist has thousands of categories.
+const CATEGORIES_PER_READ = 500;
 
-export function listCategories(database: Database): Promise<CatalogCategory[]> {
-  const { id, kind, name, isAdult, itemCount } = categories;
-  return database
-    .select({ id, kind, name, isAdult, itemCount })
-    .from(categories)
-    .orderBy(asc(categories.position))
-    .all();
-}
-
-export function applyCategoryPreferences(
-  catalogCategories: CatalogCategory[],
-  preferences: CategoryPreference[]
-): Category[] {
-  const preferencesById = new Map(
-    preferences.map((preference) => [preference.categoryId, preference])
-  );
-  return catalogCategories.map((category) => {
-    const preference = preferencesById.get(category.id);
-    // Switching a playlist from M3U to the API changes its category ids, which must not unlock any.
-    const m3uPreference = preferencesById.get(createNamedCategoryId(category.kind, category.name));
-    const isAdult = preference?.isAdult ?? m3uPreference?.isAdult ?? category.isAdult;
-    return {
-      ...category,
-      isAdult,
-      locked: preference?.locked ?? m3uPreference?.locked ?? isAdult,
-      hidden: preference?.hidden ?? m3uPreference?.hidden ?? false,
-      pinned: preference?.pinned ?? m3uPreference?.pinned ?? false,
-    };
-  });
+/** Returns the categories in provider order. */
+export async function listCategories(database: Database): Promise<CatalogCategory[]> {
+  const result: CatalogCategory[] = [];
+  for (;;) {
+    const page = await database
+      .select()
+      .from(categories)
+      .where(gt(categories.position, result.at(-1)?.position ?? 0))
+      .orderBy(asc(categories.position))
+      .limit(CATEGORIES_PER_READ);
+    result.push(...page);
+    if (page.length < CATEGORIES_PER_READ) return result;
+  }
 }

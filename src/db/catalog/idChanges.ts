@@ -1,19 +1,11 @@
 import { and, eq, inArray } from 'drizzle-orm';
 import differenceBy from 'lodash/differenceBy';
-import groupBy from 'lodash/groupBy';
 
 import { createEpisodeId, parseEpisodeId } from '~/iptv/ids';
 import { findStreamId, parseStreamUrl } from '~/iptv/m3u/streamUrls';
-import { CONTENT_KINDS, type CategoryRecord, type ContentKind } from '~/iptv/types';
+import { CONTENT_KINDS, type ContentKind } from '~/iptv/types';
 
 import { selectValues, type Database } from '../database';
-import { applyCategoryPreferences, listCategories, type Category } from './categories';
-import {
-  findSuccessors,
-  listInheritedPreferences,
-  type CatalogPair,
-  type Successor,
-} from './categorySuccessors';
 import { findEpisode } from './episodes';
 import { findItemsByTitle } from './itemPages';
 import { findItems, type ItemByKind } from './items';
@@ -27,8 +19,8 @@ import {
   type EpisodeReference,
   type IdChange,
 } from '../user/catalogReferences';
-import { listCategoryPreferences } from '../user/categoryPreferences';
 
+type CatalogPair = { previousCatalog: Database; newCatalog: Database };
 type Item = ItemByKind[ContentKind];
 
 /**
@@ -41,25 +33,12 @@ export async function findCatalogChanges(
   playlistId: string,
   catalogs: CatalogPair
 ): Promise<CatalogChanges> {
-  const previousCategories = applyCategoryPreferences(
-    await listCategories(catalogs.previousCatalog),
-    await listCategoryPreferences(userDatabase, playlistId)
-  );
-  const newCategories = await listCategories(catalogs.newCatalog);
-  const idChanges = findCategoryChanges(previousCategories, newCategories);
+  const idChanges: IdChange[] = [];
   const referencedIds = await listReferencedItemIds(userDatabase, playlistId);
   const removedItems = await listRemovedItems(catalogs, referencedIds);
 
-  const hasViewerData = ({ id, locked, hidden, pinned }: Category) =>
-    locked || hidden || pinned || removedItems.some(({ categoryId }) => categoryId === id);
-  const successors = await findSuccessors(
-    catalogs,
-    listUnmatchedCategories(previousCategories, newCategories).filter(hasViewerData),
-    listUnmatchedCategories(newCategories, previousCategories)
-  );
-
   for (const item of removedItems) {
-    const newId = await findNewItemId(catalogs, item, successors);
+    const newId = await findAddedItemId(catalogs, item, null);
     if (newId === undefined) continue;
     idChanges.push({ type: item.kind, previousId: item.id, newId });
     if (item.kind !== 'series') continue;
@@ -67,32 +46,7 @@ export async function findCatalogChanges(
       idChanges.push(await findEpisodeChange(catalogs, episode, newId));
     }
   }
-  return { idChanges, inheritedPreferences: listInheritedPreferences(successors) };
-}
-
-/** Lists the `categories` whose id and name are both absent from `otherCategories`. */
-function listUnmatchedCategories<Row extends CategoryRecord>(
-  categories: Row[],
-  otherCategories: CategoryRecord[]
-): Row[] {
-  const categoriesWithOtherId = differenceBy(categories, otherCategories, 'id');
-  return differenceBy(categoriesWithOtherId, otherCategories, getCategoryName);
-}
-
-function findCategoryChanges(
-  previousCategories: CategoryRecord[],
-  newCategories: CategoryRecord[]
-): IdChange[] {
-  const getKey = ({ id, name }: CategoryRecord) => `${id};${name}`;
-  const addedByName = groupBy(
-    differenceBy(newCategories, previousCategories, getKey),
-    getCategoryName
-  );
-
-  return differenceBy(previousCategories, newCategories, getKey).flatMap((category) => {
-    const newId = getOnlyId(addedByName[getCategoryName(category)] ?? []);
-    return newId === undefined ? [] : { type: 'category', previousId: category.id, newId };
-  });
+  return { idChanges };
 }
 
 async function listRemovedItems(
@@ -104,17 +58,6 @@ async function listRemovedItems(
     CONTENT_KINDS.map((kind) => findItems(createFullScope(previousCatalog), kind, removedIds))
   );
   return itemLists.flat();
-}
-
-/** Searches the item's renamed category first, and then every category. */
-async function findNewItemId(
-  catalogs: CatalogPair,
-  item: Item,
-  successors: Successor[]
-): Promise<string | undefined> {
-  const categoryId = getOnlyId(successors.filter(({ source }) => source.id === item.categoryId));
-  const newId = categoryId && (await findAddedItemId(catalogs, item, categoryId));
-  return newId ?? findAddedItemId(catalogs, item, null);
 }
 
 async function findAddedItemId(
@@ -186,10 +129,6 @@ async function listExclusiveIds(
     ({ id, title }) => `${id};${title}`
   );
   return rows.map(({ id }) => id);
-}
-
-function getCategoryName({ kind, name }: CategoryRecord): string {
-  return `${kind};${name}`;
 }
 
 function getFullName(item: Item): string {

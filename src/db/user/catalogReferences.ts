@@ -5,7 +5,6 @@ import type { ItemType } from '~/iptv/types';
 
 import type { Database } from '../database';
 import type { NewPlaylist } from './playlists';
-import { categoryPreferences } from './schema.categoryPreferences';
 import { favorites } from './schema.favorites';
 import { history } from './schema.history';
 import { playlists } from './schema.playlists';
@@ -14,17 +13,14 @@ import { subtitleFiles } from './schema.subtitles';
 export type EpisodeReference = { id: string; season: number; number: number };
 
 export type IdChange = {
-  type: ItemType | 'category';
+  type: ItemType;
   previousId: string;
   newId: string;
   /** Present for an episode. */
   newSeriesId?: string;
 };
 
-/** A preference that an added category takes from the removed one whose items it has. */
-export type InheritedPreference = { categoryId: string; flag: 'locked' | 'hidden' | 'pinned' };
-
-export type CatalogChanges = { idChanges: IdChange[]; inheritedPreferences: InheritedPreference[] };
+export type CatalogChanges = { idChanges: IdChange[] };
 
 /** Lists the catalog items that favorites and history name. An episode names its series. */
 export async function listReferencedItemIds(
@@ -55,7 +51,8 @@ export async function activateCatalog(
   database: Database,
   playlistId: string,
   playlistChanges: Partial<NewPlaylist>,
-  { idChanges, inheritedPreferences }: CatalogChanges
+  { idChanges }: CatalogChanges,
+  categoryStatements: BatchItem<'sqlite'>[]
 ): Promise<void> {
   // Two items can exchange their ids, so every row moves to a temporary id first.
   const getTemporaryId = ({ previousId }: IdChange) => `temporary/${previousId}`;
@@ -66,15 +63,7 @@ export async function activateCatalog(
   await database.batch([
     database.update(playlists).set(playlistChanges).where(eq(playlists.id, playlistId)),
     ...steps.flatMap((step) => createIdUpdates(database, playlistId, step)),
-    ...inheritedPreferences.map(({ categoryId, flag }) =>
-      database
-        .insert(categoryPreferences)
-        .values({ playlistId, categoryId, [flag]: true })
-        .onConflictDoUpdate({
-          target: [categoryPreferences.playlistId, categoryPreferences.categoryId],
-          set: { [flag]: true },
-        })
-    ),
+    ...categoryStatements,
   ]);
 }
 
@@ -84,13 +73,6 @@ function createIdUpdates(
   { type, previousId, newId, newSeriesId }: IdChange
 ): BatchItem<'sqlite'>[] {
   // OR REPLACE, which Drizzle lacks, drops a row that an earlier catalog left under `newId`.
-  if (type === 'category') {
-    return [
-      database.run(sql`
-        UPDATE OR REPLACE ${categoryPreferences} SET category_id = ${newId}
-        WHERE playlist_id = ${playlistId} AND category_id = ${previousId}`),
-    ];
-  }
   const itemUpdates = [favorites, history, subtitleFiles].map((table) =>
     database.run(sql`
       UPDATE OR REPLACE ${table} SET item_id = ${newId}

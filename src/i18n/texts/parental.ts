@@ -50,13 +50,19 @@ export const parentalTexts = {
   pinSaved: { en: 'PIN saved', tr: 'PIN kaydedildi' },
   requirePin: { en: 'Require PIN', tr: 'PIN iste' },
   changePin: { en: 'Change PIN', tr: 'PIN’i değiştir' },
+  disableTitle: { en: 'Turn off the PIN?', tr: 'PIN kapatılsın mı?' },
+  disableMessage: {
+    en: 'Anyone using this phone will see every category, adult ones too.',
+    tr: 'Bu telefonu kullanan herkes, yetişkin içerik dahil tüm kategorileri görebilir.',
+  },
+  disableConfirm: { en: 'Turn off', tr: 'PIN’i kapat' },
   lockExplanation: {
     en: 'Adult categories, and any others that you lock, stay out of lists and search until the PIN is entered. They lock again when you leave Seyir.',
     tr: 'Yetişkin kategorileri ve kilitlediğiniz diğer kategoriler, PIN girilene kadar listelerde ve aramada görünmez. Seyir’den çıktığınızda yeniden kilitlenir.',
   },
   playlistExplanation: {
-    en: 'Editing or deleting a playlist needs the PIN too.',
-    tr: 'Liste düzenlemek veya silmek için de PIN gerekir.',
+    en: 'Adding, editing or deleting a playlist needs the PIN too.',
+    tr: 'Liste eklemek, düzenlemek veya silmek için de PIN gerekir.',
   },
   resetExplanation: {
     en: 'A forgotten PIN can only be reset by erasing all playlists.',
@@ -75,6 +81,28 @@ export const parentalTexts = {
   adult: { en: 'Adult', tr: 'Yetişkin' },
   adultLabel: { en: 'Adult: {{name}}', tr: 'Yetişkin: {{name}}' },
   lockLabel: { en: 'Lock {{name}}', tr: '{{name}} kategorisini kilitle' },
+  lockAll: { en: 'Lock all {{count}}', tr: 'Tümünü kilitle ({{count}})' },
+  unlockAll: { en: 'Unlock all {{count}}', tr: 'Tümünü aç ({{count}})' },
+  unlockAllButAdult: { en: 'Unlock all but adult', tr: 'Yetişkin hariç aç' },
+  new: { en: 'New', tr: 'Yeni' },
+  reviewTitle: {
+    en: { one: '1 new category is locked', other: '{{count}} new categories are locked' },
+    tr: '{{count}} yeni kategori kilitli',
+  },
+  reviewBannerHint: {
+    en: 'Review in Parental Controls.',
+    tr: 'Ebeveyn Denetimi’nde gözden geçirin.',
+  },
+  reviewNames: { en: '{{names}} and {{count}} more', tr: '{{names}} ve {{count}} kategori daha' },
+  reviewHint: {
+    en: 'A new category can be a locked one under another name. Adult ones stay locked either way.',
+    tr: 'Yeni bir kategori, kilitlediğiniz birinin adı değişmiş hâli olabilir. Yetişkin kategorileri her durumda kilitli kalır.',
+  },
+  openNew: {
+    en: { one: 'Open the new category', other: 'Open {{count}} new categories' },
+    tr: '{{count}} yeni kategoriyi aç',
+  },
+  keepLocked: { en: 'Keep locked', tr: 'Kilitli kalsın' },
   noCategories: { en: 'No categories', tr: 'Kategori yok' },
   noCategoriesHint: {
     en: 'This playlist has none of this type.',

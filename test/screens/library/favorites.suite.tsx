@@ -1,8 +1,8 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import * as channelLogoModule from '~/components/common/ChannelLogo';
-import { updateCategoryPreferences } from '~/db/user/categoryPreferences';
 import { addFavorite } from '~/db/user/favorites';
+import { updateCategories } from '~/parental/categories';
 
 import { formatPlaylist } from '../../formatPlaylist';
 import { installPlaylist, renderApp, renderAppWithPlaylist } from '../../renderApp';
@@ -131,7 +131,7 @@ describe('Favorites', () => {
   it('lists a favorite whose category is hidden', async () => {
     const { services, storage, playlistId } = await installPlaylist(servePlaylist());
     await addFavorite(storage.userDatabase, playlistId, KUZEY_NEWS);
-    await updateCategoryPreferences(storage.userDatabase, playlistId, ['live;News'], {
+    await updateCategories(storage, playlistId, ['live;News'], {
       hidden: true,
     });
 

@@ -5,10 +5,10 @@ import { openBrowserAsync } from 'expo-web-browser';
 
 import { Synopsis } from '~/components/details/Synopsis';
 import { items } from '~/db/catalog/schema';
-import { updateCategoryPreferences } from '~/db/user/categoryPreferences';
 import { tmdbMatches } from '~/db/user/schema.tmdbCache';
 import { createTranslator } from '~/i18n/translator';
 import { TranslatorContext } from '~/i18n/useTranslator';
+import { updateCategories } from '~/parental/categories';
 
 import { openDetails } from './openDetails';
 import { createTmdbDetails } from '../../fakes/createFakeTmdb';
@@ -89,7 +89,7 @@ describe('Movie Detail', () => {
     const installation = await installPlaylist();
     const { storage, playlistId, services } = installation;
     services.tmdb.addTitle('movie', TMDB_MOVIE);
-    await updateCategoryPreferences(storage.userDatabase, playlistId, ['movie;Thriller'], {
+    await updateCategories(storage, playlistId, ['movie;Thriller'], {
       hidden: true,
     });
     await openDetails(installation, 'movie', 'Deep Hush');

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import * as pagedListModule from '~/components/common/PagedList';
-import { updateCategoryPreferences } from '~/db/user/categoryPreferences';
+import { updateCategories } from '~/parental/categories';
 
 import { advanceTimeouts, fakeTimeouts } from '../../fakeTimeouts';
 import { formatPlaylist } from '../../formatPlaylist';
@@ -72,7 +72,7 @@ describe('search', () => {
 
   it('omits a hidden category', async () => {
     const { services, storage, playlistId } = await installPlaylist(serveEntries());
-    await updateCategoryPreferences(storage.userDatabase, playlistId, ['live;News'], {
+    await updateCategories(storage, playlistId, ['live;News'], {
       hidden: true,
     });
 

@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { updateCategoryPreferences } from '~/db/user/categoryPreferences';
+import { updateCategories } from '~/parental/categories';
 
 import { ONE_CONNECTION_ACCOUNT } from '../../../dev/provider/accounts';
 import { getPlaylistUrl } from '../../../dev/provider/urls';
@@ -76,7 +76,7 @@ describe('a live channel', () => {
       { name: 'Volta', group: 'Sports' },
     ]);
     const { storage, playlistId } = installation;
-    await updateCategoryPreferences(storage.userDatabase, playlistId, ['live;News'], {
+    await updateCategories(storage, playlistId, ['live;News'], {
       hidden: true,
     });
     await launchPlayer('live', 'live;News;Kuzey', { installation });

@@ -32,6 +32,15 @@ describe("lock rule 3: the guardian's actions need the PIN, even during an unloc
     expect(screen.queryByDisplayValue(playlistUrl, { includeHiddenElements: true })).toBeNull();
   });
 
+  it('shows no form for a new playlist before it', async () => {
+    await renderScreen('/playlists');
+
+    await pressButton('Add playlist');
+
+    await findPinPrompt();
+    expect(screen.queryByLabelText('Name', { includeHiddenElements: true })).toBeNull();
+  });
+
   it('does not delete a playlist without it', async () => {
     const { services } = await renderScreen('/playlists');
 

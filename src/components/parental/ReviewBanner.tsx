@@ -1,0 +1,29 @@
+import { useValue } from '@legendapp/state/react';
+import { router } from 'expo-router';
+
+import { lockPolicy } from '~/data/lockPolicy';
+import { useCategories } from '~/data/query.categories';
+import { useTranslator } from '~/i18n/useTranslator';
+import { isAwaitingReview } from '~/parental/lockPolicy';
+
+import { AppPressable } from '../common/AppPressable';
+import { Banner } from '../common/Banner';
+
+/** Leads to Parental Controls while new categories wait for the guardian's review. */
+export function ReviewBanner() {
+  const { t } = useTranslator();
+  const parentalEnabled = useValue(lockPolicy.isEnabled);
+  const count = useCategories().data?.filter(isAwaitingReview).length;
+
+  if (!parentalEnabled || !count) return null;
+  return (
+    <AppPressable onPress={() => router.navigate('/parental-controls')}>
+      <Banner
+        icon="lock-closed-outline"
+        title={t('parental.reviewTitle', { count })}
+        hint={t('parental.reviewBannerHint')}
+        hasChevron
+      />
+    </AppPressable>
+  );
+}

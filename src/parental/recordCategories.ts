@@ -1,0 +1,107 @@
+import type { BatchItem } from 'drizzle-orm/batch';
+import chunk from 'lodash/chunk';
+import groupBy from 'lodash/groupBy';
+import keyBy from 'lodash/keyBy';
+
+import type { CatalogCategory } from '~/db/catalog/categories';
+import type { Database } from '~/db/database';
+import {
+  createCategoryDeletion,
+  createCategoryUpsert,
+  createRenamedLockUpdate,
+  findKnownCategories,
+  formatAddress,
+  listKindHistories,
+  type KindHistory,
+  type KnownCategory,
+} from '~/db/user/knownCategories';
+
+import {
+  canReplaceLock,
+  createKnownCategory,
+  matchAddedCategory,
+  NAMES_PER_TASK,
+} from './categoryMatching';
+
+type Statement = BatchItem<'sqlite'>;
+
+type Recording = {
+  userDatabase: Database;
+  playlistId: string;
+  listedAddresses: Set<string>;
+  historiesByKind: Record<string, KindHistory>;
+};
+
+/**
+ * Returns the statements that store a catalog's categories in user.db. Run them in the transaction
+ * that activates the catalog, so that it is never readable without its locks.
+ */
+export async function createCategoryStatements(
+  userDatabase: Database,
+  playlistId: string,
+  categories: CatalogCategory[]
+): Promise<Statement[]> {
+  const listedAddresses = new Set(categories.map(formatAddress));
+  const histories = await listKindHistories(userDatabase, playlistId, [...listedAddresses]);
+  const historiesByKind = keyBy(histories, 'kind');
+  const importNumber = Math.max(0, ...histories.map((history) => history.importNumber ?? 0)) + 1;
+
+  const statements: Statement[] = [];
+  const addedCategories: KnownCategory[] = [];
+  for (const page of chunk(categories, NAMES_PER_TASK)) {
+    const names = page.map(({ name }) => name ?? '');
+    const storedCategories = await findKnownCategories(userDatabase, playlistId, { names });
+    const storedByAddress = keyBy(storedCategories, formatAddress);
+    const keptCategories: KnownCategory[] = [];
+    for (const category of page) {
+      const listed = {
+        ...createKnownCategory(playlistId, category),
+        importNumber,
+        itemCount: category.itemCount,
+        isAdult: category.isAdult || null,
+      };
+      const stored = storedByAddress[formatAddress(category)];
+      if (stored) {
+        const needsReview = canReplaceLock(stored, listed, historiesByKind[category.kind]);
+        keptCategories.push({ ...listed, needsReview });
+      } else {
+        addedCategories.push(listed);
+      }
+    }
+    statements.push(createCategoryUpsert(userDatabase, keptCategories));
+  }
+
+  const recording = { userDatabase, playlistId, listedAddresses, historiesByKind };
+  return [
+    ...statements,
+    ...(await createAdditionStatements(recording, addedCategories)),
+    createRenamedLockUpdate(userDatabase, playlistId, importNumber),
+  ];
+}
+
+async function createAdditionStatements(
+  { userDatabase, playlistId, listedAddresses, historiesByKind }: Recording,
+  addedCategories: KnownCategory[]
+): Promise<Statement[]> {
+  const addedByBaseKey = groupBy(addedCategories, 'baseKey');
+  const statements: Statement[] = [];
+  const renamedCategories: KnownCategory[] = [];
+  for (const page of chunk(addedCategories, NAMES_PER_TASK)) {
+    const storedCategories = await findKnownCategories(userDatabase, playlistId, {
+      names: page.map(({ name }) => name),
+      keys: page,
+    });
+    const matches = page.map((added) =>
+      matchAddedCategory(added, {
+        storedCategories,
+        listedAddresses,
+        addedCategories: addedByBaseKey[added.baseKey] ?? [],
+        history: historiesByKind[added.kind],
+      })
+    );
+    const matchedCategories = matches.map(({ category }) => category);
+    statements.push(createCategoryUpsert(userDatabase, matchedCategories));
+    renamedCategories.push(...matches.flatMap((match) => match.renamedCategories));
+  }
+  return [...statements, createCategoryDeletion(userDatabase, playlistId, renamedCategories)];
+}
