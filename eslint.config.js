@@ -41,6 +41,15 @@ const pressableImport = {
   importNames: ['Pressable', 'TouchableHighlight', 'TouchableOpacity'],
   message: 'Use ~/components/common/AppPressable.',
 };
+const appStateImport = {
+  name: 'react-native',
+  importNames: ['AppState'],
+  message: 'Observe appState$ from ~/store/store-appState.',
+};
+
+function restrictImports(...paths) {
+  return { 'no-restricted-imports': ['error', { paths: [...barrelImports, ...paths] }] };
+}
 
 module.exports = defineConfig([
   { ignores: ['drizzle', 'dist', '**/.expo', 'dev/media', 'dev/.data', 'test-results'] },
@@ -75,7 +84,7 @@ module.exports = defineConfig([
       // Errors and URLs can hold a password.
       'no-console': 'error',
       'no-restricted-globals': ['error', 'window', 'document', 'localStorage', 'Buffer', '__DEV__'],
-      'no-restricted-imports': ['error', { paths: [...barrelImports, pressableImport] }],
+      ...restrictImports(pressableImport, appStateImport),
       'no-restricted-properties': [
         'error',
         { property: 'toSorted', message: 'Hermes lacks it. Use lodash/sortBy, or sort a copy.' },
@@ -94,15 +103,11 @@ module.exports = defineConfig([
     plugins: { seyir: { rules: { 'no-feature-cycles': noFeatureCycles } } },
     rules: { 'seyir/no-feature-cycles': 'error' },
   },
-  {
-    files: ['src/components/common/AppPressable.tsx'],
-    rules: { 'no-restricted-imports': ['error', { paths: barrelImports }] },
-  },
+  { files: ['src/components/common/AppPressable.tsx'], rules: restrictImports(appStateImport) },
+  { files: ['src/data/useAppStateTracking.ts'], rules: restrictImports(pressableImport) },
   {
     files: [`src/{${REACT_FREE_LAYERS.join(',')}}/**/*.ts`],
     ignores: TEST_FILES,
-    rules: {
-      'no-restricted-imports': ['error', { paths: [...barrelImports, 'react', 'react-native'] }],
-    },
+    rules: restrictImports('react', 'react-native'),
   },
 ]);

@@ -55,7 +55,7 @@ function checkPathSegment(segment: string): string {
   return segment;
 }
 
-function toLocation({ directory, name }: { directory: string; name: string }): FileLocation {
+function parseLocation({ directory, name }: { directory: string; name: string }): FileLocation {
   return { directory: checkPathSegment(directory) as DirectoryName, name: checkPathSegment(name) };
 }
 
@@ -71,7 +71,7 @@ function createSqlRouter(sql: SqlService): Router {
 
   return Router()
     .post('/sql/open', async ({ body }, response) => {
-      const connection = await sql.openConnection(toLocation(body));
+      const connection = await sql.openConnection(parseLocation(body));
       connections.set(++lastConnectionId, connection);
       response.json(lastConnectionId);
     })
@@ -102,17 +102,17 @@ function createFileRouter(files: FileService, profileDirectory: string): Router 
       response.json(await files.listFileNames(checkPathSegment(params.directory) as DirectoryName));
     })
     .get('/files/:directory/:name', ({ params }, response) => {
-      response.sendFile(getFilePath(profileDirectory, toLocation(params)), {
+      response.sendFile(getFilePath(profileDirectory, parseLocation(params)), {
         dotfiles: 'allow',
         headers: { 'Cache-Control': 'no-store' },
       });
     })
     .put('/files/:directory/:name', async ({ params, body }, response) => {
-      await files.writeText(toLocation(params), body.text);
+      await files.writeText(parseLocation(params), body.text);
       response.end();
     })
     .delete('/files/:directory/:name', async ({ params }, response) => {
-      await files.deleteFile(toLocation(params));
+      await files.deleteFile(parseLocation(params));
       response.end();
     })
     .post('/files/:directory/:name', async ({ params, body: { url, headers } }, response) => {
@@ -123,7 +123,7 @@ function createFileRouter(files: FileService, profileDirectory: string): Router 
         .downloadFile({
           url,
           headers,
-          destination: toLocation(params),
+          destination: parseLocation(params),
           signal: controller.signal,
           onProgress: (receivedBytes, totalBytes) => sendEvent({ receivedBytes, totalBytes }),
         })

@@ -1,10 +1,12 @@
+import { router } from 'expo-router';
 import { View } from 'react-native';
 
+import { useHasGuide } from '~/data/query.epg';
 import { useTranslator } from '~/i18n/useTranslator';
 
-import { GuideButton } from './GuideButton';
 import { CategoryChips } from '../categories/CategoryChips';
 import type { CategoryFilter } from '../categories/useCategoryFilter';
+import { CompactButton } from '../common/CompactButton';
 import { DebouncedSearchField } from '../common/DebouncedSearchField';
 import { OfflineBanner } from '../common/OfflineBanner';
 import { ScreenHeader } from '../common/ScreenHeader';
@@ -43,4 +45,14 @@ export function CatalogHeader({ filter, onSearch }: Props) {
       <ReviewBanner />
     </>
   );
+}
+
+const openGuide = () => router.navigate('/guide');
+
+/** Renders nothing while the playlist has no guide. */
+function GuideButton() {
+  const { t } = useTranslator();
+  const hasGuide = useHasGuide();
+  if (!hasGuide) return null;
+  return <CompactButton icon="calendar-outline" label={t('epg.guide')} onPress={openGuide} />;
 }

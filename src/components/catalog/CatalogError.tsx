@@ -1,8 +1,16 @@
-import { CatalogMissingError } from '~/db/storage';
+import { router } from 'expo-router';
 
-import { MissingCatalog } from './MissingCatalog';
+import { useActivePlaylist, usePlaylistSecrets } from '~/data/query.playlists';
+import { CatalogMissingError } from '~/db/storage';
+import { describeImportFailure } from '~/i18n/describeImportFailure';
+import { useTranslator } from '~/i18n/useTranslator';
+
 import { RefreshPlaylistButton } from './RefreshPlaylistButton';
+import { PillButton } from '../common/PillButton';
 import { ReadError } from '../common/ReadError';
+import { Spinner } from '../common/Spinner';
+import { StatusMessage } from '../common/StatusMessage';
+import { getEditorHref } from '../navigation/hrefs';
 
 /** The error state of a catalog query. A refresh replaces a missing or damaged catalog. */
 export function CatalogError({ error, onRetry }: { error: unknown; onRetry: () => void }) {
@@ -11,5 +19,56 @@ export function CatalogError({ error, onRetry }: { error: unknown; onRetry: () =
     <ReadError onRetry={onRetry}>
       <RefreshPlaylistButton />
     </ReadError>
+  );
+}
+
+/** The state of an active playlist that was never imported, was purged, or came from a backup. */
+function MissingCatalog() {
+  const translator = useTranslator();
+  const { t } = translator;
+  const playlist = useActivePlaylist();
+  const secrets = usePlaylistSecrets(playlist?.id);
+
+  if (secrets.data === null) {
+    return (
+      <StatusMessage
+        icon="key-outline"
+        title={t('importError.credentials-missing')}
+        hint={t('importError.credentials-missing-hint')}>
+        <PillButton
+          label={t('playlists.enterDetails')}
+          onPress={() => router.navigate(getEditorHref(playlist?.id))}
+        />
+      </StatusMessage>
+    );
+  }
+
+  if (playlist?.status === 'loading') {
+    return (
+      <StatusMessage
+        icon="cloud-download-outline"
+        title={t('playlists.reloadingTitle')}
+        hint={t('loading.durationNote')}>
+        <Spinner size="large" />
+      </StatusMessage>
+    );
+  }
+
+  if (playlist?.lastError) {
+    const { title, hint } = describeImportFailure(translator, playlist.lastError);
+    return (
+      <StatusMessage icon="alert-circle-outline" tone="danger" title={title} hint={hint}>
+        <RefreshPlaylistButton />
+      </StatusMessage>
+    );
+  }
+
+  return (
+    <StatusMessage
+      icon="albums-outline"
+      title={t('playlists.missingTitle')}
+      hint={t('playlists.missingHint')}>
+      <RefreshPlaylistButton />
+    </StatusMessage>
   );
 }

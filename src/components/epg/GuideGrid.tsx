@@ -1,19 +1,34 @@
-import { Animated, View } from 'react-native';
+import { LegendList } from '@legendapp/list/react-native';
+import { router } from 'expo-router';
+import range from 'lodash/range';
+import { useMemo } from 'react';
+import { Animated, Platform, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import type { PagedItems } from '~/data/useCatalogQuery';
 import { useClock } from '~/data/useClock';
+import type { LiveChannel } from '~/db/catalog/items';
 import { useTranslator } from '~/i18n/useTranslator';
-import type { TimeRange } from '~/iptv/xmltv/programmes';
+import { includesTime, type TimeRange } from '~/iptv/xmltv/programmes';
 
-import { DayButton } from './DayButton';
-import { getTimeX, RULER_HEIGHT } from './guideLayout';
-import { GuideRows } from './GuideRows';
-import { GuideStatus } from './GuideStatus';
-import { TimeRuler } from './TimeRuler';
-import { useGuideChannels } from './useGuideChannels';
-import { useGuideScroll } from './useGuideScroll';
+import { EpgPageProvider } from './EpgPageProvider';
+import { formatClockTime, formatDay } from './formatGuideTime';
+import { CHANNEL_COLUMN_WIDTH, getTimeX, ROW_HEIGHT, RULER_HEIGHT, SLOT_SEC } from './guideLayout';
+import { GuideRow } from './GuideRow';
+import { useGuideChannels, type GuideChannels } from './useGuideChannels';
+import { useGuideScroll, type GuideViewport } from './useGuideScroll';
+import { CatalogEmpty } from '../browse/CatalogEmpty';
+import { CatalogError } from '../catalog/CatalogError';
 import { CategoryChips } from '../categories/CategoryChips';
+import { AppPressable } from '../common/AppPressable';
+import { AppText } from '../common/AppText';
 import { CompactButton } from '../common/CompactButton';
+import { Icon } from '../common/Icon';
 import { OfflineBanner } from '../common/OfflineBanner';
+import { PillButton } from '../common/PillButton';
+import { ScrollingStatus } from '../common/ScrollingStatus';
+import { RowSkeleton } from '../common/Skeleton';
+import { StatusMessage } from '../common/StatusMessage';
 import { TitleBar } from '../common/TitleBar';
 import { ChannelListContext } from '../navigation/usePlayChannel';
 
@@ -62,5 +77,130 @@ export function GuideGrid({ timeline }: { timeline: TimeRange }) {
         )}
       </View>
     </ChannelListContext>
+  );
+}
+
+type DayButtonProps = { timeSec: number; nowSec: number };
+
+/** The corner of the grid. It names the day of `timeSec`, and opens the day picker. */
+function DayButton({ timeSec, nowSec }: DayButtonProps) {
+  const translator = useTranslator();
+  const dayText = formatDay(translator, timeSec, nowSec);
+  return (
+    <AppPressable
+      aria-label={translator.t('epg.chooseDay')}
+      aria-valuetext={dayText}
+      onPress={() => router.navigate({ pathname: '/sheets/guide-day', params: { timeSec } })}
+      style={{ width: CHANNEL_COLUMN_WIDTH, height: RULER_HEIGHT }}
+      pressedClassName="active:bg-surface"
+      className="absolute left-0 top-0 flex-row items-center justify-center gap-1 bg-background px-1">
+      <AppText variant="label" className="shrink" numberOfLines={1} adjustsFontSizeToFit>
+        {dayText}
+      </AppText>
+      <Icon name="chevron-down" size={14} color="textMuted" />
+    </AppPressable>
+  );
+}
+
+type GuideRowsProps = { pages: PagedItems<LiveChannel>; viewport: GuideViewport; nowSec: number };
+
+// Android's stretch effect draws the list into a texture, which cannot be this wide.
+const OVERSCROLL_PROPS = Platform.select({ android: { overScrollMode: 'never' } as const });
+
+const getChannelKey = ({ id }: LiveChannel) => id;
+const getRowHeight = () => ROW_HEIGHT;
+
+/** The vertical list of the grid. It is as wide as the timeline. */
+function GuideRows({ pages, viewport, nowSec }: GuideRowsProps) {
+  const { bottom } = useSafeAreaInsets();
+  const rowProps = useMemo(() => ({ viewport, nowSec }), [viewport, nowSec]);
+  return (
+    <LegendList
+      data={pages.items}
+      extraData={rowProps}
+      renderItem={({ item, index }) => (
+        <EpgPageProvider channels={pages.items} rowIndex={index}>
+          <GuideRow channel={item} {...rowProps} />
+        </EpgPageProvider>
+      )}
+      keyExtractor={getChannelKey}
+      getFixedItemSize={getRowHeight}
+      estimatedItemSize={ROW_HEIGHT}
+      recycleItems
+      onEndReached={pages.loadNextPage}
+      onEndReachedThreshold={2}
+      showsVerticalScrollIndicator={false}
+      {...OVERSCROLL_PROPS}
+      style={{ flex: 1 }}
+      contentContainerStyle={{ paddingBottom: bottom }}
+    />
+  );
+}
+
+/** Explains why the grid has no rows. */
+function GuideStatus({ channels }: { channels: GuideChannels }) {
+  const { t } = useTranslator();
+  const { pages, favoritesFilter } = channels;
+  if (pages.status === 'pending') return <RowSkeleton />;
+  if (pages.status === 'error') {
+    return (
+      <ScrollingStatus>
+        <CatalogError error={pages.error} onRetry={pages.refetch} />
+      </ScrollingStatus>
+    );
+  }
+  if (!favoritesFilter.isSelected) return <CatalogEmpty kind="live" />;
+  return (
+    <ScrollingStatus>
+      <StatusMessage
+        icon="heart-outline"
+        title={t('epg.noFavoritesTitle')}
+        hint={t('epg.noFavoritesHint')}>
+        <PillButton
+          variant="soft"
+          label={t('epg.showChannels')}
+          onPress={() => favoritesFilter.onChange(false)}
+        />
+      </StatusMessage>
+    </ScrollingStatus>
+  );
+}
+
+type TimeRulerProps = { viewport: GuideViewport; nowSec: number };
+
+/** At the largest font scale, the now badge covers the label of a mark at this distance from it. */
+const BADGE_OVERLAP = { startSec: -19 * 60, endSec: 7 * 60 };
+
+function TimeRuler({ viewport: { timeline, renderedRange }, nowSec }: TimeRulerProps) {
+  const translator = useTranslator();
+  const markTimes = range(renderedRange.startSec, renderedRange.endSec, SLOT_SEC).filter(
+    (timeSec) => includesTime(timeline, timeSec)
+  );
+
+  return (
+    <View aria-hidden style={{ height: RULER_HEIGHT }}>
+      {markTimes.map((timeSec) => (
+        <View
+          key={timeSec}
+          className="absolute bottom-1 top-2.5 border-l border-border pl-1 pt-1"
+          style={{ left: getTimeX(timeline, timeSec) }}>
+          {!includesTime(BADGE_OVERLAP, timeSec - nowSec) && (
+            <AppText variant="caption" color="textMuted" numberOfLines={1}>
+              {formatClockTime(translator, timeSec)}
+            </AppText>
+          )}
+        </View>
+      ))}
+      <View
+        className="absolute bottom-0 top-2.5 -ml-10 w-20 items-center"
+        style={{ left: getTimeX(timeline, nowSec) }}>
+        <View className="rounded-full bg-live px-2 py-1">
+          <AppText variant="badge" color="onPrimary" numberOfLines={1}>
+            {formatClockTime(translator, nowSec)}
+          </AppText>
+        </View>
+        <View className="w-0.5 flex-1 bg-live opacity-60" />
+      </View>
+    </View>
   );
 }

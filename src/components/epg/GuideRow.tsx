@@ -1,14 +1,18 @@
 import { memo } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View, type Animated } from 'react-native';
 
 import { useProgrammes } from '~/data/query.epg';
 import type { LiveChannel } from '~/db/catalog/items';
+import { useTranslator } from '~/i18n/useTranslator';
+import { joinCaption } from '~/utils/text';
 
 import { GuideChannelCell } from './GuideChannelCell';
-import { getQueryRange, getTimeX, ROW_HEIGHT } from './guideLayout';
-import { NoProgrammeCell } from './NoProgrammeCell';
+import { CELL_GAP, CHANNEL_COLUMN_WIDTH, getQueryRange, getTimeX, ROW_HEIGHT } from './guideLayout';
+import { PinnedButton } from './PinnedButton';
 import { ProgrammeCell } from './ProgrammeCell';
 import type { GuideViewport } from './useGuideScroll';
+import { AppText } from '../common/AppText';
+import { usePlayChannel } from '../navigation/usePlayChannel';
 
 type Props = { channel: LiveChannel; viewport: GuideViewport; nowSec: number };
 
@@ -41,3 +45,25 @@ export const GuideRow = memo(function GuideRow({ channel, viewport, nowSec }: Pr
     </View>
   );
 });
+
+type NoProgrammeCellProps = { channel: LiveChannel; scrollX: Animated.Value; isLoading: boolean };
+
+function NoProgrammeCell({ channel, scrollX, isLoading }: NoProgrammeCellProps) {
+  const { t } = useTranslator();
+  const { width } = useWindowDimensions();
+  const playChannel = usePlayChannel(channel.id);
+  return (
+    <PinnedButton
+      scrollX={scrollX}
+      style={{ left: CHANNEL_COLUMN_WIDTH, width: width - CHANNEL_COLUMN_WIDTH - CELL_GAP }}
+      aria-label={joinCaption([t(isLoading ? 'common.loading' : 'epg.noProgramme'), channel.name])}
+      onPress={playChannel}
+      className="my-0.5 flex-1 justify-center rounded-still bg-surface px-2.5">
+      {!isLoading && (
+        <AppText variant="secondary" color="textMuted" numberOfLines={2}>
+          {t('epg.noProgramme')}
+        </AppText>
+      )}
+    </PinnedButton>
+  );
+}

@@ -1,15 +1,17 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { useNowNext } from '~/data/query.epg';
 import type { LiveChannel } from '~/db/catalog/items';
 import { useTranslator } from '~/i18n/useTranslator';
+import type { Programme } from '~/iptv/xmltv/programmes';
 import { joinCaption } from '~/utils/text';
 
 import { AppPressable, type AppPressableProps } from '../common/AppPressable';
+import { AppText } from '../common/AppText';
 import { ChannelLogo } from '../common/ChannelLogo';
 import { HighlightedText } from '../common/HighlightedText';
 import { Icon } from '../common/Icon';
-import { ProgrammeSummary } from '../epg/ProgrammeSummary';
+import { ProgressBar } from '../common/ProgressBar';
 import { usePlayChannel } from '../navigation/usePlayChannel';
 
 type Props = Pick<
@@ -52,5 +54,34 @@ export function ChannelButton({ channel, search, hasFavoriteMark, ...pressablePr
         {current && <ProgrammeSummary programme={current} nowSec={nowSec} />}
       </View>
     </AppPressable>
+  );
+}
+
+type ProgrammeSummaryProps = { programme: Programme; nowSec: number };
+
+// In points at 100% text size. Below it, the title needs the whole row.
+const MIN_WINDOW_WIDTH_FOR_TIME = 330;
+
+/** The current programme of a channel row. */
+function ProgrammeSummary({
+  programme: { title, startSec, endSec },
+  nowSec,
+}: ProgrammeSummaryProps) {
+  const { t, formatDuration } = useTranslator();
+  const { width, fontScale } = useWindowDimensions();
+  return (
+    <View className="gap-1">
+      <View className="flex-row items-center gap-2">
+        <AppText variant="secondary" color="textMuted" numberOfLines={1} className="flex-1">
+          {title}
+        </AppText>
+        {width / fontScale >= MIN_WINDOW_WIDTH_FOR_TIME && (
+          <AppText variant="caption" color="textMuted" numberOfLines={1} className="max-w-[50%]">
+            {t('common.timeLeft', { duration: formatDuration(endSec - nowSec) })}
+          </AppText>
+        )}
+      </View>
+      <ProgressBar ratio={(nowSec - startSec) / (endSec - startSec)} />
+    </View>
   );
 }

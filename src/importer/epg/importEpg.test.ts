@@ -90,7 +90,7 @@ describe('matching', () => {
     expect(await readCurrentTitles()).toEqual(['Bulletin']);
   });
 
-  it('gives one guide channel to every stream with its id', async () => {
+  it('matches one guide channel to every stream with its id', async () => {
     const { importGuides, readCurrentTitles } = await createGuideFixture([
       KUZEY_ENTRY,
       VOLTA_ENTRY,

@@ -103,7 +103,7 @@ async function replaceEpg(
   }
 }
 
-/** A provider serves an empty guide while it rebuilds it, and one of several sources can be down. */
+/** A provider serves an empty guide while it rebuilds it, and one of several sources can fail. */
 async function hasLostScheduledChannels(
   storage: Storage,
   playlistId: string,

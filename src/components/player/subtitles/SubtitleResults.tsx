@@ -9,11 +9,13 @@ import {
   type SubtitleTarget,
 } from '~/data/query.subtitles';
 import { useNetworkState } from '~/data/useNetworkState';
+import { usePlayback, usePlaybackController } from '~/data/usePlayback';
 import { useTranslator } from '~/i18n/useTranslator';
+import { getEngineWith, hasCapability } from '~/playback/engineCapabilities';
+import { getCurrentAttempt } from '~/playback/playbackState';
 import { hasSubtitleErrorCode, type SubtitleSubject } from '~/services/subtitles';
 import { SIGNED_IN_DAILY_LIMIT, type SubtitleQuota } from '~/subtitles/quota';
 
-import { SubtitleEngineGate } from './SubtitleEngineGate';
 import { SubtitleResultRow } from './SubtitleResultRow';
 import { createSubtitleRows } from './subtitleRows';
 import { SubtitleTimingBar } from './SubtitleTimingBar';
@@ -250,6 +252,27 @@ function SubtitleNotice({ icon, tone, title, hint, children }: SubtitleNoticePro
         </AppText>
       </View>
       {children}
+    </View>
+  );
+}
+
+/** Replaces `children` on the native engine, to which a failed VLC stream falls back. */
+function SubtitleEngineGate({ children }: { children: ReactNode }) {
+  const { t } = useTranslator();
+  const playback = usePlaybackController();
+  const engine = usePlayback((state) => getCurrentAttempt(state)?.engine);
+
+  if (!engine || hasCapability(engine, 'subtitleFiles')) return children;
+  return (
+    <View className="gap-2 border-t border-border px-4 py-2">
+      <InlineError message={t('subtitles.vlcRequired')} />
+      <PillButton
+        variant="soft"
+        label={t('subtitles.switchToVlc')}
+        onPress={() =>
+          playback.dispatch({ type: 'switch-engine', engine: getEngineWith('subtitleFiles') })
+        }
+      />
     </View>
   );
 }
