@@ -26,7 +26,7 @@ export async function createReport(
   { isSummary, search, now }: InspectOptions
 ): Promise<object> {
   const database = await storage.catalogs.getDatabase(playlistId);
-  const scope = createFullScope(database);
+  const scope = { ...createFullScope(database), mergesVersions: false };
   if (!isSummary) {
     for (const { id } of await listItems(scope, 'series'))
       await ensureSeriesEpisodes(storage, playlistId, id);
@@ -66,12 +66,16 @@ async function readLists(
       currentTitle: currentTitles.get(channel.id) ?? null,
     })),
     movies: movies.map((movie) => ({
-      ...pick(movie, ['id', 'title', 'year']),
+      id: movie.id,
+      title: movie.cleanName,
+      year: movie.year,
       category: movie.categoryName,
       streamUrl: movie.streamUrl,
     })),
     series: seriesList.map((series) => ({
-      ...pick(series, ['id', 'title', 'year']),
+      id: series.id,
+      title: series.cleanName,
+      year: series.year,
       category: series.categoryName,
     })),
     episodes: (await listEpisodes(scope, seriesList)).map((episode) =>
@@ -98,7 +102,7 @@ async function listEpisodes(
   seriesList: Series[]
 ): Promise<(Episode & { seriesTitle: string })[]> {
   const episodes = [];
-  for (const { id: seriesId, title: seriesTitle } of seriesList) {
+  for (const { id: seriesId, cleanName: seriesTitle } of seriesList) {
     for (const { season } of await listSeasons(scope, seriesId)) {
       const seasonEpisodes = await readAllPages<Episode, EpisodeCursor>((cursor) =>
         listEpisodePage(scope, { seriesId, season }, cursor)

@@ -3,12 +3,10 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import type { ItemFilter } from '~/db/catalog/itemFilter';
 import { listItemPage, type ItemCursor } from '~/db/catalog/itemPages';
 import { findItem, type ItemByKind } from '~/db/catalog/items';
-import { readSearchPreview, type SearchPreview } from '~/db/catalog/search';
+import { readSearchPreviews, type SearchPreviews } from '~/db/catalog/search';
 import type { ContentKind } from '~/iptv/types';
 
 import { useCatalogPages, useCatalogQuery, type PagedItems } from './useCatalogQuery';
-
-export type SearchPreviews = { [Kind in ContentKind]: SearchPreview<Kind> };
 
 export function useItemPages<Kind extends ContentKind>(
   filter: ItemFilter<Kind>
@@ -24,11 +22,7 @@ export function useSearchPreviews(search: string): UseQueryResult<SearchPreviews
   return useCatalogQuery({
     area: 'items',
     keyParts: ['searchPreviews', search],
-    read: async (scope) => ({
-      live: await readSearchPreview(scope, 'live', search),
-      movie: await readSearchPreview(scope, 'movie', search),
-      series: await readSearchPreview(scope, 'series', search),
-    }),
+    read: (scope) => readSearchPreviews(scope, search),
   });
 }
 

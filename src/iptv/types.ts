@@ -1,3 +1,6 @@
+import type { CategoryName } from './names/categories';
+import type { Quality, Translation } from './names/tags';
+
 export const CONTENT_KINDS = ['live', 'movie', 'series'] as const;
 
 export type ContentKind = (typeof CONTENT_KINDS)[number];
@@ -36,15 +39,35 @@ export type CategoryRecord = {
   isAdult: boolean;
 };
 
+export type ParsedCategory = CategoryRecord & { parsedName: CategoryName };
+
+/** An item is listed in all of them. `category` gives it its id and the defaults of its name. */
+export type ItemCategories = {
+  category: ParsedCategory;
+  otherCategories: readonly CategoryRecord[];
+};
+
 /** A channel, movie or series as an importer hands it to the writer. URLs have the password masked. */
-export type ItemRecord = {
+export type ItemRecord = ItemCategories & {
   id: string;
-  /** When true, a repeated `id` is another item and gets an ordinal; otherwise it is dropped. */
+  /** When true, a repeated `id` is another item and gets an ordinal; otherwise it is the same one. */
   keepsRepeats: boolean;
-  category: CategoryRecord;
+  providerName: string;
   title: string;
+  /** Null for a name without a letter or digit. */
+  nameKey: string | null;
+  code: string | null;
+  quality: Quality | null;
+  label: string | null;
+  translation?: Translation | null;
   year?: number | null;
-  label?: string | null;
+  isBackup?: boolean;
+  isRadio?: boolean;
+  isEmptySlot?: boolean;
+  /** Unix time. */
+  addedAtSec?: number | null;
+  /** From 0 to 10. */
+  rating?: number | null;
   imageUrl: string | null;
   streamUrl?: string;
   epgChannelId?: string | null;

@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
+import { hasDefaultKeys } from '~/db/catalog/defaultKeys';
 import { findEpisode } from '~/db/catalog/episodes';
 import { listItemPage } from '~/db/catalog/itemPages';
 import { findItem } from '~/db/catalog/items';
@@ -93,6 +94,10 @@ describe('data stored by version 1.0.0', () => {
     );
 
     expect(page.items).toMatchObject([{ title: 'Işık', year: 2023, label: '4K' }]);
+  });
+
+  it('has default keys in its catalog', async () => {
+    expect(await hasDefaultKeys(scope.database)).toBe(true);
   });
 
   it('keeps its episode', async () => {

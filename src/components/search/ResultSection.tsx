@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import type { MatchCount } from '~/db/catalog/search';
 import { useTranslator } from '~/i18n/useTranslator';
 import type { ContentKind } from '~/iptv/types';
 
@@ -11,7 +12,7 @@ import { SectionHeading } from '../common/SectionHeading';
 
 type Props = {
   kind: ContentKind;
-  matchCount: number;
+  matches: MatchCount;
   onShowAll: (kind: ContentKind) => void;
   /** Lays out `children`. */
   className?: string;
@@ -20,14 +21,15 @@ type Props = {
 };
 
 /** Its heading is a button while there are more matches than `children`. */
-export function ResultSection({ kind, matchCount, onShowAll, className, children }: Props) {
+export function ResultSection({ kind, matches, onShowAll, className, children }: Props) {
   const { t } = useTranslator();
+  const { matchCount } = matches;
   if (matchCount === 0) return null;
 
   const title = t(`common.${kind}`);
   const results = t(`search.count-${kind}`, {
     count: matchCount,
-    total: formatMatchCount(matchCount),
+    total: formatMatchCount(matches),
   });
   return (
     <View className="pt-2">

@@ -1,7 +1,7 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { ScrollView, View } from 'react-native';
 
-import type { SearchPreviews } from '~/data/query.items';
+import type { SearchPreviews } from '~/db/catalog/search';
 import { CONTENT_KINDS, type ContentKind } from '~/iptv/types';
 
 import { ResultSection } from './ResultSection';
@@ -45,24 +45,20 @@ export function SearchOverview({ search, previews, onShowAll }: Props) {
       style={{ flex: 1 }}
       contentContainerStyle={{ paddingBottom }}>
       <EpgPageProvider channels={live.items} rowIndex={0}>
-        <ResultSection kind="live" matchCount={live.matchCount} onShowAll={onShowAll}>
+        <ResultSection kind="live" matches={live} onShowAll={onShowAll}>
           {live.items.map((channel) => (
             <ChannelRow key={channel.id} channel={channel} search={search} />
           ))}
         </ResultSection>
       </EpgPageProvider>
-      <ResultSection
-        kind="movie"
-        matchCount={movie.matchCount}
-        onShowAll={onShowAll}
-        className="flex-row px-2.5">
+      <ResultSection kind="movie" matches={movie} onShowAll={onShowAll} className="flex-row px-2.5">
         {movie.items.slice(0, columnCount).map((item) => (
           <View key={item.id} className="px-1.5" style={{ width: `${100 / columnCount}%` }}>
             <CatalogPoster item={item} search={search} />
           </View>
         ))}
       </ResultSection>
-      <ResultSection kind="series" matchCount={series.matchCount} onShowAll={onShowAll}>
+      <ResultSection kind="series" matches={series} onShowAll={onShowAll}>
         {series.items.map((item) => (
           <SeriesResultRow key={item.id} series={item} search={search} />
         ))}

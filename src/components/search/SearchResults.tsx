@@ -26,7 +26,7 @@ export function SearchResults({ search }: { search: string }) {
 
   function getChipLabel(kind: ContentKind | null): string {
     if (kind === null) return t('catalog.all');
-    const countLabel = previews.data && formatMatchCount(previews.data[kind].matchCount);
+    const countLabel = previews.data && formatMatchCount(previews.data[kind]);
     return joinCaption([t(`common.${kind}`), countLabel]);
   }
 

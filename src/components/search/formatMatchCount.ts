@@ -1,6 +1,5 @@
-import { MATCH_BATCH_SIZE } from '~/db/catalog/search';
+import type { MatchCount } from '~/db/catalog/search';
 
-/** Counting stops at `MATCH_BATCH_SIZE`. */
-export function formatMatchCount(matchCount: number): string {
-  return matchCount < MATCH_BATCH_SIZE ? String(matchCount) : `${matchCount}+`;
+export function formatMatchCount({ matchCount, hasMoreMatches }: MatchCount): string {
+  return hasMoreMatches ? `${matchCount}+` : String(matchCount);
 }

@@ -1,9 +1,10 @@
-import { and, asc, desc, gt, lt } from 'drizzle-orm';
+import { and, asc, desc, eq, gt, lt, sql, type Column } from 'drizzle-orm';
 
 import { PAGE_SIZE } from '../paging';
-import { matchCategoryFilter } from './itemFilter';
-import { selectItems, type CatalogScope, type LiveChannel } from './items';
+import { matchFirstVersions } from './itemFilter';
+import { selectItems, type LiveChannel } from './items';
 import { items } from './schema';
+import { getMergeKey, type CatalogScope } from './scope';
 
 type ChannelStep = {
   fromPosition: number;
@@ -28,7 +29,7 @@ async function listAdjacentChannels(
   const channels = await selectItems(scope, 'live', {
     where: and(
       compare(items.position, fromPosition),
-      matchCategoryFilter(scope, { kind: 'live', categoryId }, items)
+      matchFirstVersions(scope, { kind: 'live', categoryId })
     ),
     orderBy: [order(items.position)],
     limit,
@@ -36,13 +37,33 @@ async function listAdjacentChannels(
   return direction === 1 ? channels : channels.reverse();
 }
 
-/** Returns the next or previous channel, and wraps around at both ends. */
+/**
+ * Returns the position at which a list displays the group of the version at `position`, or
+ * `position` itself when the list does not have that group.
+ */
+export async function findListedPosition(
+  scope: CatalogScope,
+  categoryId: string | null,
+  position: number
+): Promise<number> {
+  const mergeKey = getMergeKey<Column>(scope, items);
+  const [channel] = await selectItems(scope, 'live', {
+    where: and(
+      eq(mergeKey, sql`(SELECT ${mergeKey} FROM items WHERE position = ${position})`),
+      matchFirstVersions(scope, { kind: 'live', categoryId })
+    ),
+  });
+  return channel?.position ?? position;
+}
+
+/** Returns the channel after or before the group at `fromPosition`, and wraps around at both ends. */
 export async function findAdjacentChannel(
   scope: CatalogScope,
   step: ChannelStep
 ): Promise<LiveChannel | null> {
   const wrapPosition = step.direction === 1 ? 0 : Number.MAX_SAFE_INTEGER;
-  for (const fromPosition of [step.fromPosition, wrapPosition]) {
+  const listedPosition = await findListedPosition(scope, step.categoryId, step.fromPosition);
+  for (const fromPosition of [listedPosition, wrapPosition]) {
     const [channel] = await listAdjacentChannels(scope, { ...step, fromPosition }, 1);
     if (channel) return channel;
   }

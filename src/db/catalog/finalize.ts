@@ -1,30 +1,37 @@
+import { FILTER_TOKEN_PREFIX } from '~/iptv/searchText';
+
 import type { Database } from '../database';
 import { runTransaction } from '../transaction';
+import { GROUP_KEY_STATEMENTS } from './groupKeys';
+import { MIN_CORRECTED_WORD_LENGTH } from './matchExpressions';
 
 // Repeats are resolved in SQLite, because a JavaScript Map of 3,000,000 ids takes 1 GB.
 
+/** For the import only. Without them, SQLite would sort every URL in memory to find repeats. */
+export const CREATE_URL_INDEXES = [
+  'CREATE INDEX items_by_url ON items (stream_url, id)',
+  'CREATE INDEX episodes_by_url ON episodes (stream_url)',
+];
+const DROP_URL_INDEXES = ['DROP INDEX items_by_url', 'DROP INDEX episodes_by_url'];
+
 const REPEATED_ITEM_IDS = 'SELECT id FROM items GROUP BY id HAVING count(*) > 1';
 
-// The search index keeps the deleted rowids. Its readers join `items`, which drops them.
-const DELETE_REPEATED_ITEMS = `
-  DELETE FROM items WHERE position IN (
-    SELECT position FROM (
-      SELECT items.position, row_number() OVER (
-        PARTITION BY items.id ORDER BY categories.is_adult DESC, items.position
-      ) AS ordinal
-      FROM items CROSS JOIN categories ON categories.position = items.category_position
-      WHERE items.id IN (${REPEATED_ITEM_IDS}) AND NOT items.keeps_repeats
-    ) WHERE ordinal > 1
-  )`;
-
+// Only the first row of an entry has `keeps_repeats`, so its other rows get the same ordinal.
 // Every other id starts with a letter, so a leading ordinal cannot collide with one.
 const NUMBER_REPEATED_ITEMS = `
   UPDATE items SET id = repeats.ordinal || ';' || items.id
   FROM (
-    SELECT position, row_number() OVER (PARTITION BY id ORDER BY position) AS ordinal
+    SELECT position, sum(keeps_repeats) OVER (PARTITION BY id ORDER BY position) AS ordinal
     FROM items WHERE id IN (${REPEATED_ITEM_IDS})
   ) AS repeats
   WHERE repeats.position = items.position AND repeats.ordinal > 1`;
+
+// The search index keeps the deleted rowids. Its readers join `items`, which drops them.
+const DELETE_REPEATS_WITHIN_CATEGORY = `
+  DELETE FROM items WHERE id IN (${REPEATED_ITEM_IDS}) AND position > (
+    SELECT min(position) FROM items AS listing
+    WHERE listing.id = items.id AND listing.category_position = items.category_position
+  )`;
 
 const NUMBER_REPEATED_EPISODES = `
   UPDATE episodes SET key = key || '-' || repeats.ordinal
@@ -36,20 +43,46 @@ const NUMBER_REPEATED_EPISODES = `
   ) AS repeats
   WHERE repeats.position = episodes.position AND repeats.ordinal > 1`;
 
+const STORE_SHARED_URLS = `
+  WITH repeated_urls AS MATERIALIZED (
+    SELECT stream_url FROM items WHERE stream_url <> ''
+    GROUP BY stream_url HAVING min(id) <> max(id)
+    UNION SELECT stream_url FROM episodes GROUP BY stream_url HAVING count(*) > 1
+    UNION SELECT stream_url FROM items WHERE stream_url IN (SELECT stream_url FROM episodes)
+  )
+  INSERT INTO shared_urls (stream_url, item_id)
+  SELECT stream_url, id FROM items WHERE stream_url IN repeated_urls
+  UNION SELECT stream_url, series_id FROM episodes WHERE stream_url IN repeated_urls`;
+
 const COUNT_CATEGORY_ITEMS = `
-  UPDATE categories
-  SET item_count = (SELECT count(*) FROM items WHERE category_position = categories.position)`;
+  UPDATE categories SET (item_count, group_count) = (
+    SELECT count(*), count(DISTINCT group_key) FROM items
+    WHERE category_position = categories.position
+  )`;
 
 const DELETE_EMPTY_CATEGORIES = 'DELETE FROM categories WHERE item_count = 0';
 
-/** Makes ids unique, stores the item count of each category, and flushes the file to disk. */
+const STORE_SEARCH_WORDS = `
+  INSERT INTO search_words (word)
+  SELECT term FROM item_search_terms
+  WHERE length(term) >= ${MIN_CORRECTED_WORD_LENGTH} AND term NOT GLOB '*[0-9${FILTER_TOKEN_PREFIX}]*'`;
+
+const STATEMENTS = [
+  NUMBER_REPEATED_ITEMS,
+  DELETE_REPEATS_WITHIN_CATEGORY,
+  NUMBER_REPEATED_EPISODES,
+  STORE_SHARED_URLS,
+  ...DROP_URL_INDEXES,
+  ...GROUP_KEY_STATEMENTS,
+  COUNT_CATEGORY_ITEMS,
+  DELETE_EMPTY_CATEGORIES,
+  STORE_SEARCH_WORDS,
+];
+
+/** Derives everything that depends on more than one row, and flushes the file to disk. */
 export async function finalizeCatalog(database: Database): Promise<void> {
   await database.executeSql('PRAGMA synchronous = FULL');
   await runTransaction(database, async () => {
-    await database.executeSql(DELETE_REPEATED_ITEMS);
-    await database.executeSql(NUMBER_REPEATED_ITEMS);
-    await database.executeSql(NUMBER_REPEATED_EPISODES);
-    await database.executeSql(COUNT_CATEGORY_ITEMS);
-    await database.executeSql(DELETE_EMPTY_CATEGORIES);
+    for (const statement of STATEMENTS) await database.executeSql(statement);
   });
 }

@@ -1,9 +1,17 @@
-import { and, eq, sql, type Column, type SQL } from 'drizzle-orm';
+import { and, eq, lt, not, sql, type Column, type SQL } from 'drizzle-orm';
+import { alias } from 'drizzle-orm/sqlite-core';
 
 import type { ContentKind } from '~/iptv/types';
 import type { SortOrder } from '~/store/store-browsing';
 
-import { matchVisible, type CatalogScope, type ItemTable } from './scope';
+import { items } from './schema';
+import {
+  getMergeKey,
+  matchUnlocked,
+  matchVisible,
+  type CatalogScope,
+  type ItemTable,
+} from './scope';
 
 export type ItemFilter<Kind extends ContentKind = ContentKind> = {
   kind: Kind;
@@ -17,11 +25,15 @@ export type ItemFilter<Kind extends ContentKind = ContentKind> = {
 
 export type CategoryFilter = Pick<ItemFilter, 'kind' | 'categoryId'>;
 
+type ListedTable = ItemTable & Record<'kind' | 'isEmptySlot', Column>;
+
+const earlierItems = alias(items, 'earlier_items');
+
 /** Returns the condition that `item` is in a visible category that `filter` selects. */
 export function matchCategoryFilter(
   scope: CatalogScope,
   { kind, categoryId }: CategoryFilter,
-  item: ItemTable & { kind: Column }
+  item: ListedTable
 ): SQL | undefined {
   return and(
     eq(item.kind, kind),
@@ -29,5 +41,36 @@ export function matchCategoryFilter(
       ? undefined
       : eq(item.categoryPosition, sql`(SELECT position FROM categories WHERE id = ${categoryId})`),
     matchVisible(scope, item)
+  );
+}
+
+/**
+ * Returns the condition for `selectItems` that lists each group once: as its first row that
+ * `filter` selects and that is neither hidden nor locked.
+ */
+export function matchFirstVersions(scope: CatalogScope, filter: CategoryFilter): SQL | undefined {
+  const isEarlierVersion = and(
+    eq(getMergeKey<Column>(scope, earlierItems), getMergeKey<Column>(scope, items)),
+    lt(earlierItems.position, items.position),
+    matchListed(scope, filter, earlierItems),
+    matchUnlocked(scope, earlierItems)
+  );
+  return and(
+    matchListed(scope, filter, items),
+    sql`NOT EXISTS (SELECT 1 FROM items AS earlier_items WHERE ${isEarlierVersion})`
+  );
+}
+
+/** An empty event slot is listed in its category, but not in All. */
+export function matchListed(
+  scope: CatalogScope,
+  filter: CategoryFilter,
+  item: ListedTable
+): SQL | undefined {
+  const omitsEmptySlots =
+    scope.mergesVersions && filter.kind === 'live' && filter.categoryId === null;
+  return and(
+    matchCategoryFilter(scope, filter, item),
+    omitsEmptySlots ? not(item.isEmptySlot) : undefined
   );
 }

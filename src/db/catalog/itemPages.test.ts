@@ -84,24 +84,28 @@ it('lists nothing for a selected category that is excluded', async () => {
 
 it.each([
   ['provider', ({ position }) => position],
-  ['title', ({ title }) => title],
+  ['title', ({ cleanName }) => cleanName],
   ['year', ({ year }) => -year],
 ])('pages through tied items once each in %s order', async (sortOrder, getSortKey) => {
   const movies = range(1, 201).map((position) => ({
     position,
-    title: `Title ${'abc'[position % 3]}`,
+    cleanName: `Title ${'abc'[position % 3]}`,
     year: 2000 + (position % 2),
   }));
   const { scope } = await importEntries(
-    movies.map(({ position, title, year }) => ({
+    movies.map(({ position, cleanName, year }) => ({
       kind: 'movie',
-      name: `${title} (${year})`,
+      name: `${cleanName} (${year})`,
       group: `Group ${position % 7}`,
     }))
   );
 
   const listedMovies = await readAllPages((cursor) =>
-    listItemPage(scope, { kind: 'movie', categoryId: null, sortOrder }, cursor)
+    listItemPage(
+      { ...scope, mergesVersions: false },
+      { kind: 'movie', categoryId: null, sortOrder },
+      cursor
+    )
   );
 
   expect(listedMovies).toMatchObject(sortBy(movies, getSortKey));

@@ -4,17 +4,13 @@ import type { ContentKind } from '~/iptv/types';
 import type { SortOrder } from '~/store/store-browsing';
 
 import { createPage, PAGE_SIZE, type Page } from '../paging';
-import { matchCategoryFilter, type ItemFilter } from './itemFilter';
+import { matchFirstVersions, type ItemFilter } from './itemFilter';
 import { selectItems, type CatalogScope, type ItemByKind } from './items';
-import { IS_SORTABLE, items } from './schema';
-import { listItemsAt, listMatchPositions, MATCH_BATCH_SIZE } from './search';
+import { IS_SORTABLE } from './schema';
+import { continueSearch, listItemsAt, startSearch, type SearchState } from './search';
 
-export type ItemCursor = {
-  /** The last item of the previous page, or the last match of the current batch. */
-  position: number;
-  /** The matches of the current batch that no page has returned yet. */
-  batch?: { positions: number[]; isLast: boolean };
-};
+/** A sorted list continues after the item at `position`, and a search from `search`. */
+export type ItemCursor = { position?: number; search?: SearchState };
 
 type ItemPage<Kind extends ContentKind> = Page<ItemByKind[Kind], ItemCursor>;
 
@@ -36,15 +32,16 @@ export function listItemPage<Kind extends ContentKind>(
     : listSortedPage(scope, filter, cursor);
 }
 
-/** Returns the first page of a search for `title`, which starts with the exact matches. */
+/** Returns the first page of the versions that match `title`, starting with the exact matches. */
 export async function findItemsByTitle<Kind extends ContentKind>(
   scope: CatalogScope,
   kind: Kind,
   title: string,
   categoryId: string | null = null
 ): Promise<ItemByKind[Kind][]> {
-  const page = await listMatchPage(scope, { kind, categoryId, search: title }, null);
-  return page.items;
+  const filter = { kind, categoryId, search: title };
+  const { positions } = await startSearch({ ...scope, mergesVersions: false }, filter);
+  return listItemsAt(scope, kind, positions.slice(0, PAGE_SIZE));
 }
 
 async function listSortedPage<Kind extends ContentKind>(
@@ -60,7 +57,7 @@ async function listSortedPage<Kind extends ContentKind>(
       cursor
         ? sql`(${sortKey}) > (SELECT ${sortKey} FROM items WHERE position = ${cursor.position})`
         : undefined,
-      matchCategoryFilter(scope, filter, items)
+      matchFirstVersions(scope, filter)
     ),
     orderBy: [sortKey],
     limit: PAGE_SIZE,
@@ -73,17 +70,14 @@ async function listMatchPage<Kind extends ContentKind>(
   filter: ItemFilter<Kind>,
   cursor: ItemCursor | null
 ): Promise<ItemPage<Kind>> {
-  let { position = 0, batch } = cursor ?? {};
-  if (!batch?.positions.length) {
-    const positions = await listMatchPositions(scope, filter, position);
-    batch = { positions, isLast: positions.length < MATCH_BATCH_SIZE };
-    position = Math.max(position, ...positions);
-  }
+  let search = cursor?.search ?? (await startSearch(scope, filter));
+  while (search.positions.length < PAGE_SIZE && search.hasMoreBatches)
+    search = await continueSearch(scope, filter, search);
 
-  const remainingBatch = { ...batch, positions: batch.positions.slice(PAGE_SIZE) };
-  const isLastPage = batch.isLast && remainingBatch.positions.length === 0;
+  const remainingPositions = search.positions.slice(PAGE_SIZE);
+  const isLastPage = remainingPositions.length === 0 && !search.hasMoreBatches;
   return {
-    items: await listItemsAt(scope, filter.kind, batch.positions.slice(0, PAGE_SIZE)),
-    nextCursor: isLastPage ? null : { position, batch: remainingBatch },
+    items: await listItemsAt(scope, filter.kind, search.positions.slice(0, PAGE_SIZE)),
+    nextCursor: isLastPage ? null : { search: { ...search, positions: remainingPositions } },
   };
 }

@@ -2,6 +2,7 @@ import { and, asc, eq, inArray, not, sql, type SQL } from 'drizzle-orm';
 import type { SelectedFields } from 'drizzle-orm/sqlite-core';
 import uniqBy from 'lodash/uniqBy';
 
+import type { Quality, Translation } from '~/iptv/names/tags';
 import type { ContentKind, StreamOptions } from '~/iptv/types';
 
 import { selectValues } from '../database';
@@ -22,18 +23,30 @@ type BaseItem = {
   providerName: string;
   /** For lookups. Screens display `name` or `title`, which depend on `mergesVersions`. */
   cleanName: string;
+  /** The tags that were removed from the provider's name. They tell versions apart. */
+  label: string | null;
+  /** A country, language or region code. */
+  code: string | null;
+  quality: Quality | null;
 };
 type Playable = { streamUrl: string; streamOptions: StreamOptions | null };
 type Titled = {
   title: string;
   year: number | null;
-  label: string | null;
+  translation: Translation | null;
   posterUrl: string | null;
   tmdbId: number | null;
 };
 
 export type LiveChannel = BaseItem &
-  Playable & { kind: 'live'; name: string; logoUrl: string | null; epgChannelId: string | null };
+  Playable & {
+    kind: 'live';
+    name: string;
+    logoUrl: string | null;
+    epgChannelId: string | null;
+    isBackup: boolean;
+    isRadio: boolean;
+  };
 export type Movie = BaseItem & Playable & Titled & { kind: 'movie' };
 /** `seasonCount` is 0 until the episodes of an API series have been fetched. */
 export type Series = BaseItem & Titled & { kind: 'series'; seasonCount: number };
@@ -59,12 +72,20 @@ const baseColumns = {
   categoryName: categories.name,
   providerName: items.providerName,
   cleanName: items.title,
+  label: items.label,
+  code: items.code,
+  quality: items.quality,
 };
 const playableColumns = { streamUrl: items.streamUrl, streamOptions: items.streamOptions };
-const channelColumns = { logoUrl: items.imageUrl, epgChannelId: items.epgChannelId };
+const channelColumns = {
+  logoUrl: items.imageUrl,
+  epgChannelId: items.epgChannelId,
+  isBackup: items.isBackup,
+  isRadio: items.isRadio,
+};
 const titledColumns = {
   year: items.year,
-  label: items.label,
+  translation: items.translation,
   posterUrl: items.imageUrl,
   tmdbId: items.tmdbId,
 };

@@ -1,4 +1,5 @@
-import { FILTER_TOKEN_PREFIX, toSearchText } from '~/iptv/searchText';
+import { FILTER_TOKEN_PREFIX, toIndexText, toSearchText } from '~/iptv/searchText';
+import { toRatingSortKey, toTitleSortKey } from '~/iptv/sortKeys';
 import type {
   CatalogEntry,
   CategoryRecord,
@@ -9,6 +10,7 @@ import type {
 import type { SqlValue } from '~/services/sql';
 
 import { EMPTY_COUNTS, type CatalogCounts } from './counts';
+import { createGroupKey, EMPTY_NAME_KEY } from './groupKeys';
 
 export type CatalogRows = {
   /** Fixes a category's position. `addEntry` adds any other category on first use. */
@@ -21,13 +23,11 @@ export type CatalogRows = {
 
 type CreateInsert = (tableName: string, columnNames: string[]) => { addRow(row: SqlValue[]): void };
 
-/** The text that the search index holds for a row of `items`. */
-export const SEARCH_TOKENS_SQL = `search_text || ' ${FILTER_TOKEN_PREFIX}' || kind || ' ${FILTER_TOKEN_PREFIX}' || category_position`;
-
 /** Converts an importer's records to the rows of the catalog's tables. */
 export function createCatalogRows(createInsert: CreateInsert): CatalogRows {
   const categoryInsert = createInsert('categories', ['position', 'id', 'kind', 'name', 'is_adult']);
   const itemInsert = createInsert('items', [
+    'position',
     'id',
     'keeps_repeats',
     'kind',
@@ -39,13 +39,23 @@ export function createCatalogRows(createInsert: CreateInsert): CatalogRows {
     'search_text',
     'title_sort_key',
     'year',
+    'added_at_sec',
+    'rating',
+    'rating_sort_key',
     'label',
+    'code',
+    'quality',
+    'translation',
+    'is_backup',
+    'is_radio',
+    'is_empty_slot',
     'image_url',
     'stream_url',
     'epg_channel_id',
     'tmdb_id',
     'stream_options',
   ]);
+  const searchInsert = createInsert('item_search', ['rowid', 'tokens']);
   const episodeInsert = createInsert('episodes', [
     'series_id',
     'key',
@@ -60,7 +70,8 @@ export function createCatalogRows(createInsert: CreateInsert): CatalogRows {
 
   const categoryPositions = new Map<string, number>();
   const counts = { ...EMPTY_COUNTS };
-  let lastSeriesId: string | undefined;
+  let lastItemPosition = 0;
+  let lastSeries: ItemRecord | undefined;
 
   function addCategory({ id, kind, name, isAdult }: CategoryRecord): number {
     let position = categoryPositions.get(id);
@@ -74,30 +85,51 @@ export function createCatalogRows(createInsert: CreateInsert): CatalogRows {
 
   function addItem(item: ItemRecord): void {
     counts[item.category.kind]++;
+    addListing(item, item.category);
+    item.otherCategories.forEach((category) => addListing(item, category));
+  }
+
+  function addListing(item: ItemRecord, category: CategoryRecord): void {
+    const { kind } = category;
+    const position = ++lastItemPosition;
+    const categoryPosition = addCategory(category);
     itemInsert.addRow([
+      position,
       item.id,
-      Number(item.keepsRepeats),
-      item.category.kind,
-      addCategory(item.category),
+      Number(item.keepsRepeats && category === item.category),
+      kind,
+      categoryPosition,
+      item.providerName,
       item.title,
-      item.title,
-      item.id,
-      item.id,
+      item.nameKey ?? EMPTY_NAME_KEY,
+      createGroupKey(item),
       toSearchText(item.title),
-      toSearchText(item.title),
+      kind === 'live' ? '' : toTitleSortKey(item.title),
       item.year ?? null,
-      item.label ?? null,
+      item.addedAtSec ?? null,
+      item.rating ?? null,
+      toRatingSortKey(item.rating ?? null),
+      item.label,
+      item.code,
+      item.quality,
+      item.translation ?? null,
+      item.isBackup ? 1 : 0,
+      item.isRadio ? 1 : 0,
+      item.isEmptySlot ? 1 : 0,
       item.imageUrl,
       item.streamUrl ?? '',
       item.epgChannelId ?? null,
       item.tmdbId ?? null,
       serializeOptions(item.streamOptions),
     ]);
+    const filterTokens = `${FILTER_TOKEN_PREFIX}${kind} ${FILTER_TOKEN_PREFIX}${categoryPosition}`;
+    searchInsert.addRow([position, `${toIndexText(item)} ${filterTokens}`]);
   }
 
   function addEpisode(episode: EpisodeRecord, series: ItemRecord): void {
-    if (series.id !== lastSeriesId) addItem(series);
-    lastSeriesId = series.id;
+    if (series.id !== lastSeries?.id || series.otherCategories !== lastSeries.otherCategories)
+      addItem(series);
+    lastSeries = series;
     counts.episode++;
     episodeInsert.addRow([
       episode.seriesId,

@@ -1,6 +1,7 @@
 import { sql } from 'drizzle-orm';
 import { index, integer, primaryKey, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
+import type { Quality, Translation } from '~/iptv/names/tags';
 import type { ContentKind, StreamOptions } from '~/iptv/types';
 
 // In every table, `position` is the rowid and the provider's order.
@@ -52,8 +53,8 @@ export const items = sqliteTable(
     label: text(),
     /** A country, language or region code. */
     code: text(),
-    quality: text(),
-    translation: text({ enum: ['dubbed', 'subtitled'] }),
+    quality: text().$type<Quality>(),
+    translation: text().$type<Translation>(),
     isBackup: integer({ mode: 'boolean' }).notNull().default(false),
     isRadio: integer({ mode: 'boolean' }).notNull().default(false),
     /** An event channel that has no event at present. */

@@ -2,7 +2,7 @@ import * as fc from 'fast-check';
 import range from 'lodash/range';
 
 import { listItemPage } from './itemPages';
-import { readSearchPreview } from './search';
+import { readSearchPreviews } from './search';
 import { readAllPages } from '../../../dev/inspect/readAllPages';
 import { importEntries } from '../../../test/importEntries';
 
@@ -15,7 +15,7 @@ async function searchChannels(scope, search, categoryId = null) {
   const channels = await readAllPages((cursor) =>
     listItemPage(scope, { kind: 'live', categoryId, search }, cursor)
   );
-  return channels.map(({ name }) => name);
+  return channels.map(({ providerName }) => providerName);
 }
 
 describe('matching', () => {
@@ -123,7 +123,7 @@ describe('ranking', () => {
   it('previews the three best matches with the match count', async () => {
     const scope = await importChannels([...createInnerMatches(4), 'Harbor']);
 
-    expect(await readSearchPreview(scope, 'live', 'harbor')).toMatchObject({
+    expect((await readSearchPreviews(scope, 'harbor')).live).toMatchObject({
       items: [{ name: 'Harbor' }, { name: 'Old Harbor 0' }, { name: 'Old Harbor 1' }],
       matchCount: 5,
     });
@@ -186,7 +186,7 @@ describe('filters', () => {
     const { scope } = await importEntries(entries);
     const lockedScope = { ...scope, lockedCategoryIds: ['live;News'] };
 
-    expect(await readSearchPreview(lockedScope, 'live', 'news')).toEqual({
+    expect((await readSearchPreviews(lockedScope, 'news')).live).toMatchObject({
       items: [],
       matchCount: 0,
     });

@@ -1,6 +1,6 @@
-import { eq, inArray, sql } from 'drizzle-orm';
+import { eq, inArray, sql, type Column } from 'drizzle-orm';
 import sortBy from 'lodash/sortBy';
-import uniq from 'lodash/uniq';
+import uniqBy from 'lodash/uniqBy';
 
 import { FILTER_TOKEN_PREFIX, getSearchWords } from '~/iptv/searchText';
 import type { ContentKind } from '~/iptv/types';
@@ -8,52 +8,92 @@ import type { ContentKind } from '~/iptv/types';
 import { selectValues } from '../database';
 import { matchCategoryFilter, type CategoryFilter, type ItemFilter } from './itemFilter';
 import { selectItems, type ItemByKind } from './items';
+import { createExactExpression, createTolerantExpression } from './matchExpressions';
 import { categories, items } from './schema';
-import { matchUnlocked, type CatalogScope } from './scope';
+import { getMergeKey, matchUnlocked, type CatalogScope } from './scope';
 
 type SearchFilter = Pick<ItemFilter, 'kind' | 'categoryId' | 'search'>;
 
-export type SearchPreview<Kind extends ContentKind> = {
-  /** The best matches. */
-  items: ItemByKind[Kind][];
-  /** At most `MATCH_BATCH_SIZE`. */
-  matchCount: number;
+/** A search reads its matches in batches, so that its cost does not grow with their number. */
+export type SearchState = {
+  matchExpression: string;
+  /** One row for each group that was found and that no page has returned yet. */
+  positions: number[];
+  /** The merge key of every group that was found. */
+  foundKeys: string[];
+  /** The next batch starts after this row. */
+  lastPosition: number;
+  hasMoreBatches: boolean;
 };
 
-export const MATCH_BATCH_SIZE = 500;
+export type MatchCount = {
+  matchCount: number;
+  /** When true, `matchCount` counts only the first batch. */
+  hasMoreMatches: boolean;
+};
 
+/** `items` are the best matches. */
+export type SearchPreviews = { [Kind in ContentKind]: MatchCount & { items: ItemByKind[Kind][] } };
+
+type MatchRow = [position: number, mergeKey: string, rank: number];
+
+const MATCH_BATCH_SIZE = 500;
 const PREVIEW_SIZE = 3;
 
+/** Reads the first batch. It tolerates misspelled words only when nothing else matches. */
+export async function startSearch(scope: CatalogScope, filter: SearchFilter): Promise<SearchState> {
+  const words = getSearchWords(filter.search ?? '');
+  const search = await readFirstBatch(scope, filter, createExactExpression(words));
+  if (search.positions.length > 0) return search;
+  return readFirstBatch(scope, filter, await createTolerantExpression(scope.database, words));
+}
+
 /**
- * Returns the positions of the next `MATCH_BATCH_SIZE` matches after `afterPosition`, in provider
- * order. The first batch is ranked: exact titles, then titles that start with the query.
+ * Adds the next batch, in provider order. The first one is ranked: exact titles, then titles that
+ * start with the query, then the rest. A group appears as its best match.
  */
-export async function listMatchPositions(
+export async function continueSearch(
   scope: CatalogScope,
   filter: SearchFilter,
-  afterPosition = 0
-): Promise<number[]> {
-  const words = getSearchWords(filter.search ?? '');
-  if (words.length === 0) return [];
-  const matchExpression = [
-    ...uniq(words).map((word) => `"${word}"*`),
-    `"${await getFilterToken(scope, filter)}"`,
-  ].join(' AND ');
+  search: SearchState
+): Promise<SearchState> {
+  const rows = search.matchExpression === '' ? [] : await listMatches(scope, filter, search);
+  const rankedRows = search.lastPosition === 0 ? sortBy(rows, ([, , rank]) => rank) : rows;
+  const foundKeys = new Set(search.foundKeys);
+  const newRows = uniqBy(rankedRows, ([, key]) => key).filter(([, key]) => !foundKeys.has(key));
+  return {
+    ...search,
+    positions: [...search.positions, ...newRows.map(([position]) => position)],
+    foundKeys: [...search.foundKeys, ...newRows.map(([, key]) => key)],
+    lastPosition: rows.at(-1)?.[0] ?? search.lastPosition,
+    hasMoreBatches: rows.length === MATCH_BATCH_SIZE,
+  };
+}
 
-  const query = words.join(' ');
-  const rank = sql`search_text <> ${query}, instr(search_text, ${query}) <> 1, position`;
-  // iOS binds every number as REAL, and FTS5 ignores a rowid constraint that is not an INTEGER.
-  const rows = await scope.database.values<[number]>(sql`
-    SELECT position FROM (
-      SELECT items.position, items.search_text
-      FROM item_search CROSS JOIN items ON items.position = item_search.rowid
-      WHERE item_search MATCH ${matchExpression}
-        AND item_search.rowid > CAST(${afterPosition} AS INTEGER)
-        AND ${matchCategoryFilter(scope, filter, items)} AND ${matchUnlocked(scope, items)}
-      ORDER BY item_search.rowid
-      LIMIT ${MATCH_BATCH_SIZE}
-    ) ORDER BY ${afterPosition === 0 ? rank : sql`position`}`);
-  return rows.map(([position]) => position);
+/** Tolerates misspelled words only when nothing of any kind matches. */
+export async function readSearchPreviews(
+  scope: CatalogScope,
+  query: string
+): Promise<SearchPreviews> {
+  async function readPreview<Kind extends ContentKind>(kind: Kind, matchExpression: string) {
+    const filter = { kind, categoryId: null, search: query };
+    const { positions, hasMoreBatches } = await readFirstBatch(scope, filter, matchExpression);
+    return {
+      items: await listItemsAt(scope, kind, positions.slice(0, PREVIEW_SIZE)),
+      matchCount: positions.length,
+      hasMoreMatches: hasMoreBatches,
+    };
+  }
+  const readPreviews = async (matchExpression: string) => ({
+    live: await readPreview('live', matchExpression),
+    movie: await readPreview('movie', matchExpression),
+    series: await readPreview('series', matchExpression),
+  });
+
+  const words = getSearchWords(query);
+  const previews = await readPreviews(createExactExpression(words));
+  if (Object.values(previews).some(({ matchCount }) => matchCount > 0)) return previews;
+  return readPreviews(await createTolerantExpression(scope.database, words));
 }
 
 /** Returns the items in the order of `positions`. */
@@ -64,21 +104,43 @@ export async function listItemsAt<Kind extends ContentKind>(
 ): Promise<ItemByKind[Kind][]> {
   const foundItems = await selectItems(scope, kind, {
     where: inArray(items.position, selectValues(positions)),
-    limit: positions.length,
   });
   return sortBy(foundItems, ({ position }) => positions.indexOf(position));
 }
 
-export async function readSearchPreview<Kind extends ContentKind>(
+function readFirstBatch(
   scope: CatalogScope,
-  kind: Kind,
-  search: string
-): Promise<SearchPreview<Kind>> {
-  const positions = await listMatchPositions(scope, { kind, categoryId: null, search });
-  return {
-    items: await listItemsAt(scope, kind, positions.slice(0, PREVIEW_SIZE)),
-    matchCount: positions.length,
-  };
+  filter: SearchFilter,
+  matchExpression: string
+): Promise<SearchState> {
+  return continueSearch(scope, filter, {
+    matchExpression,
+    positions: [],
+    foundKeys: [],
+    lastPosition: 0,
+    hasMoreBatches: true,
+  });
+}
+
+async function listMatches(
+  scope: CatalogScope,
+  filter: SearchFilter,
+  { matchExpression, lastPosition }: SearchState
+): Promise<MatchRow[]> {
+  const filterToken = await getFilterToken(scope, filter);
+  // Spaces do not count, so that `trt1` ranks `TRT 1` as an exact title.
+  const query = getSearchWords(filter.search ?? '').join('');
+  const title = sql`replace(items.search_text, ' ', '')`;
+  // iOS binds every number as REAL, and FTS5 ignores a rowid constraint that is not an INTEGER.
+  return scope.database.values<MatchRow>(sql`
+    SELECT items.position, ${getMergeKey<Column>(scope, items)},
+      CASE WHEN ${title} = ${query} THEN 1 WHEN instr(${title}, ${query}) = 1 THEN 2 ELSE 3 END
+    FROM item_search CROSS JOIN items ON items.position = item_search.rowid
+    WHERE item_search MATCH ${`${matchExpression} AND "${filterToken}"`}
+      AND item_search.rowid > CAST(${lastPosition} AS INTEGER)
+      AND ${matchCategoryFilter(scope, filter, items)} AND ${matchUnlocked(scope, items)}
+    ORDER BY item_search.rowid
+    LIMIT ${MATCH_BATCH_SIZE}`);
 }
 
 /** Returns the token with which the index skips the matches of other categories or kinds. */

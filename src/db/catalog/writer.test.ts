@@ -1,5 +1,7 @@
 import range from 'lodash/range';
 
+import { listCategories } from './categories';
+import { countCatalog } from './counts';
 import { createCatalogWriter } from './writer';
 import { formatPlaylist } from '../../../test/formatPlaylist';
 import { mapM3u } from '../../../test/parseM3u';
@@ -7,14 +9,14 @@ import { createTestStorage } from '../../../test/testStorage';
 import { getCatalogLocation, openCatalogFile } from '../storage';
 
 const CREDENTIALS = { username: 'u', password: 'p' };
+const LOCATION = getCatalogLocation('a', '1');
 
 async function createCatalog() {
-  return openCatalogFile(await createTestStorage(), getCatalogLocation('a', '1'));
+  return openCatalogFile(await createTestStorage(), LOCATION);
 }
 
 async function writeEntries(entries) {
   const database = await createCatalog();
-  jest.spyOn(database, 'executeSql');
   const writer = createCatalogWriter(database);
   mapM3u(formatPlaylist(entries), CREDENTIALS).forEach(writer.addEntry);
   await writer.finishWriting();
@@ -30,16 +32,35 @@ it('gives an exact repeat of a channel an ordinal', async () => {
   ]);
 });
 
-it('stores a repeated stream id once, in its adult category', async () => {
-  const url = 'http://a/live/u/p/1.ts';
+it('gives every row of a repeated entry the same ordinal', async () => {
   const database = await writeEntries([
-    { name: 'A', group: 'News', url },
-    { name: 'A', group: 'XXX', url },
+    { name: 'A', group: 'News' },
+    { name: 'A', group: 'News;Local' },
   ]);
 
-  expect(await database.executeSql('SELECT name, item_count FROM categories')).toEqual([
-    ['XXX', 1],
+  expect(await database.executeSql('SELECT id FROM items ORDER BY position')).toEqual([
+    ['live;News;A'],
+    ['2;live;News;A'],
+    ['2;live;News;A'],
   ]);
+});
+
+it('stores a repeated stream id once in each of its categories', async () => {
+  const url = 'http://a/live/u/p/1.ts';
+  const database = await writeEntries(
+    ['News', 'XXX', 'News'].map((group) => ({ name: 'A', group, url }))
+  );
+
+  expect(await listCategories(database)).toMatchObject([
+    { name: 'News', itemCount: 1 },
+    { name: 'XXX', itemCount: 1 },
+  ]);
+});
+
+it('counts a stream once, however many categories list it', async () => {
+  const database = await writeEntries([{ name: 'A', group: 'News;Local' }]);
+
+  expect(await countCatalog(database)).toEqual({ live: 1, movie: 0, series: 0, episode: 0 });
 });
 
 it('stores a series once when its episodes are not adjacent', async () => {
@@ -65,17 +86,15 @@ it('gives a repeated episode an ordinal', async () => {
 });
 
 it('commits after 5,000 entries', async () => {
-  const database = await writeEntries(range(5001).map((index) => ({ name: `Channel ${index}` })));
+  const storage = await createTestStorage();
+  const writer = createCatalogWriter(await openCatalogFile(storage, LOCATION));
+  const entries = range(5001).map((index) => ({ name: `Channel ${index}` }));
 
-  const calls = database.executeSql.mock.calls;
-  const firstTransactionRows = calls
-    .slice(
-      0,
-      calls.findIndex(([sql]) => sql === 'COMMIT')
-    )
-    .filter(([sql]) => sql.startsWith('INSERT INTO items'))
-    .flatMap(([, [json]]) => JSON.parse(json));
-  expect(firstTransactionRows).toHaveLength(5000);
+  mapM3u(formatPlaylist(entries)).forEach(writer.addEntry);
+  for (let index = 0; index < 8; index++) await writer.waitForCapacity();
+
+  const otherConnection = await openCatalogFile(storage, LOCATION);
+  expect(await countCatalog(otherConnection)).toMatchObject({ live: 5000 });
 });
 
 it('holds the rows of at most 8 chunks in memory, however few they are', async () => {

@@ -1,7 +1,7 @@
 import { CHUNKS_PER_BATCH, createBulkInsert, type BulkInsert } from '../bulkInsert';
 import type { Database } from '../database';
-import { finalizeCatalog } from './finalize';
-import { createCatalogRows, SEARCH_TOKENS_SQL, type CatalogRows } from './rows';
+import { CREATE_URL_INDEXES, finalizeCatalog } from './finalize';
+import { createCatalogRows, type CatalogRows } from './rows';
 
 export type CatalogWriter = CatalogRows & {
   /** Resolves when at most one batch is pending. Await it after each chunk of input. */
@@ -11,15 +11,19 @@ export type CatalogWriter = CatalogRows & {
 
 export const ENTRIES_PER_TRANSACTION = 5000;
 
-export const IMPORT_PRAGMAS = [
+export const SETUP_STATEMENTS = [
   // A failed import deletes its file, so it needs no journal, and only its last commit must be durable.
   'PRAGMA journal_mode = OFF',
   'PRAGMA synchronous = OFF',
-  // Each page is one write call. VACUUM applies the size to the tables, which are still empty.
+  // Each page is one write call.
   'PRAGMA page_size = 16384',
+  // The file shrinks when the URL indexes are dropped.
+  'PRAGMA auto_vacuum = FULL',
+  // Applies both settings to the tables, which are still empty.
   'VACUUM',
   // 8 MB hold the index pages that inserts touch in random order.
   'PRAGMA cache_size = -8000',
+  ...CREATE_URL_INDEXES,
 ];
 
 /** `database` must be a new, empty catalog that nothing else uses. A failure leaves it invalid. */
@@ -33,7 +37,6 @@ export function createCatalogWriter(database: Database): CatalogWriter {
 
   let entryCount = 0;
   let chunkCount = 0;
-  let indexedItemCount = 0;
   let previousBatch = Promise.resolve();
   let lastBatch = Promise.resolve();
 
@@ -52,30 +55,20 @@ export function createCatalogWriter(database: Database): CatalogWriter {
     lastBatch.catch(() => undefined);
   }
 
-  function takeCommitStatements(): string[] {
-    const indexNewItems = `
-      INSERT INTO item_search (rowid, tokens)
-      SELECT position, ${SEARCH_TOKENS_SQL} FROM items WHERE position > ${indexedItemCount}`;
-    const counts = rows.getCounts();
-    indexedItemCount = counts.live + counts.movie + counts.series;
-    return [indexNewItems, 'COMMIT'];
-  }
-
-  startBatch([...IMPORT_PRAGMAS, 'BEGIN']);
+  startBatch([...SETUP_STATEMENTS, 'BEGIN']);
 
   return {
     ...rows,
     addEntry(entry) {
       rows.addEntry(entry);
-      if (++entryCount % ENTRIES_PER_TRANSACTION === 0)
-        startBatch([...takeCommitStatements(), 'BEGIN']);
+      if (++entryCount % ENTRIES_PER_TRANSACTION === 0) startBatch(['COMMIT', 'BEGIN']);
     },
     waitForCapacity() {
       if (++chunkCount % CHUNKS_PER_BATCH === 0) startBatch();
       return previousBatch;
     },
     async finishWriting() {
-      startBatch(takeCommitStatements());
+      startBatch(['COMMIT']);
       await lastBatch;
       await finalizeCatalog(database);
     },

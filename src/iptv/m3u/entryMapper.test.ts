@@ -59,6 +59,19 @@ it.each([
   expect(mapEntry({ name: 'A', group }).item.category.name).toBe(expectedName);
 });
 
+it("keeps the provider's name beside the clean one", () => {
+  expect(mapEntry({ name: 'TR: Kuzey FHD' }).item).toMatchObject({
+    providerName: 'TR: Kuzey FHD',
+    title: 'Kuzey',
+    code: 'TR',
+    quality: 'FHD',
+  });
+});
+
+it('reads the radio attribute', () => {
+  expect(mapEntry({ name: 'Tambur', attributes: 'radio="true"' }).item.isRadio).toBe(true);
+});
+
 it("identifies an entry by stream id when its URL holds the playlist's credentials", () => {
   const { item } = mapEntry(
     { name: 'A', url: 'http://a/live/deniz/secret/42.ts' },

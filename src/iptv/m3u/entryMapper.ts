@@ -4,9 +4,10 @@ import { decodePercentEncoding, foldText, trimTrailing } from '~/utils/text';
 import type { MaskPassword } from '../credentials';
 import { parseEpisodeRemainder, splitSeasonSuffix, type EpisodeName } from '../episodeNames';
 import { createNamedItemId, createStreamItemId } from '../ids';
+import { createChannelRecord, createTitleRecord } from '../itemRecords';
 import { isHeading } from '../names/headings';
 import { normalizeName } from '../names/normalizeName';
-import { cleanTitle } from '../names/titles';
+import { parseTitleName } from '../names/titles';
 import type { CatalogEntry, ItemRecord } from '../types';
 import type { Attributes } from './attributes';
 import { classifyEntry } from './classify';
@@ -82,28 +83,28 @@ export function createM3uEntryMapper(maskPassword: MaskPassword): MapM3uEntry {
       return mapEpisode(entry, group, classification.episodeName);
 
     const kind = classification.type;
-    const category = group.categories[kind];
+    const categories = group.getCategories(kind);
     const streamId = findStreamId(urlInfo);
-    const movieTitle = kind === 'movie' ? cleanTitle(name) : null;
-    return {
-      item: {
-        id: streamId
-          ? createStreamItemId(kind, streamId)
-          : createNamedItemId(kind, category.name, name),
-        keepsRepeats: streamId === null,
-        category,
-        title: movieTitle?.title ?? name,
-        year: movieTitle?.year,
-        label: movieTitle?.label,
-        imageUrl: getImageUrl(entry),
-        streamUrl: url,
-        epgChannelId: (kind === 'live' && entry.attributes['tvg-id']) || null,
-        streamOptions:
-          kind === 'live'
-            ? getChannelOptions(entry, headerAttributes, maskPassword)
-            : getStreamOptions(entry, maskPassword),
-      },
+    const identity = {
+      id: streamId
+        ? createStreamItemId(kind, streamId)
+        : createNamedItemId(kind, categories.category.name, name),
+      keepsRepeats: streamId === null,
+      providerName: name,
+      imageUrl: getImageUrl(entry),
     };
+    if (kind === 'movie') {
+      const movie = createTitleRecord(identity, categories);
+      movie.streamUrl = url;
+      movie.streamOptions = getStreamOptions(entry, maskPassword);
+      return { item: movie };
+    }
+
+    const channel = createChannelRecord(identity, categories, entry.attributes['tvg-id'] || null);
+    channel.streamUrl = url;
+    channel.streamOptions = getChannelOptions(entry, headerAttributes, maskPassword);
+    channel.isRadio ||= entry.attributes.radio?.toLowerCase() === 'true';
+    return { item: channel };
   };
 }
 
@@ -112,31 +113,24 @@ function parseSeries(
   entryName: string,
   imageUrl: string | null
 ): ParsedSeries {
-  const category = source.group.categories.series;
-  const { seriesName } = source;
+  const { seriesName, group, episodeLanguage } = source;
+  const categories = group.getCategories('series');
+  const { category } = categories;
   const { name, season } = splitSeasonSuffix(
     seriesName.endsWith('.') ? seriesName.slice(0, -1) : trimTrailing(seriesName, MARKER_SEPARATORS)
   );
   // An entry named only "S01E02" belongs to the series that its group names.
-  const { title, year, languageLabel, label } = cleanTitle(name || category.name || entryName);
-  const language = languageLabel ?? source.episodeLanguage ?? '';
+  const listedName = name || category.name || entryName;
+  const { title, year, languageLabel } = parseTitleName(listedName, category.parsedName);
   // The year and the language keep remakes and dubbed copies apart.
   const id = createNamedItemId(
     'series',
     category.name,
-    foldText(`${title};${year ?? ''};${language}`)
+    foldText(`${title};${year ?? ''};${languageLabel ?? episodeLanguage ?? ''}`)
   );
-  return {
-    ...source,
-    season,
-    item: {
-      id,
-      keepsRepeats: false,
-      category,
-      title,
-      year,
-      label: languageLabel ? label : language || label,
-      imageUrl,
-    },
-  };
+  // A language that follows the episode's number describes the series too.
+  const providerName =
+    episodeLanguage && !languageLabel ? `${listedName} [${episodeLanguage}]` : listedName;
+  const item = createTitleRecord({ id, keepsRepeats: false, providerName, imageUrl }, categories);
+  return { ...source, season, item };
 }

@@ -6,7 +6,7 @@ import type { StreamOptions } from '../types';
 // A playlist channel matches the guide channel that shares its earliest key.
 
 export type MatchableChannel = {
-  name: string;
+  providerName: string;
   epgChannelId: string | null;
   streamOptions: StreamOptions | null;
 };
@@ -22,12 +22,16 @@ export function createNameKey(name: string): string {
 }
 
 /** Returns the keys of a playlist channel, from the most to the least specific. */
-export function createMatchKeys({ name, epgChannelId, streamOptions }: MatchableChannel): string[] {
+export function createMatchKeys({
+  providerName,
+  epgChannelId,
+  streamOptions,
+}: MatchableChannel): string[] {
   const id = epgChannelId?.trim();
   const keys = id ? createIdKeys(id) : [];
   // iptv-org appends the feed, as in `Vadi.tr@SD`.
   if (id?.includes('@')) keys.push(createFoldedIdKey(splitOnce(id, '@')[0]));
   if (streamOptions?.epgName) keys.push(createNameKey(streamOptions.epgName));
-  keys.push(createNameKey(name));
+  keys.push(createNameKey(providerName));
   return keys;
 }

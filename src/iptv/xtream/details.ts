@@ -29,14 +29,13 @@ export function parseDetails(
   const info = readObject(readObject(response).info);
   if (Object.keys(info).length === 0) return null;
 
-  const rating = Number(readText(info.rating));
   const trailer = readText(info.youtube_trailer) ?? readText(info.trailer) ?? '';
   return {
     synopsis: readText(info.plot) ?? readText(info.description),
     backdropUrl: readImageUrl(readList(info.backdrop_path)[0], maskPassword),
     tmdbId: readTmdbId(info),
     year: readYear(info),
-    rating: rating > 0 && rating <= MAX_RATING ? rating : null,
+    rating: readRating(info),
     durationSec: readPositiveInteger(info.duration_secs),
     genres: readNames(info.genre),
     castNames: readNames(info.cast || info.actors),
@@ -51,6 +50,11 @@ export function readImageUrl(value: unknown, maskPassword: MaskPassword): string
 
 export function readTmdbId(row: JsonObject): number | null {
   return readPositiveInteger(row.tmdb_id) ?? readPositiveInteger(row.tmdb);
+}
+
+export function readRating(row: JsonObject): number | null {
+  const rating = Number(readText(row.rating));
+  return rating > 0 && rating <= MAX_RATING ? rating : null;
 }
 
 export function readYear(row: JsonObject): number | null {

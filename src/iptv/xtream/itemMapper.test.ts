@@ -118,6 +118,23 @@ it.each([
   expect(mapRow('movie', { category_id: '1', is_adult: flag }).category).toMatchObject(expected);
 });
 
+it.each([
+  [{ category_id: '1', category_ids: [1, 2] }, ['Sports']],
+  [{ category_id: '1', category_ids: [2, 3, 9] }, ['News', 'Sports']],
+  [{ category_id: '1', category_ids: [2], is_adult: 1 }, ['Sports 18+']],
+])('also lists a row with %j in %j', (fields, expectedNames) => {
+  expect(mapRow('live', fields).otherCategories.map(({ name }) => name)).toEqual(expectedNames);
+});
+
+it.each([
+  ['movie', { added: '1700000000', rating: '7.4' }, { addedAtSec: 1700000000, rating: 7.4 }],
+  ['series', { last_modified: 1700000000, rating: 8 }, { addedAtSec: 1700000000, rating: 8 }],
+  ['movie', { added: '', rating: '0' }, { addedAtSec: null, rating: null }],
+  ['live', { stream_type: 'radio_streams' }, { isRadio: true }],
+])('reads from a %s row with %j the fields %j', (kind, fields, expected) => {
+  expect(mapRow(kind, fields)).toMatchObject(expected);
+});
+
 it('does not throw for any JSON value in any field', () => {
   const fieldName = fc.constantFrom(
     ...'name stream_id stream_icon cover category_id category_ids is_adult year tmdb'.split(' ')

@@ -1,11 +1,11 @@
 import { createPasswordMasker } from '../credentials';
 import { createStreamItemId } from '../ids';
+import { createChannelRecord, createTitleRecord } from '../itemRecords';
 import { isHeading } from '../names/headings';
-import { cleanTitle } from '../names/titles';
 import type { ContentKind, ItemRecord, StreamOptions } from '../types';
 import type { XtreamAccount } from './account';
 import type { CategoryIndex } from './categories';
-import { readImageUrl, readTmdbId, readYear } from './details';
+import { readImageUrl, readRating, readTmdbId, readYear } from './details';
 import {
   readExtension,
   readFlag,
@@ -43,25 +43,26 @@ export function createItemMapper({
     const name = readName(row.name) ?? readName(row.title);
     if (providerId === null || name === null || isHeading(name)) return null;
 
-    const item: ItemRecord = {
+    const categories = categoryIndex.getItemCategories(row);
+    const identity = {
       id: createStreamItemId(kind, providerId),
       keepsRepeats: false,
-      category: categoryIndex.getItemCategory(row),
-      title: maskPassword(name),
+      providerName: maskPassword(name),
       imageUrl: readImageUrl(kind === 'series' ? row.cover : row.stream_icon, maskPassword),
     };
     if (kind === 'live') {
-      item.streamUrl = `${urlPrefix}${providerId}.${liveExtension}`;
-      item.epgChannelId = readText(row.epg_channel_id);
-      item.streamOptions = readArchiveOptions(row);
-      return item;
+      const channel = createChannelRecord(identity, categories, readText(row.epg_channel_id));
+      channel.streamUrl = `${urlPrefix}${providerId}.${liveExtension}`;
+      channel.streamOptions = readArchiveOptions(row);
+      channel.isRadio ||= row.stream_type === 'radio_streams';
+      return channel;
     }
 
-    const { title, year, label } = cleanTitle(item.title);
-    item.title = title;
-    item.year = year ?? readYear(row);
-    item.label = label;
+    const item = createTitleRecord(identity, categories, readYear(row));
     item.tmdbId = readTmdbId(row);
+    item.rating = readRating(row);
+    // A series has only `last_modified`, which each new episode updates.
+    item.addedAtSec = readPositiveInteger(row.added) ?? readPositiveInteger(row.last_modified);
     if (kind === 'movie')
       item.streamUrl = `${urlPrefix}${providerId}.${readExtension(row.container_extension)}`;
     return item;

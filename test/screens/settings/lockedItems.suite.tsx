@@ -94,7 +94,7 @@ describe('lock rule 2: nothing opens a locked item', () => {
       { name: 'Kuzey SD', group: 'News', url: 'http://tv.example/sd.m3u8' },
     ]);
     const { player } = await renderApp({ services });
-    await pressButton(/^Kuzey HD/);
+    await pressButton(/^Kuzey/);
 
     for (const connectionCount of [1, 2]) {
       await waitForConnection(player, connectionCount);

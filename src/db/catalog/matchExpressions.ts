@@ -1,0 +1,86 @@
+import { and, between, or, sql } from 'drizzle-orm';
+import range from 'lodash/range';
+import uniq from 'lodash/uniq';
+
+import type { Database } from '../database';
+import { searchWords } from './schema';
+
+// These functions build FTS5 expressions. Each `word` comes from `getSearchWords`, so it has only
+// letters and digits, and none of its characters is FTS5 or GLOB syntax.
+
+/** Shorter words are one letter away from too many others. */
+export const MIN_CORRECTED_WORD_LENGTH = 4;
+const MAX_CORRECTED_WORD_LENGTH = 24;
+const MAX_CORRECTED_WORD_COUNT = 8;
+const MIN_SPLIT_LENGTH = 2;
+
+const NUMBERED_WORD_PATTERN = /^(\D+)(\d+)$/;
+
+/** Matches each of `words` as a prefix, in any order. */
+export function createExactExpression(words: string[]): string {
+  return joinTerms(words.map((_, index) => listSpellings(words, index)));
+}
+
+/** Also accepts one wrong, missing or extra letter, or a missing space, in each longer word. */
+export async function createTolerantExpression(
+  database: Database,
+  words: string[]
+): Promise<string> {
+  const terms = [];
+  for (const [index, word] of words.entries()) {
+    const isCorrected =
+      index < MAX_CORRECTED_WORD_COUNT &&
+      word.length >= MIN_CORRECTED_WORD_LENGTH &&
+      word.length <= MAX_CORRECTED_WORD_LENGTH;
+    const corrections = isCorrected
+      ? [...(await listSimilarWords(database, word)), ...listSplits(word)]
+      : [];
+    terms.push([...listSpellings(words, index), ...corrections]);
+  }
+  return joinTerms(terms);
+}
+
+function joinTerms(terms: string[][]): string {
+  return uniq(terms.map((alternatives) => `(${alternatives.join(' OR ')})`)).join(' AND ');
+}
+
+/** `tv 8` also matches `TV8`, and `trt1` also matches `TRT 1`. */
+function listSpellings(words: string[], index: number): string[] {
+  const word = words[index] ?? '';
+  const spellings = [`"${word}"*`];
+  if (index > 0) spellings.push(`"${words[index - 1]}${word}"*`);
+  const [, letters, digits] = NUMBERED_WORD_PATTERN.exec(word) ?? [];
+  if (digits) spellings.push(`("${letters}" AND "${digits}"*)`);
+  return spellings;
+}
+
+/** Reads `word` as two words, with or without a number after them: `beinsports1`. */
+function listSplits(word: string): string[] {
+  const [, letters = word, digits] = NUMBERED_WORD_PATTERN.exec(word) ?? [];
+  const characters = [...letters];
+  const numberTerm = digits ? ` AND "${digits}"*` : '';
+  return range(MIN_SPLIT_LENGTH, characters.length, 1).map((index) => {
+    const [start, end] = [characters.slice(0, index).join(''), characters.slice(index).join('')];
+    return `("${start}" AND "${end}"*${numberTerm})`;
+  });
+}
+
+async function listSimilarWords(database: Database, word: string): Promise<string[]> {
+  const characters = [...word];
+  const patterns = range(characters.length + 1).flatMap((index) => {
+    const start = characters.slice(0, index).join('');
+    const end = characters.slice(index).join('');
+    const endAfterLetter = characters.slice(index + 1).join('');
+    return [`${start}?${endAfterLetter}`, `${start}?${end}`, `${start}${endAfterLetter}`];
+  });
+  // One edit leaves the start or the end intact. That test is cheaper than the patterns.
+  const isCandidate = and(
+    between(sql`length(word)`, characters.length - 1, characters.length + 1),
+    sql`(word GLOB ${`${characters.slice(0, 2).join('')}*`} OR word GLOB ${`*${characters.slice(-2).join('')}`})`
+  );
+  const rows = await database
+    .select()
+    .from(searchWords)
+    .where(and(isCandidate, or(...patterns.map((pattern) => sql`word GLOB ${pattern}`))));
+  return rows.map((row) => `"${row.word}"`);
+}
