@@ -28,6 +28,20 @@ export function waitForHome(page) {
   return expect(page.getByRole('heading', { name: 'Live' })).toBeVisible({ timeout: 120_000 });
 }
 
+function waitForMoviesAndSeries(page) {
+  const listPendingPlaylists = () =>
+    page.evaluate(async () => {
+      const { sql } = window.preview.services;
+      const connection = await sql.openConnection({ directory: 'user', name: 'user.db' });
+      return connection
+        .executeSql('SELECT id FROM playlists WHERE has_channels_only')
+        .finally(connection.close);
+    });
+  return expect(async () => expect(await listPendingPlaylists()).toEqual([])).toPass({
+    timeout: 120_000,
+  });
+}
+
 /** Adds the M3U link of `account` on a fresh install, and waits for Home. */
 export async function addM3uPlaylist(page, account = DEMO_ACCOUNT) {
   await openEditor(page);
@@ -39,6 +53,7 @@ export async function addApiPlaylist(page, account = DEMO_ACCOUNT) {
   await openEditor(page);
   await submitApiForm(page, account);
   await waitForHome(page);
+  await waitForMoviesAndSeries(page);
 }
 
 /** Its first channels, movies and series are the demo library's, in several versions each. */

@@ -33,6 +33,7 @@ export function createImportJob(
       try {
         const { counts } = await importPlaylist(storage, playlist.id, {
           ...choices,
+          channelsOnly: playlist.catalogGeneration === null,
           signal: context.signal,
           scheduler: context,
           onProgress: context.reportProgress,

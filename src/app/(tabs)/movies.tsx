@@ -1,10 +1,13 @@
+import { PendingItemsGate } from '~/components/browse/PendingItemsGate';
 import { PosterGridScreen } from '~/components/browse/PosterGridScreen';
 import { TabScreen } from '~/components/shell/TabScreen';
 
 export default function MoviesRoute() {
   return (
     <TabScreen>
-      <PosterGridScreen kind="movie" />
+      <PendingItemsGate kind="movie">
+        <PosterGridScreen kind="movie" />
+      </PendingItemsGate>
     </TabScreen>
   );
 }

@@ -10,6 +10,7 @@ import { historyTexts } from './history';
 import { importErrorTexts } from './importError';
 import { loadingTexts } from './loading';
 import { parentalTexts } from './parental';
+import { pendingItemsTexts } from './pendingItems';
 import { playerTexts } from './player';
 import { playlistsTexts } from './playlists';
 import { searchTexts } from './search';
@@ -30,6 +31,7 @@ export const TEXTS_BY_AREA = {
   importError: importErrorTexts,
   loading: loadingTexts,
   parental: parentalTexts,
+  pendingItems: pendingItemsTexts,
   player: playerTexts,
   playlists: playlistsTexts,
   search: searchTexts,
