@@ -21,7 +21,7 @@ export function useStartImport(): (playlistId: string, choices?: ImportChoices) 
 
     const job = createImportJob(jobEnvironment, playlist, choices);
     const state = jobs.getJobState(job.key);
-    const isAlreadyStarted = state?.status === 'active' && !state.isAutomatic;
+    const isAlreadyStarted = state?.status === 'active' && !state.isAutomatic && !state.isAborted;
     if (isAlreadyStarted && !choices) return;
 
     void jobs.startJob(job).then((outcome) => {

@@ -1,5 +1,8 @@
+import { observable } from '@legendapp/state';
+
 import { findPlaylist, updatePlaylist } from '~/db/user/playlists';
 import { deletePlaylist } from '~/importer/deletePlaylist';
+import { createLockPolicy } from '~/parental/lockPolicy';
 
 import { createImportJob } from './catalogJobs';
 import { listDueJobs } from './listDueJobs';
@@ -89,6 +92,15 @@ describe("an API playlist's first import", () => {
     await waitForOutcome('succeeded');
 
     expect(await countLibrary(storage, playlistId)).toMatchObject(FULL_COUNTS);
+  });
+
+  it('locks no movie or series category as new', async () => {
+    await runImport();
+    await waitForOutcome('succeeded');
+
+    const scope = await createLockPolicy(observable(true)).openScope(storage, playlistId);
+
+    expect(scope.unreviewedCategoryIds).toEqual([]);
   });
 
   it('imports everything at once when the provider has no channels', async () => {

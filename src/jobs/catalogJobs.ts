@@ -62,9 +62,19 @@ export const findDueRefresh: FindDueJob = async (environment, playlist, conditio
   // The age is negative after the phone's clock has been set back.
   const isStale = Math.abs(conditions.nowMs - Date.parse(lastRefreshedAt)) > MAX_CATALOG_AGE_MS;
   // A migrated catalog has no groups until it is imported again.
-  const isDue = isStale || (await hasDefaultKeys(await storage.catalogs.getDatabase(id)));
+  const isDue =
+    isStale ||
+    hasTemporaryKindFailure(playlist) ||
+    (await hasDefaultKeys(await storage.catalogs.getDatabase(id)));
   return isDue ? { ...job, priority: 'low', allowsMetered: false } : null;
 };
+
+/** True when a kind is missing because the provider answered with a status such as 503. */
+function hasTemporaryKindFailure({ kindFailures }: Playlist): boolean {
+  return Object.values(kindFailures).some(
+    ({ code, httpStatus }) => code === 'provider-unavailable' && httpStatus !== undefined
+  );
+}
 
 async function isCatalogPurged(
   { files }: Storage,

@@ -119,7 +119,14 @@ export function createJobRunner(dependencies: Dependencies): JobRunner {
   function startRun(job: Job, isAutomatic: boolean): Promise<JobOutcome> {
     const previousRun = runsByKey.get(job.key);
     previousRun?.controller.abort();
-    const state: JobState = { job, status: 'active', isAutomatic, waitReason: null, progress: {} };
+    const state: JobState = {
+      job,
+      status: 'active',
+      isAutomatic,
+      isAborted: false,
+      waitReason: null,
+      progress: {},
+    };
     const run: Run = { job, state, controller: new AbortController() };
     // Deleting first keeps the map in start order.
     runsByKey.delete(job.key);
@@ -192,8 +199,9 @@ export function createJobRunner(dependencies: Dependencies): JobRunner {
     backoffsByKey.set(key, { playlistId: playlist.id, failureCount, endMs });
   }
 
-  function abortRun({ controller }: Run): void {
-    controller.abort();
+  function abortRun(run: Run): void {
+    run.controller.abort();
+    updateState(run, { isAborted: true });
     transfers.updateTransfers();
   }
 

@@ -50,6 +50,8 @@ export type JobState = {
   status: 'active' | JobOutcome;
   /** False for a job from `startJob`. */
   isAutomatic: boolean;
+  /** An aborted job stays active until it has cleaned up. */
+  isAborted: boolean;
   waitReason: WaitReason | null;
   progress: JobProgress;
   /** What a failed job rejected with. */

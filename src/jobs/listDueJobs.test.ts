@@ -68,6 +68,17 @@ describe('a refresh', () => {
     });
   });
 
+  it.each([
+    { failure: { code: 'provider-unavailable', httpStatus: 503 }, isDue: true },
+    { failure: { code: 'provider-unavailable' }, isDue: false },
+    { failure: { code: 'refused', httpStatus: 404 }, isDue: false },
+  ])('has isDue=$isDue after the movies failed with $failure', async ({ failure, isDue }) => {
+    const playlistId = await addApiPlaylist(storage, provider.url, DEMO_ACCOUNT);
+    await updatePlaylist(storage.userDatabase, playlistId, { kindFailures: { movie: failure } });
+
+    expect((await findDueJob('importPlaylist')) !== null).toBe(isDue);
+  });
+
   it('is not due for an inactive playlist', async () => {
     const staleId = await addM3uPlaylist(storage, getDemoPlaylistUrl());
     await updatePlaylist(storage.userDatabase, staleId, {

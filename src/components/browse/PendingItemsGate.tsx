@@ -19,6 +19,7 @@ import { OfflineBanner } from '../common/OfflineBanner';
 import { PillButton } from '../common/PillButton';
 import { ScreenHeader } from '../common/ScreenHeader';
 import { ScrollBody } from '../common/ScrollBody';
+import { ScrollingStatus } from '../common/ScrollingStatus';
 import { StageRow, type StageStatus } from '../common/StageRow';
 import { StatusMessage } from '../common/StatusMessage';
 import { useIsCompactHeight } from '../common/useTextScaleLayout';
@@ -27,7 +28,6 @@ import { useOpenImport } from '../navigation/useOpenImport';
 import { PlaylistButton } from '../playlists/PlaylistButton';
 
 type PendingKind = 'movie' | 'series';
-type ImportStatus = Extract<StageStatus, 'running' | 'paused' | 'failed'>;
 
 const ICONS = { movie: 'film-outline', series: 'albums-outline' } as const;
 // On a shorter window, the icon would push the stages out of view.
@@ -47,9 +47,8 @@ function PendingItems({ kind, playlist }: { kind: PendingKind; playlist: Playlis
   const state = useJobState(getImportJobKey(playlist));
   const activeState = state?.status === 'active' ? state : null;
   const progress = activeState?.progress ?? {};
-  const failure = !activeState && isConnected ? playlist.lastError : null;
   const isRunning = activeState?.waitReason === null;
-  const idleStatus = failure ? 'failed' : 'paused';
+  const canStart = !activeState && isConnected;
 
   function getNote(): string {
     if (!isConnected) return t('pendingItems.offlineNote');
@@ -66,42 +65,46 @@ function PendingItems({ kind, playlist }: { kind: PendingKind; playlist: Playlis
         <PlaylistButton />
       </ScreenHeader>
       <OfflineBanner />
-      <ScrollBody>
-        {failure ? (
+      {canStart && playlist.lastError ? (
+        <ScrollingStatus>
           <StatusMessage
             icon="alert-circle-outline"
             tone="danger"
-            {...describeImportFailure(translator, failure)}
-          />
-        ) : (
-          <FoundCount kind={kind} count={progress.counts?.[kind] ?? 0} />
-        )}
-        <KindStages
-          channelCount={playlist.itemCount}
-          progress={progress}
-          importStatus={isRunning ? 'running' : idleStatus}
-        />
-        <AppText variant="secondary" color="textMuted" className="text-center">
-          {getNote()}
-        </AppText>
-        <View className="items-center">
-          {isRunning && (
-            <PillButton
-              variant="soft"
-              icon="tv-outline"
-              label={t('pendingItems.watchLive')}
-              onPress={() => router.navigate('/')}
-            />
-          )}
-          {!activeState && isConnected && (
+            title={describeImportFailure(translator, playlist.lastError).title}
+            hint={getNote()}>
             <PillButton
               icon="refresh"
-              label={t(failure ? 'common.retry' : 'pendingItems.loadNow')}
+              label={t('common.retry')}
               onPress={() => openImport(playlist.id)}
             />
-          )}
-        </View>
-      </ScrollBody>
+          </StatusMessage>
+        </ScrollingStatus>
+      ) : (
+        <ScrollBody>
+          <FoundCount kind={kind} count={progress.counts?.[kind] ?? 0} />
+          <KindStages channelCount={playlist.itemCount} progress={progress} isRunning={isRunning} />
+          <AppText variant="secondary" color="textMuted" className="text-center">
+            {getNote()}
+          </AppText>
+          <View className="items-center">
+            {isRunning && (
+              <PillButton
+                variant="soft"
+                icon="tv-outline"
+                label={t('pendingItems.watchLive')}
+                onPress={() => router.navigate('/')}
+              />
+            )}
+            {canStart && (
+              <PillButton
+                icon="refresh"
+                label={t('pendingItems.loadNow')}
+                onPress={() => openImport(playlist.id)}
+              />
+            )}
+          </View>
+        </ScrollBody>
+      )}
     </>
   );
 }
@@ -120,9 +123,9 @@ function FoundCount({ kind, count }: { kind: PendingKind; count: number }) {
   );
 }
 
-type KindStagesProps = { channelCount: number; progress: JobProgress; importStatus: ImportStatus };
+type KindStagesProps = { channelCount: number; progress: JobProgress; isRunning: boolean };
 
-function KindStages({ channelCount, progress, importStatus }: KindStagesProps) {
+function KindStages({ channelCount, progress, isRunning }: KindStagesProps) {
   const { t, formatNumber } = useTranslator();
   const { counts = EMPTY_COUNTS } = progress;
   // The import reads the channels again, which is displayed as the start of the movies.
@@ -134,8 +137,7 @@ function KindStages({ channelCount, progress, importStatus }: KindStagesProps) {
         ? { status: 'completed', detail: formatNumber(counts.movie) }
         : { status: 'pending', detail: t('pendingItems.waiting') };
     }
-    if (importStatus !== 'running')
-      return { status: importStatus, detail: t(`loading.${importStatus}`) };
+    if (!isRunning) return { status: 'paused', detail: t('loading.paused') };
     const stage = counts[kind] > 0 ? 'processing' : 'downloading';
     return { status: 'running', detail: t(`pendingItems.${stage}`) };
   }

@@ -20,8 +20,8 @@ export const pendingItemsTexts = {
     tr: 'Filmler ve diziler, bağlantı geri geldiğinde eklenir.',
   },
   retryNote: {
-    en: 'Your channels are ready. Seyir will try the rest again by itself.',
-    tr: 'Kanallarınız hazır. Seyir kalanını kendiliğinden yeniden deneyecek.',
+    en: 'Your channels are ready. Seyir will try movies and series again later.',
+    tr: 'Kanallarınız hazır. Seyir, filmleri ve dizileri daha sonra yeniden deneyecek.',
   },
   watchLive: { en: 'Watch live TV', tr: 'Canlı TV izle' },
   loadNow: { en: 'Load now', tr: 'Şimdi yükle' },

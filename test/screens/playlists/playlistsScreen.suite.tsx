@@ -80,6 +80,23 @@ describe('a refresh from Playlists', () => {
     expect(await findPlaylistCard(/^Home, M3U link · 2 items, Refreshed/)).toBeOnTheScreen();
   });
 
+  it('starts again during the cleanup of a cancelled one', async () => {
+    const { services } = await renderAppWithPlaylist({
+      playlistUrl: serveChannels(['Kuzey News']),
+      initialUrl: '/playlists',
+    });
+    serveChannels(['Kuzey News', 'Volta Sport']);
+    const pause = pauseNextRead(services.files);
+    await pressButton('Refresh: Home');
+    await pause.paused;
+    await pressButton('Cancel');
+
+    await pressButton('Refresh: Home');
+    pause.resume();
+
+    expect(await findButton(/^Volta Sport/)).toBeOnTheScreen();
+  });
+
   it('activates a smaller library after the viewer accepts it', async () => {
     await renderAppWithPlaylist({
       playlistUrl: serveChannels(['One', 'Two', 'Three']),
