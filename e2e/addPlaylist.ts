@@ -57,6 +57,9 @@ export async function addApiPlaylist(page, account = DEMO_ACCOUNT) {
 }
 
 /** Its first channels, movies and series are the demo library's, in several versions each. */
-export function addResellerPlaylist(page) {
-  return addApiPlaylist(page, RESELLER_ACCOUNT);
+export async function addResellerPlaylist(page) {
+  await openEditor(page);
+  await submitApiForm(page, RESELLER_ACCOUNT);
+  await page.getByRole('button', { name: /^Keep all/ }).click({ timeout: 120_000 });
+  await waitForHome(page);
 }

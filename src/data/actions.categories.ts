@@ -6,8 +6,11 @@ import {
   type UseMutationResult,
 } from '@tanstack/react-query';
 
+import { saveCountryChoice, type CountryChoice } from '~/db/user/countryChoices';
 import type { CategoryChanges } from '~/db/user/knownCategories';
-import { updateCategories } from '~/parental/categories';
+import type { MoveTarget } from '~/iptv/types';
+import { chooseCountries, updateCategories } from '~/parental/categories';
+import { moveCategories } from '~/parental/categoryMoves';
 
 import { useActivePlaylistId } from './query.playlists';
 import { reloadQueries } from './queryClient';
@@ -15,6 +18,7 @@ import { queryKeys } from './queryKeys';
 import { useStorage } from './useStorage';
 
 type CategoryUpdate = { categoryIds: string[]; changes: CategoryChanges };
+type CategoryMove = { categoryIds: string[]; target: MoveTarget };
 
 export function useUpdateCategories(): UseMutationResult<void, Error, CategoryUpdate> {
   const queryClient = useQueryClient();
@@ -24,6 +28,47 @@ export function useUpdateCategories(): UseMutationResult<void, Error, CategoryUp
     async mutationFn({ categoryIds, changes }) {
       await updateCategories(storage, playlistId, categoryIds, changes);
       if (Object.keys(changes).some((name) => name !== 'pinned')) resetScopedQueries(queryClient);
+      await reloadCategories(queryClient, playlistId);
+    },
+  });
+}
+
+export function useChooseCountries(): UseMutationResult<void, Error, CountryChoice['codes']> {
+  const queryClient = useQueryClient();
+  const storage = useStorage();
+  const playlistId = useActivePlaylistId();
+  return useMutation({
+    async mutationFn(codes) {
+      await chooseCountries(storage, { playlistId, codes });
+      resetScopedQueries(queryClient);
+      await reloadCategories(queryClient, playlistId);
+    },
+  });
+}
+
+/** Stores the choice that keeps everything, which is what closing the offer means. */
+export function useRecordCountryOffer(): UseMutationResult<void, Error, void> {
+  const queryClient = useQueryClient();
+  const { userDatabase } = useStorage();
+  const playlistId = useActivePlaylistId();
+  return useMutation({
+    async mutationFn() {
+      await saveCountryChoice(userDatabase, { playlistId, codes: null });
+      await reloadCategories(queryClient, playlistId);
+    },
+  });
+}
+
+/** The categories move with the next import. */
+export function useMoveCategories(): UseMutationResult<void, Error, CategoryMove> {
+  const queryClient = useQueryClient();
+  const storage = useStorage();
+  const playlistId = useActivePlaylistId();
+  return useMutation({
+    async mutationFn({ categoryIds, target }) {
+      await moveCategories(storage, playlistId, categoryIds, target);
+      // A move can lock the category that receives the entries.
+      resetScopedQueries(queryClient);
       await reloadCategories(queryClient, playlistId);
     },
   });

@@ -3,26 +3,48 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import type { ItemFilter } from '~/db/catalog/itemFilter';
 import { listItemPage, type ItemCursor } from '~/db/catalog/itemPages';
 import { findItem, type ItemByKind } from '~/db/catalog/items';
-import { readSearchPreviews, type SearchPreviews } from '~/db/catalog/search';
+import type { CatalogScope } from '~/db/catalog/scope';
+import {
+  countHiddenMatches,
+  readSearchPreviews,
+  type MatchCount,
+  type SearchPreviews,
+} from '~/db/catalog/search';
 import type { ContentKind } from '~/iptv/types';
 
 import { useCatalogPages, useCatalogQuery, type PagedItems } from './useCatalogQuery';
 
+type ListOptions = { includesHidden?: boolean };
+
 export function useItemPages<Kind extends ContentKind>(
-  filter: ItemFilter<Kind>
+  filter: ItemFilter<Kind>,
+  options: ListOptions = {}
 ): PagedItems<ItemByKind[Kind]> {
   return useCatalogPages({
     area: 'items',
-    keyParts: ['pages', filter],
-    readPage: (scope, cursor: ItemCursor | null) => listItemPage(scope, filter, cursor),
+    keyParts: ['pages', filter, options],
+    readPage: (scope, cursor: ItemCursor | null) =>
+      listItemPage(applyOptions(scope, options), filter, cursor),
   });
 }
 
-export function useSearchPreviews(search: string): UseQueryResult<SearchPreviews> {
+export function useSearchPreviews(
+  search: string,
+  options: ListOptions
+): UseQueryResult<SearchPreviews> {
   return useCatalogQuery({
     area: 'items',
-    keyParts: ['searchPreviews', search],
-    read: (scope) => readSearchPreviews(scope, search),
+    keyParts: ['searchPreviews', search, options],
+    read: (scope) => readSearchPreviews(applyOptions(scope, options), search),
+  });
+}
+
+export function useHiddenMatchCount(search: string, enabled: boolean): UseQueryResult<MatchCount> {
+  return useCatalogQuery({
+    area: 'items',
+    keyParts: ['hiddenMatchCount', search],
+    enabled,
+    read: (scope) => countHiddenMatches(scope, search),
   });
 }
 
@@ -36,4 +58,8 @@ export function useItem<Kind extends ContentKind>(
     keyParts: ['item', kind, itemId],
     read: (scope) => findItem(scope, kind, itemId),
   });
+}
+
+function applyOptions(scope: CatalogScope, { includesHidden }: ListOptions): CatalogScope {
+  return includesHidden ? { ...scope, hiddenCategoryIds: [] } : scope;
 }

@@ -10,6 +10,7 @@ import { readPlaylistSecrets } from '~/db/user/playlistSecrets';
 import { DEFAULT_IMPORT_LIMITS, type ImportLimits } from '~/iptv/limits';
 import type { PlaylistForm } from '~/iptv/playlistForm';
 import type { CategoryRecord, ContentKind } from '~/iptv/types';
+import { readMoveTargets } from '~/parental/categoryMoves';
 import type { FileLocation } from '~/services/files';
 import { createErrorLogger } from '~/utils/diagnostics';
 import { ImportError, throwIfCancelled } from '~/utils/errors';
@@ -153,6 +154,7 @@ async function writeCatalog(
     playlist: playlist.customUserAgent ? { ...playlist, workingUserAgent: null } : playlist,
     secrets,
     activeCategories,
+    findMoveTarget: await readMoveTargets(storage.userDatabase, playlist.id),
     writer,
     limits,
     timeoutMs,

@@ -2,6 +2,7 @@ import type { CatalogWriter } from '~/db/catalog/writer';
 import type { NewPlaylist, Playlist } from '~/db/user/playlists';
 import type { StoredPlaylistSecrets } from '~/db/user/playlistSecrets';
 import type { ImportLimits } from '~/iptv/limits';
+import type { FindMoveTarget } from '~/iptv/m3u/groups';
 import type { CategoryRecord, ContentKind } from '~/iptv/types';
 import type { FileService } from '~/services/files';
 
@@ -15,6 +16,7 @@ export type CatalogSourceContext = {
   secrets: StoredPlaylistSecrets;
   /** The categories of the library that the import replaces. */
   activeCategories: CategoryRecord[];
+  findMoveTarget: FindMoveTarget;
   writer: CatalogWriter;
   limits: ImportLimits;
   timeoutMs?: number;

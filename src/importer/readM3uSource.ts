@@ -34,7 +34,7 @@ async function readM3uFile(
   maskPassword: MaskPassword
 ): Promise<CatalogSourceResult> {
   const { writer, limits } = context;
-  const mapEntry = createM3uEntryMapper(maskPassword);
+  const mapEntry = createM3uEntryMapper(maskPassword, context.findMoveTarget);
   let entryCount = 0;
   let unmappedCount = 0;
 

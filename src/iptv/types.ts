@@ -9,6 +9,9 @@ export type ItemType = ContentKind | 'episode';
 
 export type PlayableType = Exclude<ItemType, 'series'>;
 
+/** A kind to which the viewer can move a category of an M3U playlist. */
+export type MoveTarget = Exclude<ContentKind, 'series'>;
+
 export type Credentials = { username: string; password: string };
 
 export type CatchupSettings = {

@@ -6,7 +6,12 @@ import { listCategories, type CatalogCategory } from '~/db/catalog/categories';
 import { hasDefaultKeys } from '~/db/catalog/defaultKeys';
 import type { Database } from '~/db/database';
 import type { Storage } from '~/db/storage';
-import { findCountryChoice, saveCountryChoice, type CountryChoice } from '~/db/user/countryChoices';
+import {
+  findCountryChoice,
+  saveCountryChoice,
+  type CountryChoice,
+  type CountryCode,
+} from '~/db/user/countryChoices';
 import {
   clearReviewFlags,
   findKnownCategories,
@@ -30,15 +35,15 @@ export type Category = CatalogCategory &
     locked: boolean;
     hasManualLock: boolean;
     hidden: boolean;
-    /** The viewer hid or showed the category itself, so the country choice does not apply. */
-    hasOwnVisibility: boolean;
+    /** The viewer's Hide or Show of the category itself. Null follows the country choice. */
+    ownHidden: boolean | null;
     pinned: boolean;
   };
 
 /** The ids in `categories` are valid only in `database`, because a refresh can reassign them. */
 export type OpenCatalog = { database: Database; categories: Category[] };
 
-const CATEGORIES_PER_TASK = 250;
+const CATEGORIES_PER_TASK = 100;
 
 /** Increases after each change of a category preference. */
 export const categoryRevision$ = observable(0);
@@ -79,6 +84,18 @@ export async function updateCategories(
   invalidateCategories();
 }
 
+/** Returns each code of `categories` once, in their order. */
+export function listCodes(categories: Pick<Category, 'code'>[]): CountryCode[] {
+  return [...new Set(categories.map(({ code }) => code))];
+}
+
+export function isCategoryHidden(
+  { code, ownHidden }: Pick<Category, 'code' | 'ownHidden'>,
+  keptCodes: CountryChoice['codes']
+): boolean {
+  return ownHidden ?? (keptCodes !== null && !keptCodes.includes(code));
+}
+
 export async function chooseCountries(storage: Storage, choice: CountryChoice): Promise<void> {
   await saveCountryChoice(storage.userDatabase, choice);
   invalidateCategories();
@@ -117,7 +134,7 @@ async function applyPreferences(
   playlistId: string,
   listedCategories: CatalogCategory[]
 ): Promise<Category[] | null> {
-  const keptCodes = (await findCountryChoice(userDatabase, playlistId))?.codes;
+  const keptCodes = (await findCountryChoice(userDatabase, playlistId))?.codes ?? null;
   const categories: Category[] = [];
   for (const page of chunk(listedCategories, CATEGORIES_PER_TASK)) {
     const names = page.map(({ name }) => name ?? '');
@@ -139,8 +156,8 @@ async function applyPreferences(
         isAdult,
         locked: hasLock({ locked: known.locked, isAdult }),
         hasManualLock: known.locked === true,
-        hidden: known.hidden ?? (keptCodes ? !keptCodes.includes(code) : false),
-        hasOwnVisibility: known.hidden !== null,
+        hidden: isCategoryHidden({ code, ownHidden: known.hidden }, keptCodes),
+        ownHidden: known.hidden,
         pinned: known.pinned ?? false,
       });
     }

@@ -12,5 +12,17 @@ export const sortOrders$ = observable(getDefaultSortOrders());
 
 syncObservable(sortOrders$, { persist: { name: 'sortOrders', plugin: ObservablePersistMMKV } });
 
-/** Keyed by playlist id and kind. A tab shares it with its picker sheet. It is never persisted. */
-export const selectedCategoryIds$ = observable<Record<string, string | null>>({});
+/** A refresh can change a category's id and name, so its key is stored too. */
+export type SelectedCategory = {
+  id: string;
+  name: string | null;
+  baseKey: string;
+  code: string | null;
+};
+
+/** Keyed by playlist id and kind. A tab shares it with its picker sheet. */
+export const selectedCategories$ = observable<Record<string, SelectedCategory | null>>({});
+
+syncObservable(selectedCategories$, {
+  persist: { name: 'selectedCategories', plugin: ObservablePersistMMKV },
+});

@@ -18,6 +18,11 @@ function launchStore(languageCodes) {
   return jest.requireActual('./store-settings').settingsStore$;
 }
 
+function launchSelectedCategories() {
+  jest.resetModules();
+  return jest.requireActual('./store-browsing').selectedCategories$;
+}
+
 beforeEach(() => mockStoredValues.clear());
 
 it.each([
@@ -42,4 +47,17 @@ it('has the stored settings before any asynchronous step of the next launch', as
   await new Promise((resolve) => setTimeout(resolve));
 
   expect(launchStore(['tr']).peek()).toMatchObject(changes);
+});
+
+it.each([
+  ['the selected category', { id: 'live:2', name: 'Kids', baseKey: 'live:kids|', code: null }],
+  ['a return to All', null],
+])('keeps %s for the next launch', async (_title, selection) => {
+  const previousSelection = { id: 'live:1', name: 'TR | Spor', baseKey: 'live:spor|', code: 'TR' };
+  for (const value of [previousSelection, selection]) {
+    launchSelectedCategories().assign({ 'home:live': value });
+    await new Promise((resolve) => setTimeout(resolve));
+  }
+
+  expect(launchSelectedCategories().peek()).toEqual({ 'home:live': selection });
 });

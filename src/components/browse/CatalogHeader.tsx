@@ -10,6 +10,7 @@ import { CompactButton } from '../common/CompactButton';
 import { DebouncedSearchField } from '../common/DebouncedSearchField';
 import { OfflineBanner } from '../common/OfflineBanner';
 import { ScreenHeader } from '../common/ScreenHeader';
+import { useCountryOffer } from '../countries/useCountryOffer';
 import { HistoryButton } from '../history/HistoryButton';
 import { ReviewBanner } from '../parental/ReviewBanner';
 import { MissingSecretsBanner } from '../playlists/MissingSecretsBanner';
@@ -21,6 +22,7 @@ type Props = { filter: CategoryFilter; onSearch: (search: string) => void };
 export function CatalogHeader({ filter, onSearch }: Props) {
   const { t } = useTranslator();
   const { kind, selectedCategory, totalItemCount } = filter;
+  useCountryOffer();
 
   function getSearchLabel(): string {
     if (selectedCategory) return t('search.fieldInCategory', { name: selectedCategory.label });

@@ -2,29 +2,35 @@ import { selectionAsync } from 'expo-haptics';
 import { useMemo, useState } from 'react';
 import { View } from 'react-native';
 
-import { useUpdateCategories } from '~/data/actions.categories';
 import { useCategories } from '~/data/query.categories';
-import type { CategoryChanges } from '~/db/user/knownCategories';
+import { getRegionName } from '~/i18n/regionNames';
 import { useTranslator } from '~/i18n/useTranslator';
 import type { ContentKind } from '~/iptv/types';
 import { createNameMatcher } from '~/utils/createNameMatcher';
-import { logError } from '~/utils/diagnostics';
 import { joinCaption } from '~/utils/text';
 
-import { CategoryEditHeader } from './CategoryEditHeader';
-import { CategoryEditRow } from './CategoryEditRow';
+import { CategoryEditList } from './CategoryEditList';
 import { CategoryList } from './CategoryList';
-import { CategoryRow } from './CategoryRow';
 import { useCategoryFilter, type CategoryOption } from './useCategoryFilter';
 import { CatalogError } from '../catalog/CatalogError';
+import { AppPressable } from '../common/AppPressable';
 import { AppText } from '../common/AppText';
 import { Chip } from '../common/Chip';
+import { Icon } from '../common/Icon';
 import { PickerSheet } from '../common/PickerSheet';
 import { ScrollingStatus } from '../common/ScrollingStatus';
 import { SearchField } from '../common/SearchField';
-import { showToast } from '../common/showToast';
 import { RowSkeleton } from '../common/Skeleton';
 import { goBack } from '../navigation/goBack';
+
+type RowProps = {
+  label: string;
+  itemCount: number;
+  pinned?: boolean;
+  requiresPin?: boolean;
+  isSelected: boolean;
+  onPress: () => void;
+};
 
 export function CategoryPickerSheet({ kind }: { kind: ContentKind }) {
   const { t } = useTranslator();
@@ -44,29 +50,23 @@ export function CategoryPickerSheet({ kind }: { kind: ContentKind }) {
 }
 
 function CategoryPicker({ kind }: { kind: ContentKind }) {
-  const { t } = useTranslator();
+  const { t, language } = useTranslator();
   const [filterText, setFilterText] = useState('');
   const [isEditing, setIsEditing] = useState(false);
-  const { mutateAsync: updateCategories } = useUpdateCategories();
   const { categories, visibleCategories, categoryId, totalItemCount, selectCategory } =
     useCategoryFilter(kind);
   const hiddenCount = categories.length - visibleCategories.length;
 
   const matches = useMemo(() => {
     const matchesName = createNameMatcher(filterText);
-    return (isEditing ? categories : visibleCategories).filter(({ label }) => matchesName(label));
-  }, [categories, visibleCategories, isEditing, filterText]);
+    return (isEditing ? categories : visibleCategories).filter(({ label, name, code }) =>
+      [label, name, code && getRegionName(code, language)].some((text) => text && matchesName(text))
+    );
+  }, [categories, visibleCategories, isEditing, filterText, language]);
 
   async function chooseCategory(category: CategoryOption | null): Promise<void> {
     void selectionAsync();
     if (await selectCategory(category)) goBack();
-  }
-
-  function saveChanges(changed: CategoryOption[], changes: CategoryChanges): void {
-    updateCategories({ categoryIds: changed.map(({ id }) => id), changes }).catch((error) => {
-      logError('saveCategoryPreferences', error);
-      showToast(t('categories.saveFailed'));
-    });
   }
 
   const choiceHeader = (
@@ -107,21 +107,7 @@ function CategoryPicker({ kind }: { kind: ContentKind }) {
         />
       </View>
       {isEditing ? (
-        <CategoryList
-          categories={matches}
-          header={
-            <CategoryEditHeader
-              matchCount={matches.length}
-              onChange={(changes) => saveChanges(matches, changes)}
-            />
-          }
-          renderRow={(category) => (
-            <CategoryEditRow
-              category={category}
-              onChange={(changes) => saveChanges([category], changes)}
-            />
-          )}
-        />
+        <CategoryEditList kind={kind} categories={matches} />
       ) : (
         <CategoryList
           categories={matches}
@@ -136,5 +122,44 @@ function CategoryPicker({ kind }: { kind: ContentKind }) {
         />
       )}
     </PickerSheet>
+  );
+}
+
+function CategoryRow({ label, itemCount, pinned, requiresPin, isSelected, onPress }: RowProps) {
+  const { t, formatNumber } = useTranslator();
+  return (
+    <AppPressable
+      role="radio"
+      aria-checked={isSelected}
+      aria-label={joinCaption([
+        label,
+        pinned && t('categories.pinned'),
+        requiresPin && t('categories.locked'),
+        formatNumber(itemCount),
+      ])}
+      onPress={() => onPress()}
+      className={`min-h-[52px] flex-row items-center gap-3 px-4 py-2 ${isSelected ? 'bg-primarySoft' : 'bg-surface'}`}>
+      <View className="flex-1 flex-row items-center gap-2">
+        {pinned && <Icon name="bookmark" size={14} color="primary" />}
+        <AppText
+          variant={isSelected ? 'rowTitle' : 'body'}
+          color={isSelected ? 'primary' : 'text'}
+          className="shrink">
+          {label}
+        </AppText>
+        {requiresPin && (
+          <View className="flex-row items-center gap-1 rounded-full bg-surfaceRaised px-2 py-1">
+            <Icon name="lock-closed" size={12} color="textMuted" />
+            <AppText variant="badge" color="textMuted" maxFontSizeMultiplier={1.3}>
+              {t('categories.locked')}
+            </AppText>
+          </View>
+        )}
+      </View>
+      {isSelected && <Icon name="checkmark" color="primary" />}
+      <AppText variant="secondary" color="textMuted">
+        {formatNumber(itemCount)}
+      </AppText>
+    </AppPressable>
   );
 }

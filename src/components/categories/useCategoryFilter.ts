@@ -1,4 +1,5 @@
 import { useValue } from '@legendapp/state/react';
+import pick from 'lodash/pick';
 import sortBy from 'lodash/sortBy';
 import sumBy from 'lodash/sumBy';
 import { useEffect, useMemo } from 'react';
@@ -9,8 +10,10 @@ import { useActivePlaylistId } from '~/data/query.playlists';
 import { useTranslator } from '~/i18n/useTranslator';
 import type { ContentKind } from '~/iptv/types';
 import type { Category } from '~/parental/categories';
-import { selectedCategoryIds$ } from '~/store/store-browsing';
+import { filterByKey } from '~/parental/categoryMatching';
+import { selectedCategories$, type SelectedCategory } from '~/store/store-browsing';
 
+import { createCategoryLabeler } from './categoryLabels';
 import { useRequirePin } from '../parental/useRequirePin';
 
 export type CategoryOption = Category & { label: string; requiresPin: boolean };
@@ -34,7 +37,7 @@ export type CategoryFilter = {
 export function useCategoryFilter(kind: ContentKind): CategoryFilter {
   const requirePin = useRequirePin();
   const selectionKey = `${useActivePlaylistId()}:${kind}`;
-  const selectedId = useValue(() => selectedCategoryIds$.get()[selectionKey]);
+  const selection = useValue(() => selectedCategories$.get()[selectionKey]);
   const categories = useCategoryOptions(kind);
   const visibleCategories = useMemo(
     () =>
@@ -45,18 +48,23 @@ export function useCategoryFilter(kind: ContentKind): CategoryFilter {
     [categories]
   );
 
-  const storedCategory = categories.find(({ id }) => id === selectedId) ?? null;
+  const storedCategory = useMemo(
+    () => (selection ? findSelectedCategory(categories, selection) : null),
+    [categories, selection]
+  );
   const isSelectionExcluded = storedCategory !== null && isExcluded(storedCategory);
   const selectedCategory = isSelectionExcluded ? null : storedCategory;
 
   useEffect(() => {
     // Otherwise the next unlock, for any purpose, would reopen the locked category.
-    if (isSelectionExcluded) selectedCategoryIds$.assign({ [selectionKey]: null });
+    if (isSelectionExcluded) selectedCategories$.assign({ [selectionKey]: null });
   }, [isSelectionExcluded, selectionKey]);
 
   async function selectCategory(category: CategoryOption | null): Promise<boolean> {
     if (category?.requiresPin && !(await requirePin(category.label))) return false;
-    selectedCategoryIds$.assign({ [selectionKey]: category?.id ?? null });
+    selectedCategories$.assign({
+      [selectionKey]: category && pick(category, ['id', 'name', 'baseKey', 'code']),
+    });
     return true;
   }
 
@@ -75,19 +83,26 @@ export function useCategoryFilter(kind: ContentKind): CategoryFilter {
 
 const isExcluded = ({ hidden, requiresPin }: CategoryOption) => hidden || requiresPin;
 
+function findSelectedCategory(
+  categories: CategoryOption[],
+  selection: SelectedCategory
+): CategoryOption | null {
+  const sameName = categories.filter(({ name }) => name === selection.name);
+  const matches = sameName.length > 0 ? sameName : filterByKey(categories, selection);
+  return matches.find(({ id }) => id === selection.id) ?? matches[0] ?? null;
+}
+
 function useCategoryOptions(kind: ContentKind): CategoryOption[] {
   const { t } = useTranslator();
   const { data } = useCategories();
   const isLockActive = useValue(lockPolicy.isLockActive);
-  return useMemo(
-    () =>
-      (data ?? [])
-        .filter((category) => category.kind === kind)
-        .map((category) => ({
-          ...category,
-          label: category.name ?? t('common.uncategorized'),
-          requiresPin: isLockActive && lockPolicy.isCategoryProtected(category),
-        })),
-    [data, kind, isLockActive, t]
-  );
+  return useMemo(() => {
+    const categories = (data ?? []).filter((category) => category.kind === kind);
+    const getLabel = createCategoryLabeler(categories);
+    return categories.map((category) => ({
+      ...category,
+      label: getLabel(category) || t('common.uncategorized'),
+      requiresPin: isLockActive && lockPolicy.isCategoryProtected(category),
+    }));
+  }, [data, kind, isLockActive, t]);
 }

@@ -1,4 +1,5 @@
 import type { UseQueryResult } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import type { SearchPreviews } from '~/db/catalog/search';
@@ -20,11 +21,13 @@ import { ChannelRow } from '../live/ChannelRow';
 type Props = {
   search: string;
   previews: UseQueryResult<SearchPreviews>;
+  /** Offers the matches of hidden categories. */
+  hiddenRow: ReactElement | undefined;
   onShowAll: (kind: ContentKind) => void;
 };
 
 /** The best matches of each kind. */
-export function SearchOverview({ search, previews, onShowAll }: Props) {
+export function SearchOverview({ search, previews, hiddenRow, onShowAll }: Props) {
   const paddingBottom = useScrollBottomPadding();
   const columnCount = useColumnCount();
 
@@ -36,7 +39,14 @@ export function SearchOverview({ search, previews, onShowAll }: Props) {
       </ScrollingStatus>
     );
   }
-  if (CONTENT_KINDS.every((kind) => previews.data[kind].matchCount === 0)) return <NoResults />;
+  if (CONTENT_KINDS.every((kind) => previews.data[kind].matchCount === 0)) {
+    return (
+      <>
+        {hiddenRow}
+        <NoResults />
+      </>
+    );
+  }
 
   const { live, movie, series } = previews.data;
   return (
@@ -63,6 +73,7 @@ export function SearchOverview({ search, previews, onShowAll }: Props) {
           <SeriesResultRow key={item.id} series={item} search={search} />
         ))}
       </ResultSection>
+      {hiddenRow}
     </ScrollView>
   );
 }

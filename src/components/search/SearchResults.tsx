@@ -1,11 +1,12 @@
-import { useState } from 'react';
+import { useState, type ReactElement } from 'react';
 
-import { useItemPages, useSearchPreviews } from '~/data/query.items';
+import { useHiddenMatchCount, useItemPages, useSearchPreviews } from '~/data/query.items';
 import { useTranslator } from '~/i18n/useTranslator';
 import { CONTENT_KINDS, type ContentKind } from '~/iptv/types';
 import { joinCaption } from '~/utils/text';
 
 import { formatMatchCount } from './formatMatchCount';
+import { HiddenMatchesRow } from './HiddenMatchesRow';
 import { SearchOverview } from './SearchOverview';
 import { CatalogPoster } from '../catalog/CatalogPoster';
 import { PosterGrid } from '../catalog/PosterGrid';
@@ -16,13 +17,27 @@ import { OfflineBanner } from '../common/OfflineBanner';
 import { ChannelList } from '../live/ChannelList';
 import { ChannelRow } from '../live/ChannelRow';
 
+type MatchListProps = { search: string; includesHidden: boolean; hiddenRow?: ReactElement };
+
 /** Null stands for All. */
 const KIND_OPTIONS = [null, ...CONTENT_KINDS];
 
 export function SearchResults({ search }: { search: string }) {
   const { t } = useTranslator();
   const [selectedKind, setSelectedKind] = useState<ContentKind | null>(null);
-  const previews = useSearchPreviews(search);
+  const [includesHidden, setIncludesHidden] = useState(false);
+  const previews = useSearchPreviews(search, { includesHidden });
+  // The count waits for the results, which share its database connection.
+  const { data: hiddenMatches } = useHiddenMatchCount(search, previews.isSuccess);
+
+  const hiddenRow = hiddenMatches?.matchCount ? (
+    <HiddenMatchesRow
+      matches={hiddenMatches}
+      isExpanded={includesHidden}
+      onPress={() => setIncludesHidden(!includesHidden)}
+    />
+  ) : undefined;
+  const listProps = { search, includesHidden, hiddenRow };
 
   function getChipLabel(kind: ContentKind | null): string {
     if (kind === null) return t('catalog.all');
@@ -49,34 +64,52 @@ export function SearchResults({ search }: { search: string }) {
           key={search}
           search={search}
           previews={previews}
+          hiddenRow={hiddenRow}
           onShowAll={setSelectedKind}
         />
       )}
-      {selectedKind === 'live' && <ChannelMatches key={search} search={search} />}
-      {selectedKind === 'movie' && <PosterMatches key={search} kind="movie" search={search} />}
-      {selectedKind === 'series' && <PosterMatches key={search} kind="series" search={search} />}
+      {selectedKind === 'live' && <ChannelMatches key={search} {...listProps} />}
+      {selectedKind === 'movie' && <PosterMatches key={search} kind="movie" {...listProps} />}
+      {selectedKind === 'series' && <PosterMatches key={search} kind="series" {...listProps} />}
     </>
   );
 }
 
-function ChannelMatches({ search }: { search: string }) {
-  const pages = useItemPages({ kind: 'live', categoryId: null, search });
+function ChannelMatches({ search, includesHidden, hiddenRow }: MatchListProps) {
+  const pages = useItemPages({ kind: 'live', categoryId: null, search }, { includesHidden });
   return (
     <ChannelList
       pages={pages}
       renderChannel={(channel) => <ChannelRow channel={channel} search={search} />}
-      emptyState={<NoResults />}
+      header={hiddenRow}
+      emptyState={
+        <>
+          {hiddenRow}
+          <NoResults />
+        </>
+      }
     />
   );
 }
 
-function PosterMatches({ kind, search }: { kind: 'movie' | 'series'; search: string }) {
-  const pages = useItemPages({ kind, categoryId: null, search });
+function PosterMatches({
+  kind,
+  search,
+  includesHidden,
+  hiddenRow,
+}: MatchListProps & { kind: 'movie' | 'series' }) {
+  const pages = useItemPages({ kind, categoryId: null, search }, { includesHidden });
   return (
     <PosterGrid
       pages={pages}
       renderCard={(item) => <CatalogPoster item={item} search={search} />}
-      emptyState={<NoResults />}
+      header={hiddenRow}
+      emptyState={
+        <>
+          {hiddenRow}
+          <NoResults />
+        </>
+      }
     />
   );
 }

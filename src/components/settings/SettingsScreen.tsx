@@ -21,6 +21,7 @@ import { PillButton } from '../common/PillButton';
 import { ScreenHeader } from '../common/ScreenHeader';
 import { ScrollBody } from '../common/ScrollBody';
 import { SegmentPicker } from '../common/SegmentPicker';
+import { CountriesRow } from '../countries/CountriesRow';
 import { PlaylistAvatar } from '../playlists/PlaylistAvatar';
 
 export function SettingsScreen() {
@@ -41,6 +42,9 @@ export function SettingsScreen() {
           />
         )}
         <PlaylistsCard />
+        <ListSection title={t('settings.library')}>
+          <CountriesRow />
+        </ListSection>
         <AppearanceSection />
         <PlaybackSection />
         <ListSection>

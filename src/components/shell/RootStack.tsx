@@ -67,6 +67,8 @@ export function RootStack() {
           <Stack.Screen name="sheets/programme" />
           <Stack.Screen name="search" />
           <Stack.Screen name="sheets/categories" />
+          {/* Android would keep its buttons below the screen at a lower detent. */}
+          <Stack.Screen name="sheets/countries" options={{ sheetAllowedDetents: [0.95] }} />
           <Stack.Screen name="sheets/sort-order" />
           <Stack.Screen name="movie-detail" />
           <Stack.Screen name="series-detail" />

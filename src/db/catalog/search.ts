@@ -1,9 +1,10 @@
-import { eq, inArray, sql, type Column } from 'drizzle-orm';
+import { eq, inArray, notInArray, sql, type Column } from 'drizzle-orm';
+import difference from 'lodash/difference';
 import sortBy from 'lodash/sortBy';
 import uniqBy from 'lodash/uniqBy';
 
 import { FILTER_TOKEN_PREFIX, getSearchWords } from '~/iptv/searchText';
-import type { ContentKind } from '~/iptv/types';
+import { CONTENT_KINDS, type ContentKind } from '~/iptv/types';
 
 import { selectValues } from '../database';
 import { matchCategoryFilter, type CategoryFilter, type ItemFilter } from './itemFilter';
@@ -94,6 +95,34 @@ export async function readSearchPreviews(
   const previews = await readPreviews(createExactExpression(words));
   if (Object.values(previews).some(({ matchCount }) => matchCount > 0)) return previews;
   return readPreviews(await createTolerantExpression(scope.database, words));
+}
+
+/** Counts the unlocked matches that only hidden categories list. */
+export async function countHiddenMatches(scope: CatalogScope, query: string): Promise<MatchCount> {
+  if (scope.hiddenCategoryIds.length === 0) return { matchCount: 0, hasMoreMatches: false };
+  const visibleCategories = await scope.database
+    .select({ id: categories.id })
+    .from(categories)
+    .where(notInArray(categories.id, selectValues(scope.hiddenCategoryIds)));
+  const hiddenScope = { ...scope, hiddenCategoryIds: visibleCategories.map(({ id }) => id) };
+
+  async function countMatches(matchExpression: string) {
+    const result = { matchCount: 0, hasMoreMatches: false, hasVisibleMatch: false };
+    for (const kind of CONTENT_KINDS) {
+      const filter = { kind, categoryId: null, search: query };
+      const visible = await readFirstBatch(scope, filter, matchExpression);
+      const hidden = await readFirstBatch(hiddenScope, filter, matchExpression);
+      result.matchCount += difference(hidden.foundKeys, visible.foundKeys).length;
+      result.hasMoreMatches ||= hidden.hasMoreBatches;
+      result.hasVisibleMatch ||= visible.foundKeys.length > 0;
+    }
+    return result;
+  }
+
+  const words = getSearchWords(query);
+  const exactCount = await countMatches(createExactExpression(words));
+  if (exactCount.matchCount > 0 || exactCount.hasVisibleMatch) return exactCount;
+  return countMatches(await createTolerantExpression(scope.database, words));
 }
 
 /** Returns the items in the order of `positions`. */

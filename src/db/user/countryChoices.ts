@@ -3,6 +3,9 @@ import { eq } from 'drizzle-orm';
 import type { Database } from '../database';
 import { countryChoices } from './schema.categories';
 
+/** A country, language or region. Null stands for the categories that name none. */
+export type CountryCode = string | null;
+
 export type CountryChoice = typeof countryChoices.$inferSelect;
 
 /** Returns null until the choice has been offered. */

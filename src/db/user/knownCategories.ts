@@ -166,7 +166,7 @@ function getLockValue(changes: CategoryChanges): SQL | true | undefined {
   return changes.locked;
 }
 
-function matchAddresses(playlistId: string, addresses: CategoryAddress[]): SQL | undefined {
+export function matchAddresses(playlistId: string, addresses: CategoryAddress[]): SQL | undefined {
   return and(
     eq(knownCategories.playlistId, playlistId),
     inArray(ADDRESS, selectValues(addresses.map(formatAddress)))

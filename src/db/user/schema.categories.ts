@@ -1,6 +1,6 @@
 import { index, integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
-import type { ContentKind } from '~/iptv/types';
+import type { ContentKind, MoveTarget } from '~/iptv/types';
 
 import { playlists } from './schema.playlists';
 
@@ -40,7 +40,7 @@ export const knownCategories = sqliteTable(
     hidden: integer({ mode: 'boolean' }),
     pinned: integer({ mode: 'boolean' }),
     /** The kind that the viewer gave to the entries of an M3U group. */
-    movedTo: text().$type<'live' | 'movie'>(),
+    movedTo: text().$type<MoveTarget>(),
   },
   (table) => [
     primaryKey({ columns: [table.playlistId, table.name, table.kind] }),

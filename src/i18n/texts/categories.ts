@@ -27,6 +27,29 @@ export const categoriesTexts = {
   show: { en: 'Show {{name}}', tr: 'Göster: {{name}}' },
   hideAll: { en: 'Hide all {{count}}', tr: 'Tümünü gizle ({{count}})' },
   showAll: { en: 'Show all {{count}}', tr: 'Tümünü göster ({{count}})' },
+  'move-live': { en: 'Move {{name}} to Live', tr: 'Canlı’ya taşı: {{name}}' },
+  'move-movie': { en: 'Move {{name}} to Movies', tr: 'Filmler’e taşı: {{name}}' },
+  'moveAll-live': { en: 'Move all {{count}} to Live', tr: 'Tümünü Canlı’ya taşı ({{count}})' },
+  'moveAll-movie': { en: 'Move all {{count}} to Movies', tr: 'Tümünü Filmler’e taşı ({{count}})' },
+  'moveTitle-live': {
+    en: { one: 'Move “{{name}}” to Live?', other: 'Move {{count}} categories to Live?' },
+    tr: {
+      one: '“{{name}}” Canlı’ya taşınsın mı?',
+      other: '{{count}} kategori Canlı’ya taşınsın mı?',
+    },
+  },
+  'moveTitle-movie': {
+    en: { one: 'Move “{{name}}” to Movies?', other: 'Move {{count}} categories to Movies?' },
+    tr: {
+      one: '“{{name}}” Filmler’e taşınsın mı?',
+      other: '{{count}} kategori Filmler’e taşınsın mı?',
+    },
+  },
+  moveMessage: {
+    en: 'Seyir will refresh the playlist now, and keep this choice for later refreshes.',
+    tr: 'Seyir listeyi şimdi yenileyecek ve sonraki yenilemelerde de bu seçimi koruyacak.',
+  },
+  moveConfirm: { en: 'Move', tr: 'Taşı' },
   noMatch: {
     en: 'No categories found. Hidden ones are under Edit.',
     tr: 'Kategori bulunamadı. Gizlenenler Düzenle bölümündedir.',

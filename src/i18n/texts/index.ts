@@ -2,6 +2,7 @@ import { aboutTexts } from './about';
 import { catalogTexts } from './catalog';
 import { categoriesTexts } from './categories';
 import { commonTexts } from './common';
+import { countriesTexts } from './countries';
 import { detailsTexts } from './details';
 import { editorTexts } from './editor';
 import { epgTexts } from './epg';
@@ -23,6 +24,7 @@ export const TEXTS_BY_AREA = {
   catalog: catalogTexts,
   categories: categoriesTexts,
   common: commonTexts,
+  countries: countriesTexts,
   details: detailsTexts,
   editor: editorTexts,
   epg: epgTexts,

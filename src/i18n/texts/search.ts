@@ -22,5 +22,13 @@ export const searchTexts = {
   'count-live': { en: { one: '1 channel', other: '{{total}} channels' }, tr: '{{total}} kanal' },
   'count-movie': { en: { one: '1 movie', other: '{{total}} movies' }, tr: '{{total}} film' },
   'count-series': { en: '{{total}} series', tr: '{{total}} dizi' },
+  hiddenMatches: {
+    en: '{{total}} more in hidden categories',
+    tr: 'Gizli kategorilerde {{total}} sonuç daha',
+  },
+  hiddenIncluded: {
+    en: 'Includes {{total}} from hidden categories',
+    tr: 'Gizli kategorilerden {{total}} sonuç dahil',
+  },
   showAll: { en: 'Show {{results}}', tr: 'Tümünü göster: {{results}}' },
 } satisfies Texts;

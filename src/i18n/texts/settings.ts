@@ -1,6 +1,7 @@
 import type { Texts } from '../types';
 
 export const settingsTexts = {
+  library: { en: 'Library', tr: 'Kitaplık' },
   activePlaylist: { en: '{{name}} is active', tr: 'Etkin liste: {{name}}' },
   playlistCount: { en: { one: '1 playlist', other: '{{count}} playlists' }, tr: '{{count}} liste' },
   appearance: { en: 'Appearance', tr: 'Görünüm' },

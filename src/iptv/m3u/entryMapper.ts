@@ -11,7 +11,7 @@ import { parseTitleName } from '../names/titles';
 import type { CatalogEntry, ItemRecord } from '../types';
 import type { Attributes } from './attributes';
 import { classifyEntry } from './classify';
-import { parseGroup, type Group } from './groups';
+import { parseGroup, type FindMoveTarget, type Group } from './groups';
 import type { M3uEntry } from './parser';
 import { getChannelOptions, getStreamOptions } from './streamOptions';
 import { findStreamId, parseStreamUrl } from './streamUrls';
@@ -28,8 +28,14 @@ type ParsedSeries = SeriesSource & { item: ItemRecord; season: number | null };
 const MAX_CACHED_GROUP_COUNT = 10_000;
 const MARKER_SEPARATORS = ' _([|:–-';
 
-export function createM3uEntryMapper(maskPassword: MaskPassword): MapM3uEntry {
-  const getGroup = memoizeParser(parseGroup, MAX_CACHED_GROUP_COUNT);
+export function createM3uEntryMapper(
+  maskPassword: MaskPassword,
+  findMoveTarget?: FindMoveTarget
+): MapM3uEntry {
+  const getGroup = memoizeParser(
+    (text) => parseGroup(text, findMoveTarget),
+    MAX_CACHED_GROUP_COUNT
+  );
   // The episodes of a series are adjacent in most playlists, so its name is cleaned once.
   let lastSeries: ParsedSeries | undefined;
 
@@ -79,11 +85,13 @@ export function createM3uEntryMapper(maskPassword: MaskPassword): MapM3uEntry {
     entry.url = url;
     const group = getGroup(entry.group);
     const classification = classifyEntry(entry, urlInfo, group.isFilm);
-    if (classification.type === 'episode')
+    const categories = group.getCategories(
+      classification.type === 'episode' ? 'series' : classification.type
+    );
+    const { kind } = categories.category;
+    if (classification.type === 'episode' && kind === 'series')
       return mapEpisode(entry, group, classification.episodeName);
 
-    const kind = classification.type;
-    const categories = group.getCategories(kind);
     const streamId = findStreamId(urlInfo);
     const identity = {
       id: streamId

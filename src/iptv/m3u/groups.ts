@@ -5,17 +5,21 @@ import { createNamedCategoryId } from '../ids';
 import { isAdultGroup, isFilmGroup } from '../keywords';
 import { parseCategoryName } from '../names/categories';
 import { normalizeName } from '../names/normalizeName';
-import type { ContentKind, ItemCategories, ParsedCategory } from '../types';
+import type { ContentKind, ItemCategories, MoveTarget, ParsedCategory } from '../types';
+
+/** Returns the kind to which the viewer has moved the category, if any. */
+export type FindMoveTarget = (kind: ContentKind, name: string | null) => MoveTarget | null;
 
 export type Group = {
   isFilm: boolean;
   /** The season in a group name such as `Kuzey İskelesi 2. Sezon`. */
   season: number | null;
+  /** The categories have another kind than `kind` when the viewer has moved one of them. */
   getCategories(kind: ContentKind): ItemCategories;
 };
 
 /** Each `;`-separated name of `groupText` is a category. Adult ones come first. */
-export function parseGroup(groupText: string): Group {
+export function parseGroup(groupText: string, findMoveTarget?: FindMoveTarget): Group {
   const names = normalizeName(groupText)
     .split(';')
     .map((name) => name.trim())
@@ -24,19 +28,27 @@ export function parseGroup(groupText: string): Group {
   // Most groups have one kind, and parsing a category's name is slow.
   const categoriesByKind: Partial<Record<ContentKind, ItemCategories>> = {};
 
+  function createCategories(classifiedKind: ContentKind): ItemCategories {
+    const getName = (groupName: string) =>
+      (classifiedKind === 'series' ? splitSeasonSuffix(groupName).name : groupName) || null;
+    const moveTargets = [firstName, ...otherNames].map((name) =>
+      findMoveTarget?.(classifiedKind, getName(name))
+    );
+    const kind = moveTargets.find(Boolean) ?? classifiedKind;
+    return {
+      category: createCategory(kind, getName(firstName), firstName),
+      otherCategories: otherNames.map((name) => createCategory(kind, getName(name), name)),
+    };
+  }
+
   return {
     isFilm: isFilmGroup(firstName),
     season: splitSeasonSuffix(firstName).season,
-    getCategories: (kind) =>
-      (categoriesByKind[kind] ??= {
-        category: createCategory(kind, firstName),
-        otherCategories: otherNames.map((name) => createCategory(kind, name)),
-      }),
+    getCategories: (kind) => (categoriesByKind[kind] ??= createCategories(kind)),
   };
 }
 
-function createCategory(kind: ContentKind, groupName: string): ParsedCategory {
-  const name = (kind === 'series' ? splitSeasonSuffix(groupName).name : groupName) || null;
+function createCategory(kind: ContentKind, name: string | null, groupName: string): ParsedCategory {
   return {
     id: createNamedCategoryId(kind, name),
     kind,

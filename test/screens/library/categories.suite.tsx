@@ -3,6 +3,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { lockPolicy } from '~/data/lockPolicy';
 import * as categoriesModule from '~/db/catalog/categories';
 import * as itemPagesModule from '~/db/catalog/itemPages';
+import { importPlaylist } from '~/importer/importPlaylist';
 
 import { formatPlaylist } from '../../formatPlaylist';
 import { installLockedPlaylist } from '../../lockedLibrary';
@@ -12,6 +13,7 @@ import { serveBody } from '../../testProvider';
 import {
   findButton,
   listButtonLabels,
+  navigateTo,
   pressButton,
   queryButton,
   selectOption,
@@ -32,7 +34,7 @@ describe('category picker', () => {
   it('filters the list by the chosen category', async () => {
     await typeText('Find a category', 'DENİZ');
 
-    await selectOption('TR | Deniz · 1');
+    await selectOption('TR · Deniz · 1');
 
     await waitFor(() => expect(listButtonLabels(/^Channel/)).toEqual(['Channel 3']));
   });
@@ -60,11 +62,11 @@ describe('category picker', () => {
 
   it('reads no page for the tab that it covers', async () => {
     await pressButton('Edit');
-    await findButton('Hide TR | Deniz');
+    await findButton('Hide TR · Deniz');
     const listItemPage = jest.spyOn(itemPagesModule, 'listItemPage');
 
-    await pressButton('Hide TR | Deniz');
-    await findButton('Show TR | Deniz');
+    await pressButton('Hide TR · Deniz');
+    await findButton('Show TR · Deniz');
 
     expect(listItemPage).not.toHaveBeenCalled();
   });
@@ -72,12 +74,60 @@ describe('category picker', () => {
   it('moves a pinned category to the first chip', async () => {
     await pressButton('Edit');
 
-    await pressButton('Pin TR | Deniz');
+    await pressButton('Pin TR · Deniz');
     await pressButton('Close');
 
     await waitFor(() =>
-      expect(listButtonLabels(/\|/)).toEqual(['TR | Deniz', 'DE | Sport', 'DE | Kinder'])
+      expect(listButtonLabels(/^(TR|DE) /)).toEqual(['TR · Deniz', 'DE · Sport', 'DE · Kinder'])
     );
+  });
+});
+
+it('selects the same category after a relaunch and a refresh that renames it', async () => {
+  const serveGroups = (...groups) =>
+    serveBody(formatPlaylist(groups.map((group) => ({ name: 'Kuzey', group }))), '/groups.m3u');
+  const { services, storage, playlistId } = await installPlaylist(serveGroups('News', 'Sports'));
+  await renderApp({ services });
+  await pressButton('Sports');
+  await screen.unmount();
+  serveGroups('TR | SPORTS', 'TR | NEWS');
+  await importPlaylist(storage, playlistId);
+
+  await renderApp({ services });
+
+  expect(await findButton('SPORTS')).toBeSelected();
+});
+
+describe('moving categories of an M3U playlist', () => {
+  beforeEach(async () => {
+    const { services } = await installLockedPlaylist([
+      { name: 'Kuzey News', group: 'News' },
+      { name: 'Deep Hush', group: 'Arşiv A' },
+      { name: 'Quince Summer', group: 'Arşiv B' },
+      { name: 'Midnight Chess', group: 'XXX' },
+    ]);
+    await renderApp({ services });
+    await pressButton('Categories');
+    await pressButton('Edit');
+  });
+
+  it('lists those that match the filter under Movies', async () => {
+    await typeText('Find a category', 'arsiv');
+
+    await pressButton('Move all 2 to Movies');
+    await waitFor(() => expect(listButtonLabels(/^(Kuzey|Deep)/)).toEqual(['Kuzey News']));
+    await navigateTo('/movies');
+
+    await findButton(/^Deep Hush/);
+    expect(await findButton(/^Quince Summer/)).toBeOnTheScreen();
+  });
+
+  it('needs the PIN for a locked category, even during an unlock', async () => {
+    await act(() => lockPolicy.startUnlock());
+
+    await pressButton('Move XXX to Movies');
+
+    expect(await screen.findByText('Enter your PIN')).toBeOnTheScreen();
   });
 });
 

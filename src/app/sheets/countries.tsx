@@ -1,0 +1,5 @@
+import { CountrySheet } from '~/components/countries/CountrySheet';
+
+export default function CountriesRoute() {
+  return <CountrySheet />;
+}
