@@ -1,7 +1,8 @@
 import { Image, type ImageContentFit } from 'expo-image';
-import { use, useState, type ReactNode } from 'react';
+import { use, useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useServices } from '~/data/useServices';
 import { PASSWORD_PLACEHOLDER, unmaskPassword } from '~/iptv/credentials';
 
 import { ArtworkPasswordContext } from './ArtworkPasswordProvider';
@@ -13,17 +14,25 @@ type Props = {
   className: string;
   contentFit?: ImageContentFit;
   blurRadius?: number;
-  /** Displayed when `url` is missing or fails to load. */
+  /** Displayed when `url` is missing or fails to load. A reconnect loads it again. */
   children?: ReactNode;
 };
 
 const FADE_DURATION_MS = 200;
 
 export function Artwork({ url, className, contentFit = 'cover', blurRadius, children }: Props) {
+  const { connectivity } = useServices();
   const password = use(ArtworkPasswordContext);
   const [failedUri, setFailedUri] = useState<string | null>(null);
   const hasPassword = url?.includes(PASSWORD_PLACEHOLDER) ?? false;
   const uri = url && (password !== null || !hasPassword) ? unmaskPassword(url, password) : null;
+
+  useEffect(() => {
+    if (failedUri === null) return;
+    return connectivity.subscribe(() => {
+      if (connectivity.getState().isConnected) setFailedUri(null);
+    });
+  }, [connectivity, failedUri]);
 
   return (
     <View
