@@ -117,7 +117,7 @@ export function cleanChannelName(name: string): CleanChannelName {
   return {
     displayName: text || name,
     // An unknown package can be a brand, and `SKY: NEWS` is not `BBC: NEWS`.
-    words: (packageName + text).split(' ').map(foldChannelWord).filter(Boolean).join(' '),
+    words: foldChannelWords(packageName + text),
     prefixCode,
     tagWords: prefixTags.concat(tagWords),
   };
@@ -132,6 +132,10 @@ function isGenericPrefix(prefix: Prefix, earlierCode: RegionCode | null): boolea
 
 function isPackagePrefix({ form, words }: Prefix): boolean {
   return form !== 'dash' && PACKAGE_NAME_PATTERN.test(words.join(' '));
+}
+
+export function foldChannelWords(text: string): string {
+  return text.split(' ').map(foldChannelWord).filter(Boolean).join(' ');
 }
 
 // Some providers disguise brands, as in `E$PN`.
