@@ -42,6 +42,7 @@ export type CategoryName = {
 };
 
 const MAX_PREFIX_COUNT = 3;
+const SECTION_WORDS = new Set('vod srs film films filme movie movies dizi serie series'.split(' '));
 const RADIO_PATTERN = /\b(?:radios?|radyo(?:lar)?)\b|радио/;
 const FLAG_PATTERN = /[\u{1f1e6}-\u{1f1ff}]{2}/u;
 const FLAG_LETTER_OFFSET = 0x1f1e6 - 'A'.charCodeAt(0);
@@ -88,15 +89,16 @@ function splitPrefixes(name: string) {
   const keptWords: string[] = [];
   for (let prefixCount = 0; prefixCount < MAX_PREFIX_COUNT; prefixCount++) {
     const prefix = findPrefixOrJoinedCode(rest);
+    if (!prefix || trimOrnaments(rest.slice(prefix.text.length)) === '') break;
+    const nameWords = prefix.unknownWords.filter((word) => !SECTION_WORDS.has(foldWords(word)));
     // The first word of `SPORT | EFL` or `NETFLIX | KIDS` is part of the name.
-    if (!prefix || !(prefix.isGeneric || isBareCode(prefix.words[0] ?? ''))) break;
-    if (trimOrnaments(rest.slice(prefix.text.length)) === '') break;
+    if (nameWords.length > 0 && !isBareCode(prefix.words[0] ?? '')) break;
     rest = rest.slice(prefix.text.length);
     // In `EU | FR | SPORT`, the country follows its area.
     if (prefixCode === null || getRegionType(prefixCode) === 'area' || isCountryName(prefix.words))
       prefixCode = prefix.code ?? prefixCode;
-    if (prefix.isGeneric) prefixTags.push(...prefix.words.filter(isFeedTag));
-    else keptWords.push(...prefix.words.slice(1));
+    prefixTags.push(...prefix.words.filter(isFeedTag));
+    keptWords.push(...nameWords);
   }
   return { rest: [...keptWords, rest].join(' '), prefixCode, prefixTags };
 }

@@ -1,10 +1,17 @@
 import { memoizeParser } from '~/utils/memoizeParser';
+import { splitOnce } from '~/utils/text';
 
 import type { CategoryName } from './categories';
 import { isFeedTag, splitFeedTags } from './feedTags';
 import { createNameKey, foldWords, joinWords } from './nameKeys';
 import { findPrefixOrJoinedCode, removeSpacedCode, type Prefix } from './prefixes';
-import { getCountry, parseGuideIdCountry, type RegionCode } from './regions';
+import {
+  getCountry,
+  isBareCode,
+  parseGuideIdCountry,
+  parseRegionCode,
+  type RegionCode,
+} from './regions';
 import { getQuality, getTag, joinTags, type Quality } from './tags';
 
 export type ChannelName = {
@@ -26,12 +33,15 @@ export type CleanChannelName = {
   displayName: string;
   /** The folded words that identify the channel, in one spelling. */
   words: string;
-  prefixCode: RegionCode | null;
+  nameCode: RegionCode | null;
   tagWords: string[];
 };
 
 const MAX_PREFIX_COUNT = 3;
 const PACKAGE_NAME_PATTERN = /^[A-Z+]{2,10}$/;
+const NUMBER_PATTERN = /^\d+$/;
+const COUNTRY_SUFFIX_PATTERN = /^ [[(]([A-Z]{2})[\])]/;
+const COUNTRY_SUFFIX_LENGTH = ' (TR)'.length;
 const SLOT_NUMBER_PATTERN = /\d ?[:|-]$/;
 const NO_EVENT_PATTERN =
   /\b(?:no (?:event|match|game)s?|sin eventos?|(?:etkinlik|yayin|mac) yok)\b/;
@@ -63,11 +73,11 @@ export function parseChannelName(
   category: CategoryName,
   epgChannelId?: string | null
 ): ChannelName {
-  const { displayName, words, prefixCode, tagWords } = cleanChannelName(
+  const { displayName, words, nameCode, tagWords } = cleanChannelName(
     removeSpacedCode(name, category.country)
   );
   const code =
-    selectRegion(prefixCode, category) ?? (epgChannelId ? parseGuideIdCountry(epgChannelId) : null);
+    selectRegion(nameCode, category) ?? (epgChannelId ? parseGuideIdCountry(epgChannelId) : null);
   const quality = getQuality(tagWords);
   const isEmptySlot = SLOT_NUMBER_PATTERN.test(name.slice(-3)) || NO_EVENT_PATTERN.test(words);
   const isRadio =
@@ -99,39 +109,56 @@ export function isEventName(displayName: string): boolean {
 
 export function cleanChannelName(name: string): CleanChannelName {
   let rest = name;
-  let prefixCode: RegionCode | null = null;
+  let code: RegionCode | null = null;
   let packageName = '';
   let prefixTags: string[] = [];
   for (let prefixCount = 0; prefixCount < MAX_PREFIX_COUNT; prefixCount++) {
     const prefix = findPrefixOrJoinedCode(rest);
     if (!prefix) break;
-    if (isGenericPrefix(prefix, prefixCode)) {
-      prefixCode = prefix.code ?? prefixCode;
-      prefixTags = prefixTags.concat(prefix.words.filter(isFeedTag));
-    } else if (prefixCount === 0 && isPackagePrefix(prefix)) packageName = `${prefix.words[0]} `;
-    else break;
-    rest = rest.slice(prefix.text.length);
+    const remainder = rest.slice(prefix.text.length);
+    if (prefixCount === 0 && isPackagePrefix(prefix, remainder))
+      packageName = `${prefix.unknownWords[0]} `;
+    else if (!isKnownPrefix(prefix, code)) break;
+    code = prefix.code ?? code;
+    prefixTags = prefixTags.concat(prefix.words.filter(isFeedTag));
+    rest = remainder;
   }
 
-  const { text, tagWords } = splitFeedTags(rest);
+  const { text, tagWords } = splitFeedTags(rest.replaceAll('_', ' '));
+  const suffixCountry = findCountrySuffix(text);
+  code ??= suffixCountry;
+  const cleanText =
+    suffixCountry && suffixCountry === code ? text.slice(0, -COUNTRY_SUFFIX_LENGTH) : text;
   return {
-    displayName: text || name,
+    displayName: cleanText || name,
     // An unknown package can be a brand, and `SKY: NEWS` is not `BBC: NEWS`.
-    words: foldChannelWords(packageName + text),
-    prefixCode,
+    words: foldChannelWords(packageName + cleanText),
+    nameCode: code,
     tagWords: prefixTags.concat(tagWords),
   };
 }
 
-function isGenericPrefix(prefix: Prefix, earlierCode: RegionCode | null): boolean {
-  // `Brazil - Chile` and `UK: BRAZIL - CHILE` are matches.
-  const isSecondCountry = prefix.code !== null && getCountry(earlierCode) !== null;
-  const isCode = prefix.isUpperCase && prefix.words.every((word) => word.length <= 4);
-  return prefix.isGeneric && !isSecondCountry && (prefix.form !== 'dash' || isCode);
+function isKnownPrefix(prefix: Prefix, earlierCode: RegionCode | null): boolean {
+  if (prefix.unknownWords.length > 0) return false;
+  // `Brazil - Chile` and `UK: BRA - CHI` name events.
+  if (prefix.code !== null && getCountry(earlierCode) !== null) return false;
+  return (
+    prefix.form !== 'dash' || (prefix.isUpperCase && prefix.words.every((word) => word.length <= 4))
+  );
 }
 
-function isPackagePrefix({ form, words }: Prefix): boolean {
-  return form !== 'dash' && PACKAGE_NAME_PATTERN.test(words.join(' '));
+/** Tells `ZIRVE: Vadi` and `TR ZIRVE: Vadi` from `VADI | HD`, `VADI | 2` and `AL VADI: News`. */
+function isPackagePrefix({ form, code, words, unknownWords }: Prefix, remainder: string): boolean {
+  if (unknownWords.length !== 1 || !PACKAGE_NAME_PATTERN.test(unknownWords[0] ?? '')) return false;
+  const [nextWord] = splitOnce(remainder, ' ');
+  if (isFeedTag(nextWord) || NUMBER_PATTERN.test(nextWord)) return false;
+  return code === null ? form !== 'dash' && words.length === 1 : isBareCode(words[0] ?? '');
+}
+
+/** Reads the country of `Vadi (TR)` or `Vadi [TR]`. */
+function findCountrySuffix(text: string): string | null {
+  const code = COUNTRY_SUFFIX_PATTERN.exec(text.slice(-COUNTRY_SUFFIX_LENGTH))?.[1];
+  return code && isBareCode(code) ? getCountry(parseRegionCode(code)) : null;
 }
 
 export function foldChannelWords(text: string): string {
@@ -140,7 +167,7 @@ export function foldChannelWords(text: string): string {
 
 // Some providers disguise brands, as in `E$PN`.
 const foldChannelWord = memoizeParser((word) => {
-  const foldedWord = foldWords(word.replaceAll('$', 's'));
+  const foldedWord = foldWords(word.replaceAll('$', 's')).replace(/^0(?=\d$)/, '');
   return SPELLINGS.get(foldedWord) ?? foldedWord;
 }, MAX_CACHED_WORD_COUNT);
 
@@ -150,7 +177,7 @@ function removeTvSuffix(foldedName: string): string {
 }
 
 /** The category knows better what `UK:` means in `UK| UKRAINE`, and `LA:` in `LA| PERU`. */
-function selectRegion(prefixCode: RegionCode | null, category: CategoryName): RegionCode | null {
-  if (prefixCode === null || prefixCode === category.prefixCode) return category.code;
-  return getCountry(prefixCode) ?? category.country ?? prefixCode;
+function selectRegion(nameCode: RegionCode | null, category: CategoryName): RegionCode | null {
+  if (nameCode === null || nameCode === category.prefixCode) return category.code;
+  return getCountry(nameCode) ?? category.country ?? nameCode;
 }

@@ -6,6 +6,8 @@ it.each([
   '♬♬♬SPOR♬♬♬',
   '•●★ SPOR ★●•',
   '- - SPOR - -',
+  '..:: SPOR ::..',
+  'VIP TR: ### SPOR ###',
   '🔥🔥 SPOR 🔥🔥',
   'TR: ----- SPOR -----',
   'TR - ===== SPOR =====',

@@ -16,12 +16,12 @@ export type Prefix = {
   form: 'punctuation' | 'dash' | 'spacedColon' | 'symbol';
   code: RegionCode | null;
   isUpperCase: boolean;
-  /** Every word is a region, a tag or a word such as `VIP`, so none identifies the item. */
-  isGeneric: boolean;
+  /** The words that are no region, no tag and no package such as `VIP`. They may be a name. */
+  unknownWords: string[];
 };
 
 /** The contents of a character class: bullets, arrows, box drawing, shapes, dingbats and emoji. */
-const ORNAMENTS =
+export const ORNAMENTS =
   '¦«·»•‣‹›\\u2190-\\u23ff\\u2500-\\u2bff\\u3008-\\u3011\\ud83c-\\ud83e\\udc00-\\udfff\\ufe0f\\uff5c';
 
 const PREFIX_PATTERN = new RegExp(
@@ -36,11 +36,7 @@ const SPACED_CODE_PATTERN = /^(?!US )([A-Z]{2}) (?=[A-Za-zÀ-ž]{3})/;
 const LEADING_ORNAMENT_PATTERN = new RegExp(`^[-–—|:/*=~_ ${ORNAMENTS}]+`);
 const TRAILING_ORNAMENT_PATTERN = new RegExp(`[-–—|:/*=~_#&, ${ORNAMENTS}]`);
 
-const PACKAGE_WORDS = new Set(
-  'vip gold premium prime sat ott iptv vod srs live film films filme movie movies dizi serie series'.split(
-    ' '
-  )
-);
+const PACKAGE_WORDS = new Set('vip gold premium prime sat ott iptv live'.split(' '));
 
 export function findPrefix(name: string): Prefix | null {
   const text = PREFIX_PATTERN.exec(name)?.[0];
@@ -73,7 +69,7 @@ export const parsePrefix = memoizeParser((text): Prefix => {
     form: getForm(opening, separator, text),
     code: codes.find((code) => code !== null) ?? null,
     isUpperCase: body === body.toUpperCase(),
-    isGeneric: words.every((word, index) => codes[index] !== null || isGenericWord(word)),
+    unknownWords: words.filter((word, index) => codes[index] === null && !isGenericWord(word)),
   };
 });
 

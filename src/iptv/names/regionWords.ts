@@ -8,7 +8,8 @@ export const AREA_WORDS = {
   CARIBBEAN: 'caribbean caribe',
   EUROPE: 'europe europa',
   EXYU: 'exyu ex_yu balkan balkans',
-  LATAM: 'latam latin latino latinos latin_america latin_amerika south_america guney_amerika',
+  LATAM:
+    'latam latin america_latina latinoamerica latino latinos latin_america latin_amerika south_america guney_amerika',
   NORDIC: 'nordic scandinavia scandinavian iskandinav',
 };
 
@@ -126,6 +127,7 @@ export const IMPROVISED_CODES = {
   hi: 'hi',
   ku: 'ku krd',
   ta: 'ta',
+  BD: 'ban',
   BG: 'bul',
   BR: 'bras',
   CH: 'swi',

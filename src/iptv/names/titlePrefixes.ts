@@ -18,7 +18,7 @@ const PLATFORM_NAME_PATTERN = /^[A-ZÇĞİÖŞÜ+]{2,}$/;
 
 // The form `WORD: ` also starts titles, so there a platform must be known or name the category.
 const PLATFORMS = new Set(
-  'NF NETFLIX AMZ AMAZON DISNEY DISNEY+ D+ A+ HBO EXXEN TABII BLUTV GAIN'.split(' ')
+  'NF NETFLIX AMZ AMAZON PRIME APPLE+ DISNEY DISNEY+ D+ A+ HBO EXXEN TABII BLUTV GAIN'.split(' ')
 );
 // These have the form of a prefix in `CSI - Miami`, `RE:BORN` and `WALL·E`.
 const TITLE_ACRONYMS = new Set(
@@ -55,12 +55,13 @@ const parseTitlePrefix = memoizeParser((text): TitlePrefix | null => {
 
 /** Tells `NF - `, `DIS:` and `TABII : ` from the start of `13: The Musical` or `CSI: Miami`. */
 function isPlatform(word: string, prefix: Prefix, isFirst: boolean, categoryName: string): boolean {
-  if (PLATFORMS.has(prefix.form === 'symbol' ? word.toUpperCase() : word)) return true;
+  if (PLATFORMS.has(prefix.form === 'punctuation' ? word : word.toUpperCase())) return true;
   if (!PLATFORM_NAME_PATTERN.test(word)) return false;
   if (prefix.form === 'symbol') return true;
   if (!isFirst) return false;
   const isCode =
-    PLATFORM_CODE_PATTERN.test(word) && (prefix.form !== 'punctuation' || prefix.isGeneric);
+    PLATFORM_CODE_PATTERN.test(word) &&
+    (prefix.form !== 'punctuation' || prefix.unknownWords.length === 0);
   return isCode || categoryName.toUpperCase() === word;
 }
 

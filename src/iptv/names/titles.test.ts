@@ -34,6 +34,8 @@ it.each([
   '(UN)MOORED',
   'RE:TURN',
   'Liman 1915',
+  'Summer of 1984',
+  'Coast Cup 2020 Final',
   'Harbor Horror',
   'Harbor Raw',
   'Hush 3D',
@@ -55,6 +57,9 @@ it.each([
   'ZRV : Deep Hush (2023)',
   '[Netflix] Deep Hush (2023)',
   'ESP: Deep Hush (2023)',
+  'TR ★ Deep Hush 2023 ★',
+  'Deep Hush 2023 Bilim Kurgu, Macera',
+  'Deep Hush 2023 - TR Dublaj Full HD',
   'TR | NF - DEEP HUSH (2023)',
 ])('reads %j as a version of Deep Hush', (name) => {
   expect(parseMovie(name).nameKey).toBe('movie:deephush|2023');

@@ -1,9 +1,10 @@
 import { memoizeParser } from '~/utils/memoizeParser';
-import { trimTrailing } from '~/utils/text';
+import { isAscii, trimTrailing } from '~/utils/text';
 
 import { YEAR_TOLERANCE } from '../titleMatch';
 import type { CategoryName } from './categories';
 import { createNameKey, foldWords, joinWords } from './nameKeys';
+import { ORNAMENTS } from './prefixes';
 import { parseCountryCode, parseRegionCode, type RegionCode } from './regions';
 import {
   getQuality,
@@ -60,8 +61,13 @@ const WORD_SEPARATOR_PATTERN = /[\s,/|+-]+/;
 const YEAR_PATTERN = /^\d{4}$/;
 const ORIGIN_PATTERN = /^[A-Z]{2}$/;
 const NOTE_PATTERN = /^(.+\((\d{4})\)) [-–|: ]*(.+)$/;
+const BARE_YEAR_NOTE_PATTERN = /^(.+ \d{4}) (\D+)$/;
+const TWO_WORD_QUALITY_PATTERN = / (?:full|ultra) hd$/i;
+// The number belongs to `Class of 1984` and `Space: 1999`.
+const OPEN_PHRASE_PATTERN = / of$|:$/i;
 const PART_PATTERN = /\d|\b(?:part|partie|parte|teil|vol|chapter|[ivx]+)\b|bölüm|kısım/i;
-const TRAILING_SEPARATORS = ' -–|:,_';
+const TRAILING_ORNAMENT_PATTERN = new RegExp(` [${ORNAMENTS}]{1,8}$`);
+const TRAILING_SEPARATORS = ' -–|:,_•●';
 const MAX_PREFIX_COUNT = 3;
 // Each suffix costs a scan of the text before it.
 const MAX_SUFFIX_COUNT = 12;
@@ -105,7 +111,9 @@ export function hasOnlyTags(text: string): boolean {
 }
 
 function splitTitle(name: string, categoryName: string, providerYear: number | null): TitleParts {
-  const { text, tagWords } = splitSuperscripts(name);
+  const { text, tagWords } = isAscii(name)
+    ? { text: name, tagWords: [] }
+    : splitSuperscripts(name.replace(TRAILING_ORNAMENT_PATTERN, ''));
   const parts: TitleParts = {
     title: replaceFileNameDots(text),
     year: null,
@@ -117,6 +125,7 @@ function splitTitle(name: string, categoryName: string, providerYear: number | n
   };
   removeSuffixes(parts, providerYear);
   if (parts.year === null) removeNote(parts);
+  if (parts.year === null) removeGenres(parts, providerYear);
   removePrefixes(parts, categoryName);
   parts.title ||= name;
   return parts;
@@ -214,7 +223,9 @@ function removeSuffixes(parts: TitleParts, providerYear: number | null): void {
     const text = parts.title;
     const lastCharacter = text[text.length - 1];
     const isBracketed = lastCharacter === ')' || lastCharacter === ']';
-    const startIndex = text.lastIndexOf(isBracketed ? (lastCharacter === ')' ? '(' : '[') : ' ');
+    const startIndex = isBracketed
+      ? text.lastIndexOf(lastCharacter === ')' ? '(' : '[')
+      : findLastTagIndex(text);
     if (startIndex <= 0) return;
 
     const suffix = text.slice(startIndex + 1, isBracketed ? -1 : undefined);
@@ -225,6 +236,12 @@ function removeSuffixes(parts: TitleParts, providerYear: number | null): void {
     else if (!collectTags(suffix, parts) && lastCharacter !== ']') return;
     parts.title = trimTrailing(rest, TRAILING_SEPARATORS);
   }
+}
+
+/** Returns the index of the space before the last word, or before `Full HD`. */
+function findLastTagIndex(text: string): number {
+  const isTwoWords = text.endsWith(' HD') && TWO_WORD_QUALITY_PATTERN.test(text);
+  return text.lastIndexOf(' ', isTwoWords ? text.length - ' HD'.length - 1 : undefined);
 }
 
 function isOrigin(text: string): boolean {
@@ -244,6 +261,15 @@ function removeNote(parts: TitleParts): void {
   else if (note !== note.toUpperCase()) parts.note = note;
 }
 
+/** After a bare year, only known words are a note: `Kum 2021 Bilim Kurgu`, but not `Cup 2020 Final`. */
+function removeGenres(parts: TitleParts, providerYear: number | null): void {
+  if (!parts.title.includes(' 19') && !parts.title.includes(' 20')) return;
+  const [, titleWithYear, note = ''] = BARE_YEAR_NOTE_PATTERN.exec(parts.title) ?? [];
+  if (!titleWithYear || !collectTags(note, parts)) return;
+  parts.title = titleWithYear;
+  removeSuffixes(parts, providerYear);
+}
+
 /** Tells the last word of `Johnny English`, `THIS IS US` or `TR - 1917` from a tag. */
 function isTitleWord(
   word: string,
@@ -256,7 +282,8 @@ function isTitleWord(
   if (isOnlyPrefix(precedingText)) return true;
 
   const followsSeparator = '-–|)]'.includes(precedingText.slice(-1));
-  if (type === null) return !followsSeparator && !isPlausibleBareYear(Number(word), providerYear);
+  if (type === null)
+    return !followsSeparator && !isPlausibleBareYear(Number(word), precedingText, providerYear);
   if (type !== 'language' && type !== 'note') return false;
 
   const followsYear = isReleaseYear(trimTrailing(precedingText, ')').slice(-4));
@@ -265,8 +292,12 @@ function isTitleWord(
   return !followsSeparator && !followsYear && !precedesTranslation && word !== 'TR';
 }
 
-function isPlausibleBareYear(year: number, providerYear: number | null): boolean {
+function isPlausibleBareYear(
+  year: number,
+  precedingText: string,
+  providerYear: number | null
+): boolean {
   return providerYear === null
-    ? year >= MIN_BARE_YEAR
+    ? year >= MIN_BARE_YEAR && !OPEN_PHRASE_PATTERN.test(precedingText.slice(-3))
     : Math.abs(year - providerYear) <= YEAR_TOLERANCE;
 }

@@ -24,23 +24,23 @@ const NOTE_PATTERN = /\([^()]*\)/g;
 const FEED_NOTE_PATTERN = /\d|\b(?:east|west|pacific)\b/i;
 
 export function parseGuideName(name: string, country: string | null): GuideName {
-  const { displayName, words } = cleanChannelName(normalizeName(name.replaceAll('_', ' ')));
+  const { displayName, words } = cleanChannelName(normalizeName(name));
   const coreWords = foldChannelWords(removeNotes(displayName)).split(' ');
   if (
     coreWords.length > 1 &&
     country !== null &&
-    getNamedCountry(coreWords.at(-1) ?? '') === country
+    parseCountryWord(coreWords.at(-1) ?? '') === country
   )
     coreWords.pop();
   return { cleanName: joinWords(words), coreName: removeFillerWords(coreWords) };
 }
 
-/** Returns the country in the prefix of a name such as `TR: Vadi`. */
-export function getPrefixCountry(name: string): string | null {
-  return getCountry(cleanChannelName(normalizeName(name)).prefixCode);
+/** Returns the country that a name such as `TR: Vadi` states. */
+export function getNameCountry(name: string): string | null {
+  return getCountry(cleanChannelName(normalizeName(name)).nameCode);
 }
 
-const getNamedCountry = memoizeParser(
+const parseCountryWord = memoizeParser(
   (word) => findRegionWords(word).find(({ type }) => type === 'country')?.code ?? null
 );
 
