@@ -45,7 +45,7 @@ export async function createGuideFixture(entries = [KUZEY_ENTRY], query = '') {
   const playlistId = await addM3uPlaylist(storage, serveBody(formatPlaylist(entries)) + query);
   const filter = { kind: 'live', categoryId: null };
   const { items: channels } = await listItemPage(
-    await openScope(storage, playlistId),
+    { ...(await openScope(storage, playlistId)), mergesVersions: false },
     filter,
     null
   );

@@ -1,9 +1,17 @@
+import { ANY_COUNTRY, GROUP_KEY_PREFIX } from '~/iptv/xmltv/matchKeys';
 import { DAY_SEC, HOUR_SEC } from '~/iptv/xmltv/programmes';
 
 import type { Database } from '../database';
 
 const LAST_PROGRAMME_DURATION_SEC = 2 * HOUR_SEC;
 const MAX_INFERRED_DURATION_SEC = DAY_SEC;
+
+const DELETE_KEYS_OF_SEVERAL_COUNTRIES = `
+  DELETE FROM channel_keys WHERE key LIKE '%|${ANY_COUNTRY}' AND 1 < (
+    SELECT count(DISTINCT country_keys.key) FROM channel_keys AS country_keys
+    WHERE country_keys.key BETWEEN replace(channel_keys.key, '${ANY_COUNTRY}', 'AA')
+      AND replace(channel_keys.key, '${ANY_COUNTRY}', 'ZZ')
+  )`;
 
 const DELETE_KEYS_WITHOUT_PROGRAMMES = `
   DELETE FROM channel_keys WHERE NOT EXISTS (
@@ -12,6 +20,17 @@ const DELETE_KEYS_WITHOUT_PROGRAMMES = `
 
 const DELETE_DUPLICATE_KEYS = `
   DELETE FROM channel_keys WHERE rowid NOT IN (SELECT min(rowid) FROM channel_keys GROUP BY key)`;
+
+// A channel's id keys precede its group key, so the difference ranks every id before any name.
+const INSERT_GROUP_KEYS = `
+  INSERT INTO channel_keys (key, channel_position)
+  SELECT key, channel_position FROM (
+    SELECT group_keys.key, channel_position, min(matched_keys.priority - group_keys.priority)
+    FROM channel_keys
+    CROSS JOIN playlist_keys AS matched_keys ON matched_keys.key = channel_keys.key
+    CROSS JOIN playlist_keys AS group_keys ON group_keys.item_position = matched_keys.item_position
+    WHERE group_keys.key LIKE '${GROUP_KEY_PREFIX}%' GROUP BY group_keys.key
+  )`;
 
 // With min(), SQLite takes channel_position from the row that has the lowest priority.
 const DELETE_UNMATCHED_CHANNELS = `
@@ -58,8 +77,10 @@ const END_AT_NEXT_START = `
 
 /** Keeps the matched channels, and makes the programmes of each one a sequence without overlaps. */
 export async function finalizeEpg(database: Database): Promise<void> {
+  await database.executeSql(DELETE_KEYS_OF_SEVERAL_COUNTRIES);
   await database.executeSql(DELETE_KEYS_WITHOUT_PROGRAMMES);
   await database.executeSql(DELETE_DUPLICATE_KEYS);
+  await database.executeSql(INSERT_GROUP_KEYS);
   await database.executeSql(DELETE_UNMATCHED_CHANNELS);
   await database.executeSql(DELETE_UNMATCHED_KEYS);
   await database.executeSql(DELETE_PLAYLIST_KEYS);

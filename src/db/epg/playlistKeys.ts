@@ -16,7 +16,7 @@ export function copyPlaylistKeys(catalog: Database, epgDatabase: Database): Prom
     'priority',
     'key',
   ]);
-  const { position, providerName, epgChannelId, streamOptions } = items;
+  const { position, providerName, groupKey, code, isRadio, epgChannelId, streamOptions } = items;
 
   return runTransaction(epgDatabase, async () => {
     let lastPosition: number | undefined = 0;
@@ -34,7 +34,7 @@ export function copyPlaylistKeys(catalog: Database, epgDatabase: Database): Prom
 
   function listChannelsAfter(lastPosition: number) {
     return catalog
-      .select({ position, providerName, epgChannelId, streamOptions })
+      .select({ position, providerName, groupKey, code, isRadio, epgChannelId, streamOptions })
       .from(items)
       .where(and(eq(items.kind, 'live'), gt(position, lastPosition)))
       .orderBy(asc(position))

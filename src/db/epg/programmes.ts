@@ -1,6 +1,6 @@
 import { and, asc, count, eq, exists, gt } from 'drizzle-orm';
 
-import { createMatchKeys, type MatchableChannel } from '~/iptv/xmltv/matchKeys';
+import { createMatchKeys, createVersion1Keys, type MatchableChannel } from '~/iptv/xmltv/matchKeys';
 import {
   HOUR_SEC,
   shiftRange,
@@ -76,7 +76,7 @@ function serializeRequests(
         shiftSec,
         startSec - shiftSec,
         endSec - shiftSec,
-        createMatchKeys(channel),
+        [...createMatchKeys(channel), ...createVersion1Keys(channel)],
       ];
     })
   );

@@ -1,5 +1,5 @@
 import { assertWithinLimit, type ImportLimits } from '~/iptv/limits';
-import { createIdKeys, createNameKey } from '~/iptv/xmltv/matchKeys';
+import { createIdKeys, createNameKeys } from '~/iptv/xmltv/matchKeys';
 import type { XmltvChannel, XmltvProgramme } from '~/iptv/xmltv/scanner';
 
 import { CHUNKS_PER_BATCH, createBulkInsert } from '../bulkInsert';
@@ -101,8 +101,8 @@ export async function createEpgWriter(
   }
 
   return {
-    addChannel({ id, displayNames }) {
-      addKeys(id, getChannel(id), displayNames.map(createNameKey));
+    addChannel(channel) {
+      addKeys(channel.id, getChannel(channel.id), createNameKeys(channel));
     },
     addProgramme({ channelId, startSec, endSec, title, description, catchupId }) {
       const channel = getChannel(channelId);

@@ -1,15 +1,27 @@
 import { foldText, splitOnce } from '~/utils/text';
 
 import { normalizeName } from '../names/normalizeName';
+import { getCountry, parseGuideIdCountry, type RegionCode } from '../names/regions';
 import type { StreamOptions } from '../types';
+import { getNameCountry, parseGuideName } from './guideNames';
+import type { XmltvChannel } from './scanner';
 
-// A playlist channel matches the guide channel that shares its earliest key.
+// A playlist channel matches the guide channel that shares its earliest key. A name key ends with
+// `|` and a country, which is empty where the guide states none.
 
 export type MatchableChannel = {
   providerName: string;
+  groupKey: string;
+  code: RegionCode | null;
+  isRadio: boolean;
   epgChannelId: string | null;
   streamOptions: StreamOptions | null;
 };
+
+/** The import gives this key to the guide channel that any version of the group matches best. */
+export const GROUP_KEY_PREFIX = 'group:';
+/** For playlist channels without a country. The import removes it where countries share a name. */
+export const ANY_COUNTRY = '*';
 
 const createFoldedIdKey = (id: string) => `folded:${foldText(id)}`;
 
@@ -17,21 +29,49 @@ export function createIdKeys(id: string): string[] {
   return [`id:${id}`, createFoldedIdKey(id)];
 }
 
-export function createNameKey(name: string): string {
-  return `name:${foldText(normalizeName(name.replaceAll('_', ' ')))}`;
+/** Returns the name keys of a guide channel. */
+export function createNameKeys({ id, displayNames }: XmltvChannel): string[] {
+  const country = displayNames.map(getNameCountry).find(Boolean) ?? parseGuideIdCountry(id);
+  const countries = country ? [country, ANY_COUNTRY] : [''];
+  const keys = displayNames.flatMap((name) => {
+    const { cleanName, coreName } = parseGuideName(name, country);
+    return [
+      ...formatKeys('clean', cleanName, countries),
+      ...formatKeys('core', coreName, countries),
+    ];
+  });
+  return [...new Set(keys)];
 }
 
 /** Returns the keys of a playlist channel, from the most to the least specific. */
-export function createMatchKeys({
-  providerName,
-  epgChannelId,
-  streamOptions,
-}: MatchableChannel): string[] {
-  const id = epgChannelId?.trim();
+export function createMatchKeys(channel: MatchableChannel): string[] {
+  const id = channel.epgChannelId?.trim();
   const keys = id ? createIdKeys(id) : [];
   // iptv-org appends the feed, as in `Vadi.tr@SD`.
   if (id?.includes('@')) keys.push(createFoldedIdKey(splitOnce(id, '@')[0]));
-  if (streamOptions?.epgName) keys.push(createNameKey(streamOptions.epgName));
-  keys.push(createNameKey(providerName));
+  keys.push(GROUP_KEY_PREFIX + channel.groupKey);
+
+  const country = getCountry(channel.code);
+  const countries = country ? [country, ''] : ['', ANY_COUNTRY];
+  const names = listNames(channel).map((name) => parseGuideName(name, country));
+  for (const { cleanName } of names) keys.push(...formatKeys('clean', cleanName, countries));
+  // The radio station `Vadi Pop` has another schedule than `Vadi Pop TV`.
+  if (!channel.isRadio)
+    for (const { coreName } of names) keys.push(...formatKeys('core', coreName, countries));
   return keys;
+}
+
+/** A guide that version 1 imported has these name keys until its next import. */
+export function createVersion1Keys(channel: MatchableChannel): string[] {
+  return listNames(channel).map(
+    (name) => `name:${foldText(normalizeName(name.replaceAll('_', ' ')))}`
+  );
+}
+
+function listNames({ providerName, streamOptions }: MatchableChannel): string[] {
+  return streamOptions?.epgName ? [streamOptions.epgName, providerName] : [providerName];
+}
+
+function formatKeys(type: string, name: string, countries: string[]): string[] {
+  return name === '' ? [] : countries.map((country) => `${type}:${name}|${country}`);
 }
