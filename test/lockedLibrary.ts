@@ -2,8 +2,9 @@ import { screen } from '@testing-library/react-native';
 
 import { listEpisodePage } from '~/db/catalog/episodes';
 import { listItemPage } from '~/db/catalog/itemPages';
-import { addFavorite } from '~/db/user/favorites';
-import { getEpisodeTarget, saveHistoryEntry } from '~/db/user/history';
+import { addFavorites } from '~/db/user/favorites';
+import { saveHistoryEntry } from '~/db/user/history';
+import { describeEpisode, describeItem } from '~/db/user/itemTargets';
 import { importEpg } from '~/importer/epg/importEpg';
 import { CONTENT_KINDS } from '~/iptv/types';
 
@@ -74,14 +75,15 @@ async function addFavoritesAndHistory({ storage, playlistId }) {
 
   for (const kind of CONTENT_KINDS) {
     const { items } = await listItemPage(scope, { kind, categoryId: null }, null);
-    for (const { id, title, name } of items) {
-      const target = { itemType: kind, itemId: id };
+    for (const item of items) {
+      const { id, title, name } = item;
+      const target = describeItem(item);
       ids[title ?? name] = id;
-      await addFavorite(userDatabase, playlistId, target);
+      await addFavorites(userDatabase, playlistId, [target]);
       if (kind === 'series') {
         const { items: episodes } = await listEpisodePage(scope, { seriesId: id, season: 1 }, null);
         for (const episode of episodes) ids[`${title} E${episode.number}`] = episode.id;
-        await saveProgress(getEpisodeTarget(episodes[0]));
+        await saveProgress(describeEpisode(item, episodes[0]));
       } else {
         await saveProgress(target);
       }

@@ -4,10 +4,11 @@ import path from 'node:path';
 import { countCatalog } from '~/db/catalog/counts';
 import { listEpisodePage } from '~/db/catalog/episodes';
 import { findItemsByTitle } from '~/db/catalog/itemPages';
-import { findItems } from '~/db/catalog/items';
-import { addFavorite, listFavoriteIds } from '~/db/user/favorites';
-import { getEpisodeTarget, saveHistoryEntry } from '~/db/user/history';
+import { listFavoriteItemPage } from '~/db/user/favoriteItems';
+import { addFavorites } from '~/db/user/favorites';
+import { saveHistoryEntry } from '~/db/user/history';
 import { listHistoryPage } from '~/db/user/historyPages';
+import { describeEpisode, describeItem } from '~/db/user/itemTargets';
 import { importPlaylist } from '~/importer/importPlaylist';
 import { ensureSeriesEpisodes } from '~/importer/providerInfo';
 import { savePlaylist } from '~/importer/savePlaylist';
@@ -58,6 +59,18 @@ export async function findFirstEpisode(storage, playlistId, seriesTitle) {
   return (await listEpisodePage(scope, { seriesId, season: 1 }, null)).items[0];
 }
 
+export async function describeFirstEpisode(storage, playlistId, seriesTitle) {
+  return describeEpisode(
+    await findByTitle(storage, playlistId, 'series', seriesTitle),
+    await findFirstEpisode(storage, playlistId, seriesTitle)
+  );
+}
+
+export async function addFavoriteByTitle(storage, playlistId, kind, title) {
+  const item = await findByTitle(storage, playlistId, kind, title);
+  await addFavorites(storage.userDatabase, playlistId, [describeItem(item)]);
+}
+
 async function addViewerData(storage, playlistId) {
   const { userDatabase } = storage;
   const movie = await findByTitle(storage, playlistId, 'movie', 'Deep Hush');
@@ -66,19 +79,17 @@ async function addViewerData(storage, playlistId) {
     movie,
     await findByTitle(storage, playlistId, 'series', 'Ninety Pines'),
   ];
-  for (const { kind, id } of favoriteItems)
-    await addFavorite(userDatabase, playlistId, { itemType: kind, itemId: id });
+  await addFavorites(userDatabase, playlistId, favoriteItems.map(describeItem));
 
+  await saveHistoryEntry(userDatabase, playlistId, describeItem(movie), {
+    positionSec: 300,
+    durationSec: 3600,
+    updatedAt: '2027-01-05T18:00:00.000Z',
+  });
   await saveHistoryEntry(
     userDatabase,
     playlistId,
-    { itemType: 'movie', itemId: movie.id },
-    { positionSec: 300, durationSec: 3600, updatedAt: '2027-01-05T18:00:00.000Z' }
-  );
-  await saveHistoryEntry(
-    userDatabase,
-    playlistId,
-    getEpisodeTarget(await findFirstEpisode(storage, playlistId, 'Ninety Pines')),
+    await describeFirstEpisode(storage, playlistId, 'Ninety Pines'),
     { positionSec: 120, durationSec: 2400, updatedAt: '2027-01-06T18:00:00.000Z' }
   );
 
@@ -92,8 +103,8 @@ export async function readViewerData(storage, playlistId) {
   const scope = await openScope(storage, playlistId);
   const favoriteItems = [];
   for (const kind of CONTENT_KINDS) {
-    const itemIds = await listFavoriteIds(userDatabase, playlistId, kind);
-    favoriteItems.push(...(await findItems(scope, kind, itemIds)));
+    const page = await listFavoriteItemPage(scope, { userDatabase, playlistId, kind }, null);
+    favoriteItems.push(...page.items.map(({ item }) => item));
   }
   const historyPage = await listHistoryPage(userDatabase, playlistId, scope, null);
   const { categories } = await openCatalog(storage, playlistId);

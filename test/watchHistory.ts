@@ -1,6 +1,7 @@
 import { listSeasonEpisodes } from '~/db/catalog/episodeProgress';
 import { findItemsByTitle } from '~/db/catalog/itemPages';
-import { getEpisodeTarget, markWatched, saveHistoryEntry } from '~/db/user/history';
+import { markWatched, saveHistoryEntry } from '~/db/user/history';
+import { describeEpisode, describeItem } from '~/db/user/itemTargets';
 import { ensureSeriesEpisodes } from '~/importer/providerInfo';
 import { isFinished } from '~/playback/resume';
 
@@ -22,7 +23,8 @@ export async function openWatchHistory({ storage, playlistId }) {
   async function listEpisodeTargets(title, season) {
     const series = await findByTitle('series', title);
     await ensureSeriesEpisodes(storage, playlistId, series.id);
-    return (await listSeasonEpisodes(scope, series, season)).map(getEpisodeTarget);
+    const episodes = await listSeasonEpisodes(scope, series, season);
+    return episodes.map((episode) => describeEpisode(series, episode));
   }
 
   function savePosition(target, positionSec = DURATION_SEC) {
@@ -39,7 +41,7 @@ export async function openWatchHistory({ storage, playlistId }) {
     findByTitle,
     async playMovie(title, positionSec) {
       const movie = await findByTitle('movie', title);
-      await savePosition({ itemType: 'movie', itemId: movie.id }, positionSec);
+      await savePosition(describeItem(movie), positionSec);
     },
     async playEpisode(title, { season, number, positionSec }) {
       const targets = await listEpisodeTargets(title, season);

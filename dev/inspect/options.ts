@@ -12,6 +12,8 @@ export type InspectOptions = {
   search?: string;
   dataDirectory?: string;
   isSummary: boolean;
+  favoriteIds: string[];
+  lockedCategoryNames: string[];
 };
 
 export class UsageError extends Error {}
@@ -47,6 +49,8 @@ export function parseOptions(args: string[]): InspectOptions {
       search: { type: 'string' },
       'data-directory': { type: 'string' },
       summary: { type: 'boolean', default: false },
+      favorite: { type: 'string', multiple: true, default: [] },
+      lock: { type: 'string', multiple: true, default: [] },
     },
   });
   const now = values.now ? new Date(values.now) : new Date();
@@ -62,5 +66,7 @@ export function parseOptions(args: string[]): InspectOptions {
     search: values.search,
     dataDirectory: values['data-directory'] && resolvePath(values['data-directory']),
     isSummary: values.summary,
+    favoriteIds: values.favorite,
+    lockedCategoryNames: values.lock,
   };
 }

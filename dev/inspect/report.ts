@@ -1,5 +1,6 @@
 import pick from 'lodash/pick';
 import sortBy from 'lodash/sortBy';
+import uniqBy from 'lodash/uniqBy';
 import { listCategories } from '~/db/catalog/categories';
 import { countCatalog } from '~/db/catalog/counts';
 import {
@@ -11,14 +12,16 @@ import {
 import { listItemPage, type ItemCursor } from '~/db/catalog/itemPages';
 import type { CatalogScope, ItemByKind, Series } from '~/db/catalog/items';
 import { createFullScope } from '~/db/catalog/scope';
+import { readAllPages } from '~/db/paging';
 import type { Storage } from '~/db/storage';
 import { ensureSeriesEpisodes } from '~/importer/providerInfo';
+import { parseCategoryName } from '~/iptv/names/categories';
 import type { ContentKind } from '~/iptv/types';
 
 import { createGuideReport, type GuideReport } from './guideReport';
 import type { InspectedPlaylist } from './importSource';
+import { listAllVersions, readItemStates, type GetItemState } from './itemStates';
 import type { InspectOptions } from './options';
-import { readAllPages } from './readAllPages';
 
 export async function createReport(
   storage: Storage,
@@ -42,12 +45,15 @@ export async function createReport(
     epgEntries: guide.entryCount,
     skipped: skippedCount,
   };
-  return isSummary ? { counts } : { counts, ...(await readLists(scope, guide, search)) };
+  if (isSummary) return { counts };
+  const getItemState = await readItemStates(storage, playlistId);
+  return { counts, ...(await readLists(scope, guide, getItemState, search)) };
 }
 
 async function readLists(
   scope: CatalogScope,
   guide: GuideReport,
+  getItemState: GetItemState,
   search?: string
 ): Promise<object> {
   const channels = await listItems(scope, 'live', search);
@@ -57,13 +63,21 @@ async function readLists(
   return {
     categories: (await listCategories(scope.database))
       .filter(({ name }) => name !== null)
-      .map((category) => pick(category, ['kind', 'name', 'isAdult'])),
+      .map(({ kind, name, isAdult }) => ({
+        kind,
+        name,
+        isAdult,
+        country: parseCategoryName(kind, name).country,
+      })),
     live: channels.map((channel) => ({
-      ...pick(channel, ['id', 'name']),
+      id: channel.id,
+      name: channel.providerName,
+      displayName: channel.cleanName,
       category: channel.categoryName,
       ...pick(channel, ['streamUrl', 'logoUrl', 'epgChannelId']),
       headers: channel.streamOptions?.headers ?? {},
       currentTitle: currentTitles.get(channel.id) ?? null,
+      ...getItemState(channel),
     })),
     movies: movies.map((movie) => ({
       id: movie.id,
@@ -71,30 +85,35 @@ async function readLists(
       year: movie.year,
       category: movie.categoryName,
       streamUrl: movie.streamUrl,
+      ...getItemState(movie),
     })),
     series: seriesList.map((series) => ({
       id: series.id,
       title: series.cleanName,
       year: series.year,
       category: series.categoryName,
+      ...getItemState(series),
     })),
-    episodes: (await listEpisodes(scope, seriesList)).map((episode) =>
+    episodes: (await listEpisodes(scope, uniqBy(seriesList, 'id'))).map((episode) =>
       pick(episode, ['id', 'seriesTitle', 'season', 'number', 'durationSec', 'streamUrl'])
     ),
     epgEntries: await guide.listEntries(),
   };
 }
 
-/** Returns the items in provider order, which a search replaces with its ranking. */
+/** Returns every version in provider order, once for each category that lists it. */
 async function listItems<Kind extends ContentKind>(
   scope: CatalogScope,
   kind: Kind,
   search?: string
 ): Promise<ItemByKind[Kind][]> {
-  const items = await readAllPages<ItemByKind[Kind], ItemCursor>((cursor) =>
-    listItemPage(scope, { kind, categoryId: null, search }, cursor)
+  const versions = await listAllVersions(scope, kind);
+  if (!search) return versions;
+  const matches = await readAllPages<ItemByKind[Kind], ItemCursor>((cursor) =>
+    listItemPage({ ...scope, mergesVersions: false }, { kind, categoryId: null, search }, cursor)
   );
-  return sortBy(items, 'position');
+  const matchedIds = new Set(matches.map(({ id }) => id));
+  return versions.filter(({ id }) => matchedIds.has(id));
 }
 
 async function listEpisodes(

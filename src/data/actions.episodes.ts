@@ -3,7 +3,7 @@ import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { listSeasonEpisodes } from '~/db/catalog/episodeProgress';
 import type { Episode } from '~/db/catalog/episodes';
 import type { Series } from '~/db/catalog/items';
-import { getEpisodeTarget } from '~/db/user/history';
+import { describeEpisode } from '~/db/user/itemTargets';
 import { ensureSeriesEpisodes } from '~/importer/providerInfo';
 
 import { useMarkWatched } from './actions.history';
@@ -27,7 +27,8 @@ export function useMarkEpisodesWatched(
       const episodes = episode
         ? [episode]
         : await listSeasonEpisodes(await openScope(), series, season);
-      await markWatched({ targets: episodes.map(getEpisodeTarget), isWatched });
+      const targets = episodes.map((seasonEpisode) => describeEpisode(series, seasonEpisode));
+      await markWatched({ targets, isWatched });
     },
   });
 }

@@ -2,19 +2,17 @@ import { useMutation, useQueryClient, type UseMutationResult } from '@tanstack/r
 import { useCallback } from 'react';
 
 import type { Database } from '~/db/database';
-import {
-  clearHistory,
-  deleteHistoryEntries,
-  markWatched,
-  type HistoryTarget,
-} from '~/db/user/history';
+import { clearHistory } from '~/db/user/clearHistory';
+import { deleteHistoryEntries, markWatched } from '~/db/user/history';
+import { getTargetKind, type ItemTarget } from '~/db/user/itemTargets';
 
+import { lockPolicy } from './lockPolicy';
 import { useActivePlaylistId } from './query.playlists';
 import { reloadQueries } from './queryClient';
 import { queryKeys } from './queryKeys';
 import { useStorage } from './useStorage';
 
-type WatchedUpdate = { targets: HistoryTarget[]; isWatched: boolean };
+type WatchedUpdate = { targets: ItemTarget[]; isWatched: boolean };
 
 /** Binds `write` to the active playlist, and reloads the `history` area after it. */
 function useHistoryWrite<Inputs extends unknown[]>(
@@ -37,19 +35,29 @@ function updateWatched(
   playlistId: string,
   { targets, isWatched }: WatchedUpdate
 ): Promise<void> {
-  if (isWatched) return markWatched(database, playlistId, targets);
-  const itemIds = targets.map(({ itemId }) => itemId);
-  return deleteHistoryEntries(database, playlistId, itemIds);
+  return (isWatched ? markWatched : deleteHistoryEntries)(database, playlistId, targets);
 }
 
 export function useMarkWatched(): UseMutationResult<void, Error, WatchedUpdate> {
   return useMutation({ mutationFn: useHistoryWrite(updateWatched) });
 }
 
-export function useDeleteHistoryEntries(): (itemIds: string[]) => Promise<void> {
+export function useDeleteHistoryEntries(): (targets: ItemTarget[]) => Promise<void> {
   return useHistoryWrite(deleteHistoryEntries);
 }
 
 export function useClearHistory(): () => Promise<void> {
-  return useHistoryWrite(clearHistory);
+  const storage = useStorage();
+  return useHistoryWrite(async (database, playlistId) => {
+    await clearHistory(database, playlistId, {
+      scope: await lockPolicy.openScope(storage, playlistId),
+      async isUnlistedTargetLocked(target) {
+        const category = { kind: getTargetKind(target), name: target.categoryName };
+        return (
+          lockPolicy.isLockActive() &&
+          lockPolicy.isStoredCategoryProtected(storage, playlistId, category)
+        );
+      },
+    });
+  });
 }

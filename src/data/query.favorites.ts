@@ -1,33 +1,46 @@
-import { useQuery, type QueryKey } from '@tanstack/react-query';
-import { useMemo } from 'react';
+import { useQuery, type QueryKey, type UseQueryResult } from '@tanstack/react-query';
 
-import type { LiveChannel } from '~/db/catalog/items';
+import { readAllPages } from '~/db/paging';
 import type { Storage } from '~/db/storage';
 import { listFavoriteItemPage, type FavoriteItem } from '~/db/user/favoriteItems';
-import { listFavoriteIds, type FavoriteCursor } from '~/db/user/favorites';
+import {
+  getFavoriteKey,
+  listFavoriteKeys,
+  type FavoriteCursor,
+  type FavoriteList,
+  type ListId,
+} from '~/db/user/favorites';
+import type { ItemTarget } from '~/db/user/itemTargets';
+import { listNamedLists, type NamedList } from '~/db/user/namedLists';
+import { listOwnChannelPage, type OwnChannel, type OwnList } from '~/db/user/ownChannels';
 import type { ContentKind, ItemType } from '~/iptv/types';
 
 import { useActivePlaylistId } from './query.playlists';
 import { queryKeys } from './queryKeys';
-import { useCatalogPages, type PagedItems } from './useCatalogQuery';
+import { useCatalogPages, useCatalogQuery, type PagedItems } from './useCatalogQuery';
 import { useStorage } from './useStorage';
 
-export function getFavoriteIdsQuery(
+export function useFavoriteList(listId: ListId): FavoriteList {
+  return { playlistId: useActivePlaylistId(), listId, mergesVersions: true };
+}
+
+export function getFavoriteKeysQuery(
   { userDatabase }: Storage,
-  playlistId: string,
+  list: FavoriteList,
   itemType: ItemType
 ): { queryKey: QueryKey; queryFn: () => Promise<ReadonlySet<string>> } {
   return {
-    queryKey: queryKeys.getAreaKey(playlistId, 'favorites', 'ids', itemType),
-    queryFn: async () => new Set(await listFavoriteIds(userDatabase, playlistId, itemType)),
+    queryKey: queryKeys.getAreaKey(list.playlistId, 'favorites', 'keys', list, itemType),
+    queryFn: async () => new Set(await listFavoriteKeys(userDatabase, list, itemType)),
   };
 }
 
 /** All callers share one query, and each re-renders only when its own item is toggled. */
-export function useIsFavorite(itemType: ItemType, itemId: string): boolean {
+export function useIsFavorite(target: ItemTarget, listId: ListId = null): boolean {
+  const list = useFavoriteList(listId);
   const { data = false } = useQuery({
-    ...getFavoriteIdsQuery(useStorage(), useActivePlaylistId(), itemType),
-    select: (favoriteIds) => favoriteIds.has(itemId),
+    ...getFavoriteKeysQuery(useStorage(), list, target.itemType),
+    select: (favoriteKeys) => favoriteKeys.has(getFavoriteKey(list, target)),
   });
   return data;
 }
@@ -46,7 +59,43 @@ export function useFavoritePages<Kind extends ContentKind>(
   });
 }
 
-export function useFavoriteChannelPages(): PagedItems<LiveChannel> {
-  const pages = useFavoritePages('live');
-  return useMemo(() => ({ ...pages, items: pages.items.map(({ item }) => item) }), [pages]);
+/** Reads nothing while `list` is null. */
+export function useOwnChannelPages(list: OwnList | null): PagedItems<OwnChannel> {
+  const { userDatabase } = useStorage();
+  const playlistId = useActivePlaylistId();
+  return useCatalogPages({
+    area: list?.listType === 'recent' ? 'history' : 'favorites',
+    keyParts: ['channelPages', list],
+    enabled: list !== null,
+    readPage: async (scope, cursor: FavoriteCursor | null) =>
+      list
+        ? listOwnChannelPage({ userDatabase, playlistId, scope }, list, cursor)
+        : { items: [], nextCursor: null },
+  });
+}
+
+export function useFavoriteChannelPages(): PagedItems<OwnChannel> {
+  return useOwnChannelPages({ listType: 'favorites' });
+}
+
+export function useAllOwnChannels(list: OwnList): UseQueryResult<OwnChannel[]> {
+  const { userDatabase } = useStorage();
+  const playlistId = useActivePlaylistId();
+  return useCatalogQuery({
+    area: 'favorites',
+    keyParts: ['allChannels', list],
+    read: (scope) =>
+      readAllPages((cursor: FavoriteCursor | null) =>
+        listOwnChannelPage({ userDatabase, playlistId, scope }, list, cursor)
+      ),
+  });
+}
+
+export function useNamedLists(): UseQueryResult<NamedList[]> {
+  const { userDatabase } = useStorage();
+  const playlistId = useActivePlaylistId();
+  return useQuery({
+    queryKey: queryKeys.getAreaKey(playlistId, 'favorites', 'namedLists'),
+    queryFn: () => listNamedLists(userDatabase, playlistId),
+  });
 }

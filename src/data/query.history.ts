@@ -2,7 +2,7 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { findHistoryEntry, type HistoryEntry } from '~/db/user/history';
 import { listHistoryPage, type HistoryCursor, type HistoryItem } from '~/db/user/historyPages';
-import type { PlayableType } from '~/iptv/types';
+import type { ItemTarget } from '~/db/user/itemTargets';
 
 import { useActivePlaylistId } from './query.playlists';
 import { queryKeys } from './queryKeys';
@@ -10,17 +10,20 @@ import { useCatalogPages, type PagedItems } from './useCatalogQuery';
 import { useStorage } from './useStorage';
 
 /** The result is null for an item that was never played. */
-export function useHistoryEntry(
-  itemType: PlayableType,
-  itemId: string
-): UseQueryResult<HistoryEntry | null> {
+export function useHistoryEntry(target: ItemTarget): UseQueryResult<HistoryEntry | null> {
   const { userDatabase } = useStorage();
   const playlistId = useActivePlaylistId();
   return useQuery({
-    queryKey: queryKeys.getAreaKey(playlistId, 'history', 'entry', itemType, itemId),
+    queryKey: queryKeys.getAreaKey(
+      playlistId,
+      'history',
+      'entry',
+      target.groupKey,
+      target.episodeKey
+    ),
     // An unobserved result is not refetched after a save, and would start playback too early.
     gcTime: 0,
-    queryFn: () => findHistoryEntry(userDatabase, playlistId, itemType, itemId),
+    queryFn: () => findHistoryEntry(userDatabase, playlistId, target),
   });
 }
 

@@ -13,7 +13,7 @@ import { queryKeys } from './queryKeys';
 import { useStorage } from './useStorage';
 
 /** All posters of a kind share one query, and each re-renders only when its own state changes. */
-export function useWatchState({ kind, id }: Movie | Series): WatchState | undefined {
+export function useWatchState({ kind, groupKey }: Movie | Series): WatchState | undefined {
   const storage = useStorage();
   const playlistId = useActivePlaylistId();
   const readWatchStates = kind === 'movie' ? readMovieWatchStates : readSeriesWatchStates;
@@ -21,6 +21,6 @@ export function useWatchState({ kind, id }: Movie | Series): WatchState | undefi
     queryKey: queryKeys.getAreaKey(playlistId, 'history', 'watchStates', kind),
     enabled: useIsFocused(),
     queryFn: () => readWatchStates(storage, playlistId),
-    select: (watchStates) => watchStates.get(id),
+    select: (watchStates) => watchStates.get(groupKey),
   }).data;
 }

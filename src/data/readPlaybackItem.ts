@@ -13,7 +13,7 @@ import { findCatchupStream } from '~/playback/catchupStream';
 import { findChannelVariants } from '~/playback/channelVariants';
 import { getEngineWith } from '~/playback/engineCapabilities';
 import { listEngines } from '~/playback/engineChoice';
-import type { PlaybackContent, PlaybackItem } from '~/playback/playbackItem';
+import { getHistoryTarget, type PlaybackContent, type PlaybackItem } from '~/playback/playbackItem';
 import type { PlaybackRequest } from '~/playback/playbackRequest';
 import { getResumePositionSec } from '~/playback/resume';
 import { createStreamSource, type StoredStream } from '~/playback/streamSource';
@@ -54,8 +54,7 @@ export async function readPlaybackItem(
   const entry = await findHistoryEntry(
     storage.userDatabase,
     playlistId,
-    request.itemType,
-    request.itemId
+    getHistoryTarget(stored.content)
   );
   const createSource = (stream: StoredStream) =>
     createStreamSource(stream, playlist, secrets.password);

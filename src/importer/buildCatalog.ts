@@ -1,10 +1,10 @@
+import type { BatchItem } from 'drizzle-orm/batch';
+
 import { listCategories, type CatalogCategory } from '~/db/catalog/categories';
 import { countCatalog, getTotalItemCount, type CatalogCounts } from '~/db/catalog/counts';
-import { findCatalogChanges } from '~/db/catalog/idChanges';
 import { createCatalogWriter } from '~/db/catalog/writer';
 import type { Database } from '~/db/database';
 import { openCatalogFile, type Storage } from '~/db/storage';
-import type { CatalogChanges } from '~/db/user/catalogReferences';
 import type { Playlist } from '~/db/user/playlists';
 import { readPlaylistSecrets } from '~/db/user/playlistSecrets';
 import { DEFAULT_IMPORT_LIMITS, type ImportLimits } from '~/iptv/limits';
@@ -18,6 +18,7 @@ import { ImportError, throwIfCancelled } from '~/utils/errors';
 import type { CatalogSourceContext, CatalogSourceResult } from './catalogSource';
 import { readM3uSource } from './readM3uSource';
 import { readXtreamSource } from './readXtreamSource';
+import { matchReferences } from './references/matchReferences';
 import { getFormColumns, getFormSecrets } from './savePlaylist';
 import type { Scheduler } from './scheduler';
 import { assertLibraryComplete, type Library } from './smallerLibrary';
@@ -50,13 +51,11 @@ export type BuildOptions = {
 export type BuiltCatalog = CatalogSourceResult & {
   counts: CatalogCounts;
   categories: CatalogCategory[];
-  changes: CatalogChanges;
+  referenceStatements: BatchItem<'sqlite'>[];
 };
 
 type ImportSource = Pick<CatalogSourceContext, 'playlist' | 'secrets'>;
 type ActiveLibrary = Library & { categories: CategoryRecord[] };
-
-const NO_CHANGES: CatalogChanges = { idChanges: [] };
 
 /** Writes the provider's library to `location`, and checks that it can replace the active one. */
 export async function buildCatalog(
@@ -89,14 +88,14 @@ export async function buildCatalog(
       options.acceptedCounts
     );
 
-    const changes =
-      activeLibrary &&
-      (await findCatalogChanges(storage.userDatabase, playlist.id, {
-        previousCatalog: activeLibrary.database,
-        newCatalog: database,
-      }).catch(createErrorLogger('findCatalogChanges')));
+    const referenceStatements = await matchReferences(
+      storage.userDatabase,
+      playlist.id,
+      database,
+      activeLibrary?.database ?? null
+    );
     const categories = await listCategories(database);
-    return { ...sourceResult, counts, categories, changes: changes ?? NO_CHANGES };
+    return { ...sourceResult, counts, categories, referenceStatements };
   } finally {
     await database.close();
   }

@@ -1,5 +1,5 @@
-import { listFavoriteIds } from '~/db/user/favorites';
 import { findPlaylist } from '~/db/user/playlists';
+import { favorites } from '~/db/user/schema.favorites';
 import { history } from '~/db/user/schema.history';
 
 import { deletePlaylist } from './deletePlaylist';
@@ -34,7 +34,7 @@ it('deletes favorites and history', async () => {
 
   await deletePlaylist(storage, playlistId);
 
-  expect(await listFavoriteIds(storage.userDatabase, playlistId, 'movie')).toEqual([]);
+  expect(await storage.userDatabase.select().from(favorites)).toEqual([]);
   expect(await storage.userDatabase.select().from(history)).toEqual([]);
 });
 

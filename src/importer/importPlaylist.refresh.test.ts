@@ -1,7 +1,6 @@
 import { writeFileSync } from 'node:fs';
 import path from 'node:path';
 
-
 import { findHistoryEntry } from '~/db/user/history';
 
 import { importPlaylist } from './importPlaylist';
@@ -16,6 +15,7 @@ import { startProvider } from '../../dev/provider/startProvider';
 import {
   createPlaylistForm,
   createSubscription,
+  describeFirstEpisode,
   findFirstEpisode,
   listFilesContaining,
   PLAYLIST_TYPES,
@@ -59,8 +59,8 @@ describe.each(PLAYLIST_TYPES)('refresh of an %s playlist', (type) => {
 
     await importPlaylist(storage, playlistId);
 
-    const { id } = await findFirstEpisode(storage, playlistId, 'Ninety Pines');
-    expect(await findHistoryEntry(storage.userDatabase, playlistId, 'episode', id)).toMatchObject({
+    const target = await describeFirstEpisode(storage, playlistId, 'Ninety Pines');
+    expect(await findHistoryEntry(storage.userDatabase, playlistId, target)).toMatchObject({
       positionSec: 120,
     });
   });

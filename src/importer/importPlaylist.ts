@@ -3,8 +3,13 @@ import uuid from 'react-native-uuid';
 import { getTotalItemCount, type CatalogCounts } from '~/db/catalog/counts';
 import { deleteDatabaseFiles } from '~/db/database';
 import { getCatalogLocation, type Storage } from '~/db/storage';
-import { activateCatalog } from '~/db/user/catalogReferences';
-import { getPlaylist, updatePlaylist, type NewPlaylist, type Playlist } from '~/db/user/playlists';
+import {
+  activateCatalog,
+  getPlaylist,
+  updatePlaylist,
+  type NewPlaylist,
+  type Playlist,
+} from '~/db/user/playlists';
 import { createErrorLogger } from '~/utils/diagnostics';
 import { throwIfCancelled, toImportError, type ImportFailure } from '~/utils/errors';
 
@@ -68,13 +73,10 @@ async function replaceCatalog(
       lastRefreshedAt: new Date().toISOString(),
       lastError: null,
     };
-    await activateCatalog(
-      userDatabase,
-      playlistId,
-      playlistChanges,
-      catalog.changes,
-      categoryStatements
-    );
+    await activateCatalog(userDatabase, playlistId, playlistChanges, [
+      ...catalog.referenceStatements,
+      ...categoryStatements,
+    ]);
   } catch (error) {
     // Deleting comes first: on a full disk, it frees the space that the update needs.
     // `recoverStorage` completes any cleanup of this function that fails.

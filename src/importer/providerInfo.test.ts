@@ -81,7 +81,7 @@ it("keeps an episode's id across a refresh", async () => {
   await importPlaylist(storage, playlistId);
   await openSeries();
 
-  const match = await findEpisode(await openScope(storage, playlistId), 'series:302;30201');
+  const match = await findEpisode(await openScope(storage, playlistId), 'series:302;s1e2');
 
   expect(match.episode).toMatchObject({ season: 1, number: 2, title: 'Fog Signal' });
 });

@@ -2,12 +2,9 @@ import { openXtreamClient } from '~/api/xtreamAccount';
 import { findProviderDetails, saveProviderInfo } from '~/db/catalog/providerDetails';
 import type { Database } from '~/db/database';
 import type { Storage } from '~/db/storage';
-import { listReferencedEpisodes } from '~/db/user/catalogReferences';
 import { findPlaylist } from '~/db/user/playlists';
 import { getStreamId } from '~/iptv/ids';
 import type { ProviderDetails } from '~/iptv/xtream/details';
-
-import { keepReferencedKeys } from './episodeKeys';
 
 type ItemReference = { kind: 'movie' | 'series'; itemId: string };
 type PendingLoads = Map<string, Promise<ProviderDetails | null>>;
@@ -69,10 +66,8 @@ async function importProviderInfo(
   const isEmpty = kind === 'series' ? info.episodes.length === 0 : info.details === null;
   if (isEmpty) return info.details;
 
-  const references = await listReferencedEpisodes(storage.userDatabase, playlistId, itemId);
-  const episodes = keepReferencedKeys(info.episodes, references);
   // A refresh can replace the catalog during the request, so the catalog is opened afterwards.
   const catalog = await storage.catalogs.getDatabase(playlistId);
-  await saveProviderInfo(catalog, itemId, { ...info, episodes });
+  await saveProviderInfo(catalog, itemId, info);
   return info.details;
 }

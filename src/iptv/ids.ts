@@ -1,6 +1,6 @@
 import { CONTENT_KINDS, type ContentKind } from './types';
 
-// Ids are natural keys. Favorites, history and locks store them, so their format must not change.
+// Ids are natural keys. Data of version 1.0 has only these, so their format must not change.
 // Parts are joined by ";", which no M3U group name contains.
 
 /** For API items, and for M3U entries whose URL holds the playlist's own credentials. */
@@ -29,6 +29,11 @@ export function createNamedCategoryId(kind: ContentKind, name: string | null): s
 export function parseNamedCategoryId(id: string): { kind: ContentKind; name: string } | null {
   const kind = CONTENT_KINDS.find((candidate) => id.startsWith(`${candidate};`));
   return kind ? { kind, name: id.slice(kind.length + 1) } : null;
+}
+
+/** Unlike a stream id, the numbering survives a renumbering. `ordinal` tells copies apart. */
+export function createEpisodeKey(season: number, number: number, ordinal = 1): string {
+  return `s${season}e${number}${ordinal > 1 ? `-${ordinal}` : ''}`;
 }
 
 export function createEpisodeId(seriesId: string, key: string): string {

@@ -2,10 +2,12 @@ import keyBy from 'lodash/keyBy';
 
 import { findEpisodesAfter, type EpisodeNumbering } from '~/db/catalog/episodeProgress';
 import type { Episode } from '~/db/catalog/episodes';
-import { findItems, type CatalogScope, type Movie, type Series } from '~/db/catalog/items';
+import type { CatalogScope, Movie, Series } from '~/db/catalog/items';
 import type { Database } from '~/db/database';
 import type { HistoryEntry, Progress } from '~/db/user/history';
+import { getNumbering } from '~/db/user/itemTargets';
 import { listLatestEpisodeEntries, listStartedMovieEntries } from '~/db/user/recentHistory';
+import { resolveTargets } from '~/db/user/resolveTargets';
 import { listLaterWatchedKeys, listUnfinishedEpisodeEntries } from '~/db/user/seriesHistory';
 
 import { getResumePositionSec, MIN_RESUME_POSITION_SEC } from './resume';
@@ -50,25 +52,18 @@ export async function findNextUnwatchedEpisodes(
   { scope, userDatabase, playlistId }: WatchContext,
   latestEntries: LatestEntry[]
 ): Promise<Episode[]> {
-  const entries = latestEntries.map(({ entry }) => entry);
-  return findEpisodesAfter(
-    scope,
-    latestEntries.map(({ series, entry }) => ({ series, ...getNumbering(entry) })),
-    await listLaterWatchedKeys(userDatabase, playlistId, entries)
-  );
+  const starts = latestEntries.map(({ series, entry }) => ({ series, ...getNumbering(entry) }));
+  const watchedKeys = await listLaterWatchedKeys(userDatabase, playlistId, starts);
+  return findEpisodesAfter(scope, starts, watchedKeys);
 }
 
-/** Returns the resumable progress of the unfinished episodes of `seriesIds`, by episode id. */
+/** Returns the resumable progress of the unfinished episodes of `seriesList`, by episode id. */
 export async function readEpisodeProgress(
   { userDatabase, playlistId }: WatchContext,
-  seriesIds: string[]
+  seriesList: Series[]
 ): Promise<Map<string, Progress | null>> {
-  const entries = await listUnfinishedEpisodeEntries(userDatabase, playlistId, seriesIds);
+  const entries = await listUnfinishedEpisodeEntries(userDatabase, playlistId, seriesList);
   return new Map(entries.map((entry) => [entry.itemId, getResumableProgress(entry)]));
-}
-
-function getNumbering({ season, number }: HistoryEntry): EpisodeNumbering {
-  return { season: season ?? 0, number: number ?? 0 };
 }
 
 async function listStartedMovies(context: WatchContext): Promise<ContinueWatching> {
@@ -76,12 +71,9 @@ async function listStartedMovies(context: WatchContext): Promise<ContinueWatchin
     minPositionSec: MIN_RESUME_POSITION_SEC,
     limit: RECENT_TITLE_COUNT,
   });
-  const movieIds = entries.map(({ itemId }) => itemId);
-  const moviesById = keyBy(await findItems(context.scope, 'movie', movieIds), 'id');
-  const items = entries.flatMap((entry) => {
-    const item = moviesById[entry.itemId];
-    const progress = getResumableProgress(entry);
-    return item && progress ? { item, episode: null, progress } : [];
+  const items = (await resolveTargets(context.scope, entries)).flatMap(({ target, item }) => {
+    const progress = getResumableProgress(target);
+    return item.kind === 'movie' && progress ? { item, episode: null, progress } : [];
   });
   return { items, unresolvedSeriesIds: [] };
 }
@@ -90,7 +82,10 @@ async function listStartedSeries(context: WatchContext): Promise<ContinueWatchin
   const latestEntries = await listLatestEntries(context);
   const finishedEntries = latestEntries.filter(({ entry }) => entry.finished);
   const nextEpisodes = keyBy(await findNextUnwatchedEpisodes(context, finishedEntries), 'seriesId');
-  const progressByEpisodeId = await readEpisodeProgress(context, Object.keys(nextEpisodes));
+  const progressByEpisodeId = await readEpisodeProgress(
+    context,
+    finishedEntries.map(({ series }) => series)
+  );
 
   function createItem({ series, entry }: LatestEntry): ContinueWatchingItem | null {
     if (!entry.finished) {
@@ -113,10 +108,7 @@ async function listStartedSeries(context: WatchContext): Promise<ContinueWatchin
 async function listLatestEntries(context: WatchContext): Promise<LatestEntry[]> {
   const { scope, userDatabase, playlistId } = context;
   const entries = await listLatestEpisodeEntries(userDatabase, playlistId, RECENT_TITLE_COUNT);
-  const seriesIds = entries.flatMap(({ seriesId }) => seriesId ?? []);
-  const recentSeries = await findItems(scope, 'series', seriesIds);
-  return entries.flatMap((entry) => {
-    const series = recentSeries.find(({ id }) => id === entry.seriesId);
-    return series ? { series, entry } : [];
-  });
+  return (await resolveTargets(scope, entries)).flatMap(({ target, item }) =>
+    item.kind === 'series' ? { series: item, entry: target } : []
+  );
 }

@@ -1,6 +1,6 @@
 import type { Episode } from '~/db/catalog/episodes';
 import type { LiveChannel, Movie, Series } from '~/db/catalog/items';
-import { getEpisodeTarget, type HistoryTarget } from '~/db/user/history';
+import { describeEpisode, describeItem, type ItemTarget } from '~/db/user/itemTargets';
 import type { EngineName, StreamSource } from '~/services/player';
 
 import type { CatchupRange } from './catchup';
@@ -39,8 +39,8 @@ export type PlaybackItem = PlaybackContent & {
   archive?: Archive;
 };
 
-export function getHistoryTarget(content: PlaybackContent): HistoryTarget {
-  if (content.kind === 'movie') return { itemType: 'movie', itemId: content.movie.id };
-  if (content.kind === 'episode') return getEpisodeTarget(content.episode);
-  return { itemType: 'live', itemId: content.channel.id };
+export function getHistoryTarget(content: PlaybackContent): ItemTarget {
+  if (content.kind === 'movie') return describeItem(content.movie);
+  if (content.kind === 'episode') return describeEpisode(content.series, content.episode);
+  return describeItem(content.channel);
 }

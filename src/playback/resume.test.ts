@@ -1,8 +1,8 @@
 import { findHistoryEntry } from '~/db/user/history';
-import { savePlaylist } from '~/importer/savePlaylist';
+import { findItemTarget } from '~/db/user/itemTargets';
 
 import { getResumePositionSec, isFinished, saveProgress } from './resume';
-import { createTestStorage } from '../../test/testStorage';
+import { importEntries } from '../../test/importEntries';
 
 it.each([
   [29, null],
@@ -23,19 +23,14 @@ it.each([
 
 describe('saveProgress', () => {
   async function savePositions(...positionsSec) {
-    const storage = await createTestStorage();
-    const playlistId = await savePlaylist(storage, {
-      name: 'Home',
-      type: 'm3u',
-      m3uUrl: 'http://tv.example/a.m3u',
-    });
-    const target = { itemType: 'movie', itemId: 'movie:1' };
+    const { storage, playlistId, scope } = await importEntries([{ name: 'Kum', kind: 'movie' }]);
+    const target = await findItemTarget(scope, 'movie', 'movie;General;Kum');
     for (const positionSec of positionsSec)
       await saveProgress(storage.userDatabase, playlistId, target, {
         positionSec,
         durationSec: 1000,
       });
-    return findHistoryEntry(storage.userDatabase, playlistId, 'movie', 'movie:1');
+    return findHistoryEntry(storage.userDatabase, playlistId, target);
   }
 
   it('stores the last position in whole seconds', async () => {

@@ -25,14 +25,14 @@ export async function getSeriesProgress(
   series: Series
 ): Promise<SeriesProgress> {
   const { scope, userDatabase, playlistId } = context;
-  const watchedIds = await listWatchedEpisodeIds(userDatabase, playlistId, series.id);
-  const latestEntry = await findLatestEpisodeEntry(userDatabase, playlistId, series.id);
+  const watchedIds = await listWatchedEpisodeIds(userDatabase, playlistId, series);
+  const latestEntry = await findLatestEpisodeEntry(userDatabase, playlistId, series);
   const continuedEpisode = latestEntry && (await findContinuation(context, series, latestEntry));
   return {
     seasons: await listSeasonProgress(scope, series, watchedIds),
     currentEpisode: continuedEpisode ?? (await findFirstEpisode(scope, series.id)),
     watchedEpisodeIds: new Set(watchedIds),
-    progressByEpisodeId: await readEpisodeProgress(context, [series.id]),
+    progressByEpisodeId: await readEpisodeProgress(context, [series]),
   };
 }
 

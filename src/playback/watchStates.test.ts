@@ -1,5 +1,5 @@
 import { findItemsByTitle } from '~/db/catalog/itemPages';
-import { getEpisodeTarget } from '~/db/user/history';
+import { findItemTarget } from '~/db/user/itemTargets';
 
 import { saveProgress } from './resume';
 import { readMovieWatchStates, readSeriesWatchStates } from './watchStates';
@@ -10,12 +10,14 @@ it.each([
   [250, { type: 'movie-started', progressRatio: 0.25 }],
   [990, { type: 'watched' }],
 ])('gives a movie stopped at %i of 1000 s the state %j', async (positionSec, expectedState) => {
-  const { storage, playlistId } = await importEntries([{ name: 'Deep Hush', kind: 'movie' }]);
-  const target = { itemType: 'movie', itemId: 'movie;General;Deep Hush' };
+  const { storage, playlistId, scope } = await importEntries([
+    { name: 'Deep Hush', kind: 'movie' },
+  ]);
+  const target = await findItemTarget(scope, 'movie', 'movie;General;Deep Hush');
 
   await saveProgress(storage.userDatabase, playlistId, target, { positionSec, durationSec: 1000 });
 
-  expect((await readMovieWatchStates(storage, playlistId)).get(target.itemId)).toEqual(
+  expect((await readMovieWatchStates(storage, playlistId)).get(target.groupKey)).toEqual(
     expectedState
   );
 });
@@ -27,13 +29,13 @@ it.each([
   const { storage, playlistId, scope } = await importEntries(
     [1, 2, 3].map((number) => ({ name: `Ninety Pines S01E0${number}`, kind: 'series' }))
   );
-  const [{ id: seriesId }] = await findItemsByTitle(scope, 'series', 'Ninety Pines');
+  const [{ id, groupKey }] = await findItemsByTitle(scope, 'series', 'Ninety Pines');
 
   for (const number of numbers) {
-    const episode = { id: `${seriesId};${number}`, seriesId, season: 1, number, title: '' };
+    const target = await findItemTarget(scope, 'episode', `${id};s1e${number}`);
     const progress = { positionSec: 1000, durationSec: 1000 };
-    await saveProgress(storage.userDatabase, playlistId, getEpisodeTarget(episode), progress);
+    await saveProgress(storage.userDatabase, playlistId, target, progress);
   }
 
-  expect((await readSeriesWatchStates(storage, playlistId)).get(seriesId)).toEqual(expectedState);
+  expect((await readSeriesWatchStates(storage, playlistId)).get(groupKey)).toEqual(expectedState);
 });

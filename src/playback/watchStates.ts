@@ -9,7 +9,7 @@ export type WatchState =
   | { type: 'movie-started'; progressRatio: number }
   | { type: 'series-started'; latestEpisode: { season: number; number: number } };
 
-/** Keyed by item id. An item that was not started has no entry. */
+/** Keyed by `groupKey`. An item that was not started has no entry. */
 type WatchStates = Map<string, WatchState>;
 
 export async function readMovieWatchStates(
@@ -19,10 +19,10 @@ export async function readMovieWatchStates(
   const watchStates: WatchStates = new Map();
   for (const summary of await listMovieSummaries(storage.userDatabase, playlistId)) {
     if (summary.finished) {
-      watchStates.set(summary.itemId, { type: 'watched' });
+      watchStates.set(summary.groupKey, { type: 'watched' });
     } else if (getResumePositionSec(summary) !== null) {
       const progressRatio = summary.positionSec / summary.durationSec;
-      watchStates.set(summary.itemId, { type: 'movie-started', progressRatio });
+      watchStates.set(summary.groupKey, { type: 'movie-started', progressRatio });
     }
   }
   return watchStates;
@@ -38,8 +38,8 @@ export async function readSeriesWatchStates(
     summaries.map(({ seriesId }) => seriesId)
   );
   return new Map(
-    summaries.map(({ seriesId, season, number, finishedCount }) => [
-      seriesId,
+    summaries.map(({ groupKey, seriesId, season, number, finishedCount }) => [
+      groupKey,
       finishedCount >= (episodeCounts.get(seriesId) ?? Infinity)
         ? { type: 'watched' }
         : { type: 'series-started', latestEpisode: { season, number } },

@@ -36,8 +36,11 @@ async function readAppliedText() {
 
 beforeEach(async () => {
   storage = await createTestStorage();
-  const playlistId = await addM3uPlaylist(storage, serveBody(formatPlaylist([{ name: 'News' }])));
-  item = { playlistId, itemType: 'movie', itemId: 'movie-1' };
+  const playlistId = await addM3uPlaylist(
+    storage,
+    serveBody(formatPlaylist([{ name: 'Kum', kind: 'movie' }]))
+  );
+  item = { playlistId, itemType: 'movie', itemId: 'movie;General;Kum' };
 });
 
 it('names a download after the playlist and a UUID', async () => {

@@ -1,6 +1,9 @@
 import uuid from 'react-native-uuid';
 
+import { createFullScope } from '~/db/catalog/scope';
 import type { Storage } from '~/db/storage';
+import { saveReference } from '~/db/user/itemReferences';
+import { findItemTarget } from '~/db/user/itemTargets';
 import {
   listSubtitleFiles,
   updateSubtitleOffset,
@@ -47,13 +50,23 @@ export async function findAppliedSubtitle(
 }
 
 export async function downloadSubtitle(
-  { userDatabase, files }: Storage,
-  { language, ...subtitle }: SubtitledItem & SubtitleChoice & { language: string },
+  { userDatabase, catalogs, files }: Storage,
+  {
+    playlistId,
+    itemType,
+    itemId,
+    language,
+    ...choice
+  }: SubtitledItem & SubtitleChoice & { language: string },
   link: SubtitleLink
 ): Promise<void> {
+  const scope = createFullScope(await catalogs.getDatabase(playlistId));
+  const target = await findItemTarget(scope, itemType, itemId);
+  if (!target) throw new Error(`The catalog has no itemId=${itemId}`);
+
   // Deleting a playlist deletes the files whose names start with its id.
-  const baseName = `${subtitle.playlistId}-${uuid.v4()}`;
-  const file: SubtitleFile = { ...subtitle, baseName, offsetMs: 0, isApplied: false };
+  const baseName = `${playlistId}-${uuid.v4()}`;
+  const file = { ...choice, baseName, offsetMs: 0, isApplied: false };
   const location = getSubtitleLocation(file);
   try {
     await fetchLink(files, link, location);
@@ -62,7 +75,8 @@ export async function downloadSubtitle(
       throw new SubtitleError('invalid-file', `The file of fileId=${file.fileId} has no cue`);
     // Writing also removes invalid UTF-8, after which libVLC would decode the rest as Windows-1252.
     await files.writeText(location, language === 'tr' ? restoreTurkishLetters(text) : text);
-    await upsertSubtitleFile(userDatabase, file);
+    const referenceId = await saveReference(userDatabase, playlistId, target);
+    await upsertSubtitleFile(userDatabase, { ...file, referenceId });
   } catch (error) {
     await files.deleteFile(location);
     throw error;

@@ -1,12 +1,9 @@
-import { readFileSync } from 'node:fs';
-import path from 'node:path';
-
 import { hasDefaultKeys } from '~/db/catalog/defaultKeys';
 import { findEpisode } from '~/db/catalog/episodes';
 import { listItemPage } from '~/db/catalog/itemPages';
 import { findItem } from '~/db/catalog/items';
 import { listProgrammes } from '~/db/epg/programmes';
-import { findEpgDatabase, openStorage } from '~/db/storage';
+import { findEpgDatabase } from '~/db/storage';
 import { listFavoriteItemPage } from '~/db/user/favoriteItems';
 import { listHistoryPage } from '~/db/user/historyPages';
 import { listPlaylists } from '~/db/user/playlists';
@@ -14,28 +11,15 @@ import { listSubtitleFiles } from '~/db/user/subtitleFiles';
 import { getUsedDownloadCount } from '~/db/user/subtitleQuota';
 import { openCatalog } from '~/parental/categories';
 
-import { createNodeStorageServices } from '../../dev/node/createNodeStorageServices';
-import { createDataDirectory, openScope } from '../testStorage';
-
-// The file names are part of the stored format too.
-const LOCATIONS_BY_DUMP = {
-  'user.sql': { directory: 'user', name: 'user.db' },
-  'catalog.sql': { directory: 'catalogs', name: 'catalog-home-1.db' },
-  'epg.sql': { directory: 'catalogs', name: 'epg-home-1.db' },
-};
+import { openStoredData } from './openStoredData';
+import { openScope } from '../testStorage';
 
 let storage;
 let userDatabase;
 let scope;
 
 beforeAll(async () => {
-  const services = createNodeStorageServices(createDataDirectory());
-  for (const [dumpName, location] of Object.entries(LOCATIONS_BY_DUMP)) {
-    const connection = await services.sql.openConnection(location);
-    await connection.executeScript(readFileSync(path.join(__dirname, dumpName), 'utf8'));
-    await connection.close();
-  }
-  storage = await openStorage(services);
+  storage = await openStoredData();
   userDatabase = storage.userDatabase;
   scope = await openScope(storage, 'home');
 });
@@ -49,7 +33,10 @@ describe('data stored by version 1.0.0', () => {
 
   it.each([
     ['live', { item: { name: 'Kuzey News' } }],
-    ['series', { item: { title: 'Ninety Pines' }, target: { episode: { season: 1, number: 2 } } }],
+    [
+      'series',
+      { item: { title: 'Ninety Pines' }, target: { season: 1, number: 2, title: 'Slack Water' } },
+    ],
   ])('keeps its %s favorite', async (kind, expectedFavorite) => {
     const page = await listFavoriteItemPage(
       scope,

@@ -1,11 +1,11 @@
 import type { ComponentProps } from 'react';
 
-import type { FavoriteTarget } from '~/db/user/favorites';
+import type { ItemTarget } from '~/db/user/itemTargets';
 
 import { useFavoriteToggle } from './useFavoriteToggle';
 import { IconButton } from '../common/IconButton';
 
-type Props = Pick<ComponentProps<typeof IconButton>, 'background'> & { target: FavoriteTarget };
+type Props = Pick<ComponentProps<typeof IconButton>, 'background'> & { target: ItemTarget };
 
 export function FavoriteButton({ target, background }: Props) {
   const { isFavorite, actionLabel, toggleFavorite } = useFavoriteToggle(target);

@@ -2,7 +2,7 @@ import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 
 import { useSaveFavorite } from '~/data/actions.favorites';
 import { useIsFavorite } from '~/data/query.favorites';
-import type { FavoriteTarget } from '~/db/user/favorites';
+import type { ItemTarget } from '~/db/user/itemTargets';
 import { useTranslator } from '~/i18n/useTranslator';
 
 import { showToast } from '../common/showToast';
@@ -16,11 +16,11 @@ type FavoriteToggle = {
 
 /** `showsConfirmation` adds a toast, for gestures without a button. A failure always shows one. */
 export function useFavoriteToggle(
-  target: FavoriteTarget,
+  target: ItemTarget,
   { showsConfirmation = false } = {}
 ): FavoriteToggle {
   const { t } = useTranslator();
-  const isFavorite = useIsFavorite(target.itemType, target.itemId);
+  const isFavorite = useIsFavorite(target);
   const saveFavorite = useSaveFavorite();
 
   async function toggleFavorite(): Promise<void> {

@@ -5,6 +5,7 @@ import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { Movie, Series } from '~/db/catalog/items';
+import { describeItem } from '~/db/user/itemTargets';
 import { useTranslator } from '~/i18n/useTranslator';
 import { ThemeProvider, useTheme } from '~/theme/ThemeProvider';
 
@@ -55,10 +56,7 @@ export function DetailTopBar({ item, hasBackdrop, isScrolled }: Props) {
               </AppText>
             )}
           </View>
-          <FavoriteButton
-            target={{ itemType: item.kind, itemId: item.id }}
-            background={buttonBackground}
-          />
+          <FavoriteButton target={describeItem(item)} background={buttonBackground} />
         </View>
       </ThemeProvider>
     </View>

@@ -4,7 +4,9 @@ import { useWindowDimensions, View } from 'react-native';
 
 import type { WatchedChange } from '~/data/actions.episodes';
 import type { Episode } from '~/db/catalog/episodes';
+import type { Series } from '~/db/catalog/items';
 import type { Progress } from '~/db/user/history';
+import { describeEpisode } from '~/db/user/itemTargets';
 import type { Translator } from '~/i18n/translator';
 import { useTranslator } from '~/i18n/useTranslator';
 import type { TmdbEpisode } from '~/services/tmdb';
@@ -21,6 +23,7 @@ import { ProgressBar } from '../common/ProgressBar';
 import { getPlayerHref } from '../navigation/hrefs';
 
 type Props = {
+  series: Series;
   episode: Episode;
   tmdbEpisode: TmdbEpisode | undefined;
   isWatched: boolean;
@@ -36,7 +39,7 @@ export const EPISODE_CELL_HEIGHT = 80;
 const MAX_FONT_SCALE_WITH_STILL = 1.5;
 
 export const EpisodeCell = memo(function EpisodeCell(props: Props) {
-  const { episode, tmdbEpisode, isWatched, progress, hasWideStill, onSetWatched } = props;
+  const { series, episode, tmdbEpisode, isWatched, progress, hasWideStill, onSetWatched } = props;
   const translator = useTranslator();
   const { t } = translator;
   const { fontScale } = useWindowDimensions();
@@ -78,7 +81,7 @@ export const EpisodeCell = memo(function EpisodeCell(props: Props) {
           </AppText>
         </View>
       </AppPressable>
-      <EpisodeHeart episode={episode} />
+      <EpisodeHeart series={series} episode={episode} />
       <IconButton
         icon={isWatched ? 'checkmark-circle' : 'checkmark-circle-outline'}
         label={t(isWatched ? 'details.markEpisodeUnwatched' : 'details.markEpisodeWatched', {
@@ -92,13 +95,11 @@ export const EpisodeCell = memo(function EpisodeCell(props: Props) {
   );
 });
 
-function EpisodeHeart({ episode }: { episode: Episode }) {
+function EpisodeHeart({ series, episode }: Pick<Props, 'series' | 'episode'>) {
   const { t } = useTranslator();
-  const { isFavorite, actionLabel, toggleFavorite } = useFavoriteToggle({
-    itemType: 'episode',
-    itemId: episode.id,
-    episode,
-  });
+  const { isFavorite, actionLabel, toggleFavorite } = useFavoriteToggle(
+    describeEpisode(series, episode)
+  );
   return (
     <IconButton
       icon={isFavorite ? 'heart' : 'heart-outline'}

@@ -5,6 +5,7 @@ import { useHistoryEntry } from '~/data/query.history';
 import { useItem } from '~/data/query.items';
 import type { Movie } from '~/db/catalog/items';
 import type { HistoryEntry } from '~/db/user/history';
+import { describeItem } from '~/db/user/itemTargets';
 import type { Translator } from '~/i18n/translator';
 import { useTranslator } from '~/i18n/useTranslator';
 import { getResumableProgress } from '~/playback/continueWatching';
@@ -43,7 +44,7 @@ function MovieDetail({ movie }: { movie: Movie }) {
   const detailsState = useTitleDetails(movie);
   const { details } = detailsState;
   const hasBackdrop = useHasBackdrop(detailsState);
-  const entry = useHistoryEntry('movie', movie.id).data ?? null;
+  const entry = useHistoryEntry(describeItem(movie)).data ?? null;
   const { isScrolled, onScroll } = useIsScrolled();
   const paddingBottom = useScrollBottomPadding(true);
 

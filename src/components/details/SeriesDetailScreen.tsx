@@ -58,6 +58,7 @@ function SeriesDetail({ series }: { series: Series }) {
   const renderEpisode = useCallback(
     ({ item }: { item: Episode }) => (
       <EpisodeCell
+        series={series}
         episode={item}
         tmdbEpisode={tmdbEpisodes?.[item.number]}
         isWatched={progress?.watchedEpisodeIds.has(item.id) ?? false}
@@ -66,7 +67,7 @@ function SeriesDetail({ series }: { series: Series }) {
         onSetWatched={setWatched}
       />
     ),
-    [tmdbEpisodes, progress, hasBackdrop, setWatched]
+    [series, tmdbEpisodes, progress, hasBackdrop, setWatched]
   );
 
   function refetchSeries(): void {

@@ -2,6 +2,7 @@ import { memo } from 'react';
 import type { Animated } from 'react-native';
 
 import type { LiveChannel } from '~/db/catalog/items';
+import { describeItem } from '~/db/user/itemTargets';
 
 import { CHANNEL_COLUMN_WIDTH } from './guideLayout';
 import { PinnedButton } from './PinnedButton';
@@ -13,10 +14,9 @@ import { usePlayChannel } from '../navigation/usePlayChannel';
 type Props = { channel: LiveChannel; scrollX: Animated.Value };
 
 export const GuideChannelCell = memo(function GuideChannelCell({ channel, scrollX }: Props) {
-  const { actionLabel, toggleFavorite } = useFavoriteToggle(
-    { itemType: 'live', itemId: channel.id },
-    { showsConfirmation: true }
-  );
+  const { actionLabel, toggleFavorite } = useFavoriteToggle(describeItem(channel), {
+    showsConfirmation: true,
+  });
   const playChannel = usePlayChannel(channel.id);
   return (
     <PinnedButton

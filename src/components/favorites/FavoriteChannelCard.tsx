@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import Animated from 'react-native-reanimated';
 
 import type { LiveChannel } from '~/db/catalog/items';
+import { describeItem } from '~/db/user/itemTargets';
 import { useTranslator } from '~/i18n/useTranslator';
 
 import { useFavoriteRemoval } from './useFavoriteRemoval';
@@ -13,7 +14,7 @@ type Props = { channel: LiveChannel };
 
 export const FavoriteChannelCard = memo(function FavoriteChannelCard({ channel }: Props) {
   const { t } = useTranslator();
-  const { fadeStyle, startRemoval } = useFavoriteRemoval({ itemType: 'live', itemId: channel.id });
+  const { fadeStyle, startRemoval } = useFavoriteRemoval(describeItem(channel));
   return (
     <Animated.View style={fadeStyle}>
       <View className="mx-4 my-1.5 flex-row items-center rounded-card bg-surface py-1 pr-3">

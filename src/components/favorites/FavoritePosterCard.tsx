@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import Animated from 'react-native-reanimated';
 
 import type { FavoriteItem } from '~/db/user/favoriteItems';
+import { getNumbering } from '~/db/user/itemTargets';
 import { useTranslator } from '~/i18n/useTranslator';
 import { joinCaption } from '~/utils/text';
 
@@ -18,9 +19,9 @@ type Props = { favorite: FavoriteItem<'movie' | 'series'> };
 export const FavoritePosterCard = memo(function FavoritePosterCard({ favorite }: Props) {
   const { t } = useTranslator();
   const { item, target } = favorite;
-  const { episode } = target;
+  const episode = target.itemType === 'episode' ? target : undefined;
   const { fadeStyle, startRemoval } = useFavoriteRemoval(target);
-  const episodeCode = episode && t('common.episodeCode', episode);
+  const episodeCode = episode && t('common.episodeCode', getNumbering(episode));
 
   const heart = (
     <AppPressable

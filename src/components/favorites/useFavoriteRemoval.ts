@@ -4,7 +4,7 @@ import type { ViewStyle } from 'react-native';
 import type { CSSStyle } from 'react-native-reanimated';
 
 import { useSaveFavorite } from '~/data/actions.favorites';
-import type { FavoriteTarget } from '~/db/user/favorites';
+import type { ItemTarget } from '~/db/user/itemTargets';
 import { useTranslator } from '~/i18n/useTranslator';
 
 import { showToast } from '../common/showToast';
@@ -18,7 +18,7 @@ type FavoriteRemoval = {
 const FADE_DURATION_MS = 200;
 
 /** Fades a list cell out, then removes its favorite. A failure brings the cell back. */
-export function useFavoriteRemoval(target: FavoriteTarget): FavoriteRemoval {
+export function useFavoriteRemoval(target: ItemTarget): FavoriteRemoval {
   const { t } = useTranslator();
   const saveFavorite = useSaveFavorite();
   // An exiting animation would never run: the list recycles the cell instead of unmounting it.

@@ -42,7 +42,7 @@ export const HistoryRow = memo(function HistoryRow({ entry, item }: Props) {
       message: t('history.removeMessage'),
       confirmLabel: t('history.remove'),
     };
-    return confirmAndDelete(confirmation, () => deleteEntries([entry.itemId]));
+    return confirmAndDelete(confirmation, () => deleteEntries([entry]));
   }
 
   return (

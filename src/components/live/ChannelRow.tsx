@@ -1,6 +1,7 @@
 import { memo } from 'react';
 
 import type { LiveChannel } from '~/db/catalog/items';
+import { describeItem } from '~/db/user/itemTargets';
 
 import { ChannelButton } from './ChannelButton';
 import { useFavoriteToggle } from '../catalog/useFavoriteToggle';
@@ -9,10 +10,9 @@ type Props = { channel: LiveChannel; search: string };
 
 /** A long press toggles the channel's favorite. */
 export const ChannelRow = memo(function ChannelRow({ channel, search }: Props) {
-  const { isFavorite, actionLabel, toggleFavorite } = useFavoriteToggle(
-    { itemType: 'live', itemId: channel.id },
-    { showsConfirmation: true }
-  );
+  const { isFavorite, actionLabel, toggleFavorite } = useFavoriteToggle(describeItem(channel), {
+    showsConfirmation: true,
+  });
   return (
     <ChannelButton
       channel={channel}

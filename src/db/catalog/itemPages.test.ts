@@ -1,8 +1,9 @@
 import range from 'lodash/range';
 import sortBy from 'lodash/sortBy';
 
+import { readAllPages } from '~/db/paging';
+
 import { listItemPage } from './itemPages';
-import { readAllPages } from '../../../dev/inspect/readAllPages';
 import { importEntries } from '../../../test/importEntries';
 
 const SORT_ORDERS = ['provider', 'title', 'year'];

@@ -1,9 +1,10 @@
 import * as fc from 'fast-check';
 import range from 'lodash/range';
 
+import { readAllPages } from '~/db/paging';
+
 import { listItemPage } from './itemPages';
 import { readSearchPreviews } from './search';
-import { readAllPages } from '../../../dev/inspect/readAllPages';
 import { importEntries } from '../../../test/importEntries';
 
 async function importChannels(names) {

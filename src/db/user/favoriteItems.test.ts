@@ -1,103 +1,131 @@
 import range from 'lodash/range';
 
-import { listFavoriteItemPage } from './favoriteItems';
-import { addFavorite, listFavoriteIds, removeFavorite } from './favorites';
-import { deletePlaylistRow } from './playlists';
-import { readAllPages } from '../../../dev/inspect/readAllPages';
+import { addFavorites, getFavoriteKey, listFavoriteKeys, removeFavorite } from './favorites';
+import { describeEpisode } from './itemTargets';
+import { itemReferences } from './schema.itemReferences';
 import { importEntries } from '../../../test/importEntries';
-import { findItemsByTitle } from '../catalog/itemPages';
+import {
+  addFavoriteVersions,
+  describeVersions,
+  listFavoriteNames,
+  listFavorites,
+  listVersions,
+} from '../../../test/viewerLibrary';
 
-const toEntries = (names) => names.map((name) => ({ name }));
-const getTarget = (name) => ({ itemType: 'live', itemId: `live;General;${name}` });
-
-async function importWithFavorites(channelNames, favoriteNames) {
-  const library = await importEntries(toEntries(channelNames));
-  for (const name of favoriteNames)
-    await addFavorite(library.storage.userDatabase, library.playlistId, getTarget(name));
+async function importWithFavorites(channelNames) {
+  const library = await importEntries(channelNames.map((name) => ({ name })));
+  await addFavoriteVersions(library, channelNames);
   return library;
 }
 
-function readPage({ storage: { userDatabase }, playlistId, scope }, kind = 'live', cursor = null) {
-  return listFavoriteItemPage(scope, { userDatabase, playlistId, kind }, cursor);
-}
-
-async function listNames(library) {
-  const favorites = await readAllPages((cursor) => readPage(library, 'live', cursor));
-  return favorites.map(({ item }) => item.name);
-}
-
-it('lists favorites newest first across pages', async () => {
-  const names = range(70).map((index) => `Channel ${index}`);
-  const library = await importWithFavorites(names, names);
-
-  expect(await listNames(library)).toEqual(names.reverse());
+const getList = ({ playlistId }, mergesVersions = true) => ({
+  playlistId,
+  listId: null,
+  mergesVersions,
 });
 
-it('stores a favorite once when it is added twice', async () => {
-  const library = await importWithFavorites(['Kuzey'], ['Kuzey', 'Kuzey']);
+async function removeByName(library, name, list = getList(library)) {
+  const [target] = await describeVersions(library, [name]);
+  return removeFavorite(library.storage.userDatabase, list, target);
+}
 
-  expect(await listNames(library)).toEqual(['Kuzey']);
+it('lists favorites in the order in which they were added, across pages', async () => {
+  const names = range(70).map((index) => `Channel ${index}`);
+  const library = await importEntries(names.map((name) => ({ name })));
+
+  await addFavoriteVersions(library, names.slice(1));
+  await addFavoriteVersions(library, ['Channel 0']);
+
+  expect(await listFavoriteNames(library)).toEqual([...names.slice(1), 'Channel 0']);
+});
+
+it('keeps the position of a favorite that is added again', async () => {
+  const library = await importWithFavorites(['Kuzey', 'Volta']);
+
+  await addFavoriteVersions(library, ['Kuzey']);
+
+  expect(await listFavoriteNames(library)).toEqual(['Kuzey', 'Volta']);
 });
 
 it('removes only the given favorite', async () => {
-  const library = await importWithFavorites(['Kuzey', 'Volta'], ['Kuzey', 'Volta']);
+  const library = await importWithFavorites(['Kuzey', 'Volta']);
 
-  await removeFavorite(library.storage.userDatabase, library.playlistId, getTarget('Kuzey'));
+  await removeByName(library, 'Kuzey');
 
-  expect(await listNames(library)).toEqual(['Volta']);
+  expect(await listFavoriteNames(library)).toEqual(['Volta']);
 });
 
-it('omits a favorite whose category is excluded', async () => {
-  const library = await importWithFavorites(['Kuzey'], ['Kuzey']);
-  const scope = { ...library.scope, lockedCategoryIds: ['live;General'] };
+describe('a favorite channel with two versions', () => {
+  let library;
 
-  expect(await listNames({ ...library, scope })).toEqual([]);
+  beforeEach(async () => {
+    library = await importEntries([
+      { name: 'TR: Kuzey SD', group: 'Basic' },
+      { name: 'TR: Kuzey HD', group: 'Premium' },
+    ]);
+    await addFavoriteVersions(library, ['TR: Kuzey HD']);
+  });
+
+  it.each([
+    [{}, ['TR: Kuzey HD']],
+    [{ hiddenCategoryIds: ['live;Premium'] }, ['TR: Kuzey SD']],
+    [{ hiddenCategoryIds: ['live;Premium', 'live;Basic'] }, ['TR: Kuzey HD']],
+    [{ lockedCategoryIds: ['live;Premium'], hiddenCategoryIds: ['live;Basic'] }, ['TR: Kuzey SD']],
+    [{ lockedCategoryIds: ['live;Premium', 'live;Basic'] }, []],
+  ])('is listed in the scope %j as %j', async (scopeChanges, expectedNames) => {
+    expect(await listFavoriteNames(library, scopeChanges)).toEqual(expectedNames);
+  });
+
+  it('has a heart on its other version', async () => {
+    const [target] = await describeVersions(library, ['TR: Kuzey SD']);
+
+    const keys = await listFavoriteKeys(library.storage.userDatabase, getList(library), 'live');
+
+    expect(keys).toEqual([getFavoriteKey(getList(library), target)]);
+  });
+
+  it('is listed once when both versions are stored', async () => {
+    await addFavoriteVersions(library, ['TR: Kuzey SD']);
+
+    expect(await listFavoriteNames(library)).toEqual(['TR: Kuzey HD']);
+  });
+
+  it('is removed on its own while versions are not merged', async () => {
+    await addFavoriteVersions(library, ['TR: Kuzey SD']);
+
+    await removeByName(library, 'TR: Kuzey HD', getList(library, false));
+
+    expect(await listFavoriteNames(library, { mergesVersions: false })).toEqual(['TR: Kuzey SD']);
+  });
+
+  it('is removed through its other version', async () => {
+    await removeByName(library, 'TR: Kuzey SD');
+
+    expect(await listFavoriteNames(library)).toEqual([]);
+  });
 });
 
-it('reads past a whole page of favorites whose items are absent', async () => {
-  const absentNames = range(60).map((index) => `Absent ${index}`);
-  const library = await importWithFavorites(['Kuzey'], ['Kuzey', ...absentNames]);
+describe('a favorite episode that the catalog does not hold', () => {
+  let library;
 
-  expect((await readPage(library)).items).toMatchObject([{ item: { name: 'Kuzey' } }]);
-});
-
-it('lists a favorite again when a refresh restores its item', async () => {
-  const library = await importWithFavorites(['Kuzey'], ['Kuzey']);
-
-  await library.refreshEntries(toEntries(['Volta']));
-  const scope = await library.refreshEntries(toEntries(['Volta', 'Kuzey']));
-
-  expect(await listNames({ ...library, scope })).toEqual(['Kuzey']);
-});
-
-it('deletes the favorites of a deleted playlist', async () => {
-  const { storage, playlistId } = await importWithFavorites(['Kuzey'], ['Kuzey']);
-
-  await deletePlaylistRow(storage.userDatabase, playlistId);
-
-  expect(await listFavoriteIds(storage.userDatabase, playlistId, 'live')).toEqual([]);
-});
-
-describe('an episode that the catalog does not hold', () => {
-  async function readFavoriteEpisode() {
-    const library = await importEntries([{ name: 'Ninety Pines S01E01', kind: 'series' }]);
-    const [{ id: seriesId }] = await findItemsByTitle(library.scope, 'series', 'Ninety Pines');
-    await addFavorite(library.storage.userDatabase, library.playlistId, {
-      itemType: 'episode',
-      itemId: `${seriesId};7`,
-      episode: { seriesId, season: 2, number: 3, title: 'Fog', streamUrl: 'http://tv.example/7' },
-    });
-    return (await readPage(library, 'series')).items[0];
-  }
+  beforeEach(async () => {
+    library = await importEntries([{ name: 'Ninety Pines S01E01', kind: 'series' }]);
+    const [series] = await listVersions(library);
+    const episode = { id: `${series.id};s2e3`, season: 2, number: 3, title: 'Fog' };
+    await addFavorites(library.storage.userDatabase, library.playlistId, [
+      describeEpisode(series, { ...episode, streamUrl: 'http://tv.example/7' }),
+    ]);
+  });
 
   it('resolves through its series', async () => {
-    expect(await readFavoriteEpisode()).toMatchObject({
-      item: { title: 'Ninety Pines' },
-      target: { episode: { season: 2, number: 3, title: 'Fog' } },
-    });
+    expect(await listFavorites(library)).toMatchObject([
+      { item: { title: 'Ninety Pines' }, target: { season: 2, number: 3, title: 'Fog' } },
+    ]);
   });
 
   it('is stored without its stream URL', async () => {
-    expect((await readFavoriteEpisode()).target.episode).not.toHaveProperty('streamUrl');
+    const rows = await library.storage.userDatabase.select().from(itemReferences);
+
+    expect(JSON.stringify(rows)).not.toContain('tv.example');
   });
 });

@@ -1,85 +1,131 @@
-import { and, desc, eq, inArray, lt, sql } from 'drizzle-orm';
-import pick from 'lodash/pick';
+import { and, asc, eq, getTableColumns, gt, inArray, isNotNull, sql, type SQL } from 'drizzle-orm';
+import uniqBy from 'lodash/uniqBy';
 
 import type { ContentKind, ItemType } from '~/iptv/types';
 
 import type { Database } from '../database';
 import { createPage, PAGE_SIZE, type Page } from '../paging';
-import { favorites, type FavoriteEpisode } from './schema.favorites';
+import { saveReferences, selectGroupReferenceIds } from './itemReferences';
+import type { ItemTarget } from './itemTargets';
+import { favorites } from './schema.favorites';
+import { itemReferences } from './schema.itemReferences';
 
-export type Favorite = typeof favorites.$inferSelect;
-export type FavoriteCursor = Pick<Favorite, 'position'>;
+export type FavoriteRow = typeof favorites.$inferSelect;
+export type FavoriteCursor = Pick<FavoriteRow, 'position'>;
+export type Favorite = ItemTarget & Pick<FavoriteRow, 'referenceId' | 'position'>;
 
-export type FavoriteTarget =
-  | { itemType: ContentKind; itemId: string; episode?: undefined }
-  | { itemType: 'episode'; itemId: string; episode: FavoriteEpisode };
+/** The id of a named list, or null for Favorites. */
+export type ListId = FavoriteRow['listId'];
 
-export async function addFavorite(
-  database: Database,
-  playlistId: string,
-  { itemType, itemId, episode }: FavoriteTarget
-): Promise<void> {
-  await database
-    .insert(favorites)
-    .values({
-      playlistId,
-      itemType,
-      itemId,
-      addedAt: new Date().toISOString(),
-      // A catalog episode also has a stream URL, which must stay out of user.db and its backups.
-      episode: episode && pick(episode, ['seriesId', 'season', 'number', 'title']),
-    })
-    .onConflictDoNothing();
+/** With `mergesVersions`, the versions of an item are one favorite. */
+export type FavoriteList = { playlistId: string; listId: ListId; mergesVersions: boolean };
+
+export const matchList = (listId: ListId): SQL => sql`${favorites.listId} IS ${listId}`;
+
+/** Equal for the targets that `list` treats as one favorite. */
+export function getFavoriteKey(
+  { mergesVersions }: FavoriteList,
+  { itemId, groupKey, episodeKey }: Pick<ItemTarget, 'itemId' | 'groupKey' | 'episodeKey'>
+): string {
+  return mergesVersions ? `${groupKey};${episodeKey ?? ''}` : itemId;
 }
 
-export async function removeFavorite(
-  database: Database,
-  playlistId: string,
-  { itemType, itemId }: FavoriteTarget
-): Promise<void> {
-  await database
-    .delete(favorites)
-    .where(
-      and(
-        eq(favorites.playlistId, playlistId),
-        eq(favorites.itemType, itemType),
-        eq(favorites.itemId, itemId)
-      )
-    );
+export function matchFavorite(list: FavoriteList, target: ItemTarget): SQL | undefined {
+  const isSameVersion = sql`(SELECT item_id FROM item_references WHERE id = reference_id) = ${target.itemId}`;
+  return and(
+    matchList(list.listId),
+    inArray(favorites.referenceId, selectGroupReferenceIds(list.playlistId, [target])),
+    list.mergesVersions ? undefined : isSameVersion
+  );
 }
 
-/** Returns the ids in no particular order, including those whose item is absent or locked. */
-export async function listFavoriteIds(
+function joinListedReferences(playlistId: string): SQL | undefined {
+  return and(
+    eq(itemReferences.id, favorites.referenceId),
+    eq(itemReferences.playlistId, playlistId),
+    isNotNull(itemReferences.groupKey)
+  );
+}
+
+/** Appends `targets` in their order. A version that the list already has keeps its position. */
+export async function addFavorites(
   database: Database,
   playlistId: string,
+  targets: ItemTarget[],
+  listId: ListId = null
+): Promise<void> {
+  const referenceIds = await saveReferences(database, playlistId, uniqBy(targets, 'itemId'));
+  await database.run(sql`
+    INSERT INTO favorites (reference_id, list_id, position, added_at)
+    SELECT value, ${listId}, (SELECT coalesce(max(position), 0) FROM favorites) + key + 1,
+      ${new Date().toISOString()}
+    FROM json_each(${JSON.stringify(referenceIds)})
+    WHERE NOT EXISTS (SELECT 1 FROM favorites WHERE reference_id = value AND ${matchList(listId)})`);
+}
+
+/** Returns the deleted rows, for `restoreFavorites`. */
+export function removeFavorite(
+  database: Database,
+  list: FavoriteList,
+  target: ItemTarget
+): Promise<FavoriteRow[]> {
+  return database.delete(favorites).where(matchFavorite(list, target)).returning().all();
+}
+
+/** Returns the `getFavoriteKey` of each listed favorite, including those that are locked. */
+export async function listFavoriteKeys(
+  database: Database,
+  list: FavoriteList,
   itemType: ItemType
 ): Promise<string[]> {
+  const target = sql`json_object('itemId', item_id, 'groupKey', group_key, 'episodeKey', episode_key)`;
   // One JSON value crosses from SQLite to JavaScript faster than thousands of rows.
   const rows = await database
-    .select({ json: sql<string>`json_group_array(${favorites.itemId})` })
+    .select({ json: sql<string>`json_group_array(${target})` })
     .from(favorites)
-    .where(and(eq(favorites.playlistId, playlistId), eq(favorites.itemType, itemType)));
-  return rows.flatMap(({ json }): string[] => JSON.parse(json));
+    .innerJoin(itemReferences, joinListedReferences(list.playlistId))
+    .where(and(matchList(list.listId), eq(itemReferences.itemType, itemType)));
+  return rows
+    .flatMap(({ json }): ItemTarget[] => JSON.parse(json))
+    .map((favorite) => getFavoriteKey(list, favorite));
 }
 
-/** Returns the newest first. The kind `series` includes episodes. */
+/** A list can have one favorite twice, because a refresh can merge two items. */
+function excludeRepeats({ mergesVersions }: FavoriteList): SQL {
+  return sql`NOT EXISTS (
+    SELECT 1 FROM item_references AS version
+    CROSS JOIN favorites AS earlier ON earlier.reference_id = version.id
+    WHERE version.playlist_id = item_references.playlist_id
+      AND version.group_key = item_references.group_key
+      AND version.episode_key IS item_references.episode_key
+      AND (${Number(mergesVersions)} OR version.item_id = item_references.item_id)
+      AND earlier.list_id IS favorites.list_id
+      AND (earlier.position, earlier.rowid) < (favorites.position, favorites.rowid)
+  )`;
+}
+
+/** Returns the listed favorites in the viewer's order. `series` includes episodes. */
 export async function listFavoritePage(
   database: Database,
-  playlistId: string,
+  list: FavoriteList,
   kind: ContentKind,
   cursor: FavoriteCursor | null
 ): Promise<Page<Favorite, FavoriteCursor>> {
   const rows = await database
-    .select()
+    .select({ ...getTableColumns(itemReferences), ...getTableColumns(favorites) })
     .from(favorites)
+    // CROSS JOIN keeps `favorites` as the outer loop, so that its index provides the order.
+    .crossJoin(itemReferences)
     .where(
       and(
-        eq(favorites.playlistId, playlistId),
-        inArray(favorites.itemType, kind === 'series' ? ['series', 'episode'] : [kind]),
-        cursor ? lt(favorites.position, cursor.position) : undefined
+        joinListedReferences(list.playlistId),
+        matchList(list.listId),
+        inArray(itemReferences.itemType, kind === 'series' ? ['series', 'episode'] : [kind]),
+        cursor ? gt(favorites.position, cursor.position) : undefined,
+        excludeRepeats(list)
       )
     )
-    .orderBy(desc(favorites.position))
+    .orderBy(asc(favorites.position))
     .limit(PAGE_SIZE);
   return createPage(rows, ({ position }) => ({ position }));
 }

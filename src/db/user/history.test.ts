@@ -1,137 +1,209 @@
 import range from 'lodash/range';
 
-import { createNamedCategoryId, createNamedItemId } from '~/iptv/ids';
-
-import {
-  clearHistory,
-  deleteHistoryEntries,
-  findHistoryEntry,
-  getEpisodeTarget,
-  markWatched,
-  saveHistoryEntry,
-} from './history';
-import { listHistoryPage } from './historyPages';
+import { clearHistory } from './clearHistory';
+import { deleteHistoryEntries, findHistoryEntry, markWatched, saveHistoryEntry } from './history';
+import { describeEpisode } from './itemTargets';
 import { history } from './schema.history';
+import { itemReferences } from './schema.itemReferences';
 import { formatPlaylist } from '../../../test/formatPlaylist';
+import { importEntries } from '../../../test/importEntries';
 import { serveBody } from '../../../test/testProvider';
-import { addM3uPlaylist, createTestStorage, openScope } from '../../../test/testStorage';
+import { addM3uPlaylist, openScope } from '../../../test/testStorage';
+import {
+  addFavoriteVersions,
+  describeVersions,
+  listHistory,
+  listVersions,
+} from '../../../test/viewerLibrary';
 
-const CHANNELS = range(130).map((index) => ({
-  name: `Channel ${index}`,
-  group: index < 3 ? 'News' : 'Sports',
-}));
+const getChannelNames = (channelCount) => range(channelCount).map((index) => `Channel ${index}`);
 
-let storage;
+const ENTRIES = [
+  ...getChannelNames(130).map((name, index) => ({ name, group: index < 3 ? 'News' : 'Sports' })),
+  { name: 'Kum (2021) 1080p', kind: 'movie' },
+  { name: 'Kum (2021) 4K', kind: 'movie' },
+  { name: 'Liman S01E01', kind: 'series' },
+];
+
+let library;
+let database;
 let playlistId;
 
 beforeEach(async () => {
-  storage = await createTestStorage();
-  playlistId = await addChannelPlaylist('Home');
+  library = await importEntries(ENTRIES);
+  database = library.storage.userDatabase;
+  playlistId = library.playlistId;
 });
 
-const addChannelPlaylist = (name) =>
-  addM3uPlaylist(storage, serveBody(formatPlaylist(CHANNELS)), name);
-
-function getTarget(channelIndex) {
-  const { group, name } = CHANNELS[channelIndex];
-  return { itemType: 'live', itemId: createNamedItemId('live', group, name) };
+/** Saves one entry for each name, `intervalMs` apart. */
+async function addEntries(names, intervalMs = 1000) {
+  for (const [index, target] of (await describeVersions(library, names)).entries()) {
+    const updatedAt = new Date(index * intervalMs).toISOString();
+    await saveHistoryEntry(database, playlistId, target, { updatedAt });
+  }
 }
 
-/** Adds one entry for each index, `intervalMs` apart. */
-function addEntries(channelIndexes, intervalMs = 1000) {
-  const entries = channelIndexes.map((channelIndex, order) => ({
-    playlistId,
-    ...getTarget(channelIndex),
-    updatedAt: new Date(order * intervalMs).toISOString(),
-  }));
-  return storage.userDatabase.insert(history).values(entries);
+async function listNames(scopeChanges, listedLibrary = library) {
+  return (await listHistory(listedLibrary, scopeChanges)).map(({ item }) => item.providerName);
 }
 
-async function readPage({ cursor = null, lockedCategoryIds = [], id = playlistId } = {}) {
-  const scope = await openScope(storage, id, lockedCategoryIds);
-  const { items, nextCursor } = await listHistoryPage(storage.userDatabase, id, scope, cursor);
-  return { names: items.map(({ item }) => item.name), nextCursor };
-}
+const addOtherPlaylist = () =>
+  addM3uPlaylist(library.storage, serveBody(formatPlaylist(ENTRIES)), 'Travel');
 
 it('moves a channel that is watched again to the top', async () => {
-  await addEntries([0, 1, 2]);
+  await addEntries(getChannelNames(3));
+  const [target] = await describeVersions(library, ['Channel 0']);
 
-  await saveHistoryEntry(storage.userDatabase, playlistId, getTarget(0));
+  await saveHistoryEntry(database, playlistId, target);
 
-  expect((await readPage()).names).toEqual(['Channel 0', 'Channel 2', 'Channel 1']);
+  expect(await listNames()).toEqual(['Channel 0', 'Channel 2', 'Channel 1']);
 });
 
 it('pages through entries that have the same updatedAt without a gap or a repeat', async () => {
-  await addEntries(range(100), 0);
+  await addEntries(getChannelNames(100), 0);
 
-  const firstPage = await readPage();
-  const secondPage = await readPage({ cursor: firstPage.nextCursor });
-
-  expect([firstPage.names.length, secondPage.names.length]).toEqual([60, 40]);
-  expect(new Set([...firstPage.names, ...secondPage.names]).size).toBe(100);
+  expect(await listNames()).toEqual(getChannelNames(100).reverse());
 });
 
-it('reads past whole pages of excluded entries', async () => {
-  await addEntries(range(130));
+it('reads past whole pages of locked entries', async () => {
+  await addEntries(getChannelNames(130));
 
-  const page = await readPage({ lockedCategoryIds: [createNamedCategoryId('live', 'Sports')] });
-
-  expect(page).toEqual({ names: ['Channel 2', 'Channel 1', 'Channel 0'], nextCursor: null });
+  expect(await listNames({ lockedCategoryIds: ['live;Sports'] })).toEqual([
+    'Channel 2',
+    'Channel 1',
+    'Channel 0',
+  ]);
 });
 
 it('lists no entry of another playlist that has the same items', async () => {
-  await addEntries([0]);
+  await addEntries(['Channel 0']);
 
-  expect((await readPage({ id: await addChannelPlaylist('Travel') })).names).toEqual([]);
+  expect(await listNames({}, { ...library, playlistId: await addOtherPlaylist() })).toEqual([]);
 });
 
-it.each([clearHistory, deleteHistoryEntries])(
-  "%p keeps another playlist's entries",
-  async (deleteEntries) => {
-    await addEntries([0]);
+it('deletes no entry of another playlist that has the same item', async () => {
+  await addEntries(['Channel 0']);
+  const targets = await describeVersions(library, ['Channel 0']);
 
-    await deleteEntries(storage.userDatabase, await addChannelPlaylist('Travel'), [
-      getTarget(0).itemId,
-    ]);
+  await deleteHistoryEntries(database, await addOtherPlaylist(), targets);
 
-    expect((await readPage()).names).toEqual(['Channel 0']);
+  expect(await listNames()).toEqual(['Channel 0']);
+});
+
+describe('a movie with two versions', () => {
+  let fullHd;
+  let ultraHd;
+
+  beforeEach(async () => {
+    [fullHd, ultraHd] = await describeVersions(library, ['Kum (2021) 1080p', 'Kum (2021) 4K']);
+    const progress = { positionSec: 600, durationSec: 900, updatedAt: '2020-01-01T00:00:00.000Z' };
+    await saveHistoryEntry(database, playlistId, ultraHd, progress);
+  });
+
+  it('resumes each version at the newest position', async () => {
+    await saveHistoryEntry(database, playlistId, fullHd, { positionSec: 60 });
+
+    expect(await findHistoryEntry(database, playlistId, ultraHd)).toMatchObject({
+      positionSec: 60,
+    });
+  });
+
+  it('is listed once, as the version that was played last', async () => {
+    await saveHistoryEntry(database, playlistId, fullHd, { positionSec: 60 });
+
+    expect(await listNames()).toEqual(['Kum (2021) 1080p']);
+  });
+
+  it('stays watched when a save for its other version omits finished', async () => {
+    await markWatched(database, playlistId, [ultraHd]);
+
+    await saveHistoryEntry(database, playlistId, fullHd, { positionSec: 5 });
+
+    expect(await findHistoryEntry(database, playlistId, fullHd)).toMatchObject({ finished: true });
+  });
+
+  it('loses the entries of both versions in one removal', async () => {
+    await saveHistoryEntry(database, playlistId, fullHd, { positionSec: 60 });
+
+    await deleteHistoryEntries(database, playlistId, [fullHd]);
+
+    expect(await findHistoryEntry(database, playlistId, ultraHd)).toBeNull();
+  });
+});
+
+describe('clearHistory', () => {
+  async function clearWithLockedSports(clearedPlaylistId = playlistId) {
+    await clearHistory(database, clearedPlaylistId, {
+      scope: await openScope(library.storage, clearedPlaylistId, ['live;Sports']),
+      isUnlistedTargetLocked: ({ categoryName }) => categoryName === 'Sports',
+    });
   }
-);
+
+  it('keeps only the locked entries', async () => {
+    await addEntries(['Channel 0', 'Channel 3']);
+
+    await clearWithLockedSports();
+
+    expect(await listNames()).toEqual(['Channel 3']);
+  });
+
+  it('judges the entry of an absent item by its stored category', async () => {
+    await addEntries(['Channel 0', 'Channel 3']);
+    await library.refreshEntries(ENTRIES.slice(4));
+
+    await clearWithLockedSports();
+
+    await library.refreshEntries(ENTRIES);
+    expect(await listNames()).toEqual(['Channel 3']);
+  });
+
+  it("keeps another playlist's entries", async () => {
+    await addEntries(['Channel 0']);
+
+    await clearWithLockedSports(await addOtherPlaylist());
+
+    expect(await listNames()).toEqual(['Channel 0']);
+  });
+
+  it('deletes the stored names of the items that have no other data', async () => {
+    await addEntries(['Channel 0', 'Channel 1']);
+    await addFavoriteVersions(library, ['Channel 1']);
+
+    await clearWithLockedSports();
+
+    expect(await database.select().from(itemReferences)).toMatchObject([
+      { providerName: 'Channel 1' },
+    ]);
+  });
+});
 
 describe('markWatched', () => {
   it('moves the position of a started item to its end', async () => {
-    const target = { itemType: 'movie', itemId: 'movie:1' };
-    await saveHistoryEntry(storage.userDatabase, playlistId, target, {
-      positionSec: 60,
-      durationSec: 900,
+    const [target] = await describeVersions(library, ['Kum (2021) 4K']);
+    await saveHistoryEntry(database, playlistId, target, { positionSec: 60, durationSec: 900 });
+
+    await markWatched(database, playlistId, [target]);
+
+    expect(await findHistoryEntry(database, playlistId, target)).toMatchObject({
+      positionSec: 900,
+      finished: true,
     });
-
-    await markWatched(storage.userDatabase, playlistId, [target]);
-
-    expect(
-      await findHistoryEntry(storage.userDatabase, playlistId, 'movie', 'movie:1')
-    ).toMatchObject({ positionSec: 900, finished: true });
   });
 
   it('does not add an item that was never played to the page', async () => {
-    await markWatched(storage.userDatabase, playlistId, [getTarget(0)]);
+    await markWatched(database, playlistId, await describeVersions(library, ['Kum (2021) 4K']));
 
-    expect((await readPage()).names).toEqual([]);
+    expect(await listNames()).toEqual([]);
   });
 
   it('marks 4,000 episodes', async () => {
+    const series = (await listVersions(library)).find(({ kind }) => kind === 'series');
     const targets = range(1, 4001).map((number) =>
-      getEpisodeTarget({
-        id: `series:1;${number}`,
-        seriesId: 'series:1',
-        season: 1,
-        number,
-        title: '',
-      })
+      describeEpisode(series, { id: `${series.id};s1e${number}`, season: 1, number, title: '' })
     );
 
-    await markWatched(storage.userDatabase, playlistId, targets);
+    await markWatched(database, playlistId, targets);
 
-    expect(await storage.userDatabase.$count(history)).toBe(4000);
+    expect(await database.$count(history)).toBe(4000);
   });
 });

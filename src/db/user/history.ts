@@ -1,94 +1,106 @@
-import { and, eq, inArray, sql } from 'drizzle-orm';
-import chunk from 'lodash/chunk';
+import { and, eq, getTableColumns, inArray, ne, sql, type SQL } from 'drizzle-orm';
+import pick from 'lodash/pick';
 
 import type { PlayableType } from '~/iptv/types';
 
-import type { Episode } from '../catalog/episodes';
 import { selectValues, type Database } from '../database';
+import { saveReference, saveReferences, selectGroupReferenceIds } from './itemReferences';
+import type { ItemTarget } from './itemTargets';
 import { history } from './schema.history';
+import { itemReferences } from './schema.itemReferences';
 
-export type HistoryEntry = typeof history.$inferSelect;
+export type HistoryEntry = ItemTarget & typeof history.$inferSelect & { itemType: PlayableType };
 
 export type Progress = Pick<HistoryEntry, 'positionSec' | 'durationSec'>;
 
-type EpisodeFields = Pick<Episode, 'seriesId' | 'season' | 'number' | 'title'>;
+/** The selection of a `HistoryEntry` from `history` and `item_references`. */
+export const ENTRY_COLUMNS = {
+  ...getTableColumns(itemReferences),
+  ...getTableColumns(history),
+  itemType: sql<PlayableType>`${itemReferences.itemType}`,
+};
 
-/** The item that a history entry refers to. */
-export type HistoryTarget =
-  | { itemType: 'live' | 'movie'; itemId: string }
-  | ({ itemType: 'episode'; itemId: string } & EpisodeFields);
+const IS_NEWEST_OF_GROUP = sql`NOT EXISTS (
+  SELECT 1 FROM item_references AS version
+  CROSS JOIN history AS newer ON newer.reference_id = version.id
+  WHERE version.playlist_id = item_references.playlist_id
+    AND version.group_key = item_references.group_key
+    AND version.episode_key IS item_references.episode_key
+    AND (newer.updated_at, newer.reference_id) > (history.updated_at, history.reference_id)
+)`;
 
-const PRIMARY_KEY = [history.playlistId, history.itemType, history.itemId];
-
-// Keeps one statement below SQLite's limit of 32,766 bound parameters.
-const ROWS_PER_STATEMENT = 500;
-
-export function getEpisodeTarget(episode: Pick<Episode, 'id'> & EpisodeFields): HistoryTarget {
-  const { id, seriesId, season, number, title } = episode;
-  return { itemType: 'episode', itemId: id, seriesId, season, number, title };
+/** Joins `history` with `item_references`. Of the versions of an item, it keeps the newest entry. */
+export function joinCurrentEntries(playlistId: string): SQL | undefined {
+  return and(
+    eq(itemReferences.id, history.referenceId),
+    eq(itemReferences.playlistId, playlistId),
+    // A refresh can reclassify a movie as a series, which is not playable.
+    ne(itemReferences.itemType, 'series'),
+    IS_NEWEST_OF_GROUP
+  );
 }
 
+/** Returns the newest entry among the versions of `target`. */
 export async function findHistoryEntry(
   database: Database,
   playlistId: string,
-  itemType: PlayableType,
-  itemId: string
+  target: ItemTarget
 ): Promise<HistoryEntry | null> {
   const entry = await database
-    .select()
+    .select(ENTRY_COLUMNS)
     .from(history)
+    .crossJoin(itemReferences)
     .where(
       and(
-        eq(history.playlistId, playlistId),
-        eq(history.itemType, itemType),
-        eq(history.itemId, itemId)
+        inArray(history.referenceId, selectGroupReferenceIds(playlistId, [target])),
+        joinCurrentEntries(playlistId)
       )
     )
     .get();
   return entry ?? null;
 }
 
-/** Creates or updates the entry of `target`. A field that `changes` omits keeps its value. */
+/** Creates or updates the entry of `target`. A field that `changes` omits keeps its group's value. */
 export async function saveHistoryEntry(
   database: Database,
   playlistId: string,
-  target: HistoryTarget,
+  target: ItemTarget,
   changes: Partial<Progress & Pick<HistoryEntry, 'finished' | 'updatedAt'>> = {}
 ): Promise<void> {
-  const columns = { ...target, updatedAt: new Date().toISOString(), ...changes };
+  const updatedAt = new Date().toISOString();
+  const entry = await findHistoryEntry(database, playlistId, target);
+  const columns = {
+    ...pick(entry, ['positionSec', 'durationSec', 'finished']),
+    updatedAt,
+    ...changes,
+  };
   await database
     .insert(history)
-    .values({ playlistId, ...columns })
-    .onConflictDoUpdate({ target: PRIMARY_KEY, set: columns });
+    .values({ referenceId: await saveReference(database, playlistId, target), ...columns })
+    .onConflictDoUpdate({ target: history.referenceId, set: columns });
 }
 
 export async function markWatched(
   database: Database,
   playlistId: string,
-  targets: HistoryTarget[]
+  targets: ItemTarget[]
 ): Promise<void> {
-  const columns = { finished: true, updatedAt: new Date().toISOString() };
-  for (const targetChunk of chunk(targets, ROWS_PER_STATEMENT)) {
-    await database
-      .insert(history)
-      .values(targetChunk.map((target) => ({ playlistId, ...target, ...columns })))
-      .onConflictDoUpdate({
-        target: PRIMARY_KEY,
-        set: { ...columns, positionSec: sql`${history.durationSec}` },
-      });
-  }
+  const referenceIds = await saveReferences(database, playlistId, targets);
+  // Without a WHERE clause, SQLite parses ON CONFLICT as a join constraint.
+  await database.run(sql`
+    INSERT INTO history (reference_id, finished, updated_at)
+    SELECT value, true, ${new Date().toISOString()} FROM ${selectValues(referenceIds)} WHERE true
+    ON CONFLICT DO UPDATE
+    SET finished = true, updated_at = excluded.updated_at, position_sec = duration_sec`);
 }
 
+/** Deletes the entries of every version of `targets`. */
 export async function deleteHistoryEntries(
   database: Database,
   playlistId: string,
-  itemIds: string[]
+  targets: ItemTarget[]
 ): Promise<void> {
   await database
     .delete(history)
-    .where(and(eq(history.playlistId, playlistId), inArray(history.itemId, selectValues(itemIds))));
-}
-
-export async function clearHistory(database: Database, playlistId: string): Promise<void> {
-  await database.delete(history).where(eq(history.playlistId, playlistId));
+    .where(inArray(history.referenceId, selectGroupReferenceIds(playlistId, targets)));
 }

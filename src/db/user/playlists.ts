@@ -1,4 +1,5 @@
 import { asc, eq } from 'drizzle-orm';
+import type { BatchItem } from 'drizzle-orm/batch';
 
 import { ImportError } from '~/utils/errors';
 
@@ -51,6 +52,19 @@ export async function updatePlaylist(
   changes: Partial<NewPlaylist>
 ): Promise<void> {
   await database.update(playlists).set(changes).where(eq(playlists.id, playlistId));
+}
+
+/** Updates the playlist's row in one transaction with the `statements` that move the viewer's data. */
+export async function activateCatalog(
+  database: Database,
+  playlistId: string,
+  changes: Partial<NewPlaylist>,
+  statements: BatchItem<'sqlite'>[]
+): Promise<void> {
+  await database.batch([
+    database.update(playlists).set(changes).where(eq(playlists.id, playlistId)),
+    ...statements,
+  ]);
 }
 
 /** Foreign keys delete the playlist's rows in every other table. */

@@ -1,29 +1,25 @@
-import { and, desc, eq, gte, sql } from 'drizzle-orm';
+import { and, desc, eq, gte, inArray, isNotNull, max, sql } from 'drizzle-orm';
 
 import type { Database } from '../database';
-import type { HistoryEntry } from './history';
+import { ENTRY_COLUMNS, joinCurrentEntries, type HistoryEntry } from './history';
+import { listEntryPage } from './historyPages';
 import { history } from './schema.history';
+import { itemReferences } from './schema.itemReferences';
+import { EPISODE_RECENCY } from './seriesHistory';
 
 /** Returns the newest unfinished movies that were played to `minPositionSec` or further. */
-export function listStartedMovieEntries(
+export async function listStartedMovieEntries(
   database: Database,
   playlistId: string,
   { minPositionSec, limit }: { minPositionSec: number; limit: number }
 ): Promise<HistoryEntry[]> {
-  return database
-    .select()
-    .from(history)
-    .where(
-      and(
-        eq(history.playlistId, playlistId),
-        eq(history.itemType, 'movie'),
-        eq(history.finished, false),
-        gte(history.positionSec, minPositionSec)
-      )
-    )
-    .orderBy(desc(history.updatedAt))
-    .limit(limit)
-    .all();
+  const isStartedMovie = and(
+    eq(itemReferences.itemType, 'movie'),
+    isNotNull(itemReferences.groupKey),
+    eq(history.finished, false),
+    gte(history.positionSec, minPositionSec)
+  );
+  return (await listEntryPage(database, playlistId, null, isStartedMovie)).items.slice(0, limit);
 }
 
 /** Returns the newest entry of each of the `limit` series that were watched last, newest first. */
@@ -32,24 +28,22 @@ export function listLatestEpisodeEntries(
   playlistId: string,
   limit: number
 ): Promise<HistoryEntry[]> {
-  // In the order of `history_by_time`, DISTINCT keeps the newest row of a series. Unlike GROUP BY,
-  // it stops reading at `limit`.
-  return database
-    .select()
-    .from(history)
-    .where(
-      sql`rowid IN (
-        SELECT (
-          SELECT rowid FROM history
-          WHERE playlist_id = ${playlistId} AND series_id = recent.series_id
-          ORDER BY updated_at DESC, season DESC, number DESC LIMIT 1
-        ) FROM (
-          SELECT DISTINCT series_id FROM history INDEXED BY history_by_time
-          WHERE playlist_id = ${playlistId} AND series_id IS NOT NULL
-          ORDER BY updated_at DESC LIMIT ${limit}
-        ) AS recent
-      )`
-    )
-    .orderBy(desc(history.updatedAt))
-    .all();
+  // Unlike GROUP BY, DISTINCT stops reading `history_by_time` at `limit`.
+  const recentGroupKeys = sql`(
+    SELECT DISTINCT group_key FROM history INDEXED BY history_by_time
+    CROSS JOIN item_references ON id = reference_id
+    WHERE playlist_id = ${playlistId} AND item_type = 'episode' AND group_key IS NOT NULL
+    ORDER BY updated_at DESC LIMIT ${limit}
+  )`;
+  return (
+    database
+      // SQLite takes the other columns from the row that has this maximum.
+      .select({ ...ENTRY_COLUMNS, recency: max(EPISODE_RECENCY) })
+      .from(history)
+      .innerJoin(itemReferences, joinCurrentEntries(playlistId))
+      .where(inArray(itemReferences.groupKey, recentGroupKeys))
+      .groupBy(itemReferences.groupKey)
+      .orderBy(desc(history.updatedAt))
+      .all()
+  );
 }

@@ -1,28 +1,31 @@
-import { index, integer, sqliteTable, text, uniqueIndex } from 'drizzle-orm/sqlite-core';
+import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
-import type { ItemType } from '~/iptv/types';
-
+import { itemReferences } from './schema.itemReferences';
 import { playlists } from './schema.playlists';
 
-/** A refresh drops the episodes of API series, so a favorite keeps what its card displays. */
-export type FavoriteEpisode = { seriesId: string; season: number; number: number; title: string };
+/** The viewer's named lists. `id` is the order in which they were created. */
+export const channelLists = sqliteTable('channel_lists', {
+  id: integer().primaryKey({ autoIncrement: true }),
+  playlistId: text()
+    .notNull()
+    .references(() => playlists.id, { onDelete: 'cascade' }),
+  name: text().notNull(),
+});
 
 export const favorites = sqliteTable(
   'favorites',
   {
-    /** The rowid, and so the order in which favorites were added. */
-    position: integer().primaryKey(),
-    playlistId: text()
+    referenceId: integer()
       .notNull()
-      .references(() => playlists.id, { onDelete: 'cascade' }),
-    itemType: text().$type<ItemType>().notNull(),
-    itemId: text().notNull(),
+      .references(() => itemReferences.id, { onDelete: 'cascade' }),
+    /** Null for Favorites itself. */
+    listId: integer().references(() => channelLists.id, { onDelete: 'cascade' }),
+    /** The viewer's order, ascending. It can be negative. */
+    position: integer().notNull(),
     addedAt: text().notNull(),
-    episode: text({ mode: 'json' }).$type<FavoriteEpisode>(),
   },
   (table) => [
-    uniqueIndex('favorites_by_item').on(table.playlistId, table.itemType, table.itemId),
-    // An index ends with the rowid, so this one provides the order of a page.
-    index('favorites_by_type').on(table.playlistId, table.itemType),
+    index('favorites_by_reference').on(table.referenceId, table.listId),
+    index('favorites_by_position').on(table.position),
   ]
 );

@@ -1,17 +1,13 @@
 import { integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
-import type { PlayableType } from '~/iptv/types';
-
-import { playlists } from './schema.playlists';
+import { itemReferences } from './schema.itemReferences';
 
 export const subtitleFiles = sqliteTable(
   'subtitle_files',
   {
-    playlistId: text()
+    referenceId: integer()
       .notNull()
-      .references(() => playlists.id, { onDelete: 'cascade' }),
-    itemType: text().$type<PlayableType>().notNull(),
-    itemId: text().notNull(),
+      .references(() => itemReferences.id, { onDelete: 'cascade' }),
     /** The service's id of the file. */
     fileId: integer().notNull(),
     releaseName: text().notNull(),
@@ -22,9 +18,7 @@ export const subtitleFiles = sqliteTable(
     /** True for at most one file of an item. */
     isApplied: integer({ mode: 'boolean' }).notNull(),
   },
-  (table) => [
-    primaryKey({ columns: [table.playlistId, table.itemType, table.itemId, table.fileId] }),
-  ]
+  (table) => [primaryKey({ columns: [table.referenceId, table.fileId] })]
 );
 
 /** The app's own count. The limit follows from the sign-in state. */

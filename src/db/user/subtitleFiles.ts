@@ -1,16 +1,22 @@
-import { and, asc, eq, sql, type SQL } from 'drizzle-orm';
+import { and, asc, eq, inArray, sql, type SQL } from 'drizzle-orm';
+
+import type { PlayableType } from '~/iptv/types';
 
 import type { Database } from '../database';
 import { subtitleFiles } from './schema.subtitles';
 
 export type SubtitleFile = typeof subtitleFiles.$inferSelect;
-export type SubtitledItem = Pick<SubtitleFile, 'playlistId' | 'itemType' | 'itemId'>;
+export type SubtitledItem = { playlistId: string; itemType: PlayableType; itemId: string };
 
-function matchItem({ playlistId, itemType, itemId }: SubtitledItem): SQL | undefined {
-  return and(
-    eq(subtitleFiles.playlistId, playlistId),
-    eq(subtitleFiles.itemType, itemType),
-    eq(subtitleFiles.itemId, itemId)
+/** A file is timed for one video, so the other versions of its item do not share it. */
+function matchItem({ playlistId, itemType, itemId }: SubtitledItem): SQL {
+  return inArray(
+    subtitleFiles.referenceId,
+    sql`(
+      SELECT id FROM item_references INDEXED BY item_references_by_item
+      WHERE playlist_id = ${playlistId} AND item_type = ${itemType} AND item_id = ${itemId}
+        AND group_key IS NOT NULL
+    )`
   );
 }
 
@@ -18,20 +24,23 @@ export function listSubtitleFiles(
   database: Database,
   item: SubtitledItem
 ): Promise<SubtitleFile[]> {
-  return database
-    .select()
-    .from(subtitleFiles)
-    .where(matchItem(item))
-    .orderBy(asc(subtitleFiles.fileId))
-    .all();
+  return (
+    database
+      .select()
+      .from(subtitleFiles)
+      .where(matchItem(item))
+      // A refresh can match two references, which can have the same file, with one item.
+      .groupBy(subtitleFiles.fileId)
+      .orderBy(asc(subtitleFiles.fileId))
+      .all()
+  );
 }
 
 export async function upsertSubtitleFile(database: Database, file: SubtitleFile): Promise<void> {
-  const { playlistId, itemType, itemId, fileId } = subtitleFiles;
   await database
     .insert(subtitleFiles)
     .values(file)
-    .onConflictDoUpdate({ target: [playlistId, itemType, itemId, fileId], set: file });
+    .onConflictDoUpdate({ target: [subtitleFiles.referenceId, subtitleFiles.fileId], set: file });
 }
 
 /** A `fileId` of null leaves the item without an applied file. */
@@ -46,9 +55,12 @@ export async function setAppliedSubtitleFile(
     .where(matchItem(item));
 }
 
-export async function updateSubtitleOffset(database: Database, file: SubtitleFile): Promise<void> {
+export async function updateSubtitleOffset(
+  database: Database,
+  { referenceId, fileId, offsetMs }: SubtitleFile
+): Promise<void> {
   await database
     .update(subtitleFiles)
-    .set({ offsetMs: file.offsetMs })
-    .where(and(matchItem(file), eq(subtitleFiles.fileId, file.fileId)));
+    .set({ offsetMs })
+    .where(and(eq(subtitleFiles.referenceId, referenceId), eq(subtitleFiles.fileId, fileId)));
 }

@@ -1,27 +1,38 @@
 import { and, eq, isNotNull, max, sql } from 'drizzle-orm';
 
 import type { Database } from '../database';
-import type { HistoryEntry } from './history';
+import { joinCurrentEntries, type Progress } from './history';
 import { history } from './schema.history';
+import { itemReferences } from './schema.itemReferences';
+import { EPISODE_ORDER, EPISODE_RECENCY } from './seriesHistory';
 
-type MovieSummary = Pick<HistoryEntry, 'itemId' | 'positionSec' | 'durationSec' | 'finished'>;
-/** `season` and `number` are those of the episode that was played last. */
-type SeriesSummary = { seriesId: string; season: number; number: number; finishedCount: number };
+type MovieSummary = Progress & { groupKey: string; finished: boolean };
+/** `seriesId`, `season` and `number` are those of the episode that was played last. */
+type SeriesSummary = {
+  groupKey: string;
+  seriesId: string;
+  season: number;
+  number: number;
+  finishedCount: number;
+};
+
+const { itemType, groupKey, seriesId, season, number } = itemReferences;
+const { positionSec, durationSec, finished } = history;
 
 export async function listMovieSummaries(
   database: Database,
   playlistId: string
 ): Promise<MovieSummary[]> {
-  const { itemId, positionSec, durationSec, finished } = history;
   // One JSON value crosses from SQLite to JavaScript faster than thousands of rows.
   const summary = sql`json_object(
-    'itemId', ${itemId}, 'positionSec', ${positionSec}, 'durationSec', ${durationSec},
+    'groupKey', ${groupKey}, 'positionSec', ${positionSec}, 'durationSec', ${durationSec},
     'finished', json(iif(${finished}, 'true', 'false'))
   )`;
   const rows = await database
     .select({ json: sql<string>`json_group_array(${summary})` })
     .from(history)
-    .where(and(eq(history.playlistId, playlistId), eq(history.itemType, 'movie')));
+    .innerJoin(itemReferences, joinCurrentEntries(playlistId))
+    .where(and(eq(itemType, 'movie'), isNotNull(groupKey)));
   return rows.flatMap(({ json }): MovieSummary[] => JSON.parse(json));
 }
 
@@ -29,19 +40,19 @@ export function listSeriesSummaries(
   database: Database,
   playlistId: string
 ): Promise<SeriesSummary[]> {
-  const { seriesId, season, number, finished, updatedAt } = history;
-  const episodeKey = sql`printf('%06d%06d', ${season}, ${number})`;
   return database
     .select({
+      groupKey: sql<string>`${groupKey}`,
+      // SQLite takes `seriesId`, `season` and `number` from the row that has this maximum.
+      recency: max(EPISODE_RECENCY),
       seriesId: sql<string>`${seriesId}`,
-      // SQLite takes `season` and `number` from the row that has this maximum.
-      latestKey: max(sql`${updatedAt} || ${episodeKey}`),
       season: sql<number>`${season}`,
       number: sql<number>`${number}`,
-      finishedCount: sql<number>`count(DISTINCT ${episodeKey}) FILTER (WHERE ${finished})`,
+      finishedCount: sql<number>`count(DISTINCT ${EPISODE_ORDER}) FILTER (WHERE ${finished})`,
     })
     .from(history)
-    .where(and(eq(history.playlistId, playlistId), isNotNull(seriesId)))
-    .groupBy(seriesId)
+    .innerJoin(itemReferences, joinCurrentEntries(playlistId))
+    .where(and(eq(itemType, 'episode'), isNotNull(groupKey)))
+    .groupBy(groupKey)
     .all();
 }

@@ -2,6 +2,7 @@ import uniqBy from 'lodash/uniqBy';
 
 import { createPasswordMasker } from '../credentials';
 import { parseEpisodeName, parseEpisodeRemainder } from '../episodeNames';
+import { createEpisodeKey } from '../ids';
 import type { EpisodeRecord } from '../types';
 import { readImageUrl } from './details';
 import {
@@ -16,10 +17,11 @@ import {
 } from './fields';
 import { getMaskedStreamUrlPrefix, type XtreamLogin } from './urls';
 
-/** `key` is the episode's stream id. */
 export type XtreamEpisode = Omit<EpisodeRecord, 'seriesId' | 'streamOptions'> & {
   imageUrl: string | null;
 };
+
+type UnkeyedEpisode = Omit<XtreamEpisode, 'key'>;
 
 /** `groupSeason` and `index` are the row's position in `episodes`. */
 type PositionedRow = { row: JsonObject; groupSeason: number | null; index: number };
@@ -29,7 +31,7 @@ export function parseEpisodes(response: unknown, login: XtreamLogin): XtreamEpis
   const maskPassword = createPasswordMasker(login);
   const urlPrefix = getMaskedStreamUrlPrefix(login, 'series');
 
-  function mapRow({ row, groupSeason, index }: PositionedRow): XtreamEpisode | null {
+  function mapRow({ row, groupSeason, index }: PositionedRow): UnkeyedEpisode | null {
     const streamId = readId(row.id);
     if (streamId === null) return null;
     const info = readObject(row.info);
@@ -37,7 +39,6 @@ export function parseEpisodes(response: unknown, login: XtreamLogin): XtreamEpis
     // Most titles repeat the series name and the episode code.
     const episodeName = parseEpisodeName(title, 'videoFile');
     return {
-      key: streamId,
       season: readNonNegativeInteger(row.season) ?? groupSeason ?? episodeName?.season ?? 1,
       number: readNonNegativeInteger(row.episode_num) ?? episodeName?.number ?? index + 1,
       title: episodeName ? parseEpisodeRemainder(episodeName.remainder).title : title,
@@ -47,10 +48,18 @@ export function parseEpisodes(response: unknown, login: XtreamLogin): XtreamEpis
     };
   }
 
-  const episodes = listEpisodeRows(readObject(response).episodes)
-    .map(mapRow)
-    .filter((episode) => episode !== null);
-  return uniqBy(episodes, 'key');
+  const rows = uniqBy(listEpisodeRows(readObject(response).episodes), ({ row }) => readId(row.id));
+  return addKeys(rows.map(mapRow).filter((episode) => episode !== null));
+}
+
+function addKeys(episodes: UnkeyedEpisode[]): XtreamEpisode[] {
+  const copyCounts = new Map<string, number>();
+  return episodes.map((episode) => {
+    const firstKey = createEpisodeKey(episode.season, episode.number);
+    const ordinal = (copyCounts.get(firstKey) ?? 0) + 1;
+    copyCounts.set(firstKey, ordinal);
+    return { ...episode, key: createEpisodeKey(episode.season, episode.number, ordinal) };
+  });
 }
 
 /** `episodes` is an object keyed by season, an array of seasons, or a flat array of rows. */

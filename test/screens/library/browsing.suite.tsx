@@ -1,10 +1,12 @@
 import { timeoutManager } from '@tanstack/react-query';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { describeItem } from '~/db/user/itemTargets';
 import { saveProgress } from '~/playback/resume';
 
 import { formatPlaylist } from '../../formatPlaylist';
 import { installPlaylist, renderApp, renderAppWithPlaylist } from '../../renderApp';
+import { findByTitle } from '../../subscription';
 import { provider, serveBody } from '../../testProvider';
 import {
   findButton,
@@ -136,7 +138,7 @@ describe('browsing', () => {
   it('marks the poster of a watched movie', async () => {
     const playlistUrl = serveBody(formatPlaylist([{ name: 'Deep Hush', kind: 'movie' }]));
     const { services, storage, playlistId } = await installPlaylist(playlistUrl);
-    const movie = { itemType: 'movie', itemId: 'movie;General;Deep Hush' };
+    const movie = describeItem(await findByTitle(storage, playlistId, 'movie', 'Deep Hush'));
     await saveProgress(storage.userDatabase, playlistId, movie, {
       positionSec: 99,
       durationSec: 100,

@@ -1,11 +1,11 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import * as channelLogoModule from '~/components/common/ChannelLogo';
-import { addFavorite } from '~/db/user/favorites';
 import { updateCategories } from '~/parental/categories';
 
 import { formatPlaylist } from '../../formatPlaylist';
 import { installPlaylist, renderApp, renderAppWithPlaylist } from '../../renderApp';
+import { addFavoriteByTitle } from '../../subscription';
 import { serveBody } from '../../testProvider';
 import { addM3uPlaylist } from '../../testStorage';
 import {
@@ -16,9 +16,6 @@ import {
   selectOption,
   waitForToast,
 } from '../../userActions';
-
-const KUZEY_NEWS = { itemType: 'live', itemId: 'live;News;Kuzey News' };
-const DEEP_HUSH = { itemType: 'movie', itemId: 'movie;General;Deep Hush' };
 
 function servePlaylist() {
   return serveBody(
@@ -61,7 +58,7 @@ describe('Favorites', () => {
 
   it('acceptance check 5: tapping the heart of the only favorite removes its card', async () => {
     const { services, storage, playlistId } = await installPlaylist(servePlaylist());
-    await addFavorite(storage.userDatabase, playlistId, DEEP_HUSH);
+    await addFavoriteByTitle(storage, playlistId, 'movie', 'Deep Hush');
     await renderApp({ services, initialUrl: '/favorites' });
     await selectOption('Movies');
 
@@ -130,7 +127,7 @@ describe('Favorites', () => {
 
   it('lists a favorite whose category is hidden', async () => {
     const { services, storage, playlistId } = await installPlaylist(servePlaylist());
-    await addFavorite(storage.userDatabase, playlistId, KUZEY_NEWS);
+    await addFavoriteByTitle(storage, playlistId, 'live', 'Kuzey News');
     await updateCategories(storage, playlistId, ['live;News'], {
       hidden: true,
     });

@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { saveHistoryEntry } from '~/db/user/history';
+import { describeItem } from '~/db/user/itemTargets';
 
 import { formatPlaylist } from '../../formatPlaylist';
 import { installPlaylist, renderApp, renderAppWithPlaylist } from '../../renderApp';
@@ -12,13 +13,11 @@ import { findButton, navigateTo, pressButton, queryButton } from '../../userActi
 async function renderHistory() {
   const { services, storage, playlistId } = await installPlaylist();
   for (const title of ['Deep Hush', 'Tax Returns Explained']) {
-    const { id } = await findByTitle(storage, playlistId, 'movie', title);
-    await saveHistoryEntry(
-      storage.userDatabase,
-      playlistId,
-      { itemType: 'movie', itemId: id },
-      { positionSec: 300, durationSec: 3600 }
-    );
+    const movie = await findByTitle(storage, playlistId, 'movie', title);
+    await saveHistoryEntry(storage.userDatabase, playlistId, describeItem(movie), {
+      positionSec: 300,
+      durationSec: 3600,
+    });
   }
   return renderApp({ services, initialUrl: '/history' });
 }

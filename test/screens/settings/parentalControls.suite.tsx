@@ -2,7 +2,6 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { DeviceEventEmitter, Platform } from 'react-native';
 
 import { lockPolicy } from '~/data/lockPolicy';
-import { addFavorite } from '~/db/user/favorites';
 import { importPlaylist } from '~/importer/importPlaylist';
 import { openCatalog } from '~/parental/categories';
 import { verifyPin } from '~/parental/pin';
@@ -15,6 +14,7 @@ import { enterPin } from '../../parentalActions';
 import { advanceClock } from '../../playerActions';
 import { renderApp } from '../../renderApp';
 import { leaveAppAndReturn } from '../../setAppState';
+import { addFavoriteByTitle } from '../../subscription';
 import { serveBody } from '../../testProvider';
 import { addM3uPlaylist } from '../../testStorage';
 import {
@@ -135,8 +135,7 @@ describe('Parental Controls', () => {
 
   it('locks a category that is found by name, also on a covered tab', async () => {
     const { services, storage, playlistId } = await installLockedPlaylist(CHANNELS);
-    const channel = { itemType: 'live', itemId: 'live;DÖVÜŞ SPORLARI;Ring TV' };
-    await addFavorite(storage.userDatabase, playlistId, channel);
+    await addFavoriteByTitle(storage, playlistId, 'live', 'Ring TV');
     await renderApp({ services, initialUrl: '/favorites' });
     await screen.findByText('Ring TV');
     await navigateTo('/parental-controls');

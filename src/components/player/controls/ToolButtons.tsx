@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 
 import { usePlayback } from '~/data/usePlayback';
+import { describeItem } from '~/db/user/itemTargets';
 import { useTranslator } from '~/i18n/useTranslator';
 import { getLiveChannel } from '~/playback/playbackState';
 
@@ -20,7 +21,7 @@ export function ToolButtons({ onOptionsPress }: { onOptionsPress: () => void }) 
 
   return (
     <>
-      {channel && <FavoriteButton target={{ itemType: 'live', itemId: channel.id }} />}
+      {channel && <FavoriteButton target={describeItem(channel)} />}
       {hasSleepTimer && (
         <IconButton
           icon="moon"
