@@ -50,6 +50,16 @@ describe('playback', () => {
     expect(onReady).toHaveBeenCalled();
   });
 
+  it('is ready at once beside a transfer on a spare connection', async () => {
+    await fixture.startJob({ playlist: { id: 'home', maxConnectionCount: 2 } });
+    const onReady = jest.fn();
+
+    void fixture.runner.reserveConnection('home').ready.then(onReady);
+    await fixture.advanceMinutes(0);
+
+    expect(onReady).toHaveBeenCalled();
+  });
+
   it('prevents the start of a low-priority job', async () => {
     await fixture.openStream();
 
@@ -137,6 +147,17 @@ describe('two jobs of an account with one connection', () => {
 
     expect(secondJob.attempts).toHaveLength(1);
   });
+});
+
+it.each([
+  ['of another playlist', { playlist: { id: 'travel', maxConnectionCount: 1 } }],
+  ['on another server', { usesProviderConnection: false }],
+])('lets no job wait for one %s', async (_, overrides) => {
+  await fixture.startJob({ key: 'other', ...overrides });
+
+  const job = await fixture.startJob();
+
+  expect(job.attempts).toHaveLength(1);
 });
 
 describe('a transfer that was running in the background', () => {
