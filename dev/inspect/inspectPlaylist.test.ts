@@ -23,6 +23,12 @@ it("lists every version under the provider's name and its clean name", async () 
   ]);
 });
 
+it('lists a channel of two groups once', async () => {
+  const { live } = await inspectEntries([{ name: 'Ring', group: 'Sports;News' }]);
+
+  expect(live).toMatchObject([{ category: 'Sports' }]);
+});
+
 it('prints the country of each category', async () => {
   const { categories } = await inspectEntries(ENTRIES);
 

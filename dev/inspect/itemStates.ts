@@ -23,16 +23,16 @@ export function listAllVersions<Kind extends ContentKind>(
 export async function readItemStates(storage: Storage, playlistId: string): Promise<GetItemState> {
   const scope = await createLockPolicy(observable(true)).openScope(storage, playlistId);
   const list = { playlistId, listId: null, mergesVersions: true };
-  const openPositions = new Set<number>();
+  const openIds = new Set<string>();
   const favoriteKeys = new Set<string>();
   for (const kind of CONTENT_KINDS) {
-    for (const { position } of await listAllVersions(scope, kind)) openPositions.add(position);
+    for (const { id } of await listAllVersions(scope, kind)) openIds.add(id);
     for (const key of await listFavoriteKeys(storage.userDatabase, list, kind))
       favoriteKeys.add(key);
   }
   return (item) => ({
     groupKey: item.groupKey,
     isFavorite: favoriteKeys.has(getFavoriteKey(list, describeItem(item))),
-    isLocked: !openPositions.has(item.position),
+    isLocked: !openIds.has(item.id),
   });
 }

@@ -94,23 +94,23 @@ async function readLists(
       category: series.categoryName,
       ...getItemState(series),
     })),
-    episodes: (await listEpisodes(scope, uniqBy(seriesList, 'id'))).map((episode) =>
+    episodes: (await listEpisodes(scope, seriesList)).map((episode) =>
       pick(episode, ['id', 'seriesTitle', 'season', 'number', 'durationSec', 'streamUrl'])
     ),
     epgEntries: await guide.listEntries(),
   };
 }
 
-/** Returns every version in provider order, once for each category that lists it. */
+/** Returns every version in provider order, under the first category that lists it. */
 async function listItems<Kind extends ContentKind>(
   scope: CatalogScope,
   kind: Kind,
   search?: string
 ): Promise<ItemByKind[Kind][]> {
-  const versions = await listAllVersions(scope, kind);
+  const versions = uniqBy(await listAllVersions(scope, kind), 'id');
   if (!search) return versions;
   const matches = await readAllPages<ItemByKind[Kind], ItemCursor>((cursor) =>
-    listItemPage({ ...scope, mergesVersions: false }, { kind, categoryId: null, search }, cursor)
+    listItemPage(scope, { kind, categoryId: null, search }, cursor)
   );
   const matchedIds = new Set(matches.map(({ id }) => id));
   return versions.filter(({ id }) => matchedIds.has(id));

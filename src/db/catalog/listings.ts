@@ -13,7 +13,7 @@ export type Listing = {
   id: string;
   kind: ContentKind;
   groupKey: string;
-  /** Empty in a catalog of version 1.0, and for a name without a letter or digit. */
+  /** Empty in a catalog of version 1.0. */
   nameKey: string;
   providerName: string;
   categoryName: string | null;

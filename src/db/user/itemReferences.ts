@@ -30,8 +30,7 @@ export async function saveReferences(
   const referenceId = sql`(
     SELECT min(item_references.id) FROM item_references
     WHERE playlist_id = ${playlistId} AND item_id = value->>'itemId'
-      AND group_key IS value->>'groupKey'
-      AND (group_key IS NOT NULL OR provider_name IS value->>'providerName')
+      AND group_key IS value->>'groupKey' AND provider_name IS value->>'providerName'
   )`;
   await database.run(sql`
     INSERT INTO item_references (playlist_id, ${TARGET_COLUMNS})
