@@ -56,10 +56,16 @@ export async function addApiPlaylist(page, account = DEMO_ACCOUNT) {
   await waitForMoviesAndSeries(page);
 }
 
-/** Its first channels, movies and series are the demo library's, in several versions each. */
-export async function addResellerPlaylist(page) {
+/** Resolves when Home opens, before the movies and series have arrived. */
+export async function addResellerChannels(page) {
   await openEditor(page);
   await submitApiForm(page, RESELLER_ACCOUNT);
   await page.getByRole('button', { name: /^Keep all/ }).click({ timeout: 120_000 });
   await waitForHome(page);
+}
+
+/** Its first channels, movies and series are the demo library's, in several versions each. */
+export async function addResellerPlaylist(page) {
+  await addResellerChannels(page);
+  await waitForMoviesAndSeries(page);
 }

@@ -1,8 +1,7 @@
 import { captureScreen } from './captureScreen';
 import { navigateTo, setConnected, waitForText } from './previewActions';
-import { RESELLER_ACCOUNT } from '../../dev/provider/accounts';
-import { openEditor, submitApiForm, waitForHome } from '../addPlaylist';
-import { test } from '../fixtures';
+import { addApiPlaylist, addResellerChannels } from '../addPlaylist';
+import { clickButton, test } from '../fixtures';
 
 /** Resolves to the route of the download of the series list, without answering it. */
 function interceptSeriesDownload(page) {
@@ -14,10 +13,8 @@ function interceptSeriesDownload(page) {
 }
 
 test('Movies and Series during the first import', async ({ page }) => {
-  await openEditor(page);
   const seriesDownload = interceptSeriesDownload(page);
-  await submitApiForm(page, RESELLER_ACCOUNT);
-  await waitForHome(page);
+  await addResellerChannels(page);
   await navigateTo(page, '/movies');
   const seriesRoute = await seriesDownload;
   await waitForText(page, 'movies found so far');
@@ -31,4 +28,13 @@ test('Movies and Series during the first import', async ({ page }) => {
   await navigateTo(page, '/series');
   await waitForText(page, 'series found so far');
   await captureScreen(page, 'playlists/pending-offline');
+});
+
+test('a refresh that can continue in the background', async ({ page }) => {
+  await addApiPlaylist(page);
+  const seriesDownload = interceptSeriesDownload(page);
+  await clickButton(page, 'Playlists');
+  await clickButton(page, 'Refresh: Home');
+  await seriesDownload;
+  await captureScreen(page, 'playlists/loading-refresh');
 });
