@@ -16,6 +16,7 @@ import { systemClock } from '~/utils/clock';
 import { createJobEnvironment } from './createJobEnvironment';
 import { createPlaybackLibrary } from './createPlaybackLibrary';
 import { lockPolicy } from './lockPolicy';
+import { startSnapshotRenewal } from './startSnapshotRenewal';
 
 /** The objects that outlive every screen. They are created once, when the storage is open. */
 export type Runtime = {
@@ -54,6 +55,7 @@ export function createRuntime({ services, storage, queryClient }: RuntimeDepende
     start() {
       const stopFunctions = [
         jobs.start(),
+        startSnapshotRenewal(storage, queryClient),
         playback.start(),
         settingsStore$.activePlaylistId.onChange(jobs.checkDueJobs),
       ];

@@ -1,9 +1,8 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
-import { openStorage } from '~/db/storage';
-import { deleteStaleSecrets } from '~/db/user/secretIndex';
 import { deleteExpiredTmdbEntries } from '~/db/user/tmdbCache';
-import { recoverStorage } from '~/importer/recoverStorage';
+import { openRecoveredStorage } from '~/importer/recoverStorage';
+import { createErrorLogger } from '~/utils/diagnostics';
 
 import { createRuntime, type Runtime } from './createRuntime';
 import { getNeedsNewPinQuery } from './query.parental';
@@ -18,14 +17,14 @@ export function useLaunch(): UseQueryResult<Runtime> {
     queryKey: queryKeys.launch,
     structuralSharing: false,
     async queryFn({ client }) {
-      await deleteStaleSecrets(services);
-      const storage = await openStorage(services);
-      await recoverStorage(storage);
+      const storage = await openRecoveredStorage(services);
       await client.fetchQuery(getPlaylistsQuery(storage));
       // A prefetch never rejects, so a secure-store failure does not block the launch.
       await client.prefetchQuery(getNeedsNewPinQuery(storage));
       // A failed cleanup, as on a full disk, is repeated at the next launch.
-      deleteExpiredTmdbEntries(storage.userDatabase).catch(() => undefined);
+      deleteExpiredTmdbEntries(storage.userDatabase).catch(
+        createErrorLogger('deleteExpiredTmdbEntries')
+      );
       return createRuntime({ services, storage, queryClient: client });
     },
   });

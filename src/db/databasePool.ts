@@ -1,3 +1,5 @@
+import { createErrorLogger } from '~/utils/diagnostics';
+
 import type { Database } from './database';
 
 export type DatabasePool = {
@@ -13,21 +15,20 @@ export function createDatabasePool(
   const databases = new Map<string, Promise<Database>>();
 
   return {
-    getDatabase(playlistId) {
-      const cachedDatabase = databases.get(playlistId);
-      if (cachedDatabase) return cachedDatabase;
-
-      const database = openPlaylistDatabase(playlistId);
+    async getDatabase(playlistId) {
+      const database = databases.get(playlistId) ?? openPlaylistDatabase(playlistId);
       databases.set(playlistId, database);
-      database.catch(() => {
+      try {
+        return await database;
+      } catch (error) {
         if (databases.get(playlistId) === database) databases.delete(playlistId);
-      });
-      return database;
+        throw error;
+      }
     },
     async closeDatabase(playlistId) {
       const pendingDatabase = databases.get(playlistId);
       databases.delete(playlistId);
-      const database = await pendingDatabase?.catch(() => undefined);
+      const database = await pendingDatabase?.catch(createErrorLogger('openPlaylistDatabase'));
       await database?.close();
     },
   };

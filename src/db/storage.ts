@@ -3,6 +3,13 @@ import type { StorageServices } from '~/services/services';
 
 import { openDatabase, type Database } from './database';
 import { createDatabasePool, type DatabasePool } from './databasePool';
+import { readDatabaseState } from './databaseState';
+import {
+  findValidSnapshot,
+  listSnapshots,
+  USER_DATABASE_LOCATION,
+  type Snapshot,
+} from './snapshots';
 import { findPlaylist } from './user/playlists';
 import catalogMigrations from '../../drizzle/catalog/migrations';
 import epgMigrations from '../../drizzle/epg/migrations';
@@ -16,7 +23,7 @@ export type Storage = StorageServices & {
   guides: DatabasePool;
 };
 
-/** The playlist was never imported, or the system has purged its catalog file. */
+/** The playlist was never imported, or its catalog file is purged, empty or corrupt. */
 export class CatalogMissingError extends Error {
   constructor(playlistId: string) {
     super(`No catalog file exists for playlistId=${playlistId}`);
@@ -26,7 +33,13 @@ export class CatalogMissingError extends Error {
 
 class EpgMissingError extends Error {}
 
-const USER_DATABASE_LOCATION: FileLocation = { directory: 'user', name: 'user.db' };
+export class UserDatabaseCorruptError extends Error {
+  /** `snapshot` is null when no valid one exists. */
+  constructor(readonly snapshot: Snapshot | null) {
+    super('user.db failed its integrity check');
+    this.name = 'UserDatabaseCorruptError';
+  }
+}
 
 export function getCatalogLocation(playlistId: string, generation: string): FileLocation {
   return { directory: 'catalogs', name: `catalog-${playlistId}-${generation}.db` };
@@ -34,6 +47,10 @@ export function getCatalogLocation(playlistId: string, generation: string): File
 
 export function getEpgLocation(playlistId: string, generation: string): FileLocation {
   return { directory: 'catalogs', name: `epg-${playlistId}-${generation}.db` };
+}
+
+export function openUserFile({ sql }: StorageServices, location: FileLocation): Promise<Database> {
+  return openDatabase(sql, location, userMigrations);
 }
 
 export function openCatalogFile(
@@ -47,7 +64,7 @@ export function openEpgFile({ sql }: StorageServices, location: FileLocation): P
   return openDatabase(sql, location, epgMigrations);
 }
 
-/** Returns null when the playlist has no guide, or the system has purged its EPG file. */
+/** Returns null when the playlist has no guide, or its EPG file is purged, empty or corrupt. */
 export async function findEpgDatabase(
   { guides }: Storage,
   playlistId: string
@@ -60,25 +77,46 @@ export async function findEpgDatabase(
   }
 }
 
+/** Returns null where `catalogs.getDatabase` rejects with `CatalogMissingError`. */
+export async function findCatalogDatabase(
+  { catalogs }: Storage,
+  playlistId: string
+): Promise<Database | null> {
+  try {
+    return await catalogs.getDatabase(playlistId);
+  } catch (error) {
+    if (error instanceof CatalogMissingError) return null;
+    throw error;
+  }
+}
+
+async function openUserDatabase(services: StorageServices): Promise<Database> {
+  const state = await readDatabaseState(services, USER_DATABASE_LOCATION, { checksAllPages: true });
+  // Without a snapshot, an empty file is a first launch.
+  const isDataLost = state === 'empty' && (await listSnapshots(services.files)).length > 0;
+  if (state === 'corrupt' || isDataLost)
+    throw new UserDatabaseCorruptError(await findValidSnapshot(services));
+  return openUserFile(services, USER_DATABASE_LOCATION);
+}
+
 export async function openStorage(services: StorageServices): Promise<Storage> {
   const { sql, files, secrets } = services;
-  const userDatabase = await openDatabase(sql, USER_DATABASE_LOCATION, userMigrations);
+  const userDatabase = await openUserDatabase(services);
 
-  // Opening a missing file would create an empty database.
-  const hasFile = async ({ directory, name }: FileLocation) =>
-    (await files.listFileNames(directory)).includes(name);
+  const isValidFile = async (location: FileLocation) =>
+    (await readDatabaseState(services, location)) === 'valid';
 
   const catalogs = createDatabasePool(async (playlistId) => {
     const generation = (await findPlaylist(userDatabase, playlistId))?.catalogGeneration;
     const location = generation ? getCatalogLocation(playlistId, generation) : null;
-    if (!location || !(await hasFile(location))) throw new CatalogMissingError(playlistId);
+    if (!location || !(await isValidFile(location))) throw new CatalogMissingError(playlistId);
     return openCatalogFile(services, location);
   });
 
   const guides = createDatabasePool(async (playlistId) => {
     const generation = (await findPlaylist(userDatabase, playlistId))?.epgGeneration;
     const location = generation ? getEpgLocation(playlistId, generation) : null;
-    if (!location || !(await hasFile(location)))
+    if (!location || !(await isValidFile(location)))
       throw new EpgMissingError(`No EPG file exists for playlistId=${playlistId}`);
     return openEpgFile(services, location);
   });

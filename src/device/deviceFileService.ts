@@ -11,6 +11,7 @@ import { rejectOnAbort } from '~/utils/rejectOnAbort';
 import { encodeUrl } from '~/utils/urls';
 
 import { getDirectory, getFile } from './directories';
+import { rethrowStorageError } from './rethrowStorageError';
 
 const HTTP_STATUS_PATTERN = /\bHTTP (\d{3})\b/;
 
@@ -39,7 +40,8 @@ async function downloadFile({
     await rejectOnAbort(task.downloadAsync(), signal);
   } catch (error) {
     const status = HTTP_STATUS_PATTERN.exec(String(error))?.[1];
-    throw status ? new HttpStatusError(Number(status)) : error;
+    if (status) throw new HttpStatusError(Number(status));
+    rethrowStorageError(error);
   }
 }
 

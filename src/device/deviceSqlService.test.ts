@@ -1,7 +1,11 @@
+import { Paths } from 'expo-file-system';
 import { openDatabaseAsync } from 'expo-sqlite';
+
+import { isStorageFullError } from '~/utils/storageFull';
 
 import { deviceSqlService } from './deviceSqlService';
 
+jest.mock('expo-file-system', () => ({ Paths: {} }));
 jest.mock('expo-sqlite', () => ({ openDatabaseAsync: jest.fn() }));
 jest.mock('./directories', () => ({ getDirectory: (name) => ({ uri: `file:///${name}/` }) }));
 
@@ -30,4 +34,15 @@ it('finalizes a statement that fails', async () => {
   await connection.executeSql('INSERT').catch(() => {});
 
   expect(statement.finalizeAsync).toHaveBeenCalledTimes(1);
+});
+
+it.each([
+  [4096, true],
+  [50_000_000, false],
+  [null, false],
+])('with availableDiskSpace=%s, reports a failure as a full disk: %s', async (bytes, expected) => {
+  Paths.availableDiskSpace = bytes;
+  openDatabaseAsync.mockRejectedValueOnce(new Error('unable to open database file'));
+
+  expect(await openConnection().catch(isStorageFullError)).toBe(expected);
 });

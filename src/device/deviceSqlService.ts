@@ -1,8 +1,9 @@
-import { openDatabaseAsync } from 'expo-sqlite';
+import { openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
 
 import type { SqlService, SqlValue } from '~/services/sql';
 
 import { getDirectory } from './directories';
+import { rethrowStorageError } from './rethrowStorageError';
 
 export const deviceSqlService: SqlService = {
   async openConnection({ directory, name }) {
@@ -10,20 +11,26 @@ export const deviceSqlService: SqlService = {
       name,
       { useNewConnection: true },
       getDirectory(directory).uri
-    );
+    ).catch(rethrowStorageError);
     return {
-      async executeSql(sql, parameters = []) {
-        const statement = await database.prepareAsync(sql);
-        try {
-          const result =
-            await statement.executeForRawResultAsync<Record<string, SqlValue>>(parameters);
-          return await result.getAllAsync();
-        } finally {
-          await statement.finalizeAsync();
-        }
-      },
-      executeScript: (script) => database.execAsync(script),
+      executeSql: (sql, parameters = []) =>
+        runStatement(database, sql, parameters).catch(rethrowStorageError),
+      executeScript: (script) => database.execAsync(script).catch(rethrowStorageError),
       close: () => database.closeAsync(),
     };
   },
 };
+
+async function runStatement(
+  database: SQLiteDatabase,
+  sql: string,
+  parameters: SqlValue[]
+): Promise<SqlValue[][]> {
+  const statement = await database.prepareAsync(sql);
+  try {
+    const result = await statement.executeForRawResultAsync<Record<string, SqlValue>>(parameters);
+    return await result.getAllAsync();
+  } finally {
+    await statement.finalizeAsync();
+  }
+}

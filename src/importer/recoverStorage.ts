@@ -1,8 +1,13 @@
-import { getCatalogLocation, getEpgLocation, type Storage } from '~/db/storage';
+import { getCatalogLocation, getEpgLocation, openStorage, type Storage } from '~/db/storage';
 import { listPlaylists, updatePlaylist, type Playlist } from '~/db/user/playlists';
-import type { FileLocation } from '~/services/files';
+import { deleteOrphanedSecrets, deleteStaleSecrets } from '~/db/user/secretIndex';
+import type { FileLocation, FileService } from '~/services/files';
+import type { StorageServices } from '~/services/services';
+import { createErrorLogger } from '~/utils/diagnostics';
+import { retryAfterFreeingSpace } from '~/utils/storageFull';
 
 import { deleteFiles } from './deleteFiles';
+import { deleteOrphanedFiles } from './downloadedFiles';
 
 /** Returns the status of a playlist that is not being imported. */
 export function getIdleStatus({ lastError, catalogGeneration }: Playlist): Playlist['status'] {
@@ -17,12 +22,39 @@ function getDatabaseLocations({ id, catalogGeneration, epgGeneration }: Playlist
   ];
 }
 
-/** Removes what an interrupted import or deletion left. Runs at launch, before any import starts. */
-export async function recoverStorage({ userDatabase, files }: Storage): Promise<void> {
-  const playlists = await listPlaylists(userDatabase);
-  const activeLocations = playlists.flatMap(getDatabaseLocations);
+/** Opens the storage at launch. Only user.db is required: any other failure is logged. */
+export async function openRecoveredStorage(services: StorageServices): Promise<Storage> {
+  const { files } = services;
+  await deleteStaleSecrets(services);
+  // Only a pending migration needs space. The guides are imported again automatically.
+  const storage = await retryAfterFreeingSpace(
+    () => openStorage(services),
+    async () => {
+      await deleteFiles(files, 'downloads', () => true);
+      await deleteFiles(files, 'catalogs', (fileName) => fileName.startsWith('epg-'));
+    }
+  );
+  await recoverStorage(storage);
+  return storage;
+}
 
-  // Deleting comes first: on a full disk, it frees the space that the updates need.
+/** Removes what an interrupted import or deletion left. Must run before any import starts. */
+export async function recoverStorage({ userDatabase, files, secrets }: Storage): Promise<void> {
+  const playlists = await listPlaylists(userDatabase);
+
+  // Deleting files comes first: on a full disk, it frees the space that the other steps need.
+  await deleteUnusedFiles(files, playlists).catch(createErrorLogger('deleteUnusedFiles'));
+  await deleteOrphanedSecrets(secrets, playlists).catch(createErrorLogger('deleteOrphanedSecrets'));
+  for (const playlist of playlists.filter(({ status }) => status === 'loading')) {
+    await updatePlaylist(userDatabase, playlist.id, { status: getIdleStatus(playlist) }).catch(
+      createErrorLogger('resetPlaylistStatus')
+    );
+  }
+}
+
+async function deleteUnusedFiles(files: FileService, playlists: Playlist[]): Promise<void> {
+  const activeLocations = playlists.flatMap(getDatabaseLocations);
+  const playlistIds = playlists.map(({ id }) => id);
   await deleteFiles(files, 'downloads', () => true);
   // The prefix test keeps an active database's journal.
   await deleteFiles(
@@ -30,13 +62,5 @@ export async function recoverStorage({ userDatabase, files }: Storage): Promise<
     'catalogs',
     (fileName) => !activeLocations.some(({ name }) => fileName.startsWith(name))
   );
-  await deleteFiles(
-    files,
-    'subtitles',
-    (fileName) => !playlists.some(({ id }) => fileName.startsWith(`${id}-`))
-  );
-
-  for (const playlist of playlists.filter(({ status }) => status === 'loading')) {
-    await updatePlaylist(userDatabase, playlist.id, { status: getIdleStatus(playlist) });
-  }
+  await deleteOrphanedFiles(files, playlistIds);
 }

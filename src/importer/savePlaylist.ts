@@ -3,6 +3,8 @@ import uuid from 'react-native-uuid';
 import type { Storage } from '~/db/storage';
 import { findPlaylist, insertPlaylist, updatePlaylist, type Playlist } from '~/db/user/playlists';
 import {
+  getProviderOrigin,
+  PASSWORD_REF_PREFIX,
   readPlaylistSecrets,
   writePlaylistSecrets,
   type PlaylistSecrets,
@@ -36,13 +38,14 @@ export async function savePlaylist(
   const newSecrets = getFormSecrets(form);
   const columns = {
     ...getFormColumns(form, playlist),
-    passwordRef: `playlist.${id}`,
+    passwordRef: PASSWORD_REF_PREFIX + id,
     // Another guide is due at once.
     ...(newSecrets.epgUrl !== previousSecrets?.epgUrl && { epgRefreshedAt: null }),
   };
 
   await writePlaylistSecrets(secrets, columns, {
     ...newSecrets,
+    providerOrigin: getProviderOrigin(columns),
     replacedAccount:
       playlist && !isSameAccount(playlist, columns)
         ? getCatalogAccount(playlist, previousSecrets)

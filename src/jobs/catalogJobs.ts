@@ -1,5 +1,5 @@
 import { hasDefaultKeys } from '~/db/catalog/defaultKeys';
-import { getCatalogLocation, type Storage } from '~/db/storage';
+import { findCatalogDatabase } from '~/db/storage';
 import type { Playlist } from '~/db/user/playlists';
 import { importPlaylist } from '~/importer/importPlaylist';
 
@@ -56,16 +56,13 @@ export const findDueRefresh: FindDueJob = async (environment, playlist, conditio
   const job = createImportJob(environment, playlist);
   if (playlist.hasChannelsOnly) return { ...job, priority: 'normal' };
   if (!conditions.isActivePlaylist) return null;
-  if (await isCatalogPurged(storage, id, catalogGeneration))
-    return { ...job, priority: 'normal', retryDelayMs: MISSING_ITEMS_RETRY_DELAY_MS };
+  const catalog = await findCatalogDatabase(storage, id);
+  if (!catalog) return { ...job, priority: 'normal', retryDelayMs: MISSING_ITEMS_RETRY_DELAY_MS };
 
   // The age is negative after the phone's clock has been set back.
   const isStale = Math.abs(conditions.nowMs - Date.parse(lastRefreshedAt)) > MAX_CATALOG_AGE_MS;
   // A migrated catalog has no groups until it is imported again.
-  const isDue =
-    isStale ||
-    hasTemporaryKindFailure(playlist) ||
-    (await hasDefaultKeys(await storage.catalogs.getDatabase(id)));
+  const isDue = isStale || hasTemporaryKindFailure(playlist) || (await hasDefaultKeys(catalog));
   return isDue ? { ...job, priority: 'low', allowsMetered: false } : null;
 };
 
@@ -74,13 +71,4 @@ function hasTemporaryKindFailure({ kindFailures }: Playlist): boolean {
   return Object.values(kindFailures).some(
     ({ code, httpStatus }) => code === 'provider-unavailable' && httpStatus !== undefined
   );
-}
-
-async function isCatalogPurged(
-  { files }: Storage,
-  playlistId: string,
-  generation: string
-): Promise<boolean> {
-  const { directory, name } = getCatalogLocation(playlistId, generation);
-  return !(await files.listFileNames(directory)).includes(name);
 }

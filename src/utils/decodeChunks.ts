@@ -10,3 +10,10 @@ export async function* decodeChunks(
   for await (const chunk of chunks) yield decoder.decode(chunk, { stream: true });
   yield decoder.decode();
 }
+
+/** Returns the whole UTF-8 text as one string, so it is for small files only. */
+export async function decodeAllChunks(chunks: AsyncIterable<Uint8Array>): Promise<string> {
+  let text = '';
+  for await (const part of decodeChunks(chunks)) text += part;
+  return text;
+}

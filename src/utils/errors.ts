@@ -1,4 +1,5 @@
 import { logError } from './diagnostics';
+import { isStorageFullError } from './storageFull';
 
 export type ImportErrorCode =
   | 'refused'
@@ -60,13 +61,11 @@ export class HttpStatusError extends Error {
   }
 }
 
-const STORAGE_FULL_PATTERN = /SQLITE_FULL|disk is full|ENOSPC|no space left|enough space/i;
-
 /** Logs the original error and drops its message, because native errors quote the request URL. */
 export function toImportError(error: unknown, fallbackCode: ImportErrorCode): ImportError {
   if (error instanceof ImportError) return error;
   logError('toImportError', error);
-  const code = STORAGE_FULL_PATTERN.test(String(error)) ? 'storage-full' : fallbackCode;
+  const code = isStorageFullError(error) ? 'storage-full' : fallbackCode;
   const errorName = error instanceof Error ? error.name : typeof error;
   return new ImportError(code, `Import failed with code=${code}, errorName=${errorName}`);
 }

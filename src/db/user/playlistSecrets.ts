@@ -17,6 +17,8 @@ export type StoredPlaylistSecrets = {
   m3uUrl: string | null;
   /** The guide URL that the viewer entered. */
   epgUrl: string | null;
+  /** The `getProviderOrigin` of the row that the secrets were saved with. Absent in version 1. */
+  providerOrigin?: string | null;
   /**
    * Set by an edit that names another account. Until an import succeeds, the catalog belongs to the
    * replaced account, and neither provider may receive the other's password.
@@ -25,6 +27,15 @@ export type StoredPlaylistSecrets = {
 };
 
 export type PlaylistSecrets = StoredPlaylistSecrets & CatalogAccount;
+
+export const PASSWORD_REF_PREFIX = 'playlist.';
+
+export function getProviderOrigin({
+  serverUrl,
+  m3uUrl,
+}: Pick<Playlist, 'serverUrl' | 'm3uUrl'>): string | null {
+  return serverUrl ? new URL(serverUrl).origin : m3uUrl;
+}
 
 /** Returns the saved login of an API playlist or of a `get.php` link, and null for other links. */
 export function findApiLogin(
@@ -44,6 +55,8 @@ export async function readPlaylistSecrets(
   const json = await secretStore.getSecret(playlist.passwordRef);
   if (json === null) return null;
   const { replacedAccount, ...secrets }: StoredPlaylistSecrets = JSON.parse(json);
+  // A restored row can name an earlier provider, which must not receive this password.
+  if (secrets.providerOrigin && secrets.providerOrigin !== getProviderOrigin(playlist)) return null;
   if (replacedAccount?.catalogGeneration === playlist.catalogGeneration) {
     const { password, catalogLogin } = replacedAccount;
     return { ...secrets, replacedAccount, password, catalogLogin };

@@ -2,6 +2,9 @@ import type { SecretStore } from '~/services/secrets';
 import type { StorageServices } from '~/services/services';
 import { createTaskQueue } from '~/utils/createTaskQueue';
 
+import type { Playlist } from './playlists';
+import { PASSWORD_REF_PREFIX } from './playlistSecrets';
+
 const INDEX_KEY = 'secret-index';
 // No valid key contains a space.
 const KEY_SEPARATOR = ' ';
@@ -39,6 +42,19 @@ async function listSecretKeys(store: SecretStore): Promise<string[]> {
 
 export async function deleteAllSecrets(indexedStore: SecretStore): Promise<void> {
   for (const key of await listSecretKeys(indexedStore)) await indexedStore.deleteSecret(key);
+}
+
+/** Deletes the secrets of every playlist that is not in `playlists`. */
+export async function deleteOrphanedSecrets(
+  indexedStore: SecretStore,
+  playlists: Playlist[]
+): Promise<void> {
+  const playlistKeys = (await listSecretKeys(indexedStore)).filter((key) =>
+    key.startsWith(PASSWORD_REF_PREFIX)
+  );
+  for (const key of playlistKeys)
+    if (!playlists.some(({ passwordRef }) => passwordRef === key))
+      await indexedStore.deleteSecret(key);
 }
 
 /**

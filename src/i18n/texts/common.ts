@@ -29,11 +29,6 @@ export const commonTexts = {
     en: 'Seyir could not read its saved data. Try again.',
     tr: 'Seyir kayıtlı verileri okuyamadı. Yeniden deneyin.',
   },
-  storageErrorTitle: { en: 'Seyir could not open your data', tr: 'Seyir verilerinizi açamadı' },
-  storageErrorHint: {
-    en: 'Nothing was deleted. Free up some space on your phone, then try again.',
-    tr: 'Hiçbir şey silinmedi. Telefonunuzda yer açıp yeniden deneyin.',
-  },
   crashTitle: { en: 'Something went wrong', tr: 'Bir sorun oluştu' },
   crashHint: {
     en: 'Your playlists, favorites and history are safe.',

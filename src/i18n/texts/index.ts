@@ -16,6 +16,7 @@ import { playerTexts } from './player';
 import { playlistsTexts } from './playlists';
 import { searchTexts } from './search';
 import { settingsTexts } from './settings';
+import { storageTexts } from './storage';
 import { subtitlesTexts } from './subtitles';
 import { welcomeTexts } from './welcome';
 
@@ -38,6 +39,7 @@ export const TEXTS_BY_AREA = {
   playlists: playlistsTexts,
   search: searchTexts,
   settings: settingsTexts,
+  storage: storageTexts,
   subtitles: subtitlesTexts,
   welcome: welcomeTexts,
 };
