@@ -1,4 +1,4 @@
-import { and, asc, desc, eq, gt, lt, sql, type Column } from 'drizzle-orm';
+import { and, asc, desc, gt, lt, sql, type Column } from 'drizzle-orm';
 
 import { PAGE_SIZE } from '../paging';
 import { matchFirstVersions } from './itemFilter';
@@ -47,9 +47,10 @@ export async function findListedPosition(
   position: number
 ): Promise<number> {
   const mergeKey = getMergeKey<Column>(scope, items);
+  const ownKey = sql`(SELECT ${mergeKey} FROM items WHERE position = ${position})`;
   const [channel] = await selectItems(scope, 'live', {
     where: and(
-      eq(mergeKey, sql`(SELECT ${mergeKey} FROM items WHERE position = ${position})`),
+      sql`items.position IN (SELECT position FROM items WHERE ${mergeKey} = ${ownKey})`,
       matchFirstVersions(scope, { kind: 'live', categoryId })
     ),
   });

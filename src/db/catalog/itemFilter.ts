@@ -55,9 +55,11 @@ export function matchFirstVersions(scope: CatalogScope, filter: CategoryFilter):
     matchListed(scope, filter, earlierItems),
     matchUnlocked(scope, earlierItems)
   );
+  // Without INDEXED BY, SQLite reads every earlier row of the kind or the category.
+  const index = scope.mergesVersions ? sql`items_by_group` : sql`items_by_id`;
   return and(
     matchListed(scope, filter, items),
-    sql`NOT EXISTS (SELECT 1 FROM items AS earlier_items WHERE ${isEarlierVersion})`
+    sql`NOT EXISTS (SELECT 1 FROM items AS earlier_items INDEXED BY ${index} WHERE ${isEarlierVersion})`
   );
 }
 

@@ -40,9 +40,10 @@ export function matchUnlocked(scope: CatalogScope, item: ItemTable): SQL {
   const { lockedCategoryIds, unreviewedCategoryIds } = scope;
   const isCategoryOpen = excludeCategories(item, [...lockedCategoryIds, ...unreviewedCategoryIds]);
   if (lockedCategoryIds.length === 0) return isCategoryOpen;
+  // Without `+`, SQLite searches the index once for each locked category.
   return sql`${isCategoryOpen} AND NOT EXISTS (
     SELECT 1 FROM ${selectStreamListings(item.id)}
-    WHERE category_position IN ${selectCategoryPositions(lockedCategoryIds)})`;
+    WHERE +category_position IN ${selectCategoryPositions(lockedCategoryIds)})`;
 }
 
 /** Returns the condition that the category of `item` is not hidden. */
@@ -53,12 +54,10 @@ export function matchVisible(scope: CatalogScope, item: ItemTable): SQL {
 /** Returns a subquery of the rows that have `itemId`, or one of that item's URLs. */
 export function selectStreamListings(itemId: Column | string): SQL {
   return sql`(
-    SELECT listing.category_position FROM items AS listing WHERE listing.id = ${itemId}
-    UNION ALL
-    SELECT listing.category_position FROM shared_urls AS own_url
-    JOIN shared_urls AS other_url USING (stream_url)
-    JOIN items AS listing ON listing.id = other_url.item_id
-    WHERE own_url.item_id = ${itemId})`;
+    SELECT listing.category_position FROM (SELECT 1)
+    LEFT JOIN shared_urls AS own_url ON own_url.item_id = ${itemId}
+    LEFT JOIN shared_urls AS same_url ON same_url.stream_url = own_url.stream_url
+    CROSS JOIN items AS listing ON listing.id = coalesce(same_url.item_id, ${itemId}))`;
 }
 
 function excludeCategories(item: ItemTable, categoryIds: readonly string[]): SQL {
