@@ -76,6 +76,36 @@ test('a failed import', async ({ page }) => {
   await captureScreen(page, 'playlists/home-without-catalog');
 });
 
+test('a playlist in another text encoding', async ({ page }) => {
+  await openEditor(page);
+  const body = Buffer.from('#EXTINF:-1,Ak\xfeam\nhttp://tv.example/1.ts\n', 'latin1');
+  await page.route(DOWNLOAD_URL_PATTERN, (route) =>
+    route.request().method() === 'GET' ? route.fulfill({ body }) : route.continue()
+  );
+  await submitM3uForm(page, DEMO_ACCOUNT, 'Home');
+  await waitForText(page, 'Central European');
+  await captureScreen(page, 'playlists/loading-text-encoding');
+});
+
+test('a failed series list and a failed edit', async ({ page }) => {
+  await page.route(DOWNLOAD_URL_PATTERN, (route) =>
+    route.request().postData()?.includes('action=get_series')
+      ? route.fulfill({ body: '{"httpStatus":404}\n' })
+      : route.continue()
+  );
+  await addApiPlaylist(page);
+  await navigateTo(page, '/series');
+  await waitForText(page, 'Series could not be loaded');
+  await captureScreen(page, 'playlists/series-failed');
+
+  await navigateTo(page, '/playlists');
+  await clickButton(page, 'Edit: Home');
+  await fillField(page, 'Password', 'mistyped');
+  await clickButton(page, 'Save');
+  await waitForText(page, 'Wrong username or password');
+  await captureScreen(page, 'playlists/loading-failed-edit');
+});
+
 test('a smaller library', async ({ page }) => {
   await addM3uPlaylist(page);
   const postData = { url: getPlaylistUrl(PROVIDER_URL, NO_GUIDE_ACCOUNT) };

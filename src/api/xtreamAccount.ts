@@ -2,6 +2,7 @@ import type { Storage } from '~/db/storage';
 import { getPlaylist, updatePlaylist } from '~/db/user/playlists';
 import { readPlaylistSecrets } from '~/db/user/playlistSecrets';
 import { getUserAgent } from '~/iptv/userAgents';
+import { logError } from '~/utils/diagnostics';
 import { ImportError } from '~/utils/errors';
 
 import { createXtreamClient, type XtreamClient } from './xtreamClient';
@@ -37,7 +38,8 @@ export async function diagnoseAccount(
     const { status, activeConnectionCount, maxConnectionCount } = await client.getAccount();
     if (status === 'expired' || status === 'banned') return 'expired';
     return activeConnectionCount >= (maxConnectionCount ?? Infinity) ? 'in-use' : null;
-  } catch {
+  } catch (error) {
+    logError('diagnoseAccount', error);
     // The playlist has no API login, or the API fails too. The stream's own error then stands.
     return null;
   }

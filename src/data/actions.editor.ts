@@ -5,13 +5,12 @@ import {
   type UseMutationResult,
 } from '@tanstack/react-query';
 
-import { savePlaylist, switchToProviderApi } from '~/importer/savePlaylist';
+import { submitPlaylistForm, type Submission } from '~/importer/savePlaylist';
 import type { PlaylistForm } from '~/iptv/playlistForm';
 
 import { reloadQueries } from './queryClient';
 import { queryKeys } from './queryKeys';
 import { useRuntime } from './useRuntime';
-import { useStorage } from './useStorage';
 
 async function reloadEditedQueries(queryClient: QueryClient, playlistId: string): Promise<void> {
   await reloadQueries(queryClient, queryKeys.playlists);
@@ -19,32 +18,19 @@ async function reloadEditedQueries(queryClient: QueryClient, playlistId: string)
   await reloadQueries(queryClient, queryKeys.getAreaKey(playlistId, 'epg'));
 }
 
-/** Resolves to the playlist's id. */
-export function useSavePlaylist(
+export function useSubmitPlaylistForm(
   editedPlaylistId: string | undefined
-): UseMutationResult<string, Error, PlaylistForm> {
+): UseMutationResult<Submission, Error, PlaylistForm> {
   const queryClient = useQueryClient();
   const { storage, jobs } = useRuntime();
   return useMutation({
     async mutationFn(form) {
-      const saveForm = () => savePlaylist(storage, form, editedPlaylistId);
-      const playlistId = editedPlaylistId
-        ? await jobs.runWithoutJobs(editedPlaylistId, saveForm)
-        : await saveForm();
-      await reloadEditedQueries(queryClient, playlistId);
-      return playlistId;
-    },
-  });
-}
-
-/** Takes the server URL of the playlist's `get.php` link. It starts no import. */
-export function useSwitchToProviderApi(playlistId: string): UseMutationResult<void, Error, string> {
-  const queryClient = useQueryClient();
-  const storage = useStorage();
-  return useMutation({
-    async mutationFn(serverUrl) {
-      await switchToProviderApi(storage, playlistId, serverUrl);
-      await reloadEditedQueries(queryClient, playlistId);
+      const submitForm = () => submitPlaylistForm(storage, form, editedPlaylistId);
+      const submission = editedPlaylistId
+        ? await jobs.runWithoutJobs(editedPlaylistId, submitForm)
+        : await submitForm();
+      await reloadEditedQueries(queryClient, submission.playlistId);
+      return submission;
     },
   });
 }

@@ -124,7 +124,7 @@ async function readKind(
 ): Promise<void> {
   const { writer, limits, activeCategories } = state.context;
 
-  const categoryIndex = createCategoryIndex(kind);
+  const categoryIndex = createCategoryIndex(kind, activeCategories);
   let categoryRowCount = 0;
   const categoryCount = await readList(state, LIST_ACTIONS[kind].categories, (row) => {
     assertWithinLimit(limits, 'maxEntryCount', ++categoryRowCount);

@@ -1,3 +1,4 @@
+import isEqual from 'lodash/isEqual';
 import uuid from 'react-native-uuid';
 
 import type { Storage } from '~/db/storage';
@@ -25,6 +26,32 @@ const UNKNOWN_ACCOUNT_DETAILS = {
   serverTimeZone: null,
   serverUtcOffsetMinutes: null,
 };
+
+/** With `editedForm`, nothing was saved: the import must get the form, and saves it on success. */
+export type Submission = { playlistId: string; needsImport: boolean; editedForm?: PlaylistForm };
+
+/** Saves `form`, unless that would replace the login or link of a library with an untested one. */
+export async function submitPlaylistForm(
+  storage: Storage,
+  form: PlaylistForm,
+  editedPlaylistId?: string
+): Promise<Submission> {
+  const playlist = await findPlaylist(storage.userDatabase, editedPlaylistId ?? '');
+  const secrets = playlist && (await readPlaylistSecrets(storage.secrets, playlist));
+  const libraryForm = playlist?.catalogGeneration && secrets && getFormValues(playlist, secrets);
+  if (libraryForm && !isEqual(listImportInputs(form), listImportInputs(libraryForm)))
+    return { playlistId: playlist.id, needsImport: true, editedForm: form };
+
+  const playlistId = await savePlaylist(storage, form, editedPlaylistId);
+  return { playlistId, needsImport: !libraryForm };
+}
+
+function listImportInputs(form: PlaylistForm): string[] {
+  const { userAgent = '', textEncoding = DEFAULT_TEXT_ENCODING } = form;
+  const source =
+    form.type === 'api' ? [form.serverUrl, form.username, form.password] : [form.m3uUrl];
+  return [userAgent, textEncoding, ...source];
+}
 
 /** Creates a playlist from a validated `form`, or edits `editedPlaylistId`. Returns the id. */
 export async function savePlaylist(
@@ -129,16 +156,4 @@ export function getFormValues(
     epgOffsetMinutes: playlist.epgOffsetMinutes,
     textEncoding: playlist.textEncoding,
   };
-}
-
-/**
- * Turns the playlist of a `get.php` link into an API playlist. Its login is stored already, and the
- * link stays in the secrets, so that the viewer can return to it in the editor.
- */
-export function switchToProviderApi(
-  { userDatabase }: Storage,
-  playlistId: string,
-  serverUrl: string
-): Promise<void> {
-  return updatePlaylist(userDatabase, playlistId, { type: 'api', serverUrl, m3uUrl: null });
 }

@@ -29,3 +29,18 @@ it('percent-encodes the password that it restores', () => {
     'http://a/deniz/%24%26%2F%23/1'
   );
 });
+
+it.each(['p+ss', 'p%2Bss'])('reads the password %s of a link with its plus sign', (text) => {
+  expect(findUrlCredentials(`http://a/get.php?username=deniz&password=${text}`).password).toBe(
+    'p+ss'
+  );
+});
+
+it.each([{ username: 'deniz', password: 'secret' }, null])(
+  'percent-encodes a literal placeholder for credentials=%j',
+  (credentials) => {
+    expect(createPasswordMasker(credentials)('http://b/{password}?p={password}')).toBe(
+      'http://b/%7Bpassword%7D?p=%7Bpassword%7D'
+    );
+  }
+);

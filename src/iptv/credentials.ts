@@ -24,7 +24,8 @@ export function splitUserinfo(url: string): { url: string; credentials: Credenti
 /** Reads the login from a playlist URL's query, `/playlist/U/P/m3u` path or userinfo. */
 export function findUrlCredentials(url: string): Credentials | null {
   const [, query] = splitOnce(url, '?');
-  const parameters = new URLSearchParams(query);
+  // Providers paste a password into the link unencoded, so its `+` is no space.
+  const parameters = new URLSearchParams(query.replaceAll('+', '%2B'));
   const password = parameters.get('password') ?? parameters.get('pass');
   if (password)
     return { username: parameters.get('username') ?? parameters.get('user') ?? '', password };
@@ -37,10 +38,10 @@ export function findUrlCredentials(url: string): Credentials | null {
 /**
  * Returns a function that replaces the password with `PASSWORD_PLACEHOLDER` where it is the path
  * segment after the username, a whole query value or the userinfo. Other occurrences stay, because
- * a password can be `1` or `live`.
+ * a password can be `1` or `live`. Every text from a provider must pass through it exactly once.
  */
 export function createPasswordMasker(credentials: Credentials | null): MaskPassword {
-  if (!credentials) return (text) => text;
+  if (!credentials) return escapePlaceholder;
   const username = createEncodingPattern(credentials.username);
   const password = createEncodingPattern(credentials.password);
   const pattern = new RegExp(
@@ -55,7 +56,8 @@ export function createPasswordMasker(credentials: Credentials | null): MaskPassw
   const canHoldPassword = (text: string) =>
     text.includes(credentials.password) || text.includes('%') || (hasSpace && text.includes('+'));
 
-  return (text) => {
+  return (providerText) => {
+    const text = escapePlaceholder(providerText);
     if (!canHoldPassword(text)) return text;
     // Most URLs hold the password once, in `loginPath`, and need no pattern.
     const index = text.indexOf(loginPath);
@@ -66,6 +68,13 @@ export function createPasswordMasker(credentials: Credentials | null): MaskPassw
     }
     return text.replace(pattern, `$1$2$3$4${PASSWORD_PLACEHOLDER}`);
   };
+}
+
+/** A playlist's own placeholder would send the password to any host that the playlist names. */
+export function escapePlaceholder(text: string): string {
+  return text.includes(PASSWORD_PLACEHOLDER)
+    ? text.replaceAll(PASSWORD_PLACEHOLDER, encodeURIComponent(PASSWORD_PLACEHOLDER))
+    : text;
 }
 
 export function unmaskPassword(text: string, password: string | null): string {

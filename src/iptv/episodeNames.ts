@@ -7,73 +7,103 @@ export type EpisodeName = {
   seriesName: string;
   season: number | null;
   number: number;
-  /** The text after the marker. */
+  /** The text after the marker, followed by any tags inside it. */
   remainder: string;
 };
 
-const SEASON = '(?:season|sezon)';
-const EPISODE = '(?:ep[iİ]sode|b[oö]l[uü]m)';
+const SEASON = '(?:season|sezon|staffel|saison|seizoen|temporada|stagione)';
+const PART = 'b[oö]l[uü]m';
+const EPISODE = `(?:[eé]p[iİ]sod(?:e|io)|${PART}|folge|aflevering|cap[ií]tulo)`;
 const GAP = '[\\s.,_:|-]*';
 const WORD_START = '(?:\\b|_)';
 
-const compilePattern = (pattern: string) => new RegExp(pattern, 'i');
+// Turkish puts a number before its word or after it: `2. Sezon`, `Sezon 2`.
+const ORDINAL_SEASON = `(?<season>\\d{1,2})\\.\\s*(?:${SEASON}|s(?![^\\s.,_:|-]))`;
+const UNDOTTED_SEASON = `(?<season>\\d{1,2})\\s*${SEASON}`;
+const NUMBERED_SEASON = `(?:${SEASON}${GAP}|s)(?<season>\\d{1,4})(?!\\d)`;
+const ORDINAL_EPISODE = `(?<number>\\d{1,5})\\.?\\s*${EPISODE}`;
+// An air date such as `09.03.2024` can follow the word.
+const NUMBERED_EPISODE = `${EPISODE}${GAP}(?<number>\\d{1,5})\\b(?!\\.\\d\\d\\.)`;
+// Separators, and tags such as `Dublaj`.
+const INFIX = '(?<infix>\\D{0,30}?)';
+// `Kuzey Destanı 1. Bölüm (2010)` and `12x12 (2018)` are movies.
+const NO_YEAR_AFTER = '(?!.*[([] ?(?:19|20)\\d\\d ?[)\\]])';
 
-// Group 1 is the season, and is empty where the form has none. Group 2 is the episode number.
-const EXPLICIT_PATTERNS = [
-  `${WORD_START}s(\\d{1,4})${GAP}e(\\d{1,5})`,
-  `${WORD_START}(\\d{1,2})\\.\\s*${SEASON}${GAP}(\\d{1,5})\\.?\\s*${EPISODE}`,
-  `${WORD_START}${SEASON}${GAP}(\\d{1,4})${GAP}${EPISODE}${GAP}(\\d{1,5})\\b(?!\\.\\d\\d\\.)`,
-  `${WORD_START}(\\d{1,2})\\s*${SEASON}${GAP}(\\d{1,5})\\.?\\s*${EPISODE}`,
-].map(compilePattern);
+const compilePatterns = (patterns: string[]) =>
+  patterns.map((pattern) => new RegExp(WORD_START + pattern, 'i'));
 
-// Channels such as "NDTV 24x7" match these too, so they apply to on-demand URLs only.
-const VIDEO_FILE_PATTERNS = [
+const EXPLICIT_PATTERNS = compilePatterns([
+  `s(?<season>\\d{1,4})${GAP}(?:e|ep ?|b|bl ?)(?<number>\\d{1,5})`,
+  ...[ORDINAL_SEASON, NUMBERED_SEASON, UNDOTTED_SEASON].flatMap((season) => [
+    `${season}${INFIX}${ORDINAL_EPISODE}`,
+    `${season}${INFIX}${NUMBERED_EPISODE}`,
+    `${NUMBERED_EPISODE}${INFIX}${WORD_START}${season}`,
+    `${ORDINAL_EPISODE}${INFIX}${WORD_START}${season}`,
+  ]),
+]);
+
+const ON_DEMAND_PATTERNS = [
   ...EXPLICIT_PATTERNS,
-  ...[
-    `${WORD_START}(\\d{1,2})x(\\d{2,3})\\b`,
-    `${WORD_START}()(\\d{1,5})\\.?\\s*${EPISODE}(?!\\s\\d{1,3}(?:\\s|$))`,
-  ].map(compilePattern),
+  // In `Yıldız Yolu 4 Bölüm 2` and `Yıldız Yolu 4 Episode IV`, the number belongs to the title.
+  ...compilePatterns([
+    `(?<number>\\d{1,5})(?:\\.\\s*${EPISODE}|\\s*${PART})(?!\\s\\d{1,3}(?:\\s|$))${NO_YEAR_AFTER}`,
+  ]),
 ];
 
-// Movies such as "Dune: Bölüm 2" and "4x4" match these too, so they apply under /series/ only.
+const VIDEO_FILE_PATTERNS = [
+  ...ON_DEMAND_PATTERNS,
+  ...compilePatterns([`(?<season>\\d{1,2})x(?<number>\\d{2,3})\\b${NO_YEAR_AFTER}`]),
+];
+
+// Movies such as "Dune: Bölüm 2" and channels such as "NDTV 24x7" match these too.
 const SERIES_PATH_PATTERNS = [
   ...VIDEO_FILE_PATTERNS,
-  ...[`${WORD_START}()${EPISODE}${GAP}(\\d{1,5})`, `${WORD_START}(\\d{1,2})x(\\d)\\b`].map(
-    compilePattern
-  ),
+  ...compilePatterns([
+    NUMBERED_EPISODE,
+    ORDINAL_EPISODE,
+    '(?<season>\\d{1,2})x(?<number>\\d{1,3})\\b',
+  ]),
 ];
 
-const PATTERNS_BY_URL_TYPE = {
-  seriesPath: SERIES_PATH_PATTERNS,
+/** The more an entry's other properties suggest an episode, the more forms of marker count. */
+const PATTERNS_BY_EVIDENCE = {
+  markedLive: EXPLICIT_PATTERNS,
+  none: ON_DEMAND_PATTERNS,
   videoFile: VIDEO_FILE_PATTERNS,
-  other: EXPLICIT_PATTERNS,
+  seriesPath: SERIES_PATH_PATTERNS,
 };
 
-export type EpisodeUrlType = keyof typeof PATTERNS_BY_URL_TYPE;
+export type EpisodeEvidence = keyof typeof PATTERNS_BY_EVIDENCE;
 
 // Every pattern above contains one of these, so one test rules out most channels and movies.
-const MARKER_PART_PATTERN = compilePattern(`[ex]\\d|${EPISODE}`);
+const MARKER_PART_PATTERN = new RegExp(`(?:[ebx]|(?:ep|bl) ?)\\d|${EPISODE}`, 'i');
 
 const SEASON_SUFFIX_PATTERN = new RegExp(
   `(?:\\b(?:${SEASON}\\s*|s)(\\d{1,2})|\\b(\\d{1,2})\\.?\\s*${SEASON})[)\\]]?$`,
   'i'
 );
 const SEASON_SEPARATORS = ' |:([-';
+const INFIX_SEPARATOR_PATTERN = /[\s.,_:|/()[\]–-]+/g;
 const AIR_DATE_PATTERN = /\(?\b\d{1,2}[./]\d{1,2}[./]\d{4}\b\)?/;
 const LEADING_SEPARATOR_PATTERN = /^(?:-?e\d+)*[\s.:|_)\]–-]*/i;
 
-export function parseEpisodeName(name: string, urlType: EpisodeUrlType): EpisodeName | null {
-  if (urlType !== 'seriesPath' && !MARKER_PART_PATTERN.test(name)) return null;
-  const patterns = PATTERNS_BY_URL_TYPE[urlType];
+export function parseEpisodeName(name: string, evidence: EpisodeEvidence): EpisodeName | null {
+  if (evidence !== 'seriesPath' && !MARKER_PART_PATTERN.test(name)) return null;
+  const patterns = PATTERNS_BY_EVIDENCE[evidence];
   // Without a JIT, the iterator of `for...of` costs half as much as the first pattern.
   for (let index = 0; index < patterns.length; index++) {
     const match = patterns[index]?.exec(name);
-    if (!match) continue;
+    if (!match?.groups) continue;
+    const { season, number, infix } = match.groups;
+    // A panel can repeat the series name: `Pines S01 Pines - S01E02`.
+    const repeatIndex = season ? name.lastIndexOf(` S${season} `, match.index - 2) : -1;
+    const tags = infix?.replace(INFIX_SEPARATOR_PATTERN, ' ').trim();
+    const remainder = name.slice(match.index + match[0].length);
     return {
-      seriesName: name.slice(0, match.index),
-      season: match[1] ? Number(match[1]) : null,
-      number: Number(match[2]),
-      remainder: name.slice(match.index + match[0].length),
+      seriesName: name.slice(0, repeatIndex > 0 ? repeatIndex : match.index),
+      season: season ? Number(season) : null,
+      number: Number(number),
+      remainder: tags ? `${remainder} ${tags}` : remainder,
     };
   }
   return null;
@@ -97,7 +127,10 @@ const EMPTY_REMAINDER: EpisodeRemainder = { title: '', languageLabel: null };
 /** Reads the episode's own title and its language tags from the text after the marker. */
 export function parseEpisodeRemainder(remainder: string): EpisodeRemainder {
   if (remainder === '') return EMPTY_REMAINDER;
-  const text = remainder.replace(AIR_DATE_PATTERN, '').replace(LEADING_SEPARATOR_PATTERN, '');
+  // The provider's own title can repeat the series name and the marker.
+  const text = (parseEpisodeName(remainder, 'markedLive')?.remainder ?? remainder)
+    .replace(AIR_DATE_PATTERN, '')
+    .replace(LEADING_SEPARATOR_PATTERN, '');
   if (text === '' || /^(?:mkv|mp4|avi)$/i.test(text)) return EMPTY_REMAINDER;
 
   const { title, languageLabel } = cleanTitle(text);

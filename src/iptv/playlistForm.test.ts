@@ -31,6 +31,10 @@ it.each([
   'http://tv.example:8080/?password=secret',
   'http://tv.example:8080/live/deniz/secret/12.ts',
   'http://tv.example:8080/deniz/secret/12',
+  'http://tv.example:8080/deniz/secret',
+  'http://tv.example:8080/live/deniz/secret/',
+  'http://tv.example:8080/deniz/sec#ret',
+  'http://tv.example:8080/Deniz/secret/playlist.m3u',
 ])('removes the password from the server URL %s', (serverUrl) => {
   expect(parseForm({ serverUrl }).data.serverUrl).toBe('http://tv.example:8080');
 });
@@ -39,6 +43,8 @@ it.each([
   'http://tv.example:8080/get.php?username=ada&password=p%26ss&type=m3u_plus&output=ts',
   ' HTTP://tv.example:8080/player_api.php?password=p%26ss&username=ada\n',
   'http://tv.example:8080/playlist/ada/p%26ss/m3u_plus',
+  'http://tv.example:8080/get.php?username=ada&password=p%26ss\nExpires on 1 May',
+  'http://tv.example:8080 Password: p&ss http://tv.example:8080/get.php?username=ada&password=p%26ss',
 ])('takes the whole login from the link %j', (serverUrl) => {
   expect(parseForm({ serverUrl }).data).toMatchObject({
     serverUrl: 'http://tv.example:8080',
@@ -81,6 +87,12 @@ it.each([
   ['serverUrl', 'http://', 'urlInvalid'],
   ['serverUrl', 'http://tv.example:port', 'urlInvalid'],
   ['serverUrl', 'http://http://tv.example', 'urlInvalid'],
+  ['serverUrl', 'http://tv.example&password=other', 'urlInvalid'],
+  ['serverUrl', 'http://tv.example:8080 Username: deniz Password: secret', 'urlExtraText'],
+  ['serverUrl', 'http://tv.example/ Şifre: other', 'urlExtraText'],
+  ['serverUrl', 'http://tv.example\ndeniz\nother', 'urlExtraText'],
+  ['serverUrl', 'http://tv.exampledenizsecret', 'urlExtraText'],
+  ['serverUrl', 'http://tv.example/deniz-secret', 'urlExtraText'],
   ['username', ' ', 'usernameRequired'],
   ['password', '', 'passwordRequired'],
   ['userAgent', 'Oynatıcı', 'userAgentInvalid'],
@@ -89,4 +101,14 @@ it.each([
   const { error } = parseForm({ [fieldName]: value });
 
   expect(error.issues[0]).toMatchObject({ path: [fieldName], message: expectedCode });
+});
+
+it.each([
+  ['http://demo.example', 'demo'],
+  ['http://tv.example:8080', '8080'],
+  ['http://tv.example/iptv', 'tv'],
+  ['http://[2001:db8::1]:8080', '2001'],
+  ['http://yayın.example', 'secret'],
+])('accepts the server URL %s with the password %s', (serverUrl, password) => {
+  expect(parseForm({ serverUrl, password }).data.serverUrl).toBe(serverUrl);
 });

@@ -4,7 +4,12 @@ import { foldText } from '~/utils/text';
 
 import { normalizeName } from './names/normalizeName';
 import { DEFAULT_TEXT_ENCODING } from './textEncodings';
-import { findLinkLogin, normalizeServerUrl, type XtreamLogin } from './xtream/urls';
+import {
+  findLinkLogin,
+  normalizeServerUrl,
+  removeEmbeddedCredential,
+  type XtreamLogin,
+} from './xtream/urls';
 
 export const MAX_PLAYLIST_NAME_LENGTH = 40;
 
@@ -16,6 +21,7 @@ export type PlaylistFormErrorCode =
   | 'urlRequired'
   | 'urlScheme'
   | 'urlInvalid'
+  | 'urlExtraText'
   | 'usernameRequired'
   | 'passwordRequired'
   | 'userAgentInvalid';
@@ -52,6 +58,9 @@ export const EMPTY_FORM_VALUES: PlaylistFormValues = {
 const HTTP_SCHEME_PATTERN = /^https?:\/\//i;
 // Mail and messaging apps add line breaks, zero-width characters and direction marks to copied text.
 const INVISIBLE_CHARACTER_PATTERN = /[\t\r\n\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g;
+// user.db stores a server URL and a link's host, so neither may include the text of a message.
+const HOSTNAME_PATTERN = /^(?:[\p{L}\p{N}._-]+|\[[\da-f:.]+\])$/iu;
+const SERVER_URL_PATTERN = /^https?:\/\/[^\s/]*(?:\/[\p{L}\p{N}._~%/-]*)?$/u;
 // OkHttp throws on any other character in a header value.
 const HEADER_VALUE_PATTERN = /^[ -~]*$/;
 
@@ -59,16 +68,29 @@ const cleanText = (text: string) => text.replace(INVISIBLE_CHARACTER_PATTERN, ''
 const cleanUrl = (url: string) =>
   cleanText(url).replace(HTTP_SCHEME_PATTERN, (scheme) => scheme.toLowerCase());
 
-/** Returns the login when the text of the server field is a whole link, such as a `get.php` link. */
-export function findPastedLogin(serverUrl: string): XtreamLogin | null {
-  return findLinkLogin(cleanUrl(serverUrl));
+/** Returns the login when the text of the server field has a whole link, such as a `get.php` link. */
+export function findPastedLogin(text: string): XtreamLogin | null {
+  // In a message, a line break ends the link. Text without a space is one link that was wrapped.
+  const words = text.trim().includes(' ') ? text.split(/\s+/) : [text];
+  const logins = words.map((word) => findLinkLogin(cleanUrl(word)));
+  return logins.find((login) => login !== null) ?? null;
+}
+
+/** Returns the API form for the login of a `get.php` link, and null for any other form. */
+export function findApiForm(form: PlaylistForm): PlaylistForm | null {
+  const login = form.type === 'm3u' && findLinkLogin(form.m3uUrl);
+  // JSON is UTF-8, whatever the encoding of the link's text.
+  return login ? { ...form, ...login, type: 'api', textEncoding: DEFAULT_TEXT_ENCODING } : null;
 }
 
 function cleanValues(values: PlaylistFormValues): PlaylistForm {
-  const login = findPastedLogin(values.serverUrl) ?? {
-    serverUrl: normalizeServerUrl(cleanUrl(values.serverUrl)),
+  const credentials = {
     username: cleanText(values.username),
     password: cleanText(values.password),
+  };
+  const login = findPastedLogin(values.serverUrl) ?? {
+    ...credentials,
+    serverUrl: normalizeServerUrl(cleanUrl(values.serverUrl.replace(/\s+/g, ' ')), credentials),
   };
   return {
     ...values,
@@ -91,7 +113,8 @@ function createRequiredCheck(code: PlaylistFormErrorCode) {
 function hasValidHost(url: string): boolean {
   try {
     // A link that is pasted after a typed "http://" has a scheme as its host.
-    return !['', 'http', 'https'].includes(new URL(url).hostname);
+    const { hostname } = new URL(url);
+    return HOSTNAME_PATTERN.test(hostname) && !['http', 'https'].includes(hostname);
   } catch {
     return false;
   }
@@ -102,6 +125,19 @@ const optionalUrlSchema = z.string().check(
   createCheck((url) => url === '' || hasValidHost(url), 'urlInvalid')
 );
 const urlSchema = optionalUrlSchema.check(createRequiredCheck('urlRequired'));
+const serverUrlSchema = z
+  .string()
+  .check(
+    createCheck(
+      (url) => !HTTP_SCHEME_PATTERN.test(url) || SERVER_URL_PATTERN.test(url),
+      'urlExtraText'
+    )
+  )
+  .pipe(urlSchema);
+
+function hasNoPasswordInServerUrl({ serverUrl, password }: XtreamLogin): boolean {
+  return removeEmbeddedCredential(serverUrl, password) === serverUrl;
+}
 
 /** `takenNames` are the names of the other playlists. */
 export function createPlaylistFormSchema(
@@ -124,13 +160,15 @@ export function createPlaylistFormSchema(
   return z.pipe(
     z.transform(cleanValues),
     z.discriminatedUnion('type', [
-      z.object({
-        ...sharedFields,
-        type: z.literal('api'),
-        serverUrl: urlSchema,
-        username: z.string().check(createRequiredCheck('usernameRequired')),
-        password: z.string().check(createRequiredCheck('passwordRequired')),
-      }),
+      z
+        .object({
+          ...sharedFields,
+          type: z.literal('api'),
+          serverUrl: serverUrlSchema,
+          username: z.string().check(createRequiredCheck('usernameRequired')),
+          password: z.string().check(createRequiredCheck('passwordRequired')),
+        })
+        .refine(hasNoPasswordInServerUrl, { path: ['serverUrl'], error: 'urlExtraText' }),
       z.object({ ...sharedFields, type: z.literal('m3u'), m3uUrl: urlSchema }),
     ])
   );

@@ -32,7 +32,7 @@ export type Job = {
   run(context: JobContext): Promise<void>;
 };
 
-export type ImportChoices = Pick<ImportOptions, 'acceptedCounts'>;
+export type ImportChoices = Pick<ImportOptions, 'acceptedCounts' | 'editedForm'>;
 
 export type JobProgress = Partial<ImportProgress>;
 

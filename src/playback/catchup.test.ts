@@ -129,3 +129,12 @@ it.each([
 
   expect(isInArchive(channel, { startSec: START_SEC, catchupId }, START_SEC)).toBe(expected);
 });
+
+it.each([
+  ['http://b/1?p={pass', 'word}'],
+  ['http://b/1', '?p={pass{utc:wor}d}'],
+])('assembles no password placeholder from %s and %s', (streamUrl, source) => {
+  const channel = createChannel(streamUrl, { mode: 'append', source });
+
+  expect(getCatchupUrl(channel, VALUES, UNKNOWN_CLOCK)).toBe('http://b/1?p=%7Bpassword%7D');
+});

@@ -1,4 +1,5 @@
 import type { LiveChannel } from '~/db/catalog/items';
+import { escapePlaceholder, PASSWORD_PLACEHOLDER } from '~/iptv/credentials';
 import { DAY_SEC, GUIDE_DAY_COUNT, HOUR_SEC, type Programme } from '~/iptv/xmltv/programmes';
 import { splitOnce } from '~/utils/text';
 
@@ -37,10 +38,15 @@ export function getCatchupUrl(
   // Kodi, which defines `catchup-correction`, subtracts it.
   const correctionHours = channel.streamOptions?.catchup?.correctionHours ?? 0;
   const startSec = values.startSec - Math.round(correctionHours * HOUR_SEC);
-  return fillCatchupTemplate(template, { ...values, startSec }).replace(
+  const url = fillCatchupTemplate(template, { ...values, startSec }).replace(
     SERVER_TIME_PLACEHOLDER,
     () => formatServerTime(startSec, serverClock)
   );
+  // A template can assemble the placeholder from parts, to obtain a password that it never held.
+  const holdsPassword = [channel.streamUrl, channel.streamOptions?.catchup?.source].some((text) =>
+    text?.includes(PASSWORD_PLACEHOLDER)
+  );
+  return holdsPassword ? url : escapePlaceholder(url);
 }
 
 function findCatchupTemplate(

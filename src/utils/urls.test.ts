@@ -1,4 +1,4 @@
-import { encodeUrl } from './urls';
+import { encodeUrl, replaceUrlsWithFileNames } from './urls';
 
 it.each([
   ['http://a/my list.m3u', 'http://a/my%20list.m3u'],
@@ -7,4 +7,16 @@ it.each([
   ['http://[::1]:80/[a]', 'http://[::1]:80/%5Ba%5D'],
 ])('encodes %s', (url, expectedUrl) => {
   expect(encodeUrl(url)).toBe(expectedUrl);
+});
+
+it.each([
+  ['http://a/live/deniz/secret/1.ts', '1.ts'],
+  ['HTTPS://a/Deep%20Hush.mkv?token=a/b', 'Deep Hush.mkv'],
+  ['News rtmp://a/deniz/secret/news|Cookie=a HD', 'News news HD'],
+  ['http://deniz:secret@tv.example/', 'tv.example'],
+  ['http://proxy/http%3A%2F%2Fa%2Fget.php%3Fpassword%3Dsecret', 'get.php'],
+  ['live;News;http://a/deniz/secret/1.ts', 'live;News;1.ts'],
+  ['AC/DC: Live', 'AC/DC: Live'],
+])('reduces the URLs of %j to file names', (text, expected) => {
+  expect(replaceUrlsWithFileNames(text)).toBe(expected);
 });

@@ -1,3 +1,8 @@
+import { decodePercentEncoding } from './text';
+
+const EMBEDDED_URL_PATTERN = /[a-z][a-z\d+]{1,15}:\/\/(\S*)/gi;
+// A query, a fragment, or request headers.
+const URL_SUFFIX_PATTERN = /[?#|].*/;
 const ORIGIN_PATTERN = /^[a-z][a-z\d+.-]*:\/\/[^/?#]*/i;
 const UNSAFE_TEXT_PATTERN = /[^\w.~:/?#@!$&'()*+,;=%-]+|%(?![\da-f]{2})/gi;
 
@@ -8,4 +13,16 @@ export function encodeUrl(url: string): string {
     origin +
     url.slice(origin.length).replace(UNSAFE_TEXT_PATTERN, (text) => encodeURIComponent(text))
   );
+}
+
+/** Reduces each URL in `text` to its file name, or else its host. The rest can hold a login. */
+export function replaceUrlsWithFileNames(text: string): string {
+  if (!text.includes('://')) return text;
+  return text.replace(EMBEDDED_URL_PATTERN, (_url, address: string) => {
+    // The path of a proxy's URL can be another URL, percent-encoded.
+    const path = decodePercentEncoding(address.replace(URL_SUFFIX_PATTERN, ''));
+    const segments = path.replace(URL_SUFFIX_PATTERN, '').split('/');
+    const name = segments.at(-1) || (segments[0] ?? '');
+    return name.slice(name.lastIndexOf('@') + 1);
+  });
 }

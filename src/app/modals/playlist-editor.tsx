@@ -3,6 +3,9 @@ import { useLocalSearchParams } from 'expo-router';
 import { PlaylistEditorScreen } from '~/components/editor/PlaylistEditorScreen';
 
 export default function PlaylistEditorRoute() {
-  const { playlistId } = useLocalSearchParams<{ playlistId?: string }>();
-  return <PlaylistEditorScreen playlistId={playlistId} />;
+  const { playlistId, resumesEdit } = useLocalSearchParams<{
+    playlistId?: string;
+    resumesEdit?: string;
+  }>();
+  return <PlaylistEditorScreen playlistId={playlistId} resumesEdit={resumesEdit === 'true'} />;
 }

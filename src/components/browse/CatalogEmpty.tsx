@@ -1,3 +1,5 @@
+import { useActivePlaylist } from '~/data/query.playlists';
+import { describeImportFailure } from '~/i18n/describeImportFailure';
 import { useTranslator } from '~/i18n/useTranslator';
 import type { ContentKind } from '~/iptv/types';
 
@@ -15,7 +17,9 @@ type Props = { kind: ContentKind; search?: string };
 const ICONS = { live: 'tv-outline', movie: 'film-outline', series: 'albums-outline' } as const;
 
 export function CatalogEmpty({ kind, search = '' }: Props) {
-  const { t } = useTranslator();
+  const translator = useTranslator();
+  const { t } = translator;
+  const failure = useActivePlaylist()?.kindFailures[kind];
   const { categories } = useCategoryFilter(kind);
   if (search !== '') {
     return (
@@ -23,6 +27,20 @@ export function CatalogEmpty({ kind, search = '' }: Props) {
         <SearchEverywhereRow query={search} />
         <NoResults />
       </>
+    );
+  }
+  if (failure) {
+    const cause = describeImportFailure(translator, failure).title;
+    return (
+      <ScrollingStatus>
+        <StatusMessage
+          icon="alert-circle-outline"
+          tone="danger"
+          title={t(`catalog.failed-${kind}`)}
+          hint={t('catalog.failedHint', { cause })}>
+          <RefreshPlaylistButton />
+        </StatusMessage>
+      </ScrollingStatus>
     );
   }
   return (

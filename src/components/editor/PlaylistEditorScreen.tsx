@@ -1,8 +1,10 @@
 import { usePlaylist, usePlaylistSecrets } from '~/data/query.playlists';
+import { useJobState } from '~/data/useJobState';
 import type { Playlist } from '~/db/user/playlists';
 import { useTranslator } from '~/i18n/useTranslator';
 import { getFormValues } from '~/importer/savePlaylist';
 import { EMPTY_FORM_VALUES } from '~/iptv/playlistForm';
+import { getImportJobKey } from '~/jobs/catalogJobs';
 
 import { PlaylistForm } from './PlaylistForm';
 import { ReadError } from '../common/ReadError';
@@ -12,14 +14,20 @@ import { RowSkeleton } from '../common/Skeleton';
 import { TitleBar } from '../common/TitleBar';
 import { PinGate } from '../parental/PinGate';
 
-/** Without `playlistId`, creates a playlist. */
-export function PlaylistEditorScreen({ playlistId }: { playlistId?: string }) {
+type Props = {
+  /** Absent for a new playlist. */
+  playlistId?: string;
+  /** Starts from the unsaved edit whose import has failed, if there is one. */
+  resumesEdit: boolean;
+};
+
+export function PlaylistEditorScreen({ playlistId, resumesEdit }: Props) {
   const playlist = usePlaylist(playlistId);
   return (
     <PinGate isModal>
       <Screen isModal>
         {playlist ? (
-          <StoredPlaylistForm playlist={playlist} />
+          <StoredPlaylistForm playlist={playlist} resumesEdit={resumesEdit} />
         ) : (
           <PlaylistForm defaultValues={EMPTY_FORM_VALUES} />
         )}
@@ -28,9 +36,16 @@ export function PlaylistEditorScreen({ playlistId }: { playlistId?: string }) {
   );
 }
 
-function StoredPlaylistForm({ playlist }: { playlist: Playlist }) {
+function StoredPlaylistForm({
+  playlist,
+  resumesEdit,
+}: {
+  playlist: Playlist;
+  resumesEdit: boolean;
+}) {
   const { t } = useTranslator();
   const { data: secrets, isError, refetch } = usePlaylistSecrets(playlist.id);
+  const editedForm = useJobState(getImportJobKey(playlist))?.job.importChoices?.editedForm;
 
   if (secrets === undefined) {
     return (
@@ -49,7 +64,7 @@ function StoredPlaylistForm({ playlist }: { playlist: Playlist }) {
   return (
     <PlaylistForm
       editedPlaylistId={playlist.id}
-      defaultValues={getFormValues(playlist, secrets)}
+      defaultValues={{ ...getFormValues(playlist, secrets), ...(resumesEdit && editedForm) }}
       areSecretsMissing={secrets === null}
     />
   );

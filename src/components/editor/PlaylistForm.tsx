@@ -5,19 +5,19 @@ import { useState } from 'react';
 import { FormProvider, useForm, useWatch, type FieldErrors } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 
-import { useSavePlaylist } from '~/data/actions.editor';
+import { useSubmitPlaylistForm } from '~/data/actions.editor';
 import { useStartImport } from '~/data/actions.imports';
 import { usePlaylists } from '~/data/query.playlists';
 import { useTranslator } from '~/i18n/useTranslator';
+import type { Submission } from '~/importer/savePlaylist';
 import {
   createPlaylistFormSchema,
   MAX_PLAYLIST_NAME_LENGTH,
   type PlaylistFormValues,
 } from '~/iptv/playlistForm';
 
-import { AdvancedSection } from './AdvancedSection';
+import { AdvancedSection, hasAdvancedSettings } from './AdvancedSection';
 import { EditorField } from './EditorField';
-import { LinkField } from './LinkField';
 import { LoginFields } from './LoginFields';
 import { AppText } from '../common/AppText';
 import { IconButton } from '../common/IconButton';
@@ -29,6 +29,7 @@ import { SegmentPicker } from '../common/SegmentPicker';
 import { TitleBar } from '../common/TitleBar';
 import { useDiscardConfirmation } from '../common/useDiscardConfirmation';
 import { useIsKeyboardVisible } from '../common/useIsKeyboardVisible';
+import { goBack } from '../navigation/goBack';
 import { getLoadingHref } from '../navigation/hrefs';
 
 type Props = {
@@ -47,18 +48,22 @@ export function PlaylistForm({ defaultValues, editedPlaylistId, areSecretsMissin
     resolver: zodResolver(createPlaylistFormSchema(takenNames)),
   });
   const [type, name] = useWatch({ control: form.control, name: ['type', 'name'] });
-  const [isAdvancedExpanded, setIsAdvancedExpanded] = useState(
-    Boolean(defaultValues.userAgent || defaultValues.epgUrl || defaultValues.epgOffsetMinutes)
-  );
-  const { mutate: savePlaylist, isPending, isSuccess, isError } = useSavePlaylist(editedPlaylistId);
+  const [isAdvancedExpanded, setIsAdvancedExpanded] = useState(hasAdvancedSettings(defaultValues));
+  const {
+    mutate: savePlaylist,
+    isPending,
+    isSuccess,
+    isError,
+  } = useSubmitPlaylistForm(editedPlaylistId);
   const isSaving = form.formState.isSubmitting || isPending || isSuccess;
   const allowRemoval = useDiscardConfirmation(form.formState.isDirty);
   const startImport = useStartImport();
   const isKeyboardVisible = useIsKeyboardVisible();
 
-  function openLoading(playlistId: string): void {
+  function closeEditor({ playlistId, needsImport, editedForm }: Submission): void {
     allowRemoval();
-    startImport(playlistId);
+    if (!needsImport) return goBack();
+    startImport(playlistId, { editedForm });
     router.replace(getLoadingHref(playlistId));
   }
 
@@ -73,7 +78,7 @@ export function PlaylistForm({ defaultValues, editedPlaylistId, areSecretsMissin
     void form.handleSubmit((validForm) => {
       // The keyboard would cover the message of a failed save.
       Keyboard.dismiss();
-      savePlaylist(validForm, { onSuccess: openLoading });
+      savePlaylist(validForm, { onSuccess: closeEditor });
     }, revealErrors)();
   }
 
@@ -133,5 +138,22 @@ export function PlaylistForm({ defaultValues, editedPlaylistId, areSecretsMissin
         <PillButton label={t('common.save')} isBusy={isSaving} onPress={submitForm} />
       </ScreenFooter>
     </FormProvider>
+  );
+}
+
+function LinkField({ onSubmit }: { onSubmit: () => void }) {
+  const { t } = useTranslator();
+  return (
+    <>
+      <EditorField
+        name="m3uUrl"
+        label={t('editor.m3uUrl')}
+        placeholder="http://…"
+        inputMode="url"
+        returnKeyType="go"
+        onSubmitEditing={onSubmit}
+      />
+      <InlineNote icon="lock-closed" message={t('editor.linkNote')} />
+    </>
   );
 }

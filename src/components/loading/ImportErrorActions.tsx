@@ -1,31 +1,44 @@
 import { router } from 'expo-router';
 
-import { useSwitchToProviderApi } from '~/data/actions.editor';
 import { usePlaylistSecrets } from '~/data/query.playlists';
 import type { Playlist } from '~/db/user/playlists';
-import { findApiLogin } from '~/db/user/playlistSecrets';
 import { useTranslator } from '~/i18n/useTranslator';
+import { getFormValues } from '~/importer/savePlaylist';
 import { SmallerLibraryError } from '~/importer/smallerLibrary';
+import { findApiForm, type PlaylistForm } from '~/iptv/playlistForm';
+import { TEXT_ENCODINGS } from '~/iptv/textEncodings';
 import type { ImportChoices } from '~/jobs/job';
 import type { ImportError, ImportErrorCode } from '~/utils/errors';
 
-import { InlineError } from '../common/InlineMessage';
+import { ListRow } from '../common/ListRow';
+import { ListSection } from '../common/ListSection';
 import { PillButton } from '../common/PillButton';
-import { getEditorHref } from '../navigation/hrefs';
+import { getResumedEditorHref } from '../navigation/hrefs';
 import { useRequirePin } from '../parental/useRequirePin';
 
-type Props = {
+export type FailedImport = {
   playlist: Playlist;
   error: ImportError;
-  onRetry: (choices?: ImportChoices) => void;
+  choices: ImportChoices;
+  onRetry: (choices: ImportChoices) => void;
 };
 
-// Providers also refuse a link with status 200, and a web page or an empty list.
-const REFUSAL_CODES: ImportErrorCode[] = ['refused', 'invalid-format', 'empty-playlist'];
+// The API often works where the link is refused, is too slow to generate, or is too large.
+const API_OFFER_CODES: ImportErrorCode[] = [
+  'refused',
+  'invalid-format',
+  'empty-playlist',
+  'timeout',
+  'provider-unavailable',
+  'size-limit-exceeded',
+];
 
-export function ImportErrorActions({ playlist, error, onRetry }: Props) {
+export function ImportErrorActions(failedImport: FailedImport) {
+  const { playlist, error, choices, onRetry } = failedImport;
   const { t } = useTranslator();
-  const openEditor = () => router.replace(getEditorHref(playlist.id));
+  const { form, retryWithForm } = useFailedForm(failedImport);
+  const apiForm = form && API_OFFER_CODES.includes(error.code) ? findApiForm(form) : null;
+  const openEditor = () => router.replace(getResumedEditorHref(playlist.id));
 
   if (error.code === 'credentials-missing') {
     return (
@@ -34,15 +47,24 @@ export function ImportErrorActions({ playlist, error, onRetry }: Props) {
   }
   return (
     <>
-      <PillButton icon="refresh" label={t('common.retry')} onPress={onRetry} />
-      {REFUSAL_CODES.includes(error.code) && (
-        <ProviderApiOffer playlist={playlist} onSwitched={onRetry} />
+      {error.code !== 'text-encoding' && (
+        <PillButton icon="refresh" label={t('common.retry')} onPress={() => onRetry(choices)} />
+      )}
+      {apiForm && (
+        <PillButton
+          variant="soft"
+          label={t('loading.tryProviderApi')}
+          onPress={() => void retryWithForm(apiForm)}
+        />
+      )}
+      {playlist.type === 'm3u' && form?.type === 'api' && (
+        <PillButton variant="soft" label={t('loading.retryLink')} onPress={() => onRetry({})} />
       )}
       {error instanceof SmallerLibraryError ? (
         <PillButton
           variant="secondary"
           label={t('loading.acceptSmallerLibrary')}
-          onPress={() => onRetry({ acceptedCounts: error.counts })}
+          onPress={() => onRetry({ ...choices, acceptedCounts: error.counts })}
         />
       ) : (
         <PillButton variant="secondary" label={t('editor.editTitle')} onPress={openEditor} />
@@ -51,30 +73,37 @@ export function ImportErrorActions({ playlist, error, onRetry }: Props) {
   );
 }
 
-type ProviderApiOfferProps = { playlist: Playlist; onSwitched: () => void };
-
-/** Renders nothing unless `playlist` is a `get.php` link, whose login the API also takes. */
-function ProviderApiOffer({ playlist, onSwitched }: ProviderApiOfferProps) {
+/** Repeats the import in the text encoding that the viewer chooses. */
+export function TextEncodingChoices(failedImport: FailedImport) {
   const { t } = useTranslator();
-  const secrets = usePlaylistSecrets(playlist.id).data;
-  const login = secrets && findApiLogin(playlist, secrets);
-  const { mutate: switchToApi, isPending, isError } = useSwitchToProviderApi(playlist.id);
-  const requirePin = useRequirePin();
+  const { form, retryWithForm } = useFailedForm(failedImport);
 
-  async function acceptOffer(serverUrl: string): Promise<void> {
-    if (await requirePin()) switchToApi(serverUrl, { onSuccess: () => onSwitched() });
-  }
-
-  if (playlist.type === 'api' || !login) return null;
+  if (!form) return null;
   return (
-    <>
-      <PillButton
-        variant="soft"
-        label={t('loading.tryProviderApi')}
-        isBusy={isPending}
-        onPress={() => void acceptOffer(login.serverUrl)}
-      />
-      {isError && <InlineError message={t('editor.saveFailed')} />}
-    </>
+    <ListSection>
+      {TEXT_ENCODINGS.filter((label) => label !== form.textEncoding).map((textEncoding) => (
+        <ListRow
+          key={textEncoding}
+          icon="language-outline"
+          title={t(`editor.encoding-${textEncoding}`)}
+          onPress={() => void retryWithForm({ ...form, textEncoding })}
+        />
+      ))}
+    </ListSection>
   );
+}
+
+/** `form` describes what the import requested. Changing it is an edit, and so needs the PIN. */
+function useFailedForm({ playlist, choices, onRetry }: FailedImport): {
+  form: PlaylistForm | null;
+  retryWithForm: (editedForm: PlaylistForm) => Promise<void>;
+} {
+  const secrets = usePlaylistSecrets(playlist.id).data;
+  const requirePin = useRequirePin();
+  return {
+    form: choices.editedForm ?? (secrets ? getFormValues(playlist, secrets) : null),
+    async retryWithForm(editedForm) {
+      if (await requirePin()) onRetry({ editedForm });
+    },
+  };
 }

@@ -16,6 +16,8 @@ export function ImportErrorMessage({ playlist, error }: Props) {
 
   function describeLoss({ counts, emptiedKind }: SmallerLibraryError): string {
     if (emptiedKind) return t('loading.missingKindHint', { tab: t(`common.${emptiedKind}`) });
+    if (playlist.itemCount <= getTotalItemCount(counts))
+      return t('loading.cutHint', { count: getTotalItemCount(counts) });
     return t('loading.smallerLibraryHint', {
       count: getTotalItemCount(counts),
       previousCount: formatNumber(playlist.itemCount),

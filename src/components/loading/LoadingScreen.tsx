@@ -13,10 +13,11 @@ import { getImportJobKey } from '~/jobs/catalogJobs';
 import { toImportError } from '~/utils/errors';
 
 import { ImportCounts } from './ImportCounts';
-import { ImportErrorActions } from './ImportErrorActions';
+import { ImportErrorActions, TextEncodingChoices, type FailedImport } from './ImportErrorActions';
 import { ImportErrorMessage } from './ImportErrorMessage';
 import { ImportStages } from './ImportStages';
 import { AppText } from '../common/AppText';
+import { InlineNote } from '../common/InlineMessage';
 import { OfflineBanner } from '../common/OfflineBanner';
 import { PillButton } from '../common/PillButton';
 import { Screen } from '../common/Screen';
@@ -26,6 +27,8 @@ import { TitleBar } from '../common/TitleBar';
 import { goBack } from '../navigation/goBack';
 
 const DONE_DISPLAY_DURATION_MS = 600;
+/** Cancel appears where Save or Retry was, so the second tap of a double tap must not reach it. */
+const CANCEL_DELAY_MS = 500;
 
 const openHome = () => router.dismissTo('/');
 
@@ -66,6 +69,12 @@ function PlaylistImport({ playlist }: { playlist: Playlist }) {
 
   if (!state) return <Redirect href="/" />;
   const error = state.status === 'failed' ? toImportError(state.error, 'unexpected') : null;
+  const failedImport: FailedImport | null = error && {
+    playlist,
+    error,
+    choices: state.job.importChoices ?? {},
+    onRetry: (choices) => startImport(playlist.id, choices),
+  };
   return (
     <Screen>
       <TitleBar
@@ -81,7 +90,14 @@ function PlaylistImport({ playlist }: { playlist: Playlist }) {
         ) : (
           <ImportCounts counts={state.progress.counts ?? EMPTY_COUNTS} />
         )}
-        <ImportStages state={state} />
+        {failedImport?.choices.editedForm && (
+          <InlineNote icon="information-circle" message={t('loading.unsavedEditNote')} />
+        )}
+        {failedImport?.error.code === 'text-encoding' ? (
+          <TextEncodingChoices {...failedImport} />
+        ) : (
+          <ImportStages state={state} />
+        )}
         {!error && (
           <AppText variant="secondary" color="textMuted" className="text-center">
             {t(state.waitReason === 'playback' ? 'loading.playbackNote' : 'loading.durationNote')}
@@ -89,12 +105,8 @@ function PlaylistImport({ playlist }: { playlist: Playlist }) {
         )}
       </ScrollBody>
       <ScreenFooter>
-        {error ? (
-          <ImportErrorActions
-            playlist={playlist}
-            error={error}
-            onRetry={(choices) => startImport(playlist.id, choices)}
-          />
+        {failedImport ? (
+          <ImportErrorActions {...failedImport} />
         ) : (
           <>
             {!isFirstImport && (
@@ -105,15 +117,29 @@ function PlaylistImport({ playlist }: { playlist: Playlist }) {
                 onPress={goBack}
               />
             )}
-            <PillButton
-              variant="secondary"
-              label={t('common.cancel')}
-              isDisabled={isDone}
-              onPress={cancelImport}
-            />
+            <CancelButton isDisabled={isDone} onPress={cancelImport} />
           </>
         )}
       </ScreenFooter>
     </Screen>
+  );
+}
+
+function CancelButton({ isDisabled, onPress }: { isDisabled: boolean; onPress: () => void }) {
+  const { t } = useTranslator();
+  const [hasDelayElapsed, setHasDelayElapsed] = useState(false);
+
+  useEffect(() => {
+    const timer = setTimeout(() => setHasDelayElapsed(true), CANCEL_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
+  return (
+    <PillButton
+      variant="secondary"
+      label={t('common.cancel')}
+      isDisabled={isDisabled || !hasDelayElapsed}
+      onPress={onPress}
+    />
   );
 }

@@ -38,6 +38,11 @@ export function getLoadingHref(playlistId: string): Href {
 }
 
 /** Without `playlistId`, the editor creates a playlist. */
+/** Opens the editor with the form of the playlist's failed import, where that was an edit. */
+export function getResumedEditorHref(playlistId: string): Href {
+  return { pathname: '/modals/playlist-editor', params: { playlistId, resumesEdit: 'true' } };
+}
+
 export function getEditorHref(playlistId?: string): Href {
   return { pathname: '/modals/playlist-editor', params: playlistId ? { playlistId } : {} };
 }

@@ -5,7 +5,7 @@ import { activatePlaylist } from '~/data/actions.playlists';
 import type { Playlist } from '~/db/user/playlists';
 import { useTranslator } from '~/i18n/useTranslator';
 
-import { describePlaylist, listPlaylistFacts, type PlaylistFact } from './describePlaylist';
+import { describePlaylist, listStatusLines, type StatusLine } from './describePlaylist';
 import { PlaylistActions } from './PlaylistActions';
 import { PlaylistAvatar } from './PlaylistAvatar';
 import { AppPressable } from '../common/AppPressable';
@@ -19,7 +19,7 @@ export function PlaylistCard({ playlist, isActive }: Props) {
   const translator = useTranslator();
   const hasLargeText = useHasLargeText();
   const summary = describePlaylist(translator, playlist);
-  const facts = listPlaylistFacts(translator, playlist, new Date());
+  const statusLines = listStatusLines(translator, playlist, new Date());
 
   function selectPlaylist(): void {
     void selectionAsync();
@@ -32,7 +32,7 @@ export function PlaylistCard({ playlist, isActive }: Props) {
       <AppPressable
         role="radio"
         aria-checked={isActive}
-        aria-label={[playlist.name, summary, ...facts.map(({ text }) => text)].join(', ')}
+        aria-label={[playlist.name, summary, ...statusLines.map(({ text }) => text)].join(', ')}
         onPress={selectPlaylist}
         className="flex-row gap-3 p-3.5">
         {!hasLargeText && <PlaylistAvatar name={playlist.name} isActive={isActive} />}
@@ -48,8 +48,8 @@ export function PlaylistCard({ playlist, isActive }: Props) {
               {summary}
             </AppText>
           </View>
-          {facts.map((fact) => (
-            <FactLine key={fact.icon} {...fact} />
+          {statusLines.map((line) => (
+            <StatusLineRow key={line.icon} {...line} />
           ))}
         </View>
       </AppPressable>
@@ -72,7 +72,7 @@ function SelectionMark({ isActive, hasLabel }: { isActive: boolean; hasLabel: bo
   );
 }
 
-function FactLine({ icon, text, color }: PlaylistFact) {
+function StatusLineRow({ icon, text, color }: StatusLine) {
   return (
     <View className="flex-row items-center gap-2">
       <Icon name={icon} size={16} color={color} />

@@ -7,7 +7,7 @@ import { joinCaption } from '~/utils/text';
 
 import type { IconName } from '../common/Icon';
 
-export type PlaylistFact = { icon: IconName; text: string; color: ColorToken };
+export type StatusLine = { icon: IconName; text: string; color: ColorToken };
 
 const DATE_PATTERN = 'D MMM YYYY';
 /** A time within this many days is displayed as a number of days instead of a date. */
@@ -21,24 +21,37 @@ export function describePlaylist({ t }: Translator, { type, itemCount }: Playlis
 }
 
 /** Lists the last refresh, then the account's expiry and the last error where there are any. */
-export function listPlaylistFacts(
+export function listStatusLines(
   translator: Translator,
   playlist: Playlist,
   now: Date
-): PlaylistFact[] {
-  const { accountExpiresAt, lastRefreshedAt, lastError, status } = playlist;
-  const facts: PlaylistFact[] = [
+): StatusLine[] {
+  const { accountExpiresAt, lastError, status } = playlist;
+  const statusLines: StatusLine[] = [
     { icon: 'sync-outline', text: describeRefresh(translator, playlist, now), color: 'textMuted' },
   ];
-  // Some working accounts report a past date. A later successful refresh disproves it.
-  if (accountExpiresAt && accountExpiresAt > (lastRefreshedAt ?? '')) {
-    facts.push({ icon: 'calendar-outline', ...describeExpiry(translator, accountExpiresAt, now) });
+  if (accountExpiresAt && isExpiryConsistent(accountExpiresAt, playlist, now)) {
+    statusLines.push({
+      icon: 'calendar-outline',
+      ...describeExpiry(translator, accountExpiresAt, now),
+    });
   }
   if (lastError && status !== 'loading') {
     const { title } = describeImportFailure(translator, lastError);
-    facts.push({ icon: 'alert-circle-outline', text: title, color: 'danger' });
+    statusLines.push({ icon: 'alert-circle-outline', text: title, color: 'danger' });
   }
-  return facts;
+  return statusLines;
+}
+
+/** Providers report past dates for working accounts, and future ones for accounts that they ended. */
+function isExpiryConsistent(
+  expiresAt: string,
+  { lastRefreshedAt, lastError }: Playlist,
+  now: Date
+): boolean {
+  return lastError?.code === 'expired'
+    ? new Date(expiresAt) <= now
+    : expiresAt > (lastRefreshedAt ?? '');
 }
 
 function describeRefresh(
@@ -62,7 +75,7 @@ function describeExpiry(
   { t, formatDate }: Translator,
   expiresAt: string,
   now: Date
-): Omit<PlaylistFact, 'icon'> {
+): Omit<StatusLine, 'icon'> {
   const date = formatDate(expiresAt, DATE_PATTERN);
   if (new Date(expiresAt) <= now)
     return { text: t('playlists.expiredOn', { date }), color: 'danger' };

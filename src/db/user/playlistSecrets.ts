@@ -1,3 +1,4 @@
+import { findUrlCredentials } from '~/iptv/credentials';
 import { findLinkLogin, type XtreamLogin } from '~/iptv/xtream/urls';
 import type { SecretStore } from '~/services/secrets';
 
@@ -20,8 +21,8 @@ export type StoredPlaylistSecrets = {
   /** The `getProviderOrigin` of the row that the secrets were saved with. Absent in version 1. */
   providerOrigin?: string | null;
   /**
-   * Set by an edit that names another account. Until an import succeeds, the catalog belongs to the
-   * replaced account, and neither provider may receive the other's password.
+   * Set by an edit that names another account. Until its catalog is activated, the active one belongs
+   * to the replaced account, and neither provider may receive the other's password.
    */
   replacedAccount?: CatalogAccount & { catalogGeneration: string };
 };
@@ -57,6 +58,10 @@ export async function readPlaylistSecrets(
   const { replacedAccount, ...secrets }: StoredPlaylistSecrets = JSON.parse(json);
   // A restored row can name an earlier provider, which must not receive this password.
   if (secrets.providerOrigin && secrets.providerOrigin !== getProviderOrigin(playlist)) return null;
+  // Version 1.0 stored the `+` of a link's password as a space.
+  const linkPassword = findUrlCredentials(secrets.m3uUrl ?? '')?.password;
+  if (linkPassword?.replaceAll('+', ' ') === secrets.loginPassword)
+    secrets.loginPassword = linkPassword;
   if (replacedAccount?.catalogGeneration === playlist.catalogGeneration) {
     const { password, catalogLogin } = replacedAccount;
     return { ...secrets, replacedAccount, password, catalogLogin };

@@ -17,6 +17,13 @@ export const catalogTexts = {
   'empty-live': { en: 'No channels', tr: 'Kanal yok' },
   'empty-movie': { en: 'No movies', tr: 'Film yok' },
   'empty-series': { en: 'No series', tr: 'Dizi yok' },
+  'failed-live': { en: 'Channels could not be loaded', tr: 'Kanallar yüklenemedi' },
+  'failed-movie': { en: 'Movies could not be loaded', tr: 'Filmler yüklenemedi' },
+  'failed-series': { en: 'Series could not be loaded', tr: 'Diziler yüklenemedi' },
+  failedHint: {
+    en: '{{cause}}. If a refresh does not help, your subscription may not include them.',
+    tr: '{{cause}}. Yenilemek işe yaramazsa aboneliğinize dahil olmayabilirler.',
+  },
   emptyHint: {
     en: 'This playlist has none. Refresh it to check for new ones.',
     tr: 'Bu listede bulunmuyor. Yeni eklenenleri görmek için listeyi yenileyin.',

@@ -30,10 +30,22 @@ export const loadingTexts = {
     },
     tr: 'Kitaplığınızda {{previousCount}} içerik var, ancak {{count}} içerik geldi. Hiçbir şey değiştirilmedi.',
   },
+  cutHint: {
+    en: {
+      one: 'The download broke off after 1 item.',
+      other: 'The download broke off after {{count}} items.',
+    },
+    tr: 'İndirme {{count}} içerikten sonra kesildi.',
+  },
+  unsavedEditNote: {
+    en: 'This change was not saved. The playlist keeps its previous details.',
+    tr: 'Bu değişiklik kaydedilmedi. Liste önceki bilgileriyle duruyor.',
+  },
   missingKindHint: {
     en: 'Nothing arrived for the {{tab}} tab. Your library was left as it was.',
     tr: '{{tab}} sekmesi için hiç içerik gelmedi. Kitaplığınız değiştirilmedi.',
   },
   acceptSmallerLibrary: { en: 'Use the smaller library', tr: 'Eksik haliyle kullan' },
+  retryLink: { en: 'Try the M3U link again', tr: 'M3U bağlantısını yeniden dene' },
   tryProviderApi: { en: 'Try the provider API instead', tr: 'Sağlayıcı API’si ile dene' },
 } satisfies Texts;

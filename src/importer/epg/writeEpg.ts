@@ -42,7 +42,14 @@ export async function writeEpg(
     const context = { files: storage.files, database, language, nowSec, maskPassword };
     const errors: unknown[] = [];
     for (const url of urls) {
-      const download = { url, userAgent: getUserAgent(playlist), limits, signal, scheduler };
+      const download = {
+        url,
+        userAgent: getUserAgent(playlist),
+        hasSlowFirstByte: playlist.hasSlowFirstByte,
+        limits,
+        signal,
+        scheduler,
+      };
       await readXmltvSource(context, download).catch((error: unknown) => errors.push(error));
       throwIfCancelled(signal);
     }

@@ -11,6 +11,15 @@ export type AttributeLine = {
 
 const UNQUOTED_VALUE_END_PATTERN = /[\s,]|$/g;
 const ATTRIBUTE_KEY_PATTERN = /,\s*[\w-]+=["']/y;
+// Spaces after an `=`, unless the value is empty and the next attribute follows.
+const VALUE_GAP_PATTERN = / +(?! |[\w-]+ *=)/y;
+const QUOTED_ATTRIBUTE_PATTERN = /[ ,]*[\w-]+ *= *["'“]/y;
+const UNQUOTED_ATTRIBUTE_PATTERN = / +[\w-]+ *=/y;
+const TITLE_START_PATTERN = / *,/y;
+// A word processor replaces typed quotes with typographic ones.
+const CLOSING_QUOTES: Record<string, string | undefined> = { '"': '"', "'": "'", '“': '”' };
+/** Bounds the scan for the end of each value. */
+const MAX_INNER_QUOTE_COUNT = 16;
 // An `=` after the comma can belong to one more attribute.
 const XTREAM_LINE_PATTERN =
   /^#EXTINF:-1 tvg-id="([^"]*)" tvg-name="([^"]*)" tvg-logo="([^"]*)" group-title="([^"]*)",([^=]*)$/;
@@ -50,23 +59,22 @@ export function parseAttributeLine(line: string, startIndex: number): AttributeL
     if (equalsIndex === -1) break;
     if (equalsIndex > commaIndex) {
       // Some lists put a comma before the attributes too: `#EXTINF:-1,tvg-id="a",Title`.
-      ATTRIBUTE_KEY_PATTERN.lastIndex = commaIndex;
-      if (!ATTRIBUTE_KEY_PATTERN.test(line)) break;
+      if (!matchAt(ATTRIBUTE_KEY_PATTERN, line, commaIndex)) break;
       index = commaIndex + 1;
     }
 
     const key = parseKey(line.slice(index, equalsIndex));
-    const quote = line[equalsIndex + 1];
-    if (quote === '"' || quote === "'") {
-      const valueIndex = equalsIndex + 2;
-      const quoteIndex = line.indexOf(quote, valueIndex);
-      const isClosed = quoteIndex !== -1 && line[quoteIndex - 1] !== '=';
-      const endIndex = isClosed ? quoteIndex : findUnclosedValueEnd(line, valueIndex, quoteIndex);
-      attributes[key] = line.slice(valueIndex, endIndex).trim();
-      index = endIndex === quoteIndex ? endIndex + 1 : endIndex;
+    index = equalsIndex + 1;
+    if (line[index] === ' ') index += matchAt(VALUE_GAP_PATTERN, line, index)?.[0].length ?? 0;
+    const quote = CLOSING_QUOTES[line.charAt(index)];
+    if (quote) {
+      const endIndex = findQuotedValueEnd(line, index + 1, quote);
+      attributes[key] = line.slice(index + 1, endIndex).trim();
+      index = line[endIndex] === quote ? endIndex + 1 : endIndex;
     } else {
-      index = findUnquotedValueEnd(line, equalsIndex + 1);
-      attributes[key] = line.slice(equalsIndex + 1, index);
+      const endIndex = matchAt(UNQUOTED_VALUE_END_PATTERN, line, index)?.index ?? line.length;
+      attributes[key] = line.slice(index, endIndex);
+      index = endIndex;
     }
     if (index > commaIndex) commaIndex = findComma(line, index);
   }
@@ -79,17 +87,36 @@ function findComma(line: string, startIndex: number): number {
 }
 
 /**
- * An unclosed quote ends at the next attribute, or else at the next comma. `quoteIndex` is -1, or
- * follows an `=`, which can also be the last character of the value.
+ * A value can contain unescaped quotes and commas. It ends at the quote before the next attribute,
+ * or else at the one before the title. An unclosed value ends at the next attribute or comma.
  */
-function findUnclosedValueEnd(line: string, valueIndex: number, quoteIndex: number): number {
-  if (quoteIndex === -1) return findComma(line, valueIndex);
-  if (' ,'.includes(line.charAt(quoteIndex + 1))) return quoteIndex;
-  const keyOffset = line.slice(valueIndex, quoteIndex).lastIndexOf(' ');
-  return keyOffset === -1 ? quoteIndex : valueIndex + keyOffset;
+function findQuotedValueEnd(line: string, valueIndex: number, quote: string): number {
+  let firstIndex: number | undefined;
+  // The first quote before a comma, and the first of those that closes no inner quotation.
+  let titleIndex: number | undefined;
+  let balancedTitleIndex: number | undefined;
+
+  let index = line.indexOf(quote, valueIndex);
+  for (let count = 0; index !== -1 && count <= MAX_INNER_QUOTE_COUNT; count++) {
+    if (matchAt(QUOTED_ATTRIBUTE_PATTERN, line, index + 1)) return index;
+    if (!titleIndex && matchAt(UNQUOTED_ATTRIBUTE_PATTERN, line, index + 1)) return index;
+    const opensNextValue = line[index - 1] === '=' && !' ,'.includes(line.charAt(index + 1));
+    if (opensNextValue) {
+      firstIndex ??= valueIndex + line.slice(valueIndex, index).lastIndexOf(' ') + 1;
+      break;
+    }
+    firstIndex ??= index;
+    if (matchAt(TITLE_START_PATTERN, line, index + 1)) {
+      titleIndex ??= index;
+      if (count % 2 === 0) balancedTitleIndex ??= index;
+    }
+    index = line.indexOf(quote, index + 1);
+  }
+  return balancedTitleIndex ?? titleIndex ?? firstIndex ?? findComma(line, valueIndex);
 }
 
-function findUnquotedValueEnd(line: string, valueIndex: number): number {
-  UNQUOTED_VALUE_END_PATTERN.lastIndex = valueIndex;
-  return UNQUOTED_VALUE_END_PATTERN.exec(line)?.index ?? line.length;
+/** `pattern` must have the sticky or the global flag. */
+function matchAt(pattern: RegExp, line: string, index: number): RegExpExecArray | null {
+  pattern.lastIndex = index;
+  return pattern.exec(line);
 }

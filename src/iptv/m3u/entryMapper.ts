@@ -1,17 +1,18 @@
 import { memoizeParser } from '~/utils/memoizeParser';
 import { decodePercentEncoding, foldText, trimTrailing } from '~/utils/text';
+import { replaceUrlsWithFileNames } from '~/utils/urls';
 
 import type { MaskPassword } from '../credentials';
 import { parseEpisodeRemainder, splitSeasonSuffix, type EpisodeName } from '../episodeNames';
 import { createNamedItemId, createStreamItemId } from '../ids';
 import { createChannelRecord, createTitleRecord } from '../itemRecords';
-import { isHeading } from '../names/headings';
 import { normalizeName } from '../names/normalizeName';
 import { parseTitleName } from '../names/titles';
 import type { CatalogEntry, ItemRecord } from '../types';
 import type { Attributes } from './attributes';
 import { classifyEntry } from './classify';
-import { parseGroup, type FindMoveTarget, type Group } from './groups';
+import { getSeriesCategories, parseGroup, type FindMoveTarget, type Group } from './groups';
+import { createHeadingGroups } from './headingGroups';
 import type { M3uEntry } from './parser';
 import { getChannelOptions, getStreamOptions } from './streamOptions';
 import { findStreamId, parseStreamUrl } from './streamUrls';
@@ -33,9 +34,10 @@ export function createM3uEntryMapper(
   findMoveTarget?: FindMoveTarget
 ): MapM3uEntry {
   const getGroup = memoizeParser(
-    (text) => parseGroup(text, findMoveTarget),
+    (text) => parseGroup(maskPassword(text), findMoveTarget),
     MAX_CACHED_GROUP_COUNT
   );
+  const headingGroups = createHeadingGroups();
   // The episodes of a series are adjacent in most playlists, so its name is cleaned once.
   let lastSeries: ParsedSeries | undefined;
 
@@ -77,14 +79,16 @@ export function createM3uEntryMapper(
   return (entry, headerAttributes) => {
     const url = maskPassword(entry.url);
     const urlInfo = parseStreamUrl(url);
-    // Players that export a playlist use the stream's URL as its title.
     const name = normalizeName(maskPassword(entry.name) || decodePercentEncoding(urlInfo.fileName));
-    if (name === '' || isHeading(name)) return null;
+    if (entry.precedingHeading) headingGroups.readHeading(entry.precedingHeading, entry.group);
+    if (name === '' || headingGroups.readHeading(name, entry.group)) return null;
 
     entry.name = name;
     entry.url = url;
-    const group = getGroup(entry.group);
-    const classification = classifyEntry(entry, urlInfo, group.isFilm);
+    const group = getGroup(headingGroups.resolveGroup(entry.group, urlInfo.pathKind));
+    // A heading such as `### SİNEMA ###` divides channels.
+    const isInFilmGroup = group.isFilm && entry.group !== '';
+    const classification = classifyEntry(entry, urlInfo, isInFilmGroup, headerAttributes);
     const categories = group.getCategories(
       classification.type === 'episode' ? 'series' : classification.type
     );
@@ -108,7 +112,8 @@ export function createM3uEntryMapper(
       return { item: movie };
     }
 
-    const channel = createChannelRecord(identity, categories, entry.attributes['tvg-id'] || null);
+    const epgChannelId = replaceUrlsWithFileNames(entry.attributes['tvg-id'] ?? '') || null;
+    const channel = createChannelRecord(identity, categories, epgChannelId);
     channel.streamUrl = url;
     channel.streamOptions = getChannelOptions(entry, headerAttributes, maskPassword);
     channel.isRadio ||= entry.attributes.radio?.toLowerCase() === 'true';
@@ -122,11 +127,11 @@ function parseSeries(
   imageUrl: string | null
 ): ParsedSeries {
   const { seriesName, group, episodeLanguage } = source;
-  const categories = group.getCategories('series');
-  const { category } = categories;
   const { name, season } = splitSeasonSuffix(
     seriesName.endsWith('.') ? seriesName.slice(0, -1) : trimTrailing(seriesName, MARKER_SEPARATORS)
   );
+  const categories = getSeriesCategories(group, name);
+  const { category } = categories;
   // An entry named only "S01E02" belongs to the series that its group names.
   const listedName = name || category.name || entryName;
   const { title, year, languageLabel } = parseTitleName(listedName, category.parsedName);

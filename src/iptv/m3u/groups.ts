@@ -1,10 +1,13 @@
 import sortBy from 'lodash/sortBy';
 
+import { foldText } from '~/utils/text';
+
 import { splitSeasonSuffix } from '../episodeNames';
 import { createNamedCategoryId } from '../ids';
-import { isAdultGroup, isFilmGroup } from '../keywords';
+import { isAdultGroup, isAdultSeriesTitle, isFilmGroup } from '../keywords';
 import { parseCategoryName } from '../names/categories';
 import { normalizeName } from '../names/normalizeName';
+import { cleanTitle } from '../names/titles';
 import type { ContentKind, ItemCategories, MoveTarget, ParsedCategory } from '../types';
 
 /** Returns the kind to which the viewer has moved the category, if any. */
@@ -46,6 +49,18 @@ export function parseGroup(groupText: string, findMoveTarget?: FindMoveTarget): 
     season: splitSeasonSuffix(firstName).season,
     getCategories: (kind) => (categoriesByKind[kind] ??= createCategories(kind)),
   };
+}
+
+/** Many lists have a group for each series, and a title such as `Adults` is no age rating. */
+export function getSeriesCategories(group: Group, seriesName: string): ItemCategories {
+  const categories = group.getCategories('series');
+  const { category } = categories;
+  if (!category.isAdult || !category.name || isAdultSeriesTitle(category.name)) return categories;
+
+  const foldTitle = (name: string) => foldText(cleanTitle(name).title);
+  if (foldTitle(category.name) !== foldTitle(seriesName)) return categories;
+  // Its own id keeps the category adult for any other series of the group.
+  return { ...categories, category: { ...category, id: `${category.id};title`, isAdult: false } };
 }
 
 function createCategory(kind: ContentKind, name: string | null, groupName: string): ParsedCategory {

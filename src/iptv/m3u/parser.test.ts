@@ -12,6 +12,11 @@ it.each([
   ['#EXTINF:-1,tvg-id="a",Title', 'Title'],
   ['#EXTINF:-1,E=mc2', 'E=mc2'],
   ['#extinf:-1,Title', 'Title'],
+  ['#EXTINF:-1 tvg-name="Say "Hi", Ada" group-title="A",Say "Hi", Ada', 'Say "Hi", Ada'],
+  ['#EXTINF:-1 group-title="A" tvg-name="Say "Hi", Ada",Say "Hi", Ada', 'Say "Hi", Ada'],
+  ['#EXTINF:-1 group-title="A" tvg-name="12" Vinyl",12" Vinyl', '12" Vinyl'],
+  ['#EXTINF:-1 group-title="A" tvg-shift=1,Say "Hi", Ada', 'Say "Hi", Ada'],
+  ["#EXTINF:-1 tvg-name='Ada's Show',", "Ada's Show"],
 ])('reads the name of %s', (line, expectedName) => {
   expect(parseEntry(line).name).toBe(expectedName);
 });
@@ -26,6 +31,13 @@ it.each([
   '#EXTINF:-1\tgroup-title=" News ",A',
   '#EXTINF:-1 tvg-id="a group-title="News",A',
   '#EXTINF:-1 tvg-logo="http://a/?b=" group-title="News",A',
+  '#EXTINF:-1 tvg-name="12", Vinyl" group-title="News",12", Vinyl',
+  '#EXTINF:-1 tvg-name=""Hi"" group-title="News",A',
+  '#EXTINF:-1 tvg-id="a"group-title="News" ,A',
+  '#EXTINF:-1 tvg-id="a" hidden group-title="News",A',
+  '#EXTINF:-1 tvg-id = "a" group-title  =  "News",A',
+  '#EXTINF:-1 tvg-id= group-title = News,A',
+  '#EXTINF:-1 tvg-id=“a b” group-title=“News”,A',
 ])('reads the group of %s', (line) => {
   expect(parseEntry(line).group).toBe('News');
 });

@@ -10,10 +10,14 @@ import {
 } from './attributes';
 import { parseJsonHeaders, parsePipeHeaders, parseVlcOption, type HttpHeaders } from './headers';
 import { createLineSplitter } from './lineSplitter';
+import { isHeading } from '../names/headings';
+import { normalizeName } from '../names/normalizeName';
 
 export type M3uEntry = {
   /** Empty when the entry has neither a title nor a `tvg-name`. */
   name: string;
+  /** The last heading without a URL since the previous entry. */
+  precedingHeading: string | null;
   url: string;
   group: string;
   durationSec: number | null;
@@ -51,6 +55,7 @@ export function createM3uParser(
   let hasExtinfLines = false;
   let defaultGroup = '';
   let lastLine = '';
+  let precedingHeading: string | null = null;
 
   // State of the entry whose URL has not been read yet.
   let info: AttributeLine | null = null;
@@ -74,6 +79,8 @@ export function createM3uParser(
   function skipUnfinishedEntry(): void {
     if (!info) return;
     skippedCount++;
+    const name = normalizeName(info.title);
+    if (isHeading(name)) precedingHeading = name;
     resetEntry();
   }
 
@@ -127,6 +134,7 @@ export function createM3uParser(
     onEntry(
       {
         name: info?.title || attributes['tvg-name'] || '',
+        precedingHeading,
         url: pipeIndex === -1 ? line : line.slice(0, pipeIndex).trimEnd(),
         group: attributes['group-title'] || entryGroup || defaultGroup,
         durationSec: durationSec > 0 && Number.isFinite(durationSec) ? durationSec : null,
@@ -136,6 +144,7 @@ export function createM3uParser(
       },
       headerAttributes
     );
+    precedingHeading = null;
     resetEntry();
   }
 

@@ -6,13 +6,14 @@ import type { ContentKind } from '../types';
 export type StreamUrlInfo = {
   /** The first `live`, `movie` or `series` segment of the path, credentials aside. */
   pathKind: ContentKind | null;
+  /** True when any segment is a video file, as in `/a.mp4/index.m3u8`. */
   isVideoFile: boolean;
   /** True where the file name follows the playlist's own username and password. */
   hasOwnCredentials: boolean;
   fileName: string;
 };
 
-type Directory = Pick<StreamUrlInfo, 'pathKind' | 'hasOwnCredentials'> & {
+type Directory = Pick<StreamUrlInfo, 'pathKind' | 'isVideoFile' | 'hasOwnCredentials'> & {
   endsWithKind: boolean;
   canBeShortLivePath: boolean;
 };
@@ -21,7 +22,7 @@ const PATH_KIND_PATTERN = /\/(live|movie|series)\/(?!\{password\})/;
 // A channel's path can also be `/username/password/1.ts`.
 const SHORT_LIVE_DIRECTORY_PATTERN = /^\/[^/]+\/[^/]+\/$/;
 const SHORT_LIVE_FILE_PATTERN = /^\d+(?:\.ts|\.m3u8)?$/;
-const VIDEO_FILE_PATTERN = /\.(?:mp4|mkv|avi)$/i;
+const VIDEO_FILE_PATTERN = /\.(?:mp4|mkv|avi|m4v|mov|webm)(?:\/|$)/i;
 const STREAM_FILE_PATTERN = /^(\d+)(?:\.\w+)?$/;
 const PASSWORD_SEGMENT = `/${PASSWORD_PLACEHOLDER}/`;
 
@@ -36,6 +37,7 @@ const parseDirectoryUrl = memoizeLast((directoryUrl): Directory | null => {
     pathKind: (kindMatch?.[1] as ContentKind | undefined) ?? null,
     endsWithKind: kindMatch !== null && kindMatch.index + kindMatch[0].length === path.length,
     canBeShortLivePath: kindMatch?.index !== 0 && SHORT_LIVE_DIRECTORY_PATTERN.test(path),
+    isVideoFile: VIDEO_FILE_PATTERN.test(path),
     hasOwnCredentials: path.endsWith(PASSWORD_SEGMENT),
   };
 });
@@ -53,7 +55,7 @@ export function parseStreamUrl(maskedUrl: string): StreamUrlInfo {
   const fileName = url.slice(fileNameIndex);
   return {
     pathKind: getPathKind(directory, fileName),
-    isVideoFile: VIDEO_FILE_PATTERN.test(fileName),
+    isVideoFile: directory.isVideoFile || VIDEO_FILE_PATTERN.test(fileName),
     hasOwnCredentials: directory.hasOwnCredentials,
     fileName,
   };

@@ -1,3 +1,5 @@
+import { replaceUrlsWithFileNames } from '~/utils/urls';
+
 /** Longer names are truncated, which bounds the cost of every pattern that reads a name. */
 const MAX_NAME_LENGTH = 300;
 
@@ -5,9 +7,13 @@ const MAX_NAME_LENGTH = 300;
 const IRREGULAR_TEXT_PATTERN = /[\0-\x1f\u00a0\u0300-\u036f\u2000-\u200b\u202f\ufeff]/;
 const INVISIBLE_CHARACTER_PATTERN = /[\0-\x08\x0e-\x1f\u200b\ufeff]/g;
 
-/** Gives one spelling to names that look the same, so that they also get the same id. */
+/**
+ * Gives one spelling to names that look the same, so that they also get the same id. Names and ids
+ * are copied to user.db, so the result holds no URL.
+ */
 export function normalizeName(rawName: string): string {
-  const name = rawName.length > MAX_NAME_LENGTH ? truncateName(rawName) : rawName;
+  const text = replaceUrlsWithFileNames(rawName);
+  const name = text.length > MAX_NAME_LENGTH ? truncateName(text) : text;
   if (!name.includes('  ') && !IRREGULAR_TEXT_PATTERN.test(name)) return name.trim();
   return name.replace(INVISIBLE_CHARACTER_PATTERN, '').replace(/\s+/g, ' ').trim().normalize('NFC');
 }

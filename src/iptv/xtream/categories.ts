@@ -4,6 +4,8 @@ import { parseCategoryName } from '../names/categories';
 import type { CategoryRecord, ContentKind, ItemCategories, ParsedCategory } from '../types';
 import { readFlag, readList, readName, readObject, readText, type JsonObject } from './fields';
 
+const ADULT_SUFFIX = '18+';
+
 export type CategoryIndex = {
   /** Returns null for a row without an id or a name. */
   addCategoryRow(row: unknown): CategoryRecord | null;
@@ -11,8 +13,16 @@ export type CategoryIndex = {
   getItemCategories(itemRow: JsonObject): ItemCategories;
 };
 
-export function createCategoryIndex(kind: ContentKind): CategoryIndex {
-  const categoriesByProviderId = new Map<string | null, ParsedCategory>();
+/**
+ * A provider can omit a category and still list its items. They then keep their category from
+ * `previousCategories`, and with it their lock.
+ */
+export function createCategoryIndex(
+  kind: ContentKind,
+  previousCategories: CategoryRecord[] = []
+): CategoryIndex {
+  const categoriesByProviderId = new Map<string, ParsedCategory>();
+  const previousCategoriesById = new Map(previousCategories.map((row) => [row.id, row]));
   const uncategorized: ParsedCategory = {
     id: createNamedCategoryId(kind, null),
     kind,
@@ -21,25 +31,36 @@ export function createCategoryIndex(kind: ContentKind): CategoryIndex {
     parsedName: parseCategoryName(kind, null),
   };
 
+  function addCategory(providerId: string, name: string | null, isAdult: boolean): ParsedCategory {
+    const id = createProviderCategoryId(kind, providerId);
+    const category = { id, kind, name, isAdult, parsedName: parseCategoryName(kind, name) };
+    categoriesByProviderId.set(providerId, category);
+    return category;
+  }
+
+  function findCategory(providerId: string): ParsedCategory | undefined {
+    const category = categoriesByProviderId.get(providerId);
+    if (category) return category;
+    const previous = previousCategoriesById.get(createProviderCategoryId(kind, providerId));
+    return previous && addCategory(providerId, previous.name, previous.isAdult);
+  }
+
   function listRowCategories(itemRow: JsonObject): ParsedCategory[] {
     const categories: ParsedCategory[] = [];
     for (const providerId of [itemRow.category_id].concat(readList(itemRow.category_ids))) {
-      const category = categoriesByProviderId.get(readText(providerId));
+      const category = findCategory(readText(providerId) ?? '');
       if (category && !categories.includes(category)) categories.push(category);
     }
     return categories.sort((first, second) => Number(second.isAdult) - Number(first.isAdult));
   }
 
   return {
-    addCategoryRow(row) {
-      const providerId = readText(readObject(row).category_id);
-      const name = readName(readObject(row).category_name);
+    addCategoryRow(value) {
+      const row = readObject(value);
+      const providerId = readText(row.category_id);
+      const name = readName(row.category_name);
       if (providerId === null || name === null) return null;
-      const id = createProviderCategoryId(kind, providerId);
-      const parsedName = parseCategoryName(kind, name);
-      const category = { id, kind, name, isAdult: isAdultGroup(name), parsedName };
-      categoriesByProviderId.set(providerId, category);
-      return category;
+      return addCategory(providerId, name, readFlag(row.is_adult) || isAdultGroup(name));
     },
     getItemCategories(itemRow) {
       const categories = listRowCategories(itemRow);
@@ -56,11 +77,17 @@ export function createCategoryIndex(kind: ContentKind): CategoryIndex {
 }
 
 /** False for the categories that hold the items which the provider leaves uncategorized. */
-export function isListedCategory({ id, kind, name }: CategoryRecord): boolean {
-  return name !== null && id !== `${createNamedCategoryId(kind, null)};adult`;
+export function isListedCategory({ name }: { name: string | null }): boolean {
+  return Boolean(name) && name !== ADULT_SUFFIX;
 }
 
 /** Locks apply to categories, so the adult items of a general category get one of their own. */
 function toAdultCategory({ id, kind, name, parsedName }: ParsedCategory): ParsedCategory {
-  return { id: `${id};adult`, kind, name: `${name ?? ''} 18+`.trim(), isAdult: true, parsedName };
+  return {
+    id: `${id};adult`,
+    kind,
+    name: `${name ?? ''} ${ADULT_SUFFIX}`.trim(),
+    isAdult: true,
+    parsedName,
+  };
 }

@@ -66,6 +66,7 @@ describe('the first import', () => {
     await renderApp({ services });
     provider.faults.push('stall');
     await submitM3uForm(serveOneChannel());
+    await screen.findByRole('button', { name: 'Cancel', disabled: false });
 
     await pressButton('Cancel');
 

@@ -129,7 +129,7 @@ describe('a refused get.php link', () => {
 
   it('gets the offer after a refusal with status 200', async () => {
     await renderApp();
-    provider.faults.push('blocked');
+    provider.faults.push('blocked', 'blocked');
 
     await submitM3uForm(getDemoPlaylistUrl());
 
