@@ -21,7 +21,7 @@ import { useStorage } from './useStorage';
 
 type Mutation<Variables, Result = void> = UseMutationResult<Result, Error, Variables>;
 
-/** Hearts change before the write, and change back when it fails. */
+/** The update is optimistic, and is reverted when the write fails. */
 export function useSaveFavorite(): (target: ItemTarget, isFavorite: boolean) => Promise<void> {
   const queryClient = useQueryClient();
   const storage = useStorage();

@@ -1,6 +1,7 @@
 import { createFullScope } from '~/db/catalog/scope';
 import { ensureSeriesEpisodes } from '~/importer/providerInfo';
 import { listContinueWatching } from '~/playback/continueWatching';
+import { logError } from '~/utils/diagnostics';
 import { throwIfCancelled } from '~/utils/errors';
 import { rejectOnAbort } from '~/utils/rejectOnAbort';
 
@@ -36,7 +37,10 @@ export const findDueEpisodeFetch: FindDueJob = async (environment, playlist, con
         // A screen can share the request, so an abort ends only the wait for it.
         await runTransfer((transferSignal) =>
           rejectOnAbort(ensureSeriesEpisodes(storage, playlistId, seriesId), transferSignal)
-        ).catch((error: unknown) => errors.push(error));
+        ).catch((error: unknown) => {
+          logError('fetchSeriesEpisodes', error);
+          errors.push(error);
+        });
         throwIfCancelled(signal);
         await reportChange(playlistId, 'episodes');
       }

@@ -1,6 +1,7 @@
 import dayjs from 'dayjs';
 
 import type { Playlist } from '~/db/user/playlists';
+import { logErrorOnce } from '~/utils/diagnostics';
 
 export type ServerClock = Pick<Playlist, 'serverTimeZone' | 'serverUtcOffsetMinutes'>;
 
@@ -39,7 +40,8 @@ function createZoneFormat(timeZone: string): Intl.DateTimeFormat | null {
       minute: 'numeric',
       hour12: false,
     });
-  } catch {
+  } catch (error) {
+    logErrorOnce('createZoneFormat', error);
     return null;
   }
 }

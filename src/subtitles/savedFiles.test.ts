@@ -70,7 +70,7 @@ it.each([{ itemId: 'movie-2' }, { playlistId: 'other' }])(
   }
 );
 
-it('does not offer a file that is gone', async () => {
+it('omits a row whose file is missing', async () => {
   await applyDownload(11);
 
   await storage.files.deleteFile(getSubtitleLocation(await findAppliedSubtitle(storage, item)));
@@ -110,7 +110,7 @@ describe('shiftAppliedSubtitle', () => {
     for (const stepMs of steps) await shiftAppliedSubtitle(storage, item, stepMs);
   }
 
-  it('adds up its steps', async () => {
+  it('accumulates its offsets', async () => {
     await shiftInSteps(5000, -500);
 
     expect(await readAppliedText()).toBe('1\n00:12:04,500 --> 00:12:07,500\nIşıklar söndü.\n');

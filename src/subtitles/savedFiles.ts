@@ -13,7 +13,8 @@ import {
 } from '~/db/user/subtitleFiles';
 import type { FileLocation, FileService } from '~/services/files';
 import { SubtitleError, type SubtitleLink } from '~/services/subtitles';
-import { decodeChunks } from '~/utils/decodeChunks';
+import { decodeAllChunks } from '~/utils/decodeChunks';
+import { logError } from '~/utils/diagnostics';
 import { HttpStatusError } from '~/utils/errors';
 
 import { hasSrtCues, restoreTurkishLetters, shiftSrt } from './srt';
@@ -31,7 +32,7 @@ export function getSubtitleLocation({
   return { directory: 'subtitles', name: `${baseName}_${offsetMs}.srt` };
 }
 
-/** Omits a row whose file is gone, so that the viewer can download it again. */
+/** Omits a row whose file is missing, so that the viewer can download it again. */
 export async function listSavedSubtitles(
   { userDatabase, files }: Storage,
   item: SubtitledItem
@@ -70,7 +71,7 @@ export async function downloadSubtitle(
   const location = getSubtitleLocation(file);
   try {
     await fetchLink(files, link, location);
-    const text = await readText(files, location);
+    const text = await decodeAllChunks(files.readChunks(location));
     if (!hasSrtCues(text))
       throw new SubtitleError('invalid-file', `The file of fileId=${file.fileId} has no cue`);
     // Writing also removes invalid UTF-8, after which libVLC would decode the rest as Windows-1252.
@@ -95,7 +96,8 @@ export async function shiftAppliedSubtitle(
 
   const shiftedFile = { ...file, offsetMs: file.offsetMs + stepMs };
   if (shiftedFile.offsetMs !== 0) {
-    const originalText = await readText(files, getSubtitleLocation({ ...file, offsetMs: 0 }));
+    const originalLocation = getSubtitleLocation({ ...file, offsetMs: 0 });
+    const originalText = await decodeAllChunks(files.readChunks(originalLocation));
     const shiftedText = shiftSrt(originalText, shiftedFile.offsetMs);
     await files.writeText(getSubtitleLocation(shiftedFile), shiftedText);
   }
@@ -121,6 +123,7 @@ async function fetchLink(
     const { signal } = controller;
     await files.downloadFile({ url, headers, destination, signal, onProgress: handleProgress });
   } catch (error) {
+    logError('fetchSubtitleLink', error);
     if (error instanceof HttpStatusError)
       throw new SubtitleError('refused', error.message, { httpStatus: error.status });
     throw isTooLarge
@@ -129,10 +132,4 @@ async function fetchLink(
   } finally {
     clearTimeout(timer);
   }
-}
-
-async function readText(files: FileService, location: FileLocation): Promise<string> {
-  let text = '';
-  for await (const part of decodeChunks(files.readChunks(location))) text += part;
-  return text;
 }

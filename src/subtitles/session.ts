@@ -13,7 +13,7 @@ import {
   type SubtitleSession,
 } from '~/services/subtitles';
 import { createTaskQueue } from '~/utils/createTaskQueue';
-import { createErrorLogger } from '~/utils/diagnostics';
+import { createErrorLogger, logError } from '~/utils/diagnostics';
 
 export type SubtitleContext = { storage: Storage; client: SubtitleClient };
 
@@ -55,6 +55,7 @@ export async function requestWithSession<Result>(
     return await sendRequest(session);
   } catch (error) {
     if (!session || !hasSubtitleErrorCode(error, 'invalid-session')) throw error;
+    logError('requestWithSession', error);
     return sendRequest(await getValidSession(context, session.token));
   }
 }

@@ -1,4 +1,4 @@
-import { listDiagnosticEntries, logError } from './diagnostics';
+import { listDiagnosticEntries, logError, logErrorOnce } from './diagnostics';
 import { ImportError } from './errors';
 
 function logAndRead(error) {
@@ -38,4 +38,13 @@ it('keeps the latest 100 entries', () => {
 
   expect(listDiagnosticEntries()).toHaveLength(100);
   expect(listDiagnosticEntries()[0].operation).toBe('operation51');
+});
+
+it('keeps one entry for an operation that logErrorOnce repeats', () => {
+  logErrorOnce('parseRow', new Error());
+  logErrorOnce('parseRow', new Error());
+
+  expect(listDiagnosticEntries().filter(({ operation }) => operation === 'parseRow')).toHaveLength(
+    1
+  );
 });

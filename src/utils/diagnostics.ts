@@ -31,6 +31,11 @@ export function logError(operation: string, error: unknown): void {
   if (entries.length > MAX_ENTRY_COUNT) entries.shift();
 }
 
+/** For a failure that can recur on every row of an import, and would evict all other entries. */
+export function logErrorOnce(operation: string, error: unknown): void {
+  if (!entries.some((entry) => entry.operation === operation)) logError(operation, error);
+}
+
 /** Returns a `catch` handler for a failure that needs no other handling. */
 export function createErrorLogger(operation: string): (error: unknown) => undefined {
   return (error) => void logError(operation, error);

@@ -1,3 +1,5 @@
+import { logErrorOnce } from './diagnostics';
+
 const NON_ASCII_PATTERN = /[^ -~]/;
 const COMBINING_MARK_PATTERN = /[\u0300-\u036f]/g;
 
@@ -17,7 +19,8 @@ export function foldText(text: string): string {
 export function decodePercentEncoding(text: string): string {
   try {
     return decodeURIComponent(text);
-  } catch {
+  } catch (error) {
+    logErrorOnce('decodePercentEncoding', error);
     return text;
   }
 }

@@ -25,13 +25,13 @@ type Props = PosterOverlayProps & {
   /** Defaults to the item's details, which iOS opens with a zoom. */
   href?: Href;
   /** A button in the poster's top right corner. */
-  heart?: ReactNode;
+  cornerButton?: ReactNode;
   /** The query whose matches are highlighted in the title. */
   search?: string;
 };
 
 export const PosterCard = memo(function PosterCard(props: Props) {
-  const { item, badge, progressRatio, width, href, heart, search } = props;
+  const { item, badge, progressRatio, width, href, cornerButton, search } = props;
   const translator = useTranslator();
   const prefetchDetails = usePrefetchDetails();
   const caption = props.caption ?? formatItemCaption(translator, item);
@@ -61,7 +61,7 @@ export const PosterCard = memo(function PosterCard(props: Props) {
           </AppText>
         </CardPressable>
       </Link>
-      {heart && <DarkScope className="absolute right-0 top-0">{heart}</DarkScope>}
+      {cornerButton && <DarkScope className="absolute right-0 top-0">{cornerButton}</DarkScope>}
     </View>
   );
 });

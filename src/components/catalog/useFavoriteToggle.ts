@@ -4,6 +4,7 @@ import { useSaveFavorite } from '~/data/actions.favorites';
 import { useIsFavorite } from '~/data/query.favorites';
 import type { ItemTarget } from '~/db/user/itemTargets';
 import { useTranslator } from '~/i18n/useTranslator';
+import { logError } from '~/utils/diagnostics';
 
 import { showToast } from '../common/showToast';
 
@@ -28,7 +29,8 @@ export function useFavoriteToggle(
     try {
       await saveFavorite(target, !isFavorite);
       if (showsConfirmation) showToast(t(isFavorite ? 'favorites.removed' : 'favorites.added'));
-    } catch {
+    } catch (error) {
+      logError('toggleFavorite', error);
       showToast(t('favorites.saveFailed'));
     }
   }

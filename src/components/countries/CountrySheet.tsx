@@ -13,6 +13,7 @@ import {
 import type { CountryCode } from '~/db/user/countryChoices';
 import type { Language } from '~/i18n/types';
 import { useTranslator } from '~/i18n/useTranslator';
+import { logError } from '~/utils/diagnostics';
 
 import { CountryList } from './CountryList';
 import { CatalogError } from '../catalog/CatalogError';
@@ -88,7 +89,10 @@ function CountryForm({ options, keptCodes }: FormProps) {
     if (chooseCountries.isPending || chooseCountries.isSuccess) return;
     // Saving resets the queries of this sheet, so it closes first.
     goBack();
-    chooseCountries.mutateAsync(newCodes).catch(() => showToast(t('categories.saveFailed')));
+    chooseCountries.mutateAsync(newCodes).catch((error: unknown) => {
+      logError('chooseCountries', error);
+      showToast(t('categories.saveFailed'));
+    });
   }
 
   return (

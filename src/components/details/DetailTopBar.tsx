@@ -18,7 +18,7 @@ type Props = { item: Movie | Series; hasBackdrop: boolean; isScrolled: boolean }
 
 export const TOP_BAR_HEIGHT = 60;
 
-/** Floats over the backdrop, and gains a background and the title once the screen is scrolled. */
+/** Overlays the backdrop. With `isScrolled`, it has a background and displays the title. */
 export function DetailTopBar({ item, hasBackdrop, isScrolled }: Props) {
   const { t } = useTranslator();
   const { mode, palette, colors } = useTheme();

@@ -1,4 +1,5 @@
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useTitleDetails } from '~/data/query.details';
 import { useHistoryEntry } from '~/data/query.history';
@@ -10,18 +11,21 @@ import type { Translator } from '~/i18n/translator';
 import { useTranslator } from '~/i18n/useTranslator';
 import { getResumableProgress } from '~/playback/continueWatching';
 import { formatTimecode } from '~/utils/formatTimecode';
+import { joinCaption } from '~/utils/text';
 
 import { DetailHeading } from './DetailHeading';
 import { DetailSections } from './DetailSections';
-import { DetailTopBar } from './DetailTopBar';
+import { DetailTopBar, TOP_BAR_HEIGHT } from './DetailTopBar';
 import { ItemFallback } from './ItemFallback';
 import { PlayActions } from './PlayActions';
-import { PosterHeading } from './PosterHeading';
 import { Synopsis } from './Synopsis';
 import { useHasBackdrop } from './useHasBackdrop';
 import { useIsScrolled } from './useIsScrolled';
+import { AppText } from '../common/AppText';
 import { OfflineBanner } from '../common/OfflineBanner';
+import { Poster } from '../common/Poster';
 import { useScrollBottomPadding } from '../common/useScrollBottomPadding';
+import { useIsCompactHeight } from '../common/useTextScaleLayout';
 import { ItemLockGate } from '../parental/ItemLockGate';
 
 const COLLAPSED_SYNOPSIS_LENGTH = 200;
@@ -88,4 +92,29 @@ function getPlayLabel({ t }: Translator, entry: HistoryEntry | null): string {
   const progress = getResumableProgress(entry);
   if (progress) return t('details.resumeAt', { timecode: formatTimecode(progress.positionSec) });
   return t(entry?.finished ? 'details.watchAgain' : 'details.play');
+}
+
+// Both widths keep Play visible without scrolling.
+const POSTER_WIDTH_PER_WINDOW_HEIGHT = 0.3;
+const SMALL_POSTER_WIDTH = 104;
+
+/** The heading of a movie that has no details. */
+function PosterHeading({ movie }: { movie: Movie }) {
+  const { top } = useSafeAreaInsets();
+  const { height } = useWindowDimensions();
+  const isSmall = useIsCompactHeight() || movie.posterUrl === null;
+  const width = isSmall ? SMALL_POSTER_WIDTH : height * POSTER_WIDTH_PER_WINDOW_HEIGHT;
+  return (
+    <View className="items-center gap-1 px-4 pb-2" style={{ paddingTop: top + TOP_BAR_HEIGHT }}>
+      <View className="my-4" style={{ width }}>
+        <Poster title={movie.title} posterUrl={movie.posterUrl} />
+      </View>
+      <AppText role="heading" variant="title" maxFontSizeMultiplier={1.3} className="text-center">
+        {movie.title}
+      </AppText>
+      <AppText variant="secondary" color="textMuted" className="text-center">
+        {joinCaption([movie.year, movie.categoryName, movie.label])}
+      </AppText>
+    </View>
+  );
 }

@@ -1,27 +1,40 @@
-import { useCallback, useState } from 'react';
+import { selectionAsync } from 'expo-haptics';
+import range from 'lodash/range';
+import { useCallback, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useMarkEpisodesWatched, type WatchedChange } from '~/data/actions.episodes';
 import { useSeriesProgress } from '~/data/query.continueWatching';
 import { useTitleDetails } from '~/data/query.details';
 import { useEpisodePages } from '~/data/query.episodes';
 import { useItem } from '~/data/query.items';
 import { useTmdbEpisodes } from '~/data/query.tmdb';
-import type { Episode } from '~/db/catalog/episodes';
+import type { Episode, Season } from '~/db/catalog/episodes';
 import type { Series } from '~/db/catalog/items';
+import { describeImportFailure } from '~/i18n/describeImportFailure';
+import { useTranslator } from '~/i18n/useTranslator';
+import type { TitleDetails } from '~/iptv/titleDetails';
+import { SPECIALS_SEASON, type SeriesProgress } from '~/playback/seriesProgress';
+import { logError } from '~/utils/diagnostics';
+import { ImportError } from '~/utils/errors';
 
+import { DetailHeading } from './DetailHeading';
 import { DetailSections } from './DetailSections';
 import { DetailTopBar } from './DetailTopBar';
 import { EPISODE_CELL_HEIGHT, EpisodeCell } from './EpisodeCell';
-import { EpisodeSkeleton } from './EpisodeSkeleton';
 import { ItemFallback } from './ItemFallback';
-import { MissingEpisodes } from './MissingEpisodes';
+import { PlayActions } from './PlayActions';
 import { SeasonPicker } from './SeasonPicker';
-import { SeriesPlayActions } from './SeriesPlayActions';
-import { SeriesSummary } from './SeriesSummary';
+import { Synopsis } from './Synopsis';
 import { useHasBackdrop } from './useHasBackdrop';
 import { useIsScrolled } from './useIsScrolled';
-import { useWatchedToggle } from './useWatchedToggle';
+import { CatalogError } from '../catalog/CatalogError';
+import { OfflineBanner } from '../common/OfflineBanner';
 import { PagedList } from '../common/PagedList';
+import { PillButton } from '../common/PillButton';
+import { showToast } from '../common/showToast';
+import { Skeleton } from '../common/Skeleton';
+import { StatusMessage } from '../common/StatusMessage';
 import { ItemLockGate } from '../parental/ItemLockGate';
 
 export function SeriesDetailScreen({ seriesId }: { seriesId: string }) {
@@ -115,5 +128,136 @@ function SeriesDetail({ series }: { series: Series }) {
         ListFooterComponent={details && <DetailSections item={series} details={details} />}
       />
     </View>
+  );
+}
+
+type SeriesSummaryProps = {
+  series: Series;
+  details: TitleDetails | null;
+  hasBackdrop: boolean;
+  seasons: Season[];
+  /** Displayed between the heading and the synopsis. */
+  children: ReactNode;
+};
+
+// Keeps the first episodes visible without scrolling.
+const COLLAPSED_SYNOPSIS_LENGTH = 130;
+
+/** Everything above the season picker. */
+function SeriesSummary({ series, details, hasBackdrop, seasons, children }: SeriesSummaryProps) {
+  const { t } = useTranslator();
+  const seasonCount = seasons.filter(({ season }) => season !== SPECIALS_SEASON).length;
+  return (
+    <>
+      <DetailHeading
+        item={series}
+        details={details}
+        hasBackdrop={hasBackdrop}
+        lengthText={seasonCount > 0 ? t('catalog.seasonCount', { count: seasonCount }) : null}
+      />
+      {children}
+      <OfflineBanner />
+      {details?.synopsis ? (
+        <Synopsis text={details.synopsis} collapsedLength={COLLAPSED_SYNOPSIS_LENGTH} />
+      ) : null}
+    </>
+  );
+}
+
+type SeriesPlayActionsProps = {
+  /** Undefined while it loads. */
+  seriesProgress: SeriesProgress | undefined;
+  trailerKey: string | null | undefined;
+};
+
+function SeriesPlayActions({ seriesProgress, trailerKey }: SeriesPlayActionsProps) {
+  const { t } = useTranslator();
+  const episode = seriesProgress?.currentEpisode;
+  const progress = (episode && seriesProgress.progressByEpisodeId.get(episode.id)) ?? null;
+  const code =
+    episode && t('common.episodeCode', { season: episode.season, number: episode.number });
+  const labelKey = progress ? 'details.resumeEpisode' : 'details.playEpisode';
+  return (
+    <PlayActions
+      label={code ? t(labelKey, { code }) : t('details.play')}
+      itemType="episode"
+      itemId={episode?.id}
+      progress={progress}
+      trailerKey={trailerKey}
+    />
+  );
+}
+
+type MissingEpisodesProps = {
+  /** Null when the provider lists no episodes. */
+  error: Error | null;
+  onRetry: () => void;
+};
+
+function MissingEpisodes({ error, onRetry }: MissingEpisodesProps) {
+  const translator = useTranslator();
+  const { t } = translator;
+  const retryButton = (
+    <PillButton variant="soft" icon="refresh" label={t('common.retry')} onPress={onRetry} />
+  );
+
+  if (error instanceof ImportError) {
+    return (
+      <StatusMessage
+        icon="alert-circle-outline"
+        tone="danger"
+        title={t('details.episodesErrorTitle')}
+        hint={describeImportFailure(translator, error.failure).title}>
+        {retryButton}
+      </StatusMessage>
+    );
+  }
+  if (error) return <CatalogError error={error} onRetry={onRetry} />;
+  return (
+    <StatusMessage
+      icon="albums-outline"
+      title={t('details.noEpisodesTitle')}
+      hint={t('details.noEpisodesHint')}>
+      {retryButton}
+    </StatusMessage>
+  );
+}
+
+const MAX_ROW_COUNT = 10;
+
+/** Has its height from the first frame, so that a season change keeps the scroll position. */
+function EpisodeSkeleton({ episodeCount = 4 }: { episodeCount?: number }) {
+  const rowCount = Math.min(episodeCount, MAX_ROW_COUNT);
+  return (
+    <View style={{ height: rowCount * EPISODE_CELL_HEIGHT }}>
+      <Skeleton>
+        {range(rowCount).map((index) => (
+          <View key={index} className="h-20 flex-row items-center gap-3 px-4">
+            <View className="aspect-video w-28 rounded-still bg-surface" />
+            <View className="h-3 w-2/5 rounded-full bg-surface" />
+          </View>
+        ))}
+      </Skeleton>
+    </View>
+  );
+}
+
+/** Returns a stable function that saves a change, after passing its season to `onChangeStart`. */
+function useWatchedToggle(
+  series: Series,
+  onChangeStart: (season: number) => void
+): (change: WatchedChange) => void {
+  const { t } = useTranslator();
+  const markEpisodesWatched = useMarkEpisodesWatched(series).mutateAsync;
+  return useCallback(
+    (change) => {
+      void selectionAsync();
+      onChangeStart(change.season);
+      markEpisodesWatched(change).catch((error: unknown) => {
+        logError('markEpisodesWatched', error);
+        showToast(t('details.markFailed'));
+      });
+    },
+    [markEpisodesWatched, onChangeStart, t]
   );
 }

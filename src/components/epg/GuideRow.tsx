@@ -1,17 +1,19 @@
 import { memo } from 'react';
-import { useWindowDimensions, View, type Animated } from 'react-native';
+import { Animated, useWindowDimensions, View, type ViewStyle } from 'react-native';
 
 import { useProgrammes } from '~/data/query.epg';
 import type { LiveChannel } from '~/db/catalog/items';
+import { describeItem } from '~/db/user/itemTargets';
 import { useTranslator } from '~/i18n/useTranslator';
 import { joinCaption } from '~/utils/text';
 
-import { GuideChannelCell } from './GuideChannelCell';
 import { CELL_GAP, CHANNEL_COLUMN_WIDTH, getQueryRange, getTimeX, ROW_HEIGHT } from './guideLayout';
-import { PinnedButton } from './PinnedButton';
 import { ProgrammeCell } from './ProgrammeCell';
 import type { GuideViewport } from './useGuideScroll';
+import { useFavoriteToggle } from '../catalog/useFavoriteToggle';
+import { AppPressable, type AppPressableProps } from '../common/AppPressable';
 import { AppText } from '../common/AppText';
+import { ChannelLogo } from '../common/ChannelLogo';
 import { usePlayChannel } from '../navigation/usePlayChannel';
 
 type Props = { channel: LiveChannel; viewport: GuideViewport; nowSec: number };
@@ -65,5 +67,62 @@ function NoProgrammeCell({ channel, scrollX, isLoading }: NoProgrammeCellProps) 
         </AppText>
       )}
     </PinnedButton>
+  );
+}
+
+type GuideChannelCellProps = { channel: LiveChannel; scrollX: Animated.Value };
+
+const GuideChannelCell = memo(function GuideChannelCell({
+  channel,
+  scrollX,
+}: GuideChannelCellProps) {
+  const { actionLabel, toggleFavorite } = useFavoriteToggle(describeItem(channel), {
+    showsConfirmation: true,
+  });
+  const playChannel = usePlayChannel(channel.id);
+  return (
+    <PinnedButton
+      scrollX={scrollX}
+      style={{ left: 0, width: CHANNEL_COLUMN_WIDTH, zIndex: 1 }}
+      aria-label={channel.name}
+      accessibilityActions={[{ name: 'longpress', label: actionLabel }]}
+      onAccessibilityAction={toggleFavorite}
+      onPress={playChannel}
+      onLongPress={toggleFavorite}
+      pressedClassName="active:bg-surface"
+      className="flex-1 items-center justify-center gap-0.5 bg-background px-1">
+      <ChannelLogo
+        name={channel.name}
+        logoUrl={channel.logoUrl}
+        className="size-11 rounded-still"
+      />
+      <AppText variant="caption" color="textMuted" numberOfLines={1}>
+        {channel.name}
+      </AppText>
+    </PinnedButton>
+  );
+});
+
+type PinnedButtonProps = Omit<AppPressableProps, 'style'> & {
+  scrollX: Animated.Value;
+  style: Pick<ViewStyle, 'left' | 'width' | 'zIndex'>;
+};
+
+// Pressable measures itself without the native driver's latest transform, and would cancel a tap
+// as outside its bounds. A horizontal drag still cancels it, by starting a scroll.
+const PRESS_RETENTION_OFFSET = { left: Infinity, right: Infinity };
+
+/** A button in a row of the grid. It is translated by `scrollX`, so its position is fixed. */
+function PinnedButton({ scrollX, style, ...pressableProps }: PinnedButtonProps) {
+  return (
+    <Animated.View
+      style={{
+        ...style,
+        position: 'absolute',
+        height: ROW_HEIGHT,
+        transform: [{ translateX: scrollX }],
+      }}>
+      <AppPressable pressRetentionOffset={PRESS_RETENTION_OFFSET} {...pressableProps} />
+    </Animated.View>
   );
 }

@@ -23,7 +23,7 @@ export const FavoritePosterCard = memo(function FavoritePosterCard({ favorite }:
   const { fadeStyle, startRemoval } = useFavoriteRemoval(target);
   const episodeCode = episode && t('common.episodeCode', getNumbering(episode));
 
-  const heart = (
+  const removeButton = (
     <AppPressable
       aria-label={t('favorites.removeItem', { title: joinCaption([item.title, episodeCode]) })}
       onPress={startRemoval}
@@ -40,7 +40,7 @@ export const FavoritePosterCard = memo(function FavoritePosterCard({ favorite }:
         item={item}
         caption={episode && joinCaption([episodeCode, episode.title])}
         href={episode && getPlayerHref('episode', target.itemId)}
-        heart={heart}
+        cornerButton={removeButton}
       />
     </Animated.View>
   );

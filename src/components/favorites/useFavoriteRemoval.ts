@@ -6,6 +6,7 @@ import type { CSSStyle } from 'react-native-reanimated';
 import { useSaveFavorite } from '~/data/actions.favorites';
 import type { ItemTarget } from '~/db/user/itemTargets';
 import { useTranslator } from '~/i18n/useTranslator';
+import { logError } from '~/utils/diagnostics';
 
 import { showToast } from '../common/showToast';
 
@@ -27,7 +28,8 @@ export function useFavoriteRemoval(target: ItemTarget): FavoriteRemoval {
   async function finishRemoval(): Promise<void> {
     try {
       await saveFavorite(target, false);
-    } catch {
+    } catch (error) {
+      logError('removeFavorite', error);
       showToast(t('favorites.saveFailed'));
     }
     // A tab that lost focus keeps the cell, which must be visible if its favorite is added again.

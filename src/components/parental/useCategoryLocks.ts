@@ -5,6 +5,7 @@ import { useUpdateCategories } from '~/data/actions.categories';
 import { useTranslator } from '~/i18n/useTranslator';
 import type { Category } from '~/parental/categories';
 import { hasLockOrReview, isAwaitingReview } from '~/parental/lockPolicy';
+import { logError } from '~/utils/diagnostics';
 
 import { showToast } from '../common/showToast';
 
@@ -38,7 +39,8 @@ export function useCategoryLocks(storedCategories: Category[] | undefined): Cate
         );
         try {
           await updateCategories({ categoryIds: [...ids], changes });
-        } catch {
+        } catch (error) {
+          logError('saveCategoryLocks', error);
           // The mutation cache has logged the error.
           showToast(t('categories.saveFailed'));
         }

@@ -1,22 +1,34 @@
 import type { UseQueryResult } from '@tanstack/react-query';
+import { Link } from 'expo-router';
 import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 
-import type { SearchPreviews } from '~/db/catalog/search';
+import { usePrefetchDetails } from '~/data/query.tmdb';
+import type { Series } from '~/db/catalog/items';
+import type { MatchCount, SearchPreviews } from '~/db/catalog/search';
+import { useTranslator } from '~/i18n/useTranslator';
 import { CONTENT_KINDS, type ContentKind } from '~/iptv/types';
+import { joinCaption } from '~/utils/text';
 
-import { ResultSection } from './ResultSection';
-import { SeriesResultRow } from './SeriesResultRow';
+import { formatMatchCount } from './formatMatchCount';
 import { CatalogError } from '../catalog/CatalogError';
 import { CatalogPoster } from '../catalog/CatalogPoster';
+import { formatItemCaption } from '../catalog/formatItemCaption';
+import { AppPressable } from '../common/AppPressable';
+import { AppText } from '../common/AppText';
+import { Artwork } from '../common/Artwork';
+import { HighlightedText } from '../common/HighlightedText';
+import { Icon } from '../common/Icon';
 import { NoResults } from '../common/NoResults';
 import { LIST_SCROLL_PROPS } from '../common/PagedList';
 import { ScrollingStatus } from '../common/ScrollingStatus';
+import { SectionHeading } from '../common/SectionHeading';
 import { RowSkeleton } from '../common/Skeleton';
 import { useScrollBottomPadding } from '../common/useScrollBottomPadding';
 import { useColumnCount } from '../common/useTextScaleLayout';
 import { EpgPageProvider } from '../epg/EpgPageProvider';
 import { ChannelRow } from '../live/ChannelRow';
+import { getDetailHref } from '../navigation/hrefs';
 
 type Props = {
   search: string;
@@ -75,5 +87,76 @@ export function SearchOverview({ search, previews, hiddenRow, onShowAll }: Props
       </ResultSection>
       {hiddenRow}
     </ScrollView>
+  );
+}
+
+type ResultSectionProps = {
+  kind: ContentKind;
+  matches: MatchCount;
+  onShowAll: (kind: ContentKind) => void;
+  /** Lays out `children`. */
+  className?: string;
+  /** One element per displayed match. */
+  children: ReactElement[];
+};
+
+/** Its heading is a button while there are more matches than `children`. */
+function ResultSection({ kind, matches, onShowAll, className, children }: ResultSectionProps) {
+  const { t } = useTranslator();
+  const { matchCount } = matches;
+  if (matchCount === 0) return null;
+
+  const title = t(`common.${kind}`);
+  const results = t(`search.count-${kind}`, {
+    count: matchCount,
+    total: formatMatchCount(matches),
+  });
+  return (
+    <View className="pt-2">
+      {matchCount > children.length ? (
+        <AppPressable
+          aria-label={t('search.showAll', { results })}
+          onPress={() => onShowAll(kind)}
+          className="px-4">
+          <SectionHeading title={title} detail={results}>
+            <Icon name="chevron-forward" size={18} color="textMuted" />
+          </SectionHeading>
+        </AppPressable>
+      ) : (
+        <View className="px-4">
+          <SectionHeading title={title} detail={results} />
+        </View>
+      )}
+      <View className={className}>{children}</View>
+    </View>
+  );
+}
+
+function SeriesResultRow({ series, search }: { series: Series; search: string }) {
+  const prefetchDetails = usePrefetchDetails();
+  const caption = joinCaption([formatItemCaption(useTranslator(), series), series.categoryName]);
+  return (
+    <Link asChild href={getDetailHref('series', series.id)}>
+      <AppPressable
+        role="button"
+        aria-label={joinCaption([series.title, caption])}
+        onPressIn={() => prefetchDetails(series)}
+        className="flex-row items-center gap-3 px-4 py-1.5">
+        <Link.AppleZoom>
+          <View collapsable={false}>
+            <Artwork url={series.posterUrl} className="h-[72px] w-12 rounded-thumbnail">
+              <Icon name="albums-outline" color="textMuted" />
+            </Artwork>
+          </View>
+        </Link.AppleZoom>
+        <View className="flex-1">
+          <HighlightedText variant="rowTitle" text={series.title} search={search} />
+          <AppText variant="secondary" color="textMuted" numberOfLines={1}>
+            {caption}
+          </AppText>
+        </View>
+        <Icon name="chevron-forward" size={18} color="textMuted" />
+      </AppPressable>
+    </Link>
   );
 }

@@ -19,7 +19,7 @@ import { ChannelRow } from '../live/ChannelRow';
 
 type MatchListProps = { search: string; includesHidden: boolean; hiddenRow?: ReactElement };
 
-/** Null stands for All. */
+/** Null selects all kinds. */
 const KIND_OPTIONS = [null, ...CONTENT_KINDS];
 
 export function SearchResults({ search }: { search: string }) {

@@ -1,3 +1,5 @@
+import { logErrorOnce } from '~/utils/diagnostics';
+
 import { CHUNKS_PER_BATCH, createBulkInsert, type BulkInsert } from '../bulkInsert';
 import type { Database } from '../database';
 import { CREATE_URL_INDEXES, finalizeCatalog } from './finalize';
@@ -52,7 +54,7 @@ export function createCatalogWriter(database: Database): CatalogWriter {
       for (const statement of statements) await database.executeSql(statement);
     });
     // `waitForCapacity` or `finishWriting` reports the failure.
-    lastBatch.catch(() => undefined);
+    lastBatch.catch((error: unknown) => logErrorOnce('writeCatalogBatch', error));
   }
 
   startBatch([...SETUP_STATEMENTS, 'BEGIN']);

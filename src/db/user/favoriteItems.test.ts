@@ -76,7 +76,7 @@ describe('a favorite channel with two versions', () => {
     expect(await listFavoriteNames(library, scopeChanges)).toEqual(expectedNames);
   });
 
-  it('has a heart on its other version', async () => {
+  it('makes its other version a favorite', async () => {
     const [target] = await describeVersions(library, ['TR: Kuzey SD']);
 
     const keys = await listFavoriteKeys(library.storage.userDatabase, getList(library), 'live');

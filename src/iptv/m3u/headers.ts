@@ -1,3 +1,4 @@
+import { logErrorOnce } from '~/utils/diagnostics';
 import { decodePercentEncoding, splitOnce } from '~/utils/text';
 
 export type HttpHeaders = Record<string, string>;
@@ -34,7 +35,8 @@ export function parseVlcOption(option: string, value: string): HttpHeaders {
 export function parseJsonHeaders(json: string): HttpHeaders {
   try {
     return createHeaders(Object.entries(JSON.parse(json)));
-  } catch {
+  } catch (error) {
+    logErrorOnce('parseJsonHeaders', error);
     return {};
   }
 }

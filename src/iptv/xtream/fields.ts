@@ -1,3 +1,5 @@
+import { logErrorOnce } from '~/utils/diagnostics';
+
 import { normalizeName } from '../names/normalizeName';
 
 // Panels disagree on the JSON type of every field, so each reader accepts any value.
@@ -18,7 +20,8 @@ export function isJsonObject(value: unknown): value is JsonObject {
 export function parseJson(text: string): unknown {
   try {
     return JSON.parse(text);
-  } catch {
+  } catch (error) {
+    logErrorOnce('parseJson', error);
     return undefined;
   }
 }

@@ -1,3 +1,5 @@
+import { logErrorOnce } from '~/utils/diagnostics';
+
 import { readList, readObject, readPositiveInteger, readText } from './fields';
 import type { ProgrammeDetails } from '../xmltv/programmes';
 
@@ -30,7 +32,8 @@ function readBase64Text(value: unknown): string | null {
     // A plain word such as "Film" is valid base64 too, but it decodes to symbols.
     const isPlainWord = WORD_PATTERN.test(text) && !ALPHANUMERIC_PATTERN.test(decodedText);
     return isPlainWord ? text : readText(decodedText);
-  } catch {
+  } catch (error) {
+    logErrorOnce('decodeBase64', error);
     return text;
   }
 }

@@ -105,7 +105,7 @@ describe('browsing', () => {
     expect(row).toBeOnTheScreen();
   });
 
-  it('explains an empty tab', async () => {
+  it('displays the empty state of a tab', async () => {
     await renderAppWithPlaylist({
       playlistUrl: serveBody(formatPlaylist([{ name: 'Kuzey News' }])),
       initialUrl: '/movies',
