@@ -4,7 +4,7 @@ import { EMPTY_COUNTS } from '~/db/catalog/counts';
 import { importPlaylist } from '~/importer/importPlaylist';
 
 import { provider } from './testProvider';
-import { createTestStorage, saveApiPlaylist } from './testStorage';
+import { createTestStorage, purgeCatalog, saveApiPlaylist } from './testStorage';
 import { DEMO_ACCOUNT } from '../dev/provider/accounts';
 
 const ACTIONS_BY_KIND = {
@@ -40,13 +40,11 @@ export async function importApiRows(rows) {
     await importPlaylist(storage, playlistId, { acceptedCounts: EMPTY_COUNTS });
   }
 
-  /** Deletes the catalog, as iOS does when storage runs low. */
-  async function purgeCatalog() {
-    await storage.catalogs.closeDatabase(playlistId);
-    for (const name of await storage.files.listFileNames('catalogs'))
-      await storage.files.deleteFile({ directory: 'catalogs', name });
-  }
-
   await refreshRows(rows);
-  return { storage, playlistId, refreshRows, purgeCatalog };
+  return {
+    storage,
+    playlistId,
+    refreshRows,
+    purgeCatalog: () => purgeCatalog(storage, playlistId),
+  };
 }

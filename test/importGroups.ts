@@ -1,5 +1,6 @@
 import { observable } from '@legendapp/state';
 
+import { EMPTY_COUNTS } from '~/db/catalog/counts';
 import { listItemPage } from '~/db/catalog/itemPages';
 import { importPlaylist } from '~/importer/importPlaylist';
 import { openCatalog, updateCategories } from '~/parental/categories';
@@ -7,7 +8,7 @@ import { createLockPolicy } from '~/parental/lockPolicy';
 
 import { formatPlaylist } from './formatPlaylist';
 import { provider, serveBody } from './testProvider';
-import { addApiPlaylist, addM3uPlaylist, createTestStorage } from './testStorage';
+import { addApiPlaylist, addM3uPlaylist, createTestStorage, purgeCatalog } from './testStorage';
 import { DEMO_ACCOUNT } from '../dev/provider/accounts';
 
 /**
@@ -37,8 +38,7 @@ export async function importGroups(type, groups) {
     findCategory,
     async refreshGroups(newGroups) {
       if (newGroups) serveGroups(newGroups);
-      const acceptedCounts = { live: 0, movie: 0, series: 0, episode: 0 };
-      await importPlaylist(storage, playlistId, { acceptedCounts });
+      await importPlaylist(storage, playlistId, { acceptedCounts: EMPTY_COUNTS });
     },
     async updateGroup(name, changes) {
       await updateCategories(storage, playlistId, [(await findCategory(name)).id], changes);
@@ -50,11 +50,7 @@ export async function importGroups(type, groups) {
       const { items } = await listItemPage(scope, { kind: 'live', categoryId }, null);
       return items.map(({ name }) => name);
     },
-    async purgeCatalog() {
-      await storage.catalogs.closeDatabase(playlistId);
-      for (const name of await storage.files.listFileNames('catalogs'))
-        await storage.files.deleteFile({ directory: 'catalogs', name });
-    },
+    purgeCatalog: () => purgeCatalog(storage, playlistId),
   };
 }
 

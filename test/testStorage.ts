@@ -43,3 +43,10 @@ export async function addApiPlaylist(storage, serverUrl, credentials, name = 'Ho
 export async function openScope(storage, playlistId, lockedCategoryIds = []) {
   return { ...createFullScope(await storage.catalogs.getDatabase(playlistId)), lockedCategoryIds };
 }
+
+/** Deletes the catalog, as iOS does when storage runs low. */
+export async function purgeCatalog(storage, playlistId) {
+  await storage.catalogs.closeDatabase(playlistId);
+  for (const name of await storage.files.listFileNames('catalogs'))
+    await storage.files.deleteFile({ directory: 'catalogs', name });
+}

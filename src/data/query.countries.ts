@@ -1,9 +1,10 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import orderBy from 'lodash/orderBy';
 
-import { countCategorySets } from '~/db/catalog/categorySetCounts';
+import { countCategorySets } from '~/db/catalog/rowCounts';
 import {
   findCountryChoice,
+  listFavoriteCodes,
   type CountryChoice,
   type CountryCode,
 } from '~/db/user/countryChoices';
@@ -14,7 +15,7 @@ import { queryKeys } from './queryKeys';
 import { useCatalogQuery } from './useCatalogQuery';
 import { useStorage } from './useStorage';
 
-export type CountryOption = { code: CountryCode; channelCount: number };
+export type CountryOption = { code: CountryCode; channelCount: number; hasFavorite: boolean };
 
 /** The result is null until the choice has been offered. */
 export function useCountryChoice(): UseQueryResult<CountryChoice | null> {
@@ -43,9 +44,11 @@ export function useCountryOptions(): UseQueryResult<CountryOption[]> {
         )
       );
       const channelCounts = await countCategorySets(scope, 'live', idSets);
+      const favoriteCodes = await listFavoriteCodes(storage.userDatabase, playlistId);
       const options = codes.map((code, index) => ({
         code,
         channelCount: channelCounts[index] ?? 0,
+        hasFavorite: favoriteCodes.includes(code),
       }));
       return orderBy(options, 'channelCount', 'desc');
     },

@@ -3,6 +3,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import type { ItemFilter } from '~/db/catalog/itemFilter';
 import { listItemPage, type ItemCursor } from '~/db/catalog/itemPages';
 import { findItem, type ItemByKind } from '~/db/catalog/items';
+import { countAll } from '~/db/catalog/rowCounts';
 import type { CatalogScope } from '~/db/catalog/scope';
 import {
   countHiddenMatches,
@@ -26,6 +27,16 @@ export function useItemPages<Kind extends ContentKind>(
     readPage: (scope, cursor: ItemCursor | null) =>
       listItemPage(applyOptions(scope, options), filter, cursor),
   });
+}
+
+/** Returns the number of rows under All, or undefined until they have been counted. */
+export function useAllCount(kind: ContentKind, enabled = true): number | undefined {
+  return useCatalogQuery({
+    area: 'items',
+    keyParts: ['allCount', kind],
+    enabled,
+    read: (scope) => countAll(scope, kind),
+  }).data;
 }
 
 export function useSearchPreviews(

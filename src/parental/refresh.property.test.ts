@@ -1,7 +1,15 @@
+import { observable } from '@legendapp/state';
+import fc from 'fast-check';
 import range from 'lodash/range';
 
+import { listItemPage } from '~/db/catalog/itemPages';
+
+import { openCatalog, updateCategories } from './categories';
+import { createLockPolicy } from './lockPolicy';
 import { createRandom } from '../../dev/provider/random';
+import { importApiRows } from '../../test/importApiRows';
 import { importGroups } from '../../test/importGroups';
+import { INITIAL_ROWS, providerHistories } from '../../test/providerMutations';
 
 const REFRESH_COUNT = 10;
 const MUTATIONS_PER_REFRESH = 3;
@@ -50,7 +58,7 @@ function formatGroups(groups) {
   };
 }
 
-describe.each(['m3u', 'api'])('random changes to an %s playlist', (type) => {
+describe.each(['m3u', 'api'])('random changes to an %s playlist between reviews', (type) => {
   it.each(range(1, 4))('open no locked stream, with seed %d', async (seed) => {
     const random = createRandom(seed * 7919);
     const groups = TOPICS.map((topic, index) =>
@@ -87,4 +95,32 @@ describe.each(['m3u', 'api'])('random changes to an %s playlist', (type) => {
       expect(openChannels.filter((name) => lockedChannels.has(name))).toEqual([]);
     }
   });
+});
+
+it('lists only the categories that were open, through renames, moves, outages and purges', async () => {
+  const policy = createLockPolicy(observable(true));
+  const openGroupPatterns = { live: /News|Kids/, movie: /Drama/ };
+
+  const property = fc.asyncProperty(providerHistories, async (refreshes) => {
+    const library = await importApiRows(INITIAL_ROWS);
+    const { storage, playlistId } = library;
+    const { categories } = await openCatalog(storage, playlistId);
+    const lockedIds = categories
+      .filter(({ name }) => /Sports|Horror/.test(name))
+      .map(({ id }) => id);
+    await updateCategories(storage, playlistId, lockedIds, { locked: true });
+
+    for (const { rows, isPurged } of refreshes) {
+      if (isPurged) await library.purgeCatalog();
+      await library.refreshRows(rows);
+
+      const scope = await policy.openScope(storage, playlistId);
+      for (const [kind, pattern] of Object.entries(openGroupPatterns)) {
+        const { items } = await listItemPage(scope, { kind, categoryId: null }, null);
+        expect(items.filter(({ categoryName }) => !pattern.test(categoryName))).toEqual([]);
+      }
+    }
+  });
+
+  await fc.assert(property, { seed: 15, numRuns: 10 });
 });

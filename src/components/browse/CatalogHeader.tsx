@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { View } from 'react-native';
 
 import { useHasGuide } from '~/data/query.epg';
+import { useAllCount } from '~/data/query.items';
 import { useTranslator } from '~/i18n/useTranslator';
 
 import { CategoryChips } from '../categories/CategoryChips';
@@ -21,13 +22,14 @@ type Props = { filter: CategoryFilter; onSearch: (search: string) => void };
 /** Everything above the list of the Live, Movies and Series tabs. */
 export function CatalogHeader({ filter, onSearch }: Props) {
   const { t } = useTranslator();
-  const { kind, selectedCategory, totalItemCount } = filter;
+  const { kind, selectedCategory } = filter;
+  const channelCount = useAllCount(kind, kind === 'live') ?? 0;
   useCountryOffer();
 
   function getSearchLabel(): string {
     if (selectedCategory) return t('search.fieldInCategory', { name: selectedCategory.label });
-    return kind === 'live' && totalItemCount > 1
-      ? t('search.fieldWithChannelCount', { count: totalItemCount })
+    return kind === 'live' && channelCount > 1
+      ? t('search.fieldWithChannelCount', { count: channelCount })
       : t(`search.field-${kind}`);
   }
 

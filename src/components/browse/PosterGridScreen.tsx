@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { useItemPages } from '~/data/query.items';
+import { useAllCount, useItemPages } from '~/data/query.items';
 import { useTranslator } from '~/i18n/useTranslator';
 import { sortOrders$, type SortOrder } from '~/store/store-browsing';
 import { joinCaption } from '~/utils/text';
@@ -25,15 +25,18 @@ export function PosterGridScreen({ kind }: { kind: 'movie' | 'series' }) {
   const [search, setSearch] = useState('');
   const sortOrder = useValue(sortOrders$[kind]);
   const filter = useCategoryFilter(kind);
-  const { categoryId, selectedCategory, totalItemCount } = filter;
+  const { categoryId, selectedCategory } = filter;
   const pages = useItemPages({ kind, categoryId, search, sortOrder });
+  // The count waits for the first page, which shares its database connection.
+  const allCount = useAllCount(kind, categoryId === null && pages.status === 'success');
+  const rowCount = selectedCategory?.rowCount ?? allCount;
 
   const browsingHeader = (
     <View className="px-4">
       {categoryId === null && <ContinueWatchingRow kind={kind} />}
       <SectionHeading
         title={selectedCategory?.label ?? t(`catalog.all-${kind}`)}
-        detail={formatNumber(selectedCategory?.itemCount ?? totalItemCount)}>
+        detail={rowCount === undefined ? undefined : formatNumber(rowCount)}>
         <SortButton kind={kind} sortOrder={sortOrder} />
       </SectionHeading>
     </View>

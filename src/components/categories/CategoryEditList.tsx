@@ -70,6 +70,7 @@ function EditHeader({
     <View className="gap-1.5 pb-1.5">
       <AppText variant="secondary" color="textMuted" className="px-1">
         {t('categories.editHint')}
+        {moveTargets.length > 0 && ` ${t('categories.moveHint')}`}
       </AppText>
       {count > 1 && (
         <View className="flex-row flex-wrap gap-x-2 gap-y-3 py-1.5">
@@ -108,7 +109,7 @@ function EditRow({
 }: Actions & { category: CategoryOption }) {
   const { t } = useTranslator();
   const { fontScale } = useWindowDimensions();
-  const { kind, label, itemCount, pinned, hidden } = category;
+  const { kind, label, rowCount, pinned, hidden } = category;
   return (
     <View className="min-h-[52px] flex-row flex-wrap items-center justify-end py-2 pl-4 pr-1">
       <View accessible className="shrink grow" style={{ flexBasis: MIN_NAME_WIDTH * fontScale }}>
@@ -117,7 +118,7 @@ function EditRow({
         </AppText>
         <AppText variant="caption" color="textMuted">
           {joinCaption([
-            t(`categories.count-${kind}`, { count: itemCount }),
+            t(`categories.count-${kind}`, { count: rowCount }),
             hidden && t('categories.hidden'),
           ])}
         </AppText>

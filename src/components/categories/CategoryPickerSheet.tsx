@@ -3,6 +3,7 @@ import { useMemo, useState } from 'react';
 import { View } from 'react-native';
 
 import { useCategories } from '~/data/query.categories';
+import { useAllCount } from '~/data/query.items';
 import { getRegionName } from '~/i18n/regionNames';
 import { useTranslator } from '~/i18n/useTranslator';
 import type { ContentKind } from '~/iptv/types';
@@ -25,7 +26,8 @@ import { goBack } from '../navigation/goBack';
 
 type RowProps = {
   label: string;
-  itemCount: number;
+  /** Undefined until it has been counted. */
+  rowCount: number | undefined;
   pinned?: boolean;
   requiresPin?: boolean;
   isSelected: boolean;
@@ -53,8 +55,8 @@ function CategoryPicker({ kind }: { kind: ContentKind }) {
   const { t, language } = useTranslator();
   const [filterText, setFilterText] = useState('');
   const [isEditing, setIsEditing] = useState(false);
-  const { categories, visibleCategories, categoryId, totalItemCount, selectCategory } =
-    useCategoryFilter(kind);
+  const { categories, visibleCategories, categoryId, selectCategory } = useCategoryFilter(kind);
+  const allCount = useAllCount(kind);
   const hiddenCount = categories.length - visibleCategories.length;
 
   const matches = useMemo(() => {
@@ -74,7 +76,7 @@ function CategoryPicker({ kind }: { kind: ContentKind }) {
       <View className="overflow-hidden rounded-card bg-surface">
         <CategoryRow
           label={t(`categories.all-${kind}`)}
-          itemCount={totalItemCount}
+          rowCount={allCount}
           isSelected={categoryId === null}
           onPress={() => void chooseCategory(null)}
         />
@@ -125,8 +127,9 @@ function CategoryPicker({ kind }: { kind: ContentKind }) {
   );
 }
 
-function CategoryRow({ label, itemCount, pinned, requiresPin, isSelected, onPress }: RowProps) {
+function CategoryRow({ label, rowCount, pinned, requiresPin, isSelected, onPress }: RowProps) {
   const { t, formatNumber } = useTranslator();
+  const countText = rowCount !== undefined && formatNumber(rowCount);
   return (
     <AppPressable
       role="radio"
@@ -135,7 +138,7 @@ function CategoryRow({ label, itemCount, pinned, requiresPin, isSelected, onPres
         label,
         pinned && t('categories.pinned'),
         requiresPin && t('categories.locked'),
-        formatNumber(itemCount),
+        countText,
       ])}
       onPress={() => onPress()}
       className={`min-h-[52px] flex-row items-center gap-3 px-4 py-2 ${isSelected ? 'bg-primarySoft' : 'bg-surface'}`}>
@@ -158,7 +161,7 @@ function CategoryRow({ label, itemCount, pinned, requiresPin, isSelected, onPres
       </View>
       {isSelected && <Icon name="checkmark" color="primary" />}
       <AppText variant="secondary" color="textMuted">
-        {formatNumber(itemCount)}
+        {countText}
       </AppText>
     </AppPressable>
   );

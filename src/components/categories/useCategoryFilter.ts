@@ -1,7 +1,6 @@
 import { useValue } from '@legendapp/state/react';
 import pick from 'lodash/pick';
 import sortBy from 'lodash/sortBy';
-import sumBy from 'lodash/sumBy';
 import { useEffect, useMemo } from 'react';
 
 import { lockPolicy } from '~/data/lockPolicy';
@@ -16,7 +15,12 @@ import { selectedCategories$, type SelectedCategory } from '~/store/store-browsi
 import { createCategoryLabeler } from './categoryLabels';
 import { useRequirePin } from '../parental/useRequirePin';
 
-export type CategoryOption = Category & { label: string; requiresPin: boolean };
+export type CategoryOption = Category & {
+  label: string;
+  /** The number of rows that the category lists. */
+  rowCount: number;
+  requiresPin: boolean;
+};
 
 export type CategoryFilter = {
   kind: ContentKind;
@@ -27,8 +31,6 @@ export type CategoryFilter = {
   /** Null for All. */
   selectedCategory: CategoryOption | null;
   categoryId: string | null;
-  /** The number of items under All, which omits hidden and locked categories. */
-  totalItemCount: number;
   /** Asks for the PIN where `category` requires it, and resolves to false when it is not given. */
   selectCategory: (category: CategoryOption | null) => Promise<boolean>;
 };
@@ -74,9 +76,6 @@ export function useCategoryFilter(kind: ContentKind): CategoryFilter {
     visibleCategories,
     selectedCategory,
     categoryId: selectedCategory?.id ?? null,
-    totalItemCount: sumBy(categories, (category) =>
-      isExcluded(category) ? 0 : category.itemCount
-    ),
     selectCategory,
   };
 }
@@ -102,6 +101,7 @@ function useCategoryOptions(kind: ContentKind): CategoryOption[] {
     return categories.map((category) => ({
       ...category,
       label: getLabel(category) || t('common.uncategorized'),
+      rowCount: category.groupCount,
       requiresPin: isLockActive && lockPolicy.isCategoryProtected(category),
     }));
   }, [data, kind, isLockActive, t]);

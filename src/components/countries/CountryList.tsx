@@ -40,7 +40,7 @@ export function CountryList({ options, leadingCodes, selectedCodes, onToggle }: 
   return (
     <LegendList
       data={rows}
-      extraData={selectedCodes}
+      extraData={[selectedCodes, t]}
       keyExtractor={({ code }) => String(code)}
       recycleItems
       estimatedItemSize={ESTIMATED_ROW_HEIGHT}
@@ -62,7 +62,11 @@ export function CountryList({ options, leadingCodes, selectedCodes, onToggle }: 
           </View>
         </>
       )}
-      ListHeaderComponent={<AppText className="pb-4 pt-1">{t('countries.hint')}</AppText>}
+      ListHeaderComponent={
+        <View className="pb-4 pt-1">
+          <AppText>{t('countries.hint')}</AppText>
+        </View>
+      }
       {...LIST_SCROLL_PROPS}
       style={{ flex: 1 }}
       contentContainerStyle={{ paddingLeft: 16, paddingRight: 16, paddingBottom: 16 }}

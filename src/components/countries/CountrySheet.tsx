@@ -138,6 +138,7 @@ function CountryForm({ options, keptCodes }: FormProps) {
 /** Can include codes that `options` lacks, because movies and series arrive after the channels. */
 function suggestCodes(options: CountryOption[], language: Language): CountryCode[] {
   const [{ regionCode, languageCode }] = getLocales();
-  const codes = [language === 'tr' ? 'TR' : null, regionCode, languageCode];
+  const favoriteCodes = options.filter(({ hasFavorite }) => hasFavorite).map(({ code }) => code);
+  const codes = [language === 'tr' ? 'TR' : null, regionCode, languageCode, ...favoriteCodes];
   return [...new Set(codes.filter((code) => code !== null)), null];
 }

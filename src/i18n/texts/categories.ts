@@ -27,6 +27,7 @@ export const categoriesTexts = {
   show: { en: 'Show {{name}}', tr: 'Göster: {{name}}' },
   hideAll: { en: 'Hide all {{count}}', tr: 'Tümünü gizle ({{count}})' },
   showAll: { en: 'Show all {{count}}', tr: 'Tümünü göster ({{count}})' },
+  moveHint: { en: 'One in the wrong tab can be moved.', tr: 'Yanlış sekmedekiler taşınabilir.' },
   'move-live': { en: 'Move {{name}} to Live', tr: 'Canlı’ya taşı: {{name}}' },
   'move-movie': { en: 'Move {{name}} to Movies', tr: 'Filmler’e taşı: {{name}}' },
   'moveAll-live': { en: 'Move all {{count}} to Live', tr: 'Tümünü Canlı’ya taşı ({{count}})' },

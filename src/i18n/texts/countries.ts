@@ -23,7 +23,6 @@ export const countriesTexts = {
     tr: '{{count}} kanalın tümü kalsın',
   },
   keepAll: { en: 'Keep everything', tr: 'Tümü kalsın' },
-  choose: { en: 'Choose countries', tr: 'Ülkeleri seç' },
   emptyTitle: { en: 'No countries to choose', tr: 'Seçilecek ülke yok' },
   emptyHint: {
     en: 'This playlist’s categories name no country. You can still hide categories under Edit in the category list.',

@@ -64,6 +64,15 @@ describe('the offer of countries after a first import', () => {
     expect(await findButton('Keep all 4 channels')).toBeOnTheScreen();
   });
 
+  it('promises the number of channels that Live then has', async () => {
+    await renderApp({ services });
+    await fireEvent.press(await findCountry(/^Türkiye/));
+
+    await pressButton('Show 3 channels');
+
+    expect(await screen.findByLabelText('Search 3 channels')).toBeOnTheScreen();
+  });
+
   it('offers a language that only Movies has', async () => {
     await renderApp({ services });
 
@@ -102,6 +111,29 @@ describe('Countries in Settings', () => {
     await navigateTo('/');
 
     await waitForChannels(['Kuzey', 'Nord', 'Harbor', 'Tambur']);
+  });
+});
+
+describe('the country of a favorite', () => {
+  beforeEach(async () => {
+    await renderWithCountries(null);
+    await fireEvent(await findButton(/^Channel Nord/), 'longPress');
+    await findButton(/^Channel Nord.*Favorite/);
+    await navigateTo('/sheets/countries');
+  });
+
+  it('is preselected', async () => {
+    expect(await findCountry(/^Germany/)).toBeChecked();
+  });
+
+  it('can be hidden without the favorite', async () => {
+    await fireEvent.press(await findCountry(/^Germany/));
+    await pressButton('Show 2 channels');
+    await waitForChannels(['Harbor', 'Tambur']);
+
+    await navigateTo('/favorites');
+
+    expect(await findButton(/^Channel Nord/)).toBeOnTheScreen();
   });
 });
 

@@ -1,10 +1,19 @@
-import { sql, type Column } from 'drizzle-orm';
+import { and, countDistinct, sql, type Column } from 'drizzle-orm';
 
 import type { ContentKind } from '~/iptv/types';
 
 import { matchListed } from './itemFilter';
 import { items } from './schema';
 import { getMergeKey, matchUnlocked, type CatalogScope } from './scope';
+
+/** Counts the rows that All lists. */
+export async function countAll(scope: CatalogScope, kind: ContentKind): Promise<number> {
+  const [row] = await scope.database
+    .select({ rowCount: countDistinct(getMergeKey<Column>(scope, items)) })
+    .from(items)
+    .where(and(matchListed(scope, { kind, categoryId: null }, items), matchUnlocked(scope, items)));
+  return row?.rowCount ?? 0;
+}
 
 /** For each set of categories, counts the rows that All would list if only that set were visible. */
 export async function countCategorySets(
