@@ -1,3 +1,5 @@
+import { screen } from '@testing-library/react-native';
+
 import { pressButton, selectOption, typeText } from './userActions';
 
 export async function submitM3uForm(m3uUrl, name = 'Home') {
@@ -14,4 +16,10 @@ export async function fillApiForm(serverUrl, { username, password }, name = 'Hom
   await typeText('Server URL', serverUrl);
   await typeText('Username', username);
   await typeText('Password', password);
+}
+
+/** Loading enables Cancel after the time of a double tap. */
+export async function cancelImport() {
+  await screen.findByRole('button', { name: 'Cancel', disabled: false });
+  await pressButton('Cancel');
 }

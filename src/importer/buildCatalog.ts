@@ -5,11 +5,13 @@ import { countCatalog, getTotalItemCount, type CatalogCounts } from '~/db/catalo
 import { createCatalogWriter } from '~/db/catalog/writer';
 import type { Database } from '~/db/database';
 import { openCatalogFile, type Storage } from '~/db/storage';
+import { listCategorizedKinds } from '~/db/user/knownCategories';
 import type { Playlist } from '~/db/user/playlists';
 import { readPlaylistSecrets } from '~/db/user/playlistSecrets';
 import { DEFAULT_IMPORT_LIMITS, type ImportLimits } from '~/iptv/limits';
 import type { PlaylistForm } from '~/iptv/playlistForm';
 import type { CategoryRecord, ContentKind } from '~/iptv/types';
+import { UNCATEGORIZED_NAMES } from '~/iptv/xtream/categories';
 import { readMoveTargets } from '~/parental/categoryMoves';
 import type { FileLocation } from '~/services/files';
 import { createErrorLogger } from '~/utils/diagnostics';
@@ -131,6 +133,19 @@ async function readActiveLibrary(
   };
 }
 
+async function readCategorizedKinds(
+  { userDatabase }: Storage,
+  playlistId: string,
+  activeCategories: CategoryRecord[]
+): Promise<ContentKind[]> {
+  // user.db still knows the categories of a catalog that iOS has purged.
+  if (activeCategories.length === 0)
+    return listCategorizedKinds(userDatabase, playlistId, UNCATEGORIZED_NAMES);
+  return activeCategories
+    .filter(({ name }) => !UNCATEGORIZED_NAMES.includes(name ?? ''))
+    .map(({ kind }) => kind);
+}
+
 async function writeCatalog(
   storage: Storage,
   { playlist, secrets, activeCategories }: ImportSource & { activeCategories: CategoryRecord[] },
@@ -153,6 +168,7 @@ async function writeCatalog(
     playlist: playlist.customUserAgent ? { ...playlist, workingUserAgent: null } : playlist,
     secrets,
     activeCategories,
+    categorizedKinds: await readCategorizedKinds(storage, playlist.id, activeCategories),
     findMoveTarget: await readMoveTargets(storage.userDatabase, playlist.id),
     writer,
     limits,

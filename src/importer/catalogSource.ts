@@ -16,6 +16,8 @@ export type CatalogSourceContext = {
   secrets: StoredPlaylistSecrets;
   /** The categories of the library that the import replaces. */
   activeCategories: CategoryRecord[];
+  /** The kinds for which the provider has listed categories before. */
+  categorizedKinds: ContentKind[];
   findMoveTarget: FindMoveTarget;
   writer: CatalogWriter;
   limits: ImportLimits;

@@ -1,8 +1,15 @@
+import { listFavoriteItemPage } from '~/db/user/favoriteItems';
 import { findPlaylist, updatePlaylist } from '~/db/user/playlists';
 
 import { cleanStoredLogins } from './cleanStoredLogins';
+import { openStoredData } from '../../test/dumps/openStoredData';
 import { listFilesContaining } from '../../test/subscription';
-import { createDataDirectory, createTestStorage, saveApiPlaylist } from '../../test/testStorage';
+import {
+  createDataDirectory,
+  createTestStorage,
+  openScope,
+  saveApiPlaylist,
+} from '../../test/testStorage';
 
 const CREDENTIALS = { username: 'deniz', password: 'zx9secret' };
 
@@ -23,7 +30,7 @@ async function cleanServerUrl(serverUrl, catalogGeneration = null) {
 
 it.each([
   ['http://tv.example:8080/deniz/zx9secret', 'http://tv.example:8080'],
-  ['http://tv.example:8080Username:denizPassword:zx9secret', 'http://tv.example:8080'],
+  ['http://tv.example:8080/Username:denizPassword:zx9secret', 'http://tv.example:8080'],
   ['http://tv.example/Şifre:zx9secret', 'http://tv.example'],
   ['http://tv.exampledenizzx9secret', 'http://tv.example'],
   ['http://tv.example/panel', 'http://tv.example/panel'],
@@ -39,4 +46,33 @@ it('leaves no trace of the password in the database file', async () => {
   await cleanServerUrl('http://tv.example/deniz/zx9secret');
 
   expect(listFilesContaining(dataDirectory, 'zx9secret')).toEqual([]);
+});
+
+describe('a favorite of version 1.0 whose name is a URL with a login', () => {
+  const url = 'HTTP://tv.example/ada/unknown/9.ts?token=a/b';
+
+  beforeEach(async () => {
+    storage = await openStoredData({
+      user: `INSERT INTO favorites VALUES (9, 'home', 'live', 'live;News;${url}', '2027-01-08', NULL);`,
+      catalog: `INSERT INTO items (id, keeps_repeats, kind, category_position, title, search_text, stream_url)
+        VALUES ('live;News;${url}', 1, 'live', 1, '${url}', '', '${url}');`,
+    });
+    await cleanStoredLogins(storage);
+  });
+
+  it('loses the login', async () => {
+    const rows = await storage.userDatabase.executeSql('SELECT * FROM item_references');
+
+    expect(JSON.stringify(rows)).not.toContain('unknown');
+  });
+
+  it('stays listed under its file name', async () => {
+    const page = await listFavoriteItemPage(
+      await openScope(storage, 'home'),
+      { userDatabase: storage.userDatabase, playlistId: 'home', kind: 'live' },
+      null
+    );
+
+    expect(page.items[0].item).toMatchObject({ id: 'live;News;9.ts', name: '9.ts' });
+  });
 });

@@ -5,6 +5,7 @@ import { createTranslator } from '~/i18n/translator';
 import { unmaskPassword } from '~/iptv/credentials';
 import { ALTERNATE_USER_AGENT, DEFAULT_USER_AGENT } from '~/iptv/userAgents';
 
+import { deleteFiles } from './deleteFiles';
 import { importPlaylist } from './importPlaylist';
 import { DEMO_ACCOUNT, EXPIRED_ACCOUNT, RAW_TS_ACCOUNT } from '../../dev/provider/accounts';
 import { generateLibrary } from '../../dev/provider/generateLibrary';
@@ -254,6 +255,15 @@ describe('a category list without categories', () => {
     await expect(importPlaylist(storage, playlistId)).rejects.toMatchObject({ code });
 
     expect(await readPlaylist()).toMatchObject({ catalogGeneration });
+  });
+
+  it('fails the refresh of a purged catalog', async () => {
+    await importAccount();
+    await storage.catalogs.closeDatabase(playlistId);
+    await deleteFiles(storage.files, 'catalogs', () => true);
+    provider.bodiesByAction.set('get_live_categories', '[]');
+
+    await expect(importPlaylist(storage, playlistId)).rejects.toMatchObject({ code: 'incomplete' });
   });
 
   it('is accepted from a provider that has never listed any', async () => {

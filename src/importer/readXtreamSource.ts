@@ -10,7 +10,7 @@ import {
   assertNoAccountError,
   type XtreamAccount,
 } from '~/iptv/xtream/account';
-import { createCategoryIndex, isListedCategory } from '~/iptv/xtream/categories';
+import { createCategoryIndex } from '~/iptv/xtream/categories';
 import { createItemMapper } from '~/iptv/xtream/itemMapper';
 import { createListParser } from '~/iptv/xtream/listParser';
 import { getApiUrl, getMaskedGuideUrl, type XtreamLogin } from '~/iptv/xtream/urls';
@@ -122,7 +122,7 @@ async function readKind(
   kind: ContentKind,
   { liveExtension }: XtreamAccount
 ): Promise<void> {
-  const { writer, limits, activeCategories } = state.context;
+  const { writer, limits, activeCategories, categorizedKinds } = state.context;
 
   const categoryIndex = createCategoryIndex(kind, activeCategories);
   let categoryRowCount = 0;
@@ -144,10 +144,7 @@ async function readKind(
   state.skippedCount += state.entryCount - previousEntryCount - itemCount;
 
   // Locks apply to categories, so items without theirs would all be open.
-  const hadCategories = activeCategories.some(
-    (category) => category.kind === kind && isListedCategory(category)
-  );
-  if (hadCategories && categoryCount === 0 && itemCount > 0)
+  if (categorizedKinds.includes(kind) && categoryCount === 0 && itemCount > 0)
     throw new ImportError('incomplete', `Provider lists no categories of kind=${kind}`);
 }
 

@@ -6,6 +6,7 @@ import type { StorageServices } from '~/services/services';
 import { createErrorLogger } from '~/utils/diagnostics';
 import { retryAfterFreeingSpace } from '~/utils/storageFull';
 
+import { cleanStoredLogins } from './cleanStoredLogins';
 import { deleteFiles } from './deleteFiles';
 import { deleteOrphanedFiles } from './downloadedFiles';
 
@@ -39,12 +40,14 @@ export async function openRecoveredStorage(services: StorageServices): Promise<S
 }
 
 /** Removes what an interrupted import or deletion left. Must run before any import starts. */
-export async function recoverStorage({ userDatabase, files, secrets }: Storage): Promise<void> {
+export async function recoverStorage(storage: Storage): Promise<void> {
+  const { userDatabase, files, secrets } = storage;
   const playlists = await listPlaylists(userDatabase);
 
   // Deleting files comes first: on a full disk, it frees the space that the other steps need.
   await deleteUnusedFiles(files, playlists).catch(createErrorLogger('deleteUnusedFiles'));
   await deleteOrphanedSecrets(secrets, playlists).catch(createErrorLogger('deleteOrphanedSecrets'));
+  await cleanStoredLogins(storage).catch(createErrorLogger('cleanStoredLogins'));
   for (const playlist of playlists.filter(({ status }) => status === 'loading')) {
     await updatePlaylist(userDatabase, playlist.id, { status: getIdleStatus(playlist) }).catch(
       createErrorLogger('resetPlaylistStatus')

@@ -172,3 +172,16 @@ export function matchAddresses(playlistId: string, addresses: CategoryAddress[])
     inArray(ADDRESS, selectValues(addresses.map(formatAddress)))
   );
 }
+
+/** Returns the kinds for which the playlist has ever listed a category outside `ignoredNames`. */
+export async function listCategorizedKinds(
+  database: Database,
+  playlistId: string,
+  ignoredNames: string[]
+): Promise<ContentKind[]> {
+  const rows = await database
+    .selectDistinct({ kind })
+    .from(knownCategories)
+    .where(and(eq(knownCategories.playlistId, playlistId), notInArray(name, ignoredNames)));
+  return rows.map((row) => row.kind);
+}

@@ -206,3 +206,7 @@ it('joins a series whose groups differ by a season suffix', () => {
 
   expect(secondSeason.item.id).toBe(firstSeason.item.id);
 });
+
+it('gives no name key to a channel that has only the file name of a manifest', () => {
+  expect(mapEntry({ name: '', url: 'http://a/news/index.m3u8' }).item.nameKey).toBeNull();
+});

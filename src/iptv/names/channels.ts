@@ -24,9 +24,12 @@ export type ChannelName = {
   /** A numbered event channel that has no event now. */
   isEmptySlot: boolean;
   isRadio: boolean;
-  /** Null for a name without a letter or digit. */
+  /** Null for a name without a letter or digit, and for a manifest's file name. */
   nameKey: string | null;
 };
+
+// An entry without a name gets its file name, and unrelated channels share `index.m3u8`.
+const MANIFEST_NAME_PATTERN = /^[a-z]+(?:m3u8|mpd)$/;
 
 /** What a name says without its category. */
 export type CleanChannelName = {
@@ -96,9 +99,10 @@ export function parseChannelName(
     isBackup: tagWords.some((word) => getTag(word)?.type === 'backup'),
     isEmptySlot,
     isRadio,
-    nameKey: foldedName
-      ? createNameKey('live', isRadio ? `${foldedName}(radio)` : foldedName, keyCode)
-      : null,
+    nameKey:
+      foldedName && !MANIFEST_NAME_PATTERN.test(foldedName)
+        ? createNameKey('live', isRadio ? `${foldedName}(radio)` : foldedName, keyCode)
+        : null,
   };
 }
 

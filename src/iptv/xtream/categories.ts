@@ -6,6 +6,9 @@ import { readFlag, readList, readName, readObject, readText, type JsonObject } f
 
 const ADULT_SUFFIX = '18+';
 
+/** The categories that hold the items which the provider leaves uncategorized. */
+export const UNCATEGORIZED_NAMES = ['', ADULT_SUFFIX];
+
 export type CategoryIndex = {
   /** Returns null for a row without an id or a name. */
   addCategoryRow(row: unknown): CategoryRecord | null;
@@ -74,11 +77,6 @@ export function createCategoryIndex(
         : { category, otherCategories };
     },
   };
-}
-
-/** False for the categories that hold the items which the provider leaves uncategorized. */
-export function isListedCategory({ name }: { name: string | null }): boolean {
-  return Boolean(name) && name !== ADULT_SUFFIX;
 }
 
 /** Locks apply to categories, so the adult items of a general category get one of their own. */

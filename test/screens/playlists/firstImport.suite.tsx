@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 import range from 'lodash/range';
 
 import { createTestServices } from '../../createTestServices';
-import { submitM3uForm } from '../../editorActions';
+import { cancelImport, submitM3uForm } from '../../editorActions';
 import { formatPlaylist } from '../../formatPlaylist';
 import { renderApp } from '../../renderApp';
 import { provider, serveBody } from '../../testProvider';
@@ -66,9 +66,8 @@ describe('the first import', () => {
     await renderApp({ services });
     provider.faults.push('stall');
     await submitM3uForm(serveOneChannel());
-    await screen.findByRole('button', { name: 'Cancel', disabled: false });
 
-    await pressButton('Cancel');
+    await cancelImport();
 
     expect(await screen.findByText('This playlist needs loading')).toBeOnTheScreen();
   });
