@@ -47,6 +47,15 @@ const appStateImport = {
   message: 'Observe appState$ from ~/store/store-appState.',
 };
 
+const CATCH_CALL = 'CallExpression[callee.property.name="catch"]';
+const discardedErrors = [
+  'CatchClause[param=null]',
+  `${CATCH_CALL} > :function[params.length=0]`,
+  `${CATCH_CALL} > :function[params.0.name=/^_/]`,
+  `${CATCH_CALL} > Identifier[name="noop"]`,
+  'CallExpression[callee.property.name="then"][arguments.1.params.length=0]',
+].map((selector) => ({ selector, message: 'Rethrow the error, or pass it to logError.' }));
+
 function restrictImports(...paths) {
   return { 'no-restricted-imports': ['error', { paths: [...barrelImports, ...paths] }] };
 }
@@ -90,6 +99,7 @@ module.exports = defineConfig([
         { property: 'toSorted', message: 'Hermes lacks it. Use lodash/sortBy, or sort a copy.' },
         { object: 'Array', property: 'fromAsync', message: 'Hermes lacks it. Use for await.' },
       ],
+      'no-restricted-syntax': ['error', ...discardedErrors],
       'import/no-nodejs-modules': 'error',
       'import/no-cycle': ['error', { ignoreExternal: true }],
       'import/no-restricted-paths': [

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { logErrorOnce } from '~/utils/diagnostics';
 import { foldText } from '~/utils/text';
 
 import { normalizeName } from './names/normalizeName';
@@ -115,7 +116,8 @@ function hasValidHost(url: string): boolean {
     // A link that is pasted after a typed "http://" has a scheme as its host.
     const { hostname } = new URL(url);
     return HOSTNAME_PATTERN.test(hostname) && !['http', 'https'].includes(hostname);
-  } catch {
+  } catch (error) {
+    logErrorOnce('parseFormUrl', error);
     return false;
   }
 }

@@ -7,6 +7,7 @@ import type { MaskPassword } from '~/iptv/credentials';
 import type { ImportLimits } from '~/iptv/limits';
 import { getUserAgent } from '~/iptv/userAgents';
 import type { FileLocation } from '~/services/files';
+import { logError } from '~/utils/diagnostics';
 import { throwIfCancelled } from '~/utils/errors';
 
 import type { Scheduler } from '../scheduler';
@@ -50,7 +51,10 @@ export async function writeEpg(
         signal,
         scheduler,
       };
-      await readXmltvSource(context, download).catch((error: unknown) => errors.push(error));
+      await readXmltvSource(context, download).catch((error: unknown) => {
+        if (!signal?.aborted) logError('readXmltvSource', error);
+        errors.push(error);
+      });
       throwIfCancelled(signal);
     }
     if (errors.length === urls.length) throw errors[0];
