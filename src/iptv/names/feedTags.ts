@@ -6,6 +6,7 @@ import { getTag, replaceSmallCapitals, splitSuperscripts } from './tags';
 // A text in brackets, a tag of two words, or a word.
 const TOKEN_PATTERN =
   /\([^()]*\)|\[[^[\]]*\]|(?:full|ultra) hd\b|\d\d fps\b|(?:opc?|backup|yedek) \d\d?$|[^ ([]+|[([]/gi;
+const SYMBOL_PATTERN = /[^A-Za-zÀ-ž\d ]/;
 const FEED_TAG_TYPES = new Set(['quality', 'encoding', 'feed', 'backup']);
 const BRACKETED_NUMBER_PATTERN = /^[[(]\d[\])]$/;
 const LEADING_BACKUP_PATTERN = /^(?:backup|yedek)\b|^[[(]/i;
@@ -16,20 +17,23 @@ const MAX_CACHED_TOKEN_COUNT = 20_000;
 
 /** Separates a channel's or category's name from its quality, encoding and backup tags. */
 export function splitFeedTags(name: string): { text: string; tagWords: string[] } {
+  if (!SYMBOL_PATTERN.test(name)) return splitTagTokens(name);
   const superscripts = splitSuperscripts(name);
+  const { text, tagWords } = splitTagTokens(trimOrnaments(superscripts.text));
+  return { text: trimOrnaments(text), tagWords: tagWords.concat(superscripts.tagWords) };
+}
+
+function splitTagTokens(text: string): { text: string; tagWords: string[] } {
   const nameTokens: string[] = [];
   let tagWords: string[] = [];
   let previousToken = '';
-  for (const token of splitTokens(trimOrnaments(superscripts.text))) {
+  splitTokens(text).forEach((token) => {
     const tokenTags = readTokenTags(token, previousToken);
     if (tokenTags) tagWords = tagWords.concat(tokenTags);
     else nameTokens.push(token);
     previousToken = token;
-  }
-  return {
-    text: trimOrnaments(nameTokens.join(' ')),
-    tagWords: tagWords.concat(superscripts.tagWords),
-  };
+  });
+  return { text: nameTokens.join(' ').trim(), tagWords };
 }
 
 function splitTokens(text: string): string[] {

@@ -1,5 +1,4 @@
 import { memoizeParser } from '~/utils/memoizeParser';
-import { isAscii } from '~/utils/text';
 
 import { foldWords } from './nameKeys';
 
@@ -110,7 +109,6 @@ export function getTranslation(words: string[]): Translation | null {
 /** Any word in superscript is a tag. `tagWords` has them in plain capitals. */
 export function splitSuperscripts(name: string): { text: string; tagWords: string[] } {
   const tagWords: string[] = [];
-  if (isAscii(name)) return { text: name, tagWords };
   const text = name.replace(SUPERSCRIPT_WORD_PATTERN, (superscript) => {
     const plainText = superscript.normalize('NFKC').toUpperCase();
     if (SIGNIFICANT_WORD_PATTERN.test(plainText)) return superscript;

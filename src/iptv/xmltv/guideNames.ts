@@ -13,9 +13,11 @@ export type GuideName = {
   coreName: string;
 };
 
-const FILLER_WORDS = new Set(
-  'the tv channel kanal kanali canal chaine fernsehen television televizyon televizyonu'.split(' ')
-);
+const FILLER_WORDS = new Set([
+  ...'tv television televizyon televizyonu fernsehen digital'.split(' '),
+  ...'channel kanal kanali canal canale chaine'.split(' '),
+  ...'the le la el et und ve'.split(' '),
+]);
 // `A2TV` is `A2`, but `ATV` is not `A`.
 const MIN_CORE_LENGTH = 2;
 const JOINED_TV_PATTERN = /(?<=..)tv$/;
