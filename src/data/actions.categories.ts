@@ -9,12 +9,15 @@ import {
 import { saveCountryChoice, type CountryChoice } from '~/db/user/countryChoices';
 import type { CategoryChanges } from '~/db/user/knownCategories';
 import type { MoveTarget } from '~/iptv/types';
+import { expireCountryGuides } from '~/jobs/guideJobs';
 import { chooseCountries, updateCategories } from '~/parental/categories';
 import { moveCategories } from '~/parental/categoryMoves';
+import { createErrorLogger } from '~/utils/diagnostics';
 
 import { useActivePlaylistId } from './query.playlists';
 import { reloadQueries } from './queryClient';
 import { queryKeys } from './queryKeys';
+import { useRuntime } from './useRuntime';
 import { useStorage } from './useStorage';
 
 type CategoryUpdate = { categoryIds: string[]; changes: CategoryChanges };
@@ -35,11 +38,14 @@ export function useUpdateCategories(): UseMutationResult<void, Error, CategoryUp
 
 export function useChooseCountries(): UseMutationResult<void, Error, CountryChoice['codes']> {
   const queryClient = useQueryClient();
-  const storage = useStorage();
+  const { storage, jobs } = useRuntime();
   const playlistId = useActivePlaylistId();
   return useMutation({
     async mutationFn(codes) {
       await chooseCountries(storage, { playlistId, codes });
+      expireCountryGuides(storage, jobs, playlistId).catch(
+        createErrorLogger('expireCountryGuides')
+      );
       resetScopedQueries(queryClient);
       await reloadCategories(queryClient, playlistId);
     },

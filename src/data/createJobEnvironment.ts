@@ -1,6 +1,8 @@
 import type { QueryClient, QueryKey } from '@tanstack/react-query';
+import { getLocales } from 'expo-localization';
 
 import type { Storage } from '~/db/storage';
+import { getLanguageCountry } from '~/iptv/names/regions';
 import type { ChangedData, JobEnvironment } from '~/jobs/job';
 import { settingsStore$ } from '~/store/store-settings';
 
@@ -20,10 +22,17 @@ function getChangedQueryKey(playlistId: string, data: ChangedData): QueryKey {
   }
 }
 
+function listDeviceCountries(): string[] {
+  const [{ regionCode, languageCode }] = getLocales();
+  const languages = [settingsStore$.language.peek(), languageCode ?? ''];
+  return [regionCode, ...languages.map(getLanguageCountry)].filter((code) => code !== null);
+}
+
 export function createJobEnvironment(storage: Storage, queryClient: QueryClient): JobEnvironment {
   return {
     storage,
     getSettings: () => settingsStore$.peek(),
+    listDeviceCountries,
     // Lists keep their rows during the refetch, and with them their scroll position.
     reportChange: (playlistId, data) =>
       reloadQueries(queryClient, getChangedQueryKey(playlistId, data)),

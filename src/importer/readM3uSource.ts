@@ -10,7 +10,8 @@ import type { CatalogSourceContext, CatalogSourceResult } from './catalogSource'
 import { withDownloadedFile, type DownloadedFile } from './download';
 import { parseBody } from './parseBody';
 
-const MAX_GUIDE_COUNT = 3;
+/** A guide import selects a few of them. */
+const MAX_GUIDE_COUNT = 300;
 
 export async function readM3uSource(context: CatalogSourceContext): Promise<CatalogSourceResult> {
   const url = context.secrets.m3uUrl;

@@ -64,6 +64,8 @@ export type ChangedData = 'playlists' | 'catalog' | 'guide' | 'episodes';
 export type JobEnvironment = {
   storage: Storage;
   getSettings(): { language: string; activePlaylistId: string | null };
+  /** The countries of the device's region and language. */
+  listDeviceCountries(): string[];
   /** Resolves when the screens have read `data` again. */
   reportChange(playlistId: string, data: ChangedData): Promise<void>;
 };

@@ -20,7 +20,11 @@ beforeEach(async () => {
 });
 
 async function findDueJob(name, { hours = 0, activePlaylistId = null } = {}) {
-  const environment = { storage, getSettings: () => ({ language: 'en', activePlaylistId }) };
+  const environment = {
+    storage,
+    getSettings: () => ({ language: 'en', activePlaylistId }),
+    listDeviceCountries: () => [],
+  };
   const jobs = await listDueJobs(environment, {
     nowMs: Date.now() + hours * 3_600_000,
     isMetered: false,

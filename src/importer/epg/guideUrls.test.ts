@@ -1,3 +1,4 @@
+import { saveCountryChoice } from '~/db/user/countryChoices';
 import { findPlaylist } from '~/db/user/playlists';
 import { readPlaylistSecrets } from '~/db/user/playlistSecrets';
 
@@ -20,9 +21,14 @@ function addPlaylist(urlTvg, query = '') {
   return addM3uPlaylist(storage, serveBody(body, '/iptv/get.php') + query);
 }
 
-async function listUrls(playlistId) {
+async function listUrls(playlistId, deviceCountries) {
   const playlist = await findPlaylist(storage.userDatabase, playlistId);
-  return listGuideUrls(storage, playlistId, await readPlaylistSecrets(storage.secrets, playlist));
+  return listGuideUrls(
+    storage,
+    playlistId,
+    await readPlaylistSecrets(storage.secrets, playlist),
+    deviceCountries
+  );
 }
 
 it('lists nothing for a plain playlist', async () => {
@@ -33,6 +39,17 @@ it('lists the first three url-tvg guides', async () => {
   const playlistId = await addPlaylist('http://a/1,http://a/2,http://a/3,http://a/4');
 
   expect(await listUrls(playlistId)).toEqual(['http://a/1', 'http://a/2', 'http://a/3']);
+});
+
+it.each([
+  ["the device's country while every country is kept", null, 'http://a/TR1'],
+  ["a kept country, and not of the device's", ['DE', null], 'http://a/DE1'],
+])('starts with the guide of %s', async (_, codes, expectedUrl) => {
+  const otherUrls = Array.from({ length: 90 }, (_, index) => `http://a/${index}`);
+  const playlistId = await addPlaylist([...otherUrls, 'http://a/TR1', 'http://a/DE1'].join(','));
+  await saveCountryChoice(storage.userDatabase, { playlistId, codes });
+
+  expect(await listUrls(playlistId, ['TR'])).toEqual([expectedUrl, 'http://a/0', 'http://a/1']);
 });
 
 it('lists the xmltv.php of a get.php link after url-tvg', async () => {

@@ -17,6 +17,8 @@ import { writeEpg, type WrittenEpg } from './writeEpg';
 export type EpgImportOptions = {
   /** Selects among the translations of a title or description. */
   language: string;
+  /** Selects among many sources, where the viewer has not chosen countries. */
+  deviceCountries?: string[];
   /** Replaces the playlist's own sources. */
   urls?: string[];
   /** The center of the stored time window. */
@@ -70,7 +72,8 @@ async function replaceEpg(
   const playlist = await getPlaylist(storage.userDatabase, playlistId);
 
   const secrets = await readPlaylistSecrets(storage.secrets, playlist);
-  const urls = options.urls ?? (await listGuideUrls(storage, playlistId, secrets));
+  const urls =
+    options.urls ?? (await listGuideUrls(storage, playlistId, secrets, options.deviceCountries));
   if (urls.length === 0) return activateEpg(storage, playlist, null);
 
   const maskPassword = createPasswordMasker(

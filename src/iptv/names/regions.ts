@@ -74,6 +74,12 @@ export const parseRegionCode = memoizeParser((text): RegionCode | null => {
   );
 });
 
+/** Returns the country that shares the ISO 639 code of its language: `TR` for `tr`, not `AR`. */
+export function getLanguageCountry(languageCode: string): string | null {
+  const code = languageCode.toUpperCase();
+  return isBareCode(code) && parseRegionCode(code) === code ? code : null;
+}
+
 const GUIDE_ID_SUFFIX_PATTERN = /\.([a-z]{2})\d?(?:@.*)?$/i;
 
 /** Reads the country of a guide id such as `Vadi.tr` or `Vadi.tr@SD`. */

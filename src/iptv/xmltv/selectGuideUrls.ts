@@ -3,7 +3,7 @@ import zip from 'lodash/zip';
 
 import { findRegionWords, parseCountryCode } from '../names/regions';
 
-const DEFAULT_GUIDE_COUNT = 3;
+export const DEFAULT_GUIDE_COUNT = 3;
 const MAX_GUIDE_COUNT = 6;
 
 // The host's domain says nothing about a guide's channels, and neither does a parameter's name.
