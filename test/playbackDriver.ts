@@ -27,6 +27,7 @@ export function createMovie(overrides = {}) {
 export function createChannel(uris = ['channel']) {
   return {
     kind: 'live',
+    channel: { id: 'live-1' },
     streams: uris.map((uri) => createStream(uri)),
     startPositionSec: 0,
   };

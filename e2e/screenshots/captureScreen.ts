@@ -10,6 +10,10 @@ const PORTRAIT_SIZES = [
   { width: 390, height: 844 },
   { width: 320, height: 568 },
 ];
+export const LANDSCAPE_SIZES = PORTRAIT_SIZES.map(({ width, height }) => ({
+  width: height,
+  height: width,
+}));
 const THEMES = ['dark', 'light'];
 const LANGUAGES = ['en', 'tr'];
 // Covers the screen's queries, the 150 ms delay of a skeleton and the 200 ms fade of an image.
@@ -42,12 +46,8 @@ export async function captureScreen(page, name, { sizes = PORTRAIT_SIZES, prepar
 }
 
 export async function captureBothOrientations(page, name) {
-  const landscapeSizes = PORTRAIT_SIZES.map(({ width, height }) => ({
-    width: height,
-    height: width,
-  }));
   await captureScreen(page, name);
-  await captureScreen(page, `${name}-landscape`, { sizes: landscapeSizes });
+  await captureScreen(page, `${name}-landscape`, { sizes: LANDSCAPE_SIZES });
 }
 
 function listVariants(sizes) {

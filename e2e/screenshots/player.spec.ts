@@ -1,4 +1,4 @@
-import { captureBothOrientations, captureScreen } from './captureScreen';
+import { captureBothOrientations, captureScreen, LANDSCAPE_SIZES } from './captureScreen';
 import { navigateTo, openTab, pauseVideo, setConnected, waitForText } from './previewActions';
 import { LONG_TITLE_ACCOUNT } from '../../dev/provider/accounts';
 import { addM3uPlaylist } from '../addPlaylist';
@@ -7,10 +7,15 @@ import { clickButton, selectOption, test } from '../fixtures';
 const STREAM_URL_PATTERN = /\/(live|movie)\/long\//;
 const SHORTEST_SIZE = { width: 568, height: 320 };
 
-/** Runs in the page. Prevents the dismissal of a toast. */
+/** Runs in the page. Prevents the dismissal of a toast or the padlock. */
 function cancelLongTimeouts() {
   const { setTimeout } = window;
-  window.setTimeout = (callback, delayMs) => (delayMs > 5000 ? 0 : setTimeout(callback, delayMs));
+  window.setTimeout = (callback, delayMs) => (delayMs >= 3000 ? 0 : setTimeout(callback, delayMs));
+}
+
+async function clickInLandscape(page, name) {
+  await page.setViewportSize(LANDSCAPE_SIZES[0]);
+  await clickButton(page, name);
 }
 
 test.beforeEach(({ page }) => addM3uPlaylist(page, LONG_TITLE_ACCOUNT));
@@ -73,10 +78,15 @@ test('a channel', async ({ page }) => {
   await pauseVideo(page);
   await captureBothOrientations(page, 'player/channel');
 
-  await clickButton(page, 'Channels');
-  await captureBothOrientations(page, 'player/channel-list');
+  await clickInLandscape(page, 'Channels');
+  await captureScreen(page, 'player/channel-list', { sizes: LANDSCAPE_SIZES });
   await clickButton(page, 'All channels');
-  await captureBothOrientations(page, 'player/channel-categories');
+  await captureScreen(page, 'player/channel-categories', { sizes: LANDSCAPE_SIZES });
+  await clickButton(page, 'Close');
+
+  await page.evaluate(cancelLongTimeouts);
+  await clickInLandscape(page, 'Lock screen');
+  await captureScreen(page, 'player/touch-lock', { sizes: LANDSCAPE_SIZES });
 });
 
 test('a stream that is loading', async ({ page }) => {
@@ -95,12 +105,11 @@ test('a stream that fails', async ({ page }) => {
   await clickButton(page, /^Letters/);
   await waitForText(page, 'This stream won’t play');
   await captureBothOrientations(page, 'player/failed');
-  await clickButton(page, 'Channels');
-  await captureBothOrientations(page, 'player/failed-with-panel');
+  await clickInLandscape(page, 'Channels');
+  await captureScreen(page, 'player/failed-with-panel', { sizes: LANDSCAPE_SIZES });
   await clickButton(page, 'Close');
 
   await setConnected(page, false);
-  await clickButton(page, 'Next channel');
   await waitForText(page, 'Playback continues when you are back online.');
   await captureBothOrientations(page, 'player/offline');
 });

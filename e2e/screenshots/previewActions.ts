@@ -71,6 +71,7 @@ export async function addFavoritesAndHistory(page, { channel, movie, series }) {
   await pauseVideo(page);
   await clickButton(page, 'Add to Favorites');
   await leavePlayer(page);
+  await clickButton(page, 'Stop playback');
 
   for (const [tabName, title] of Object.entries({ Movies: movie, Series: series })) {
     await openTab(page, tabName);

@@ -4,6 +4,7 @@ import { useRelockInBackground } from '~/components/parental/useRelockInBackgrou
 import { PlayerHost } from '~/components/player/PlayerHost';
 import { CrashScreen } from '~/components/shell/CrashScreen';
 import { LaunchGate } from '~/components/shell/LaunchGate';
+import { PlayerErrorBoundary } from '~/components/shell/PlayerErrorBoundary';
 import { RootStack } from '~/components/shell/RootStack';
 
 export const unstable_settings = {
@@ -21,7 +22,9 @@ export default function RootLayout() {
       <ArtworkPasswordProvider>
         <NewPinGate>
           <RootStack />
-          <PlayerHost />
+          <PlayerErrorBoundary>
+            <PlayerHost />
+          </PlayerErrorBoundary>
         </NewPinGate>
       </ArtworkPasswordProvider>
     </LaunchGate>

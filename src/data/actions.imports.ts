@@ -1,6 +1,6 @@
 import { useQueryClient } from '@tanstack/react-query';
 
-import type { Playlist } from '~/db/user/playlists';
+import { getConnectionLimit, type Playlist } from '~/db/user/playlists';
 import { createImportJob } from '~/jobs/catalogJobs';
 import type { ImportChoices } from '~/jobs/job';
 
@@ -11,7 +11,7 @@ import { useRuntime } from './useRuntime';
 /** Returns a function that starts the import that Loading displays. */
 export function useStartImport(): (playlistId: string, choices?: ImportChoices) => void {
   const queryClient = useQueryClient();
-  const { jobs, jobEnvironment } = useRuntime();
+  const { jobs, jobEnvironment, playback } = useRuntime();
 
   return (playlistId, choices) => {
     // The cache has a playlist that was saved after the caller's last render.
@@ -24,6 +24,12 @@ export function useStartImport(): (playlistId: string, choices?: ImportChoices) 
     const isAlreadyStarted = state?.status === 'active' && !state.isAutomatic && !state.isAborted;
     if (isAlreadyStarted && !choices) return;
 
+    // Otherwise the import would wait for the mini player to free the only connection.
+    if (
+      playback.getState().request?.playlistId === playlistId &&
+      getConnectionLimit(playlist) === 1
+    )
+      void playback.stopPlayback();
     void jobs.startJob(job).then((outcome) => {
       if (outcome === 'succeeded' && playlist.catalogGeneration === null)
         activatePlaylist(playlistId);

@@ -56,6 +56,7 @@ export async function readPlaybackItem(
     playlistId,
     getHistoryTarget(stored.content)
   );
+  const isRadio = stored.content.kind === 'live' && stored.content.channel.isRadio;
   const createSource = (stream: StoredStream) =>
     createStreamSource(stream, playlist, secrets.password);
   const { archive } = stored;
@@ -70,7 +71,11 @@ export async function readPlaybackItem(
       const source = createSource(stream);
       return {
         source,
-        engines: listEngines(source.uri, engine, platform),
+        engines: listEngines(
+          source.uri,
+          isRadio ? getEngineWith('backgroundAudio') : engine,
+          platform
+        ),
         hasDrm: stream.streamOptions?.hasDrm ?? false,
         isLocal: source.uri.startsWith('file:'),
         variantName: stream.variantName ?? null,

@@ -1,7 +1,8 @@
 import { useSyncExternalStore } from 'react';
 
+import type { LiveChannel } from '~/db/catalog/items';
 import type { PlaybackController } from '~/playback/createPlaybackController';
-import type { PlaybackState } from '~/playback/playbackState';
+import { getLiveChannel, type PlaybackState } from '~/playback/playbackState';
 
 import { useRuntime } from './useRuntime';
 
@@ -13,4 +14,9 @@ export function usePlaybackController(): PlaybackController {
 export function usePlayback<Selection>(select: (state: PlaybackState) => Selection): Selection {
   const { subscribe, getState } = usePlaybackController();
   return useSyncExternalStore(subscribe, () => select(getState()));
+}
+
+/** True while any version of the channel plays live. */
+export function useIsChannelPlaying({ groupKey }: LiveChannel): boolean {
+  return usePlayback((state) => getLiveChannel(state)?.groupKey === groupKey);
 }

@@ -12,7 +12,12 @@ import type { ReserveConnection } from './connectionReservation';
 import { createHistoryRecorder, type SaveHistory } from './historyRecorder';
 import { maintainReservation } from './maintainReservation';
 import type { PlaybackItem } from './playbackItem';
-import { createSiblingRequest, isSameContent, type PlaybackRequest } from './playbackRequest';
+import {
+  createSiblingRequest,
+  isLiveRequest,
+  isSameContent,
+  type PlaybackRequest,
+} from './playbackRequest';
 import { getNextEpisode, isConnecting, isInterrupted, type Direction } from './playbackState';
 import { createPlaybackStore, type PlaybackStore } from './playbackStore';
 
@@ -130,7 +135,7 @@ export function createPlaybackController({
 
   function leavePlayer(): void {
     const state = getState();
-    const isChannel = state.request?.itemType === 'live' && !state.request.catchup;
+    const isChannel = state.request !== null && isLiveRequest(state.request);
     const canContinue = !state.requestFailure && !isInterrupted(state);
     if (canContinue && (isChannel || state.isDocked))
       dispatch({ type: 'set-docked', isDocked: true });

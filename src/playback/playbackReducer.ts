@@ -63,6 +63,8 @@ function applyAction(state: PlaybackState, action: PlaybackAction, nowMs: number
       return { ...state, isProtected: true };
     case 'set-docked':
       return { ...state, isDocked: action.isDocked };
+    case 'show-video':
+      return { ...state, isRadio: false };
     case 'reservation-changed':
       return { ...state, isConnectionReserved: action.isConnectionReserved };
     case 'save-failed':

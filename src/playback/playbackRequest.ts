@@ -42,6 +42,10 @@ export function parsePlaybackLink(routeParameters: object): PlaybackLink | null 
   return { ...link, catchup, channelList: parseChannelList(routeParameters) };
 }
 
+export function isLiveRequest({ itemType, catchup }: PlaybackRequest): boolean {
+  return itemType === 'live' && !catchup;
+}
+
 export function isSameContent(first: PlaybackRequest, second: PlaybackRequest): boolean {
   const fields = ['playlistId', 'itemType', 'itemId', 'catchup'] as const;
   return fields.every((field) => isEqual(first[field], second[field]));

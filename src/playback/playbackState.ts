@@ -40,6 +40,8 @@ export type PlaybackState = {
   item: PlaybackItem | null;
   /** `item` plays only because of an unlock. */
   isProtected: boolean;
+  /** The Player displays the channel's logo instead of its video. */
+  isRadio: boolean;
   /** The viewer has moved playback to the mini player. */
   isDocked: boolean;
   /** The last two channels, the latest first. */
@@ -100,7 +102,6 @@ export type PlaybackState = {
 /** Only the controller dispatches these. */
 type ControllerAction =
   | { type: 'request'; request: PlaybackRequest }
-  | { type: 'request-failed'; failure: RequestFailure }
   | { type: 'load'; item: PlaybackItem; isProtected: boolean }
   | { type: 'continue'; channelList: ChannelList | undefined }
   | { type: 'close' }
@@ -115,7 +116,9 @@ type ControllerAction =
 
 export type PlaybackAction =
   | ControllerAction
+  | { type: 'request-failed'; failure: RequestFailure }
   | { type: 'set-docked'; isDocked: boolean }
+  | { type: 'show-video' }
   | { type: 'retry' }
   | { type: 'switch-engine'; engine: EngineName }
   | { type: 'set-paused'; isPaused: boolean }
@@ -132,6 +135,7 @@ export const INITIAL_STATE: PlaybackState = {
   requestFailure: null,
   item: null,
   isProtected: false,
+  isRadio: false,
   isDocked: false,
   recentChannels: [],
   status: 'idle',
@@ -178,6 +182,10 @@ export function getLiveChannel({ item }: PlaybackState): LiveChannel | null {
   return item?.kind === 'live' ? item.channel : null;
 }
 
+export function getRadioChannel(state: PlaybackState): LiveChannel | null {
+  return state.isRadio ? getLiveChannel(state) : null;
+}
+
 export function getLastChannelRequest(state: PlaybackState): PlaybackRequest | undefined {
   const { playlistId, itemId } = state.request ?? {};
   return state.recentChannels
@@ -212,6 +220,7 @@ export function isCountingDown({ countdown }: PlaybackState): boolean {
 /** False after a pause, a failure, the last episode or the sleep timer, so that the screen can lock. */
 export function needsScreen(state: PlaybackState): boolean {
   if (state.requestFailure) return false;
+  if (state.isRadio && hasEngineCapability(state, 'backgroundAudio')) return false;
   return isPlaying(state) || isWaitingForVideo(state) || isCountingDown(state);
 }
 

@@ -28,6 +28,7 @@ export function loadItem(
     ...state,
     item,
     isProtected,
+    isRadio: item.kind === 'live' && item.channel.isRadio,
     attempts: [],
     isPaused: false,
     rate: item.kind === 'live' ? 1 : state.rate,

@@ -62,6 +62,8 @@ export type PlayerEngineProps = {
   subtitleUri: string | null;
   /** Null turns off lock-screen controls and automatic picture-in-picture. */
   nowPlaying: { title: string; subtitle: string | null } | null;
+  /** Turns off automatic picture-in-picture, whose window would be black. */
+  isAudioOnly: boolean;
   onEvent: (event: PlayerEngineEvent) => void;
   /** Set by an engine with the `pictureInPicture` capability. */
   ref?: Ref<PlayerEngineHandle>;

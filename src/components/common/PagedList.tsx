@@ -1,6 +1,6 @@
 import { LegendList, type LegendListProps, type LegendListRef } from '@legendapp/list/react-native';
 import { useScrollToTop } from 'expo-router';
-import { useRef, type ReactElement } from 'react';
+import { useRef, type ReactElement, type RefObject } from 'react';
 import { Platform, type ScrollViewProps } from 'react-native';
 
 import type { PagedItems } from '~/data/useCatalogQuery';
@@ -28,6 +28,7 @@ type Props<Item> = Pick<
   horizontalPadding?: number;
   /** Lets the header extend under the status bar. */
   isEdgeToEdge?: boolean;
+  ref?: RefObject<LegendListRef | null>;
 };
 
 type ListScrollProps = Pick<
@@ -62,10 +63,12 @@ export function PagedList<Item extends { id: string }>({
   pages,
   horizontalPadding = 0,
   isEdgeToEdge = false,
+  ref,
   ...listProps
 }: Props<Item>) {
   const paddingBottom = useScrollBottomPadding(isEdgeToEdge);
-  const listRef = useRef<LegendListRef>(null);
+  const defaultRef = useRef<LegendListRef>(null);
+  const listRef = ref ?? defaultRef;
   useScrollToTop(listRef);
   return (
     <LegendList

@@ -22,7 +22,7 @@ export function SegmentPicker<Value extends string>({
   isCompact = false,
 }: Props<Value>) {
   const trackClass = isCompact ? 'bg-background' : 'bg-surface';
-  const sizeClasses = isCompact ? 'min-h-[30px] min-w-[72px] px-3' : 'min-h-[38px] flex-1 px-2';
+  const sizeClasses = isCompact ? 'min-h-[30px] min-w-[72px] px-3' : 'min-h-[38px] flex-1 px-1';
 
   function selectValue(newValue: Value): void {
     void selectionAsync();

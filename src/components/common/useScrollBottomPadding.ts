@@ -3,6 +3,7 @@ import { Platform } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IsInTabContext } from './IsInTabContext';
+import { MiniPlayerInsetContext } from './MiniPlayerInsetContext';
 
 const BOTTOM_MARGIN = 16;
 
@@ -16,5 +17,5 @@ export function useScrollBottomPadding(isEdgeToEdge = false): number {
   const { bottom } = useSafeAreaInsets();
   const isInTab = use(IsInTabContext);
   const isInsetApplied = !isEdgeToEdge && (Platform.OS === 'ios' || isInTab);
-  return BOTTOM_MARGIN + (isInsetApplied ? 0 : bottom);
+  return BOTTOM_MARGIN + use(MiniPlayerInsetContext) + (isInsetApplied ? 0 : bottom);
 }

@@ -27,15 +27,7 @@ export function DetailSections({ item, details }: { item: Movie | Series; detail
   const similarTitles = useSimilarTitles(item, details.similarTitles);
   return (
     <View className="gap-3 pt-1">
-      {details.cast.length > 0 && (
-        <Section title={t('details.cast')}>
-          <CardRow
-            items={details.cast}
-            getKey={(_member, index) => String(index)}
-            renderCard={(member) => <CastCard member={member} />}
-          />
-        </Section>
-      )}
+      <CastSection cast={details.cast} />
       {details.trailerKey !== null && (
         <Section title={t('details.trailer')}>
           <TrailerCard
@@ -70,6 +62,20 @@ function Section({ title, children }: { title: string; children: ReactNode }) {
       </View>
       {children}
     </View>
+  );
+}
+
+export function CastSection({ cast }: { cast: CastMember[] }) {
+  const { t } = useTranslator();
+  if (cast.length === 0) return null;
+  return (
+    <Section title={t('details.cast')}>
+      <CardRow
+        items={cast}
+        getKey={(_member, index) => String(index)}
+        renderCard={(member) => <CastCard member={member} />}
+      />
+    </Section>
   );
 }
 

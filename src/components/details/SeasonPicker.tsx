@@ -23,19 +23,10 @@ export function SeasonPicker({ seasons, selectedSeason, onSelect, onSetWatched }
   const isWatched = watchedCount === episodeCount;
   return (
     <>
-      <ChipRow
-        options={seasons}
-        selectedIndex={seasons.indexOf(selectedSeason)}
-        getKey={({ season }) => String(season)}
-        renderChip={({ season }) => (
-          <Chip
-            label={t(season === SPECIALS_SEASON ? 'details.specials' : 'details.season', {
-              season,
-            })}
-            isSelected={season === selectedSeason.season}
-            onPress={() => onSelect(season)}
-          />
-        )}
+      <SeasonChips
+        seasons={seasons.map(({ season }) => season)}
+        selectedSeason={selectedSeason.season}
+        onSelect={onSelect}
       />
       <View className="flex-row items-center justify-between gap-3 px-4">
         <AppText variant="caption" color="textMuted" className="shrink">
@@ -50,5 +41,29 @@ export function SeasonPicker({ seasons, selectedSeason, onSelect, onSetWatched }
         />
       </View>
     </>
+  );
+}
+
+type SeasonChipsProps = {
+  seasons: number[];
+  selectedSeason: number;
+  onSelect: (season: number) => void;
+};
+
+export function SeasonChips({ seasons, selectedSeason, onSelect }: SeasonChipsProps) {
+  const { t } = useTranslator();
+  return (
+    <ChipRow
+      options={seasons}
+      selectedIndex={seasons.indexOf(selectedSeason)}
+      getKey={String}
+      renderChip={(season) => (
+        <Chip
+          label={t(season === SPECIALS_SEASON ? 'details.specials' : 'details.season', { season })}
+          isSelected={season === selectedSeason}
+          onPress={() => onSelect(season)}
+        />
+      )}
+    />
   );
 }

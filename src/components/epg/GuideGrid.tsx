@@ -3,7 +3,6 @@ import { router } from 'expo-router';
 import range from 'lodash/range';
 import { useMemo } from 'react';
 import { Animated, Platform, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { PagedItems } from '~/data/useCatalogQuery';
 import { useClock } from '~/data/useClock';
@@ -30,6 +29,7 @@ import { ScrollingStatus } from '../common/ScrollingStatus';
 import { RowSkeleton } from '../common/Skeleton';
 import { StatusMessage } from '../common/StatusMessage';
 import { TitleBar } from '../common/TitleBar';
+import { useScrollBottomPadding } from '../common/useScrollBottomPadding';
 import { ChannelListContext } from '../navigation/usePlayChannel';
 
 /** A vertical list inside a horizontal scroll view. Both scroll natively. */
@@ -112,7 +112,7 @@ const getRowHeight = () => ROW_HEIGHT;
 
 /** The vertical list of the grid. It is as wide as the timeline. */
 function GuideRows({ pages, viewport, nowSec }: GuideRowsProps) {
-  const { bottom } = useSafeAreaInsets();
+  const paddingBottom = useScrollBottomPadding(true);
   const rowProps = useMemo(() => ({ viewport, nowSec }), [viewport, nowSec]);
   return (
     <LegendList
@@ -132,7 +132,7 @@ function GuideRows({ pages, viewport, nowSec }: GuideRowsProps) {
       showsVerticalScrollIndicator={false}
       {...OVERSCROLL_PROPS}
       style={{ flex: 1 }}
-      contentContainerStyle={{ paddingBottom: bottom }}
+      contentContainerStyle={{ paddingBottom }}
     />
   );
 }

@@ -1,6 +1,7 @@
 import { useWindowDimensions, View } from 'react-native';
 
 import { useNowNext } from '~/data/query.epg';
+import { useIsChannelPlaying } from '~/data/usePlayback';
 import type { LiveChannel } from '~/db/catalog/items';
 import { useTranslator } from '~/i18n/useTranslator';
 import type { Programme } from '~/iptv/xmltv/programmes';
@@ -11,7 +12,7 @@ import { AppText } from '../common/AppText';
 import { ChannelLogo } from '../common/ChannelLogo';
 import { HighlightedText } from '../common/HighlightedText';
 import { Icon } from '../common/Icon';
-import { ProgressBar } from '../common/ProgressBar';
+import { ProgrammeProgress } from '../epg/ProgrammeProgress';
 import { usePlayChannel } from '../navigation/usePlayChannel';
 
 type Props = Pick<
@@ -28,6 +29,7 @@ type Props = Pick<
 export function ChannelButton({ channel, search, hasFavoriteMark, ...pressableProps }: Props) {
   const { t } = useTranslator();
   const { current, nowSec } = useNowNext(channel);
+  const isPlaying = useIsChannelPlaying(channel);
   const playChannel = usePlayChannel(channel.id);
   return (
     <AppPressable
@@ -39,7 +41,8 @@ export function ChannelButton({ channel, search, hasFavoriteMark, ...pressablePr
         current?.title,
       ])}
       onPress={playChannel}
-      className="min-h-[76px] flex-row items-center gap-3 px-4 py-2">
+      aria-selected={isPlaying}
+      className={`mx-2 min-h-[76px] flex-row items-center gap-3 rounded-card p-2 ${isPlaying ? 'bg-primarySoft' : 'bg-transparent'}`}>
       <ChannelLogo name={channel.name} logoUrl={channel.logoUrl} />
       <View className="flex-1">
         <View className="flex-row items-center gap-1.5">
@@ -50,6 +53,7 @@ export function ChannelButton({ channel, search, hasFavoriteMark, ...pressablePr
             className="shrink"
           />
           {hasFavoriteMark && <Icon name="heart" size={15} color="primary" />}
+          {isPlaying && <Icon name="volume-high" size={16} color="primary" />}
         </View>
         {current && <ProgrammeSummary programme={current} nowSec={nowSec} />}
       </View>
@@ -63,10 +67,8 @@ type ProgrammeSummaryProps = { programme: Programme; nowSec: number };
 const MIN_WINDOW_WIDTH_FOR_TIME = 330;
 
 /** The current programme of a channel row. */
-function ProgrammeSummary({
-  programme: { title, startSec, endSec },
-  nowSec,
-}: ProgrammeSummaryProps) {
+function ProgrammeSummary({ programme, nowSec }: ProgrammeSummaryProps) {
+  const { title, endSec } = programme;
   const { t, formatDuration } = useTranslator();
   const { width, fontScale } = useWindowDimensions();
   return (
@@ -81,7 +83,7 @@ function ProgrammeSummary({
           </AppText>
         )}
       </View>
-      <ProgressBar ratio={(nowSec - startSec) / (endSec - startSec)} />
+      <ProgrammeProgress programme={programme} nowSec={nowSec} />
     </View>
   );
 }

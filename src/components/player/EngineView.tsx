@@ -23,6 +23,7 @@ export const EngineView = memo(function EngineView() {
   const rate = usePlayback((state) => state.rate);
   const selectedTracks = useSelectedTracks();
   const isProtected = usePlayback((state) => state.isProtected);
+  const isRadio = usePlayback((state) => state.isRadio);
 
   const nowPlaying = useMemo(
     () => (item && !isProtected ? describeItem(translator, item) : null),
@@ -47,6 +48,7 @@ export const EngineView = memo(function EngineView() {
       rate={rate}
       {...selectedTracks}
       nowPlaying={nowPlaying}
+      isAudioOnly={isRadio}
       onEvent={dispatchEvent}
     />
   );

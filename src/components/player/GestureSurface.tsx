@@ -1,38 +1,33 @@
 import { useEffect, useState } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import {
   GestureDetector,
   useCompetingGestures,
   useExclusiveGestures,
-  usePanGesture,
   useTapGesture,
 } from 'react-native-gesture-handler';
 
 import { usePlayback, usePlaybackController } from '~/data/usePlayback';
 import { useTranslator } from '~/i18n/useTranslator';
-import { canSkip, isLive, SKIP_SEC } from '~/playback/playbackState';
+import { canSkip, SKIP_SEC } from '~/playback/playbackState';
 
+import { usePlayerLayout } from './layout';
+import type { ControlsVisibility } from './useControlsVisibility';
+import { usePlayerHost } from './usePlayerHost';
+import { dockPlayer, usePlayerSwipe } from './usePlayerSwipe';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 
-type Props = {
-  /** Describes `onTap` to a screen reader. */
-  label: string;
-  onTap: () => void;
-};
-
 const TAP_MAX_DISTANCE = 16;
 const DOUBLE_TAP_MAX_DELAY_MS = 250;
-const SWIPE_MIN_DISTANCE = 60;
-// A swipe from the edge of the screen reveals the system bars.
-const SYSTEM_GESTURE_MARGIN = 32;
 const SKIP_FEEDBACK_MS = 800;
 
-/** Covers the video: a tap, a double tap to skip, and a swipe to change the channel. */
-export function GestureSurface({ label, onTap }: Props) {
+/** Covers the video: a tap, a double tap to skip, and a swipe. */
+export function GestureSurface({ controls }: { controls: ControlsVisibility }) {
+  const { t } = useTranslator();
+  const { panelName, setPanelName } = usePlayerHost();
   const playback = usePlaybackController();
-  const { width } = useWindowDimensions();
-  const isChannel = usePlayback(isLive);
+  const { width, isLandscape } = usePlayerLayout();
   const isSkipEnabled = usePlayback(canSkip);
   const [skippedSec, setSkippedSec] = useState(0);
 
@@ -42,10 +37,12 @@ export function GestureSurface({ label, onTap }: Props) {
     return () => clearTimeout(timeout);
   }, [skippedSec]);
 
+  const handleTap = panelName ? () => setPanelName(null) : controls.toggleVisibility;
+  const toggleLabel = t(controls.isVisible ? 'player.hideControls' : 'player.showControls');
   const singleTap = useTapGesture({
     disableReanimated: true,
     maxDistance: TAP_MAX_DISTANCE,
-    onActivate: onTap,
+    onActivate: handleTap,
   });
   const doubleTap = useTapGesture({
     testID: 'video-double-tap',
@@ -61,19 +58,7 @@ export function GestureSurface({ label, onTap }: Props) {
       );
     },
   });
-  const swipe = usePanGesture({
-    testID: 'video-swipe',
-    disableReanimated: true,
-    enabled: isChannel,
-    hitSlop: -SYSTEM_GESTURE_MARGIN,
-    minDistance: TAP_MAX_DISTANCE,
-    onDeactivate({ translationX, translationY, canceled }) {
-      const distance =
-        Math.abs(translationX) > Math.abs(translationY) ? translationX : translationY;
-      if (!canceled && Math.abs(distance) >= SWIPE_MIN_DISTANCE)
-        void playback.stepChannel(distance < 0 ? 1 : -1);
-    },
-  });
+  const swipe = usePlayerSwipe();
   const gesture = useCompetingGestures(swipe, useExclusiveGestures(doubleTap, singleTap));
 
   return (
@@ -81,12 +66,14 @@ export function GestureSurface({ label, onTap }: Props) {
       <GestureDetector gesture={gesture}>
         <View
           accessible
-          aria-label={label}
-          accessibilityActions={[{ name: 'activate' }]}
-          onAccessibilityAction={onTap}
-          onAccessibilityTap={onTap}
+          aria-label={panelName ? t('common.close') : toggleLabel}
+          accessibilityActions={[{ name: 'activate' }, { name: 'dock', label: t('player.dock') }]}
+          onAccessibilityAction={({ nativeEvent }) =>
+            nativeEvent.actionName === 'dock' ? dockPlayer(playback) : handleTap()
+          }
+          onAccessibilityTap={handleTap}
           collapsable={false}
-          className="flex-1 justify-center px-[8%] pb-40">
+          className={`flex-1 justify-center px-[8%] ${isLandscape ? 'pb-40' : 'pb-20'}`}>
           {skippedSec !== 0 && <SkipFeedback skippedSec={skippedSec} />}
         </View>
       </GestureDetector>

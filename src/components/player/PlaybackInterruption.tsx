@@ -3,13 +3,11 @@ import { usePlayback, usePlaybackController } from '~/data/usePlayback';
 import { useTranslator } from '~/i18n/useTranslator';
 import { getCurrentAttempt, getOtherEngine } from '~/playback/playbackState';
 
+import { ControlPill } from './controls/ControlPill';
 import { PlayerMessage } from './PlayerMessage';
-import { PillButton } from '../common/PillButton';
-
-type Props = { isBesidePanel: boolean };
 
 /** Replaces the controls while no stream is open and no attempt is pending. */
-export function PlaybackInterruption({ isBesidePanel }: Props) {
+export function PlaybackInterruption() {
   const { t } = useTranslator();
   const playback = usePlaybackController();
   const status = usePlayback((state) => state.status);
@@ -18,7 +16,6 @@ export function PlaybackInterruption({ isBesidePanel }: Props) {
   if (status === 'offline')
     return (
       <PlayerMessage
-        isBesidePanel={isBesidePanel}
         icon="cloud-offline-outline"
         tone="warning"
         title={t('common.offlineTitle')}
@@ -27,23 +24,19 @@ export function PlaybackInterruption({ isBesidePanel }: Props) {
     );
   if (status === 'stopped')
     return (
-      <PlayerMessage
-        isBesidePanel={isBesidePanel}
-        icon="moon-outline"
-        tone="primary"
-        title={t('player.stoppedTitle')}>
-        <PillButton
+      <PlayerMessage icon="moon-outline" tone="primary" title={t('player.stoppedTitle')}>
+        <ControlPill
+          isPrimary
           icon="play"
           label={t('player.keepWatching')}
           onPress={() => playback.dispatch({ type: 'retry' })}
         />
       </PlayerMessage>
     );
-  if (attempt) return <StreamFailure isBesidePanel={isBesidePanel} />;
+  if (attempt) return <StreamFailure />;
   // Only DRM leaves an item without attempts.
   return (
     <PlayerMessage
-      isBesidePanel={isBesidePanel}
       icon="shield-outline"
       tone="warning"
       title={t('player.protectedTitle')}
@@ -52,7 +45,7 @@ export function PlaybackInterruption({ isBesidePanel }: Props) {
   );
 }
 
-function StreamFailure({ isBesidePanel }: Props) {
+function StreamFailure() {
   const { t } = useTranslator();
   const playback = usePlaybackController();
   const otherEngine = usePlayback(getOtherEngine);
@@ -61,20 +54,19 @@ function StreamFailure({ isBesidePanel }: Props) {
 
   return (
     <PlayerMessage
-      isBesidePanel={isBesidePanel}
       icon="alert-circle-outline"
       tone="danger"
       title={t(accountProblem ? `player.${accountProblem}` : 'player.failedTitle')}
       hint={accountProblem ? t(`player.${accountProblem}-hint`) : streamHint}>
-      <PillButton
+      <ControlPill
+        isPrimary
         icon="refresh"
         label={t('common.retry')}
         onPress={() => playback.dispatch({ type: 'retry' })}
       />
       {otherEngine && (
-        <PillButton
+        <ControlPill
           icon="swap-horizontal"
-          variant="secondary"
           label={t('player.tryOtherEngine')}
           onPress={() => playback.dispatch({ type: 'switch-engine', engine: otherEngine })}
         />

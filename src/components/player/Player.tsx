@@ -1,87 +1,91 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { usePlayback, usePlaybackController } from '~/data/usePlayback';
+import { usePlayback } from '~/data/usePlayback';
 import { useTranslator } from '~/i18n/useTranslator';
-import { getEngineWith } from '~/playback/engineCapabilities';
-import { isInterrupted } from '~/playback/playbackState';
+import { getRadioChannel } from '~/playback/playbackState';
 
-import { PlayerControls } from './controls/PlayerControls';
-import { EngineView } from './EngineView';
+import { LandscapeControls } from './controls/LandscapeControls';
+import { NextEpisodeCard } from './controls/NextEpisodeCard';
+import { PortraitControls } from './controls/PortraitControls';
+import { PlayerDetails } from './details/PlayerDetails';
 import { GestureSurface } from './GestureSurface';
-import { layerStyles, usePlayerLayout, type PanelName } from './layout';
+import { layerStyles, usePlayerLayout } from './layout';
 import { ChannelPanel } from './panels/ChannelPanel';
 import { PlaybackPanel } from './panels/PlaybackPanel';
 import { PlayerPanel } from './panels/PlayerPanel';
 import { PlayerToastProvider } from './PlayerToast';
+import { RadioPlayer } from './RadioPlayer';
 import { OnlineSubtitlesPanel } from './subtitles/OnlineSubtitlesPanel';
+import { TouchLock } from './TouchLock';
 import { useControlsVisibility } from './useControlsVisibility';
 import { usePlayerHost } from './usePlayerHost';
 import { WaitingIndicator } from './WaitingIndicator';
 
+/** Everything above and around the video on the `player` route. */
 export function Player() {
+  const { t } = useTranslator();
+  const { request, panelName } = usePlayerHost();
+  const { isLandscape } = usePlayerLayout();
+  const radioChannel = usePlayback(getRadioChannel);
+  const [isTouchLocked, setIsTouchLocked] = useState(false);
+
+  if (isTouchLocked) return <TouchLock onUnlock={() => setIsTouchLocked(false)} />;
   return (
     <PlayerToastProvider>
-      <PlayerLayers />
+      {radioChannel && <RadioPlayer channel={radioChannel} />}
+      {!radioChannel && isLandscape && (
+        <LandscapePlayer onTouchLock={() => setIsTouchLocked(true)} />
+      )}
+      {!radioChannel && !isLandscape && <PortraitPlayer />}
+
+      {panelName === 'playback' && <PlaybackPanel />}
+      {panelName === 'channels' && <ChannelPanel />}
+      {panelName === 'subtitles' && (
+        <PlayerPanel name="subtitles" title={t('subtitles.title')}>
+          <OnlineSubtitlesPanel itemType={request.itemType} itemId={request.itemId} />
+        </PlayerPanel>
+      )}
     </PlayerToastProvider>
   );
 }
 
-function PlayerLayers() {
-  const { t } = useTranslator();
-  const playback = usePlaybackController();
-  const { request } = usePlayerHost();
-  const { isLandscape, isCompact, insets, videoHeight, getPanelWidth } = usePlayerLayout();
-  const [panelName, setPanelName] = useState<PanelName | null>(null);
-  const controls = useControlsVisibility(panelName !== null);
-  // The options apply to an open stream, and their panel would cover the message.
-  const hasInterruption = usePlayback(isInterrupted);
-  if (hasInterruption && panelName === 'playback') setPanelName(null);
-
-  const closePanel = () => setPanelName(null);
-  function openSubtitleSearch(): void {
-    playback.dispatch({ type: 'switch-engine', engine: getEngineWith('subtitleFiles') });
-    setPanelName('subtitles');
-  }
-
-  const toggleLabel = t(controls.isVisible ? 'player.hideControls' : 'player.showControls');
-  const fitsControls =
-    panelName === null || (panelName === 'channels' && isLandscape && !isCompact);
-  const besidePanelFrame = { right: panelName && isLandscape ? getPanelWidth(panelName) : 0 };
-  const abovePanelFrame = { marginTop: insets.top, height: videoHeight };
-
+function PortraitPlayer() {
+  const { insets, videoHeight } = usePlayerLayout();
+  const hasPanel = usePlayerHost().panelName !== null;
+  const controls = useControlsVisibility();
   return (
-    <View className="flex-1 overflow-hidden">
-      <View style={panelName && !isLandscape ? abovePanelFrame : StyleSheet.absoluteFill}>
-        {/* The viewer needs the whole subtitle line while shifting its time. */}
-        <View style={[StyleSheet.absoluteFill, panelName === 'subtitles' && besidePanelFrame]}>
-          <EngineView />
-        </View>
-        <GestureSurface
-          label={panelName ? t('common.close') : toggleLabel}
-          onTap={panelName ? closePanel : controls.toggleVisibility}
-        />
-        <View style={[StyleSheet.absoluteFill, layerStyles.transparent, besidePanelFrame]}>
-          <PlayerControls
-            isVisible={controls.isVisible && fitsControls}
-            panelName={panelName}
-            onInteraction={controls.restartTimeout}
-            onPanelChange={setPanelName}
-            onSubtitleSearch={openSubtitleSearch}
-          />
-          <WaitingIndicator hasSpinner={!controls.isVisible || !fitsControls} />
-        </View>
+    <>
+      {/* A failure message can make this taller than the video. */}
+      <View style={{ marginTop: insets.top, minHeight: videoHeight }}>
+        <GestureSurface controls={controls} />
+        <PortraitControls controls={controls} />
+        <WaitingIndicator hasSpinner={!controls.isVisible} />
       </View>
+      <View
+        aria-hidden={hasPanel}
+        collapsable={false}
+        className="flex-1 bg-background"
+        style={hasPanel && layerStyles.hidden}>
+        <NextEpisodeCard className="mx-4 mt-3" />
+        <PlayerDetails />
+      </View>
+    </>
+  );
+}
 
-      {panelName === 'playback' && (
-        <PlaybackPanel onClose={closePanel} onSubtitleSearch={openSubtitleSearch} />
-      )}
-      {panelName === 'channels' && <ChannelPanel onClose={closePanel} />}
-      {panelName === 'subtitles' && (
-        <PlayerPanel name="subtitles" title={t('subtitles.title')} onClose={closePanel}>
-          <OnlineSubtitlesPanel itemType={request.itemType} itemId={request.itemId} />
-        </PlayerPanel>
-      )}
-    </View>
+function LandscapePlayer({ onTouchLock }: { onTouchLock: () => void }) {
+  const { getPanelWidth } = usePlayerLayout();
+  const { panelName } = usePlayerHost();
+  const controls = useControlsVisibility();
+  const right = panelName ? getPanelWidth(panelName) : 0;
+  return (
+    <>
+      <GestureSurface controls={controls} />
+      <View style={[StyleSheet.absoluteFill, layerStyles.transparent, { right }]}>
+        <LandscapeControls controls={controls} onTouchLock={onTouchLock} />
+        <WaitingIndicator hasSpinner={!controls.isVisible} />
+      </View>
+    </>
   );
 }

@@ -1,6 +1,6 @@
 import { Stack, useFocusEffect } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
-import { useCallback, useEffect, useEffectEvent } from 'react';
+import { useCallback, useEffect, useEffectEvent, useLayoutEffect } from 'react';
 import { View } from 'react-native';
 
 import { useActivePlaylistId } from '~/data/query.playlists';
@@ -31,7 +31,8 @@ export function PlayerScreen({ link, orientation }: Props) {
     if (link) void playback.playRequest({ ...link, playlistId });
   });
   useEffect(() => openLink(), [linkKey]);
-  useEffect(() => () => void playback.stopPlayback(), [playback]);
+  // A passive effect would let the mini player appear for one frame before a movie stops.
+  useLayoutEffect(() => playback.leavePlayer, [playback]);
   useFocusEffect(
     useCallback(() => {
       // Playback can be stopped from a screen that a link has opened above this one.

@@ -62,7 +62,7 @@ export function PlayerToastProvider({ children }: { children: ReactNode }) {
 
 function ToastCard({ toast, onDismiss }: { toast: Toast; onDismiss: () => void }) {
   const { t } = useTranslator();
-  const { insets } = usePlayerLayout();
+  const { insets, isLandscape, videoHeight } = usePlayerLayout();
   const { messageKey, values, action } = toast;
   const message = t(messageKey, values);
   useAnnouncement(message);
@@ -70,7 +70,7 @@ function ToastCard({ toast, onDismiss }: { toast: Toast; onDismiss: () => void }
     <Fade
       style={{
         position: 'absolute',
-        top: insets.top + HEADER_HEIGHT,
+        top: insets.top + (isLandscape ? HEADER_HEIGHT : videoHeight + 8),
         left: insets.left,
         right: insets.right,
         alignItems: 'center',

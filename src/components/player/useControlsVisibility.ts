@@ -5,16 +5,21 @@ import { usePlayback, usePlaybackController } from '~/data/usePlayback';
 import { useServices } from '~/data/useServices';
 import { isCountingDown, isPlaying } from '~/playback/playbackState';
 
+import { usePlayerHost } from './usePlayerHost';
+
 const HIDE_DELAY_MS = 4000;
 
-type ControlsVisibility = {
+export type ControlsVisibility = {
   isVisible: boolean;
   toggleVisibility: () => void;
   restartTimeout: () => void;
+  /** An `onStartShouldSetResponderCapture` handler that restarts the timeout and claims no touch. */
+  observeTouch: () => boolean;
 };
 
-/** Hides the controls after 4 s of playback, except with a screen reader or an open panel. */
-export function useControlsVisibility(isPanelOpen: boolean): ControlsVisibility {
+/** Hides the controls while a panel is open, and after 4 s of playback without a screen reader. */
+export function useControlsVisibility(): ControlsVisibility {
+  const isPanelOpen = usePlayerHost().panelName !== null;
   const { player } = useServices();
   const playback = usePlaybackController();
   const [isHidden, setIsHidden] = useState(false);
@@ -48,11 +53,17 @@ export function useControlsVisibility(isPanelOpen: boolean): ControlsVisibility 
     [playback]
   );
 
+  function restartTimeout(): void {
+    if (canHide) void hideAfterDelay();
+  }
+
   return {
-    isVisible: !isHidden || hasFinished,
+    isVisible: !isPanelOpen && (!isHidden || hasFinished),
     toggleVisibility: () => setIsHidden(!isHidden),
-    restartTimeout() {
-      if (canHide) void hideAfterDelay();
+    restartTimeout,
+    observeTouch() {
+      restartTimeout();
+      return false;
     },
   };
 }

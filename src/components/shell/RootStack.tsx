@@ -8,12 +8,17 @@ import {
 } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
-import { useEffect, useMemo } from 'react';
+import { useEffect, useMemo, type ReactNode } from 'react';
 
 import { useHasPlaylist } from '~/data/query.playlists';
+import { usePlayback } from '~/data/usePlayback';
 import type { Colors, ThemeMode } from '~/theme/palettes';
 import { useTheme } from '~/theme/ThemeProvider';
 import { splitOnce } from '~/utils/text';
+
+import { MiniPlayerInsetContext } from '../common/MiniPlayerInsetContext';
+import { isOverlayRoute } from '../navigation/useVisibleScreen';
+import { MINI_PLAYER_INSET } from '../player/frames';
 
 function createNavigationTheme(
   mode: ThemeMode,
@@ -42,6 +47,18 @@ function getScreenOptions(routeName: string): NativeStackNavigationOptions {
   return { headerShown: false, orientation: 'portrait_up', ...OPTIONS_BY_DIRECTORY[directory] };
 }
 
+function MiniPlayerInsetProvider({
+  routeName,
+  children,
+}: {
+  routeName: string;
+  children: ReactNode;
+}) {
+  const isPlaybackActive = usePlayback((state) => state.request !== null);
+  const inset = isPlaybackActive && !isOverlayRoute(routeName) ? MINI_PLAYER_INSET : 0;
+  return <MiniPlayerInsetContext value={inset}>{children}</MiniPlayerInsetContext>;
+}
+
 export function RootStack() {
   const { mode, colors } = useTheme();
   const hasPlaylist = useHasPlaylist();
@@ -55,7 +72,11 @@ export function RootStack() {
   return (
     <ThemeProvider value={navigationTheme}>
       <StatusBar style={mode === 'dark' ? 'light' : 'dark'} />
-      <Stack screenOptions={({ route }) => getScreenOptions(route.name)}>
+      <Stack
+        screenOptions={({ route }) => getScreenOptions(route.name)}
+        screenLayout={({ route, children }) => (
+          <MiniPlayerInsetProvider routeName={route.name}>{children}</MiniPlayerInsetProvider>
+        )}>
         <Stack.Screen name="(tabs)" />
         <Stack.Screen name="loading" options={{ gestureEnabled: false, animation: 'fade' }} />
         <Stack.Protected guard={hasPlaylist}>

@@ -1,7 +1,10 @@
 import { useIsFocused } from 'expo-router';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
+import { Platform, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useActivePlaylistId } from '~/data/query.playlists';
+import { tabBarTop$ } from '~/store/store-layout';
 
 import { IsInTabContext } from '../common/IsInTabContext';
 import { Screen } from '../common/Screen';
@@ -16,9 +19,18 @@ export function TabScreen({ children }: { children: ReactNode }) {
   const [hasBeenFocused, setHasBeenFocused] = useState(isFocused);
   if (isFocused && !hasBeenFocused) setHasBeenFocused(true);
 
+  const [height, setHeight] = useState(0);
+  const { bottom } = useSafeAreaInsets();
+  useEffect(() => {
+    // Only on iOS does a tab extend under the tab bar, which its bottom inset then includes.
+    if (isFocused && height > 0) tabBarTop$.set(height - (Platform.OS === 'ios' ? bottom : 0));
+  }, [isFocused, height, bottom]);
+
   return (
     <IsInTabContext value>
-      <Screen key={playlistId}>{hasBeenFocused && children}</Screen>
+      <View className="flex-1" onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}>
+        <Screen key={playlistId}>{hasBeenFocused && children}</Screen>
+      </View>
     </IsInTabContext>
   );
 }

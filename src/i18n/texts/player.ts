@@ -11,7 +11,21 @@ export const playerTexts = {
   positionValue: { en: '{{position}} of {{duration}}', tr: '{{position}} / {{duration}}' },
   showControls: { en: 'Show controls', tr: 'Denetimleri göster' },
   hideControls: { en: 'Hide controls', tr: 'Denetimleri gizle' },
-  rotate: { en: 'Rotate screen', tr: 'Ekranı döndür' },
+  fullScreen: { en: 'Full screen', tr: 'Tam ekran' },
+  exitFullScreen: { en: 'Exit full screen', tr: 'Tam ekrandan çık' },
+  showVideo: { en: 'Show video', tr: 'Görüntüyü göster' },
+  more: { en: 'More', tr: 'Diğer' },
+
+  lockTouch: { en: 'Lock screen', tr: 'Ekranı kilitle' },
+  touchLocked: { en: 'Screen locked', tr: 'Ekran kilitli' },
+  unlockTouch: { en: 'Unlock screen', tr: 'Ekran kilidini aç' },
+  holdToUnlock: { en: 'Hold to unlock', tr: 'Açmak için basılı tutun' },
+
+  dock: { en: 'Continue in the mini player', tr: 'Mini oynatıcıda devam et' },
+  openPlayer: { en: 'Open player', tr: 'Oynatıcıyı aç' },
+  stop: { en: 'Stop playback', tr: 'Oynatmayı durdur' },
+  miniFailed: { en: 'Won’t play', tr: 'Açılmıyor' },
+  miniStopped: { en: 'Stopped', tr: 'Durduruldu' },
 
   playback: { en: 'Playback', tr: 'Oynatma' },
   playbackOptions: { en: 'Playback options', tr: 'Oynatma seçenekleri' },
@@ -24,6 +38,7 @@ export const playerTexts = {
   numberedTrack: { en: 'Track {{number}}', tr: 'Parça {{number}}' },
   downloadedSubtitle: { en: 'Downloaded subtitle', tr: 'İndirilen altyazı' },
   searchSubtitles: { en: 'Search online subtitles', tr: 'İnternette altyazı ara' },
+  searchSubtitlesShort: { en: 'Find subtitles', tr: 'Altyazı ara' },
   sleepTimer: { en: 'Sleep timer', tr: 'Uyku zamanlayıcısı' },
   sleepTime: { en: 'Playback stops at {{time}}.', tr: 'Kapanış saati: {{time}}' },
   engineHint: {
@@ -54,6 +69,8 @@ export const playerTexts = {
   channels: { en: 'Channels', tr: 'Kanallar' },
   nextChannel: { en: 'Next channel', tr: 'Sonraki kanal' },
   previousChannel: { en: 'Previous channel', tr: 'Önceki kanal' },
+  lastChannel: { en: 'Last channel', tr: 'Son kanal' },
+  searchResults: { en: 'Search results', tr: 'Arama sonuçları' },
   variantNotice: {
     en: 'This channel did not start. Playing {{name}} instead.',
     tr: 'Bu kanal açılmadı. Yerine {{name}} oynatılıyor.',

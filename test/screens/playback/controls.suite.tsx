@@ -67,7 +67,7 @@ describe('Player', () => {
     await player.emitEvent({ type: 'ended' });
 
     expect((await waitForConnection(player, 2)).uri).toMatch(/\/30103\.mp4$/);
-    expect(screen.getByText('S1 E4 · Fog Signal')).toBeOnTheScreen();
+    expect(screen.getByRole('heading', { name: 'Fog Signal' })).toBeOnTheScreen();
   });
 
   it('acceptance check 8: 2x and +15 set the rate to 2 and add 15 s to the position', async () => {

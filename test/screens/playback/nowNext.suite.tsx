@@ -101,13 +101,14 @@ describe('Player with a guide', () => {
   it('displays now and next', async () => {
     await renderWithGuide(PLAYER_URL);
 
-    expect(await screen.findByText('21:00 – 21:25 · Next: Market Watch')).toBeOnTheScreen();
+    expect(await screen.findByText('Kuzey News · 21:00 – 21:25')).toBeOnTheScreen();
+    expect(screen.getByText('Next: Market Watch')).toBeOnTheScreen();
   });
 
   it('offers no Start over without an archive', async () => {
     await renderWithGuide('/player?itemType=live&itemId=live;Sports;Volta Sport');
 
-    await screen.findByText('Cup Final');
+    await screen.findByRole('heading', { name: 'Cup Final' });
 
     expect(queryButton('Start over')).toBeNull();
   });

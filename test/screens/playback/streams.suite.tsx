@@ -15,6 +15,7 @@ import {
 } from '../../playerActions';
 import { installPlaylist } from '../../renderApp';
 import { setAppState } from '../../setAppState';
+import { PORTRAIT, setWindow } from '../../setWindow';
 import { provider, serveBody } from '../../testProvider';
 import { findButton, pressButton, queryButton } from '../../userActions';
 
@@ -87,9 +88,9 @@ describe('a live channel', () => {
   });
 
   it('is in view when the channel list opens', async () => {
-    await launchChannel(NUMBERED_CHANNELS, 'Channel 200');
+    await setWindow(PORTRAIT);
 
-    await pressButton('Channels');
+    await launchChannel(NUMBERED_CHANNELS, 'Channel 200');
 
     expect(await findButton('Channel 200')).toBeSelected();
   });
@@ -139,7 +140,6 @@ describe('a failed stream', () => {
     const player = await launchPlayer('live', DEMO_IDS.kuzeyNews);
     await failBothEngines(player);
 
-    await pressButton('Channels');
     await pressButton(/^Yaban Nature/);
 
     expect((await waitForConnection(player, 3)).uri).toMatch(/\/103\.m3u8$/);

@@ -53,6 +53,7 @@ describe('a subtitle search', () => {
     installation.services.tmdb.addTitle('tv', { id: 456, title: 'Harbor Crossing', year: 2023 });
     await playEpisode(installation, 'Harbor Crossing', { season: 1, number: 3, durationSec: 2700 });
 
+    await pressButton('Subtitles');
     await pressButton('Search online subtitles');
 
     expect(await screen.findByText('Detected · Season 1, Episode 3')).toBeOnTheScreen();

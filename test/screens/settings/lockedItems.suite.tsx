@@ -33,7 +33,6 @@ describe('lock rule 1: no locked title or poster is displayed', () => {
   it("in the Player's channel list", async () => {
     startUnlock();
     await startPlayback('live', 'Harbor TV');
-    await pressButton('Channels');
     await findButton(/^Midnight Harbor TV/);
 
     await leaveAppAndReturn();

@@ -113,7 +113,7 @@ describe('lock rule 4: the background ends an unlock', () => {
     startUnlock();
     const player = await startPlayback('live', 'Midnight Harbor TV');
 
-    await findButton('Channels');
+    await findButton('Next channel');
     expect(player.props.nowPlaying).toBeNull();
     expect(queryButton('Picture-in-picture')).toBeNull();
   });

@@ -11,7 +11,8 @@ import { ProgressBar } from '../../common/ProgressBar';
 import { useAnnouncement } from '../../common/useAnnouncement';
 import { describeEpisode } from '../describeItem';
 
-export function NextEpisodeCard() {
+/** `className` sets the width and the margins. */
+export function NextEpisodeCard({ className }: { className: string }) {
   const translator = useTranslator();
   const { t } = translator;
   const playback = usePlaybackController();
@@ -24,7 +25,7 @@ export function NextEpisodeCard() {
 
   const { series, nextEpisode } = item;
   return (
-    <View className="w-60 max-w-full gap-2 rounded-card border border-border bg-surface p-2.5">
+    <View className={`gap-2 rounded-card border border-border bg-surface p-2.5 ${className}`}>
       <View className="flex-row items-center gap-2.5">
         {hasImages && (
           <Artwork

@@ -6,7 +6,7 @@ import { useTranslator } from '~/i18n/useTranslator';
 import { getOtherEngine, hasEngineCapability } from '~/playback/playbackState';
 import { useTheme } from '~/theme/ThemeProvider';
 
-import { AppPressable } from '../../common/AppPressable';
+import { OverlayButton, useOverlayButtonDiameter } from './OverlayButton';
 import { useShowPlayerToast } from '../PlayerToast';
 import { usePlayerHost } from '../usePlayerHost';
 
@@ -17,16 +17,19 @@ export function OutputButtons() {
   const { colors } = useTheme();
   const { AirPlayButton } = useServices().player;
   const supportsAirPlay = usePlayback((state) => hasEngineCapability(state, 'airPlay'));
+  const diameter = useOverlayButtonDiameter('small');
   // Picture-in-picture sends the app to the background, which locks a protected item again.
-  const isProtected = usePlayback((state) => state.isProtected);
+  const allowsPictureInPicture = usePlayback((state) => !state.isProtected && !state.isRadio);
   return (
     <>
       {AirPlayButton && supportsAirPlay && (
-        <View className="size-11 overflow-hidden rounded-full bg-surface">
+        <View
+          className="overflow-hidden rounded-full bg-scrim"
+          style={{ width: diameter, height: diameter }}>
           <AirPlayButton color={colors.text} activeColor={colors.primary} />
         </View>
       )}
-      {!isProtected && <PictureInPictureButton />}
+      {allowsPictureInPicture && <PictureInPictureButton />}
     </>
   );
 }
@@ -72,18 +75,16 @@ function PictureInPictureButton() {
   }
 
   return (
-    <AppPressable
-      aria-label={t('player.pictureInPicture')}
-      hitSlop={2}
-      disabled={!hasStarted}
-      onPress={isSupported ? startPictureInPicture : explainEngineLimit}
-      className={`size-11 items-center justify-center rounded-full bg-surface ${hasStarted ? '' : 'opacity-40'}`}>
+    <OverlayButton
+      label={t('player.pictureInPicture')}
+      isDisabled={!hasStarted}
+      onPress={isSupported ? startPictureInPicture : explainEngineLimit}>
       {/* Ionicons has no picture-in-picture glyph. */}
       <View
-        className="h-[17px] w-[22px] items-end justify-end border-[1.5px] border-text p-0.5"
+        className="h-4 w-5 items-end justify-end border-[1.5px] border-text p-0.5"
         style={{ borderRadius: 4 }}>
         <View className="h-1.5 w-2 bg-text" style={{ borderRadius: 1.5 }} />
       </View>
-    </AppPressable>
+    </OverlayButton>
   );
 }

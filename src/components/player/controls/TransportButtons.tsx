@@ -1,4 +1,3 @@
-import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { usePlayback, usePlaybackController } from '~/data/usePlayback';
@@ -12,19 +11,23 @@ import {
   type Direction,
 } from '~/playback/playbackState';
 
-import { AppPressable } from '../../common/AppPressable';
+import { OverlayButton } from './OverlayButton';
 import { AppText } from '../../common/AppText';
 import { Icon } from '../../common/Icon';
 import { Spinner } from '../../common/Spinner';
 import { layerStyles, usePlayerLayout } from '../layout';
 
+// Below it, the next episode's card would cover a centered button.
+const MIN_HALF_WIDTH_FOR_CARD = 375;
+
 /** Play and pause, between the skip buttons of a file or the channel buttons of a live stream. */
 export function TransportButtons() {
-  const { isLandscape, fitsCountdownCard } = usePlayerLayout();
+  const { isLandscape, width, insets } = usePlayerLayout();
   const isChannel = usePlayback(isLive);
   const hasSkipButtons = usePlayback(canSkip);
   const hasCountdown = usePlayback(isCountingDown);
-  const avoidsCard = hasCountdown && isLandscape && !fitsCountdownCard;
+  const avoidsCard =
+    hasCountdown && isLandscape && width / 2 - insets.right < MIN_HALF_WIDTH_FOR_CARD;
   const renderSideButton = (direction: Direction) =>
     isChannel ? (
       <ChannelButton direction={direction} />
@@ -33,7 +36,7 @@ export function TransportButtons() {
     );
   return (
     <View
-      className={`flex-1 flex-row items-center justify-center gap-6 ${avoidsCard ? 'pr-64' : 'pr-0'}`}
+      className={`absolute inset-0 flex-row items-center justify-center gap-6 ${avoidsCard ? 'pr-64' : 'pr-0'}`}
       style={layerStyles.transparent}>
       {renderSideButton(-1)}
       <PlayButton />
@@ -51,26 +54,26 @@ function PlayButton() {
 
   if (hasEnded)
     return (
-      <RoundButton
-        isLarge
+      <OverlayButton
+        size="large"
         label={t('player.replay')}
         onPress={() => playback.dispatch({ type: 'seek', positionSec: 0 })}>
         <Icon name="reload" size={34} />
-      </RoundButton>
+      </OverlayButton>
     );
   return (
-    <RoundButton
-      isLarge
+    <OverlayButton
+      size="large"
       label={t(isPaused ? 'player.play' : 'player.pause')}
       onPress={() => playback.dispatch({ type: 'set-paused', isPaused: !isPaused })}>
       {isWaiting && !isPaused ? (
         <Spinner size="large" color="text" />
       ) : (
         <View className={isPaused ? 'pl-1' : 'pl-0'}>
-          <Icon name={isPaused ? 'play' : 'pause'} size={38} />
+          <Icon name={isPaused ? 'play' : 'pause'} size={34} />
         </View>
       )}
-    </RoundButton>
+    </OverlayButton>
   );
 }
 
@@ -78,16 +81,17 @@ function SkipButton({ direction }: { direction: Direction }) {
   const { t } = useTranslator();
   const playback = usePlaybackController();
   return (
-    <RoundButton
+    <OverlayButton
+      size="medium"
       label={t(direction === 1 ? 'player.skipForward' : 'player.skipBack')}
       onPress={() => playback.dispatch({ type: 'skip', direction })}>
       <View className="absolute pb-1" style={{ transform: [{ scaleX: direction }] }}>
-        <Icon name="refresh-outline" size={42} />
+        <Icon name="refresh-outline" size={38} />
       </View>
       <AppText variant="badge" allowFontScaling={false} className="mt-1.5">
         {SKIP_SEC}
       </AppText>
-    </RoundButton>
+    </OverlayButton>
   );
 }
 
@@ -95,28 +99,11 @@ function ChannelButton({ direction }: { direction: Direction }) {
   const playback = usePlaybackController();
   const { t } = useTranslator();
   return (
-    <RoundButton
+    <OverlayButton
+      size="medium"
       label={t(direction === 1 ? 'player.nextChannel' : 'player.previousChannel')}
       onPress={() => playback.stepChannel(direction)}>
       <Icon name={direction === 1 ? 'chevron-down' : 'chevron-up'} size={26} />
-    </RoundButton>
-  );
-}
-
-type RoundButtonProps = {
-  label: string;
-  onPress: () => void;
-  isLarge?: boolean;
-  children: ReactNode;
-};
-
-function RoundButton({ label, onPress, isLarge = false, children }: RoundButtonProps) {
-  return (
-    <AppPressable
-      aria-label={label}
-      onPress={() => onPress()}
-      className={`items-center justify-center rounded-full bg-scrim ${isLarge ? 'size-[76px]' : 'size-14'}`}>
-      {children}
-    </AppPressable>
+    </OverlayButton>
   );
 }

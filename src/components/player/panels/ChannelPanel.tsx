@@ -3,21 +3,28 @@ import { FlatList } from 'react-native';
 
 import { useTranslator } from '~/i18n/useTranslator';
 
-import { ChannelPanelList } from './ChannelPanelList';
 import { ChoiceRow } from './ChoiceRow';
 import { PlayerPanel } from './PlayerPanel';
 import { RowDivider } from './RowDivider';
-import { useCategoryFilter } from '../../categories/useCategoryFilter';
 import { AppPressable } from '../../common/AppPressable';
 import { AppText } from '../../common/AppText';
 import { Icon } from '../../common/Icon';
+import { SelectedChannelList, useChannelSelection } from '../lists/ChannelBrowser';
 
-/** Shares its category with the Live tab. It offers no category that needs the PIN. */
-export function ChannelPanel({ onClose }: { onClose: () => void }) {
+/** The channel list in landscape, where no sheet opens. It offers no category that needs the PIN. */
+export function ChannelPanel() {
   const { t } = useTranslator();
-  const { visibleCategories, selectedCategory, categoryId, selectCategory } =
-    useCategoryFilter('live');
+  const selection = useChannelSelection();
+  const {
+    filter: { visibleCategories, selectedCategory, selectCategory },
+    favorites,
+  } = selection;
   const [isPickingCategory, setIsPickingCategory] = useState(false);
+
+  function showList({ isFavorites }: { isFavorites: boolean }): void {
+    favorites.onChange(isFavorites);
+    setIsPickingCategory(false);
+  }
 
   const categoryButton = (
     <AppPressable
@@ -26,32 +33,44 @@ export function ChannelPanel({ onClose }: { onClose: () => void }) {
       onPress={() => setIsPickingCategory(!isPickingCategory)}
       className="min-h-11 shrink flex-row items-center gap-2">
       <AppText variant="section" numberOfLines={1} className="shrink">
-        {selectedCategory?.label ?? t('categories.all-live')}
+        {favorites.isSelected
+          ? t('common.favorites')
+          : (selectedCategory?.label ?? t('categories.all-live'))}
       </AppText>
       <Icon name={isPickingCategory ? 'chevron-up' : 'chevron-down'} size={18} color="textMuted" />
     </AppPressable>
   );
 
   return (
-    <PlayerPanel name="channels" title={categoryButton} onClose={onClose}>
+    <PlayerPanel name="channels" title={categoryButton}>
       {isPickingCategory ? (
         <FlatList
           data={[null, ...visibleCategories.filter(({ requiresPin }) => !requiresPin)]}
           keyExtractor={(category) => category?.id ?? 'all'}
           ItemSeparatorComponent={RowDivider}
+          ListHeaderComponent={
+            <>
+              <ChoiceRow
+                label={t('common.favorites')}
+                isSelected={favorites.isSelected}
+                onPress={() => showList({ isFavorites: true })}
+              />
+              <RowDivider />
+            </>
+          }
           renderItem={({ item: category }) => (
             <ChoiceRow
               label={category?.label ?? t('categories.all-live')}
-              isSelected={category === selectedCategory}
+              isSelected={category === selectedCategory && !favorites.isSelected}
               onPress={() => {
                 void selectCategory(category);
-                setIsPickingCategory(false);
+                showList({ isFavorites: false });
               }}
             />
           )}
         />
       ) : (
-        <ChannelPanelList categoryId={categoryId} />
+        <SelectedChannelList selection={selection} />
       )}
     </PlayerPanel>
   );

@@ -1,28 +1,40 @@
+import { useEffect } from 'react';
 import { ScrollView } from 'react-native';
 
 import { usePlayback, usePlaybackController } from '~/data/usePlayback';
 import { useTranslator } from '~/i18n/useTranslator';
-import { getOtherEngine, getTargetEngine, isLive } from '~/playback/playbackState';
+import { getOtherEngine, getTargetEngine, isInterrupted, isLive } from '~/playback/playbackState';
 
 import { PanelSection } from './PanelSection';
 import { PlayerPanel } from './PlayerPanel';
+import { SleepTimerPicker } from './SleepTimerPicker';
+import { usePlayerHost } from '../usePlayerHost';
 import { TrackLists } from './TrackLists';
 import { SegmentPicker } from '../../common/SegmentPicker';
 
-type Props = { onClose: () => void; onSubtitleSearch: () => void };
-
 const RATES = [0.5, 0.75, 1, 1.25, 1.5, 2];
-const SLEEP_DURATIONS_MINUTES = [15, 30, 60, 90];
 
-export function PlaybackPanel({ onClose, onSubtitleSearch }: Props) {
+export function PlaybackPanel() {
   const { t } = useTranslator();
   const isChannel = usePlayback(isLive);
   const otherEngine = usePlayback(getOtherEngine);
+  const playback = usePlaybackController();
+  const { setPanelName } = usePlayerHost();
+
+  // The panel would cover the message of an interruption.
+  useEffect(
+    () =>
+      playback.subscribe((state, previousState) => {
+        if (isInterrupted(state) && !isInterrupted(previousState)) setPanelName(null);
+      }),
+    [playback, setPanelName]
+  );
+
   return (
-    <PlayerPanel name="playback" title={t('player.playback')} onClose={onClose}>
+    <PlayerPanel name="playback" title={t('player.playback')}>
       <ScrollView contentContainerClassName="gap-4 px-4 pb-4">
         {!isChannel && <RatePicker />}
-        <TrackLists onSubtitleSearch={onSubtitleSearch} />
+        <TrackLists />
         <SleepTimerPicker />
         {otherEngine && <EnginePicker />}
       </ScrollView>
@@ -44,35 +56,6 @@ function RatePicker() {
         }))}
         value={String(currentRate)}
         onChange={(value) => playback.dispatch({ type: 'set-rate', rate: Number(value) })}
-      />
-    </PanelSection>
-  );
-}
-
-function SleepTimerPicker() {
-  const { t, formatDate } = useTranslator();
-  const playback = usePlaybackController();
-  const sleepTimer = usePlayback((state) => state.sleepTimer);
-  const durationOptions = SLEEP_DURATIONS_MINUTES.map((minutes) => ({
-    value: String(minutes),
-    label: t('common.minutes', { minutes }),
-  }));
-  return (
-    <PanelSection
-      title={t('player.sleepTimer')}
-      hint={
-        sleepTimer && t('player.sleepTime', { time: formatDate(sleepTimer.endsAtMs, 'HH:mm') })
-      }>
-      <SegmentPicker
-        label={t('player.sleepTimer')}
-        options={[{ value: 'off', label: t('player.off') }, ...durationOptions]}
-        value={String(sleepTimer?.durationMinutes ?? 'off')}
-        onChange={(value) =>
-          playback.dispatch({
-            type: 'set-sleep-timer',
-            durationMinutes: value === 'off' ? null : Number(value),
-          })
-        }
       />
     </PanelSection>
   );

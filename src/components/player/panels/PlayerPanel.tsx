@@ -10,22 +10,24 @@ import { IconButton } from '../../common/IconButton';
 import { useHardwareBack } from '../../common/useHardwareBack';
 import { useIsKeyboardVisible } from '../../common/useIsKeyboardVisible';
 import { layerStyles, usePlayerLayout, type PanelName } from '../layout';
+import { usePlayerHost } from '../usePlayerHost';
 
 type Props = {
   name: PanelName;
   /** A string is displayed as the heading. */
   title: ReactNode;
-  onClose: () => void;
   children: ReactNode;
 };
 
 const DISMISS_DISTANCE = 40;
 
 /** A sheet below the video in portrait, and a panel on the right in landscape. */
-export function PlayerPanel({ name, title, onClose, children }: Props) {
+export function PlayerPanel({ name, title, children }: Props) {
+  const { setPanelName } = usePlayerHost();
+  const closePanel = () => setPanelName(null);
   const { isLandscape, insets, videoHeight, getPanelWidth } = usePlayerLayout();
   const isKeyboardVisible = useIsKeyboardVisible();
-  useHardwareBack(onClose);
+  useHardwareBack(closePanel);
 
   const fitsHeader = !(isLandscape && isKeyboardVisible);
   const frame = isLandscape
@@ -43,10 +45,10 @@ export function PlayerPanel({ name, title, onClose, children }: Props) {
       style={[StyleSheet.absoluteFill, layerStyles.transparent]}>
       <Animated.View entering={isLandscape ? FadeInRight : FadeInDown} style={[{ flex: 1 }, frame]}>
         <View
-          onAccessibilityEscape={onClose}
+          onAccessibilityEscape={closePanel}
           style={padding}
-          className={`flex-1 overflow-hidden bg-background ${isLandscape ? 'rounded-l-sheet' : 'rounded-t-sheet'}`}>
-          {fitsHeader && <PanelHeader title={title} onClose={onClose} />}
+          className={`flex-1 overflow-hidden bg-background ${isLandscape ? 'rounded-l-sheet' : 'rounded-t-sheet border-t border-border'}`}>
+          {fitsHeader && <PanelHeader title={title} onClose={closePanel} />}
           {children}
         </View>
       </Animated.View>
@@ -54,7 +56,7 @@ export function PlayerPanel({ name, title, onClose, children }: Props) {
   );
 }
 
-function PanelHeader({ title, onClose }: Pick<Props, 'title' | 'onClose'>) {
+function PanelHeader({ title, onClose }: { title: ReactNode; onClose: () => void }) {
   const { t } = useTranslator();
   const { isLandscape } = usePlayerLayout();
   const dismissSwipe = usePanGesture({

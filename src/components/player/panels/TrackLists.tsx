@@ -16,11 +16,13 @@ import { PanelSection } from './PanelSection';
 import { AppPressable } from '../../common/AppPressable';
 import { AppText } from '../../common/AppText';
 import { Icon } from '../../common/Icon';
+import { useOpenSubtitleSearch } from '../controls/usePlayerActions';
 import { usePlayerLayout } from '../layout';
 import { usePlayerHost } from '../usePlayerHost';
 import { useSelectedTracks } from '../useSelectedTracks';
 
-export function TrackLists({ onSubtitleSearch }: { onSubtitleSearch: () => void }) {
+export function TrackLists() {
+  const openSubtitleSearch = useOpenSubtitleSearch();
   const { t } = useTranslator();
   const { isLandscape } = usePlayerLayout();
   const playback = usePlaybackController();
@@ -67,12 +69,16 @@ export function TrackLists({ onSubtitleSearch }: { onSubtitleSearch: () => void 
         />
         {renderTracks('subtitle', subtitleTrackId)}
         {subtitleUri !== null && (
-          <ChoiceRow isSelected label={t('player.downloadedSubtitle')} onPress={onSubtitleSearch} />
+          <ChoiceRow
+            isSelected
+            label={t('player.downloadedSubtitle')}
+            onPress={openSubtitleSearch}
+          />
         )}
         {onlineSubtitle.isAvailable && (
           <AppPressable
             aria-label={t('player.searchSubtitles')}
-            onPress={() => onSubtitleSearch()}
+            onPress={() => openSubtitleSearch()}
             className="min-h-12 flex-row items-center gap-2 px-4 py-2">
             <Icon name="search" size={18} color="primary" />
             <AppText variant="label" color="primary" className="flex-1">

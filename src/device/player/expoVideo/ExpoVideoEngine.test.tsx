@@ -283,6 +283,7 @@ describe('outside the app', () => {
     [true, { isPaused: false }],
     [false, { isPaused: true }],
     [false, { source: null }],
+    [false, { isAudioOnly: true }],
   ])('sets automatic picture-in-picture to %s for %j', async (expected, props) => {
     await openStream(props);
 

@@ -18,6 +18,7 @@ export function ExpoVideoEngine({
   audioTrackId,
   subtitleTrackId,
   nowPlaying,
+  isAudioOnly,
   onEvent,
   ref,
 }: PlayerEngineProps) {
@@ -30,7 +31,8 @@ export function ExpoVideoEngine({
   // Android would also open the window for an empty or paused player. It restores the app's views
   // only if this is still true when the window closes.
   const startsAutomatically =
-    allowsBackgroundPlayback && (isPictureInPicture || (source !== null && !isPaused));
+    allowsBackgroundPlayback &&
+    (isPictureInPicture || (source !== null && !isPaused && !isAudioOnly));
 
   const emitEvent = useEffectEvent(onEvent);
   const openStream = useEffectEvent((streamSource: StreamSource) =>

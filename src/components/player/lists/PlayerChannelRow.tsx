@@ -2,44 +2,36 @@ import { memo } from 'react';
 import { View } from 'react-native';
 
 import { useNowNext } from '~/data/query.epg';
-import { usePlaybackController } from '~/data/usePlayback';
+import { useActivePlaylistId } from '~/data/query.playlists';
+import { useIsChannelPlaying, usePlaybackController } from '~/data/usePlayback';
 import type { LiveChannel } from '~/db/catalog/items';
-import { createChannelList } from '~/playback/channelLists';
-import { createSiblingRequest } from '~/playback/playbackRequest';
+import type { ChannelList } from '~/playback/channelLists';
 import { joinCaption } from '~/utils/text';
 
 import { AppPressable } from '../../common/AppPressable';
 import { AppText } from '../../common/AppText';
 import { ChannelLogo } from '../../common/ChannelLogo';
 import { Icon } from '../../common/Icon';
-import { ProgressBar } from '../../common/ProgressBar';
-import { usePlayerHost } from '../usePlayerHost';
+import { ProgrammeProgress } from '../../epg/ProgrammeProgress';
+
+type Props = { channel: LiveChannel; channelList: ChannelList };
 
 export const ROW_HEIGHT = 60;
 
-export const ChannelPanelRow = memo(function ChannelPanelRow({
-  channel,
-  categoryId,
-}: {
-  channel: LiveChannel;
-  categoryId: string | null;
-}) {
+export const PlayerChannelRow = memo(function PlayerChannelRow({ channel, channelList }: Props) {
   const playback = usePlaybackController();
-  const { request } = usePlayerHost();
+  const playlistId = useActivePlaylistId();
+  const isPlaying = useIsChannelPlaying(channel);
   const { current: programme, nowSec } = useNowNext(channel);
-  const isPlaying = channel.id === request.itemId;
-
-  function playChannel(): void {
-    const channelList = createChannelList(categoryId);
-    void playback.playRequest({ ...createSiblingRequest(request, channel.id), channelList });
-  }
 
   return (
     <AppPressable
       aria-label={joinCaption([channel.name, programme?.title])}
       aria-selected={isPlaying}
-      onPress={playChannel}
-      className={`flex-row items-center gap-3 rounded-poster p-2 ${isPlaying ? 'bg-primarySoft' : 'bg-background'}`}>
+      onPress={() =>
+        playback.playRequest({ playlistId, itemType: 'live', itemId: channel.id, channelList })
+      }
+      className={`mx-2 flex-row items-center gap-3 rounded-poster p-2 ${isPlaying ? 'bg-primarySoft' : 'bg-background'}`}>
       <ChannelLogo
         name={channel.name}
         logoUrl={channel.logoUrl}
@@ -50,7 +42,7 @@ export const ChannelPanelRow = memo(function ChannelPanelRow({
           {channel.name}
         </AppText>
         {programme && (
-          <AppText variant="caption" color="textMuted" numberOfLines={1}>
+          <AppText variant="secondary" color="textMuted" numberOfLines={1}>
             {programme.title}
           </AppText>
         )}
@@ -59,9 +51,7 @@ export const ChannelPanelRow = memo(function ChannelPanelRow({
         {isPlaying && <Icon name="volume-high" color="primary" />}
         {!isPlaying && programme && (
           <View className="self-stretch">
-            <ProgressBar
-              ratio={(nowSec - programme.startSec) / (programme.endSec - programme.startSec)}
-            />
+            <ProgrammeProgress programme={programme} nowSec={nowSec} />
           </View>
         )}
       </View>

@@ -1,0 +1,100 @@
+import { memo } from 'react';
+import { ScrollView, View } from 'react-native';
+
+import { useTitleDetails } from '~/data/query.details';
+import { useNowNext } from '~/data/query.epg';
+import { usePlayback } from '~/data/usePlayback';
+import type { LiveChannel, Movie } from '~/db/catalog/items';
+import { useTranslator } from '~/i18n/useTranslator';
+import { joinCaption } from '~/utils/text';
+
+import { DetailsHeading } from './DetailsHeading';
+import { EpisodeDetails } from './EpisodeDetails';
+import { AppText } from '../../common/AppText';
+import { Artwork } from '../../common/Artwork';
+import { ChannelLogo } from '../../common/ChannelLogo';
+import { Icon } from '../../common/Icon';
+import { useScrollBottomPadding } from '../../common/useScrollBottomPadding';
+import { CastSection } from '../../details/DetailSections';
+import { formatTimeRange } from '../../epg/formatGuideTime';
+import { ProgrammeProgress } from '../../epg/ProgrammeProgress';
+import { PlayerActions } from '../controls/PlayerActions';
+import { describeItem } from '../describeItem';
+import { ChannelBrowser } from '../lists/ChannelBrowser';
+
+/** What the portrait Player displays under the video. */
+export const PlayerDetails = memo(function PlayerDetails() {
+  const translator = useTranslator();
+  const item = usePlayback((state) => state.item);
+  if (!item) return null;
+  const { title, subtitle } = describeItem(translator, item);
+  if (item.kind === 'movie') return <MovieDetails movie={item.movie} caption={subtitle} />;
+  if (item.kind === 'episode')
+    return <EpisodeDetails key={item.series.id} series={item.series} episode={item.episode} />;
+  return (
+    <ChannelBrowser>
+      <View className="gap-3 py-3">
+        {item.kind === 'live' ? (
+          <CurrentProgramme channel={item.channel} />
+        ) : (
+          <DetailsHeading
+            title={title}
+            caption={subtitle}
+            artwork={<Logo channel={item.channel} />}
+          />
+        )}
+        <PlayerActions />
+      </View>
+    </ChannelBrowser>
+  );
+});
+
+function Logo({ channel: { name, logoUrl } }: { channel: LiveChannel }) {
+  return <ChannelLogo name={name} logoUrl={logoUrl} />;
+}
+
+function CurrentProgramme({ channel }: { channel: LiveChannel }) {
+  const translator = useTranslator();
+  const { t, formatDuration } = translator;
+  const { current, next, nowSec } = useNowNext(channel);
+  return (
+    <>
+      <DetailsHeading
+        title={current?.title ?? channel.name}
+        caption={current ? joinCaption([channel.name, formatTimeRange(translator, current)]) : null}
+        artwork={<Logo channel={channel} />}
+      />
+      {current && (
+        <View className="gap-1.5 px-4">
+          <ProgrammeProgress programme={current} nowSec={nowSec} />
+          <View className="flex-row items-center gap-3">
+            <AppText variant="secondary" color="textMuted" numberOfLines={1} className="flex-1">
+              {next && t('epg.next', { title: next.title })}
+            </AppText>
+            <AppText variant="caption" color="textMuted">
+              {t('common.timeLeft', { duration: formatDuration(current.endSec - nowSec) })}
+            </AppText>
+          </View>
+        </View>
+      )}
+    </>
+  );
+}
+
+function MovieDetails({ movie, caption }: { movie: Movie; caption: string | null }) {
+  const { details } = useTitleDetails(movie);
+  const paddingBottom = useScrollBottomPadding(true);
+  const poster = (
+    <Artwork url={movie.posterUrl} className="h-[72px] w-12 rounded-thumbnail">
+      <Icon name="film-outline" color="textMuted" />
+    </Artwork>
+  );
+  return (
+    <ScrollView contentContainerStyle={{ gap: 16, paddingTop: 12, paddingBottom }}>
+      <DetailsHeading title={movie.title} caption={caption} artwork={poster} />
+      <PlayerActions />
+      {details?.synopsis ? <AppText className="px-4">{details.synopsis}</AppText> : null}
+      {details && <CastSection cast={details.cast} />}
+    </ScrollView>
+  );
+}
