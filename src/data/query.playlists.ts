@@ -55,7 +55,7 @@ export function useActivePlaylist(): Playlist | undefined {
   return usePlaylist(useActivePlaylistId());
 }
 
-/** The result is null when the secrets are absent. It leaves memory with its last observer. */
+/** The result is null when the secrets are absent. It is evicted when it has no observer. */
 export function usePlaylistSecrets(
   playlistId = NO_PLAYLIST_ID
 ): UseQueryResult<PlaylistSecrets | null> {

@@ -16,7 +16,7 @@ const LISTING_COUNT = 12;
 const CACHE_DURATION_MS = 30 * 60_000;
 const REQUEST_DELAY_MS = 200;
 
-// Providers ban by address, so every screen and playlist shares one limiter.
+// Providers block by IP address, so every screen and playlist shares one limiter.
 const runRateLimited = createRateLimiter(REQUEST_DELAY_MS);
 
 export function getCachedShortEpg(

@@ -34,6 +34,10 @@ export async function retainDownloadedFiles(files: FileService): Promise<void> {
   await files.writeText(RETAINED_NAMES_LOCATION, names.flat().join('\n'));
 }
 
+export function releaseRetainedFiles(files: FileService): Promise<void> {
+  return files.deleteFile(RETAINED_NAMES_LOCATION);
+}
+
 async function readRetainedNames(files: FileService): Promise<Set<string>> {
   const { directory, name } = RETAINED_NAMES_LOCATION;
   if (!(await files.listFileNames(directory)).includes(name)) return new Set();

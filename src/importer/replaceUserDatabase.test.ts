@@ -7,6 +7,7 @@ import { updateCategories } from '~/parental/categories';
 import { createLockPolicy } from '~/parental/lockPolicy';
 import { PIN_SECRET_KEY } from '~/parental/pin';
 
+import { retainDownloadedFiles } from './downloadedFiles';
 import { importPlaylist } from './importPlaylist';
 import { openRecoveredStorage } from './recoverStorage';
 import { resetUserDatabase, restoreSnapshot } from './replaceUserDatabase';
@@ -190,6 +191,16 @@ describe('resetUserDatabase', () => {
   it('deletes the playlists with their secrets', async () => {
     expect(await listPlaylists(storage.userDatabase)).toEqual([]);
     expect(await storage.secrets.getSecret(`playlist.${playlistId}`)).toBeNull();
+  });
+
+  it('deletes the downloaded files that an earlier restore retained', async () => {
+    await storage.files.writeText({ directory: 'subtitles', name: 'a-1_0.srt' }, '1\n');
+    await retainDownloadedFiles(storage.files);
+
+    await resetUserDatabase(storage);
+    await openRecoveredStorage(storage);
+
+    expect(await storage.files.listFileNames('subtitles')).toEqual([]);
   });
 
   it('keeps the PIN', async () => {

@@ -10,7 +10,7 @@ import { openUserFile } from '~/db/storage';
 import { requireFullReview } from '~/parental/requireFullReview';
 import type { StorageServices } from '~/services/services';
 
-import { retainDownloadedFiles } from './downloadedFiles';
+import { releaseRetainedFiles, retainDownloadedFiles } from './downloadedFiles';
 
 /** Replaces user.db, which must be closed. After an interruption, the next launch offers it again. */
 export async function restoreSnapshot(
@@ -35,4 +35,5 @@ export async function resetUserDatabase({ files }: StorageServices): Promise<voi
   // Without any user file, the next launch would count as the first and delete the PIN.
   await files.writeText(USER_DATABASE_LOCATION, '');
   await deleteSnapshots(files, await listSnapshots(files));
+  await releaseRetainedFiles(files);
 }

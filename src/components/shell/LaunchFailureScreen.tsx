@@ -55,19 +55,17 @@ function RecoveryScreen({ snapshot }: { snapshot: Snapshot | null }) {
           title={t('storage.corruptTitle')}
           hint={t(`storage.${mode}Hint`, { time })}
         />
-        <View className="gap-4 px-4">
-          <View className="gap-3 rounded-card bg-surface px-3 py-4">
-            <InlineNote icon="close-circle-outline" message={t(`storage.${mode}Lost`)} />
-            <InlineNote icon="checkmark-circle-outline" message={t(`storage.${mode}Kept`)} />
-            {isLockEnabled && (
-              <InlineNote icon="lock-closed-outline" message={t(`storage.${mode}Locks`)} />
-            )}
-          </View>
-          <CopyDiagnosticsButton />
+        <View className="mx-4 gap-3 rounded-card bg-surface px-3 py-4">
+          <InlineNote icon="close-circle-outline" message={t(`storage.${mode}Lost`)} />
+          <InlineNote icon="checkmark-circle-outline" message={t(`storage.${mode}Kept`)} />
+          {isLockEnabled && (
+            <InlineNote icon="lock-closed-outline" message={t(`storage.${mode}Locks`)} />
+          )}
         </View>
       </ScrollingStatus>
       <ScreenFooter>
         {snapshot ? <RestoreButton snapshot={snapshot} /> : <ResetButton />}
+        <CopyDiagnosticsButton />
       </ScreenFooter>
     </Screen>
   );

@@ -22,7 +22,7 @@ export function listHistoryPage(
   scope: CatalogScope,
   cursor: HistoryCursor | null
 ): Promise<Page<HistoryItem, HistoryCursor>> {
-  // Marking a season as watched adds an entry for each episode, which would bury the played ones.
+  // Marking a season as watched adds an entry for each episode, so only played entries are listed.
   const wasPlayed = or(eq(history.finished, false), gt(history.durationSec, 0));
   return readResolvedPage(
     cursor,
