@@ -7,13 +7,6 @@ import { MIN_CORRECTED_WORD_LENGTH } from './matchExpressions';
 
 // Repeats are resolved in SQLite, because a JavaScript Map of 3,000,000 ids takes 1 GB.
 
-/** For the import only. Without them, SQLite would sort every URL in memory to find repeats. */
-export const CREATE_URL_INDEXES = [
-  'CREATE INDEX items_by_url ON items (stream_url, id)',
-  'CREATE INDEX episodes_by_url ON episodes (stream_url)',
-];
-const DROP_URL_INDEXES = ['DROP INDEX items_by_url', 'DROP INDEX episodes_by_url'];
-
 const REPEATED_ITEM_IDS = 'SELECT id FROM items GROUP BY id HAVING count(*) > 1';
 
 // Only the first row of an entry has `keeps_repeats`, so its other rows get the same ordinal.
@@ -44,21 +37,25 @@ const NUMBER_REPEATED_EPISODES = `
   WHERE repeats.position = episodes.position AND repeats.ordinal > 1`;
 
 const STORE_SHARED_URLS = `
-  WITH repeated_urls AS MATERIALIZED (
-    SELECT stream_url FROM items WHERE stream_url <> ''
-    GROUP BY stream_url HAVING min(id) <> max(id)
-    UNION SELECT stream_url FROM episodes GROUP BY stream_url HAVING count(*) > 1
-    UNION SELECT stream_url FROM items WHERE stream_url IN (SELECT stream_url FROM episodes)
+  WITH streams (stream_url, item_id) AS NOT MATERIALIZED (
+    SELECT stream_url, id FROM items WHERE stream_url <> ''
+    UNION ALL SELECT stream_url, series_id FROM episodes
   )
-  INSERT INTO shared_urls (stream_url, item_id)
-  SELECT stream_url, id FROM items WHERE stream_url IN repeated_urls
-  UNION SELECT stream_url, series_id FROM episodes WHERE stream_url IN repeated_urls`;
+  INSERT OR IGNORE INTO shared_urls (stream_url, item_id)
+  SELECT stream_url, sharing_item.value
+  FROM (
+    SELECT stream_url, json_group_array(item_id) AS item_ids FROM streams
+    GROUP BY stream_url HAVING min(item_id) <> max(item_id)
+  ), json_each(item_ids) AS sharing_item`;
 
+// NOT INDEXED reads the table in order. An index would read each row from another page.
 const COUNT_CATEGORY_ITEMS = `
-  UPDATE categories SET (item_count, group_count) = (
-    SELECT count(*), count(DISTINCT group_key) FROM items
-    WHERE category_position = categories.position
-  )`;
+  UPDATE categories SET item_count = counts.item_count, group_count = counts.group_count
+  FROM (
+    SELECT category_position, count(*) AS item_count, count(DISTINCT group_key) AS group_count
+    FROM items NOT INDEXED GROUP BY category_position
+  ) AS counts
+  WHERE counts.category_position = categories.position`;
 
 const DELETE_EMPTY_CATEGORIES = 'DELETE FROM categories WHERE item_count = 0';
 
@@ -72,17 +69,23 @@ const STATEMENTS = [
   DELETE_REPEATS_WITHIN_CATEGORY,
   NUMBER_REPEATED_EPISODES,
   STORE_SHARED_URLS,
-  ...DROP_URL_INDEXES,
   ...GROUP_KEY_STATEMENTS,
   COUNT_CATEGORY_ITEMS,
   DELETE_EMPTY_CATEGORIES,
   STORE_SEARCH_WORDS,
 ];
 
-/** Derives everything that depends on more than one row, and flushes the file to disk. */
-export async function finalizeCatalog(database: Database): Promise<void> {
+/**
+ * Runs the `indexStatements` of `prepareCatalog`, derives everything that depends on more than one
+ * row, and flushes the file to disk.
+ */
+export async function finalizeCatalog(
+  database: Database,
+  indexStatements: string[]
+): Promise<void> {
   await database.executeSql('PRAGMA synchronous = FULL');
   await runTransaction(database, async () => {
-    for (const statement of STATEMENTS) await database.executeSql(statement);
+    for (const statement of [...indexStatements, ...STATEMENTS])
+      await database.executeSql(statement);
   });
 }

@@ -16,16 +16,17 @@ export function createGroupKey({ id, category, nameKey, tmdbId }: ItemRecord): s
 
 // A title without a TMDB id joins the group that has one, if exactly one such group has its name.
 const JOIN_TMDB_GROUPS = `
+  WITH titles AS MATERIALIZED (
+    SELECT position, tmdb_id, group_key, name_key || iif(year IS NULL, ';' || category_position, '') AS name
+    FROM items NOT INDEXED
+    WHERE kind <> 'live' AND EXISTS (SELECT 1 FROM items WHERE tmdb_id IS NOT NULL)
+  ), tmdb_groups AS (
+    SELECT name, group_key FROM titles WHERE tmdb_id IS NOT NULL
+    GROUP BY name HAVING min(tmdb_id) = max(tmdb_id)
+  )
   UPDATE items SET group_key = tmdb_groups.group_key
-  FROM (
-    SELECT name_key, group_key, iif(year IS NULL, category_position, NULL) AS only_category
-    FROM items
-    WHERE tmdb_id IS NOT NULL
-      AND name_key IN (SELECT name_key FROM items WHERE tmdb_id IS NULL AND kind <> 'live')
-    GROUP BY name_key, only_category HAVING count(DISTINCT tmdb_id) = 1
-  ) AS tmdb_groups
-  WHERE items.name_key = tmdb_groups.name_key AND items.tmdb_id IS NULL
-    AND (only_category IS NULL OR only_category = items.category_position)`;
+  FROM titles JOIN tmdb_groups USING (name)
+  WHERE titles.tmdb_id IS NULL AND titles.position = items.position`;
 
 // A provider can list one stream under several names. Its rows join the group of the first.
 const JOIN_ROWS_OF_STREAM = `

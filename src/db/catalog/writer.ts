@@ -1,8 +1,11 @@
+import noop from 'lodash/noop';
+
 import { logErrorOnce } from '~/utils/diagnostics';
 
 import { CHUNKS_PER_BATCH, createBulkInsert, type BulkInsert } from '../bulkInsert';
 import type { Database } from '../database';
-import { CREATE_URL_INDEXES, finalizeCatalog } from './finalize';
+import { finalizeCatalog } from './finalize';
+import { prepareCatalog } from './prepare';
 import { createCatalogRows, type CatalogRows } from './rows';
 
 export type CatalogWriter = CatalogRows & {
@@ -12,21 +15,6 @@ export type CatalogWriter = CatalogRows & {
 };
 
 export const ENTRIES_PER_TRANSACTION = 5000;
-
-export const SETUP_STATEMENTS = [
-  // A failed import deletes its file, so it needs no journal, and only its last commit must be durable.
-  'PRAGMA journal_mode = OFF',
-  'PRAGMA synchronous = OFF',
-  // Each page is one write call.
-  'PRAGMA page_size = 16384',
-  // The file shrinks when the URL indexes are dropped.
-  'PRAGMA auto_vacuum = FULL',
-  // Applies both settings to the tables, which are still empty.
-  'VACUUM',
-  // 8 MB hold the index pages that inserts touch in random order.
-  'PRAGMA cache_size = -8000',
-  ...CREATE_URL_INDEXES,
-];
 
 /** `database` must be a new, empty catalog that nothing else uses. A failure leaves it invalid. */
 export function createCatalogWriter(database: Database): CatalogWriter {
@@ -40,7 +28,8 @@ export function createCatalogWriter(database: Database): CatalogWriter {
   let entryCount = 0;
   let chunkCount = 0;
   let previousBatch = Promise.resolve();
-  let lastBatch = Promise.resolve();
+  const indexStatements = prepareCatalog(database);
+  let lastBatch = indexStatements.then(noop);
 
   /**
    * Writes the rows added so far, then runs `statements`. SQLite does so on its own thread, while
@@ -57,7 +46,7 @@ export function createCatalogWriter(database: Database): CatalogWriter {
     lastBatch.catch((error: unknown) => logErrorOnce('writeCatalogBatch', error));
   }
 
-  startBatch([...SETUP_STATEMENTS, 'BEGIN']);
+  startBatch(['BEGIN']);
 
   return {
     ...rows,
@@ -72,7 +61,7 @@ export function createCatalogWriter(database: Database): CatalogWriter {
     async finishWriting() {
       startBatch(['COMMIT']);
       await lastBatch;
-      await finalizeCatalog(database);
+      await finalizeCatalog(database, await indexStatements);
     },
   };
 }
