@@ -7,17 +7,16 @@ import type { LiveChannel } from '~/db/catalog/items';
 import { useCatalogAccess } from './useCatalogAccess';
 import type { PagedItems } from './useCatalogQuery';
 
-/** Begins with the channels on both sides of `position`, and pages in both directions. */
+/** Begins with the channels on both sides of the version at `position`, and pages in both directions. */
 export function useChannelPagesAround(
   position: number,
   categoryId: string | null
 ): PagedItems<LiveChannel> & { loadPreviousPage(): void } {
   const { getQueryOptions, openScope } = useCatalogAccess();
-  const initialPageParam: ChannelCursor = { beforePosition: position, afterPosition: position - 1 };
   const query = useInfiniteQuery({
     ...getQueryOptions('items', ['channelsAround', position, categoryId]),
     gcTime: 0,
-    initialPageParam,
+    initialPageParam: { aroundPosition: position } as ChannelCursor,
     queryFn: async ({ pageParam }) => listChannelPage(await openScope(), categoryId, pageParam),
     getPreviousPageParam: ({ beforePosition }) =>
       beforePosition === null ? null : { beforePosition, afterPosition: null },

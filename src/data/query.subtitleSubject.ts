@@ -31,8 +31,7 @@ export function useSubtitledTitle({
   });
 }
 
-/** The importer has removed tags, quality marks and the year from `item.title`. */
 export function useDetectedSubject({ item, episode }: SubtitledTitle): SubtitleSubject {
   const { tmdbId } = useTitleDetails(item);
-  return { title: item.title, tmdbId, episode };
+  return { title: item.cleanName, tmdbId, episode };
 }

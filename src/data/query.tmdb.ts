@@ -12,10 +12,11 @@ import keyBy from 'lodash/keyBy';
 import { shouldRetryRequest } from '~/api/tmdbClient';
 import { findTmdbDetails, loadTmdbEpisodes, type TmdbContext } from '~/api/tmdbLookup';
 import type { Movie, Series } from '~/db/catalog/items';
+import { listItemCategoryIds } from '~/db/catalog/streamCategories';
 import { useTranslator } from '~/i18n/useTranslator';
+import { openCatalog } from '~/parental/categories';
 import type { TmdbDetails, TmdbEpisode } from '~/services/tmdb';
 
-import { getCategoriesQuery } from './query.categories';
 import { useActivePlaylistId } from './query.playlists';
 import { queryKeys } from './queryKeys';
 import { useServices } from './useServices';
@@ -41,15 +42,18 @@ function useDetailsQueryFactory(): (item: Movie | Series) => DetailsQuery {
   const context = useTmdbContext();
   const storage = useStorage();
   const playlistId = useActivePlaylistId();
-  return ({ kind, title, year, tmdbId, categoryId }) => {
-    const lookup = { type: TMDB_TYPES[kind], title, year, providerTmdbId: tmdbId };
+  return ({ kind, id: itemId, cleanName, year, tmdbId }) => {
+    const lookup = { type: TMDB_TYPES[kind], title: cleanName, year, providerTmdbId: tmdbId };
     return {
-      queryKey: queryKeys.getTmdbKey('details', lookup, context?.language, playlistId, categoryId),
+      queryKey: queryKeys.getTmdbKey('details', lookup, context?.language, playlistId, itemId),
       retry: shouldRetryRequest,
-      async queryFn({ client }) {
-        const categories = await client.fetchQuery(getCategoriesQuery(storage, playlistId));
-        // The title of an adult item never leaves the phone.
-        const isAdult = categories.find(({ id }) => id === categoryId)?.isAdult;
+      async queryFn() {
+        const { database, categories } = await openCatalog(storage, playlistId);
+        const { streamCategoryIds } = await listItemCategoryIds(database, kind, itemId);
+        // The title of an adult item never leaves the phone, wherever else it is listed.
+        const isAdult = categories.some(
+          (category) => category.isAdult && streamCategoryIds.includes(category.id)
+        );
         return context && !isAdult ? findTmdbDetails(context, lookup) : null;
       },
     };

@@ -24,6 +24,15 @@ it('opens an unshared connection in the named directory', async () => {
   );
 });
 
+it("keeps SQLite's temporary files beside the catalogs", async () => {
+  const execAsync = jest.fn();
+  openDatabaseAsync.mockResolvedValue({ execAsync });
+
+  await deviceSqlService.openConnection({ directory: 'catalogs', name: 'catalog.db' });
+
+  expect(execAsync).toHaveBeenCalledWith("PRAGMA temp_store_directory = '/catalogs/'");
+});
+
 it('finalizes a statement that fails', async () => {
   const statement = {
     executeForRawResultAsync: () => Promise.reject(new Error('constraint')),

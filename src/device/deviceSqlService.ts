@@ -7,11 +7,11 @@ import { rethrowStorageError } from './rethrowStorageError';
 
 export const deviceSqlService: SqlService = {
   async openConnection({ directory, name }) {
-    const database = await openDatabaseAsync(
-      name,
-      { useNewConnection: true },
-      getDirectory(directory).uri
-    ).catch(rethrowStorageError);
+    const directoryUri = getDirectory(directory).uri;
+    const database = await openDatabaseAsync(name, { useNewConnection: true }, directoryUri).catch(
+      rethrowStorageError
+    );
+    if (directory === 'catalogs') await setTemporaryDirectory(database, directoryUri);
     return {
       executeSql: (sql, parameters = []) =>
         runStatement(database, sql, parameters).catch(rethrowStorageError),
@@ -20,6 +20,13 @@ export const deviceSqlService: SqlService = {
     };
   },
 };
+
+/** An import sorts in temporary files, and on Android SQLite finds no directory for them. */
+function setTemporaryDirectory(database: SQLiteDatabase, directoryUri: string): Promise<void> {
+  const path = decodeURIComponent(directoryUri.replace('file://', ''));
+  // A pragma takes no parameters.
+  return database.execAsync(`PRAGMA temp_store_directory = '${path.replaceAll("'", "''")}'`);
+}
 
 async function runStatement(
   database: SQLiteDatabase,

@@ -63,3 +63,8 @@ const NAMES_BY_CODE: Record<string, Partial<Names>> = {
 export function getRegionName(code: string, language: Language): string {
   return NAMES_BY_CODE[code]?.[language] ?? getName(code, language, { select: 'alias' }) ?? code;
 }
+
+/** Providers and viewers know the United Kingdom as `UK`. */
+export function formatRegionCode(code: string): string {
+  return code === 'GB' ? 'UK' : code.toUpperCase();
+}

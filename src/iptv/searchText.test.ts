@@ -16,6 +16,10 @@ it.each([
   ['Işıklı Yerel', 'isik', ['Işık']],
   ['Fenerci’nin Defteri', 'fenercin', ['Fenerci’n']],
   ['Harborview', 'view', []],
+  ['TRT 1', 'trt1', ['TRT 1']],
+  ['TV8', 'tv 8', ['TV8']],
+  ['G.O.R.A.', 'gora', ['G.O.R.A']],
+  ["L'Avventura", 'avv', ['Avv']],
 ])('highlights in %s the prefixes that %s matches', (title, query, expectedMatches) => {
   const matches = splitAtMatches(title, query).filter(({ isMatch }) => isMatch);
 

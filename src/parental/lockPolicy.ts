@@ -1,7 +1,7 @@
 import { observable, type Observable } from '@legendapp/state';
 import partition from 'lodash/partition';
 
-import { createFullScope, type CatalogScope } from '~/db/catalog/scope';
+import type { CatalogScope } from '~/db/catalog/scope';
 import { listItemCategoryIds } from '~/db/catalog/streamCategories';
 import type { Storage } from '~/db/storage';
 import { findKnownCategories, type CategoryAddress } from '~/db/user/knownCategories';
@@ -64,7 +64,10 @@ function locksStreamsEverywhere({ locked, mayBeRenamedLock }: Category): boolean
   return locked || mayBeRenamedLock;
 }
 
-export function createLockPolicy(isEnabled$: Observable<boolean>): LockPolicy {
+export function createLockPolicy(
+  isEnabled$: Observable<boolean>,
+  mergesVersions$: Observable<boolean> = observable(true)
+): LockPolicy {
   const isUnlocked$ = observable(false);
 
   const isEnabled = () => isEnabled$.get();
@@ -97,7 +100,8 @@ export function createLockPolicy(isEnabled$: Observable<boolean>): LockPolicy {
         locksStreamsEverywhere
       );
       return {
-        ...createFullScope(database),
+        database,
+        mergesVersions: mergesVersions$.peek(),
         lockedCategoryIds: lockedCategories.map(({ id }) => id),
         unreviewedCategoryIds: unreviewedCategories.map(({ id }) => id),
         hiddenCategoryIds: categories.filter(({ hidden }) => hidden).map(({ id }) => id),

@@ -13,6 +13,7 @@ export type Settings = {
   palette: number;
   language: Language;
   engine: EngineName;
+  mergesVersions: boolean;
   parentalEnabled: boolean;
   activePlaylistId: string | null;
 };
@@ -29,6 +30,7 @@ export function getDefaultSettings(): Settings {
     palette: 0,
     language: getDeviceLanguage(),
     engine: 'native',
+    mergesVersions: true,
     parentalEnabled: false,
     activePlaylistId: null,
   };

@@ -1,11 +1,7 @@
 import countBy from 'lodash/countBy';
 
+import { formatRegionCode } from '~/i18n/regionNames';
 import { listCodes, type Category } from '~/parental/categories';
-
-/** Providers and viewers know the United Kingdom as `UK`. */
-export function formatCode(code: string): string {
-  return code === 'GB' ? 'UK' : code.toUpperCase();
-}
 
 /**
  * Returns a function that gives one of `categories` its clean name. The name keeps its code where
@@ -21,7 +17,7 @@ export function createCategoryLabeler(categories: Category[]): (category: Catego
     const { displayName, code, tags } = category;
     const isAmbiguous = countsByKey[getKey(category)] !== 1;
     const name = isAmbiguous && tags ? `${displayName} ${tags}` : displayName;
-    const prefix = code === null || code === impliedCode ? null : formatCode(code);
+    const prefix = code === null || code === impliedCode ? null : formatRegionCode(code);
     return prefix === null || name.toUpperCase().split(' ').includes(prefix)
       ? name
       : `${prefix} · ${name}`;

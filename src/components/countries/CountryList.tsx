@@ -6,12 +6,12 @@ import { View } from 'react-native';
 
 import type { CountryOption } from '~/data/query.countries';
 import type { CountryCode } from '~/db/user/countryChoices';
+import { formatRegionCode } from '~/i18n/regionNames';
 import { useTranslator } from '~/i18n/useTranslator';
 import { getRegionType } from '~/iptv/names/regions';
 import { joinCaption } from '~/utils/text';
 
 import { getCountryLabel } from './getCountryLabel';
-import { formatCode } from '../categories/categoryLabels';
 import { AppPressable } from '../common/AppPressable';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
@@ -104,7 +104,7 @@ function CountryRow({ option: { code, channelCount }, isSelected, onPress }: Row
           <Icon name="globe-outline" color={color} />
         ) : (
           <AppText variant="label" color={color} allowFontScaling={false}>
-            {formatCode(code)}
+            {formatRegionCode(code)}
           </AppText>
         )}
       </View>

@@ -13,6 +13,7 @@ import { joinCaption } from '~/utils/text';
 import { AppearanceSection } from './AppearanceSection';
 import { APP_VERSION } from '../about/appVersion';
 import { AppPressable } from '../common/AppPressable';
+import { AppSwitch } from '../common/AppSwitch';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 import { ListRow } from '../common/ListRow';
@@ -42,9 +43,7 @@ export function SettingsScreen() {
           />
         )}
         <PlaylistsCard />
-        <ListSection title={t('settings.library')}>
-          <CountriesRow />
-        </ListSection>
+        <LibrarySection />
         <AppearanceSection />
         <PlaybackSection />
         <ListSection>
@@ -91,6 +90,29 @@ function PlaylistsCard() {
       </View>
       <Icon name="chevron-forward" size={18} color="textMuted" />
     </AppPressable>
+  );
+}
+
+function LibrarySection() {
+  const { t } = useTranslator();
+  const mergesVersions = useValue(settingsStore$.mergesVersions);
+
+  return (
+    <View className="gap-2">
+      <ListSection title={t('settings.library')}>
+        <CountriesRow />
+        <ListRow icon="layers-outline" title={t('settings.mergeDuplicates')}>
+          <AppSwitch
+            label={t('settings.mergeDuplicates')}
+            value={mergesVersions}
+            onChange={(value) => settingsStore$.mergesVersions.set(value)}
+          />
+        </ListRow>
+      </ListSection>
+      <AppText variant="secondary" color="textMuted" className="px-4">
+        {t('settings.mergeDuplicatesHint')}
+      </AppText>
+    </View>
   );
 }
 

@@ -36,7 +36,7 @@ it.each([
 
 it.each([
   [
-    { beforePosition: 100, afterPosition: 99 },
+    { aroundPosition: 100 },
     ['Channel 40', 'Channel 159'],
     { beforePosition: 40, afterPosition: 159 },
   ],

@@ -14,10 +14,12 @@ type ChannelStep = {
 };
 
 /** Exclusive bounds of the channels to read. Null reads nothing in that direction. */
-export type ChannelCursor = { beforePosition: number | null; afterPosition: number | null };
+type PageBounds = { beforePosition: number | null; afterPosition: number | null };
 
-/** The cursor's fields lead to the previous and the next page. */
-type ChannelPage = ChannelCursor & { items: LiveChannel[] };
+export type ChannelCursor = PageBounds | { aroundPosition: number };
+
+/** Its bounds lead to the previous and the next page. */
+type ChannelPage = PageBounds & { items: LiveChannel[] };
 
 /** Returns the `limit` channels that are nearest to `fromPosition`, in provider order. */
 async function listAdjacentChannels(
@@ -41,7 +43,7 @@ async function listAdjacentChannels(
  * Returns the position at which a list displays the group of the version at `position`, or
  * `position` itself when the list does not have that group.
  */
-export async function findListedPosition(
+async function findListedPosition(
   scope: CatalogScope,
   categoryId: string | null,
   position: number
@@ -74,14 +76,21 @@ export async function findAdjacentChannel(
 export async function listChannelPage(
   scope: CatalogScope,
   categoryId: string | null,
-  { beforePosition, afterPosition }: ChannelCursor
+  cursor: ChannelCursor
 ): Promise<ChannelPage> {
+  if ('aroundPosition' in cursor) {
+    const position = await findListedPosition(scope, categoryId, cursor.aroundPosition);
+    return listChannelPage(scope, categoryId, {
+      beforePosition: position,
+      afterPosition: position - 1,
+    });
+  }
   const listChannels = (fromPosition: number | null, direction: 1 | -1) =>
     fromPosition === null
       ? []
       : listAdjacentChannels(scope, { fromPosition, direction, categoryId }, PAGE_SIZE);
-  const earlierChannels = await listChannels(beforePosition, -1);
-  const laterChannels = await listChannels(afterPosition, 1);
+  const earlierChannels = await listChannels(cursor.beforePosition, -1);
+  const laterChannels = await listChannels(cursor.afterPosition, 1);
   return {
     items: [...earlierChannels, ...laterChannels],
     beforePosition: earlierChannels.at(-PAGE_SIZE)?.position ?? null,

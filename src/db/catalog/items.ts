@@ -8,7 +8,8 @@ import type { ContentKind, StreamOptions } from '~/iptv/types';
 import { selectValues } from '../database';
 import { categories, items } from './schema';
 import { episodes } from './schema.episodes';
-import { matchUnlocked, matchVisible, type CatalogScope } from './scope';
+import { getMergeKey, matchUnlocked, matchVisible, type CatalogScope } from './scope';
+import { summarizeVersions, type VersionSummary } from './versionSummaries';
 
 export type { CatalogScope };
 
@@ -28,6 +29,7 @@ type BaseItem = {
   /** A country, language or region code. */
   code: string | null;
   quality: Quality | null;
+  versions: VersionSummary;
 };
 type Playable = { streamUrl: string; streamOptions: StreamOptions | null };
 type Titled = {
@@ -52,6 +54,8 @@ export type Movie = BaseItem & Playable & Titled & { kind: 'movie' };
 export type Series = BaseItem & Titled & { kind: 'series'; seasonCount: number };
 
 export type ItemByKind = { live: LiveChannel; movie: Movie; series: Series };
+
+type ItemRow<Kind extends ContentKind> = Omit<ItemByKind[Kind], 'versions'>;
 
 type ItemSelection = {
   /** Must restrict the rows to the requested kind, by any indexed column. */
@@ -97,7 +101,7 @@ function getColumnsByKind({ mergesVersions }: CatalogScope) {
     live: { ...baseColumns, ...playableColumns, ...channelColumns, name: displayName },
     movie: { ...baseColumns, ...playableColumns, ...titledColumns, title: displayName },
     series: { ...baseColumns, ...titledColumns, title: displayName, seasonCount },
-  } satisfies { [Kind in ContentKind]: Record<keyof ItemByKind[Kind], unknown> };
+  } satisfies { [Kind in ContentKind]: Record<keyof ItemRow<Kind>, unknown> };
 }
 
 /** The base of every query that returns channels, movies or series. It omits locked rows. */
@@ -107,15 +111,18 @@ export async function selectItems<Kind extends ContentKind>(
   { where, orderBy = [], limit = UNLIMITED }: ItemSelection
 ): Promise<ItemByKind[Kind][]> {
   const columns: SelectedFields = getColumnsByKind(scope)[kind];
-  const rows = await scope.database
+  const rows = (await scope.database
     .select(columns)
     .from(items)
     // CROSS JOIN keeps `items` as the outer loop, so that its index provides the order.
     .crossJoin(categories)
     .where(and(where, matchUnlocked(scope, items), eq(categories.position, items.categoryPosition)))
     .orderBy(...orderBy)
-    .limit(limit);
-  return rows as ItemByKind[Kind][];
+    .limit(limit)) as ItemRow<ContentKind>[];
+
+  const getKey = (row: ItemRow<ContentKind>) => getMergeKey(scope, row);
+  const summaries = await summarizeVersions(scope, rows.map(getKey));
+  return rows.map((row) => ({ ...row, versions: summaries.get(getKey(row)) }) as ItemByKind[Kind]);
 }
 
 /**

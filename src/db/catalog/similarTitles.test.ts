@@ -1,13 +1,14 @@
 import { eq } from 'drizzle-orm';
 
+import { findItem } from './items';
 import { items } from './schema';
 import { resolveSimilarTitles } from './similarTitles';
 import { createTmdbDetails } from '../../../test/fakes/createFakeTmdb';
 import { importEntries } from '../../../test/importEntries';
 
-const SOURCE = { kind: 'movie', id: 'movie;General;Orbit of Ash' };
 const MOVIE_NAMES = [
   'Orbit of Ash',
+  'Orbit of Ash 4K',
   'Deep Hush (2023)',
   'Deep Hush 2 (2025)',
   'Salt & Ember (2022)',
@@ -18,8 +19,10 @@ const MOVIE_NAMES = [
 ];
 
 let scope;
+let scopeChanges;
 
 beforeEach(async () => {
+  scopeChanges = {};
   ({ scope } = await importEntries([
     ...MOVIE_NAMES.map((name) => ({ name, kind: 'movie' })),
     { name: 'Harbor Crossing S01E01', kind: 'series' },
@@ -27,7 +30,12 @@ beforeEach(async () => {
 });
 
 async function resolveItemTitles(...titles) {
-  const similarTitles = await resolveSimilarTitles(scope, SOURCE, titles.map(createTmdbDetails));
+  const source = await findItem(scope, 'movie', 'movie;General;Orbit of Ash');
+  const similarTitles = await resolveSimilarTitles(
+    { ...scope, ...scopeChanges },
+    source,
+    titles.map(createTmdbDetails)
+  );
   return similarTitles.map(({ item }) => item?.title ?? null);
 }
 
@@ -69,7 +77,7 @@ it.each([
   ['a remake', { title: 'The Tin Orchard', year: 1974 }],
   ['its sequel', { title: 'Deep Hush', year: 2025 }],
   ['a series', { title: 'Harbor Crossing' }],
-  ['the source item', { title: 'Orbit of Ash' }],
+  ['a version of the source item', { title: 'Orbit of Ash' }],
 ])('does not resolve a movie to %s', async (_description, title) => {
   expect(await resolveItemTitles(title)).toEqual([null]);
 });
@@ -78,8 +86,17 @@ it.each(['', '?!', '"Deep" OR (Hush*', 'NEAR'])('treats the title %j as text', a
   expect(await resolveItemTitles({ title, year: 2023 })).toEqual([null]);
 });
 
-it('omits a title whose only item is in an excluded category', async () => {
-  scope.lockedCategoryIds = ['movie;General'];
+it.each(['lockedCategoryIds', 'hiddenCategoryIds'])(
+  'omits a title whose only version is in %s',
+  async (field) => {
+    scopeChanges = { [field]: ['movie;General'] };
 
-  expect(await resolveItemTitles({ title: 'Deep Hush', year: 2023 })).toEqual([]);
+    expect(await resolveItemTitles({ title: 'Deep Hush', year: 2023 })).toEqual([]);
+  }
+);
+
+it('lists a group once when two titles match it', async () => {
+  const titles = [1999, 2021].map((year) => ({ id: year, title: 'Işıklı Yol', year }));
+
+  expect(await resolveItemTitles(...titles)).toEqual(['IŞIKLI YOL']);
 });

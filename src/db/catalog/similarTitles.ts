@@ -1,6 +1,7 @@
 import { sql } from 'drizzle-orm';
 import sortBy from 'lodash/sortBy';
 import uniq from 'lodash/uniq';
+import uniqBy from 'lodash/uniqBy';
 
 import { getInvariantWords, isTitleMatch, YEAR_TOLERANCE } from '~/iptv/titleMatch';
 import type { TmdbTitle } from '~/services/tmdb';
@@ -12,10 +13,9 @@ import { listItemsAt } from './search';
 /** `item` is null when the playlist does not have the title. */
 export type SimilarTitle = TmdbTitle & { item: Movie | Series | null };
 
-type SourceItem = Pick<Movie | Series, 'kind' | 'id'>;
+type SourceItem = Pick<Movie | Series, 'kind' | 'groupKey'>;
 
-/** Providers list one title in several languages and qualities. */
-type TitleCopy = { titleIndex: number; position: number };
+type TitleVersion = { titleIndex: number; position: number };
 
 type CandidateRow = [
   titleIndex: number,
@@ -30,40 +30,43 @@ const MAX_EXTRA_CHARACTER_COUNT = 8;
 
 /**
  * Pairs each of `titles` with its item in the catalog. Those that have one come first. A title whose
- * copies are all excluded is omitted, so that a locked item does not appear as an unavailable one.
+ * versions are all hidden or locked is omitted, so that it does not appear as an unavailable one.
  */
 export async function resolveSimilarTitles(
   scope: CatalogScope,
   source: SourceItem,
   titles: TmdbTitle[]
 ): Promise<SimilarTitle[]> {
-  const copies = await listCopies(scope.database, source, titles);
-  const copyPositions = copies.map(({ position }) => position);
-  const unlockedItems = await listItemsAt(scope, source.kind, copyPositions);
-  const includedItems = unlockedItems.filter(
+  const versions = await listTitleVersions(scope.database, source, titles);
+  const versionPositions = versions.map(({ position }) => position);
+  const unlockedItems = await listItemsAt(scope, source.kind, versionPositions);
+  const listedItems = unlockedItems.filter(
     ({ categoryId }) => !scope.hiddenCategoryIds.includes(categoryId)
   );
 
   const similarTitles = titles.flatMap((title, index) => {
-    const positions = copies.flatMap((copy) => (copy.titleIndex === index ? copy.position : []));
-    const item = includedItems.find(({ position }) => positions.includes(position)) ?? null;
+    const positions = versions.flatMap((version) =>
+      version.titleIndex === index ? version.position : []
+    );
+    const item = listedItems.find(({ position }) => positions.includes(position)) ?? null;
     return item || positions.length === 0 ? { ...title, item } : [];
   });
-  return sortBy(similarTitles, ({ item }) => item === null);
+  const distinctTitles = uniqBy(similarTitles, ({ id, item }) => item?.groupKey ?? id);
+  return sortBy(distinctTitles, ({ item }) => item === null);
 }
 
-/** Includes the copies in excluded categories. */
-async function listCopies(
+/** Includes hidden and locked versions. */
+async function listTitleVersions(
   database: Database,
   source: SourceItem,
   titles: TmdbTitle[]
-): Promise<TitleCopy[]> {
+): Promise<TitleVersion[]> {
   const candidates = await listCandidates(database, source, titles);
   return candidates.flatMap(([titleIndex, position, title, year, providerTmdbId]) => {
     const similar = titles[titleIndex];
-    const isCopy =
+    const isVersion =
       similar && (providerTmdbId === similar.id || isTitleMatch({ title, year }, similar));
-    return isCopy ? { titleIndex, position } : [];
+    return isVersion ? { titleIndex, position } : [];
   });
 }
 
@@ -75,7 +78,7 @@ async function listCandidates(
 ): Promise<CandidateRow[]> {
   const columns = sql`title_index, items.position, items.title, items.year, items.tmdb_id`;
   const isCompatible = sql`(items.year IS NULL OR abs(items.year - searches.year) <= ${YEAR_TOLERANCE})
-    AND items.kind = ${source.kind} AND items.id <> ${source.id}`;
+    AND items.kind = ${source.kind} AND items.group_key <> ${source.groupKey}`;
   return database.values<CandidateRow>(sql`
     WITH searches AS MATERIALIZED (
       SELECT key AS title_index, value->>'id' AS id, value->>'year' AS year,
