@@ -20,6 +20,7 @@ module.exports = {
     },
     borderRadius: {
       none: '0px',
+      badge: '5px',
       thumbnail: '8px',
       still: '10px',
       poster: '14px',

@@ -3,7 +3,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import type { ItemFilter } from '~/db/catalog/itemFilter';
 import { listItemPage, type ItemCursor } from '~/db/catalog/itemPages';
 import { findItem, type ItemByKind } from '~/db/catalog/items';
-import { countAll } from '~/db/catalog/rowCounts';
+import { countAll, countPartlyLockedCategories } from '~/db/catalog/rowCounts';
 import type { CatalogScope } from '~/db/catalog/scope';
 import {
   countHiddenMatches,
@@ -36,6 +36,19 @@ export function useAllCount(kind: ContentKind, enabled = true): number | undefin
     keyParts: ['allCount', kind],
     enabled,
     read: (scope) => countAll(scope, kind),
+  }).data;
+}
+
+/** Returns, by category id, the row counts that locks in other categories have reduced. */
+export function usePartlyLockedCounts(
+  kind: ContentKind,
+  enabled = true
+): Record<string, number> | undefined {
+  return useCatalogQuery({
+    area: 'items',
+    keyParts: ['partlyLockedCounts', kind],
+    enabled,
+    read: (scope) => countPartlyLockedCategories(scope, kind),
   }).data;
 }
 

@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { useAllCount, useItemPages } from '~/data/query.items';
+import { useAllCount, useItemPages, usePartlyLockedCounts } from '~/data/query.items';
 import { useTranslator } from '~/i18n/useTranslator';
 import { sortOrders$, type SortOrder } from '~/store/store-browsing';
 import { joinCaption } from '~/utils/text';
@@ -29,7 +29,13 @@ export function PosterGridScreen({ kind }: { kind: 'movie' | 'series' }) {
   const pages = useItemPages({ kind, categoryId, search, sortOrder });
   // The count waits for the first page, which shares its database connection.
   const allCount = useAllCount(kind, categoryId === null && pages.status === 'success');
-  const rowCount = selectedCategory?.rowCount ?? allCount;
+  const reducedCounts = usePartlyLockedCounts(
+    kind,
+    categoryId !== null && pages.status === 'success'
+  );
+  const rowCount = selectedCategory
+    ? (reducedCounts?.[selectedCategory.id] ?? selectedCategory.rowCount)
+    : allCount;
 
   const browsingHeader = (
     <View className="px-4">

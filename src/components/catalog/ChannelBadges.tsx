@@ -68,7 +68,7 @@ export function ChannelBadges({ code, quality, hasCatchup }: Badges) {
 
 function Badge({ label }: { label: string }) {
   return (
-    <View className="rounded-[5px] min-h-[18px] justify-center bg-surfaceRaised px-1.5">
+    <View className="min-h-[18px] justify-center rounded-badge bg-surfaceRaised px-1.5">
       <AppText variant="badge" color="textMuted" maxFontSizeMultiplier={1.3}>
         {label}
       </AppText>

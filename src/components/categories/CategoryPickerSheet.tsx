@@ -3,7 +3,7 @@ import { useMemo, useState } from 'react';
 import { View } from 'react-native';
 
 import { useCategories } from '~/data/query.categories';
-import { useAllCount } from '~/data/query.items';
+import { useAllCount, usePartlyLockedCounts } from '~/data/query.items';
 import { getRegionName } from '~/i18n/regionNames';
 import { useTranslator } from '~/i18n/useTranslator';
 import type { ContentKind } from '~/iptv/types';
@@ -57,6 +57,7 @@ function CategoryPicker({ kind }: { kind: ContentKind }) {
   const [isEditing, setIsEditing] = useState(false);
   const { categories, visibleCategories, categoryId, selectCategory } = useCategoryFilter(kind);
   const allCount = useAllCount(kind);
+  const reducedCounts = usePartlyLockedCounts(kind);
   const hiddenCount = categories.length - visibleCategories.length;
 
   const matches = useMemo(() => {
@@ -117,6 +118,7 @@ function CategoryPicker({ kind }: { kind: ContentKind }) {
           renderRow={(category) => (
             <CategoryRow
               {...category}
+              rowCount={reducedCounts?.[category.id] ?? category.rowCount}
               isSelected={category.id === categoryId}
               onPress={() => void chooseCategory(category)}
             />

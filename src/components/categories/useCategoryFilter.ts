@@ -11,6 +11,7 @@ import type { ContentKind } from '~/iptv/types';
 import type { Category } from '~/parental/categories';
 import { filterByKey } from '~/parental/categoryMatching';
 import { selectedCategories$, type SelectedCategory } from '~/store/store-browsing';
+import { settingsStore$ } from '~/store/store-settings';
 
 import { createCategoryLabeler } from './categoryLabels';
 import { useRequirePin } from '../parental/useRequirePin';
@@ -95,14 +96,15 @@ function useCategoryOptions(kind: ContentKind): CategoryOption[] {
   const { t } = useTranslator();
   const { data } = useCategories();
   const isLockActive = useValue(lockPolicy.isLockActive);
+  const mergesVersions = useValue(settingsStore$.mergesVersions);
   return useMemo(() => {
     const categories = (data ?? []).filter((category) => category.kind === kind);
     const getLabel = createCategoryLabeler(categories);
     return categories.map((category) => ({
       ...category,
-      label: getLabel(category) || t('common.uncategorized'),
-      rowCount: category.groupCount,
+      label: (mergesVersions ? getLabel(category) : category.name) || t('common.uncategorized'),
+      rowCount: mergesVersions ? category.groupCount : category.itemCount,
       requiresPin: isLockActive && lockPolicy.isCategoryProtected(category),
     }));
-  }, [data, kind, isLockActive, t]);
+  }, [data, kind, isLockActive, mergesVersions, t]);
 }

@@ -13,6 +13,7 @@ import { joinCaption } from '~/utils/text';
 import { formatMatchCount } from './formatMatchCount';
 import { CatalogError } from '../catalog/CatalogError';
 import { CatalogPoster } from '../catalog/CatalogPoster';
+import { ChannelCodesProvider } from '../catalog/ChannelBadges';
 import { formatItemCaption } from '../catalog/formatItemCaption';
 import { AppPressable } from '../common/AppPressable';
 import { AppText } from '../common/AppText';
@@ -67,11 +68,13 @@ export function SearchOverview({ search, previews, hiddenRow, onShowAll }: Props
       style={{ flex: 1 }}
       contentContainerStyle={{ paddingBottom }}>
       <EpgPageProvider channels={live.items} rowIndex={0}>
-        <ResultSection kind="live" matches={live} onShowAll={onShowAll}>
-          {live.items.map((channel) => (
-            <ChannelRow key={channel.id} channel={channel} search={search} />
-          ))}
-        </ResultSection>
+        <ChannelCodesProvider channels={live.items}>
+          <ResultSection kind="live" matches={live} onShowAll={onShowAll}>
+            {live.items.map((channel) => (
+              <ChannelRow key={channel.id} channel={channel} search={search} />
+            ))}
+          </ResultSection>
+        </ChannelCodesProvider>
       </EpgPageProvider>
       <ResultSection kind="movie" matches={movie} onShowAll={onShowAll} className="flex-row px-2.5">
         {movie.items.slice(0, columnCount).map((item) => (

@@ -7,6 +7,7 @@ import type { SortOrder } from '~/store/store-browsing';
 import { items } from './schema';
 import {
   getMergeKey,
+  getMergeKeyIndex,
   matchUnlocked,
   matchVisible,
   type CatalogScope,
@@ -56,23 +57,29 @@ export function matchFirstVersions(scope: CatalogScope, filter: CategoryFilter):
     matchUnlocked(scope, earlierItems)
   );
   // Without INDEXED BY, SQLite reads every earlier row of the kind or the category.
-  const index = scope.mergesVersions ? sql`items_by_group` : sql`items_by_id`;
+  const index = getMergeKeyIndex(scope);
   return and(
     matchListed(scope, filter, items),
     sql`NOT EXISTS (SELECT 1 FROM items AS earlier_items INDEXED BY ${index} WHERE ${isEarlierVersion})`
   );
 }
 
-/** An empty event slot is listed in its category, but not in All. */
+/** Returns the condition that a list without a search has `item`, unless it is locked. */
 export function matchListed(
   scope: CatalogScope,
   filter: CategoryFilter,
   item: ListedTable
 ): SQL | undefined {
-  const omitsEmptySlots =
-    scope.mergesVersions && filter.kind === 'live' && filter.categoryId === null;
   return and(
     matchCategoryFilter(scope, filter, item),
-    omitsEmptySlots ? not(item.isEmptySlot) : undefined
+    omitsEmptySlots(scope, filter) ? not(item.isEmptySlot) : undefined
   );
+}
+
+/** An empty event slot is listed in its category, but not in All. */
+export function omitsEmptySlots(
+  scope: CatalogScope,
+  { kind, categoryId }: CategoryFilter
+): boolean {
+  return scope.mergesVersions && kind === 'live' && categoryId === null;
 }

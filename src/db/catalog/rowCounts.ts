@@ -1,18 +1,37 @@
-import { and, countDistinct, sql, type Column } from 'drizzle-orm';
+import { and, eq, notInArray, sql, type Column, type SQL } from 'drizzle-orm';
 
 import type { ContentKind } from '~/iptv/types';
 
-import { matchListed } from './itemFilter';
-import { items } from './schema';
-import { getMergeKey, matchUnlocked, type CatalogScope } from './scope';
+import { selectValues } from '../database';
+import { matchListed, omitsEmptySlots } from './itemFilter';
+import { categories, items } from './schema';
+import { getMergeKey, getMergeKeyIndex, matchUnlocked, type CatalogScope } from './scope';
 
-/** Counts the rows that All lists. */
+/** Counts the rows that All lists. It reads one index, because reading each row takes a second. */
 export async function countAll(scope: CatalogScope, kind: ContentKind): Promise<number> {
-  const [row] = await scope.database
-    .select({ rowCount: countDistinct(getMergeKey<Column>(scope, items)) })
-    .from(items)
-    .where(and(matchListed(scope, { kind, categoryId: null }, items), matchUnlocked(scope, items)));
-  return row?.rowCount ?? 0;
+  const [rowCount] = await scope.database.get<[number]>(sql`
+    SELECT count(*) FROM (
+      SELECT 1 FROM items INDEXED BY ${getMergeKeyIndex(scope)}
+      WHERE category_position IN ${selectListedCategories(scope, kind)}
+        AND position NOT IN ${selectRowsLockedElsewhere(scope, kind)}
+        AND position NOT IN ${selectOmittedSlots(scope, kind)}
+      GROUP BY ${getMergeKey<Column>(scope, items)})`);
+  return rowCount;
+}
+
+/** Counts the rows of the open categories that list a locked stream. Other counts are stored. */
+export async function countPartlyLockedCategories(
+  scope: CatalogScope,
+  kind: ContentKind
+): Promise<Record<string, number>> {
+  const rows = await scope.database.values<[categoryId: string, rowCount: number]>(sql`
+    WITH locked_rows AS MATERIALIZED ${selectRowsLockedElsewhere(scope, kind)}
+    SELECT categories.id, (
+      SELECT count(DISTINCT ${getMergeKey<Column>(scope, items)}) FROM items
+      WHERE category_position = categories.position AND items.position NOT IN locked_rows)
+    FROM categories
+    WHERE position IN (SELECT category_position FROM items WHERE items.position IN locked_rows)`);
+  return Object.fromEntries(rows);
 }
 
 /** For each set of categories, counts the rows that All would list if only that set were visible. */
@@ -36,4 +55,32 @@ export async function countCategorySets(
     FROM json_each(${JSON.stringify(categoryIdSets)}) AS id_set
     ORDER BY id_set.key`);
   return rows.flat();
+}
+
+/** Returns a subquery of the positions of the categories that are neither locked nor hidden. */
+function selectListedCategories(scope: CatalogScope, kind: ContentKind): SQL {
+  const { lockedCategoryIds, unreviewedCategoryIds, hiddenCategoryIds } = scope;
+  const excludedIds = [...lockedCategoryIds, ...unreviewedCategoryIds, ...hiddenCategoryIds];
+  const isListed = and(
+    eq(categories.kind, kind),
+    notInArray(categories.id, selectValues(excludedIds))
+  );
+  return sql`(SELECT position FROM categories WHERE ${isListed})`;
+}
+
+/** Returns a subquery of the positions of the rows in listed categories whose stream is locked. */
+function selectRowsLockedElsewhere(scope: CatalogScope, kind: ContentKind): SQL {
+  if (scope.lockedCategoryIds.length === 0) return selectValues([]);
+  return sql`(
+    SELECT position FROM items
+    WHERE id IN (
+        SELECT id FROM items GROUP BY id HAVING count(*) > 1
+        UNION ALL SELECT item_id FROM shared_urls)
+      AND +category_position IN ${selectListedCategories(scope, kind)}
+      AND NOT (${matchUnlocked(scope, items)}))`;
+}
+
+function selectOmittedSlots(scope: CatalogScope, kind: ContentKind): SQL {
+  if (!omitsEmptySlots(scope, { kind, categoryId: null })) return selectValues([]);
+  return sql`(SELECT position FROM items WHERE kind = ${kind} AND is_empty_slot)`;
 }

@@ -35,6 +35,11 @@ export function getMergeKey<Key>(scope: CatalogScope, item: { id: Key; groupKey:
   return scope.mergesVersions ? item.groupKey : item.id;
 }
 
+/** Returns the index of `items` that starts with the merge key. */
+export function getMergeKeyIndex(scope: CatalogScope): SQL {
+  return scope.mergesVersions ? sql`items_by_group` : sql`items_by_id`;
+}
+
 /** Returns the condition that neither the category nor the stream of `item` is locked. */
 export function matchUnlocked(scope: CatalogScope, item: ItemTable): SQL {
   const { lockedCategoryIds, unreviewedCategoryIds } = scope;

@@ -1,6 +1,8 @@
 import { findAdjacentChannel } from './adjacentChannels';
+import { listCategories } from './categories';
 import { listItemPage } from './itemPages';
 import { findItem } from './items';
+import { countAll, countPartlyLockedCategories } from './rowCounts';
 import { listVersions } from './versions';
 import { importEntries } from '../../../test/importEntries';
 
@@ -74,6 +76,32 @@ describe('a list', () => {
     const step = { fromPosition: position, direction, categoryId: null };
 
     expect(await findAdjacentChannel(scope, step)).toMatchObject({ name: expectedName });
+  });
+});
+
+describe('a count', () => {
+  it.each([
+    [{}, 3],
+    [{ hiddenCategoryIds: [PREMIUM] }, 2],
+    [{ unreviewedCategoryIds: [PREMIUM] }, 2],
+    [{ lockedCategoryIds: [PREMIUM] }, 1],
+    [{ mergesVersions: false }, 6],
+  ])('of All with %j is %i, as in the list', async (scopeChanges, expectedCount) => {
+    expect(await countAll({ ...scope, ...scopeChanges }, 'live')).toBe(expectedCount);
+    expect(await listChannels(scopeChanges)).toHaveLength(expectedCount);
+  });
+
+  it('of a category is stored for its groups and for its versions', async () => {
+    expect(await listCategories(scope.database)).toMatchObject([
+      { groupCount: 2, itemCount: 3 },
+      { groupCount: 4, itemCount: 4 },
+    ]);
+  });
+
+  it('of a category omits a stream that another category locks', async () => {
+    const lockedScope = { ...scope, lockedCategoryIds: [PREMIUM] };
+
+    expect(await countPartlyLockedCategories(lockedScope, 'live')).toEqual({ [NEWS]: 1 });
   });
 });
 
