@@ -1,3 +1,5 @@
+// This file is required for Expo/React Native SQLite migrations - https://orm.drizzle.team/quick-sqlite/expo
+
 import journal from './meta/_journal.json';
 import m0000 from './0000_initial.sql';
 import m0001 from './0001_add_max_connection_count.sql';
@@ -5,6 +7,7 @@ import m0002 from './0002_add_has_channels_only.sql';
 import m0003 from './0003_playlist_import_settings.sql';
 import m0004 from './0004_known_categories.sql';
 import m0005 from './0005_item_references.sql';
+import m0006 from './0006_channel_preferences.sql';
 
   export default {
     journal,
@@ -14,7 +17,8 @@ m0001,
 m0002,
 m0003,
 m0004,
-m0005
+m0005,
+m0006
     }
   }
   

@@ -4,6 +4,11 @@ export type EngineName = 'native' | 'alt';
 
 export type StreamSource = { uri: string; headers: Record<string, string> };
 
+export const PICTURE_MODES = ['fit', 'fill', '16:9', '4:3'] as const;
+
+/** `fill` crops the picture to its frame. A ratio stretches the picture to that ratio. */
+export type PictureMode = (typeof PICTURE_MODES)[number];
+
 export type MediaTrack = {
   /** Unique among the stream's tracks of one kind. */
   id: string;
