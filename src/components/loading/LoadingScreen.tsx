@@ -1,6 +1,6 @@
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { Redirect, router } from 'expo-router';
-import { useEffect, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 
 import { useStartImport } from '~/data/actions.imports';
 import { useActivePlaylistId, usePlaylist } from '~/data/query.playlists';
@@ -49,22 +49,32 @@ function PlaylistImport({ playlist }: { playlist: Playlist }) {
   const isDone = state?.status === 'succeeded';
   // After the refresh of an inactive playlist, Home would display another library.
   const opensHome = useActivePlaylistId() === playlist.id || isFirstImport;
+  const doneDurationMs = playlist.hasChannelsOnly ? 0 : DONE_DISPLAY_DURATION_MS;
+  // A first import switches the library when it ends, and only Loading reports a failed edit.
+  const canRunInBackground = !isFirstImport && !state?.job.importChoices?.editedForm;
 
   useEffect(() => {
     if (!isDone) return;
     void notificationAsync(NotificationFeedbackType.Success);
-    const timer = setTimeout(opensHome ? openHome : goBack, DONE_DISPLAY_DURATION_MS);
+    const timer = setTimeout(opensHome ? openHome : goBack, doneDurationMs);
     return () => clearTimeout(timer);
-  }, [isDone, opensHome]);
+  }, [isDone, opensHome, doneDurationMs]);
 
-  // A first import switches the library when it ends, so Android's Back must not leave it running.
-  useEffect(() => {
-    if (isFirstImport) return () => jobs.cancelJob(jobKey);
-  }, [jobs, jobKey, isFirstImport]);
+  // Android's Back leaves the screen without Cancel.
+  const handleUnmount = useEffectEvent(() => {
+    if (!canRunInBackground) jobs.cancelJob(jobKey);
+  });
+  useEffect(() => () => handleUnmount(), []);
 
   function cancelImport(): void {
     jobs.cancelJob(jobKey);
     goBack();
+  }
+
+  function getNote(): string {
+    if (state?.waitReason === 'playback') return t('loading.playbackNote');
+    const loadsChannelsFirst = isFirstImport && playlist.type === 'api';
+    return t(loadsChannelsFirst ? 'loading.channelsFirstNote' : 'loading.durationNote');
   }
 
   if (!state) return <Redirect href="/" />;
@@ -100,7 +110,7 @@ function PlaylistImport({ playlist }: { playlist: Playlist }) {
         )}
         {!error && (
           <AppText variant="secondary" color="textMuted" className="text-center">
-            {t(state.waitReason === 'playback' ? 'loading.playbackNote' : 'loading.durationNote')}
+            {getNote()}
           </AppText>
         )}
       </ScrollBody>
@@ -109,7 +119,7 @@ function PlaylistImport({ playlist }: { playlist: Playlist }) {
           <ImportErrorActions {...failedImport} />
         ) : (
           <>
-            {!isFirstImport && (
+            {canRunInBackground && (
               <PillButton
                 variant="soft"
                 label={t('loading.continueInBackground')}

@@ -18,6 +18,10 @@ export const loadingTexts = {
     en: 'Playback is using your provider’s connection. Loading continues when you stop watching.',
     tr: 'Sağlayıcı bağlantınızı şu anda yayın kullanıyor. İzlemeyi bırakınca yükleme devam eder.',
   },
+  channelsFirstNote: {
+    en: 'Channels come first. Movies and series follow while you browse.',
+    tr: 'Önce kanallar yüklenir. Filmler ve diziler siz gezinirken eklenir.',
+  },
   durationNote: {
     en: 'Large playlists can take a few minutes. Keep Seyir open.',
     tr: 'Büyük listeler birkaç dakika sürebilir. Seyir’i açık tutun.',

@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 import range from 'lodash/range';
 
 import { createTestServices } from '../../createTestServices';
@@ -68,6 +69,17 @@ describe('the first import', () => {
     await submitM3uForm(serveOneChannel());
 
     await cancelImport();
+
+    expect(await screen.findByText('This playlist needs loading')).toBeOnTheScreen();
+  });
+
+  it('is cancelled by a Back navigation', async () => {
+    await renderApp({ services });
+    provider.faults.push('stall');
+    await submitM3uForm(serveOneChannel());
+    await screen.findByText('items found');
+
+    await act(() => router.back());
 
     expect(await screen.findByText('This playlist needs loading')).toBeOnTheScreen();
   });
