@@ -38,6 +38,7 @@ export const RESELLER_ACCOUNT: ProviderAccount = {
   description: 'A reseller: 40 countries, duplicates and untidy names',
   username: 'reseller',
   password: 'seyir-demo',
+  maxConnectionCount: 3,
   library: {
     listChannels: once(generateChannels),
     listMovies: once(generateMovies),

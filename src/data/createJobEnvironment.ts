@@ -28,13 +28,19 @@ function listDeviceCountries(): string[] {
   return [regionCode, ...languages.map(getLanguageCountry)].filter((code) => code !== null);
 }
 
-export function createJobEnvironment(storage: Storage, queryClient: QueryClient): JobEnvironment {
+export function createJobEnvironment(
+  storage: Storage,
+  queryClient: QueryClient,
+  onCatalogChange: (playlistId: string) => void
+): JobEnvironment {
   return {
     storage,
     getSettings: () => settingsStore$.peek(),
     listDeviceCountries,
     // Lists keep their rows during the refetch, and with them their scroll position.
-    reportChange: (playlistId, data) =>
-      reloadQueries(queryClient, getChangedQueryKey(playlistId, data)),
+    reportChange(playlistId, data) {
+      if (data === 'catalog') onCatalogChange(playlistId);
+      return reloadQueries(queryClient, getChangedQueryKey(playlistId, data));
+    },
   };
 }

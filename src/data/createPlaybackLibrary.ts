@@ -1,21 +1,27 @@
-import type { QueryClient } from '@tanstack/react-query';
-import { Platform } from 'react-native';
-
+import { createFullScope } from '~/db/catalog/scope';
 import type { Storage } from '~/db/storage';
 import { saveHistoryEntry } from '~/db/user/history';
+import { resolveTargets } from '~/db/user/resolveTargets';
+import type { LockPolicy } from '~/parental/lockPolicy';
 import { ALL_CHANNELS, findAdjacentChannelId } from '~/playback/channelLists';
 import type { PlaybackLibrary } from '~/playback/createPlaybackController';
 import { getHistoryTarget } from '~/playback/playbackItem';
 import { saveProgress } from '~/playback/resume';
-import { settingsStore$ } from '~/store/store-settings';
+import type { EngineName } from '~/services/player';
 
-import { lockPolicy } from './lockPolicy';
-import { reloadQueries } from './queryClient';
-import { queryKeys } from './queryKeys';
 import { readPlaybackItem } from './readPlaybackItem';
 
+type Dependencies = {
+  storage: Storage;
+  lockPolicy: LockPolicy;
+  platform: string;
+  getDefaultEngine: () => EngineName;
+  onHistoryChange: (playlistId: string) => void;
+};
+
 /** It awaits no query: React Query uses timers, which Android suspends in picture-in-picture. */
-export function createPlaybackLibrary(storage: Storage, queryClient: QueryClient): PlaybackLibrary {
+export function createPlaybackLibrary(dependencies: Dependencies): PlaybackLibrary {
+  const { storage, lockPolicy, platform, getDefaultEngine, onHistoryChange } = dependencies;
   const { userDatabase } = storage;
   return {
     async readItem(request, chosenEngine) {
@@ -27,8 +33,8 @@ export function createPlaybackLibrary(storage: Storage, queryClient: QueryClient
         variantScope: await lockPolicy.openScope(storage, playlistId, {
           ignoresUnlock: true,
         }),
-        preferredEngine: chosenEngine ?? settingsStore$.engine.peek(),
-        platform: Platform.OS,
+        preferredEngine: chosenEngine ?? getDefaultEngine(),
+        platform,
       };
       return readPlaybackItem(context, request);
     },
@@ -43,12 +49,19 @@ export function createPlaybackLibrary(storage: Storage, queryClient: QueryClient
       });
     },
 
+    async findCurrentItemId(item) {
+      // The scope includes locked items, so that the controller can find their lock.
+      const scope = createFullScope(await storage.catalogs.getDatabase(item.playlistId));
+      const [match] = await resolveTargets(scope, [getHistoryTarget(item)]);
+      return match?.target.itemId ?? null;
+    },
+
     async saveHistory(item, progress) {
       const { playlistId } = item;
       const target = getHistoryTarget(item);
       if (progress) await saveProgress(userDatabase, playlistId, target, progress);
       else await saveHistoryEntry(userDatabase, playlistId, target);
-      void reloadQueries(queryClient, queryKeys.getAreaKey(playlistId, 'history'));
+      onHistoryChange(playlistId);
     },
   };
 }

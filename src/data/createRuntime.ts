@@ -1,4 +1,5 @@
 import type { QueryClient } from '@tanstack/react-query';
+import { Platform } from 'react-native';
 
 import type { Storage } from '~/db/storage';
 import { createJobRunner, type JobRunner } from '~/jobs/createJobRunner';
@@ -16,6 +17,8 @@ import { systemClock } from '~/utils/clock';
 import { createJobEnvironment } from './createJobEnvironment';
 import { createPlaybackLibrary } from './createPlaybackLibrary';
 import { lockPolicy } from './lockPolicy';
+import { reloadQueries } from './queryClient';
+import { queryKeys } from './queryKeys';
 import { startSnapshotRenewal } from './startSnapshotRenewal';
 
 /** The objects that outlive every screen. They are created once, when the storage is open. */
@@ -31,7 +34,11 @@ export type Runtime = {
 type RuntimeDependencies = { services: Services; storage: Storage; queryClient: QueryClient };
 
 export function createRuntime({ services, storage, queryClient }: RuntimeDependencies): Runtime {
-  const jobEnvironment = createJobEnvironment(storage, queryClient);
+  const jobEnvironment = createJobEnvironment(
+    storage,
+    queryClient,
+    (playlistId) => void playback.applyCatalogChange(playlistId)
+  );
   const jobs = createJobRunner({
     clock: systemClock,
     connectivity: services.connectivity,
@@ -42,7 +49,14 @@ export function createRuntime({ services, storage, queryClient }: RuntimeDepende
     activePlaylistId$: settingsStore$.activePlaylistId,
     clock: systemClock,
     connectivity: services.connectivity,
-    library: createPlaybackLibrary(storage, queryClient),
+    library: createPlaybackLibrary({
+      storage,
+      lockPolicy,
+      platform: Platform.OS,
+      getDefaultEngine: () => settingsStore$.engine.peek(),
+      onHistoryChange: (playlistId) =>
+        void reloadQueries(queryClient, queryKeys.getAreaKey(playlistId, 'history')),
+    }),
     lockPolicy,
     reserveConnection: jobs.reserveConnection,
   });

@@ -1,8 +1,10 @@
+import { useValue } from '@legendapp/state/react';
 import { useSyncExternalStore } from 'react';
 
 import type { LiveChannel } from '~/db/catalog/items';
 import type { PlaybackController } from '~/playback/createPlaybackController';
 import { getLiveChannel, type PlaybackState } from '~/playback/playbackState';
+import { settingsStore$ } from '~/store/store-settings';
 
 import { useRuntime } from './useRuntime';
 
@@ -16,7 +18,8 @@ export function usePlayback<Selection>(select: (state: PlaybackState) => Selecti
   return useSyncExternalStore(subscribe, () => select(getState()));
 }
 
-/** True while any version of the channel plays live. */
-export function useIsChannelPlaying({ groupKey }: LiveChannel): boolean {
-  return usePlayback((state) => getLiveChannel(state)?.groupKey === groupKey);
+/** True while a version that the row of `channel` represents plays live. */
+export function useIsChannelPlaying(channel: LiveChannel): boolean {
+  const key = useValue(settingsStore$.mergesVersions) ? 'groupKey' : 'id';
+  return usePlayback((state) => getLiveChannel(state)?.[key] === channel[key]);
 }

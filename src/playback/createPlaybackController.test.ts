@@ -203,3 +203,43 @@ it('pauses an engine without background audio when the app goes to the backgroun
 
   expect(playback.getState().isPaused).toBe(true);
 });
+
+describe('after a refresh has renumbered the playing item', () => {
+  async function renumberItem(itemId, newItemId, { isLocked = false } = {}) {
+    const driver = startController();
+    await driver.playItem(itemId);
+    driver.library.findCurrentItemId = async () => newItemId;
+    if (isLocked) driver.protectedIds.add(newItemId);
+    await driver.playback.applyCatalogChange('home');
+    await driver.clock.advanceTime(1000);
+    return driver;
+  }
+
+  it('keeps the stream', async () => {
+    const { playback } = await renumberItem('live-1', 'live-50');
+
+    expect(playback.getState()).toMatchObject({ status: 'started', source: { uri: 'live-1' } });
+  });
+
+  it.each([
+    ['a reconnect', 'live', ({ emitEvent }) => emitEvent('failed'), 'live-50'],
+    ['Next channel', 'live', ({ playback }) => playback.stepChannel(1), 'live-51'],
+    ['the next episode', 'episode', ({ playback }) => playback.playNextEpisode(), 'episode-51'],
+  ])('uses the new id for %s', async (_, itemType, openStream, expectedUri) => {
+    const driver = await renumberItem(`${itemType}-1`, `${itemType}-50`);
+
+    await openStream(driver);
+    await driver.clock.advanceTime(1000);
+
+    expect(driver.connections[1].uri).toBe(expectedUri);
+  });
+
+  it('closes it when the new id is locked', async () => {
+    const { playback } = await renumberItem('live-1', 'live-50', { isLocked: true });
+
+    expect(playback.getState()).toMatchObject({
+      source: null,
+      requestFailure: { reason: 'locked' },
+    });
+  });
+});

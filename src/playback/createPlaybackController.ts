@@ -6,7 +6,7 @@ import type { EngineName } from '~/services/player';
 import { appState$ } from '~/store/store-appState';
 import type { Clock } from '~/utils/clock';
 import { createTaskQueue } from '~/utils/createTaskQueue';
-import { logError } from '~/utils/diagnostics';
+import { createErrorLogger, logError } from '~/utils/diagnostics';
 
 import type { ReserveConnection } from './connectionReservation';
 import { createHistoryRecorder, type SaveHistory } from './historyRecorder';
@@ -21,12 +21,14 @@ import {
 import { getNextEpisode, isConnecting, isInterrupted, type Direction } from './playbackState';
 import { createPlaybackStore, type PlaybackStore } from './playbackStore';
 
-/** The controller's access to stored data. Its reads exclude what is locked. */
+/** The controller's access to stored data. */
 export type PlaybackLibrary = {
   /** Resolves to null when the item is absent or locked. */
   readItem(request: PlaybackRequest, chosenEngine: EngineName | null): Promise<PlaybackItem | null>;
   findProtectingCategory(request: PlaybackRequest): Promise<{ name: string | null } | null>;
   findAdjacentChannelId(request: PlaybackRequest, direction: Direction): Promise<string | null>;
+  /** Resolves to the id that `item` has after a refresh, or null when it is no longer listed. */
+  findCurrentItemId(item: PlaybackItem): Promise<string | null>;
   saveHistory: SaveHistory;
 };
 
@@ -50,6 +52,8 @@ export type PlaybackController = PlaybackStore & {
   stopPlayback(): Promise<void>;
   /** Continues a channel or a docked item in the mini player, and stops anything else. */
   leavePlayer(): void;
+  /** Updates the id and the lock of the playing item after a refresh, and keeps its stream. */
+  applyCatalogChange(playlistId: string): Promise<void>;
   /**
    * Observes the network, the app state, the active playlist and the locks. Returns a function that
    * unsubscribes and stops playback.
@@ -154,7 +158,7 @@ export function createPlaybackController({
 
   /**
    * The guardian or a refresh can lock an item while it plays. Protection is never removed, because
-   * an item that a refresh has renumbered has no category under its old id.
+   * an item that a refresh no longer lists has no category.
    */
   async function updateProtection(request: PlaybackRequest): Promise<void> {
     const { item } = getState();
@@ -165,6 +169,23 @@ export function createPlaybackController({
     if (!isProtected || getState().item !== item) return;
     dispatch({ type: 'protect' });
     enforceLocks();
+  }
+
+  async function applyCatalogChange(playlistId: string): Promise<void> {
+    if (getState().request?.playlistId !== playlistId) return;
+    await updateItemId().catch(createErrorLogger('updateItemId'));
+    enforceLocks();
+  }
+
+  async function updateItemId(): Promise<void> {
+    const { request, item, status, chosenEngine } = getState();
+    if (!request || !item || status === 'idle') return;
+    const itemId = await library.findCurrentItemId(item);
+    if (itemId === null || itemId === request.itemId) return;
+    const newRequest = { ...request, itemId };
+    const newItem = await library.readItem(newRequest, chosenEngine);
+    if (isCurrent(request))
+      dispatch({ type: 'replace-item', request: newRequest, item: newItem ?? item });
   }
 
   function stopOtherPlaylist(activePlaylistId: string | null): void {
@@ -188,6 +209,7 @@ export function createPlaybackController({
     playRequest,
     playNextEpisode,
     leavePlayer,
+    applyCatalogChange,
     stepChannel: (direction) => enqueueStep(() => playAdjacentChannel(direction)),
     stopPlayback() {
       dispatch({ type: 'stop' });

@@ -20,6 +20,7 @@ import {
   closeItem,
   loadItem,
   removeProtectedItems,
+  replaceItem,
   resetPlayback,
   startRequest,
 } from './requestTransitions';
@@ -53,6 +54,8 @@ function applyAction(state: PlaybackState, action: PlaybackAction, nowMs: number
       const request = state.request && { ...state.request, channelList: action.channelList };
       return { ...(state.isPaused ? setPaused(state, false, nowMs) : state), request };
     }
+    case 'replace-item':
+      return replaceItem(state, action.request, action.item);
     case 'close':
       return closeItem(state, nowMs);
     case 'stop':

@@ -104,6 +104,7 @@ type ControllerAction =
   | { type: 'request'; request: PlaybackRequest }
   | { type: 'load'; item: PlaybackItem; isProtected: boolean }
   | { type: 'continue'; channelList: ChannelList | undefined }
+  | { type: 'replace-item'; request: PlaybackRequest; item: PlaybackItem }
   | { type: 'close' }
   | { type: 'stop' }
   | { type: 'lock' }

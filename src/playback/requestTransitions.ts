@@ -1,5 +1,6 @@
 import pick from 'lodash/pick';
 
+import { listAttempts } from './attempts';
 import { closeStream, startAttempts } from './connection';
 import type { PlaybackItem } from './playbackItem';
 import { isSameContent, type PlaybackRequest } from './playbackRequest';
@@ -42,6 +43,19 @@ export function loadItem(
   return startAttempts(recordChannel(loadedState), nowMs);
 }
 
+/** The open stream stays. Old ids and URLs are dropped, because they can now name other items. */
+export function replaceItem(
+  state: PlaybackState,
+  request: PlaybackRequest,
+  item: PlaybackItem
+): PlaybackState {
+  const [stream] = item.streams;
+  const attempts = listAttempts(item.streams, {
+    first: stream && { stream, engine: state.engine },
+  });
+  return recordChannel({ ...state, request, item, attempts, attemptIndex: 0, recentChannels: [] });
+}
+
 function recordChannel(state: PlaybackState): PlaybackState {
   const { request, isProtected } = state;
   if (!request || !isLive(state)) return state;
@@ -73,7 +87,6 @@ export function resetPlayback(state: PlaybackState, nowMs: number): PlaybackStat
     'engine',
     'engineFreeAtMs',
     'connectionFreeAtMs',
-    'recentChannels',
   ]);
   return { ...INITIAL_STATE, ...retainedState };
 }

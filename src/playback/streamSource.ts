@@ -8,7 +8,7 @@ import type { StreamSource } from '~/services/player';
 
 export type StoredStream = { streamUrl: string; streamOptions: StreamOptions | null };
 
-/** Puts `password` back into a stored stream. The entry's own user-agent wins over the playlist's. */
+/** Unmasks `password` in a stored stream. The entry's own user-agent overrides the playlist's. */
 export function createStreamSource(
   { streamUrl, streamOptions }: StoredStream,
   playlist: Playlist,

@@ -80,7 +80,8 @@ export function PagedList<Item extends { id: string }>({
       onEndReached={pages.loadNextPage}
       onEndReachedThreshold={2}
       {...(isEdgeToEdge ? {} : LIST_SCROLL_PROPS)}
-      style={{ flex: 1 }}
+      // The library warns at a height of 0, which a rotation can cause for one frame.
+      style={{ flex: 1, minHeight: 1 }}
       contentContainerStyle={{
         paddingLeft: horizontalPadding,
         paddingRight: horizontalPadding,

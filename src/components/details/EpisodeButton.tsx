@@ -40,7 +40,9 @@ export function EpisodeButton(props: Props) {
   const title = name ? `${number}. ${name}` : t('details.episode', { number });
   const description = progress && describeProgress(translator, progress);
   const durationSec = episode.durationSec ?? tmdbEpisode?.durationSec ?? null;
-  const status = description?.timeLeft ?? getStatusText(translator, isWatched, durationSec);
+  const status =
+    description?.timeLeft ??
+    (isPlaying ? t('player.playing') : getStatusText(translator, isWatched, durationSec));
 
   return (
     <AppPressable

@@ -31,7 +31,7 @@ export const EpisodeCell = memo(function EpisodeCell(props: Props) {
         {...props}
         onPress={() => router.navigate(getPlayerHref('episode', episode.id))}
       />
-      <EpisodeHeart series={series} episode={episode} />
+      <EpisodeFavoriteButton series={series} episode={episode} />
       <IconButton
         icon={isWatched ? 'checkmark-circle' : 'checkmark-circle-outline'}
         label={t(isWatched ? 'details.markEpisodeUnwatched' : 'details.markEpisodeWatched', {
@@ -45,7 +45,7 @@ export const EpisodeCell = memo(function EpisodeCell(props: Props) {
   );
 });
 
-function EpisodeHeart({ series, episode }: Pick<Props, 'series' | 'episode'>) {
+function EpisodeFavoriteButton({ series, episode }: Pick<Props, 'series' | 'episode'>) {
   const { t } = useTranslator();
   const { isFavorite, actionLabel, toggleFavorite } = useFavoriteToggle(
     describeEpisode(series, episode)

@@ -23,7 +23,7 @@ const HEADER_HEIGHT = 76;
 
 const ShowToastContext = createContext<((toast: Toast) => void) | null>(null);
 
-/** Unlike the system's toast, this one has room for two sentences and a button. */
+/** Unlike the system's toast, this one fits two sentences and a button. */
 export function useShowPlayerToast(): (toast: Toast) => void {
   const showToast = use(ShowToastContext);
   if (!showToast) throw new Error('useShowPlayerToast requires PlayerToastProvider');

@@ -3,6 +3,7 @@ import type { Texts } from '../types';
 export const playerTexts = {
   play: { en: 'Play', tr: 'Oynat' },
   pause: { en: 'Pause', tr: 'Duraklat' },
+  playing: { en: 'Playing', tr: 'Oynatılıyor' },
   replay: { en: 'Play again', tr: 'Tekrar oynat' },
   skipBack: { en: 'Back 15 seconds', tr: '15 saniye geri' },
   skipForward: { en: 'Forward 15 seconds', tr: '15 saniye ileri' },

@@ -6,10 +6,12 @@ import { settingsStore$ } from '~/store/store-settings';
 
 import { formatPlaylist } from '../../formatPlaylist';
 import { installLockedLibrary, listLockedContent } from '../../lockedLibrary';
+import { enableParentalControls } from '../../parentalActions';
 import { performGesture } from '../../performGesture';
 import { launchPlayer, startConnection } from '../../playerActions';
-import { installPlaylist } from '../../renderApp';
+import { installPlaylist, renderApp } from '../../renderApp';
 import { leaveAppAndReturn } from '../../setAppState';
+import { pauseNextRead } from '../../subscription';
 import { serveBody } from '../../testProvider';
 import { addM3uPlaylist } from '../../testStorage';
 import { findButton, navigateTo, pressButton, queryButton } from '../../userActions';
@@ -94,6 +96,33 @@ describe('the mini player', () => {
     await navigateTo('/playlists');
 
     await fireEvent.press(await screen.findByRole('radio', { name: /^Travel/ }));
+
+    await expectPlaybackToStop(player);
+  });
+
+  it('lock rule 2: stops a channel that a refresh moves to a locked category', async () => {
+    const serveChannel = (group) =>
+      serveBody(
+        formatPlaylist([
+          { name: 'TR: Kuzey', group },
+          { name: 'TR: Volta', group: 'News' },
+        ]),
+        '/moving.m3u'
+      );
+    const { services } = await installPlaylist(serveChannel('News'));
+    await enableParentalControls(services);
+    const { player } = await renderApp({ services, initialUrl: '/playlists' });
+    serveChannel('Late Night');
+    const pause = pauseNextRead(services.files);
+    await pressButton('Refresh: Home');
+    await pause.paused;
+    await pressButton('Continue in background');
+    await navigateTo('/');
+    await pressButton(/^Kuzey/);
+    await startConnection(player, 1);
+    await pressButton('Back');
+
+    pause.resume();
 
     await expectPlaybackToStop(player);
   });

@@ -18,7 +18,7 @@ export function NextEpisodeCard({ className }: { className: string }) {
   const playback = usePlaybackController();
   const item = usePlayback((state) => state.item);
   const remainingSec = usePlayback((state) => state.countdown?.remainingSec);
-  // A taller card would cover other controls, so enlarged text takes the space of the images.
+  // A taller card would cover other controls, so the images are omitted with enlarged text.
   const hasImages = useWindowDimensions().fontScale <= 1;
   useAnnouncement(remainingSec ? t('player.countdown', { seconds: COUNTDOWN_SEC }) : undefined);
   if (!remainingSec || item?.kind !== 'episode' || !item.nextEpisode) return null;

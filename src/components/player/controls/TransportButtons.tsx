@@ -86,9 +86,9 @@ function SkipButton({ direction }: { direction: Direction }) {
       label={t(direction === 1 ? 'player.skipForward' : 'player.skipBack')}
       onPress={() => playback.dispatch({ type: 'skip', direction })}>
       <View className="absolute pb-1" style={{ transform: [{ scaleX: direction }] }}>
-        <Icon name="refresh-outline" size={38} />
+        <Icon name="refresh-outline" size={34} />
       </View>
-      <AppText variant="badge" allowFontScaling={false} className="mt-1.5">
+      <AppText variant="badge" allowFontScaling={false} className="mt-1">
         {SKIP_SEC}
       </AppText>
     </OverlayButton>

@@ -1,4 +1,4 @@
-import { useCallback, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { View } from 'react-native';
 
 import { useSeriesProgress } from '~/data/query.continueWatching';
@@ -39,6 +39,13 @@ export function EpisodeDetails({ series, episode }: { series: Series; episode: E
   const tmdbTitle = useTmdbEpisodes(tmdbId, episode.season)?.[episode.number]?.title;
   const progress = useSeriesProgress(series).data;
   const pages = useEpisodePages(series.id, season);
+
+  // The list opens at the playing episode, which can be on a later page of a long season.
+  const needsNextPage =
+    season === episode.season && !pages.items.some(({ id }) => id === episode.id);
+  useEffect(() => {
+    if (needsNextPage && pages.status === 'success') pages.loadNextPage();
+  }, [needsNextPage, pages]);
 
   const renderEpisode = useCallback(
     ({ item }: { item: Episode }) => {
@@ -92,7 +99,7 @@ export function EpisodeDetails({ series, episode }: { series: Series; episode: E
   return (
     <PlayerList
       header={header}
-      listKey={String(season)}
+      listKey={[season, needsNextPage].join()}
       pages={pages}
       rowHeight={EPISODE_CELL_HEIGHT}
       renderItem={renderEpisode}

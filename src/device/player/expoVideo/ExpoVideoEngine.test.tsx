@@ -247,7 +247,7 @@ describe('closing', () => {
     expect(events).toEqual([]);
   });
 
-  it('leaves a released player alone when its source finishes loading', async () => {
+  it('does not call a released player when its source finishes loading', async () => {
     const { player, setProps, unmount } = await openStream({ source: null, startPositionSec: 720 });
     let resolveReplacement;
     player.replaceAsync = () => new Promise((resolve) => (resolveReplacement = resolve));
