@@ -7,6 +7,7 @@ import { createFakePlayer } from './fakes/createFakePlayer';
 import { createFakeSubtitleClient } from './fakes/createFakeSubtitleClient';
 import { createFakeTmdb } from './fakes/createFakeTmdb';
 import { createDataDirectory } from './testStorage';
+import { createNodeMediaTransfers } from '../dev/node/createNodeMediaTransfers';
 
 export function createTestServices(dataDirectory = createDataDirectory()) {
   return {
@@ -18,6 +19,7 @@ export function createTestServices(dataDirectory = createDataDirectory()) {
     clipboard: createFakeClipboard(),
     connectivity: createFakeConnectivity(),
     dialogs: { requestConfirmation: jest.fn(async () => true), setSystemTheme: jest.fn() },
+    mediaTransfers: createNodeMediaTransfers(dataDirectory),
     player: createFakePlayer(),
     tmdb: createFakeTmdb(),
     subtitles: createFakeSubtitleClient(),

@@ -1,6 +1,7 @@
-import { createReadStream } from 'node:fs';
-import { open, readdir, rm, writeFile } from 'node:fs/promises';
+import { createReadStream, statSync } from 'node:fs';
+import { open, readdir, rm, statfs, writeFile } from 'node:fs/promises';
 import { Readable } from 'node:stream';
+import { buffer } from 'node:stream/consumers';
 import { fileURLToPath, pathToFileURL } from 'node:url';
 
 import { READ_CHUNK_BYTES, type DownloadRequest, type FileService } from '~/services/files';
@@ -28,6 +29,19 @@ export function createNodeFileService(dataDirectory: string): FileService {
     },
     readChunks: (location, chunkBytes = READ_CHUNK_BYTES) =>
       createReadStream(getFilePath(dataDirectory, location), { highWaterMark: chunkBytes }),
+    readRange: (location, start, byteCount) =>
+      buffer(
+        createReadStream(getFilePath(dataDirectory, location), {
+          start,
+          end: start + byteCount - 1,
+        })
+      ),
+    getFileSize: async (location) =>
+      statSync(getFilePath(dataDirectory, location), { throwIfNoEntry: false })?.size ?? 0,
+    async getDiskSpace() {
+      const { bavail, blocks, bsize } = await statfs(dataDirectory);
+      return { availableBytes: bavail * bsize, totalBytes: blocks * bsize };
+    },
     writeText: (location, text) => writeFile(getFilePath(dataDirectory, location), text),
     getFileUri: (location) => pathToFileURL(getFilePath(dataDirectory, location)).href,
     listFileNames: (directory) => readdir(getDirectoryPath(dataDirectory, directory)),

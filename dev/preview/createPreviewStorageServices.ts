@@ -1,7 +1,13 @@
 import { createIndexedSecretStore } from '~/db/user/secretIndex';
-import { READ_CHUNK_BYTES, type FileLocation, type FileService } from '~/services/files';
+import {
+  READ_CHUNK_BYTES,
+  type DownloadRequest,
+  type FileLocation,
+  type FileService,
+} from '~/services/files';
+import type { MediaTransferService } from '~/services/mediaTransfers';
 import type { SecretStore } from '~/services/secrets';
-import type { StorageServices } from '~/services/services';
+import type { Services, StorageServices } from '~/services/services';
 import type { SqlService } from '~/services/sql';
 import { HttpStatusError } from '~/utils/errors';
 
@@ -24,7 +30,7 @@ const localStorageSecretStore: SecretStore = {
 };
 
 /** Sends SQL and file calls to the storage server, which keeps one directory per browser profile. */
-export function createPreviewStorageServices(): StorageServices {
+export function createPreviewStorageServices(): StorageServices & Pick<Services, 'mediaTransfers'> {
   const profileId = localStorage.getItem(PROFILE_ID_KEY) ?? crypto.randomUUID();
   localStorage.setItem(PROFILE_ID_KEY, profileId);
   const baseUrl = `http://127.0.0.1:${PORTS.previewStorage}/${profileId}`;
@@ -42,6 +48,7 @@ export function createPreviewStorageServices(): StorageServices {
   return {
     sql: createSqlService(sendRequest),
     files: createFileService(sendRequest, baseUrl),
+    mediaTransfers: createMediaTransferService(sendRequest),
     secrets: createIndexedSecretStore(localStorageSecretStore),
   };
 }
@@ -64,21 +71,46 @@ function createSqlService(sendRequest: SendRequest): SqlService {
   };
 }
 
+async function readDownloadEvents(
+  response: Response,
+  onProgress: DownloadRequest['onProgress']
+): Promise<void> {
+  let partialLine = '';
+  for await (const text of response.body!.pipeThrough(new TextDecoderStream())) {
+    const lines = (partialLine + text).split('\n');
+    partialLine = lines.pop() ?? '';
+    for (const event of lines.map((line): DownloadEvent => JSON.parse(line))) {
+      if ('httpStatus' in event) throw new HttpStatusError(event.httpStatus);
+      if ('errorMessage' in event) throw new Error(event.errorMessage);
+      onProgress(event.receivedBytes, event.totalBytes);
+    }
+  }
+}
+
+const getPath = ({ directory, name }: FileLocation) => `/files/${directory}/${name}`;
+
+function createMediaTransferService(sendRequest: SendRequest): MediaTransferService {
+  return {
+    supportsBackground: false,
+    async transferFile({ destination, signal, onProgress, ...request }) {
+      const response = await sendRequest(
+        'POST',
+        `${getPath(destination)}/transfer`,
+        request,
+        signal
+      );
+      await readDownloadEvents(response, onProgress);
+    },
+    discardTransfer: async (destination) =>
+      void (await sendRequest('DELETE', getPath(destination))),
+  };
+}
+
 function createFileService(sendRequest: SendRequest, baseUrl: string): FileService {
-  const getPath = ({ directory, name }: FileLocation) => `/files/${directory}/${name}`;
   return {
     async downloadFile({ url, headers, destination, signal, onProgress }) {
       const response = await sendRequest('POST', getPath(destination), { url, headers }, signal);
-      let partialLine = '';
-      for await (const text of response.body!.pipeThrough(new TextDecoderStream())) {
-        const lines = (partialLine + text).split('\n');
-        partialLine = lines.pop() ?? '';
-        for (const event of lines.map((line): DownloadEvent => JSON.parse(line))) {
-          if ('httpStatus' in event) throw new HttpStatusError(event.httpStatus);
-          if ('errorMessage' in event) throw new Error(event.errorMessage);
-          onProgress(event.receivedBytes, event.totalBytes);
-        }
-      }
+      await readDownloadEvents(response, onProgress);
     },
     async *readChunks(location, chunkBytes = READ_CHUNK_BYTES) {
       const blob = await (await sendRequest('GET', getPath(location))).blob();
@@ -86,6 +118,15 @@ function createFileService(sendRequest: SendRequest, baseUrl: string): FileServi
         yield new Uint8Array(await blob.slice(offset, offset + chunkBytes).arrayBuffer());
       }
     },
+    async readRange(location, offset, byteCount) {
+      const response = await sendRequest('POST', `${getPath(location)}/range`, {
+        offset,
+        byteCount,
+      });
+      return new Uint8Array(await response.arrayBuffer());
+    },
+    getFileSize: async (location) => (await sendRequest('GET', `${getPath(location)}/size`)).json(),
+    getDiskSpace: async () => (await sendRequest('GET', '/disk-space')).json(),
     writeText: async (location, text) =>
       void (await sendRequest('PUT', getPath(location), { text })),
     getFileUri: (location) => baseUrl + getPath(location),

@@ -1,12 +1,14 @@
 import path from 'node:path';
 
 import cors from 'cors';
-import express, { Router, type Request } from 'express';
+import express, { Router, type Request, type RequestHandler } from 'express';
 import type { DirectoryName, FileLocation, FileService } from '~/services/files';
+import type { MediaTransferService } from '~/services/mediaTransfers';
 import type { SqlConnection, SqlService } from '~/services/sql';
 import { HttpStatusError } from '~/utils/errors';
 
 import type { DownloadEvent } from './storageProtocol';
+import { createNodeMediaTransfers } from '../node/createNodeMediaTransfers';
 import { createNodeStorageServices } from '../node/createNodeStorageServices';
 import { getFilePath } from '../node/filePaths';
 import { startServer, type RunningServer } from '../node/startServer';
@@ -33,7 +35,9 @@ export function startStorageServer({
 
   const app = express()
     .use((request, response, next) =>
-      allowedOrigins.includes(request.get('Origin') ?? '') ? next() : response.sendStatus(403)
+      allowedOrigins.some((origin) => isFromOrigin(request, origin))
+        ? next()
+        : response.sendStatus(403)
     )
     .use(
       cors({ origin: allowedOrigins, maxAge: 7200 }),
@@ -48,6 +52,12 @@ export function startStorageServer({
       response.status(500).send(String(error))) satisfies express.ErrorRequestHandler);
 
   return startServer(app, { port, host: '127.0.0.1' });
+}
+
+/** An `img` or `video` element sends only its page's origin, as the `Referer`. */
+function isFromOrigin(request: Request, origin: string): boolean {
+  if (request.get('Origin') !== undefined) return request.get('Origin') === origin;
+  return request.method === 'GET' && request.get('Referer') === `${origin}/`;
 }
 
 function checkPathSegment(segment: string): string {
@@ -115,25 +125,41 @@ function createFileRouter(files: FileService, profileDirectory: string): Router 
       await files.deleteFile(parseLocation(params));
       response.end();
     })
-    .post('/files/:directory/:name', async ({ params, body: { url, headers } }, response) => {
-      const sendEvent = (event: DownloadEvent) => response.write(`${JSON.stringify(event)}\n`);
-      const controller = new AbortController();
-      response.on('close', () => controller.abort());
-      await files
-        .downloadFile({
-          url,
-          headers,
-          destination: parseLocation(params),
-          signal: controller.signal,
-          onProgress: (receivedBytes, totalBytes) => sendEvent({ receivedBytes, totalBytes }),
-        })
-        .catch((error: unknown) =>
-          sendEvent(
-            error instanceof HttpStatusError
-              ? { httpStatus: error.status }
-              : { errorMessage: String(error) }
-          )
-        );
-      response.end();
-    });
+    .get('/files/:directory/:name/size', async ({ params }, response) => {
+      response.json(await files.getFileSize(parseLocation(params)));
+    })
+    .post('/files/:directory/:name/range', async ({ params, body }, response) => {
+      response.end(await files.readRange(parseLocation(params), body.offset, body.byteCount));
+    })
+    .get('/disk-space', async (_request, response) => {
+      response.json(await files.getDiskSpace());
+    })
+    .post('/files/:directory/:name', createDownloadHandler(files.downloadFile))
+    .post(
+      '/files/:directory/:name/transfer',
+      createDownloadHandler(createNodeMediaTransfers(profileDirectory).transferFile)
+    );
+}
+
+function createDownloadHandler(
+  downloadFile: MediaTransferService['transferFile']
+): RequestHandler<{ directory: string; name: string }> {
+  return async ({ params, body }, response) => {
+    const sendEvent = (event: DownloadEvent) => response.write(`${JSON.stringify(event)}\n`);
+    const controller = new AbortController();
+    response.on('close', () => controller.abort());
+    await downloadFile({
+      ...body,
+      destination: parseLocation(params),
+      signal: controller.signal,
+      onProgress: (receivedBytes, totalBytes) => sendEvent({ receivedBytes, totalBytes }),
+    }).catch((error: unknown) =>
+      sendEvent(
+        error instanceof HttpStatusError
+          ? { httpStatus: error.status }
+          : { errorMessage: String(error) }
+      )
+    );
+    response.end();
+  };
 }

@@ -7,6 +7,7 @@ import { DEFAULT_ACCOUNTS, findAccount, type ProviderAccount } from './accounts'
 import { createFaultRouter, type Fault } from './faults';
 import { formatM3u } from './formatM3u';
 import { createGuideRouter } from './guide/guideRouter';
+import { createMediaFaultRouter, type MediaFaults } from './mediaFaults';
 import { createPlayerApiRouter } from './playerApi';
 import { sendText } from './sendText';
 import { createStreamRouter, type OpenStream } from './streams';
@@ -17,6 +18,7 @@ import { startServer, type ListenOptions, type RunningServer } from '../node/sta
 export type ProviderState = {
   accounts: ProviderAccount[];
   faults: Fault[];
+  mediaFaults: MediaFaults;
   /**
    * Fixed response bodies by path. They take precedence over the routes. An array is sent in
    * chunks, without a declared length.
@@ -35,6 +37,7 @@ export async function startProvider(options?: ListenOptions): Promise<Provider> 
   const state: ProviderState = {
     accounts: [...DEFAULT_ACCOUNTS],
     faults: [],
+    mediaFaults: {},
     bodiesByPath: new Map(),
     bodiesByAction: new Map(),
     openStreams: [],
@@ -43,7 +46,7 @@ export async function startProvider(options?: ListenOptions): Promise<Provider> 
 
   const guideRouter = createGuideRouter(state.accounts);
   const app = express()
-    .use(cors())
+    .use(cors({ exposedHeaders: ['Content-Range', 'ETag'] }))
     .use('/artwork', express.static(path.join(__dirname, '../artwork'), { maxAge: '1d' }))
     .use((request, _response, next) => {
       state.requests.push({ url: request.url, userAgent: request.get('User-Agent') });
@@ -54,6 +57,7 @@ export async function startProvider(options?: ListenOptions): Promise<Provider> 
       if (state.bodiesByPath.has(request.path)) next();
       else guideRouter(request, response, next);
     })
+    .use(createMediaFaultRouter(state.mediaFaults))
     .use(createFaultRouter(state.faults))
     .use(async (request, response, next) => {
       const body = state.bodiesByPath.get(request.path);
@@ -76,7 +80,7 @@ export async function startProvider(options?: ListenOptions): Promise<Provider> 
       );
     })
     .use(createPlayerApiRouter(state.accounts, state.openStreams))
-    .use(createStreamRouter(state.accounts, state.openStreams));
+    .use(createStreamRouter(state.accounts, state.openStreams, state.mediaFaults));
 
   return { ...(await startServer(app, options)), ...state };
 }

@@ -1,10 +1,12 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { Router, type Response } from 'express';
+import { Router, type Request, type Response } from 'express';
+import isEmpty from 'lodash/isEmpty';
 import pull from 'lodash/pull';
 
 import { findAccount, type ProviderAccount } from './accounts';
+import { sendFaultyMedia, type MediaFaults } from './mediaFaults';
 
 const MEDIA_DIRECTORY = path.join(__dirname, '../media');
 
@@ -23,13 +25,25 @@ export function countConnections(openStreams: OpenStream[], account: ProviderAcc
 }
 
 /** Serves the same live loop for every channel, one film for every movie, and one episode. */
-export function createStreamRouter(accounts: ProviderAccount[], openStreams: OpenStream[]): Router {
+export function createStreamRouter(
+  accounts: ProviderAccount[],
+  openStreams: OpenStream[],
+  mediaFaults: MediaFaults
+): Router {
   const sendOptions = { root: MEDIA_DIRECTORY };
+
+  function sendMedia(request: Request, response: Response, fileName: string): void {
+    if (isEmpty(mediaFaults)) return response.sendFile(fileName, sendOptions);
+    const file = mediaFaults.body ?? readFileSync(path.join(MEDIA_DIRECTORY, fileName));
+    sendFaultyMedia(request, response, file, mediaFaults);
+  }
+
   return Router()
     .get('/segments/:sequence.ts', ({ params }, response) => {
       response.type('video/mp2t').sendFile(getSegmentPath(Number(params.sequence)), sendOptions);
     })
-    .get('/:kind/:username/:password/:fileName', ({ params }, response, next) => {
+    .get('/:kind/:username/:password/:fileName', (request, response, next) => {
+      const { params } = request;
       const account = findAccount(accounts, params);
       if (!account) return response.sendStatus(401);
       if (account.status) return response.sendStatus(403);
@@ -44,8 +58,8 @@ export function createStreamRouter(accounts: ProviderAccount[], openStreams: Ope
       if (params.kind === 'live' && params.fileName.endsWith('.ts')) sendRawLiveStream(response);
       else if (params.kind === 'live')
         response.type('application/vnd.apple.mpegurl').send(formatLiveManifest(Date.now()));
-      else if (params.kind === 'movie') response.sendFile('film.mp4', sendOptions);
-      else if (params.kind === 'series') response.sendFile('episode.mp4', sendOptions);
+      else if (params.kind === 'movie') sendMedia(request, response, 'film.mp4');
+      else if (params.kind === 'series') sendMedia(request, response, 'episode.mp4');
       else next();
     });
 }

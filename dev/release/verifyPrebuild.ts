@@ -32,6 +32,7 @@ function verifyAndroidProject(manifest: string, gradleProperties: string): void 
 
 function verifyIosProject(infoPlist: string, appDelegate: string): void {
   assert.match(appDelegate, /URLCache\(memoryCapacity: 0, diskCapacity: 0/);
+  assert.match(appDelegate, /isExcludedFromBackup = true/);
   const plist = infoPlist.replace(/>\s+</g, '><');
   // Any other key in this dictionary cancels NSAllowsArbitraryLoads.
   assert.match(

@@ -8,6 +8,7 @@ import m0003 from './0003_playlist_import_settings.sql';
 import m0004 from './0004_known_categories.sql';
 import m0005 from './0005_item_references.sql';
 import m0006 from './0006_channel_preferences.sql';
+import m0007 from './0007_add_downloads.sql';
 
   export default {
     journal,
@@ -18,7 +19,8 @@ m0002,
 m0003,
 m0004,
 m0005,
-m0006
+m0006,
+m0007
     }
   }
   

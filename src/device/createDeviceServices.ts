@@ -4,6 +4,7 @@ import { createIndexedSecretStore } from '~/db/user/secretIndex';
 import type { Services } from '~/services/services';
 
 import { createDeviceConnectivity } from './createDeviceConnectivity';
+import { createDeviceMediaTransfers } from './createDeviceMediaTransfers';
 import { deviceClipboardService } from './deviceClipboardService';
 import { deviceDialogService } from './deviceDialogService';
 import { deviceFileService } from './deviceFileService';
@@ -22,6 +23,7 @@ export function createDeviceServices(): Services {
     clipboard: deviceClipboardService,
     connectivity: createDeviceConnectivity(),
     dialogs: deviceDialogService,
+    mediaTransfers: createDeviceMediaTransfers(),
     player: devicePlayerService,
     tmdb: tmdbApiKey ? createTmdbClient({ apiKey: tmdbApiKey }) : null,
     subtitles: subtitleApiKey ? createSubtitleClient({ apiKey: subtitleApiKey }) : null,

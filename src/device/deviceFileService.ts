@@ -1,7 +1,8 @@
-import { File, FileMode } from 'expo-file-system';
+import { File, FileMode, Paths } from 'expo-file-system';
 
 import {
   READ_CHUNK_BYTES,
+  type DiskSpace,
   type DownloadRequest,
   type FileLocation,
   type FileService,
@@ -35,14 +36,34 @@ async function downloadFile({
     onProgress: ({ bytesWritten, totalBytes }) =>
       onProgress(bytesWritten, totalBytes > 0 ? totalBytes : null),
   });
+  // On Android, the task's promise can stay pending after a cancel in the middle of the body.
+  await rejectOnAbort(task.downloadAsync(), signal).catch(rethrowDownloadError);
+}
+
+export function rethrowDownloadError(error: unknown): never {
+  const status = HTTP_STATUS_PATTERN.exec(String(error))?.[1];
+  if (status) throw new HttpStatusError(Number(status));
+  rethrowStorageError(error);
+}
+
+async function readRange(
+  location: FileLocation,
+  offset: number,
+  byteCount: number
+): Promise<Uint8Array> {
+  const handle = getFile(location).open(FileMode.ReadOnly);
   try {
-    // On Android, the task's promise can stay pending after a cancel in the middle of the body.
-    await rejectOnAbort(task.downloadAsync(), signal);
-  } catch (error) {
-    const status = HTTP_STATUS_PATTERN.exec(String(error))?.[1];
-    if (status) throw new HttpStatusError(Number(status));
-    rethrowStorageError(error);
+    handle.offset = offset;
+    return await handle.readBytes(byteCount);
+  } finally {
+    handle.close();
   }
+}
+
+async function getDiskSpace(): Promise<DiskSpace | null> {
+  const { availableDiskSpace: availableBytes, totalDiskSpace: totalBytes } = Paths;
+  // iOS returns null when it cannot read the volume's attributes.
+  return availableBytes === null || totalBytes === null ? null : { availableBytes, totalBytes };
 }
 
 async function* readChunks(
@@ -64,6 +85,9 @@ async function* readChunks(
 export const deviceFileService: FileService = {
   downloadFile,
   readChunks,
+  readRange,
+  getDiskSpace,
+  getFileSize: async (location) => getFile(location).size,
   deleteFile,
   writeText: (location, text) => getFile(location).write(text),
   getFileUri: (location) => getFile(location).uri,

@@ -4,7 +4,7 @@ import { decodeAllChunks } from '~/utils/decodeChunks';
 import { deleteFiles } from './deleteFiles';
 
 /** They hold what the viewer downloaded. Each file's name starts with its playlist's id. */
-const DIRECTORIES: DirectoryName[] = ['subtitles'];
+const DIRECTORIES: DirectoryName[] = ['subtitles', 'media'];
 
 /** One file name per line. */
 const RETAINED_NAMES_LOCATION: FileLocation = { directory: 'user', name: 'retained-files.txt' };
@@ -38,7 +38,7 @@ export function releaseRetainedFiles(files: FileService): Promise<void> {
   return files.deleteFile(RETAINED_NAMES_LOCATION);
 }
 
-async function readRetainedNames(files: FileService): Promise<Set<string>> {
+export async function readRetainedNames(files: FileService): Promise<Set<string>> {
   const { directory, name } = RETAINED_NAMES_LOCATION;
   if (!(await files.listFileNames(directory)).includes(name)) return new Set();
   return new Set((await decodeAllChunks(files.readChunks(RETAINED_NAMES_LOCATION))).split('\n'));

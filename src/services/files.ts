@@ -1,10 +1,11 @@
 /**
  * - `user`: user.db. Persistent.
  * - `subtitles`: downloaded subtitle files. Persistent.
+ * - `media`: downloaded movies and episodes, and their posters. Persistent, and never backed up.
  * - `catalogs`: catalog and EPG databases. Never backed up; iOS may purge it.
  * - `downloads`: response bodies of running imports. Emptied at launch.
  */
-export type DirectoryName = 'user' | 'subtitles' | 'catalogs' | 'downloads';
+export type DirectoryName = 'user' | 'subtitles' | 'media' | 'catalogs' | 'downloads';
 
 export type FileLocation = { directory: DirectoryName; name: string };
 
@@ -20,6 +21,8 @@ export type DownloadRequest = {
   onProgress: (receivedBytes: number, totalBytes: number | null) => void;
 };
 
+export type DiskSpace = { availableBytes: number; totalBytes: number };
+
 export const READ_CHUNK_BYTES = 64 * 1024;
 
 export type FileService = {
@@ -27,6 +30,12 @@ export type FileService = {
   downloadFile(request: DownloadRequest): Promise<void>;
   /** Yields chunks of at most `chunkBytes`, which defaults to `READ_CHUNK_BYTES`. */
   readChunks(location: FileLocation, chunkBytes?: number): AsyncIterable<Uint8Array>;
+  /** Returns fewer than `byteCount` bytes at the end of the file. */
+  readRange(location: FileLocation, offset: number, byteCount: number): Promise<Uint8Array>;
+  /** Resolves to 0 when the file does not exist. */
+  getFileSize(location: FileLocation): Promise<number>;
+  /** Resolves to null when the system does not report it. */
+  getDiskSpace(): Promise<DiskSpace | null>;
   writeText(location: FileLocation, text: string): Promise<void>;
   /** Returns a URI that a player engine can open. */
   getFileUri(location: FileLocation): string;

@@ -2,6 +2,7 @@ import type { ClipboardService } from './clipboard';
 import type { ConnectivityService } from './connectivity';
 import type { DialogService } from './dialogs';
 import type { FileService } from './files';
+import type { MediaTransferService } from './mediaTransfers';
 import type { PlayerService } from './player';
 import type { CryptoService, SecretStore } from './secrets';
 import type { SqlService } from './sql';
@@ -20,6 +21,7 @@ export type Services = StorageServices & {
   clipboard: ClipboardService;
   connectivity: ConnectivityService;
   dialogs: DialogService;
+  mediaTransfers: MediaTransferService;
   player: PlayerService;
   /** Null in a build without a TMDB key. */
   tmdb: TmdbClient | null;
