@@ -39,6 +39,7 @@ test('the review of new categories', async ({ page }) => {
   await clickButton(page, 'Edit: Home');
   await enterPin(page);
   await submitM3uForm(page, DEMO_ACCOUNT);
+  await clickButton(page, 'Use the smaller library');
   await waitForHome(page);
   await page.getByText('PIN saved').waitFor({ state: 'detached' });
   await captureScreen(page, 'categories/review-banner');

@@ -1,6 +1,7 @@
 import { useMutation, useQueryClient, type UseMutationResult } from '@tanstack/react-query';
 
 import { deletePlaylist } from '~/importer/deletePlaylist';
+import { deleteSelectedCategories } from '~/store/store-browsing';
 import { settingsStore$ } from '~/store/store-settings';
 
 import { reloadQueries } from './queryClient';
@@ -24,6 +25,7 @@ export function useDeletePlaylist(): UseMutationResult<void, Error, string> {
       } finally {
         await reloadQueries(queryClient, queryKeys.playlists);
       }
+      deleteSelectedCategories(playlistId);
       queryClient.removeQueries({ queryKey: queryKeys.getPlaylistKey(playlistId) });
     },
   });

@@ -20,5 +20,5 @@ export async function prepareCategories(
     await openCatalog(storage, playlist.id).catch(createErrorLogger('readPreviousCategories'));
 
   await nameStoredPreferences(userDatabase, playlist.id, { categories, isFromVersion1: false });
-  return createCategoryStatements(userDatabase, playlist.id, categories);
+  return createCategoryStatements(userDatabase, playlist.id, categories, { isNewCatalog: true });
 }

@@ -119,7 +119,9 @@ async function readCategories(
   // Version 1 imported the catalog, or user.db is a copy from before its import.
   const isFromVersion1 = await hasDefaultKeys(catalog);
   await nameStoredPreferences(userDatabase, playlistId, { categories: listed, isFromVersion1 });
-  const [first, ...others] = await createCategoryStatements(userDatabase, playlistId, listed);
+  const [first, ...others] = await createCategoryStatements(userDatabase, playlistId, listed, {
+    isNewCatalog: false,
+  });
   if (first) await userDatabase.batch([first, ...others]);
 
   const recordedCategories = await applyPreferences(userDatabase, playlistId, listed);

@@ -42,6 +42,14 @@ it("fills an API category's preferences from the M3U group of the same name", as
   expect(await findCategory('Sports')).toMatchObject({ locked: false, pinned: true });
 });
 
+it('locks nothing else for the lock of a group that the stored catalog lacks', async () => {
+  const library = await importVersion1('m3u', [{ categoryId: 'live;Boxing', locked: true }]);
+
+  await library.refreshGroups(GROUPS);
+
+  expect(await library.listChannels()).toEqual(['Pofuduk', 'Ring']);
+});
+
 it('takes names from the stored catalog when a refresh renumbers it before any read', async () => {
   const library = await importVersion1('api', [{ categoryId: 'live:2', locked: true }]);
 
@@ -62,6 +70,15 @@ describe('after the catalog was purged', () => {
     await library.refreshGroups(groups);
 
     expect(await library.listChannels()).toEqual(['Pofuduk']);
+  });
+
+  it('opens no channel of a locked M3U group that has an unrelated name', async () => {
+    const library = await importVersion1('m3u', [{ categoryId: 'live;Sports', locked: true }]);
+    await library.purgeCatalog();
+
+    await library.refreshGroups({ Kids: ['Pofuduk'], Athletics: ['Ring'] });
+
+    expect(await library.listChannels()).not.toContain('Ring');
   });
 
   it('keeps a lock until a catalog has its id', async () => {

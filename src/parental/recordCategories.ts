@@ -8,6 +8,7 @@ import type { Database } from '~/db/database';
 import {
   createCategoryDeletion,
   createCategoryUpsert,
+  createExemptionUpdate,
   createRenamedLockUpdate,
   findKnownCategories,
   formatAddress,
@@ -15,6 +16,7 @@ import {
   type KindHistory,
   type KnownCategory,
 } from '~/db/user/knownCategories';
+import { CONTENT_KINDS } from '~/iptv/types';
 
 import {
   canReplaceLock,
@@ -39,7 +41,8 @@ type Recording = {
 export async function createCategoryStatements(
   userDatabase: Database,
   playlistId: string,
-  categories: CatalogCategory[]
+  categories: CatalogCategory[],
+  { isNewCatalog }: { isNewCatalog: boolean }
 ): Promise<Statement[]> {
   const listedAddresses = new Set(categories.map(formatAddress));
   const histories = await listKindHistories(userDatabase, playlistId, [...listedAddresses]);
@@ -72,11 +75,13 @@ export async function createCategoryStatements(
   }
 
   const recording = { userDatabase, playlistId, listedAddresses, historiesByKind };
-  return [
-    ...statements,
-    ...(await createAdditionStatements(recording, addedCategories)),
-    createRenamedLockUpdate(userDatabase, playlistId, importNumber),
-  ];
+  statements.push(...(await createAdditionStatements(recording, addedCategories)));
+  // Version 1 kept the locks of removed categories, so its own catalog has not just lost them.
+  if (isNewCatalog) {
+    const kinds = CONTENT_KINDS.filter((kind) => !historiesByKind[kind]?.importNumber);
+    statements.push(createExemptionUpdate(userDatabase, playlistId, importNumber, kinds));
+  }
+  return [...statements, createRenamedLockUpdate(userDatabase, playlistId, importNumber)];
 }
 
 async function createAdditionStatements(

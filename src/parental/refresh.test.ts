@@ -63,6 +63,14 @@ it("needs no review for a kind's first import", async () => {
   expect(await findCategory('Drama')).toMatchObject({ needsReview: false, locked: false });
 });
 
+it("needs a review for a kind's first import when a locked category disappears with it", async () => {
+  const { refreshGroups, findCategory } = await importLockedSports('m3u');
+
+  await refreshGroups({ Kids: KIDS, Boxing: ['Ring S01E01'] });
+
+  expect(await findCategory('Boxing')).toMatchObject({ kind: 'series', needsReview: true });
+});
+
 describe.each(['m3u', 'api'])('a refresh of an %s playlist', (type) => {
   it.each([
     ['moves a channel to a new group', { Kids: KIDS, Sports: ['Volta'], Boxing: ['Ring'] }],

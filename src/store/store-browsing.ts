@@ -26,3 +26,11 @@ export const selectedCategories$ = observable<Record<string, SelectedCategory | 
 syncObservable(selectedCategories$, {
   persist: { name: 'selectedCategories', plugin: ObservablePersistMMKV },
 });
+
+export function deleteSelectedCategories(playlistId: string): void {
+  selectedCategories$.set((selections) =>
+    Object.fromEntries(
+      Object.entries(selections).filter(([key]) => !key.startsWith(`${playlistId}:`))
+    )
+  );
+}

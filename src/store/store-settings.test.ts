@@ -61,3 +61,14 @@ it.each([
 
   expect(launchSelectedCategories().peek()).toEqual({ 'home:live': selection });
 });
+
+it("does not keep a deleted playlist's selected category", async () => {
+  const selection = { id: 'live:1', name: 'Spor', baseKey: 'live:spor|', code: null };
+  launchSelectedCategories().assign({ 'home:live': selection, 'summer:live': selection });
+  await new Promise((resolve) => setTimeout(resolve));
+
+  jest.requireActual('./store-browsing').deleteSelectedCategories('home');
+  await new Promise((resolve) => setTimeout(resolve));
+
+  expect(Object.keys(launchSelectedCategories().peek())).toEqual(['summer:live']);
+});

@@ -4,6 +4,7 @@ import { useUpdateCategories } from '~/data/actions.categories';
 import type { CategoryChanges } from '~/db/user/knownCategories';
 import { useTranslator } from '~/i18n/useTranslator';
 import type { ContentKind, MoveTarget } from '~/iptv/types';
+import { logError } from '~/utils/diagnostics';
 import { joinCaption } from '~/utils/text';
 
 import { CategoryList } from './CategoryList';
@@ -35,8 +36,11 @@ export function CategoryEditList({
   const { t } = useTranslator();
   const { mutateAsync: updateCategories } = useUpdateCategories();
   const { moveTargets, requestMove } = useCategoryMove(kind);
-  // The mutation cache has logged the error.
-  const reportFailure = () => showToast(t('categories.saveFailed'));
+
+  function reportFailure(error: unknown): void {
+    logError('editCategories', error);
+    showToast(t('categories.saveFailed'));
+  }
 
   const actions: Actions = {
     moveTargets,

@@ -41,7 +41,6 @@ export function useCategoryLocks(storedCategories: Category[] | undefined): Cate
           await updateCategories({ categoryIds: [...ids], changes });
         } catch (error) {
           logError('saveCategoryLocks', error);
-          // The mutation cache has logged the error.
           showToast(t('categories.saveFailed'));
         }
       }),

@@ -1,4 +1,4 @@
-import { and, eq, inArray, isNull, max, notInArray, or, sql, type SQL } from 'drizzle-orm';
+import { and, eq, exists, inArray, isNull, max, notInArray, or, sql, type SQL } from 'drizzle-orm';
 import type { BatchItem } from 'drizzle-orm/batch';
 
 import type { ContentKind } from '~/iptv/types';
@@ -112,6 +112,36 @@ export function createCategoryDeletion(
   addresses: CategoryAddress[]
 ): BatchItem<'sqlite'> {
   return database.delete(knownCategories).where(matchAddresses(playlistId, addresses));
+}
+
+/**
+ * Ends the exemption of `firstImportedKinds` from the review, if import `currentImportNumber` has
+ * lost a locked category. It must follow that import's upserts and deletions.
+ */
+export function createExemptionUpdate(
+  database: Database,
+  playlistId: string,
+  currentImportNumber: number,
+  firstImportedKinds: ContentKind[]
+): BatchItem<'sqlite'> {
+  const isInPlaylist = eq(knownCategories.playlistId, playlistId);
+  const isListed = and(isInPlaylist, eq(importNumber, currentImportNumber));
+  const listedNames = database.select({ name }).from(knownCategories).where(isListed);
+  const removedLocks = database
+    .select({ name })
+    .from(knownCategories)
+    .where(
+      and(
+        isInPlaylist,
+        eq(importNumber, currentImportNumber - 1),
+        HAS_LOCK,
+        notInArray(name, listedNames)
+      )
+    );
+  return database
+    .update(knownCategories)
+    .set({ needsReview: true })
+    .where(and(isListed, inArray(kind, firstImportedKinds), exists(removedLocks)));
 }
 
 /** Sets `mayBeRenamedLock`. It must follow the other statements of import `currentImportNumber`. */
