@@ -36,13 +36,13 @@ describe.each([
   });
 });
 
-it('opens no adult channel when the API lists no categories after a purge', async () => {
+it('fails a refresh without categories after a purge too', async () => {
   const library = await importGroups('api', { XXX: ADULT, '': ['Kuzey'] });
   await library.purgeCatalog();
 
-  await library.refreshGroups({ '': ['Midnight', 'Kuzey'] });
+  const refresh = library.refreshGroups({ '': ['Midnight', 'Kuzey'] });
 
-  expect(await library.listChannels()).toEqual([]);
+  await expect(refresh).rejects.toMatchObject({ code: 'incomplete' });
 });
 
 it('refreshes an API playlist that has never listed categories', async () => {

@@ -42,7 +42,8 @@ export function useCategoryMove(kind: ContentKind): CategoryMove {
 
     await moveCategories({ categoryIds: categories.map(({ id }) => id), target });
     goBack();
-    openImport(playlist.id);
+    // Passing choices restarts a running import, which has read the earlier moves.
+    openImport(playlist.id, {});
   }
 
   const moveTargets =

@@ -13,14 +13,18 @@ import { Banner } from '../common/Banner';
 export function ReviewBanner() {
   const { t } = useTranslator();
   const parentalEnabled = useValue(lockPolicy.isEnabled);
-  const count = useCategories().data?.filter(isAwaitingReview).length;
+  const newCategories = useCategories().data?.filter(isAwaitingReview) ?? [];
+  // A provider adds categories to hidden countries every day, and nobody misses those.
+  const affectsLists = newCategories.some(
+    ({ hidden, mayBeRenamedLock }) => !hidden || mayBeRenamedLock
+  );
 
-  if (!parentalEnabled || !count) return null;
+  if (!parentalEnabled || !affectsLists) return null;
   return (
     <AppPressable onPress={() => router.navigate('/parental-controls')}>
       <Banner
         icon="lock-closed-outline"
-        title={t('parental.reviewTitle', { count })}
+        title={t('parental.reviewTitle', { count: newCategories.length })}
         hint={t('parental.reviewBannerHint')}
         hasChevron
       />

@@ -3,7 +3,7 @@ import { DeviceEventEmitter, Platform } from 'react-native';
 
 import { lockPolicy } from '~/data/lockPolicy';
 import { importPlaylist } from '~/importer/importPlaylist';
-import { openCatalog } from '~/parental/categories';
+import { openCatalog, updateCategories } from '~/parental/categories';
 import { verifyPin } from '~/parental/pin';
 import { settingsStore$ } from '~/store/store-settings';
 
@@ -228,10 +228,11 @@ describe('Parental Controls', () => {
 });
 
 describe('categories that arrive with a refresh', () => {
+  let installation;
   let services;
 
   beforeEach(async () => {
-    const installation = await installLockedPlaylist(CHANNELS.slice(0, 1));
+    installation = await installLockedPlaylist(CHANNELS.slice(0, 1));
     serveBody(formatPlaylist(CHANNELS), new URL(installation.playlistUrl).pathname);
     await importPlaylist(installation.storage, installation.playlistId);
     services = installation.services;
@@ -267,6 +268,16 @@ describe('categories that arrive with a refresh', () => {
     await waitFor(() => expect(queryButton(/new category/)).toBeNull());
 
     expect(await findButton('DÖVÜŞ SPORLARI · Locked')).toBeOnTheScreen();
+  });
+
+  it('get no banner while they are hidden', async () => {
+    const { storage, playlistId } = installation;
+    await updateCategories(storage, playlistId, ['live;DÖVÜŞ SPORLARI'], { hidden: true });
+
+    await renderApp({ services });
+
+    await findButton(/^Kuzey News/);
+    expect(queryButton(/new category/)).toBeNull();
   });
 
   it('need no review when they arrived before parental controls were turned on', async () => {
