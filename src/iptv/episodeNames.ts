@@ -33,7 +33,7 @@ const compilePatterns = (patterns: string[]) =>
   patterns.map((pattern) => new RegExp(WORD_START + pattern, 'i'));
 
 const EXPLICIT_PATTERNS = compilePatterns([
-  `s(?<season>\\d{1,4})${GAP}(?:e|ep ?|b|bl ?)(?<number>\\d{1,5})`,
+  `s(?<season>\\d{1,4})${GAP}(?:e|ep ?|bl ?|b(?=\\d\\d))(?<number>\\d{1,5})`,
   ...[ORDINAL_SEASON, NUMBERED_SEASON, UNDOTTED_SEASON].flatMap((season) => [
     `${season}${INFIX}${ORDINAL_EPISODE}`,
     `${season}${INFIX}${NUMBERED_EPISODE}`,

@@ -26,8 +26,8 @@ export const editorTexts = {
   },
   advanced: { en: 'Advanced', tr: 'Gelişmiş' },
   advancedNote: {
-    en: 'Change these only if your provider asks you to, or the guide is missing or shows the wrong times.',
-    tr: 'Bunları yalnızca sağlayıcınız isterse ya da rehber eksik veya saatleri yanlışsa değiştirin.',
+    en: 'Change these only if your provider asks you to, the guide is missing or shows the wrong times, or letters look wrong.',
+    tr: 'Bunları yalnızca sağlayıcınız isterse, rehber eksik veya saatleri yanlışsa ya da harfler bozuk görünüyorsa değiştirin.',
   },
   automatic: { en: 'Automatic', tr: 'Otomatik' },
   userAgent: { en: 'User-agent', tr: 'User-agent' },

@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { findPlaylist } from '~/db/user/playlists';
 import { readPlaylistSecrets } from '~/db/user/playlistSecrets';
+import { ImportError } from '~/utils/errors';
 
 import { DEMO_ACCOUNT } from '../../../dev/provider/accounts';
 import { submitM3uForm } from '../../editorActions';
@@ -81,6 +82,17 @@ describe('the offer of the provider API', () => {
 
     await findButton(/^Kuzey News/);
     expect(await readPlaylist(installation)).toMatchObject({ type: 'api' });
+  });
+
+  it('follows a timeout before the first byte', async () => {
+    const { files } = await renderApp();
+    const error = new ImportError('timeout', 'No data', { firstByteTimeoutMs: 30_000 });
+    jest.spyOn(files, 'downloadFile').mockRejectedValue(error);
+
+    await submitM3uForm(getDemoPlaylistUrl());
+
+    await screen.findByText(/^Nothing arrived for 30 seconds.*Retry waits longer/);
+    expect(await findButton('Try the provider API instead')).toBeOnTheScreen();
   });
 
   it('leaves an M3U playlist when the API fails', async () => {
