@@ -10,7 +10,7 @@ import { renderApp } from '../../renderApp';
 import { stallNextDownload } from '../../stallNextDownload';
 import { provider } from '../../testProvider';
 import { saveApiPlaylist } from '../../testStorage';
-import { findButton, pressButton } from '../../userActions';
+import { findButton, navigateTo, pressButton } from '../../userActions';
 
 const findStage = (name) => screen.findByRole('summary', { name });
 
@@ -55,6 +55,18 @@ describe('channels first', () => {
     await download.resume();
 
     expect(await findButton(/^Deep Hush/)).toBeOnTheScreen();
+  });
+
+  it('says that the mini player has the only connection', async () => {
+    const download = stallNextDownload(services.files, 'get_vod_streams');
+    await renderChannelsOnly('/');
+    await download.started;
+
+    await pressButton(/^Kuzey News/);
+    await pressButton('Back');
+    await navigateTo('/movies');
+
+    expect(await screen.findByText(/continues when you stop watching/)).toBeOnTheScreen();
   });
 
   it('names a failure on Series, and offers Retry', async () => {

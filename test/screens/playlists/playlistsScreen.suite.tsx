@@ -7,6 +7,7 @@ import { cancelImport, submitM3uForm } from '../../editorActions';
 import { formatPlaylist } from '../../formatPlaylist';
 import { installPlaylist, renderApp, renderAppWithPlaylist } from '../../renderApp';
 import { setAppState } from '../../setAppState';
+import { stallNextDownload } from '../../stallNextDownload';
 import { pauseNextRead } from '../../subscription';
 import { getDemoPlaylistUrl, provider, serveBody } from '../../testProvider';
 import { addM3uPlaylist } from '../../testStorage';
@@ -76,6 +77,21 @@ describe('a refresh from Playlists', () => {
     pause.resume();
 
     expect(await findPlaylistCard(/^Home, M3U link · 2 items, Refreshed/)).toBeOnTheScreen();
+  });
+
+  it('cannot be left in the background when it carries an edit', async () => {
+    const { services } = await renderAppWithPlaylist({
+      playlistUrl: serveChannels(['Kuzey News']),
+      initialUrl: '/playlists',
+    });
+    stallNextDownload(services.files, '/moved.m3u');
+    await pressButton('Edit: Home');
+    await typeText('M3U URL', serveChannels(['Kuzey News'], '/moved.m3u'));
+
+    await pressButton('Save');
+
+    await screen.findByText('items found');
+    expect(screen.queryByText('Continue in background')).toBeNull();
   });
 
   it('starts again during the cleanup of a cancelled one', async () => {
