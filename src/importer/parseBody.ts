@@ -7,6 +7,9 @@ import { readBodyChunks } from './readBodyChunks';
 
 type TextParser<Result> = { write(text: string): void; end(): Result };
 
+// Bounds one JavaScript task, which parses the name of every entry and new category of a chunk.
+const CHUNK_BYTES = 16 * 1024;
+
 const REPLACEMENT_CHARACTER = '\ufffd';
 // Up to both limits, replacement characters are damaged bytes and not a wrong encoding.
 const MAX_DAMAGED_CHARACTER_COUNT = 50;
@@ -29,7 +32,7 @@ export async function parseBody<Result>(
   let replacementCount = 0;
 
   async function* readChunks(): AsyncGenerator<Uint8Array> {
-    for await (const chunk of readBodyChunks(files, location, limits)) {
+    for await (const chunk of readBodyChunks(files, location, limits, CHUNK_BYTES)) {
       byteCount += chunk.length;
       yield chunk;
     }
