@@ -44,3 +44,21 @@ it.each([{ username: 'deniz', password: 'secret' }, null])(
     );
   }
 );
+
+describe.each([
+  ['Zx9+ev', 'Zx9%2Bev'],
+  ['Zx9+ev', 'Zx9%20ev'],
+  ['Zx9+ev%2B', 'Zx9%20ev%2B'],
+])('a link with password=%s whose streams have %s', (linkPassword, streamPassword) => {
+  const credentials = findUrlCredentials(`http://h/get.php?username=u&password=${linkPassword}`);
+  const streamUrl = `http://h/live/u/${streamPassword}/1.ts`;
+  const maskedUrl = createPasswordMasker(credentials)(streamUrl);
+
+  it('has the password masked', () => {
+    expect(maskedUrl).not.toContain('Zx9');
+  });
+
+  it('restores the URL as the provider wrote it', () => {
+    expect(unmaskPassword(maskedUrl, credentials.password)).toBe(streamUrl);
+  });
+});

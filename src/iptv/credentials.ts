@@ -1,15 +1,20 @@
 import escapeRegExp from 'lodash/escapeRegExp';
+import mapValues from 'lodash/mapValues';
 
 import { decodePercentEncoding, splitOnce } from '~/utils/text';
 
 import type { Credentials } from './types';
 
 export const PASSWORD_PLACEHOLDER = '{password}';
+/** The password with a space for each `+`: a link does not show which of the two its `+` means. */
+const SPACED_PASSWORD_PLACEHOLDER = `${PASSWORD_PLACEHOLDER}{spaced}`;
 
 const USERINFO_PATTERN = /^([a-z]+:\/\/)([^/?#:]*):([^/?#]*)@/i;
 const PLAYLIST_PATH_PATTERN = /\/playlist\/([^/?#]+)\/([^/?#]+)\/m3u/i;
 
 export type MaskPassword = (text: string) => string;
+
+const replacePlusSigns = (text: string) => text.replaceAll('+', ' ');
 
 /** Separates `user:password@` from `url`. */
 export function splitUserinfo(url: string): { url: string; credentials: Credentials | null } {
@@ -24,8 +29,8 @@ export function splitUserinfo(url: string): { url: string; credentials: Credenti
 /** Reads the login from a playlist URL's query, `/playlist/U/P/m3u` path or userinfo. */
 export function findUrlCredentials(url: string): Credentials | null {
   const [, query] = splitOnce(url, '?');
-  // Providers paste a password into the link unencoded, so its `+` is no space.
-  const parameters = new URLSearchParams(query.replaceAll('+', '%2B'));
+  // Providers paste a password into the link unencoded, so `+` is a space only beside an encoded `+`.
+  const parameters = new URLSearchParams(/%2B/i.test(query) ? query : query.replaceAll('+', '%2B'));
   const password = parameters.get('password') ?? parameters.get('pass');
   if (password)
     return { username: parameters.get('username') ?? parameters.get('user') ?? '', password };
@@ -42,6 +47,19 @@ export function findUrlCredentials(url: string): Credentials | null {
  */
 export function createPasswordMasker(credentials: Credentials | null): MaskPassword {
   if (!credentials) return escapePlaceholder;
+  const replacePassword = createPasswordReplacer(credentials, PASSWORD_PLACEHOLDER);
+  const maskPassword = (text: string) => replacePassword(escapePlaceholder(text));
+  const { username, password } = credentials;
+  if (!(username + password).includes('+')) return maskPassword;
+
+  const replaceSpacedPassword = createPasswordReplacer(
+    mapValues({ username, password }, replacePlusSigns),
+    SPACED_PASSWORD_PLACEHOLDER
+  );
+  return (text) => replaceSpacedPassword(maskPassword(text));
+}
+
+function createPasswordReplacer(credentials: Credentials, placeholder: string): MaskPassword {
   const username = createEncodingPattern(credentials.username);
   const password = createEncodingPattern(credentials.password);
   const pattern = new RegExp(
@@ -51,13 +69,12 @@ export function createPasswordMasker(credentials: Credentials | null): MaskPassw
     'g'
   );
   const loginPath = `/${credentials.username}/${credentials.password}/`;
-  const maskedLoginPath = `/${credentials.username}/${PASSWORD_PLACEHOLDER}/`;
+  const maskedLoginPath = `/${credentials.username}/${placeholder}/`;
   const hasSpace = credentials.password.includes(' ');
   const canHoldPassword = (text: string) =>
     text.includes(credentials.password) || text.includes('%') || (hasSpace && text.includes('+'));
 
-  return (providerText) => {
-    const text = escapePlaceholder(providerText);
+  return (text) => {
     if (!canHoldPassword(text)) return text;
     // Most URLs hold the password once, in `loginPath`, and need no pattern.
     const index = text.indexOf(loginPath);
@@ -66,7 +83,7 @@ export function createPasswordMasker(credentials: Credentials | null): MaskPassw
         text.slice(0, index) + maskedLoginPath + text.slice(index + loginPath.length);
       if (!canHoldPassword(maskedText)) return maskedText;
     }
-    return text.replace(pattern, `$1$2$3$4${PASSWORD_PLACEHOLDER}`);
+    return text.replace(pattern, `$1$2$3$4${placeholder}`);
   };
 }
 
@@ -78,9 +95,10 @@ export function escapePlaceholder(text: string): string {
 }
 
 export function unmaskPassword(text: string, password: string | null): string {
-  return password === null
-    ? text
-    : text.replaceAll(PASSWORD_PLACEHOLDER, encodeURIComponent(password));
+  if (password === null) return text;
+  return text
+    .replaceAll(SPACED_PASSWORD_PLACEHOLDER, encodeURIComponent(replacePlusSigns(password)))
+    .replaceAll(PASSWORD_PLACEHOLDER, encodeURIComponent(password));
 }
 
 function decodeCredentials(username: string, password: string): Credentials {
