@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { memo, useDeferredValue } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { useTitleDetails } from '~/data/query.details';
@@ -6,6 +6,7 @@ import { useNowNext } from '~/data/query.epg';
 import { usePlayback } from '~/data/usePlayback';
 import type { LiveChannel, Movie } from '~/db/catalog/items';
 import { useTranslator } from '~/i18n/useTranslator';
+import type { PlaybackItem } from '~/playback/playbackItem';
 import { joinCaption } from '~/utils/text';
 
 import { DetailsHeading } from './DetailsHeading';
@@ -23,10 +24,15 @@ import { describeItem } from '../describeItem';
 import { ChannelBrowser } from '../lists/ChannelBrowser';
 
 /** What the portrait Player displays under the video. */
-export const PlayerDetails = memo(function PlayerDetails() {
-  const translator = useTranslator();
+export function PlayerDetails() {
   const item = usePlayback((state) => state.item);
-  if (!item) return null;
+  // The engine opens a new item's stream in an effect, which must not wait for the list to render.
+  const deferredItem = useDeferredValue(item);
+  return item && deferredItem && <ItemDetails item={deferredItem} />;
+}
+
+const ItemDetails = memo(function ItemDetails({ item }: { item: PlaybackItem }) {
+  const translator = useTranslator();
   const { title, subtitle } = describeItem(translator, item);
   if (item.kind === 'movie') return <MovieDetails movie={item.movie} caption={subtitle} />;
   if (item.kind === 'episode')
