@@ -14,6 +14,7 @@ import { subtitleStore$ } from '~/store/store-subtitles';
 
 // An empty Nitro module selects MMKV's in-memory store.
 jest.mock('react-native-nitro-modules', () => ({}));
+jest.mock('react-native-sortables', () => jest.requireActual('./doubles/sortables').sortables);
 jest.mock('burnt', () => ({ toast: jest.fn() }));
 jest.mock('expo-web-browser', () => ({ openBrowserAsync: jest.fn() }));
 jest.mock(

@@ -1,3 +1,4 @@
+import { useValue } from '@legendapp/state/react';
 import { useQuery, type QueryKey, type UseQueryResult } from '@tanstack/react-query';
 
 import { readAllPages } from '~/db/paging';
@@ -14,6 +15,7 @@ import type { ItemTarget } from '~/db/user/itemTargets';
 import { listNamedLists, type NamedList } from '~/db/user/namedLists';
 import { listOwnChannelPage, type OwnChannel, type OwnList } from '~/db/user/ownChannels';
 import type { ContentKind, ItemType } from '~/iptv/types';
+import { settingsStore$ } from '~/store/store-settings';
 
 import { useActivePlaylistId } from './query.playlists';
 import { queryKeys } from './queryKeys';
@@ -21,7 +23,8 @@ import { useCatalogPages, useCatalogQuery, type PagedItems } from './useCatalogQ
 import { useStorage } from './useStorage';
 
 export function useFavoriteList(listId: ListId): FavoriteList {
-  return { playlistId: useActivePlaylistId(), listId, mergesVersions: true };
+  const mergesVersions = useValue(settingsStore$.mergesVersions);
+  return { playlistId: useActivePlaylistId(), listId, mergesVersions };
 }
 
 export function getFavoriteKeysQuery(
@@ -74,20 +77,19 @@ export function useOwnChannelPages(list: OwnList | null): PagedItems<OwnChannel>
   });
 }
 
-export function useFavoriteChannelPages(): PagedItems<OwnChannel> {
-  return useOwnChannelPages({ listType: 'favorites' });
-}
-
-export function useAllOwnChannels(list: OwnList): UseQueryResult<OwnChannel[]> {
+export function useAllOwnChannels(list: OwnList | null): UseQueryResult<OwnChannel[]> {
   const { userDatabase } = useStorage();
   const playlistId = useActivePlaylistId();
   return useCatalogQuery({
     area: 'favorites',
     keyParts: ['allChannels', list],
-    read: (scope) =>
-      readAllPages((cursor: FavoriteCursor | null) =>
-        listOwnChannelPage({ userDatabase, playlistId, scope }, list, cursor)
-      ),
+    enabled: list !== null,
+    read: async (scope) =>
+      list
+        ? readAllPages((cursor: FavoriteCursor | null) =>
+            listOwnChannelPage({ userDatabase, playlistId, scope }, list, cursor)
+          )
+        : [],
   });
 }
 

@@ -141,17 +141,21 @@ function hasNoPasswordInServerUrl({ serverUrl, password }: XtreamLogin): boolean
   return removeEmbeddedCredential(serverUrl, password) === serverUrl;
 }
 
+export function createNameSchema(takenNames: string[]): z.ZodString {
+  const foldedNames = takenNames.map(foldText);
+  return z.string().check(
+    createRequiredCheck('nameRequired'),
+    createCheck((name) => [...name].length <= MAX_PLAYLIST_NAME_LENGTH, 'nameTooLong'),
+    createCheck((name) => !foldedNames.includes(foldText(name)), 'nameTaken')
+  );
+}
+
 /** `takenNames` are the names of the other playlists. */
 export function createPlaylistFormSchema(
   takenNames: string[]
 ): z.ZodType<PlaylistForm, PlaylistFormValues> {
-  const foldedNames = takenNames.map(foldText);
   const sharedFields = {
-    name: z.string().check(
-      createRequiredCheck('nameRequired'),
-      createCheck((name) => [...name].length <= MAX_PLAYLIST_NAME_LENGTH, 'nameTooLong'),
-      createCheck((name) => !foldedNames.includes(foldText(name)), 'nameTaken')
-    ),
+    name: createNameSchema(takenNames),
     userAgent: z.optional(
       z.string().check(createCheck((text) => HEADER_VALUE_PATTERN.test(text), 'userAgentInvalid'))
     ),

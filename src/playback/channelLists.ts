@@ -2,11 +2,11 @@ import { z } from 'zod';
 
 import { findAdjacentChannel } from '~/db/catalog/adjacentChannels';
 import { listItemPage, type ItemCursor } from '~/db/catalog/itemPages';
-import { findItem, type CatalogScope } from '~/db/catalog/items';
-import type { Database } from '~/db/database';
+import { findItem, type LiveChannel } from '~/db/catalog/items';
+import { getMergeKey } from '~/db/catalog/scope';
 import type { Page } from '~/db/paging';
-import { listFavoriteItemPage } from '~/db/user/favoriteItems';
 import type { FavoriteCursor } from '~/db/user/favorites';
+import { listOwnChannelPage, type ListContext, type OwnList } from '~/db/user/ownChannels';
 
 const channelListSchema = z.discriminatedUnion('listType', [
   z.object({ listType: z.literal('category'), categoryId: z.string().optional() }),
@@ -15,16 +15,24 @@ const channelListSchema = z.discriminatedUnion('listType', [
     search: z.string(),
     categoryId: z.string().optional(),
   }),
-  z.object({ listType: z.literal('favorites') }),
+  z.object({
+    listType: z.literal('favorites'),
+    listId: z.coerce.number().positive().optional().catch(undefined),
+    search: z.string().optional(),
+  }),
+  z.object({
+    listType: z.literal('recent'),
+    referenceIds: z.string().optional(),
+    search: z.string().optional(),
+  }),
 ]);
 
-/** A list that a channel can be chosen from. Its fields are strings, so they fit in a link. */
+/** A list that a channel can be chosen from. Its fields fit in a link. */
 export type ChannelList = z.infer<typeof channelListSchema>;
 
 export const ALL_CHANNELS: ChannelList = { listType: 'category' };
 export const FAVORITE_CHANNELS: ChannelList = { listType: 'favorites' };
 
-type ListContext = { userDatabase: Database; playlistId: string; scope: CatalogScope };
 type ChannelStep = { channelId: string; direction: 1 | -1 };
 
 /** A null `categoryId` selects every category. */
@@ -33,6 +41,10 @@ export function createChannelList(categoryId: string | null, search = ''): Chann
   return search
     ? { listType: 'search', search, ...category }
     : { listType: 'category', ...category };
+}
+
+export function isOwnList(list: ChannelList): list is OwnList {
+  return list.listType === 'favorites' || list.listType === 'recent';
 }
 
 export function parseChannelList(routeParameters: object): ChannelList | undefined {
@@ -49,41 +61,43 @@ export async function findAdjacentChannelId(
 }
 
 async function findInList(
-  { userDatabase, playlistId, scope }: ListContext,
+  context: ListContext,
   list: ChannelList,
-  step: ChannelStep
+  { channelId, direction }: ChannelStep
 ): Promise<string | null> {
-  if (list.listType === 'favorites')
-    return findInPages(step, (cursor: FavoriteCursor | null) =>
-      listFavoriteItemPage(scope, { userDatabase, playlistId, kind: 'live' }, cursor)
+  const { scope } = context;
+  const channel = await findItem(scope, 'live', channelId);
+  // The list can have another version of the playing channel.
+  const isPlaying = (row: LiveChannel) =>
+    channel !== null && getMergeKey(scope, row) === getMergeKey(scope, channel);
+
+  if (isOwnList(list))
+    return findInPages(isPlaying, direction, (cursor: FavoriteCursor | null) =>
+      listOwnChannelPage(context, list, cursor)
     );
   const categoryId = list.categoryId ?? null;
   if (list.listType === 'search')
-    return findInPages(step, (cursor: ItemCursor | null) =>
+    return findInPages(isPlaying, direction, (cursor: ItemCursor | null) =>
       listItemPage(scope, { kind: 'live', categoryId, search: list.search }, cursor)
     );
-  const channel = await findItem(scope, 'live', step.channelId);
-  const adjacentChannel = await findAdjacentChannel(scope, {
-    fromPosition: channel?.position ?? 0,
-    direction: step.direction,
-    categoryId,
-  });
-  return adjacentChannel?.id ?? null;
+  const fromPosition = channel?.position ?? 0;
+  return (await findAdjacentChannel(scope, { fromPosition, direction, categoryId }))?.id ?? null;
 }
 
 async function findInPages<Cursor>(
-  { channelId, direction }: ChannelStep,
-  readPage: (cursor: Cursor | null) => Promise<Page<{ id: string }, Cursor>>
+  isPlaying: (channel: LiveChannel) => boolean,
+  direction: ChannelStep['direction'],
+  readPage: (cursor: Cursor | null) => Promise<Page<LiveChannel, Cursor>>
 ): Promise<string | null> {
-  const channelIds: string[] = [];
+  const channels: LiveChannel[] = [];
   let cursor: Cursor | null = null;
   do {
-    const page: Page<{ id: string }, Cursor> = await readPage(cursor);
-    channelIds.push(...page.items.map(({ id }) => id));
-    const index = channelIds.indexOf(channelId);
-    const adjacentId = index >= 0 && channelIds[index + direction];
-    if (adjacentId) return adjacentId;
+    const page: Page<LiveChannel, Cursor> = await readPage(cursor);
+    channels.push(...page.items);
+    const index = channels.findIndex(isPlaying);
+    const adjacentChannel = index >= 0 && channels[index + direction];
+    if (adjacentChannel) return adjacentChannel.id;
     cursor = page.nextCursor;
   } while (cursor !== null);
-  return channelIds.at(direction === 1 ? 0 : -1) ?? null;
+  return channels.at(direction === 1 ? 0 : -1)?.id ?? null;
 }

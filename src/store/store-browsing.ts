@@ -27,10 +27,21 @@ syncObservable(selectedCategories$, {
   persist: { name: 'selectedCategories', plugin: ObservablePersistMMKV },
 });
 
+/** By playlist id, the chip of Favorites, a named list or Recent that Live has selected. */
+export const selectedOwnListIds$ = observable<Record<string, string | null>>({});
+
+syncObservable(selectedOwnListIds$, {
+  persist: { name: 'selectedOwnListIds', plugin: ObservablePersistMMKV },
+});
+
+/** By playlist id, the named list that the Favorites tab displays. It is never persisted. */
+export const selectedNamedListIds$ = observable<Record<string, number | null>>({});
+
 export function deleteSelectedCategories(playlistId: string): void {
   selectedCategories$.set((selections) =>
     Object.fromEntries(
       Object.entries(selections).filter(([key]) => !key.startsWith(`${playlistId}:`))
     )
   );
+  selectedOwnListIds$.assign({ [playlistId]: null });
 }

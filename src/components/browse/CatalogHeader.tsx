@@ -7,6 +7,7 @@ import { useTranslator } from '~/i18n/useTranslator';
 
 import { CategoryChips } from '../categories/CategoryChips';
 import type { CategoryFilter } from '../categories/useCategoryFilter';
+import type { OwnListFilter } from '../categories/useOwnListFilter';
 import { CompactButton } from '../common/CompactButton';
 import { DebouncedSearchField } from '../common/DebouncedSearchField';
 import { OfflineBanner } from '../common/OfflineBanner';
@@ -17,17 +18,22 @@ import { ReviewBanner } from '../parental/ReviewBanner';
 import { MissingSecretsBanner } from '../playlists/MissingSecretsBanner';
 import { PlaylistButton } from '../playlists/PlaylistButton';
 
-type Props = { filter: CategoryFilter; onSearch: (search: string) => void };
+type Props = {
+  filter: CategoryFilter;
+  ownLists?: OwnListFilter;
+  onSearch: (search: string) => void;
+};
 
 /** Everything above the list of the Live, Movies and Series tabs. */
-export function CatalogHeader({ filter, onSearch }: Props) {
+export function CatalogHeader({ filter, ownLists, onSearch }: Props) {
   const { t } = useTranslator();
   const { kind, selectedCategory } = filter;
   const channelCount = useAllCount(kind, kind === 'live') ?? 0;
   useCountryOffer();
 
   function getSearchLabel(): string {
-    if (selectedCategory) return t('search.fieldInCategory', { name: selectedCategory.label });
+    const selection = ownLists?.selectedOption ?? selectedCategory;
+    if (selection) return t('search.fieldInCategory', { name: selection.label });
     return kind === 'live' && channelCount > 1
       ? t('search.fieldWithChannelCount', { count: channelCount })
       : t(`search.field-${kind}`);
@@ -43,7 +49,7 @@ export function CatalogHeader({ filter, onSearch }: Props) {
       <View className="px-4 pb-1.5">
         <DebouncedSearchField label={getSearchLabel()} onSearch={onSearch} />
       </View>
-      <CategoryChips filter={filter} />
+      <CategoryChips filter={filter} ownLists={ownLists} />
       <OfflineBanner />
       <MissingSecretsBanner />
       <ReviewBanner />

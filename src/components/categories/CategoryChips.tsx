@@ -5,6 +5,7 @@ import { joinCaption } from '~/utils/text';
 
 import { openCategoryPicker } from './openCategoryPicker';
 import type { CategoryFilter, CategoryOption } from './useCategoryFilter';
+import type { OwnListFilter } from './useOwnListFilter';
 import { AppPressable } from '../common/AppPressable';
 import { Chip, type ChipProps } from '../common/Chip';
 import { ChipRow } from '../common/ChipRow';
@@ -12,8 +13,8 @@ import { Icon } from '../common/Icon';
 
 type Props = {
   filter: CategoryFilter;
-  /** Adds a Favorites chip after All. Choosing a category deselects it. */
-  favorites?: { isSelected: boolean; onChange: (isSelected: boolean) => void };
+  /** Adds the viewer's own lists before All. Choosing a category deselects them. */
+  ownLists?: OwnListFilter;
 };
 
 type FilterChip = ChipProps & { id: string };
@@ -21,32 +22,32 @@ type FilterChip = ChipProps & { id: string };
 // A subscription has hundreds of categories. The picker lists those that get no chip.
 const MAX_CHIP_COUNT = 30;
 
-export function CategoryChips({ filter, favorites }: Props) {
+export function CategoryChips({ filter, ownLists }: Props) {
   const { t } = useTranslator();
   const { kind, visibleCategories, categoryId } = filter;
 
   async function selectCategory(category: CategoryOption | null): Promise<void> {
-    if (await filter.selectCategory(category)) favorites?.onChange(false);
+    if (await filter.selectCategory(category)) ownLists?.selectOption(null);
   }
 
   function openPicker(): void {
-    favorites?.onChange(false);
+    ownLists?.selectOption(null);
     openCategoryPicker(kind);
   }
 
   const allChip: FilterChip = {
     id: 'all',
     label: t('catalog.all'),
-    isSelected: categoryId === null && !favorites?.isSelected,
+    isSelected: categoryId === null && !ownLists?.selectedOption,
     onPress: () => selectCategory(null),
   };
-  const favoritesChip: FilterChip | undefined = favorites && {
-    id: 'favorites',
-    icon: 'heart',
-    label: t('common.favorites'),
-    isSelected: favorites.isSelected,
-    onPress: () => favorites.onChange(true),
-  };
+  const ownListChips = (ownLists?.options ?? []).map(({ id, label, icon }): FilterChip => ({
+    id,
+    label,
+    icon,
+    isSelected: id === ownLists?.selectedOption?.id,
+    onPress: () => ownLists?.selectOption(id),
+  }));
   const categoryChips = visibleCategories
     .filter(({ id, pinned }, index) => index < MAX_CHIP_COUNT || pinned || id === categoryId)
     .map((category): FilterChip => ({
@@ -57,10 +58,10 @@ export function CategoryChips({ filter, favorites }: Props) {
         category.label,
         category.requiresPin && t('categories.locked'),
       ]),
-      isSelected: category.id === categoryId && !favorites?.isSelected,
+      isSelected: category.id === categoryId && !ownLists?.selectedOption,
       onPress: () => selectCategory(category),
     }));
-  const chips = [allChip, favoritesChip, ...categoryChips].filter((chip) => chip !== undefined);
+  const chips = [...ownListChips, allChip, ...categoryChips];
 
   return (
     <View className="flex-row items-center gap-2 pl-4">
@@ -74,7 +75,8 @@ export function CategoryChips({ filter, favorites }: Props) {
       <View className="flex-1">
         <ChipRow
           options={chips}
-          selectedIndex={chips.findIndex(({ isSelected }) => isSelected)}
+          // Scrolling to All would move the viewer's own lists out of view.
+          selectedIndex={allChip.isSelected ? 0 : chips.findIndex(({ isSelected }) => isSelected)}
           getKey={({ id }) => id}
           renderChip={(chip) => <Chip {...chip} />}
           paddingLeft={0}

@@ -9,12 +9,22 @@ export type ChipProps = {
   isSelected: boolean;
   onPress: () => void;
   icon?: IconName;
+  /** For a chip that runs a command instead of selecting something. */
+  isAction?: boolean;
   /** Defaults to `label`. Pass it when `icon` carries meaning. */
   accessibilityLabel?: string;
 };
 
-export function Chip({ label, isSelected, onPress, icon, accessibilityLabel = label }: ChipProps) {
-  const color = isSelected ? 'onPrimary' : 'text';
+export function Chip({
+  label,
+  isSelected,
+  onPress,
+  icon,
+  isAction,
+  accessibilityLabel = label,
+}: ChipProps) {
+  const idleColor = isAction ? 'primary' : 'text';
+  const color = isSelected ? 'onPrimary' : idleColor;
 
   function handlePress(): void {
     void selectionAsync();

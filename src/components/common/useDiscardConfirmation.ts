@@ -8,7 +8,7 @@ import { useTranslator } from '~/i18n/useTranslator';
  * Asks before Back, Close or a swipe removes a form that has unsaved text. Returns a function to
  * call before navigating away from a saved form.
  */
-export function useDiscardConfirmation(hasUnsavedText: boolean): () => void {
+export function useDiscardConfirmation(hasUnsavedText: boolean, message?: string): () => void {
   const { t } = useTranslator();
   const { dialogs } = useServices();
   const [isRemovalAllowed, setIsRemovalAllowed] = useState(false);
@@ -18,7 +18,7 @@ export function useDiscardConfirmation(hasUnsavedText: boolean): () => void {
     async ({ repeat }) => {
       const isConfirmed = await dialogs.requestConfirmation({
         title: t('common.discardTitle'),
-        message: t('common.discardMessage'),
+        message: message ?? t('common.discardMessage'),
         confirmLabel: t('common.discard'),
         cancelLabel: t('common.keepEditing'),
       });

@@ -19,3 +19,9 @@ export function useScrollBottomPadding(isEdgeToEdge = false): number {
   const isInsetApplied = !isEdgeToEdge && (Platform.OS === 'ios' || isInTab);
   return BOTTOM_MARGIN + use(MiniPlayerInsetContext) + (isInsetApplied ? 0 : bottom);
 }
+
+/** Returns the distance from a screen's bottom edge at which a control clears every bar. */
+export function usePinnedBottomOffset(): number {
+  // iOS adjusts the insets of scroll views only.
+  return useScrollBottomPadding(Platform.OS === 'ios');
+}

@@ -7,6 +7,7 @@ import { Animated, Platform, View } from 'react-native';
 import type { PagedItems } from '~/data/useCatalogQuery';
 import { useClock } from '~/data/useClock';
 import type { LiveChannel } from '~/db/catalog/items';
+import type { OwnList } from '~/db/user/ownChannels';
 import { useTranslator } from '~/i18n/useTranslator';
 import { includesTime, type TimeRange } from '~/iptv/xmltv/programmes';
 
@@ -14,20 +15,21 @@ import { EpgPageProvider } from './EpgPageProvider';
 import { formatClockTime, formatDay } from './formatGuideTime';
 import { CHANNEL_COLUMN_WIDTH, getTimeX, ROW_HEIGHT, RULER_HEIGHT, SLOT_SEC } from './guideLayout';
 import { GuideRow } from './GuideRow';
-import { useGuideChannels, type GuideChannels } from './useGuideChannels';
 import { useGuideScroll, type GuideViewport } from './useGuideScroll';
 import { CatalogEmpty } from '../browse/CatalogEmpty';
+import { OwnListEmpty } from '../browse/OwnListEmpty';
+import { useChannelRows } from '../browse/useChannelRows';
 import { CatalogError } from '../catalog/CatalogError';
 import { CategoryChips } from '../categories/CategoryChips';
+import { useCategoryFilter } from '../categories/useCategoryFilter';
+import { useOwnListFilter } from '../categories/useOwnListFilter';
 import { AppPressable } from '../common/AppPressable';
 import { AppText } from '../common/AppText';
 import { CompactButton } from '../common/CompactButton';
 import { Icon } from '../common/Icon';
 import { OfflineBanner } from '../common/OfflineBanner';
-import { PillButton } from '../common/PillButton';
 import { ScrollingStatus } from '../common/ScrollingStatus';
 import { RowSkeleton } from '../common/Skeleton';
-import { StatusMessage } from '../common/StatusMessage';
 import { TitleBar } from '../common/TitleBar';
 import { useScrollBottomPadding } from '../common/useScrollBottomPadding';
 import { ChannelListContext } from '../navigation/usePlayChannel';
@@ -36,7 +38,9 @@ import { ChannelListContext } from '../navigation/usePlayChannel';
 export function GuideGrid({ timeline }: { timeline: TimeRange }) {
   const { t } = useTranslator();
   const { nowSec } = useClock();
-  const channels = useGuideChannels();
+  const filter = useCategoryFilter('live');
+  const ownLists = useOwnListFilter();
+  const channels = useChannelRows(filter, ownLists);
   const { viewport, slotStartSec, scrollViewProps, scrollToNow } = useGuideScroll(timeline);
   const hasRows = channels.pages.items.length > 0;
 
@@ -45,7 +49,7 @@ export function GuideGrid({ timeline }: { timeline: TimeRange }) {
       <TitleBar title={t('epg.guide')}>
         <CompactButton variant="soft" label={t('epg.now')} onPress={scrollToNow} />
       </TitleBar>
-      <CategoryChips filter={channels.categoryFilter} favorites={channels.favoritesFilter} />
+      <CategoryChips filter={filter} ownLists={ownLists} />
       <OfflineBanner />
       <View className="flex-1">
         <Animated.ScrollView
@@ -72,7 +76,7 @@ export function GuideGrid({ timeline }: { timeline: TimeRange }) {
         <DayButton timeSec={slotStartSec} nowSec={nowSec} />
         {!hasRows && (
           <View className="absolute inset-x-0 bottom-0" style={{ top: RULER_HEIGHT }}>
-            <GuideStatus channels={channels} />
+            <GuideStatus pages={channels.pages} ownList={ownLists.selectedOption?.list} />
           </View>
         )}
       </View>
@@ -138,9 +142,7 @@ function GuideRows({ pages, viewport, nowSec }: GuideRowsProps) {
 }
 
 /** Explains why the grid has no rows. */
-function GuideStatus({ channels }: { channels: GuideChannels }) {
-  const { t } = useTranslator();
-  const { pages, favoritesFilter } = channels;
+function GuideStatus({ pages, ownList }: { pages: PagedItems<LiveChannel>; ownList?: OwnList }) {
   if (pages.status === 'pending') return <RowSkeleton />;
   if (pages.status === 'error') {
     return (
@@ -149,21 +151,7 @@ function GuideStatus({ channels }: { channels: GuideChannels }) {
       </ScrollingStatus>
     );
   }
-  if (!favoritesFilter.isSelected) return <CatalogEmpty kind="live" />;
-  return (
-    <ScrollingStatus>
-      <StatusMessage
-        icon="heart-outline"
-        title={t('epg.noFavoritesTitle')}
-        hint={t('epg.noFavoritesHint')}>
-        <PillButton
-          variant="soft"
-          label={t('epg.showChannels')}
-          onPress={() => favoritesFilter.onChange(false)}
-        />
-      </StatusMessage>
-    </ScrollingStatus>
-  );
+  return ownList ? <OwnListEmpty list={ownList} /> : <CatalogEmpty kind="live" />;
 }
 
 type TimeRulerProps = { viewport: GuideViewport; nowSec: number };

@@ -1,13 +1,12 @@
 import { memo } from 'react';
 import { View } from 'react-native';
-import Animated from 'react-native-reanimated';
 
 import type { FavoriteItem } from '~/db/user/favoriteItems';
 import { getNumbering } from '~/db/user/itemTargets';
 import { useTranslator } from '~/i18n/useTranslator';
 import { joinCaption } from '~/utils/text';
 
-import { useFavoriteRemoval } from './useFavoriteRemoval';
+import { RemovableCard, useStartRemoval } from './FavoriteRemoval';
 import { PosterCard } from '../catalog/PosterCard';
 import { AppPressable } from '../common/AppPressable';
 import { Icon } from '../common/Icon';
@@ -20,13 +19,13 @@ export const FavoritePosterCard = memo(function FavoritePosterCard({ favorite }:
   const { t } = useTranslator();
   const { item, target } = favorite;
   const episode = target.itemType === 'episode' ? target : undefined;
-  const { fadeStyle, startRemoval } = useFavoriteRemoval(target);
+  const startRemoval = useStartRemoval();
   const episodeCode = episode && t('common.episodeCode', getNumbering(episode));
 
   const removeButton = (
     <AppPressable
       aria-label={t('favorites.removeItem', { title: joinCaption([item.title, episodeCode]) })}
-      onPress={startRemoval}
+      onPress={() => startRemoval(target)}
       className="size-12 items-end p-1.5">
       <View className="size-8 items-center justify-center rounded-full bg-scrim">
         <Icon name="heart" size={18} color="primary" />
@@ -35,13 +34,13 @@ export const FavoritePosterCard = memo(function FavoritePosterCard({ favorite }:
   );
 
   return (
-    <Animated.View style={fadeStyle}>
+    <RemovableCard itemId={target.itemId}>
       <PosterCard
         item={item}
         caption={episode && joinCaption([episodeCode, episode.title])}
         href={episode && getPlayerHref('episode', target.itemId)}
         cornerButton={removeButton}
       />
-    </Animated.View>
+    </RemovableCard>
   );
 });

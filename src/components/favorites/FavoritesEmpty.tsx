@@ -8,6 +8,7 @@ import { Icon } from '../common/Icon';
 import { PillButton } from '../common/PillButton';
 import { ScrollingStatus } from '../common/ScrollingStatus';
 import { StatusMessage } from '../common/StatusMessage';
+import { getAddChannelsHref } from '../navigation/hrefs';
 
 const TAB_PATHS = { live: '/', movie: '/movies', series: '/series' } as const;
 
@@ -34,6 +35,14 @@ export function FavoritesEmpty({ kind }: { kind: ContentKind }) {
           label={t(`favorites.browse-${kind}`)}
           onPress={() => router.navigate(TAB_PATHS[kind])}
         />
+        {kind === 'live' && (
+          <PillButton
+            variant="soft"
+            icon="add"
+            label={t('lists.addChannels')}
+            onPress={() => router.navigate(getAddChannelsHref())}
+          />
+        )}
       </StatusMessage>
     </ScrollingStatus>
   );

@@ -1,69 +1,97 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { useFavoriteChannelPages, useFavoritePages } from '~/data/query.favorites';
+import { useFavoritePages } from '~/data/query.favorites';
 import { useTranslator } from '~/i18n/useTranslator';
 import { CONTENT_KINDS, type ContentKind } from '~/iptv/types';
-import { FAVORITE_CHANNELS } from '~/playback/channelLists';
 
-import { FavoriteChannelCard } from './FavoriteChannelCard';
+import { ChannelOrderEditor } from './ChannelOrderEditor';
+import { FavoriteChannels } from './FavoriteChannels';
 import { FavoritePosterCard } from './FavoritePosterCard';
+import { FavoriteRemoval } from './FavoriteRemoval';
 import { FavoritesEmpty } from './FavoritesEmpty';
+import { ListChips } from './ListChips';
+import { useSelectedNamedList } from './useSelectedNamedList';
 import { PosterGrid } from '../catalog/PosterGrid';
+import { CompactButton } from '../common/CompactButton';
 import { IconButton } from '../common/IconButton';
 import { OfflineBanner } from '../common/OfflineBanner';
 import { ScreenHeader } from '../common/ScreenHeader';
 import { SegmentPicker } from '../common/SegmentPicker';
 import { HistoryButton } from '../history/HistoryButton';
-import { ChannelList } from '../live/ChannelList';
 import { openSearch } from '../navigation/openSearch';
-import { ChannelListContext } from '../navigation/usePlayChannel';
 import { PlaylistButton } from '../playlists/PlaylistButton';
 
 export function FavoritesScreen() {
   const { t } = useTranslator();
   const [kind, setKind] = useState<ContentKind>('live');
+  const [isEditing, setIsEditing] = useState(false);
+
+  function selectKind(newKind: ContentKind): void {
+    setKind(newKind);
+    setIsEditing(false);
+  }
+
   return (
     <>
       <ScreenHeader title={t('common.favorites')}>
-        <IconButton icon="search" label={t('search.title')} onPress={openSearch} />
-        <HistoryButton />
-        <PlaylistButton />
+        {isEditing ? (
+          <CompactButton
+            variant="soft"
+            label={t('lists.done')}
+            onPress={() => setIsEditing(false)}
+          />
+        ) : (
+          <>
+            <IconButton icon="search" label={t('search.title')} onPress={openSearch} />
+            <HistoryButton />
+            <PlaylistButton />
+          </>
+        )}
       </ScreenHeader>
       <View className="px-4 pb-2">
         <SegmentPicker
           label={t('common.favorites')}
           options={CONTENT_KINDS.map((value) => ({ value, label: t(`common.${value}`) }))}
           value={kind}
-          onChange={setKind}
+          onChange={selectKind}
         />
       </View>
+      {kind === 'live' && <ListChips onEdit={isEditing ? undefined : () => setIsEditing(true)} />}
       <OfflineBanner />
-      {kind === 'live' ? <FavoriteChannels /> : <FavoritePosters key={kind} kind={kind} />}
+      {kind === 'live' ? (
+        <SelectedList isEditing={isEditing} />
+      ) : (
+        <FavoritePosters key={kind} kind={kind} />
+      )}
     </>
   );
 }
 
-function FavoriteChannels() {
-  const pages = useFavoriteChannelPages();
+function SelectedList({ isEditing }: { isEditing: boolean }) {
+  const { namedList } = useSelectedNamedList();
+  const listId = namedList?.id ?? null;
+  const [footerHeight, setFooterHeight] = useState(0);
   return (
-    <ChannelListContext value={FAVORITE_CHANNELS}>
-      <ChannelList
-        pages={pages}
-        renderChannel={(channel) => <FavoriteChannelCard channel={channel} />}
-        emptyState={<FavoritesEmpty kind="live" />}
-      />
-    </ChannelListContext>
+    <FavoriteRemoval listId={listId} footerHeight={isEditing ? footerHeight : 0}>
+      {isEditing ? (
+        <ChannelOrderEditor key={listId} namedList={namedList} onFooterLayout={setFooterHeight} />
+      ) : (
+        <FavoriteChannels key={listId} namedList={namedList} />
+      )}
+    </FavoriteRemoval>
   );
 }
 
 function FavoritePosters({ kind }: { kind: 'movie' | 'series' }) {
   const pages = useFavoritePages(kind);
   return (
-    <PosterGrid
-      pages={pages}
-      renderCard={(favorite) => <FavoritePosterCard favorite={favorite} />}
-      emptyState={<FavoritesEmpty kind={kind} />}
-    />
+    <FavoriteRemoval listId={null}>
+      <PosterGrid
+        pages={pages}
+        renderCard={(favorite) => <FavoritePosterCard favorite={favorite} />}
+        emptyState={<FavoritesEmpty kind={kind} />}
+      />
+    </FavoriteRemoval>
   );
 }

@@ -1,33 +1,38 @@
-import { useMemo, useState } from 'react';
-
-import { useItemPages } from '~/data/query.items';
-import { createChannelList } from '~/playback/channelLists';
+import { useState } from 'react';
 
 import { ChannelList } from './ChannelList';
 import { ChannelRow } from './ChannelRow';
 import { CatalogEmpty } from '../browse/CatalogEmpty';
 import { CatalogHeader } from '../browse/CatalogHeader';
+import { OwnListEmpty } from '../browse/OwnListEmpty';
 import { SearchEverywhereRow } from '../browse/SearchEverywhereRow';
+import { useChannelRows } from '../browse/useChannelRows';
 import { useCategoryFilter } from '../categories/useCategoryFilter';
+import { useOwnListFilter } from '../categories/useOwnListFilter';
 import { ChannelListContext } from '../navigation/usePlayChannel';
 
 export function LiveScreen() {
   const [search, setSearch] = useState('');
   const filter = useCategoryFilter('live');
-  const { categoryId } = filter;
-  const pages = useItemPages({ kind: 'live', categoryId, search });
-  const channelList = useMemo(() => createChannelList(categoryId, search), [categoryId, search]);
+  const ownLists = useOwnListFilter();
+  const { pages, channelList, listKey } = useChannelRows(filter, ownLists, search);
+  const ownList = ownLists.selectedOption?.list;
 
   return (
     <ChannelListContext value={channelList}>
-      <CatalogHeader filter={filter} onSearch={setSearch} />
+      <CatalogHeader filter={filter} ownLists={ownLists} onSearch={setSearch} />
       <ChannelList
-        // Each filter starts at the top of its list.
-        key={[categoryId, search].join()}
+        key={listKey}
         pages={pages}
         renderChannel={(channel) => <ChannelRow channel={channel} search={search} />}
         header={search === '' ? undefined : <SearchEverywhereRow query={search} />}
-        emptyState={<CatalogEmpty kind="live" search={search} />}
+        emptyState={
+          ownList && search === '' ? (
+            <OwnListEmpty list={ownList} />
+          ) : (
+            <CatalogEmpty kind="live" search={search} />
+          )
+        }
       />
     </ChannelListContext>
   );

@@ -46,3 +46,13 @@ export function getResumedEditorHref(playlistId: string): Href {
 export function getEditorHref(playlistId?: string): Href {
   return { pathname: '/modals/playlist-editor', params: playlistId ? { playlistId } : {} };
 }
+
+/** Without `listId`, the editor creates a list. */
+export function getListEditorHref(listId?: number): Href {
+  return { pathname: '/modals/list-editor', params: listId ? { listId } : {} };
+}
+
+/** Without `listId`, the channels are added to Favorites. */
+export function getAddChannelsHref(listId?: number): Href {
+  return { pathname: '/modals/add-channels', params: listId ? { listId } : {} };
+}

@@ -82,6 +82,8 @@ export function RootStack() {
         <Stack.Protected guard={hasPlaylist}>
           <Stack.Screen name="playlists" />
           <Stack.Screen name="history" />
+          <Stack.Screen name="modals/add-channels" />
+          <Stack.Screen name="modals/list-editor" />
           <Stack.Screen name="parental-controls" />
           <Stack.Screen name="guide" />
           <Stack.Screen name="sheets/guide-day" />

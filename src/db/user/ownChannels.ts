@@ -21,7 +21,7 @@ export type OwnList = { search?: string } & (
 
 export type OwnChannel = LiveChannel & { referenceId: number };
 
-type ListContext = { userDatabase: Database; playlistId: string; scope: CatalogScope };
+export type ListContext = { userDatabase: Database; playlistId: string; scope: CatalogScope };
 
 const RECENT_CHANNEL_COUNT = 20;
 

@@ -12,6 +12,8 @@ export const commonTexts = {
   close: { en: 'Close', tr: 'Kapat' },
   cancel: { en: 'Cancel', tr: 'Vazgeç' },
   save: { en: 'Save', tr: 'Kaydet' },
+  undo: { en: 'Undo', tr: 'Geri al' },
+  undoFailed: { en: 'Could not undo that', tr: 'Geri alınamadı' },
   retry: { en: 'Retry', tr: 'Yeniden dene' },
   loading: { en: 'Loading', tr: 'Yükleniyor' },
   clearSearch: { en: 'Clear search', tr: 'Aramayı temizle' },

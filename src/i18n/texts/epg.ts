@@ -30,12 +30,6 @@ export const epgTexts = {
     en: 'If your provider gave you a guide link, add it under Advanced in the playlist.',
     tr: 'Sağlayıcınız bir rehber bağlantısı verdiyse listenin Gelişmiş bölümüne ekleyin.',
   },
-  noFavoritesTitle: { en: 'No favorite channels', tr: 'Favori kanal yok' },
-  noFavoritesHint: {
-    en: 'Touch and hold a channel to add it to your favorites.',
-    tr: 'Favorilerinize eklemek için bir kanalı basılı tutun.',
-  },
-  showChannels: { en: 'Show channels', tr: 'Kanalları göster' },
   programmeMissingTitle: { en: 'Programme not available', tr: 'Program gösterilemiyor' },
   programmeMissingHint: {
     en: 'The schedule has changed, or the channel is locked.',

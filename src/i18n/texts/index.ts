@@ -9,6 +9,7 @@ import { epgTexts } from './epg';
 import { favoritesTexts } from './favorites';
 import { historyTexts } from './history';
 import { importErrorTexts } from './importError';
+import { listsTexts } from './lists';
 import { loadingTexts } from './loading';
 import { parentalTexts } from './parental';
 import { pendingItemsTexts } from './pendingItems';
@@ -32,6 +33,7 @@ export const TEXTS_BY_AREA = {
   favorites: favoritesTexts,
   history: historyTexts,
   importError: importErrorTexts,
+  lists: listsTexts,
   loading: loadingTexts,
   parental: parentalTexts,
   pendingItems: pendingItemsTexts,

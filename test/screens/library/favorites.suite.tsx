@@ -2,6 +2,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { updateCategories } from '~/parental/categories';
 
+import { advanceTimeouts, fakeTimeouts } from '../../fakeTimeouts';
 import { formatPlaylist } from '../../formatPlaylist';
 import { installPlaylist, renderApp, renderAppWithPlaylist } from '../../renderApp';
 import { addFavoriteByTitle } from '../../subscription';
@@ -9,12 +10,14 @@ import { serveBody } from '../../testProvider';
 import { addM3uPlaylist } from '../../testStorage';
 import {
   findButton,
+  listButtonLabels,
   navigateTo,
   pressButton,
   queryButton,
   selectOption,
   waitForToast,
 } from '../../userActions';
+import { addFavoriteVersions, listFavoriteNames } from '../../viewerLibrary';
 
 function servePlaylist() {
   return serveBody(
@@ -65,6 +68,51 @@ describe('Favorites', () => {
 
     expect(await screen.findByText('No favorites yet')).toBeOnTheScreen();
     expect(queryButton(/Deep Hush/)).toBeNull();
+  });
+
+  describe('with three channels', () => {
+    const HEART_PATTERN = /^Remove .* from Favorites$/;
+    const NAMES = ['Kuzey', 'Volta', 'Yaban'];
+
+    let installation;
+
+    /** Passes the fade, and then the time in which a second tap is ignored. */
+    async function finishRemoval() {
+      for (const durationMs of [200, 400]) await advanceTimeouts(durationMs);
+      jest.useRealTimers();
+      await findButton('Undo');
+    }
+
+    const listNames = () => listButtonLabels(HEART_PATTERN).map((label) => label.split(' ')[1]);
+
+    beforeEach(async () => {
+      installation = await installPlaylist(
+        serveBody(formatPlaylist(NAMES.map((name) => ({ name }))))
+      );
+      await addFavoriteVersions(installation, NAMES);
+      await renderApp({ services: installation.services, initialUrl: '/favorites' });
+      await findButton('Remove Kuzey from Favorites');
+      fakeTimeouts();
+    });
+
+    it('ignores a tap on the next heart 320 ms after a removal', async () => {
+      await pressButton('Remove Kuzey from Favorites');
+      await advanceTimeouts(320);
+
+      await fireEvent.press(queryButton('Remove Volta from Favorites'));
+
+      await finishRemoval();
+      expect(await listFavoriteNames(installation)).toEqual(['Volta', 'Yaban']);
+    });
+
+    it('returns a removed channel to its position with Undo', async () => {
+      await pressButton('Remove Volta from Favorites');
+      await finishRemoval();
+
+      await pressButton('Undo');
+
+      await waitFor(() => expect(listNames()).toEqual(NAMES));
+    });
   });
 
   it('adds a long-pressed channel to a Favorites tab that was already open', async () => {

@@ -15,6 +15,7 @@ describe('lock rule 1: no locked title or poster is displayed', () => {
     ['All', () => ({ pathname: '/' }), 'Harbor TV'],
     ['Search', () => ({ pathname: '/search', params: { query: 'harbor' } }), 'Harbor Film'],
     ['Favorites', () => ({ pathname: '/favorites' }), 'Harbor TV from Favorites'],
+    ['Add channels', () => ({ pathname: '/modals/add-channels' }), 'Harbor TV · Already added'],
     ['History', () => ({ pathname: '/history' }), 'Harbor Film'],
     ['Continue Watching', () => ({ pathname: '/series' }), 'Harbor Show · S1 E1'],
     ['similar titles', (ids) => getDetailHref('movie', ids['Quince Summer']), 'Harbor Film'],
@@ -27,6 +28,22 @@ describe('lock rule 1: no locked title or poster is displayed', () => {
     await leaveAppAndReturn();
 
     await screen.findAllByLabelText(new RegExp(label));
+    expect(listLockedContent()).toEqual([]);
+  });
+
+  it.each([
+    ['Favorites', '/'],
+    ['Recent', '/'],
+    ['Edit', '/favorites'],
+  ])('under %s at %s', async (buttonLabel, pathname) => {
+    startUnlock();
+    await renderLink(() => ({ pathname }));
+    await pressButton(buttonLabel);
+    await screen.findAllByLabelText(/^Midnight Harbor TV/);
+
+    await leaveAppAndReturn();
+
+    await screen.findAllByLabelText(/^Harbor TV/);
     expect(listLockedContent()).toEqual([]);
   });
 

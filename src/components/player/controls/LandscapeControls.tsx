@@ -17,7 +17,6 @@ import { OverlayButton } from './OverlayButton';
 import { ContinuationAction, PlayerActions } from './PlayerActions';
 import { SeekBar } from './SeekBar';
 import { TransportButtons } from './TransportButtons';
-import { useCategoryFilter } from '../../categories/useCategoryFilter';
 import { AppText } from '../../common/AppText';
 import { ChannelLogo } from '../../common/ChannelLogo';
 import { Icon } from '../../common/Icon';
@@ -27,6 +26,7 @@ import { ProgrammeProgress } from '../../epg/ProgrammeProgress';
 import { describeItem } from '../describeItem';
 import { Fade } from '../Fade';
 import { layerStyles, usePlayerLayout } from '../layout';
+import { useChannelListName } from '../lists/useChannelListName';
 import { PlaybackInterruption } from '../PlaybackInterruption';
 import type { ControlsVisibility } from '../useControlsVisibility';
 import { usePlayerHost } from '../usePlayerHost';
@@ -144,17 +144,6 @@ function Header({ children }: { children: ReactNode }) {
       {children}
     </View>
   );
-}
-
-/** Names the list that Next and Previous follow. */
-function useChannelListName(): string {
-  const { t } = useTranslator();
-  const { channelList } = usePlayerHost().request;
-  const { visibleCategories } = useCategoryFilter('live');
-  if (channelList?.listType === 'favorites') return t('common.favorites');
-  if (channelList?.listType === 'search') return t('player.searchResults');
-  const category = visibleCategories.find(({ id }) => id === channelList?.categoryId);
-  return category?.label ?? t('categories.all-live');
 }
 
 /** Replaces the seek bar for a live stream. */

@@ -2,31 +2,40 @@ import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useChannelPagesAround } from '~/data/query.channelPages';
-import { useFavoriteChannelPages } from '~/data/query.favorites';
 import { usePlaybackController } from '~/data/usePlayback';
 import type { LiveChannel } from '~/db/catalog/items';
+import type { OwnList } from '~/db/user/ownChannels';
 import { useTranslator } from '~/i18n/useTranslator';
-import { createChannelList, FAVORITE_CHANNELS } from '~/playback/channelLists';
+import { createChannelList, isOwnList } from '~/playback/channelLists';
 import { getLiveChannel } from '~/playback/playbackState';
 
 import { PlayerChannelRow, ROW_HEIGHT } from './PlayerChannelRow';
 import { PlayerList } from './PlayerList';
+import { useOwnChannelRows } from '../../browse/useChannelRows';
 import { CategoryChips } from '../../categories/CategoryChips';
 import { useCategoryFilter, type CategoryFilter } from '../../categories/useCategoryFilter';
+import {
+  getOwnListId,
+  useOwnListOptions,
+  type OwnListFilter,
+} from '../../categories/useOwnListFilter';
 import { EpgPageProvider } from '../../epg/EpgPageProvider';
 import { usePlayerLayout } from '../layout';
 import { usePlayerHost } from '../usePlayerHost';
 
 export type ChannelSelection = {
   filter: CategoryFilter;
-  favorites: { isSelected: boolean; onChange: (isSelected: boolean) => void };
+  ownLists: OwnListFilter;
 };
 
-/** Shares its category with Live, and starts on Favorites when playback did. */
+/** Shares its category with Live, and starts on the viewer's own list when playback did. */
 export function useChannelSelection(): ChannelSelection {
   const { channelList } = usePlayerHost().request;
-  const [isSelected, onChange] = useState(channelList?.listType === 'favorites');
-  return { filter: useCategoryFilter('live'), favorites: { isSelected, onChange } };
+  const playingListId = channelList && isOwnList(channelList) ? getOwnListId(channelList) : null;
+  const [selectedId, selectOption] = useState(playingListId);
+  const options = useOwnListOptions();
+  const selectedOption = options.find(({ id }) => id === selectedId) ?? null;
+  return { filter: useCategoryFilter('live'), ownLists: { options, selectedOption, selectOption } };
 }
 
 /** The category chips and the channel list, under `children`. */
@@ -45,18 +54,16 @@ export function ChannelBrowser({ children }: { children?: ReactElement }) {
 
 type ListProps = { selection: ChannelSelection; header?: ReactElement };
 
-export function SelectedChannelList({ selection: { filter, favorites }, header }: ListProps) {
+export function SelectedChannelList({ selection: { filter, ownLists }, header }: ListProps) {
   const { t } = useTranslator();
   const { categoryId } = filter;
   const startsAtTop = usePlayerLayout().scrollsDetails && header !== undefined;
   const playingPosition = usePlayingPosition(categoryId);
   const categoryPages = useChannelPagesAround(startsAtTop ? 0 : playingPosition, categoryId);
-  const favoritePages = useFavoriteChannelPages();
-  const pages = favorites.isSelected ? favoritePages : categoryPages;
-  const channelList = useMemo(
-    () => (favorites.isSelected ? FAVORITE_CHANNELS : createChannelList(categoryId)),
-    [favorites.isSelected, categoryId]
-  );
+  const ownList = useDisplayedOwnList(ownLists);
+  const ownRows = useOwnChannelRows(ownList);
+  const categoryList = useMemo(() => createChannelList(categoryId), [categoryId]);
+  const { pages, channelList } = ownRows ?? { pages: categoryPages, channelList: categoryList };
 
   const renderChannel = useCallback(
     ({ item, index }: { item: LiveChannel; index: number }) => (
@@ -70,13 +77,20 @@ export function SelectedChannelList({ selection: { filter, favorites }, header }
   return (
     <PlayerList
       header={header}
-      listKey={JSON.stringify(channelList)}
+      listKey={ownLists.selectedOption?.id ?? String(categoryId)}
       pages={pages}
       rowHeight={ROW_HEIGHT}
       renderItem={renderChannel}
-      emptyText={t(favorites.isSelected ? 'epg.noFavoritesTitle' : 'categories.allExcludedHint')}
+      emptyText={t(ownList ? 'lists.emptyTitle' : 'categories.allExcludedHint')}
     />
   );
+}
+
+/** While playback follows Recent, its rows keep the order in which Next and Previous visit them. */
+function useDisplayedOwnList({ selectedOption }: OwnListFilter): OwnList | null {
+  const { channelList } = usePlayerHost().request;
+  const list = selectedOption?.list ?? null;
+  return list?.listType === 'recent' && channelList?.listType === 'recent' ? channelList : list;
 }
 
 /** Returns 0 when the category does not hold the channel. A channel change does not update it. */

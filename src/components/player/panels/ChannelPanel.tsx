@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { Fragment, useState } from 'react';
 import { FlatList } from 'react-native';
 
 import { useTranslator } from '~/i18n/useTranslator';
@@ -17,12 +17,12 @@ export function ChannelPanel() {
   const selection = useChannelSelection();
   const {
     filter: { visibleCategories, selectedCategory, selectCategory },
-    favorites,
+    ownLists: { options, selectedOption, selectOption },
   } = selection;
   const [isPickingCategory, setIsPickingCategory] = useState(false);
 
-  function showList({ isFavorites }: { isFavorites: boolean }): void {
-    favorites.onChange(isFavorites);
+  function showList(ownListId: string | null): void {
+    selectOption(ownListId);
     setIsPickingCategory(false);
   }
 
@@ -33,9 +33,7 @@ export function ChannelPanel() {
       onPress={() => setIsPickingCategory(!isPickingCategory)}
       className="min-h-11 shrink flex-row items-center gap-2">
       <AppText variant="section" numberOfLines={1} className="shrink">
-        {favorites.isSelected
-          ? t('common.favorites')
-          : (selectedCategory?.label ?? t('categories.all-live'))}
+        {(selectedOption ?? selectedCategory)?.label ?? t('categories.all-live')}
       </AppText>
       <Icon name={isPickingCategory ? 'chevron-up' : 'chevron-down'} size={18} color="textMuted" />
     </AppPressable>
@@ -50,21 +48,25 @@ export function ChannelPanel() {
           ItemSeparatorComponent={RowDivider}
           ListHeaderComponent={
             <>
-              <ChoiceRow
-                label={t('common.favorites')}
-                isSelected={favorites.isSelected}
-                onPress={() => showList({ isFavorites: true })}
-              />
-              <RowDivider />
+              {options.map(({ id, label }) => (
+                <Fragment key={id}>
+                  <ChoiceRow
+                    label={label}
+                    isSelected={id === selectedOption?.id}
+                    onPress={() => showList(id)}
+                  />
+                  <RowDivider />
+                </Fragment>
+              ))}
             </>
           }
           renderItem={({ item: category }) => (
             <ChoiceRow
               label={category?.label ?? t('categories.all-live')}
-              isSelected={category === selectedCategory && !favorites.isSelected}
+              isSelected={category === selectedCategory && !selectedOption}
               onPress={() => {
                 void selectCategory(category);
-                showList({ isFavorites: false });
+                showList(null);
               }}
             />
           )}
