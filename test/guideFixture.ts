@@ -1,6 +1,6 @@
 import { listItemPage } from '~/db/catalog/itemPages';
 import { listEpgEntries, listProgrammes } from '~/db/epg/programmes';
-import { findEpgDatabase } from '~/db/storage';
+import { openEpgScope } from '~/db/epg/scope';
 import { importEpg } from '~/importer/epg/importEpg';
 import { findNowNext } from '~/iptv/xmltv/programmes';
 
@@ -49,29 +49,28 @@ export async function createGuideFixture(entries = [KUZEY_ENTRY], query = '') {
     filter,
     null
   );
-  const openEpgScope = async (offsetMinutes = 0) => ({
-    database: await findEpgDatabase(storage, playlistId),
-    offsetMinutes,
+  const openGuide = async (overrides = {}) => ({
+    ...(await openEpgScope(storage, playlistId, 'en')),
+    ...overrides,
   });
 
   return {
     storage,
     playlistId,
     channels,
-    openEpgScope,
+    openEpgScope: openGuide,
     importGuides: (bodies, options = {}) =>
       importEpg(storage, playlistId, {
         urls: bodies.map((body) => serveBody(body)),
-        language: 'en',
         nowSec: NOW_SEC,
         ...options,
       }),
     async readSchedule() {
-      return summarizeSchedule(await listEpgEntries((await openEpgScope()).database));
+      return summarizeSchedule(await listEpgEntries(await openGuide()));
     },
     async readCurrentTitles() {
       const range = { startSec: NOW_SEC, endSec: NOW_SEC };
-      const programmes = await listProgrammes(await openEpgScope(), channels, range);
+      const programmes = await listProgrammes(await openGuide(), channels, range);
       return channels.map(({ id }) => findNowNext(programmes[id], NOW_SEC).current?.title ?? null);
     },
   };

@@ -99,7 +99,7 @@ async function importGuide({ storage, playlistId }) {
     formatProgramme({ channelId: 'HarborTV', title: 'Morning Report', ...timeRange }),
     formatProgramme({ channelId: 'MidnightHarborTV', title: 'Midnight Report', ...timeRange }),
   ]);
-  await importEpg(storage, playlistId, { urls: [serveBody(guide)], language: 'en', nowSec });
+  await importEpg(storage, playlistId, { urls: [serveBody(guide)], nowSec });
 }
 
 function addSimilarTitles(tmdb) {

@@ -7,8 +7,8 @@ export function scanGuide(chunks, options = {}) {
   const programmes = [];
   const scanner = createXmltvScanner({
     limits: DEFAULT_IMPORT_LIMITS,
-    language: 'en',
-    isChannelSkipped: () => false,
+    languages: ['en', 'tr'],
+    isProgrammeSkipped: () => false,
     onChannel: (channel) => channels.push(channel),
     onProgramme: (programme) => programmes.push(programme),
     ...options,

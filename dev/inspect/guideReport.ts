@@ -4,7 +4,8 @@ import {
   listProgrammes,
   type EpgChannel,
 } from '~/db/epg/programmes';
-import { findEpgDatabase, type Storage } from '~/db/storage';
+import { openEpgScope } from '~/db/epg/scope';
+import type { Storage } from '~/db/storage';
 import { findNowNext } from '~/iptv/xmltv/programmes';
 
 export type GuideReport = {
@@ -21,16 +22,16 @@ export async function createGuideReport(
   playlistId: string,
   now: Date
 ): Promise<GuideReport> {
-  const database = await findEpgDatabase(storage, playlistId);
-  if (!database)
+  const scope = await openEpgScope(storage, playlistId, 'en');
+  if (!scope)
     return { entryCount: 0, getCurrentTitles: async () => new Map(), listEntries: async () => [] };
 
   const nowSec = now.getTime() / 1000;
   return {
-    entryCount: await countProgrammes(database),
+    entryCount: await countProgrammes(scope.database),
     async getCurrentTitles(channels) {
       const range = { startSec: nowSec, endSec: nowSec };
-      const programmesById = await listProgrammes({ database, offsetMinutes: 0 }, channels, range);
+      const programmesById = await listProgrammes(scope, channels, range);
       const titlesById = new Map<string, string>();
       for (const [channelId, programmes] of Object.entries(programmesById)) {
         const { current } = findNowNext(programmes, nowSec);
@@ -39,7 +40,7 @@ export async function createGuideReport(
       return titlesById;
     },
     async listEntries() {
-      return (await listEpgEntries(database)).map(({ channelId, startSec, endSec, title }) => ({
+      return (await listEpgEntries(scope)).map(({ channelId, startSec, endSec, title }) => ({
         channelId,
         start: formatIsoTime(startSec),
         end: formatIsoTime(endSec),

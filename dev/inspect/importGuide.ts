@@ -4,7 +4,7 @@ import { ImportError } from '~/utils/errors';
 
 import type { InspectOptions } from './options';
 
-/** The app has no text for a failed guide import, so its technical message is printed. */
+/** Its technical message is printed, because the texts of `ImportError` describe a playlist. */
 export class GuideImportError extends ImportError {}
 
 /** Imports `--epg`, and none of the playlist's own guides. */
@@ -14,7 +14,7 @@ export async function importGuide(
   { epgUrl, now }: InspectOptions
 ): Promise<void> {
   if (!epgUrl) return;
-  const options = { urls: [epgUrl], language: 'en', nowSec: now.getTime() / 1000 };
+  const options = { urls: [epgUrl], nowSec: now.getTime() / 1000 };
   await importEpg(storage, playlistId, options).catch(({ code, message }: ImportError) => {
     throw new GuideImportError(code, `The guide was not imported: ${message}`);
   });

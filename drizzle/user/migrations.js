@@ -9,6 +9,7 @@ import m0004 from './0004_known_categories.sql';
 import m0005 from './0005_item_references.sql';
 import m0006 from './0006_channel_preferences.sql';
 import m0007 from './0007_add_downloads.sql';
+import m0008 from './0008_guide_choices_and_catchup.sql';
 
   export default {
     journal,
@@ -20,7 +21,8 @@ m0003,
 m0004,
 m0005,
 m0006,
-m0007
+m0007,
+m0008
     }
   }
   

@@ -8,7 +8,12 @@ import { useIsFocused } from 'expo-router';
 import { createContext, use, useEffect } from 'react';
 
 import type { LiveChannel } from '~/db/catalog/items';
-import { findGuideRange, findProgrammeDetails, listProgrammes } from '~/db/epg/programmes';
+import {
+  findGuideRange,
+  findProgrammeDetails,
+  listProgrammes,
+  type GuideRange,
+} from '~/db/epg/programmes';
 import {
   DAY_SEC,
   findNowNext,
@@ -45,7 +50,7 @@ function getGuideRangeQuery({ getQueryKey, openScope }: EpgAccess) {
 }
 
 /** The first and the last start time of the XMLTV guide. The result is null without one. */
-export function useGuideRange(): UseQueryResult<TimeRange | null> {
+export function useGuideRange(): UseQueryResult<GuideRange | null> {
   return useQuery(getGuideRangeQuery(useEpgAccess()));
 }
 
@@ -65,7 +70,8 @@ export function useProgrammes(
   const storedProgrammes = useStoredProgrammes(access, channel, range);
   const { data: guideRange, isPending } = useQuery(getGuideRangeQuery(access));
   // A failed refresh keeps the previous guide, also after its last programme.
-  const needsShortEpg = access.isApiPlaylist && !isPending && (guideRange?.endSec ?? 0) < nowSec;
+  const needsShortEpg =
+    access.isApiPlaylist && !isPending && (guideRange?.matchedEndSec ?? 0) < nowSec;
   const shortEpg = useShortEpg(access, channel, needsShortEpg);
 
   if (!needsShortEpg) return storedProgrammes;

@@ -1,7 +1,8 @@
+import { useValue } from '@legendapp/state/react';
 import type { QueryKey } from '@tanstack/react-query';
 
-import type { EpgScope } from '~/db/epg/programmes';
-import { findEpgDatabase } from '~/db/storage';
+import { openEpgScope, type EpgScope } from '~/db/epg/scope';
+import { settingsStore$ } from '~/store/store-settings';
 
 import { useActivePlaylistId, usePlaylist } from './query.playlists';
 import { queryKeys } from './queryKeys';
@@ -22,15 +23,13 @@ export function useEpgAccess(): EpgAccess {
   const playlistId = useActivePlaylistId();
   const playlist = usePlaylist(playlistId);
   const offsetMinutes = playlist?.epgOffsetMinutes ?? 0;
+  const language = useValue(settingsStore$.language);
   return {
     playlistId,
     isApiPlaylist: playlist?.type === 'api',
     offsetMinutes,
     getQueryKey: (...keyParts) =>
-      queryKeys.getAreaKey(playlistId, 'epg', offsetMinutes, ...keyParts),
-    async openScope() {
-      const database = await findEpgDatabase(storage, playlistId);
-      return database && { database, offsetMinutes };
-    },
+      queryKeys.getAreaKey(playlistId, 'epg', offsetMinutes, language, ...keyParts),
+    openScope: () => openEpgScope(storage, playlistId, language),
   };
 }

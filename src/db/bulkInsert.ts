@@ -1,3 +1,5 @@
+import { logErrorOnce } from '~/utils/diagnostics';
+
 import type { Database } from './database';
 
 export type BulkInsert = {
@@ -5,6 +7,12 @@ export type BulkInsert = {
   addRow(row: unknown[]): void;
   /** Returns a function that inserts the rows added so far, and starts an empty batch. */
   takeBatch(): () => Promise<void>;
+};
+
+export type BatchPipeline = {
+  /** Waits for the previous batch, and starts inserting the rows that were added since. */
+  startBatch(): Promise<void>;
+  waitForBatch(): Promise<void>;
 };
 
 /** A writer takes a batch after this many chunks of input, which bounds the batch's memory. */
@@ -44,5 +52,24 @@ export function createBulkInsert(
         for (const json of batchParameters) await database.executeSql(statement, [json]);
       };
     },
+  };
+}
+
+/** Lets SQLite insert one batch on its own thread while the caller prepares the next. */
+export function createBatchPipeline(inserts: BulkInsert[]): BatchPipeline {
+  let pendingBatch = Promise.resolve();
+
+  async function insertBatches(): Promise<void> {
+    for (const insertBatch of inserts.map((insert) => insert.takeBatch())) await insertBatch();
+  }
+
+  return {
+    async startBatch() {
+      await pendingBatch;
+      pendingBatch = insertBatches();
+      // The next call of either function rejects with the error.
+      pendingBatch.catch((error: unknown) => logErrorOnce('insertBatch', error));
+    },
+    waitForBatch: () => pendingBatch,
   };
 }

@@ -1,4 +1,6 @@
-export type Language = 'tr' | 'en';
+export const LANGUAGES = ['tr', 'en'] as const;
+
+export type Language = (typeof LANGUAGES)[number];
 
 /** The plural form is selected by the `count` parameter. */
 type Text = string | { one: string; other: string };

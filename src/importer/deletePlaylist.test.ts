@@ -20,7 +20,7 @@ function addSubtitleFile({ files }, playlistId) {
 
 it('deletes the catalog, the guide and the subtitle files', async () => {
   const { storage, playlistId, dataDirectory } = await createSubscription('api');
-  await importEpg(storage, playlistId, { language: 'en' });
+  await importEpg(storage, playlistId);
   await addSubtitleFile(storage, playlistId);
   expect(listFiles(dataDirectory)).toHaveLength(4);
 

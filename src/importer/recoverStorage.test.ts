@@ -41,7 +41,7 @@ describe.each([
   });
 
   it('counts as a missing guide', async () => {
-    await importEpg(storage, playlistId, { language: 'en' });
+    await importEpg(storage, playlistId);
     rewriteFile(dataDirectory, 'catalogs/epg', getContent);
 
     expect(await findEpgDatabase(await openRecoveredStorage(storage), playlistId)).toBeNull();

@@ -52,6 +52,11 @@ export function getSearchWords(query: string): string[] {
   return toSearchText(query).split(' ').filter(Boolean);
 }
 
+/** Like `getSearchWords`, for an index that folds the words itself. */
+export function splitWords(query: string): string[] {
+  return query.replace(APOSTROPHE_PATTERN, '').split(SEPARATOR_PATTERN).filter(Boolean);
+}
+
 /** Splits `title` into the word prefixes that `query` matches and the text around them. */
 export function splitAtMatches(title: string, query: string): TitleSegment[] {
   const words = getSearchWords(query);

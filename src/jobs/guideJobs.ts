@@ -14,7 +14,7 @@ import type { FindDueJob } from './job';
 const RETRY_DELAY_MS = 15 * 60_000;
 
 export const findDueGuideImport: FindDueJob = async (environment, playlist, conditions) => {
-  const { storage, getSettings, listDeviceCountries, reportChange } = environment;
+  const { storage, listDeviceCountries, reportChange } = environment;
   if (!conditions.isActivePlaylist) return null;
   const isDue =
     isEpgStale(playlist, conditions.nowMs / 1000) || (await isGuideUnreadable(storage, playlist));
@@ -33,7 +33,6 @@ export const findDueGuideImport: FindDueJob = async (environment, playlist, cond
     retryDelayMs: RETRY_DELAY_MS,
     async run(context) {
       await importEpg(storage, playlist.id, {
-        language: getSettings().language,
         deviceCountries,
         signal: context.signal,
         scheduler: context,

@@ -112,7 +112,7 @@ describe('a guide import', () => {
     { hours: 13, isDue: true },
   ])('has isDue=$isDue after $hours hours', async ({ hours, isDue }) => {
     const playlistId = await addM3uPlaylist(storage, getDemoPlaylistUrl());
-    await importEpg(storage, playlistId, { language: 'en' });
+    await importEpg(storage, playlistId);
 
     expect((await findDueJob('importEpg', { hours })) !== null).toBe(isDue);
   });

@@ -3,7 +3,8 @@ import pick from 'lodash/pick';
 import { openXtreamClient } from '~/api/xtreamAccount';
 import type { LiveChannel } from '~/db/catalog/items';
 import { findProgrammeDetails } from '~/db/epg/programmes';
-import { findEpgDatabase, type Storage } from '~/db/storage';
+import { openEpgScope } from '~/db/epg/scope';
+import type { Storage } from '~/db/storage';
 import { findPlaylist, updatePlaylist, type Playlist } from '~/db/user/playlists';
 import { getNowSec } from '~/iptv/xmltv/programmes';
 import { logError } from '~/utils/diagnostics';
@@ -24,19 +25,29 @@ export async function findCatchupStream(
   storage: Storage,
   playlistId: string,
   channel: LiveChannel,
-  range: CatchupRange
+  range: CatchupRange,
+  language = 'en'
 ): Promise<CatchupStream | null> {
   const playlist = await findPlaylist(storage.userDatabase, playlistId);
   if (!playlist) return null;
 
-  const database = await findEpgDatabase(storage, playlistId);
-  const scope = database && { database, offsetMinutes: playlist.epgOffsetMinutes };
+  const scope = await openEpgScope(storage, playlistId, language);
   const programme = scope && (await findProgrammeDetails(scope, channel, range.startSec));
-  const serverClock = await readServerClock(storage, playlist, channel);
+  const { serverTimeZone, serverUtcOffsetMinutes } = await readServerClock(
+    storage,
+    playlist,
+    channel
+  );
+  // A provider writes its guide in its own time zone.
+  const serverClock = {
+    serverTimeZone,
+    serverUtcOffsetMinutes: serverUtcOffsetMinutes ?? programme?.utcOffsetMinutes ?? null,
+  };
+  const archiveStartSec = range.startSec + playlist.catchupOffsetMinutes * 60;
 
   function getUrl(offsetSec: number, nowSec: number): string | null {
     const values = {
-      startSec: range.startSec + offsetSec,
+      startSec: archiveStartSec + offsetSec,
       durationSec: range.durationSec - offsetSec,
       nowSec,
       catchupId: programme?.catchupId ?? null,

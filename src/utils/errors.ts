@@ -30,6 +30,8 @@ export type ImportFailure = {
   firstByteTimeoutMs?: number;
   /** With `invalid-format`: the list has more consecutive malformed rows than this. */
   maxMalformedRowCount?: number;
+  /** With `invalid-format`: the guide is in this unsupported file format. */
+  fileFormat?: string;
   /** With `expired`: the provider ended the account, so renewing it does not help. */
   isBanned?: boolean;
   /** With `expired`: the ISO time that the provider states, or null when it states none. */

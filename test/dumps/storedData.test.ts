@@ -3,7 +3,8 @@ import { findEpisode } from '~/db/catalog/episodes';
 import { listItemPage } from '~/db/catalog/itemPages';
 import { findItem } from '~/db/catalog/items';
 import { listProgrammes } from '~/db/epg/programmes';
-import { findEpgDatabase } from '~/db/storage';
+import { openEpgScope } from '~/db/epg/scope';
+import { searchProgrammes } from '~/db/epg/search';
 import { listFavoriteItemPage } from '~/db/user/favoriteItems';
 import { listHistoryPage } from '~/db/user/historyPages';
 import { listPlaylists } from '~/db/user/playlists';
@@ -94,7 +95,7 @@ describe('data stored by version 1.0.0', () => {
   });
 
   it('keeps its guide', async () => {
-    const epgScope = { database: await findEpgDatabase(storage, 'home'), offsetMinutes: 0 };
+    const epgScope = await openEpgScope(storage, 'home', 'en');
     const channel = await findItem(scope, 'live', 'live:1');
     const startSec = Date.parse('2027-01-07T18:00Z') / 1000;
 
@@ -104,5 +105,17 @@ describe('data stored by version 1.0.0', () => {
     });
 
     expect(programmes['live:1']).toMatchObject([{ title: 'Evening Bulletin', startSec }]);
+  });
+
+  it('finds the programmes of its guide', async () => {
+    const epgScope = await openEpgScope(storage, 'home', 'en');
+    const startSec = Date.parse('2027-01-07T18:00Z') / 1000;
+    const range = { startSec, endSec: startSec + 60 };
+
+    const results = await searchProgrammes(epgScope, scope, { text: 'bull', range, limit: 5 });
+
+    expect(results).toMatchObject([
+      { programme: { title: 'Evening Bulletin' }, channel: { id: 'live:1' } },
+    ]);
   });
 });

@@ -1,43 +1,115 @@
 import { and, asc, eq, gt } from 'drizzle-orm';
 
-import { createMatchKeys } from '~/iptv/xmltv/matchKeys';
+import {
+  createChoiceKeys,
+  createMatchKeys,
+  GROUP_KEY_PREFIX,
+  type GuideChoice,
+  type GuideChoices,
+} from '~/iptv/xmltv/matchKeys';
+import { getArchiveDurationSec, getShiftSec } from '~/iptv/xmltv/programmes';
 
-import { createBulkInsert } from '../bulkInsert';
-import { items } from '../catalog/schema';
+import { createBatchPipeline, createBulkInsert } from '../bulkInsert';
+import { categories, items } from '../catalog/schema';
+import type { CatalogScope } from '../catalog/scope';
 import type { Database } from '../database';
 import { runTransaction } from '../transaction';
 
+/** Decides which channels need their programmes. Locks do not count, as an unlock is immediate. */
+export type GuideSelection = {
+  catalogScope: CatalogScope;
+  /** Groups that are needed even while hidden, such as favorites. */
+  referencedGroupKeys: ReadonlySet<string>;
+  choices: GuideChoices;
+};
+
+type PlaylistChannel = Awaited<ReturnType<typeof listChannelsAfter>>[number];
+
 const CHANNELS_PER_QUERY = 200;
 
-/** Copies the match keys of every channel of `catalog`, so that SQLite can do the matching. */
-export function copyPlaylistKeys(catalog: Database, epgDatabase: Database): Promise<void> {
-  const keyInsert = createBulkInsert(epgDatabase, 'playlist_keys', [
+// A visible version can take its guide from the id of a hidden one.
+const EXTEND_NEED_TO_GROUPS = `
+  UPDATE matches SET is_needed = true
+  WHERE NOT is_needed AND group_key IN (SELECT group_key FROM matches WHERE is_needed)`;
+
+/** Copies the match keys of every channel of the catalog, so that SQLite can do the matching. */
+export function copyPlaylistKeys(selection: GuideSelection, database: Database): Promise<void> {
+  const keyInsert = createBulkInsert(database, 'playlist_keys', [
     'item_position',
     'priority',
     'key',
   ]);
-  const { position, providerName, groupKey, code, isRadio, epgChannelId, streamOptions } = items;
+  const matchInsert = createBulkInsert(database, 'matches', [
+    'position',
+    'group_key',
+    'is_manual',
+    'is_needed',
+    'shift_sec',
+    'archive_duration_sec',
+  ]);
+  const pipeline = createBatchPipeline([matchInsert, keyInsert]);
+  const hiddenCategoryIds = new Set(selection.catalogScope.hiddenCategoryIds);
+  let matchCount = 0;
 
-  return runTransaction(epgDatabase, async () => {
+  function addMatch(channel: PlaylistChannel, choice?: GuideChoice): void {
+    const { groupKey, streamOptions } = channel;
+    const position = ++matchCount;
+    matchInsert.addRow([
+      position,
+      groupKey,
+      choice !== undefined,
+      !hiddenCategoryIds.has(channel.categoryId) || selection.referencedGroupKeys.has(groupKey),
+      getShiftSec(streamOptions),
+      getArchiveDurationSec(streamOptions),
+    ]);
+    const keys = choice ? createChoiceKeys(choice) : createMatchKeys(channel);
+    // Ids precede the group key, so among versions the difference ranks every id before any name.
+    const groupKeyIndex = keys.indexOf(GROUP_KEY_PREFIX + groupKey);
+    keys.forEach((key, index) => {
+      if (index !== groupKeyIndex) keyInsert.addRow([position, index - groupKeyIndex, key]);
+    });
+  }
+
+  return runTransaction(database, async () => {
     let lastPosition: number | undefined = 0;
     while (lastPosition !== undefined) {
-      const channels = await listChannelsAfter(lastPosition);
-      for (const channel of channels)
-        createMatchKeys(channel).forEach((key, priority) =>
-          keyInsert.addRow([channel.position, priority, key])
-        );
-      const insertKeys = keyInsert.takeBatch();
-      await insertKeys();
+      const channels = await listChannelsAfter(selection.catalogScope, lastPosition);
+      for (const channel of channels) {
+        // The automatic match is stored too, so that clearing a choice applies at once.
+        addMatch(channel);
+        const choice = selection.choices.get(channel.groupKey);
+        if (choice) addMatch(channel, choice);
+      }
+      await pipeline.startBatch();
       lastPosition = channels.at(-1)?.position;
     }
+    await pipeline.waitForBatch();
+    await database.executeSql(EXTEND_NEED_TO_GROUPS);
   });
+}
 
-  function listChannelsAfter(lastPosition: number) {
-    return catalog
-      .select({ position, providerName, groupKey, code, isRadio, epgChannelId, streamOptions })
-      .from(items)
-      .where(and(eq(items.kind, 'live'), gt(position, lastPosition)))
-      .orderBy(asc(position))
-      .limit(CHANNELS_PER_QUERY);
-  }
+function listChannelsAfter(scope: CatalogScope, lastPosition: number) {
+  const { position, providerName, groupKey, code, isRadio, epgChannelId, streamOptions } = items;
+  return scope.database
+    .select({
+      position,
+      providerName,
+      groupKey,
+      code,
+      isRadio,
+      epgChannelId,
+      streamOptions,
+      categoryId: categories.id,
+    })
+    .from(items)
+    .crossJoin(categories)
+    .where(
+      and(
+        eq(items.kind, 'live'),
+        gt(position, lastPosition),
+        eq(categories.position, items.categoryPosition)
+      )
+    )
+    .orderBy(asc(position))
+    .limit(CHANNELS_PER_QUERY);
 }

@@ -1,43 +1,73 @@
+import chunk from 'lodash/chunk';
+
 import { assertWithinLimit, type ImportLimits } from '~/iptv/limits';
-import { createIdKeys, createNameKeys } from '~/iptv/xmltv/matchKeys';
+import { getSearchWords } from '~/iptv/searchText';
+import {
+  createExactKey,
+  createIdKeys,
+  createNameKeys,
+  getGuideCountry,
+} from '~/iptv/xmltv/matchKeys';
 import type { XmltvChannel, XmltvProgramme } from '~/iptv/xmltv/scanner';
 
-import { CHUNKS_PER_BATCH, createBulkInsert } from '../bulkInsert';
+import { CHUNKS_PER_BATCH, createBatchPipeline, createBulkInsert } from '../bulkInsert';
 import type { Database } from '../database';
+import { repairSchedules } from './repairSchedules';
+import { getCompleteRange, getPreviewRange } from './storedRanges';
 
 export type EpgWriter = {
   addChannel(channel: XmltvChannel): void;
-  /** The next flush drops `programme` unless its channel shares a key with the playlist by then. */
+  /** Returns true for a programme that is known not to be stored. Call it before `addProgramme`. */
+  skipProgramme(channelId: string, startSec: number, endSec: number): boolean;
   addProgramme(programme: XmltvProgramme): void;
-  /** Drops a programme unread, and returns true, if its channel is already known not to match. */
-  skipProgramme(channelId: string): boolean;
   /**
    * Returns the channels that matched only after their programmes were dropped, and accepts their
-   * programmes from now on. None of those is written yet. Call it after `flushRows`.
+   * programmes from now on. Call it after `flushRows`.
    */
   takeLateMatchedIds(): Set<string>;
   /** Await it after each chunk of input. */
   flushIfNeeded(): Promise<void>;
+  /** Starts writing the rows added so far. */
   flushRows(): Promise<void>;
+  waitForBatch(): Promise<void>;
+  finishWriting(): Promise<void>;
 };
 
-type GuideChannel = {
+type GuideChannel = XmltvChannel & {
   position: number;
-  /** `unchecked` while the channel has keys that the next flush compares with the playlist's. */
-  status: 'unchecked' | 'matched' | 'unmatched';
+  /** `hidden` when it shares keys only with playlist channels that need no programmes. */
+  match: 'none' | 'hidden' | 'needed';
+  /** It has keys that the next flush compares with the playlist's. */
+  isUnchecked: boolean;
+  hasProgrammes: boolean;
   hasDroppedProgrammes: boolean;
+  lastEndSec: number;
+  /** A programme was out of order, overlapped another one or had no stop time. */
+  needsRepair: boolean;
 };
+
+const MAX_PREVIEW_PROGRAMME_COUNT = 200_000;
+const CHANNELS_PER_BATCH = 100;
 
 const SELECT_MATCHED_IDS = `
-  SELECT value->>'id' FROM json_each(?)
-  WHERE EXISTS (SELECT 1 FROM playlist_keys WHERE playlist_keys.key = value->>'key')`;
+  SELECT value->>'id', max(is_needed) FROM json_each(?)
+  CROSS JOIN playlist_keys ON playlist_keys.key = value->>'key'
+  CROSS JOIN matches ON matches.position = item_position
+  GROUP BY 1`;
 
 /** Writes one XMLTV source. `database` must already hold the playlist's keys. */
 export async function createEpgWriter(
   database: Database,
-  limits: ImportLimits
+  limits: ImportLimits,
+  nowSec: number
 ): Promise<EpgWriter> {
-  const channelInsert = createBulkInsert(database, 'channels', ['position', 'id']);
+  const channelInsert = createBulkInsert(database, 'channels', [
+    'position',
+    'id',
+    'name',
+    'country',
+    'search_text',
+  ]);
   const keyInsert = createBulkInsert(database, 'channel_keys', ['key', 'channel_position']);
   const programmeInsert = createBulkInsert(database, 'programmes', [
     'channel_position',
@@ -46,74 +76,127 @@ export async function createEpgWriter(
     'title',
     'description',
     'catchup_id',
+    'translations',
+    'utc_offset_minutes',
   ]);
+  const pipeline = createBatchPipeline([channelInsert, keyInsert, programmeInsert]);
+  const completeRange = getCompleteRange(nowSec);
+  const previewRange = getPreviewRange(nowSec);
 
-  const [lastChannel] = await database.executeSql('SELECT max(position) FROM channels');
-  const firstPosition = Number(lastChannel?.[0]) + 1;
+  const [lastKey] = await database.executeSql('SELECT max(channel_position) FROM channel_keys');
+  const firstPosition = Number(lastKey?.[0]) + 1;
   const channelsById = new Map<string, GuideChannel>();
   let programmeCount = 0;
+  let previewCount = 0;
   let chunkCount = 0;
   let uncheckedKeys: { id: string; key: string }[] = [];
-  let pendingProgrammes: { channel: GuideChannel; row: unknown[] }[] = [];
+  const uncheckedProgrammes: XmltvProgramme[] = [];
 
-  function addKeys(id: string, channel: GuideChannel, keys: string[]): void {
+  function addKeys(channel: GuideChannel, keys: string[]): void {
     for (const key of keys) {
       keyInsert.addRow([key, channel.position]);
-      if (channel.status === 'matched') continue;
-      channel.status = 'unchecked';
-      uncheckedKeys.push({ id, key });
+      if (channel.match === 'needed') continue;
+      channel.isUnchecked = true;
+      uncheckedKeys.push({ id: channel.id, key });
     }
   }
 
   function getChannel(id: string): GuideChannel {
     let channel = channelsById.get(id);
     if (!channel) {
-      const position = firstPosition + channelsById.size;
-      channel = { position, status: 'unchecked', hasDroppedProgrammes: false };
+      channel = {
+        id,
+        displayNames: [],
+        position: firstPosition + channelsById.size,
+        match: 'none',
+        isUnchecked: true,
+        hasProgrammes: false,
+        hasDroppedProgrammes: false,
+        lastEndSec: 0,
+        needsRepair: false,
+      };
       channelsById.set(id, channel);
-      channelInsert.addRow([position, id]);
-      addKeys(id, channel, createIdKeys(id));
+      addKeys(channel, createIdKeys(id));
     }
     return channel;
+  }
+
+  function skipProgramme(channelId: string, startSec: number, endSec: number): boolean {
+    if (startSec >= completeRange.endSec || endSec <= completeRange.startSec) return true;
+    const channel = getChannel(channelId);
+    // After one dropped programme, the second pass writes the channel's whole schedule.
+    if (!channel.hasDroppedProgrammes && (channel.match === 'needed' || channel.isUnchecked))
+      return false;
+    const isPreview = startSec < previewRange.endSec && endSec > previewRange.startSec;
+    const isStored =
+      isPreview && channel.match === 'none' && previewCount++ < MAX_PREVIEW_PROGRAMME_COUNT;
+    if (!isStored) channel.hasDroppedProgrammes = true;
+    return !isStored;
+  }
+
+  function writeProgramme(channel: GuideChannel, programme: XmltvProgramme): void {
+    const { startSec, endSec } = programme;
+    if (endSec === null || startSec < channel.lastEndSec) channel.needsRepair = true;
+    if (channel.match === 'needed') programmeCount++;
+    channel.hasProgrammes = true;
+    channel.lastEndSec = endSec ?? startSec;
+    programmeInsert.addRow([
+      channel.position,
+      startSec,
+      channel.lastEndSec,
+      programme.title,
+      programme.description,
+      programme.catchupId,
+      programme.translations,
+      programme.utcOffsetMinutes,
+    ]);
   }
 
   async function checkNewKeys(): Promise<void> {
     if (uncheckedKeys.length === 0) return;
     const rows = await database.executeSql(SELECT_MATCHED_IDS, [JSON.stringify(uncheckedKeys)]);
-    const matchedIds = new Set(rows.flat());
-    for (const { id } of uncheckedKeys)
-      getChannel(id).status = matchedIds.has(id) ? 'matched' : 'unmatched';
+    for (const [id, isNeeded] of rows)
+      getChannel(String(id)).match = isNeeded ? 'needed' : 'hidden';
+    for (const { id } of uncheckedKeys) getChannel(id).isUnchecked = false;
     uncheckedKeys = [];
+
+    for (const programme of uncheckedProgrammes.splice(0)) {
+      const { channelId, startSec, endSec } = programme;
+      if (!skipProgramme(channelId, startSec, endSec ?? startSec))
+        writeProgramme(getChannel(channelId), programme);
+    }
   }
 
   async function flushRows(): Promise<void> {
     await checkNewKeys();
-    for (const { channel, row } of pendingProgrammes) {
-      if (dropUnmatchedProgramme(channel)) continue;
-      programmeInsert.addRow(row);
-      programmeCount++;
-    }
-    pendingProgrammes = [];
-
     assertWithinLimit(limits, 'maxEntryCount', channelsById.size + programmeCount);
-    const batches = [channelInsert, keyInsert, programmeInsert].map((insert) => insert.takeBatch());
-    for (const insertBatch of batches) await insertBatch();
+    await pipeline.startBatch();
+  }
+
+  function writeChannel(channel: GuideChannel): void {
+    const { position, id, displayNames } = channel;
+    const name = displayNames[0] ?? id;
+    const searchText = [...displayNames, id].map((text) => getSearchWords(text).join('')).join(' ');
+    channelInsert.addRow([position, id, name, getGuideCountry(channel), searchText]);
+    keyInsert.addRow([createExactKey({ id, name }), position]);
   }
 
   return {
-    addChannel(channel) {
-      addKeys(channel.id, getChannel(channel.id), createNameKeys(channel));
+    addChannel(element) {
+      const channel = getChannel(element.id);
+      if (channel.displayNames.length === 0) channel.displayNames = element.displayNames;
+      addKeys(channel, createNameKeys(element));
     },
-    addProgramme({ channelId, startSec, endSec, title, description, catchupId }) {
-      const channel = getChannel(channelId);
-      const row = [channel.position, startSec, endSec ?? startSec, title, description, catchupId];
-      pendingProgrammes.push({ channel, row });
+    skipProgramme,
+    addProgramme(programme) {
+      const channel = getChannel(programme.channelId);
+      if (channel.isUnchecked) uncheckedProgrammes.push(programme);
+      else writeProgramme(channel, programme);
     },
-    skipProgramme: (channelId) => dropUnmatchedProgramme(getChannel(channelId)),
     takeLateMatchedIds() {
       const ids = new Set<string>();
       for (const [id, channel] of channelsById) {
-        if (channel.status !== 'matched' || !channel.hasDroppedProgrammes) continue;
+        if (channel.match !== 'needed' || !channel.hasDroppedProgrammes) continue;
         channel.hasDroppedProgrammes = false;
         ids.add(id);
       }
@@ -123,11 +206,21 @@ export async function createEpgWriter(
       if (++chunkCount % CHUNKS_PER_BATCH === 0) await flushRows();
     },
     flushRows,
+    waitForBatch: pipeline.waitForBatch,
+    async finishWriting() {
+      const channels = [...channelsById.values()].filter(
+        (channel) => channel.hasProgrammes || channel.hasDroppedProgrammes
+      );
+      for (const batch of chunk(channels, CHANNELS_PER_BATCH)) {
+        batch.forEach(writeChannel);
+        await pipeline.startBatch();
+      }
+      await pipeline.waitForBatch();
+      const irregularChannels = channels.filter(({ needsRepair }) => needsRepair);
+      await repairSchedules(
+        database,
+        irregularChannels.map(({ position }) => position)
+      );
+    },
   };
-}
-
-/** After one dropped programme, all later ones are dropped too, so a second pass repeats none. */
-function dropUnmatchedProgramme(channel: GuideChannel): boolean {
-  if (channel.status === 'unmatched') channel.hasDroppedProgrammes = true;
-  return channel.hasDroppedProgrammes;
 }

@@ -1,5 +1,6 @@
-import { desc, eq, getTableColumns, inArray, type SQL } from 'drizzle-orm';
+import { and, asc, desc, eq, getTableColumns, inArray, type SQL } from 'drizzle-orm';
 
+import type { GuideChoice, GuideChoices } from '~/iptv/xmltv/matchKeys';
 import type { PictureMode } from '~/services/player';
 
 import type { LiveChannel } from '../catalog/items';
@@ -33,19 +34,63 @@ export function findChannelPreferences(
   );
 }
 
-export async function savePictureMode(
+async function savePreferences(
   database: Database,
   playlistId: string,
   channel: LiveChannel,
-  pictureMode: PictureMode
+  changes: Partial<Pick<ChannelPreferences, 'pictureMode' | 'guideChoice'>>
 ): Promise<void> {
   const stored = await findChannelPreferences(database, playlistId, channel);
   const referenceId =
     stored?.referenceId ?? (await saveReference(database, playlistId, describeItem(channel)));
   await database
     .insert(channelPreferences)
-    .values({ referenceId, pictureMode })
-    .onConflictDoUpdate({ target: channelPreferences.referenceId, set: { pictureMode } });
+    .values({ referenceId, ...changes })
+    .onConflictDoUpdate({ target: channelPreferences.referenceId, set: changes });
+}
+
+export function savePictureMode(
+  database: Database,
+  playlistId: string,
+  channel: LiveChannel,
+  pictureMode: PictureMode
+): Promise<void> {
+  return savePreferences(database, playlistId, channel, { pictureMode });
+}
+
+/** A null `guideChoice` returns `channel` to automatic matching. */
+export function saveGuideChoice(
+  database: Database,
+  playlistId: string,
+  channel: LiveChannel,
+  guideChoice: GuideChoice | null
+): Promise<void> {
+  return savePreferences(database, playlistId, channel, { guideChoice });
+}
+
+export async function listGuideChoices(
+  database: Database,
+  playlistId: string
+): Promise<GuideChoices> {
+  const rows = await database
+    .select({ groupKey: itemReferences.groupKey, choice: channelPreferences.guideChoice })
+    .from(channelPreferences)
+    .crossJoin(itemReferences)
+    .where(
+      and(
+        eq(itemReferences.id, channelPreferences.referenceId),
+        eq(itemReferences.playlistId, playlistId)
+      )
+    )
+    .orderBy(asc(channelPreferences.referenceId));
+  const choices = new Map<string, GuideChoice>();
+  // As in `findChannelPreferences`, the last row of a group applies.
+  for (const { groupKey, choice } of rows) {
+    if (groupKey === null) continue;
+    if (choice) choices.set(groupKey, choice);
+    else choices.delete(groupKey);
+  }
+  return choices;
 }
 
 /** A null `version` returns `channel` to the automatic selection. */
@@ -64,6 +109,19 @@ export async function saveChosenVersion(
       hasChosenVersion: version !== null,
       chosenQuality: version?.quality,
       pictureMode: stored?.pictureMode,
+      guideChoice: stored?.guideChoice,
     }),
   ]);
+}
+
+/** Lists the channel groups that the viewer has any data for, such as a favorite or a reminder. */
+export async function listReferencedGroupKeys(
+  database: Database,
+  playlistId: string
+): Promise<string[]> {
+  const rows = await database
+    .selectDistinct({ groupKey: itemReferences.groupKey })
+    .from(itemReferences)
+    .where(and(eq(itemReferences.playlistId, playlistId), eq(itemReferences.itemType, 'live')));
+  return rows.flatMap(({ groupKey }) => groupKey ?? []);
 }

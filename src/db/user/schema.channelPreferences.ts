@@ -1,6 +1,7 @@
 import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import type { Quality } from '~/iptv/names/tags';
+import type { GuideChoice } from '~/iptv/xmltv/matchKeys';
 import type { PictureMode } from '~/services/player';
 
 import { itemReferences } from './schema.itemReferences';
@@ -15,4 +16,6 @@ export const channelPreferences = sqliteTable('channel_preferences', {
   /** A refresh that removes the chosen version moves the reference to one of another quality. */
   chosenQuality: text().$type<Quality>(),
   pictureMode: text().$type<PictureMode>().notNull().default('fit'),
+  /** Null matches the guide automatically. */
+  guideChoice: text({ mode: 'json' }).$type<GuideChoice>(),
 });

@@ -31,7 +31,11 @@ export const playlists = sqliteTable('playlists', {
   /** Names the active EPG file. Null while the playlist has no guide. */
   epgGeneration: text(),
   epgRefreshedAt: text(),
+  /** Why the last guide import failed. */
+  epgError: text({ mode: 'json' }).$type<ImportFailure>(),
   epgOffsetMinutes: integer().notNull().default(0),
+  /** Added to the time that is requested from an archive. */
+  catchupOffsetMinutes: integer().notNull().default(0),
   /** The `TextDecoder` label of the playlist's text. */
   textEncoding: text().notNull().default(DEFAULT_TEXT_ENCODING),
   /** True once a download has timed out before its first byte. Later ones wait longer. */

@@ -8,6 +8,7 @@ import { readPlaylistSecrets } from '~/db/user/playlistSecrets';
 import { createPasswordMasker } from '~/iptv/credentials';
 import { DEFAULT_IMPORT_LIMITS, type ImportLimits } from '~/iptv/limits';
 import { getNowSec, HOUR_SEC } from '~/iptv/xmltv/programmes';
+import { createErrorLogger } from '~/utils/diagnostics';
 import { ImportError, throwIfCancelled, toImportError } from '~/utils/errors';
 
 import type { Scheduler } from '../scheduler';
@@ -15,8 +16,6 @@ import { listGuideUrls } from './guideUrls';
 import { writeEpg, type WrittenEpg } from './writeEpg';
 
 export type EpgImportOptions = {
-  /** Selects among the translations of a title or description. */
-  language: string;
   /** Selects among many sources, where the viewer has not chosen countries. */
   deviceCountries?: string[];
   /** Replaces the playlist's own sources. */
@@ -43,22 +42,24 @@ export function isEpgStale(
 
 /**
  * Writes a new EPG file, and activates it with one update of the playlist's row. A failure leaves
- * the previous guide as it was. Rejects with `ImportError`.
+ * the previous guide as it was, and is stored as `epgError`. Rejects with `ImportError`.
  */
 export async function importEpg(
   storage: Storage,
   playlistId: string,
-  options: EpgImportOptions
+  options: EpgImportOptions = {}
 ): Promise<void> {
   try {
     await replaceEpg(storage, playlistId, options);
   } catch (cause) {
     const error = toImportError(cause, 'unexpected');
-    // An early retry would download the same oversized guide.
-    if (error.code === 'size-limit-exceeded')
-      await updatePlaylist(storage.userDatabase, playlistId, {
-        epgRefreshedAt: new Date().toISOString(),
-      });
+    if (error.code === 'cancelled' || options.signal?.aborted) throw error;
+    // An early retry would download the same oversized or unsupported file.
+    const isPermanent = error.code === 'size-limit-exceeded' || error.failure.fileFormat;
+    await updatePlaylist(storage.userDatabase, playlistId, {
+      epgError: error.failure,
+      ...(isPermanent && { epgRefreshedAt: new Date().toISOString() }),
+    }).catch(createErrorLogger('storeEpgError'));
     throw error;
   }
 }
@@ -68,7 +69,7 @@ async function replaceEpg(
   playlistId: string,
   options: EpgImportOptions
 ): Promise<void> {
-  const { language, nowSec = getNowSec(), limits = DEFAULT_IMPORT_LIMITS, signal } = options;
+  const { nowSec = getNowSec(), limits = DEFAULT_IMPORT_LIMITS, signal } = options;
   const playlist = await getPlaylist(storage.userDatabase, playlistId);
 
   const secrets = await readPlaylistSecrets(storage.secrets, playlist);
@@ -85,7 +86,6 @@ async function replaceEpg(
   try {
     const writeOptions = {
       urls,
-      language,
       nowSec,
       limits,
       maskPassword,
@@ -99,7 +99,7 @@ async function replaceEpg(
         'incomplete',
         `Guide has scheduledChannelCount=${epg.scheduledChannelCount}`
       );
-    if (epg.programmeCount > 0) activeGeneration = generation;
+    if (epg.hasChannels) activeGeneration = generation;
     await activateEpg(storage, playlist, activeGeneration);
   } finally {
     if (activeGeneration === null) await deleteDatabaseFiles(storage.files, location);
@@ -128,6 +128,7 @@ async function activateEpg(
 ): Promise<void> {
   await updatePlaylist(storage.userDatabase, id, {
     epgGeneration: generation,
+    epgError: null,
     epgRefreshedAt: new Date().toISOString(),
   });
   await storage.guides.closeDatabase(id);

@@ -1,21 +1,24 @@
-import { finalizeEpg } from '~/db/epg/finalize';
+import { copyArchivedProgrammes } from '~/db/epg/archivedProgrammes';
+import { matchChannels } from '~/db/epg/matchChannels';
 import { copyPlaylistKeys } from '~/db/epg/playlistKeys';
-import { countProgrammes, countScheduledChannels } from '~/db/epg/programmes';
-import { openEpgFile, type Storage } from '~/db/storage';
+import { countScheduledChannels } from '~/db/epg/programmes';
+import { channels } from '~/db/epg/schema';
+import { buildSearchIndex } from '~/db/epg/searchIndex';
+import { findEpgDatabase, openEpgFile, type Storage } from '~/db/storage';
 import type { Playlist } from '~/db/user/playlists';
 import type { MaskPassword } from '~/iptv/credentials';
 import type { ImportLimits } from '~/iptv/limits';
 import { getUserAgent } from '~/iptv/userAgents';
 import type { FileLocation } from '~/services/files';
-import { logError } from '~/utils/diagnostics';
+import { createErrorLogger, logError } from '~/utils/diagnostics';
 import { throwIfCancelled } from '~/utils/errors';
 
 import type { Scheduler } from '../scheduler';
+import { readGuideSelection } from './guideSelection';
 import { readXmltvSource } from './readXmltvSource';
 
 export type EpgWriteOptions = {
   urls: string[];
-  language: string;
   nowSec: number;
   limits: ImportLimits;
   maskPassword: MaskPassword;
@@ -24,7 +27,8 @@ export type EpgWriteOptions = {
 };
 
 export type WrittenEpg = {
-  programmeCount: number;
+  /** Unmatched channels count, because the viewer can choose them. */
+  hasChannels: boolean;
   scheduledChannelCount: number;
   hasFailedSource: boolean;
 };
@@ -34,13 +38,13 @@ export async function writeEpg(
   storage: Storage,
   playlist: Playlist,
   location: FileLocation,
-  { urls, language, nowSec, limits, maskPassword, signal, scheduler }: EpgWriteOptions
+  { urls, nowSec, limits, maskPassword, signal, scheduler }: EpgWriteOptions
 ): Promise<WrittenEpg> {
   const database = await openEpgFile(storage, location);
   try {
-    await copyPlaylistKeys(await storage.catalogs.getDatabase(playlist.id), database);
+    await copyPlaylistKeys(await readGuideSelection(storage, playlist.id), database);
 
-    const context = { files: storage.files, database, language, nowSec, maskPassword };
+    const context = { files: storage.files, database, nowSec, maskPassword };
     const errors: unknown[] = [];
     for (const url of urls) {
       const download = {
@@ -59,9 +63,14 @@ export async function writeEpg(
     }
     if (errors.length === urls.length) throw errors[0];
 
-    await finalizeEpg(database);
+    await matchChannels(database, nowSec);
+    // A damaged previous guide must not prevent its own replacement.
+    await findEpgDatabase(storage, playlist.id)
+      .then((previous) => previous && copyArchivedProgrammes(previous, database, nowSec))
+      .catch(createErrorLogger('copyArchivedProgrammes'));
+    await buildSearchIndex(database, nowSec);
     return {
-      programmeCount: await countProgrammes(database),
+      hasChannels: (await database.select().from(channels).limit(1)).length > 0,
       scheduledChannelCount: await countScheduledChannels(database, nowSec),
       hasFailedSource: errors.length > 0,
     };

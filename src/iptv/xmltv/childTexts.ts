@@ -1,7 +1,7 @@
 import { decodeText, NAME_TERMINATORS } from './markup';
 
 type ChildTag = { startPrefix: string; endPrefix: string };
-type ChildText = { startIndex: number; textIndex: number; endIndex: number; text: string };
+export type ChildText = { startIndex: number; textIndex: number; endIndex: number; text: string };
 
 export const TITLE_TAG: ChildTag = { startPrefix: '<title', endPrefix: '</title' };
 export const DESCRIPTION_TAG: ChildTag = { startPrefix: '<desc', endPrefix: '</desc' };
@@ -20,17 +20,16 @@ export function listChildTexts(content: string, tag: ChildTag): ChildText[] {
   return children;
 }
 
-/** Returns the text in `language`, else the first text, else null. */
-export function findChildText(content: string, tag: ChildTag, language: string): string | null {
-  const firstChild = findNextChild(content, tag, 0);
-  if (!firstChild) return null;
-  if (!content.includes(tag.startPrefix, firstChild.endIndex)) return firstChild.text;
-
-  const translation = listChildTexts(content, tag).find(({ startIndex, textIndex }) => {
+/** Returns the text of the first of `children` whose `lang` is `language`. */
+export function findTranslation(
+  content: string,
+  children: ChildText[],
+  language: string
+): string | undefined {
+  return children.find(({ startIndex, textIndex }) => {
     const startTag = content.slice(startIndex, textIndex);
     return LANGUAGE_PATTERN.exec(startTag)?.[1]?.toLowerCase() === language;
-  });
-  return (translation ?? firstChild).text;
+  })?.text;
 }
 
 /** The only attribute of these elements is `lang`, so the first `>` ends the start tag. */

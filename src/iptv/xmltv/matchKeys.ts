@@ -18,6 +18,14 @@ export type MatchableChannel = {
   streamOptions: StreamOptions | null;
 };
 
+export type GuideChannelName = { id: string; name: string };
+
+/** The viewer's manual match of a playlist channel. `none` leaves it without a guide. */
+export type GuideChoice = GuideChannelName | 'none';
+
+/** Keyed by `groupKey`. */
+export type GuideChoices = ReadonlyMap<string, GuideChoice>;
+
 /** The import gives this key to the guide channel that any version of the group matches best. */
 export const GROUP_KEY_PREFIX = 'group:';
 /** For playlist channels without a country. The import removes it where countries share a name. */
@@ -29,9 +37,25 @@ export function createIdKeys(id: string): string[] {
   return [`id:${id}`, createFoldedIdKey(id)];
 }
 
+/** Tells apart the channels of two sources that use one id. */
+export function createExactKey({ id, name }: GuideChannelName): string {
+  return `exact:${id}|${name}|`;
+}
+
+/** The name precedes the id, because a guide that renumbers gives the id to another channel. */
+export function createChoiceKeys(choice: GuideChoice): string[] {
+  if (choice === 'none') return [];
+  const cleanNameKey = createNameKeys({ id: choice.id, displayNames: [choice.name] }).slice(0, 1);
+  return [createExactKey(choice), ...cleanNameKey, ...createIdKeys(choice.id)];
+}
+
+export function getGuideCountry({ id, displayNames }: XmltvChannel): string | null {
+  return displayNames.map(getNameCountry).find(Boolean) ?? parseGuideIdCountry(id);
+}
+
 /** Returns the name keys of a guide channel. */
 export function createNameKeys({ id, displayNames }: XmltvChannel): string[] {
-  const country = displayNames.map(getNameCountry).find(Boolean) ?? parseGuideIdCountry(id);
+  const country = getGuideCountry({ id, displayNames });
   const countries = country ? [country, ANY_COUNTRY] : [''];
   const keys = displayNames.flatMap((name) => {
     const { cleanName, coreName } = parseGuideName(name, country);

@@ -30,3 +30,12 @@ it('sorts ranges, and removes duplicates and overlaps', () => {
     { startSec: 200, endSec: 300 },
   ]);
 });
+
+it('continues a range after one that it encloses', () => {
+  const ranges = [
+    { title: 'Show', startSec: 0, endSec: 400 },
+    { title: 'Newsflash', startSec: 100, endSec: 105 },
+  ];
+
+  expect(removeOverlaps(ranges).at(-1)).toEqual({ title: 'Show', startSec: 105, endSec: 400 });
+});

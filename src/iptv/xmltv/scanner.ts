@@ -2,12 +2,22 @@ import { ImportError, UnexpectedBodyError } from '~/utils/errors';
 import { memoizeParser } from '~/utils/memoizeParser';
 
 import { assertWithinLimit, type ImportLimits } from '../limits';
-import { DESCRIPTION_TAG, findChildText, listChildTexts, NAME_TAG, TITLE_TAG } from './childTexts';
+import {
+  DESCRIPTION_TAG,
+  findTranslation,
+  listChildTexts,
+  NAME_TAG,
+  TITLE_TAG,
+  type ChildText,
+} from './childTexts';
 import { decodeText, isTagAt, normalizeMarkup, readElement, type XmlElement } from './markup';
-import { parseXmltvTime } from './time';
+import { parseUtcOffsetMinutes, parseXmltvTime } from './time';
 import type { TextSink } from '../m3u/lineSplitter';
 
 export type XmltvChannel = { id: string; displayNames: string[] };
+
+/** By language. It omits a text that the guide lacks in that language, or lists first. */
+export type Translations = Record<string, { title?: string; description?: string }>;
 
 export type XmltvProgramme = {
   channelId: string;
@@ -17,49 +27,76 @@ export type XmltvProgramme = {
   title: string;
   description: string | null;
   catchupId: string | null;
+  translations: Translations | null;
+  utcOffsetMinutes: number | null;
 };
 
 export type XmltvScannerOptions = {
   limits: ImportLimits;
-  /** Selects among the translations of a title or description. */
-  language: string;
-  /** The programmes of a channel are skipped when this returns true. */
-  isChannelSkipped(channelId: string): boolean;
+  /** The languages whose translations are read. */
+  languages: readonly string[];
+  /** A programme's texts are not read when this returns true. `endSec` is `startSec` without a stop. */
+  isProgrammeSkipped(channelId: string, startSec: number, endSec: number): boolean;
   onChannel(channel: XmltvChannel): void;
   onProgramme(programme: XmltvProgramme): void;
 };
 
 const MAX_CACHED_TIME_COUNT = 50_000;
 
+function parseTimeAttribute(value: string) {
+  const text = decodeText(value);
+  return { timeSec: parseXmltvTime(text), utcOffsetMinutes: parseUtcOffsetMinutes(text) };
+}
+
 /** Creates a streaming XMLTV scanner. It skips an invalid element instead of rejecting the guide. */
 export function createXmltvScanner(options: XmltvScannerOptions): TextSink {
-  const { limits, language, isChannelSkipped, onChannel, onProgramme } = options;
+  const { limits, languages, isProgrammeSkipped, onChannel, onProgramme } = options;
   // The same start and stop times recur on every channel.
-  const getTimeSec = memoizeParser(
-    (text) => parseXmltvTime(decodeText(text)),
-    MAX_CACHED_TIME_COUNT
-  );
+  const getTime = memoizeParser(parseTimeAttribute, MAX_CACHED_TIME_COUNT);
   let unfinishedSection = '';
   let unfinishedElement = '';
   let rootState: 'absent' | 'open' | 'closed' = 'absent';
 
   function emitProgramme({ attributes, content }: XmlElement): void {
     const channelId = decodeText(attributes.channel ?? '');
-    if (channelId === '' || isChannelSkipped(channelId)) return;
-    const startSec = getTimeSec(attributes.start ?? '');
-    const title = findChildText(content, TITLE_TAG, language);
-    if (startSec === null || title === null) return;
+    const { timeSec: startSec, utcOffsetMinutes } = getTime(attributes.start ?? '');
+    if (channelId === '' || startSec === null) return;
+    const stopSec = getTime(attributes.stop ?? '').timeSec;
+    const endSec = stopSec !== null && stopSec > startSec ? stopSec : null;
+    if (isProgrammeSkipped(channelId, startSec, endSec ?? startSec)) return;
 
-    const endSec = getTimeSec(attributes.stop ?? '');
+    const titles = listChildTexts(content, TITLE_TAG);
+    if (!titles[0]) return;
+    const descriptions = listChildTexts(content, DESCRIPTION_TAG);
+    const hasTranslations = titles.length > 1 || descriptions.length > 1;
     const catchupId = attributes['catchup-id'];
     onProgramme({
       channelId,
       startSec,
-      endSec: endSec !== null && endSec > startSec ? endSec : null,
-      title,
-      description: findChildText(content, DESCRIPTION_TAG, language),
+      endSec,
+      title: titles[0].text,
+      description: descriptions[0]?.text ?? null,
       catchupId: (catchupId && decodeText(catchupId)) || null,
+      translations: hasTranslations ? readTranslations(content, titles, descriptions) : null,
+      utcOffsetMinutes,
     });
+  }
+
+  function readTranslations(
+    content: string,
+    titles: ChildText[],
+    descriptions: ChildText[]
+  ): Translations {
+    function findText(children: ChildText[], language: string): string | undefined {
+      const text = findTranslation(content, children, language);
+      return text === children[0]?.text ? undefined : text;
+    }
+    return Object.fromEntries(
+      languages.map((language) => [
+        language,
+        { title: findText(titles, language), description: findText(descriptions, language) },
+      ])
+    );
   }
 
   function emitChannel({ attributes, content }: XmlElement): void {

@@ -40,6 +40,12 @@ export function parseXmltvTime(text: string): number | null {
   return wallTimeMs / 1000 - offsetMinutes * 60;
 }
 
+/** Returns the UTC offset that a time states, or null without one. */
+export function parseUtcOffsetMinutes(text: string): number | null {
+  const zone = TIME_PATTERN.exec(text.trim())?.at(-1);
+  return zone ? parseZoneOffsetMinutes(zone) : null;
+}
+
 function parseZoneOffsetMinutes(text: string): number | null {
   const zone = text.toUpperCase();
   const match = NUMERIC_ZONE_PATTERN.exec(zone);

@@ -70,7 +70,7 @@ export function servePlaylistWithGuide(entries = ENTRIES) {
 
 export async function installImportedGuide(entries) {
   const installation = await installPlaylist(servePlaylistWithGuide(entries));
-  await importEpg(installation.storage, installation.playlistId, { language: 'en' });
+  await importEpg(installation.storage, installation.playlistId);
   return installation;
 }
 

@@ -33,7 +33,7 @@ async function renderWithApiGuide(schedule) {
   const services = createTestServices();
   const storage = await openStorage(services);
   const playlistId = await addApiPlaylist(storage, provider.url, DEMO_ACCOUNT);
-  await importEpg(storage, playlistId, { language: 'en' });
+  await importEpg(storage, playlistId);
   await renderApp({ services });
 }
 

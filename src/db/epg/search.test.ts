@@ -1,0 +1,124 @@
+import range from 'lodash/range';
+
+import { searchProgrammes } from './search';
+import { formatGuide, formatProgramme } from '../../../test/formatGuide';
+import {
+  createGuideFixture,
+  formatCurrentProgramme,
+  formatScheduleGuide,
+  getTimeSec,
+  KUZEY_ENTRY,
+  summarizeSchedule,
+} from '../../../test/guideFixture';
+import { openScope } from '../../../test/testStorage';
+import { saveGuideChoice } from '../user/channelPreferences';
+
+const ARCHIVE_ENTRY = { name: 'Kuzey News HD', attributes: 'tvg-id="kuzey.tr" catchup="shift"' };
+const VOLTA_ENTRY = { name: 'Volta', group: 'Sports', attributes: 'tvg-id="volta.tr"' };
+const DERBY_GUIDE = formatGuide(
+  ['kuzey.tr', 'volta.tr'].map((id) => formatCurrentProgramme(id, 'Derby'))
+);
+
+async function openSearch(guide, entries = [KUZEY_ENTRY]) {
+  const fixture = await createGuideFixture(entries);
+  await fixture.importGuides([guide]);
+  const scope = await openScope(fixture.storage, fixture.playlistId);
+  async function search(text, { hours = [0, 24], exclusions = {}, ...options } = {}) {
+    const [startSec, endSec] = hours.map(getTimeSec);
+    const query = { text, range: { startSec, endSec }, limit: 10, ...options };
+    return searchProgrammes(await fixture.openEpgScope(), { ...scope, ...exclusions }, query);
+  }
+  return { ...fixture, search };
+}
+
+const summarizeMatches = (matches) => summarizeSchedule(matches.map(({ programme }) => programme));
+const listChannelNames = (matches) => matches.map(({ channel }) => channel.name);
+
+it.each([
+  ['Boğazspor – Kalespor', 'kale BOGAZ'],
+  ['IŞIKLI İSTANBUL', 'ışıklı istanbul'],
+  ['Kıyı Ligi', 'KİYİ'],
+  ['Grey’s Harbor', "grey's"],
+  ["L'Avventura", 'avventura'],
+  ['Новый День', 'новый'],
+  ['Rock AND Roll', '"AND" roll* ('],
+])('finds %j with %j', async (title, text) => {
+  const { search } = await openSearch(formatGuide([formatCurrentProgramme('kuzey.tr', title)]));
+
+  expect(await search(text)).toMatchObject([{ programme: { title } }]);
+});
+
+it.each(['', '*', 'erby', 'derby final'])('finds nothing with %j', async (text) => {
+  const { search } = await openSearch(DERBY_GUIDE);
+
+  expect(await search(text)).toEqual([]);
+});
+
+it('lists the programmes that overlap the range, earliest first', async () => {
+  const { search } = await openSearch(formatScheduleGuide('A 3..4, A -2..-1, A -1..1, A 24..25'));
+
+  expect(summarizeMatches(await search('a'))).toBe('A -1..1, A 3..4');
+});
+
+it('adds tvg-shift before it applies the range', async () => {
+  const entry = { name: 'Kuzey', attributes: 'tvg-id="kuzey.tr" tvg-shift="2"' };
+  const { search } = await openSearch(formatScheduleGuide('A -2..-1, A 23..24'), [entry]);
+
+  expect(summarizeMatches(await search('a'))).toBe('A 0..1');
+});
+
+it('lists a group once, with the version that has an archive', async () => {
+  const { search } = await openSearch(DERBY_GUIDE, [KUZEY_ENTRY, ARCHIVE_ENTRY]);
+
+  expect(await search('derby')).toMatchObject([
+    { channel: { providerName: 'Kuzey News' }, archiveChannel: { providerName: 'Kuzey News HD' } },
+  ]);
+});
+
+it.each([
+  ['an archive', ARCHIVE_ENTRY, 'A -2..-1, A -50..-49'],
+  ['no archive', KUZEY_ENTRY, ''],
+])('lists the replays of a channel with %s, latest first', async (_, entry, expected) => {
+  const { search } = await openSearch(formatScheduleGuide('A -50..-49, A -2..-1, A -1..1'), [
+    entry,
+  ]);
+
+  expect(summarizeMatches(await search('a', { hours: [-99, 0], isReplay: true }))).toBe(expected);
+});
+
+it.each(['lockedCategoryIds', 'unreviewedCategoryIds', 'hiddenCategoryIds'])(
+  'omits the channels of %s',
+  async (field) => {
+    const { search, channels } = await openSearch(DERBY_GUIDE, [KUZEY_ENTRY, VOLTA_ENTRY]);
+
+    const matches = await search('derby', { exclusions: { [field]: [channels[0].categoryId] } });
+
+    expect(listChannelNames(matches)).toEqual(['Volta']);
+  }
+);
+
+it('reads past more locked hits than the limit', async () => {
+  const guide = formatGuide([
+    ...range(20).map((hour) => formatProgramme({ title: 'Derby', startSec: getTimeSec(hour) })),
+    formatProgramme({ channelId: 'volta.tr', title: 'Derby', startSec: getTimeSec(22) }),
+  ]);
+  const { search, channels } = await openSearch(guide, [KUZEY_ENTRY, VOLTA_ENTRY]);
+  const exclusions = { lockedCategoryIds: [channels[0].categoryId] };
+
+  expect(listChannelNames(await search('derby', { limit: 2, exclusions }))).toEqual(['Volta']);
+});
+
+it('follows manual matches that are newer than the import', async () => {
+  const { search, storage, playlistId, channels } = await openSearch(DERBY_GUIDE, [
+    KUZEY_ENTRY,
+    { name: 'Vadi' },
+  ]);
+
+  await saveGuideChoice(storage.userDatabase, playlistId, channels[0], 'none');
+  await saveGuideChoice(storage.userDatabase, playlistId, channels[1], {
+    id: 'kuzey.tr',
+    name: 'kuzey.tr',
+  });
+
+  expect(listChannelNames(await search('derby'))).toEqual(['Vadi']);
+});

@@ -1,0 +1,156 @@
+import { and, asc, eq, inArray, max, min } from 'drizzle-orm';
+import groupBy from 'lodash/groupBy';
+import maxBy from 'lodash/maxBy';
+import orderBy from 'lodash/orderBy';
+import uniq from 'lodash/uniq';
+import uniqBy from 'lodash/uniqBy';
+
+import {
+  getArchiveDurationSec,
+  getShiftSec,
+  shiftRange,
+  type Programme,
+  type TimeRange,
+} from '~/iptv/xmltv/programmes';
+
+import { selectItems, type LiveChannel } from '../catalog/items';
+import { items } from '../catalog/schema';
+import { matchVisible, type CatalogScope } from '../catalog/scope';
+import { selectValues } from '../database';
+import { findGuidePositions } from './programmes';
+import { channels, matches } from './schema';
+import type { EpgScope } from './scope';
+import { listIndexHits } from './searchIndex';
+
+export type ProgrammeQuery = {
+  /** Matches titles in any language by word prefixes, in any order. */
+  text: string;
+  range: TimeRange;
+  limit: number;
+  /** Selects the programmes that have ended by the end of `range`, on channels with an archive. */
+  isReplay?: boolean;
+};
+
+export type ProgrammeMatch = {
+  programme: Programme;
+  /** The first version of the group that has the programme. */
+  channel: LiveChannel;
+  /** The version with the longest archive. Null when none has one. */
+  archiveChannel: LiveChannel | null;
+};
+
+type GuidedGroup = Omit<ProgrammeMatch, 'programme'>;
+
+const LIMIT_GROWTH_FACTOR = 3;
+
+/**
+ * Returns the programmes that overlap `range`, once for each channel group that is neither locked
+ * nor hidden. They are in the order of their start times, which `isReplay` reverses.
+ */
+export async function searchProgrammes(
+  epgScope: EpgScope,
+  catalogScope: CatalogScope,
+  { text, range, limit, isReplay = false }: ProgrammeQuery
+): Promise<ProgrammeMatch[]> {
+  const indexQuery = { text, isReplay, range: await getSourceRange(epgScope, range) };
+  const groupsByPosition = new Map<number, GuidedGroup[]>();
+  const isSelected = ({ programme, archiveChannel }: ProgrammeMatch) =>
+    programme.endSec > range.startSec &&
+    (isReplay
+      ? programme.endSec <= range.endSec && archiveChannel !== null
+      : programme.startSec < range.endSec);
+
+  // Only the catalog knows which hits are locked or hidden, so more are read until enough remain.
+  for (let hitLimit = limit; ; hitLimit *= LIMIT_GROWTH_FACTOR) {
+    const excludedPositions = [...groupsByPosition.keys()].filter(
+      (position) => groupsByPosition.get(position)?.length === 0
+    );
+    const hits = await listIndexHits(epgScope, {
+      ...indexQuery,
+      excludedPositions,
+      limit: hitLimit,
+    });
+    const newPositions = uniq(hits.map((hit) => hit.channelPosition)).filter(
+      (position) => !groupsByPosition.has(position)
+    );
+    for (const [position, groups] of await listGuidedGroups(epgScope, catalogScope, newPositions))
+      groupsByPosition.set(position, groups);
+
+    const candidates = hits.flatMap(({ channelPosition, programme }) =>
+      (groupsByPosition.get(channelPosition) ?? []).map((group) => {
+        const shiftSec = getShiftSec(group.channel.streamOptions) + epgScope.offsetMinutes * 60;
+        return { ...group, programme: shiftRange(programme, shiftSec) };
+      })
+    );
+    const results = uniqBy(candidates.filter(isSelected), getMatchKey);
+    if (results.length >= limit || hits.length < hitLimit)
+      return orderBy(results, 'programme.startSec', isReplay ? 'desc' : 'asc').slice(0, limit);
+  }
+}
+
+function getMatchKey({ channel, programme }: ProgrammeMatch): string {
+  return `${programme.startSec} ${channel.groupKey}`;
+}
+
+/** Returns the stored times that the playlist's offset and any `tvg-shift` can move into `range`. */
+async function getSourceRange(
+  { database, offsetMinutes }: EpgScope,
+  range: TimeRange
+): Promise<TimeRange> {
+  const shifts = await database
+    .select({ minSec: min(matches.shiftSec), maxSec: max(matches.shiftSec) })
+    .from(matches)
+    .get();
+  const { startSec, endSec } = shiftRange(range, -offsetMinutes * 60);
+  return { startSec: startSec - (shifts?.maxSec ?? 0), endSec: endSec - (shifts?.minSec ?? 0) };
+}
+
+/** Returns each of `positions` with the visible groups that display its programmes. */
+async function listGuidedGroups(
+  epgScope: EpgScope,
+  catalogScope: CatalogScope,
+  positions: number[]
+): Promise<[number, GuidedGroup[]][]> {
+  if (positions.length === 0) return [];
+  const versions = await listCandidateVersions(epgScope, catalogScope, positions);
+  const guidePositions = await findGuidePositions(epgScope, versions);
+  const versionsByPosition = groupBy(versions, ({ id }) => guidePositions.get(id));
+  const getArchiveRank = ({ streamOptions }: LiveChannel) =>
+    getArchiveDurationSec(streamOptions) || undefined;
+
+  return positions.map((position) => {
+    const guidedVersions = versionsByPosition[position] ?? [];
+    const versionsByGroup = groupBy(guidedVersions, 'groupKey');
+    const groups = uniqBy(guidedVersions, 'groupKey').map((channel) => ({
+      channel,
+      archiveChannel: maxBy(versionsByGroup[channel.groupKey], getArchiveRank) ?? null,
+    }));
+    return [position, groups];
+  });
+}
+
+/** The viewer can have matched a group by hand since the import, so every such group is included. */
+async function listCandidateVersions(
+  { database, choices }: EpgScope,
+  catalogScope: CatalogScope,
+  positions: number[]
+): Promise<LiveChannel[]> {
+  const rows = await database
+    .selectDistinct({ id: channels.id, groupKey: matches.groupKey })
+    .from(channels)
+    .leftJoin(matches, eq(matches.channelPosition, channels.position))
+    .where(inArray(channels.position, selectValues(positions)));
+  const groupKeys = rows.flatMap(({ groupKey }) => groupKey ?? []);
+  // A guide that version 1 imported has no `matches` until its next import.
+  const isCandidate =
+    groupKeys.length > 0
+      ? inArray(items.groupKey, selectValues([...groupKeys, ...choices.keys()]))
+      : and(
+          eq(items.kind, 'live'),
+          inArray(items.epgChannelId, selectValues(rows.map(({ id }) => id)))
+        );
+  return selectItems(catalogScope, 'live', {
+    where: and(isCandidate, matchVisible(catalogScope, items)),
+    orderBy: [asc(items.position)],
+  });
+}

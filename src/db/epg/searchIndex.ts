@@ -1,0 +1,73 @@
+import { sql } from 'drizzle-orm';
+
+import { splitWords } from '~/iptv/searchText';
+import { DAY_SEC, type Programme, type TimeRange } from '~/iptv/xmltv/programmes';
+
+import { createExactExpression } from '../catalog/matchExpressions';
+import { selectValues, type Database } from '../database';
+import { selectTitle } from './programmes';
+import type { EpgScope } from './scope';
+
+/** Its times are as the source states them. */
+export type IndexHit = { channelPosition: number; programme: Programme };
+
+type IndexQuery = {
+  text: string;
+  range: TimeRange;
+  isReplay: boolean;
+  excludedPositions: number[];
+  limit: number;
+};
+
+// The rowid is `start_sec * ROWID_FACTOR + channel_position`, as `programme_search_rows` defines it.
+// So the index returns hits in time order, and a query stops at its limit however many there are.
+const ROWID_FACTOR = sql.raw('100000000');
+const MAX_DURATION_SEC = DAY_SEC;
+/** The largest time offset of a playlist. */
+const MAX_OFFSET_SEC = DAY_SEC / 2;
+
+const INSERT_INDEX_ROWS = `
+  INSERT INTO programme_search (rowid, tokens)
+  SELECT search_id, tokens FROM (
+    SELECT channel_position, ? - max(archive_duration_sec + shift_sec) AS min_end_sec
+    FROM matches WHERE is_needed GROUP BY channel_position
+  ) CROSS JOIN programme_search_rows USING (channel_position)
+  WHERE end_sec > min_end_sec ORDER BY search_id`;
+
+/** Indexes the titles of the matched programmes that can still be watched. */
+export async function buildSearchIndex(database: Database, nowSec: number): Promise<void> {
+  // By default SQLite sorts in memory, which would grow with the guide.
+  await database.executeSql('PRAGMA temp_store = FILE');
+  await database.executeSql(INSERT_INDEX_ROWS, [nowSec - MAX_OFFSET_SEC]);
+}
+
+/** Lists the programmes that overlap `range` and have each word of `text` as a word prefix. */
+export async function listIndexHits(
+  scope: EpgScope,
+  { text, range, isReplay, excludedPositions, limit }: IndexQuery
+): Promise<IndexHit[]> {
+  // The tokenizer folds the letter case and diacritics of titles and queries alike, except for `ı`.
+  const words = splitWords(text.normalize('NFC').replaceAll('ı', 'i'));
+  if (words.length === 0) return [];
+
+  const position = sql`programme_search.rowid % ${ROWID_FACTOR}`;
+  const hasArchive = sql`EXISTS (
+    SELECT 1 FROM matches WHERE matches.channel_position = ${position} AND archive_duration_sec > 0)`;
+  // iOS binds every number as REAL, and FTS5 ignores a rowid constraint that is not an INTEGER.
+  const getRowid = (timeSec: number) => sql`CAST(${timeSec} AS INTEGER) * ${ROWID_FACTOR}`;
+  const rows = await scope.database.values<[number, number, number, string, string | null]>(sql`
+    SELECT channel_position, start_sec, end_sec, ${selectTitle(scope)}, catchup_id
+    FROM programme_search CROSS JOIN programmes
+      ON channel_position = ${position} AND start_sec = programme_search.rowid / ${ROWID_FACTOR}
+    WHERE programme_search MATCH ${createExactExpression(words)}
+      AND programme_search.rowid >= ${getRowid(range.startSec - MAX_DURATION_SEC)}
+      AND programme_search.rowid < ${getRowid(range.endSec)}
+      AND ${position} NOT IN ${selectValues(excludedPositions)}
+      AND ${isReplay ? hasArchive : sql`TRUE`} AND end_sec > ${range.startSec}
+    ORDER BY programme_search.rowid ${isReplay ? sql`DESC` : sql`ASC`}
+    LIMIT ${limit}`);
+  return rows.map(([channelPosition, startSec, endSec, title, catchupId]) => ({
+    channelPosition,
+    programme: { startSec, endSec, title, catchupId },
+  }));
+}
