@@ -1,4 +1,4 @@
-import { render } from '@testing-library/react-native';
+import { fireEvent, render, screen } from '@testing-library/react-native';
 import { createRef } from 'react';
 
 export function createSource(uri = 'http://tv.example/movie/1.mp4', headers = {}) {
@@ -10,7 +10,11 @@ export async function renderEngine(Engine, initialProps = {}) {
   const events = [];
   const props = {
     source: createSource(),
+    expectsSource: true,
     startPositionSec: 0,
+    audioDelayMs: 0,
+    subtitleScalePercent: 100,
+    pictureMode: 'fit',
     seekRequest: null,
     isPaused: false,
     rate: 1,
@@ -31,4 +35,13 @@ export async function renderEngine(Engine, initialProps = {}) {
     getEventTypes: () => events.map(({ type }) => type),
     setProps: (changes) => rerender(<Engine {...Object.assign(props, changes)} />),
   };
+}
+
+/** Returns the size of the rendered engine's view in a parent of 800 by 300 points. */
+export async function measurePicture() {
+  await fireEvent(screen.getByTestId('picture-parent'), 'layout', {
+    nativeEvent: { layout: { width: 800, height: 300 } },
+  });
+  const { width, height } = screen.getByTestId('picture').props.style;
+  return [Math.round(parseFloat(width) * 8), Math.round(parseFloat(height) * 3)];
 }

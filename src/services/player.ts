@@ -41,6 +41,8 @@ export type PlayerEngineEvent =
   | { type: 'picture-in-picture-changed'; isActive: boolean }
   | { type: 'ended' }
   | { type: 'failed' }
+  /** The engine has no decoder for the video or the selected audio, and would play without it. */
+  | { type: 'unsupported' }
   /** Once after each change of `source` to null, when the engine can take the next one. */
   | { type: 'released' };
 
@@ -53,8 +55,15 @@ export type PlayerEngineHandle = {
 export type PlayerEngineProps = {
   /** Each new object opens a stream. Two sources always have null and `released` between them. */
   source: StreamSource | null;
+  /** While `source` is null, keeps picture-in-picture and background playback for the next one. */
+  expectsSource: boolean;
   /** Read when `source` opens. */
   startPositionSec: number;
+  /** With the `adjustments` capability, read when `source` opens. A positive delay is later. */
+  audioDelayMs: number;
+  /** With the `adjustments` capability, read when `source` opens. */
+  subtitleScalePercent: number;
+  pictureMode: PictureMode;
   /** Each new object is one seek. Null until the current source has started. */
   seekRequest: { positionSec: number } | null;
   isPaused: boolean;
@@ -80,5 +89,7 @@ export type PlayerService = {
   AirPlayButton?: ComponentType<{ color: string; activeColor: string }>;
   /** Opens the system screen that allows picture-in-picture. */
   openPictureInPictureSettings(): Promise<void>;
+  /** Resolves to false when the viewer cancels. Rejects when no installed app plays videos. */
+  openInAnotherApp(uri: string): Promise<boolean>;
   isScreenReaderEnabled(): Promise<boolean>;
 };

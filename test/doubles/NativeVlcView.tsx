@@ -8,6 +8,12 @@ const DISABLE_TRACK = { id: -1, name: 'Disable' };
 /** `players` lists every native player that was created. `view` is null while none is mounted. */
 export const nativeVlc = { view: null, players: [] };
 
+/** Android releases a player on an executor, where a stalled stream blocks until this call. */
+export function finishRelease(player) {
+  player.isReleased = true;
+  if (nativeVlc.view && !nativeVlc.view.player) nativeVlc.view.openSource();
+}
+
 function createPlayer({ uri, initType, initOptions, mediaOptions, ...decoderFields }) {
   const { hwDecoderEnabled, hwDecoderForced } = decoderFields;
   if (isIos && initOptions.some((option) => /\P{ASCII}/u.test(option)))
@@ -18,7 +24,9 @@ function createPlayer({ uri, initType, initOptions, mediaOptions, ...decoderFiel
     mediaOptions,
     hasHardwareDecoder: isIos || (hwDecoderEnabled === 1 && hwDecoderForced !== undefined),
     isPaused: false,
+    isStalled: false,
     isReleased: false,
+    aspectRatio: null,
     rate: 1,
     seekFractions: [],
     audioTracks: [],
@@ -31,6 +39,7 @@ function createPlayer({ uri, initType, initOptions, mediaOptions, ...decoderFiel
 const PROP_SETTERS = {
   paused: (player, isPaused) => Object.assign(player, { isPaused }),
   rate: (player, rate = 0) => Object.assign(player, { rate }),
+  videoAspectRatio: (player, aspectRatio = null) => Object.assign(player, { aspectRatio }),
   audioTrack(player, trackId = 0) {
     if (player.audioTracks.some(({ id }) => id === trackId)) player.audioTrackId = trackId;
   },
@@ -60,6 +69,7 @@ export class NativeVlcView extends Component {
 
   componentDidUpdate(previousProps) {
     if (!isEqual(previousProps.source, this.props.source)) this.openSource();
+    if (!this.player) return;
     for (const [name, setProp] of Object.entries(PROP_SETTERS)) {
       if (previousProps[name] !== this.props[name]) setProp(this.player, this.props[name]);
     }
@@ -67,7 +77,7 @@ export class NativeVlcView extends Component {
 
   componentWillUnmount() {
     nativeVlc.view = null;
-    this.player.isReleased = true;
+    if (this.player) this.player.isReleased = isIos || !this.player.isStalled;
   }
 
   setNativeProps(props) {
@@ -75,6 +85,7 @@ export class NativeVlcView extends Component {
   }
 
   openSource() {
+    if (nativeVlc.players.some(({ isStalled, isReleased }) => isStalled && !isReleased)) return;
     this.player = createPlayer(this.props.source);
     nativeVlc.players.push(this.player);
   }
@@ -84,11 +95,12 @@ export class NativeVlcView extends Component {
   }
 
   emitLoad(tracks = {}) {
-    const { audioTracks, audioTrackId, textTracks } = Object.assign(
+    const { audioTracks, audioTrackId, textTracks, videoSize } = Object.assign(
       this.player,
       structuredClone(tracks)
     );
     this.emit('Load', {
+      videoSize,
       ...(audioTracks.length > 0 && {
         audioTracks: [DISABLE_TRACK, ...audioTracks],
         audioTrack: audioTrackId,

@@ -1,3 +1,4 @@
+import omit from 'lodash/omit';
 import { useEffect, useImperativeHandle, useState } from 'react';
 import { Platform } from 'react-native';
 
@@ -17,6 +18,9 @@ class NativePlayer {
   isReleased = false;
   /** The number of sources that were loaded while another one was still open. */
   overlapCount = 0;
+  /** ExpoVideoPlaybackService.kt leaves the foreground on a pause. */
+  hasForegroundService = false;
+  #pendingSource = null;
   #rate = 1;
   #audioTrack = null;
   #subscriptions = new Set();
@@ -42,19 +46,31 @@ class NativePlayer {
   play() {
     if (this.isReleased) throw new Error('The shared object is released');
     this.playing = true;
+    // Android refuses to start a foreground service from the background.
+    if (!isIos && !nativeVideo.isInBackground) this.hasForegroundService = true;
   }
 
   pause() {
     if (this.isReleased) throw new Error('The shared object is released');
     this.playing = false;
+    this.hasForegroundService = false;
   }
 
   async replaceAsync(source) {
     if (source && this.source) this.overlapCount++;
-    Object.assign(this, { source, currentTime: 0, duration: 0, subtitleTrack: null });
+    // iOS resolves before it installs the item, and reports the previous one until then.
+    if (isIos && source && this.source) return void (this.#pendingSource = source);
+    this.#installItem(source);
     await Promise.resolve();
     this.emit('statusChange', { status: source ? 'loading' : 'idle' });
     if (!source && !isIos) this.emit('playToEnd');
+    if (!source && isIos) setPictureInPicture(false);
+  }
+
+  #installItem(source) {
+    this.#pendingSource = null;
+    Object.assign(this, { source, currentTime: 0, duration: 0, subtitleTrack: null });
+    this.emit('sourceChange', { source });
   }
 
   addListener(eventName, listener) {
@@ -69,11 +85,14 @@ class NativePlayer {
     }
   }
 
-  finishLoading({ durationSec = UNKNOWN_DURATION, audioTracks = [], subtitleTracks = [] } = {}) {
-    const toNativeTrack = ({ id, ...fields }) => (isIos ? fields : { id, ...fields });
+  /** A track that Android cannot decode has `isSupported: false`, and the player still gets ready. */
+  finishLoading({ durationSec = UNKNOWN_DURATION, videoTracks = [], audioTracks = [], subtitleTracks = [] } = {}) {
+    const toNativeTrack = (track) => (isIos ? omit(track, ['id', 'isSupported']) : track);
+    if (this.#pendingSource) this.#installItem(this.#pendingSource);
     this.duration = durationSec;
     this.emit('sourceLoad', {
       videoSource: this.source,
+      availableVideoTracks: videoTracks,
       availableAudioTracks: audioTracks.map(toNativeTrack),
       availableSubtitleTracks: subtitleTracks.map(toNativeTrack),
     });
@@ -87,7 +106,24 @@ class NativePlayer {
 }
 
 /** The mounted player and view. `pictureInPicture` is `allowed`, `denied` or `unsupported`. */
-export const nativeVideo = { player: null, viewProps: null, pictureInPicture: 'allowed' };
+export const nativeVideo = {};
+
+export function resetNativeVideo() {
+  Object.assign(nativeVideo, {
+    player: null,
+    viewProps: null,
+    pictureInPicture: 'allowed',
+    isWindowOpen: false,
+    isInBackground: false,
+  });
+}
+
+export function setPictureInPicture(isWindowOpen) {
+  if (isWindowOpen === nativeVideo.isWindowOpen) return;
+  nativeVideo.isWindowOpen = isWindowOpen;
+  if (isWindowOpen) nativeVideo.viewProps.onPictureInPictureStart();
+  else nativeVideo.viewProps.onPictureInPictureStop();
+}
 
 export function useVideoPlayer(_source, setup) {
   const [player] = useState(() => {
@@ -109,7 +145,7 @@ export function VideoView({ ref, ...props }) {
   useImperativeHandle(ref, () => ({
     async startPictureInPicture() {
       if (nativeVideo.pictureInPicture === 'unsupported') throw new Error('Unsupported');
-      if (nativeVideo.pictureInPicture === 'allowed') props.onPictureInPictureStart();
+      if (nativeVideo.pictureInPicture === 'allowed') setPictureInPicture(true);
     },
   }));
   return null;

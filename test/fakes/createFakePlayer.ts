@@ -9,6 +9,7 @@ export function createFakePlayer() {
   const player = {
     engines: { native: createEngine('native'), alt: createEngine('alt') },
     openPictureInPictureSettings: jest.fn(async () => {}),
+    openInAnotherApp: jest.fn(async () => true),
     isScreenReaderEnabled: jest.fn(async () => false),
     engine: null,
     props: null,

@@ -21,6 +21,12 @@ const CUE_STYLE: CSSProperties = {
   whiteSpace: 'pre-line',
 };
 
+function createStretchedStyle(videoAspectRatio: string): CSSProperties {
+  const aspectRatio = videoAspectRatio.replace(':', ' / ');
+  const width = `min(100cqw, 100cqh * ${aspectRatio})`;
+  return { position: 'absolute', inset: 0, margin: 'auto', width, aspectRatio, objectFit: 'fill' };
+}
+
 /** Stands in for `VLCPlayer`, with its props and units, so that the preview runs the real adapter. */
 export function HtmlVlcView({
   source,
@@ -29,6 +35,8 @@ export function HtmlVlcView({
   seek,
   subtitleUri,
   textTrack,
+  videoAspectRatio,
+  onLoad,
   onProgress,
   onEnd,
   onError,
@@ -91,6 +99,11 @@ export function HtmlVlcView({
     });
   }
 
+  function reportLoad({ duration, videoWidth, videoHeight }: HTMLVideoElement): void {
+    const videoSize = { width: videoWidth, height: videoHeight };
+    onLoad?.({ ...EVENT, duration: duration * 1000, videoSize, audioTracks: [], textTracks: [] });
+  }
+
   return (
     <div
       data-testid="vlc-stand-in"
@@ -98,7 +111,8 @@ export function HtmlVlcView({
       <video
         ref={videoRef}
         playsInline
-        style={FILL_STYLE}
+        style={videoAspectRatio ? createStretchedStyle(videoAspectRatio) : FILL_STYLE}
+        onLoadedData={({ currentTarget }) => reportLoad(currentTarget)}
         onTimeUpdate={({ currentTarget }) => reportProgress(currentTarget)}
         onEnded={() => onEnd?.(EVENT)}
         onError={() => onError?.(EVENT)}>

@@ -11,6 +11,7 @@ export const previewPlayerService: PlayerService = {
   engines: { native: ExpoVideoEngine, alt: createVlcEngine(HtmlVlcView) },
   openPictureInPictureSettings: async () =>
     window.alert('On a phone, this opens the system settings.'),
+  openInAnotherApp: async (uri) => window.open(uri) !== null,
   // react-native-web always reports a screen reader, which would keep the controls visible.
   isScreenReaderEnabled: async () => false,
 };

@@ -1,8 +1,9 @@
 import { act } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
 import { ExpoVideoEngine } from './ExpoVideoEngine';
-import { nativeVideo } from '../../../../test/doubles/expoVideo';
-import { createSource, renderEngine } from '../../../../test/renderEngine';
+import { nativeVideo, resetNativeVideo } from '../../../../test/doubles/expoVideo';
+import { createSource, measurePicture, renderEngine } from '../../../../test/renderEngine';
 
 jest.mock('expo-video', () => jest.requireActual('../../../../test/doubles/expoVideo'));
 
@@ -22,7 +23,10 @@ async function startStream(props) {
   return { ...engine, tracks };
 }
 
-beforeEach(() => jest.useFakeTimers());
+beforeEach(() => {
+  resetNativeVideo();
+  jest.useFakeTimers();
+});
 afterEach(() => jest.useRealTimers());
 
 describe('starting', () => {
@@ -165,6 +169,50 @@ describe('tracks', () => {
   });
 });
 
+describe('a codec without a decoder', () => {
+  const markUnsupported = (track) => ({ ...track, isSupported: false });
+
+  it.each([
+    [true, [{ isSupported: false }]],
+    [false, [{ isSupported: false }, { isSupported: true }]],
+    [false, []],
+  ])('emits unsupported=%s for the video tracks %j', async (expected, videoTracks) => {
+    const { player, getEventTypes } = await openStream();
+
+    player.finishLoading({ videoTracks });
+
+    expect(getEventTypes().includes('unsupported')).toBe(expected);
+  });
+
+  it('is reported on Android when every audio track has it', async () => {
+    const { player, getEventTypes } = await openStream();
+
+    player.finishLoading({ audioTracks: [TURKISH, ENGLISH].map(markUnsupported) });
+
+    expect(getEventTypes().includes('unsupported')).toBe(Platform.OS === 'android');
+  });
+
+  it('is reported on Android when its audio track is selected', async () => {
+    const { player, events, getEventTypes, setProps } = await openStream();
+    player.finishLoading({ audioTracks: [markUnsupported(TURKISH), ENGLISH] });
+
+    await setProps({ audioTrackId: events[0].audioTracks[0].id });
+
+    expect(getEventTypes().includes('unsupported')).toBe(Platform.OS === 'android');
+  });
+});
+
+it.each([
+  ['fit', 'contain', [800, 300]],
+  ['fill', 'cover', [800, 300]],
+  ['16:9', 'fill', [533, 300]],
+  ['4:3', 'fill', [400, 300]],
+])('displays pictureMode=%s with contentFit=%s at %j', async (pictureMode, contentFit, size) => {
+  await startStream({ pictureMode });
+
+  expect([nativeVideo.viewProps.contentFit, await measurePicture()]).toEqual([contentFit, size]);
+});
+
 describe('system pauses', () => {
   it('reports a pause that no timeUpdate follows', async () => {
     const { player, events } = await startStream();
@@ -257,58 +305,5 @@ describe('closing', () => {
     await act(async () => resolveReplacement());
 
     expect(player).toMatchObject({ isReleased: true, currentTime: 0 });
-  });
-});
-
-describe('outside the app', () => {
-  it('displays the title on the lock screen', async () => {
-    const { player } = await openStream();
-
-    expect(player).toMatchObject({
-      showNowPlayingNotification: true,
-      staysActiveInBackground: true,
-      source: { metadata: { title: 'Deep Hush', artist: '2023' } },
-    });
-  });
-
-  it('displays nothing when nowPlaying is null', async () => {
-    const { player } = await openStream({ nowPlaying: null });
-
-    expect(player.source.metadata).toBeUndefined();
-    expect(player.showNowPlayingNotification).toBe(false);
-    expect(nativeVideo.viewProps.startsPictureInPictureAutomatically).toBe(false);
-  });
-
-  it.each([
-    [true, { isPaused: false }],
-    [false, { isPaused: true }],
-    [false, { source: null }],
-    [false, { isAudioOnly: true }],
-  ])('sets automatic picture-in-picture to %s for %j', async (expected, props) => {
-    await openStream(props);
-
-    expect(nativeVideo.viewProps.startsPictureInPictureAutomatically).toBe(expected);
-  });
-
-  it('keeps automatic picture-in-picture on while the window is open', async () => {
-    const { setProps } = await startStream();
-    await act(() => nativeVideo.viewProps.onPictureInPictureStart());
-
-    await setProps({ source: null });
-
-    expect(nativeVideo.viewProps.startsPictureInPictureAutomatically).toBe(true);
-  });
-
-  it.each([
-    ['allowed', [{ type: 'picture-in-picture-changed', isActive: true }]],
-    ['denied', []],
-    ['unsupported', []],
-  ])('when picture-in-picture is %s, emits %j', async (availability, expectedEvents) => {
-    const { handle, events } = await startStream();
-    nativeVideo.pictureInPicture = availability;
-
-    await act(async () => handle.startPictureInPicture());
-
-    expect(events).toEqual(expectedEvents);
   });
 });

@@ -1,17 +1,28 @@
-import { useVideoPlayer, VideoView } from 'expo-video';
+import { useVideoPlayer, VideoView, type VideoContentFit } from 'expo-video';
 import { useEffect, useEffectEvent, useImperativeHandle, useRef, useState } from 'react';
+import { Platform } from 'react-native';
 
-import type { PlayerEngineProps, StreamSource } from '~/services/player';
+import type { PictureMode, PlayerEngineProps, StreamSource } from '~/services/player';
 import { createErrorLogger } from '~/utils/diagnostics';
 
 import { openVideoStream, type VideoStream } from './openVideoStream';
 import { clearPlayer, configurePlayer, setLockScreenControls } from './playerSetup';
 import { createVideoSource } from './videoSource';
+import { FORCED_ASPECT_RATIOS, PictureFrame } from '../PictureFrame';
+
+const CONTENT_FITS: Record<PictureMode, VideoContentFit> = {
+  fit: 'contain',
+  fill: 'cover',
+  '16:9': 'fill',
+  '4:3': 'fill',
+};
 
 /** One player serves every source, so that picture-in-picture survives a change of stream. */
 export function ExpoVideoEngine({
   source,
+  expectsSource,
   startPositionSec,
+  pictureMode,
   seekRequest,
   isPaused,
   rate,
@@ -25,7 +36,8 @@ export function ExpoVideoEngine({
   const player = useVideoPlayer(null, configurePlayer);
   const viewRef = useRef<VideoView>(null);
   const streamRef = useRef<VideoStream>(null);
-  const hasHadSourceRef = useRef(false);
+  // The stream whose item is still in the player, also after it was stopped.
+  const loadedStreamRef = useRef<VideoStream>(null);
   const allowsBackgroundPlayback = nowPlaying !== null;
   const [isPictureInPicture, setIsPictureInPicture] = useState(false);
   // Android would also open the window for an empty or paused player. It restores the app's views
@@ -39,6 +51,7 @@ export function ExpoVideoEngine({
     openVideoStream(player, {
       videoSource: createVideoSource(streamSource, nowPlaying),
       startPositionSec,
+      replacesItem: loadedStreamRef.current !== null,
       onEvent: (event) => emitEvent(event),
     })
   );
@@ -48,17 +61,34 @@ export function ExpoVideoEngine({
   }, [player, allowsBackgroundPlayback]);
 
   useEffect(() => {
-    // Nothing awaits the clearing of a new player, and on iOS it could cancel the first source.
-    if (!source && !hasHadSourceRef.current) return;
-    if (!source) return clearPlayer(player, (event) => emitEvent(event));
-    hasHadSourceRef.current = true;
+    if (!source) return;
     const stream = openStream(source);
     streamRef.current = stream;
+    loadedStreamRef.current = stream;
     return () => {
       streamRef.current = null;
       stream.stop();
     };
-  }, [player, source]);
+  }, [source]);
+
+  // iOS closes picture-in-picture when its player has no item.
+  const needsItem = Platform.OS === 'ios' && isPictureInPicture && expectsSource;
+  useEffect(() => {
+    const loadedStream = loadedStreamRef.current;
+    if (source || !loadedStream) return;
+    // After a direct replacement, the provider may have refused the overlapping connection.
+    if (needsItem && loadedStream.hasStarted()) return emitEvent({ type: 'released' });
+    loadedStreamRef.current = null;
+    return clearPlayer(player, () => emitEvent({ type: 'released' }));
+  }, [player, source, needsItem]);
+
+  useEffect(() => {
+    if (source) return;
+    // On Android, this pause ends the foreground service.
+    if (!expectsSource) player.pause();
+    const subscription = player.addListener('timeUpdate', () => emitEvent({ type: 'tick' }));
+    return () => subscription.remove();
+  }, [player, source, expectsSource]);
 
   useEffect(() => {
     streamRef.current?.setTransport({ isPaused, rate });
@@ -85,11 +115,12 @@ export function ExpoVideoEngine({
   }
 
   return (
+    <PictureFrame aspectRatio={FORCED_ASPECT_RATIOS[pictureMode]}>
     <VideoView
       ref={viewRef}
       player={player}
       nativeControls={false}
-      contentFit="contain"
+      contentFit={CONTENT_FITS[pictureMode]}
       allowsVideoFrameAnalysis={false}
       allowsPictureInPicture
       startsPictureInPictureAutomatically={startsAutomatically}
@@ -97,5 +128,6 @@ export function ExpoVideoEngine({
       onPictureInPictureStop={() => reportPictureInPicture(false)}
       style={{ width: '100%', height: '100%' }}
     />
+    </PictureFrame>
   );
 }

@@ -1,4 +1,5 @@
 import type { VideoPlayer, VideoSource } from 'expo-video';
+import { Platform } from 'react-native';
 
 import type { PlayerEngineEvent, PlayerEngineProps } from '~/services/player';
 import { logError } from '~/utils/diagnostics';
@@ -12,6 +13,8 @@ type Transport = Pick<PlayerEngineProps, 'isPaused' | 'rate'>;
 type StreamOptions = {
   videoSource: VideoSource;
   startPositionSec: number;
+  /** The player still has the item of the previous stream. */
+  replacesItem: boolean;
   onEvent: (event: PlayerEngineEvent) => void;
 };
 
@@ -19,18 +22,21 @@ export type VideoStream = {
   setTransport(transport: Transport): void;
   selectTracks(selection: TrackSelection): void;
   seekTo(positionSec: number): void;
-  /** Stops playback and events. Clearing or releasing the player closes the connection. */
+  hasStarted(): boolean;
+  /** Stops the events. Clearing or releasing the player closes the connection. */
   stop(): void;
 };
 
-/** Plays one source on an empty `player`, and translates the player's events. */
+/** Plays one source on `player`, and translates the player's events. */
 export function openVideoStream(
   player: VideoPlayer,
-  { videoSource, startPositionSec, onEvent }: StreamOptions
+  { videoSource, startPositionSec, replacesItem, onEvent }: StreamOptions
 ): VideoStream {
   const checkStart = createStartChecker(startPositionSec);
   let phase: 'replacing' | 'starting' | 'started' | 'stopped' = 'replacing';
   let isReady = false;
+  let hasStarted = false;
+  let hasPreviousItem = replacesItem;
   let transport: Transport = { isPaused: true, rate: 1 };
 
   function applyTransport(): void {
@@ -42,10 +48,12 @@ export function openVideoStream(
 
   function reportPosition(positionSec: number): void {
     const timeline = createTimeline(positionSec, player.duration);
-    const startCheck = phase === 'starting' && isReady ? checkStart(timeline) : 'waiting';
+    const canStart = phase === 'starting' && isReady && !hasPreviousItem;
+    const startCheck = canStart ? checkStart(timeline) : 'waiting';
     if (startCheck === 'seek-needed') player.currentTime = startPositionSec;
     if (startCheck === 'reached') {
       phase = 'started';
+      hasStarted = true;
       onEvent({ type: 'started' });
     }
     onEvent(phase === 'started' ? { type: 'progress', ...timeline } : { type: 'tick' });
@@ -75,6 +83,9 @@ export function openVideoStream(
   const subscriptions = [
     trackWatcher,
     pauseWatcher,
+    player.addListener('sourceChange', () => {
+      hasPreviousItem = false;
+    }),
     player.addListener('statusChange', ({ status }) => {
       isReady = status === 'readyToPlay';
       if (status === 'error') reportFailure();
@@ -106,10 +117,12 @@ export function openVideoStream(
     seekTo(positionSec) {
       player.currentTime = positionSec;
     },
+    hasStarted: () => hasStarted,
     stop() {
       phase = 'stopped';
       subscriptions.forEach((subscription) => subscription.remove());
-      player.pause();
+      // A pause would end Android's foreground service, which cannot restart in the background.
+      if (Platform.OS !== 'android') player.pause();
     },
   };
 }

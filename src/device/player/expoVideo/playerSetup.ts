@@ -1,6 +1,5 @@
 import type { VideoPlayer } from 'expo-video';
 
-import type { PlayerEngineEvent } from '~/services/player';
 import { createErrorLogger } from '~/utils/diagnostics';
 
 const PROGRESS_INTERVAL_SEC = 0.5;
@@ -17,23 +16,16 @@ export function setLockScreenControls(player: VideoPlayer, isEnabled: boolean): 
 }
 
 /**
- * Closes the connection: iOS would load the next source while the previous one still plays. Emits
- * `released` and `tick` events until the returned function is called.
+ * Closes the connection: iOS would load the next source while the previous one still plays. Then
+ * calls `onCleared`, unless the returned function was called.
  */
-export function clearPlayer(
-  player: VideoPlayer,
-  onEvent: (event: PlayerEngineEvent) => void
-): () => void {
+export function clearPlayer(player: VideoPlayer, onCleared: () => void): () => void {
   let isSubscribed = true;
-  const subscription = player.addListener('timeUpdate', () => onEvent({ type: 'tick' }));
-
-  function reportRelease(): void {
-    if (isSubscribed) onEvent({ type: 'released' });
-  }
-  void player.replaceAsync(null).catch(createErrorLogger('clearPlayer')).then(reportRelease);
-
+  void player
+    .replaceAsync(null)
+    .catch(createErrorLogger('clearPlayer'))
+    .then(() => isSubscribed && onCleared());
   return () => {
     isSubscribed = false;
-    subscription.remove();
   };
 }

@@ -1,4 +1,4 @@
-import type { AudioTrack, SubtitleTrack, VideoPlayer } from 'expo-video';
+import type { AudioTrack, SubtitleTrack, VideoPlayer, VideoTrack } from 'expo-video';
 import isEqual from 'lodash/isEqual';
 import uniqBy from 'lodash/uniqBy';
 
@@ -11,6 +11,15 @@ type TrackWatcher = { selectTracks(selection: TrackSelection): void; remove(): v
 /** iOS tracks have no id; the library matches them by language and label. */
 function getTrackId({ id, language, label }: AudioTrack | SubtitleTrack): string {
   return id ?? `${language}:${label}`;
+}
+
+/** Android plays such a track black or silent, without an error. The patch covers audio. */
+function isUnsupported(track: AudioTrack | VideoTrack): boolean {
+  return 'isSupported' in track && track.isSupported === false;
+}
+
+function lacksDecoder(tracks: (AudioTrack | VideoTrack)[]): boolean {
+  return tracks.length > 0 && tracks.every(isUnsupported);
 }
 
 function toMediaTracks(tracks: (AudioTrack | SubtitleTrack)[]): MediaTrack[] {
@@ -37,7 +46,8 @@ export function watchTracks(
     // Assigning null would disable audio on Android.
     if (audioTrack && applied.audioTrackId !== selection.audioTrackId) {
       applied.audioTrackId = selection.audioTrackId;
-      player.audioTrack = audioTrack;
+      if (isUnsupported(audioTrack)) emitEvent({ type: 'unsupported' });
+      else player.audioTrack = audioTrack;
     }
 
     const subtitleTrack =
@@ -50,13 +60,15 @@ export function watchTracks(
   }
 
   function updateTracks(newAudioTracks: AudioTrack[], newSubtitleTracks: SubtitleTrack[]): void {
+    if (lacksDecoder(newAudioTracks)) return emitEvent({ type: 'unsupported' });
     audioTracks = newAudioTracks;
     subtitleTracks = newSubtitleTracks;
+    const playableTracks = audioTracks.filter((track) => !isUnsupported(track));
     // On Android, `player.audioTrack` is null or the last assigned track, even of another source.
     const defaultTrack =
-      audioTracks.find((track) => isEqual(track, player.audioTrack)) ??
-      audioTracks.find(({ isDefault }) => isDefault) ??
-      audioTracks[0];
+      playableTracks.find((track) => isEqual(track, player.audioTrack)) ??
+      playableTracks.find(({ isDefault }) => isDefault) ??
+      playableTracks[0];
     emitEvent({
       type: 'tracks-changed',
       audioTracks: toMediaTracks(audioTracks),
@@ -69,8 +81,9 @@ export function watchTracks(
   const subscriptions = [
     player.addListener('sourceLoad', (event) => {
       // iOS also emits `sourceLoad` for the null source that closed the previous stream.
-      if (event.videoSource)
-        updateTracks(event.availableAudioTracks, event.availableSubtitleTracks);
+      if (!event.videoSource) return;
+      if (lacksDecoder(event.availableVideoTracks)) emitEvent({ type: 'unsupported' });
+      else updateTracks(event.availableAudioTracks, event.availableSubtitleTracks);
     }),
     player.addListener('availableAudioTracksChange', ({ availableAudioTracks }) =>
       updateTracks(availableAudioTracks, subtitleTracks)

@@ -3,8 +3,8 @@ import { Platform } from 'react-native';
 import { VLCPlayer } from 'react-native-vlc-media-player';
 
 import { createVlcEngine } from './createVlcEngine';
-import { nativeVlc } from '../../../../test/doubles/NativeVlcView';
-import { createSource, renderEngine } from '../../../../test/renderEngine';
+import { finishRelease, nativeVlc } from '../../../../test/doubles/NativeVlcView';
+import { createSource, measurePicture, renderEngine } from '../../../../test/renderEngine';
 
 jest.mock('react-native-vlc-media-player', () => {
   const { NativeVlcView } = jest.requireActual('../../../../test/doubles/NativeVlcView');
@@ -87,7 +87,7 @@ describe('opening', () => {
   it('keeps one native player across renders', async () => {
     const { setProps } = await startStream();
 
-    await setProps({ rate: 2, startPositionSec: 300 });
+    await setProps({ rate: 2, startPositionSec: 300, audioDelayMs: 100, pictureMode: 'fill' });
 
     expect(nativeVlc.players).toHaveLength(1);
   });
@@ -142,6 +142,27 @@ describe('starting', () => {
     await emitNativeEvent(name);
 
     expect(events).toEqual([{ type: 'failed' }]);
+  });
+});
+
+describe('the picture', () => {
+  it.each([
+    ['fit', null, [800, 300]],
+    ['fill', null, [800, 450]],
+    ['16:9', '16:9', [800, 300]],
+  ])('in pictureMode=%s has aspectRatio=%s at %j', async (pictureMode, aspectRatio, size) => {
+    const { player, setProps } = await startStream({ pictureMode: '4:3' });
+    await act(() => nativeVlc.view.emitLoad({ videoSize: { width: 1280, height: 720 } }));
+
+    await setProps({ pictureMode });
+
+    expect([player.aspectRatio, await measurePicture()]).toEqual([aspectRatio, size]);
+  });
+
+  it('gets its initial ratio after the start', async () => {
+    const { player } = await startStream({ pictureMode: '4:3' });
+
+    expect(player.aspectRatio).toBe('4:3');
   });
 });
 
@@ -258,6 +279,18 @@ describe('stopping', () => {
 
     expect(player.isReleased).toBe(true);
     expect(events).toEqual([{ type: 'released' }]);
+  });
+
+  it('starts the next source with its props once a stalled player is released', async () => {
+    const { player, setProps } = await startStream({ rate: 2 });
+    player.isStalled = true;
+    await setProps({ source: null });
+    await setProps({ source: createSource() });
+
+    finishRelease(player);
+    await emitProgress(250);
+
+    expect(nativeVlc.players).toMatchObject([{ isReleased: true }, { rate: 2 }]);
   });
 
   it('plays the next source after Stopped has paused the view', async () => {

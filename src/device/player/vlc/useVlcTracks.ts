@@ -1,31 +1,18 @@
 import { useRef, useState } from 'react';
 import { Platform } from 'react-native';
-import type { Track, VideoInfo, VLCPlayerProps } from 'react-native-vlc-media-player';
+import type { VideoInfo, VLCPlayerProps } from 'react-native-vlc-media-player';
 
 import type { MediaTrack, PlayerEngineProps } from '~/services/player';
+
+import { DISABLED_TRACK_ID, toMediaTracks } from './vlcTracks';
 
 type TrackProps = Pick<VLCPlayerProps, 'audioTrack' | 'textTrack' | 'subtitleUri' | 'onLoad'>;
 
 /** The patch adds `audioTrack`, the id of the playing track. */
 type LoadEvent = Partial<VideoInfo> & { audioTrack?: number };
 
-const DISABLED_TRACK_ID = -1;
 // libVLC keeps its selection for an id that no track has. An unset prop would select track 0.
 const IGNORED_TRACK_ID = -2;
-
-// libVLC names a track "Commentary - [English]", "Track 1 - [English]" or "Track 1".
-const LANGUAGE_SUFFIX_PATTERN = / - \[([^\]]+)\]$/;
-const GENERIC_NAME_PATTERN = /^Track \d+$/;
-
-function toMediaTracks(tracks: Track[] = []): MediaTrack[] {
-  return tracks
-    .filter(({ id }) => id !== DISABLED_TRACK_ID)
-    .map(({ id, name }) => {
-      const language = LANGUAGE_SUFFIX_PATTERN.exec(name)?.[1] ?? null;
-      const label = name.replace(LANGUAGE_SUFFIX_PATTERN, '').replace(GENERIC_NAME_PATTERN, '');
-      return { id: String(id), label: label || (language ?? ''), language };
-    });
-}
 
 /** iOS takes a file URL, and Android a path. */
 function toNativeLocation(fileUri: string): string {
