@@ -9,7 +9,6 @@ export function createStream(uri, overrides = {}) {
     engines: ['native', 'alt'],
     hasDrm: false,
     isLocal: false,
-    variantName: null,
     ...overrides,
   };
 }

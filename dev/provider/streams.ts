@@ -58,6 +58,7 @@ export function createStreamRouter(
       if (params.kind === 'live' && params.fileName.endsWith('.ts')) sendRawLiveStream(response);
       else if (params.kind === 'live')
         response.type('application/vnd.apple.mpegurl').send(formatLiveManifest(Date.now()));
+      else if (params.fileName === 'tracks.mkv') sendMedia(request, response, 'tracks.mkv');
       else if (params.kind === 'movie') sendMedia(request, response, 'film.mp4');
       else if (params.kind === 'series') sendMedia(request, response, 'episode.mp4');
       else next();

@@ -3,7 +3,7 @@ import uniq from 'lodash/uniq';
 
 import type { Database } from '~/db/database';
 import { getMatchEntry, getResponseEntry, readThroughCache } from '~/db/user/tmdbCache';
-import type { Language } from '~/i18n/types';
+import { LANGUAGES, type Language } from '~/i18n/types';
 import {
   isProviderMatch,
   isTitleMatch,
@@ -26,13 +26,32 @@ export async function findTmdbDetails(
   context: TmdbContext,
   lookup: TmdbLookup
 ): Promise<TmdbDetails | null> {
-  const { type, title, year, providerTmdbId } = lookup;
+  const { type, providerTmdbId } = lookup;
   const tmdbId = await readThroughCache(
-    getMatchEntry(context.database, JSON.stringify([type, title, year, providerTmdbId])),
+    getMatchEntry(context.database, getLookupKey(lookup)),
     async () =>
       (await verifyProviderId(context, lookup)) ? providerTmdbId : searchTmdbId(context, lookup)
   );
   return tmdbId === null ? null : loadDetails(context, type, tmdbId);
+}
+
+/** Returns the duration of a title that `findTmdbDetails` has found, and sends no request. */
+export async function findCachedDurationSec(
+  database: Database,
+  lookup: TmdbLookup
+): Promise<number | null> {
+  const tmdbId = (await getMatchEntry(database, getLookupKey(lookup)).read())?.value;
+  if (!tmdbId) return null;
+  for (const language of LANGUAGES) {
+    const key = { type: lookup.type, tmdbId, language };
+    const entry = await getResponseEntry<TmdbDetails | null>(database, key).read();
+    if (entry?.value) return entry.value.durationSec;
+  }
+  return null;
+}
+
+function getLookupKey({ type, title, year, providerTmdbId }: TmdbLookup): string {
+  return JSON.stringify([type, title, year, providerTmdbId]);
 }
 
 export function loadTmdbEpisodes(

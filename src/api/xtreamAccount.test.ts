@@ -26,6 +26,22 @@ it('diagnoses an expired account', async () => {
   expect(await diagnoseLogin(EXPIRED_ACCOUNT)).toBe('expired');
 });
 
+it('diagnoses a banned account', async () => {
+  provider.bodiesByAction.set('', '{"user_info":{"auth":1,"status":"Banned"}}');
+
+  expect(await diagnoseLogin(DEMO_ACCOUNT)).toBe('banned');
+});
+
+it('diagnoses a password that the provider rejects', async () => {
+  expect(await diagnoseLogin({ ...DEMO_ACCOUNT, password: 'outdated' })).toBe('rejected');
+});
+
+it('diagnoses a rejected password from the status of the sign-in', async () => {
+  provider.faults.push('512', '512');
+
+  expect(await diagnoseLogin(DEMO_ACCOUNT)).toBe('rejected');
+});
+
 it('diagnoses the account of a get.php link', async () => {
   expect(await diagnoseLink(getPlaylistUrl(provider.url, EXPIRED_ACCOUNT))).toBe('expired');
 });

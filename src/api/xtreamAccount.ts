@@ -7,7 +7,10 @@ import { ImportError } from '~/utils/errors';
 
 import { createXtreamClient, type XtreamClient } from './xtreamClient';
 
-export type AccountProblem = 'in-use' | 'expired';
+export type AccountProblem = 'in-use' | 'expired' | 'banned' | 'rejected';
+
+// An Xtream panel answers a wrong login with 512 or 513.
+const SIGN_IN_FAILURE_STATUSES = [401, 512, 513];
 
 /** Rejects with `ImportError` when the active catalog's account has no API login. */
 export async function openXtreamClient(
@@ -36,10 +39,15 @@ export async function diagnoseAccount(
   try {
     const client = await openXtreamClient(storage, playlistId);
     const { status, activeConnectionCount, maxConnectionCount } = await client.getAccount();
-    if (status === 'expired' || status === 'banned') return 'expired';
+    if (status !== 'active') return status;
     return activeConnectionCount >= (maxConnectionCount ?? Infinity) ? 'in-use' : null;
   } catch (error) {
     logError('diagnoseAccount', error);
+    if (
+      error instanceof ImportError &&
+      SIGN_IN_FAILURE_STATUSES.includes(error.failure.httpStatus ?? 0)
+    )
+      return 'rejected';
     // The playlist has no API login, or the API fails too. The stream's own error then stands.
     return null;
   }

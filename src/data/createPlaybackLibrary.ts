@@ -29,10 +29,7 @@ export function createPlaybackLibrary(dependencies: Dependencies): PlaybackLibra
       const context = {
         storage,
         scope: await lockPolicy.openScope(storage, playlistId),
-        // A variant opens without the viewer's choice, so an unlock does not apply to it.
-        variantScope: await lockPolicy.openScope(storage, playlistId, {
-          ignoresUnlock: true,
-        }),
+        unprotectedScope: await lockPolicy.openScope(storage, playlistId, { ignoresUnlock: true }),
         preferredEngine: chosenEngine ?? getDefaultEngine(),
         platform,
       };

@@ -1,9 +1,13 @@
 import { useQuery } from '@tanstack/react-query';
 
 import { diagnoseAccount, type AccountProblem } from '~/api/xtreamAccount';
+import type { LiveChannel } from '~/db/catalog/items';
+import { findArchiveVersion } from '~/playback/channelVersions';
 
+import { lockPolicy } from './lockPolicy';
 import { useActivePlaylistId } from './query.playlists';
 import { queryKeys } from './queryKeys';
+import { useCatalogQuery } from './useCatalogQuery';
 import { useStorage } from './useStorage';
 
 // The provider would count the stream that has just been closed as another device.
@@ -22,4 +26,22 @@ export function useAccountProblem(): AccountProblem | null {
     },
   });
   return data;
+}
+
+/** Returns the version of `channel` that catch-up plays, or `channel` when none has an archive. */
+export function useArchiveVersion(channel: LiveChannel): LiveChannel {
+  const storage = useStorage();
+  const playlistId = useActivePlaylistId();
+  const { data } = useCatalogQuery({
+    area: 'details',
+    keyParts: ['archiveVersion', channel.id, channel.versions],
+    enabled: channel.versions.hasCatchup && channel.versions.count > 1,
+    async read(scope) {
+      const unprotectedScope = await lockPolicy.openScope(storage, playlistId, {
+        ignoresUnlock: true,
+      });
+      return (await findArchiveVersion({ scope, unprotectedScope }, channel)) ?? null;
+    },
+  });
+  return data ?? channel;
 }

@@ -1,7 +1,9 @@
+import { findCachedDurationSec } from '~/api/tmdbLookup';
 import { findEpisode, findNextEpisode } from '~/db/catalog/episodes';
-import { findItem, type CatalogScope } from '~/db/catalog/items';
+import { findItem, type LiveChannel } from '~/db/catalog/items';
 import { findProviderDetails } from '~/db/catalog/providerDetails';
 import type { Storage } from '~/db/storage';
+import { findChannelPreferences } from '~/db/user/channelPreferences';
 import { findHistoryEntry } from '~/db/user/history';
 import { findPlaylist, getConnectionLimit } from '~/db/user/playlists';
 import { readPlaylistSecrets } from '~/db/user/playlistSecrets';
@@ -10,7 +12,12 @@ import { parseEpisodeId } from '~/iptv/ids';
 import { ARCHIVE_STEP_SEC } from '~/playback/archivePosition';
 import type { CatchupRange } from '~/playback/catchup';
 import { findCatchupStream } from '~/playback/catchupStream';
-import { findChannelVariants } from '~/playback/channelVariants';
+import {
+  findArchiveVersion,
+  findChosenVersion,
+  listChannelVersions,
+  type VersionScopes,
+} from '~/playback/channelVersions';
 import { getEngineWith } from '~/playback/engineCapabilities';
 import { listEngines } from '~/playback/engineChoice';
 import { getHistoryTarget, type PlaybackContent, type PlaybackItem } from '~/playback/playbackItem';
@@ -21,18 +28,16 @@ import type { EngineName } from '~/services/player';
 import { findAppliedSubtitle } from '~/subtitles/savedFiles';
 import { ImportError } from '~/utils/errors';
 
-type ReadContext = {
+type ReadContext = VersionScopes & {
   storage: Storage;
-  scope: CatalogScope;
-  /** The scope in which a channel's variants are searched. */
-  variantScope: CatalogScope;
   preferredEngine: EngineName;
   platform: string;
 };
 
 type StoredContent = {
   content: PlaybackContent;
-  streams: (StoredStream & { variantName?: string })[];
+  streams: (StoredStream & { version?: LiveChannel })[];
+  preferences?: Pick<PlaybackItem, 'chosenVersionId' | 'pictureMode'>;
   archive?: { range: CatchupRange; getStream(offsetSec: number, nowSec: number): StoredStream };
 };
 
@@ -60,25 +65,24 @@ export async function readPlaybackItem(
   const createSource = (stream: StoredStream) =>
     createStreamSource(stream, playlist, secrets.password);
   const { archive } = stored;
+  const savedPositionSec = entry && getResumePositionSec(entry);
+  const listedDurationSec = await readListedDurationSec(context, stored.content);
   return {
     ...stored.content,
+    ...stored.preferences,
     playlistId,
     hasSpareConnection: getConnectionLimit(playlist) > 1,
-    startPositionSec: request.startSec ?? (entry && getResumePositionSec(entry)) ?? 0,
-    expectedDurationSec:
-      entry?.durationSec || (await readListedDurationSec(context, stored.content)),
+    startPositionSec: request.startSec ?? savedPositionSec ?? 0,
+    skipsSavedPosition: request.startSec !== undefined && savedPositionSec !== null,
+    expectedDurationSec: Math.max(entry?.durationSec ?? 0, listedDurationSec ?? 0) || null,
     streams: stored.streams.map((stream) => {
       const source = createSource(stream);
       return {
         source,
-        engines: listEngines(
-          source.uri,
-          isRadio ? getEngineWith('backgroundAudio') : engine,
-          platform
-        ),
+        engines: listEngines(source, isRadio ? getEngineWith('backgroundAudio') : engine, platform),
         hasDrm: stream.streamOptions?.hasDrm ?? false,
         isLocal: source.uri.startsWith('file:'),
-        variantName: stream.variantName ?? null,
+        version: stream.version,
       };
     }),
     archive: archive && {
@@ -123,27 +127,41 @@ async function findEpisodeContent(
 }
 
 async function findChannelContent(
-  { scope, variantScope }: ReadContext,
-  { itemId }: PlaybackRequest
+  context: ReadContext,
+  { playlistId, itemId }: PlaybackRequest
 ): Promise<StoredContent | null> {
+  const { storage, scope } = context;
   const channel = await findItem(scope, 'live', itemId);
   if (!channel) return null;
-  const variants = await findChannelVariants(variantScope, channel);
+  const versions = await listChannelVersions(context, channel);
+  const preferences = await findChannelPreferences(storage.userDatabase, playlistId, channel);
+  const chosenVersion = scope.mergesVersions ? findChosenVersion(versions, preferences) : channel;
   return {
     content: { kind: 'live', channel },
-    streams: [channel, ...variants.map((variant) => ({ ...variant, variantName: variant.name }))],
+    streams: versions.map((version) => ({ ...version, version })),
+    preferences: { chosenVersionId: chosenVersion?.id, pictureMode: preferences?.pictureMode },
   };
 }
 
 async function findCatchupContent(
-  { storage, scope }: ReadContext,
+  context: ReadContext,
   { playlistId, itemId }: PlaybackRequest,
   range: CatchupRange
 ): Promise<StoredContent | null> {
+  const { storage, scope } = context;
   const channel = await findItem(scope, 'live', itemId);
-  const catchup = channel && (await findCatchupStream(storage, playlistId, channel, range));
+  const version = channel && (await findArchiveVersion(context, channel));
+  if (!channel || !version) return null;
+  const { streamUrl, streamOptions } = version;
+  // The programme is from the guide of `channel`, which `version` may lack.
+  const catchup = await findCatchupStream(
+    storage,
+    playlistId,
+    { ...channel, streamUrl, streamOptions },
+    range
+  );
   if (!catchup) return null;
-  const { streamOptions } = channel;
+  const preferences = await findChannelPreferences(storage.userDatabase, playlistId, channel);
   const getStream = (offsetSec: number, nowSec: number) => ({
     streamUrl: catchup.getStreamUrl(offsetSec, nowSec),
     streamOptions,
@@ -152,7 +170,8 @@ async function findCatchupContent(
   const isFile = catchup.getStreamUrl(0, 0) === catchup.getStreamUrl(ARCHIVE_STEP_SEC, 0);
   return {
     content: { kind: 'catchup', channel, programmeTitle: catchup.programmeTitle },
-    streams: [{ streamUrl: catchup.streamUrl, streamOptions }],
+    streams: [{ streamUrl: catchup.streamUrl, streamOptions, version }],
+    preferences: { pictureMode: preferences?.pictureMode },
     archive: isFile ? undefined : { range, getStream },
   };
 }
@@ -166,11 +185,18 @@ async function readStartEngine(
 }
 
 async function readListedDurationSec(
-  { scope }: ReadContext,
+  { storage, scope }: ReadContext,
   content: PlaybackContent
 ): Promise<number | null> {
   if (content.kind === 'episode') return content.episode.durationSec;
   if (content.kind !== 'movie') return null;
-  const row = await findProviderDetails(scope.database, content.movie.id);
-  return row?.details?.durationSec ?? null;
+  const { movie } = content;
+  const details = (await findProviderDetails(scope.database, movie.id))?.details;
+  const tmdbDurationSec = await findCachedDurationSec(storage.userDatabase, {
+    type: 'movie',
+    title: movie.cleanName,
+    year: movie.year ?? details?.year ?? null,
+    providerTmdbId: movie.tmdbId ?? details?.tmdbId ?? null,
+  });
+  return tmdbDurationSec ?? details?.durationSec ?? null;
 }

@@ -16,12 +16,18 @@ const XTREAM_URL_PATTERN =
   /^(https?:\/\/[^/]+[^?]*?)(?:\/live)?\/([^/]+\/[^/]+)\/(\d+)(\.\w+)?(\?.*)?$/i;
 const FLUSSONIC_URL_PATTERN = /^(https?:\/\/[^?]+)\/([^/?]*?)(\.m3u8)?(\?.*)?$/i;
 
+/** Returns 0 for a channel without an archive. */
+export function getArchiveDayCount(channel: CatchupChannel): number {
+  if (getModeTemplate(channel) === null) return 0;
+  return channel.streamOptions?.catchup?.days ?? GUIDE_DAY_COUNT;
+}
+
 export function isInArchive(
   channel: CatchupChannel,
   { startSec, catchupId }: Programme,
   nowSec: number
 ): boolean {
-  const retentionDays = channel.streamOptions?.catchup?.days ?? GUIDE_DAY_COUNT;
+  const retentionDays = getArchiveDayCount(channel);
   const isRetained = startSec <= nowSec && startSec >= nowSec - retentionDays * DAY_SEC;
   return isRetained && findCatchupTemplate(channel, catchupId) !== null;
 }

@@ -88,3 +88,15 @@ it('saves no position for a channel', () => {
 
   expect(driver.checkpoints).toEqual([]);
 });
+
+it.each([
+  [29, []],
+  [31, [30, 31]],
+])('%i s after Start over, has saved %j', (playedSec, expectedPositions) => {
+  const driver = startItem(createMovie({ skipsSavedPosition: true }));
+  driver.playSeconds(playedSec);
+
+  driver.dispatch({ type: 'close' });
+
+  expect(listSavedPositions(driver)).toEqual(expectedPositions);
+});

@@ -1,5 +1,6 @@
 import { isErrorClip, isUnverifiedClip } from './errorClips';
 import { isPlaying, type PlaybackState } from './playbackState';
+import { MIN_RESUME_POSITION_SEC } from './resume';
 
 const SAVE_INTERVAL_MS = 10_000;
 const NO_PROGRESS = { positionSec: 0, durationSec: 0 };
@@ -29,5 +30,6 @@ export function updateCheckpoint(
   // A file without a duration cannot seek, so it enters the history with nothing to resume.
   const progress =
     durationSec === null || isUnverifiedClip(played) ? NO_PROGRESS : { positionSec, durationSec };
+  if (item.skipsSavedPosition && progress.positionSec < MIN_RESUME_POSITION_SEC) return next;
   return { ...next, checkpoint: { item, progress, createdAtMs: nowMs } };
 }

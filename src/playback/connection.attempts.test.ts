@@ -18,7 +18,7 @@ function failEveryAttempt(driver, { startsFirst = false } = {}) {
 }
 
 describe('a stream that does not start', () => {
-  it('is tried on the other engine, then on at most two variants', () => {
+  it('is tried on the other engine, then on at most two other versions', () => {
     const driver = loadItem(createChannel(['own', 'hd', 'sd', '4k']));
 
     failEveryAttempt(driver);
@@ -185,5 +185,29 @@ describe('a stream that was playing', () => {
     driver.dispatch({ type: 'set-paused', isPaused: false });
 
     expect(driver.state).toMatchObject({ status: 'started', isBuffering: false });
+  });
+});
+
+describe('a stream that its engine cannot decode', () => {
+  it('continues on the other engine at its position', () => {
+    const driver = startItem(createMovie());
+    driver.playSeconds(60);
+
+    driver.emitEvent('unsupported');
+    driver.advanceTime(300);
+
+    expect(driver.connections[1]).toMatchObject({ engine: 'alt', startPositionSec: 60 });
+  });
+
+  it('fails when the other engine has failed', () => {
+    const streams = [createStream('movie', { engines: ['alt', 'native'] })];
+    const driver = loadItem(createMovie({ streams }));
+    driver.emitEvent('failed');
+    driver.advanceTime(600);
+    driver.startStream();
+
+    driver.emitEvent('unsupported');
+
+    expect(driver.state.status).toBe('failed');
   });
 });

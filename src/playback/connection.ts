@@ -1,5 +1,5 @@
 import { ARCHIVE_STEP_SEC, getArchiveStart, isUnseekableArchive } from './archivePosition';
-import { listAttempts, type Attempt, type AttemptOptions } from './attempts';
+import { listAttempts, listStreams, type Attempt, type AttemptOptions } from './attempts';
 import { ENGINES, hasCapability } from './engineCapabilities';
 import {
   getCurrentAttempt,
@@ -15,6 +15,7 @@ const LIVE_ATTEMPT_TIMEOUT_MS = 8000;
 const FILE_ATTEMPT_TIMEOUT_MS = 15_000;
 const BUFFERING_DELAY_MS = 2000;
 const STALL_TIMEOUT_MS = 12_000;
+const STALL_TIMEOUT_WITH_SUBSTITUTE_MS = 6000;
 const STABLE_PLAYBACK_MS = 5000;
 const MAX_BACKGROUND_OUTAGE_MS = 120_000;
 const RELEASE_TIMEOUT_MS = 2000;
@@ -78,16 +79,30 @@ export function startAttempts(
   nowMs: number,
   { first = getCurrentAttempt(state), isReconnect = false }: AttemptOptions = {}
 ): PlaybackState {
-  const attempts = listAttempts(state.item?.streams ?? [], { first, isReconnect });
+  const attempts = listAttempts(listStreams(state), { first, isReconnect });
   return scheduleAttempt({ ...state, attempts, isReconnect, attemptsListedAtMs: nowMs }, 0, nowMs);
+}
+
+export function failAttempt(state: PlaybackState, nowMs: number): PlaybackState {
+  return scheduleAttempt(state, state.attemptIndex + 1, nowMs);
 }
 
 /** Handles a stream that failed, stalled, timed out or ended early. */
 export function recoverStream(state: PlaybackState, nowMs: number): PlaybackState {
   // A stream that drops right after each reconnect continues its list, so that the list is exhausted.
   return isConnecting(state) || (state.isReconnect && !isStable(state, nowMs))
-    ? scheduleAttempt(state, state.attemptIndex + 1, nowMs)
+    ? failAttempt(state, nowMs)
     : startAttempts(state, nowMs, { isReconnect: true });
+}
+
+/** Handles a stream that its engine cannot decode, which no reconnect changes. */
+export function skipEngine(state: PlaybackState, nowMs: number): PlaybackState {
+  const { attempts, attemptIndex } = state;
+  const otherEngineIndex = attempts.findIndex(
+    ({ stream, engine }) => stream === attempts[attemptIndex]?.stream && engine !== state.engine
+  );
+  const nextIndex = Math.max(otherEngineIndex, attemptIndex + 1);
+  return scheduleAttempt({ ...state, attemptsListedAtMs: nowMs }, nextIndex, nowMs);
 }
 
 function isStable(state: PlaybackState, nowMs: number): boolean {
@@ -114,12 +129,16 @@ export function updateConnection(state: PlaybackState, nowMs: number): PlaybackS
 function applyNetworkState(state: PlaybackState, nowMs: number): PlaybackState {
   if (state.status === 'failed' && !isStreamReachable(state))
     return { ...state, status: 'offline' };
+  if (state.status !== 'offline') return state;
   // After a long outage, audio must not restart while the app is not visible.
   const requiresForeground =
     state.isInBackground &&
     !state.isPictureInPicture &&
     nowMs - state.advancedAtMs > MAX_BACKGROUND_OUTAGE_MS;
-  if (state.status !== 'offline' || !state.isOnline || requiresForeground) return state;
+  if (!state.isOnline || requiresForeground)
+    return requiresForeground === state.requiresForeground
+      ? state
+      : { ...state, requiresForeground };
   // The first requests on a new network often fail, so these attempts have a backoff.
   return openDueAttempt(startAttempts(state, nowMs, { isReconnect: true }), nowMs);
 }
@@ -127,7 +146,9 @@ function applyNetworkState(state: PlaybackState, nowMs: number): PlaybackState {
 function detectStall(state: PlaybackState, nowMs: number): PlaybackState {
   const stalledMs = nowMs - state.advancedAtMs;
   const isBuffering = stalledMs >= BUFFERING_DELAY_MS;
-  if (stalledMs >= STALL_TIMEOUT_MS || (isBuffering && !isStreamReachable(state)))
+  const hasSubstitute = state.attempts.some(({ stream }) => stream !== state.attempts[0]?.stream);
+  const timeoutMs = hasSubstitute ? STALL_TIMEOUT_WITH_SUBSTITUTE_MS : STALL_TIMEOUT_MS;
+  if (stalledMs >= timeoutMs || (isBuffering && !isStreamReachable(state)))
     return recoverStream(state, nowMs);
   return isBuffering === state.isBuffering ? state : { ...state, isBuffering };
 }

@@ -9,6 +9,7 @@ import { createTaskQueue } from '~/utils/createTaskQueue';
 import { createErrorLogger, logError } from '~/utils/diagnostics';
 
 import type { ReserveConnection } from './connectionReservation';
+import { ENGINES } from './engineCapabilities';
 import { createHistoryRecorder, type SaveHistory } from './historyRecorder';
 import { maintainReservation } from './maintainReservation';
 import type { PlaybackItem } from './playbackItem';
@@ -18,7 +19,13 @@ import {
   isSameContent,
   type PlaybackRequest,
 } from './playbackRequest';
-import { getNextEpisode, isConnecting, isInterrupted, type Direction } from './playbackState';
+import {
+  getCurrentAttempt,
+  getNextEpisode,
+  isConnecting,
+  isInterrupted,
+  type Direction,
+} from './playbackState';
 import { createPlaybackStore, type PlaybackStore } from './playbackStore';
 
 /** The controller's access to stored data. */
@@ -50,6 +57,8 @@ export type PlaybackController = PlaybackStore & {
   stepChannel(direction: Direction): Promise<void>;
   /** Resolves when the position is saved. */
   stopPlayback(): Promise<void>;
+  /** Closes the stream for another app. Resolves to its URL, if any, once the connection is free. */
+  releaseStream(): Promise<string | undefined>;
   /** Continues a channel or a docked item in the mini player, and stops anything else. */
   leavePlayer(): void;
   /** Updates the id and the lock of the playing item after a refresh, and keeps its stream. */
@@ -146,6 +155,17 @@ export function createPlaybackController({
     else dispatch({ type: 'stop' });
   }
 
+  async function releaseStream(): Promise<string | undefined> {
+    const state = getState();
+    const source = state.source ?? getCurrentAttempt(state)?.stream.source;
+    if (!source) return undefined;
+    dispatch({ type: 'release-stream' });
+    const { disconnectDelayMs } = ENGINES[state.engine];
+    await new Promise<void>((resolve) => clock.startTimer(resolve, disconnectDelayMs));
+    // The viewer can leave, or an unlock can end, during the delay.
+    return getState().item === state.item ? source.uri : undefined;
+  }
+
   /** Synchronous up to the close, because the process may be suspended in the background. */
   function enforceLocks(): void {
     if (lockPolicy.isLockActive()) dispatch({ type: 'lock' });
@@ -162,13 +182,24 @@ export function createPlaybackController({
    */
   async function updateProtection(request: PlaybackRequest): Promise<void> {
     const { item } = getState();
-    const isProtected = await library.findProtectingCategory(request).then(Boolean, (error) => {
+    const isProtected = await checkProtection(request);
+    const streams = [];
+    for (const stream of item?.streams ?? []) {
+      const itemId = stream.version?.id;
+      if (itemId && (await checkProtection({ ...request, itemId }))) streams.push(stream);
+    }
+    if (getState().item !== item) return;
+    if (isProtected || streams.length === item?.streams.length) {
+      dispatch({ type: 'protect' });
+      enforceLocks();
+    } else if (streams.length > 0) dispatch({ type: 'remove-streams', streams });
+  }
+
+  function checkProtection(request: PlaybackRequest): Promise<boolean> {
+    return library.findProtectingCategory(request).then(Boolean, (error) => {
       logError('findProtectingCategory', error);
       return true;
     });
-    if (!isProtected || getState().item !== item) return;
-    dispatch({ type: 'protect' });
-    enforceLocks();
   }
 
   async function applyCatalogChange(playlistId: string): Promise<void> {
@@ -181,7 +212,8 @@ export function createPlaybackController({
     const { request, item, status, chosenEngine } = getState();
     if (!request || !item || status === 'idle') return;
     const itemId = await library.findCurrentItemId(item);
-    if (itemId === null || itemId === request.itemId) return;
+    // The other versions of a channel can have new ids too.
+    if (itemId === null || (itemId === request.itemId && item.streams.length === 1)) return;
     const newRequest = { ...request, itemId };
     const newItem = await library.readItem(newRequest, chosenEngine);
     if (isCurrent(request))
@@ -193,7 +225,8 @@ export function createPlaybackController({
   }
 
   function dispatchNetworkState(): void {
-    dispatch({ type: 'network-changed', isOnline: connectivity.getState().isConnected });
+    const { isConnected, isMetered } = connectivity.getState();
+    dispatch({ type: 'network-changed', isOnline: isConnected, isMetered });
   }
 
   function dispatchAppState(): void {
@@ -209,6 +242,7 @@ export function createPlaybackController({
     playRequest,
     playNextEpisode,
     leavePlayer,
+    releaseStream,
     applyCatalogChange,
     stepChannel: (direction) => enqueueStep(() => playAdjacentChannel(direction)),
     stopPlayback() {

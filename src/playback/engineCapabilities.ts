@@ -5,6 +5,10 @@ export type EngineCapability =
   | 'airPlay'
   /** Plays with the screen off, under lock-screen controls. */
   | 'backgroundAudio'
+  /** Sends request headers other than `User-Agent` and `Referer`. */
+  | 'customHeaders'
+  /** Delays the audio and scales the subtitles. */
+  | 'adjustments'
   /** Displays a downloaded subtitle file. */
   | 'subtitleFiles'
   /** Plays protocols and containers that the platform does not support. */
@@ -20,11 +24,14 @@ export const ENGINE_NAMES: EngineName[] = ['native', 'alt'];
 
 export const ENGINES: Record<EngineName, EngineDeclaration> = {
   native: {
-    capabilities: ['pictureInPicture', 'airPlay', 'backgroundAudio'],
+    capabilities: ['pictureInPicture', 'airPlay', 'backgroundAudio', 'customHeaders'],
     disconnectDelayMs: 300,
   },
   // On iOS, an unmounted VLC view also needs 300 ms to stop its player, and reports nothing.
-  alt: { capabilities: ['subtitleFiles', 'extendedFormats'], disconnectDelayMs: 600 },
+  alt: {
+    capabilities: ['adjustments', 'subtitleFiles', 'extendedFormats'],
+    disconnectDelayMs: 600,
+  },
 };
 
 export function hasCapability(engine: EngineName, capability: EngineCapability): boolean {

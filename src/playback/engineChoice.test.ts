@@ -1,10 +1,14 @@
 import { listEngines } from './engineChoice';
 
+const listUriEngines = (uri, ...options) => listEngines({ uri, headers: {} }, ...options);
+
 it.each([
   ['native', ['native', 'alt']],
   ['alt', ['alt', 'native']],
 ])('starts HLS on preferredEngine=%s', (preferredEngine, expectedEngines) => {
-  expect(listEngines('http://tv.example/1.m3u8', preferredEngine, 'ios')).toEqual(expectedEngines);
+  expect(listUriEngines('http://tv.example/1.m3u8', preferredEngine, 'ios')).toEqual(
+    expectedEngines
+  );
 });
 
 it.each([
@@ -17,7 +21,7 @@ it.each([
   ['android', '/movie/1.mkv', 'native'],
   ['android', '/live/user/secret/1.ts', 'native'],
 ])('on %s, starts %s on %s', (platform, path, expectedEngine) => {
-  expect(listEngines(`http://tv.example${path}`, 'native', platform)[0]).toBe(expectedEngine);
+  expect(listUriEngines(`http://tv.example${path}`, 'native', platform)[0]).toBe(expectedEngine);
 });
 
 it.each([
@@ -26,7 +30,7 @@ it.each([
   'http://tv.example/news.isml/Manifest',
   'http://tv.example/news.ism/Manifest(filter=a)',
 ])('gives %s only to the alternate engine', (uri) => {
-  expect(listEngines(uri, 'native', 'android')).toEqual(['alt']);
+  expect(listUriEngines(uri, 'native', 'android')).toEqual(['alt']);
 });
 
 it.each([
@@ -34,5 +38,16 @@ it.each([
   ['ios', 'file:///downloads/1.mp4', ['native', 'alt']],
   ['ios', 'file:///downloads/1.mkv', ['alt', 'native']],
 ])('on %s, gives %s to both engines', (platform, uri, expectedEngines) => {
-  expect(listEngines(uri, 'native', platform)).toEqual(expectedEngines);
+  expect(listUriEngines(uri, 'native', platform)).toEqual(expectedEngines);
+});
+
+it.each([
+  ['Cookie', '1.m3u8', 'native'],
+  ['Origin', '1.m3u8', 'native'],
+  ['Referer', '1.m3u8', 'alt'],
+  ['Cookie', '1.mkv', 'alt'],
+])('with VLC preferred on iOS and a %s header, starts %s on %s', (header, fileName, expected) => {
+  const source = { uri: `http://tv.example/${fileName}`, headers: { [header]: 'a' } };
+
+  expect(listEngines(source, 'alt', 'ios')[0]).toBe(expected);
 });

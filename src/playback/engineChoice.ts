@@ -1,6 +1,6 @@
 import union from 'lodash/union';
 
-import type { EngineName } from '~/services/player';
+import type { EngineName, StreamSource } from '~/services/player';
 
 import { ENGINE_NAMES, getEngineWith } from './engineCapabilities';
 
@@ -8,10 +8,11 @@ const PLATFORM_PROTOCOL_PATTERN = /^(?:https?:\/\/|file:)/i;
 const SMOOTH_STREAMING_PATTERN = /\.isml?(?:\/|\/manifest[^/]*)?$/i;
 // A path that ends in a bare stream id is an Xtream channel in raw MPEG-TS.
 const IOS_UNSUPPORTED_PATH_PATTERN = /(?:\.(?:mkv|avi|ts|m2ts|mpe?g|flv|wmv|webm|mpd)|\/\d+)$/i;
+const STANDARD_HEADERS = ['User-Agent', 'Referer'];
 
-/** Returns the engines that may be given `uri`, in the order in which to try them. */
+/** Returns the engines that may be given a source, in the order in which to try them. */
 export function listEngines(
-  uri: string,
+  { uri, headers }: StreamSource,
   preferredEngine: EngineName,
   platform: string
 ): EngineName[] {
@@ -22,5 +23,7 @@ export function listEngines(
     return [extendedEngine];
   // The other engine stays in the list, because providers also serve HLS under these extensions.
   const isUnsupported = platform === 'ios' && IOS_UNSUPPORTED_PATH_PATTERN.test(urlWithoutQuery);
-  return union([isUnsupported ? extendedEngine : preferredEngine], ENGINE_NAMES);
+  if (isUnsupported) return union([extendedEngine], ENGINE_NAMES);
+  const hasCustomHeader = Object.keys(headers).some((name) => !STANDARD_HEADERS.includes(name));
+  return union([hasCustomHeader ? getEngineWith('customHeaders') : preferredEngine], ENGINE_NAMES);
 }

@@ -1,8 +1,15 @@
 import type { PlayerEngineEvent } from '~/services/player';
 
 import { ARCHIVE_STEP_SEC } from './archivePosition';
-import { confirmRelease, isStreamReachable, markFailed, recoverStream } from './connection';
-import { isClipBeforeStart, isErrorClip } from './errorClips';
+import {
+  confirmRelease,
+  failAttempt,
+  isStreamReachable,
+  markFailed,
+  recoverStream,
+  skipEngine,
+} from './connection';
+import { isClipAtResume, isErrorClip } from './errorClips';
 import { isConnecting, isLive, type PlaybackState } from './playbackState';
 import { isFinished } from './resume';
 
@@ -39,8 +46,8 @@ export function applyEngineEvent(
       return isConnecting(state) ? markStarted(state, nowMs) : state;
     case 'progress':
       if (state.status !== 'started') return state;
-      return isClipBeforeStart(state, event.durationSec)
-        ? recoverStream(state, nowMs)
+      return isClipAtResume(state, event)
+        ? failAttempt(state, nowMs)
         : applyProgress(state, event, nowMs);
     case 'tracks-changed': {
       const { audioTracks, subtitleTracks, defaultAudioTrackId } = event;
@@ -55,6 +62,8 @@ export function applyEngineEvent(
       return applyEnd(state, nowMs);
     case 'failed':
       return recoverStream(state, nowMs);
+    case 'unsupported':
+      return skipEngine(state, nowMs);
     case 'tick':
       return state;
   }
@@ -85,6 +94,10 @@ function applyProgress(state: PlaybackState, event: ProgressEvent, nowMs: number
     ...state,
     positionSec,
     streamDurationSec,
+    // Each stream of an archive holds only the programme's remainder.
+    expectedDurationSec: state.item?.archive
+      ? 0
+      : Math.max(state.expectedDurationSec, streamDurationSec ?? 0),
     // A provider can continue an archive past the end of its programme.
     durationSec: state.item?.archive
       ? Math.max(state.item.archive.durationSec, positionSec)
@@ -96,10 +109,10 @@ function applyProgress(state: PlaybackState, event: ProgressEvent, nowMs: number
 /** An engine also reports `ended` when the server closes the connection. */
 function applyEnd(state: PlaybackState, nowMs: number): PlaybackState {
   if (state.status !== 'started' || isLive(state)) return recoverStream(state, nowMs);
-  if (isErrorClip(state)) return markFailed({ ...state, positionSec: 0 }, nowMs);
   // A file without a duration cannot seek, so a reconnect would restart it from 0.
-  if (state.durationSec === null)
-    return hasEndedEarly(state) ? markFailed(state, nowMs) : markEnded(state);
+  if (isErrorClip(state) || (state.durationSec === null && hasEndedEarly(state)))
+    return markFailed({ ...state, positionSec: state.startPositionSec }, nowMs);
+  if (state.durationSec === null) return markEnded(state);
 
   const toleranceSec = state.item?.archive ? ARCHIVE_STEP_SEC : END_TOLERANCE_SEC;
   const isAtEnd = state.durationSec - state.positionSec <= toleranceSec;

@@ -1,4 +1,4 @@
-import { createEpisode, loadItem } from '../../test/playbackDriver';
+import { createEpisode, createMovie, loadItem, startItem } from '../../test/playbackDriver';
 
 function playToEnd({ durationSec, expectedDurationSec }) {
   const driver = loadItem(createEpisode({ expectedDurationSec }));
@@ -51,5 +51,47 @@ it.each([
   expect(playToEnd(durations).state).toMatchObject({
     checkpoint: { progress: { positionSec: durations.durationSec } },
     countdown: { remainingSec: 10 },
+  });
+});
+
+describe.each([
+  { startPositionSec: 513, expectedDurationSec: 960, clipDurationSec: 150 },
+  { startPositionSec: 100, expectedDurationSec: 960, clipDurationSec: 150 },
+  { startPositionSec: 800, expectedDurationSec: 960, clipDurationSec: 590 },
+  { startPositionSec: 3000, expectedDurationSec: 7200, clipDurationSec: 900 },
+])('a resumed movie with %j', ({ clipDurationSec, ...item }) => {
+  function refuseBothEngines() {
+    const driver = loadItem(createMovie(item));
+    for (let attemptCount = 0; attemptCount < 2; attemptCount++) {
+      driver.emitEvent('started');
+      driver.emitProgress(Math.min(item.startPositionSec, clipDurationSec), clipDurationSec);
+      driver.advanceTime(600);
+    }
+    return driver;
+  }
+
+  it('fails, keeps its position and saves nothing', () => {
+    expect(refuseBothEngines()).toMatchObject({
+      state: { status: 'failed', positionSec: item.startPositionSec },
+      checkpoints: [],
+    });
+  });
+});
+
+it.each([
+  { positionSec: 100, durationSec: 150 },
+  { positionSec: 4, durationSec: null },
+])('rejects a reconnect of a first playback at 100 s that reports %j', (timeline) => {
+  const driver = startItem(createMovie());
+  driver.playSeconds(100);
+  driver.emitEvent('failed');
+  driver.advanceTime(300);
+
+  driver.emitEvent('started');
+  driver.emitEvent('progress', timeline);
+
+  expect(driver.state).toMatchObject({
+    status: 'reconnecting',
+    checkpoint: { progress: { positionSec: 100, durationSec: 3600 } },
   });
 });

@@ -1,22 +1,43 @@
 import type { PlaybackState } from './playbackState';
 
+type Timeline = Pick<PlaybackState, 'positionSec' | 'durationSec'>;
+
 // Some providers refuse a file by sending a short clip, for example at their connection limit.
-const MAX_CLIP_DURATION_SEC = 120;
+const MAX_CLIP_DURATION_SEC = 600;
 const MAX_CLIP_RATIO = 0.5;
 const MIN_UNVERIFIED_DURATION_SEC = 60;
+const START_TOLERANCE_SEC = 5;
 
-/** True for a clip of `durationSec` that ends before the position at which it was opened. */
-export function isClipBeforeStart(state: PlaybackState, durationSec: number | null): boolean {
-  return (durationSec ?? Infinity) < Math.min(state.startPositionSec, MAX_CLIP_DURATION_SEC);
+function isFarTooShort({ expectedDurationSec }: PlaybackState, durationSec: number): boolean {
+  return durationSec < Math.min(expectedDurationSec * MAX_CLIP_RATIO, MAX_CLIP_DURATION_SEC);
 }
 
-/** True for a clip that is far shorter than the item's `expectedDurationSec`. */
-export function isErrorClip({ item, durationSec }: PlaybackState): boolean {
-  if (!item?.expectedDurationSec || durationSec === null) return false;
-  return durationSec < Math.min(item.expectedDurationSec * MAX_CLIP_RATIO, MAX_CLIP_DURATION_SEC);
+/** True when a stream that was opened at a position reports the `timeline` of another file. */
+export function isClipAtResume(state: PlaybackState, timeline: Timeline): boolean {
+  const { startPositionSec, expectedDurationSec } = state;
+  const { positionSec, durationSec } = timeline;
+  if (startPositionSec === 0) return false;
+  if (durationSec === null) {
+    const isFirstPosition = state.positionSec === state.archiveOffsetSec + startPositionSec;
+    const hasRestarted = isFirstPosition && positionSec < startPositionSec - START_TOLERANCE_SEC;
+    return hasRestarted && state.streamDurationSec !== null;
+  }
+  // A provider can replace a file with a slightly shorter cut.
+  const isShort =
+    durationSec < Math.max(expectedDurationSec * MAX_CLIP_RATIO, MAX_CLIP_DURATION_SEC);
+  return (isShort && durationSec < startPositionSec) || isFarTooShort(state, durationSec);
 }
 
-/** True for a very short file that no `expectedDurationSec` confirms or contradicts. */
-export function isUnverifiedClip({ item, durationSec }: PlaybackState): boolean {
-  return !item?.expectedDurationSec && (durationSec ?? Infinity) < MIN_UNVERIFIED_DURATION_SEC;
+/** True for a clip that is far shorter than `expectedDurationSec`. */
+export function isErrorClip(state: PlaybackState): boolean {
+  return state.durationSec !== null && isFarTooShort(state, state.durationSec);
+}
+
+/** True for a very short file that no duration of its item confirms or contradicts. */
+export function isUnverifiedClip({ item, positionSec, durationSec }: PlaybackState): boolean {
+  if (item?.expectedDurationSec) return false;
+  // Without a duration, a dropped connection also looks like the end.
+  return durationSec === null
+    ? positionSec < MAX_CLIP_DURATION_SEC
+    : durationSec < MIN_UNVERIFIED_DURATION_SEC;
 }

@@ -1,7 +1,7 @@
 import type { Episode } from '~/db/catalog/episodes';
 import type { LiveChannel, Movie, Series } from '~/db/catalog/items';
 import { describeEpisode, describeItem, type ItemTarget } from '~/db/user/itemTargets';
-import type { EngineName, StreamSource } from '~/services/player';
+import type { EngineName, PictureMode, StreamSource } from '~/services/player';
 
 import type { CatchupRange } from './catchup';
 
@@ -18,8 +18,8 @@ export type Stream = {
   hasDrm: boolean;
   /** A file on the device, which needs neither the network nor a provider connection. */
   isLocal: boolean;
-  /** The name of a channel variant. Null for the item's own stream. */
-  variantName: string | null;
+  /** The version of a channel that this stream plays. */
+  version?: LiveChannel;
 };
 
 /** A catch-up programme that can be requested from an offset. */
@@ -31,10 +31,16 @@ export type PlaybackItem = PlaybackContent & {
   playlistId: string;
   /** The account is known to allow a second connection. */
   hasSpareConnection: boolean;
-  /** The item's own stream, then a channel's variants. */
+  /** A channel has one for each of its versions. */
   streams: Stream[];
+  /** Undefined selects a channel's version automatically. */
+  chosenVersionId?: string;
+  /** Only a channel has its own. */
+  pictureMode?: PictureMode;
   startPositionSec: number;
-  /** The duration of an earlier playback, or the one that the provider lists. */
+  /** After Start over, the saved position stays until the new one can be resumed. */
+  skipsSavedPosition?: boolean;
+  /** The longer of an earlier playback's duration and the one in the item's details. */
   expectedDurationSec: number | null;
   archive?: Archive;
 };

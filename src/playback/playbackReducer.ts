@@ -7,13 +7,13 @@ import { updateCheckpoint } from './checkpoints';
 import { closeStream, startAttempts, updateConnection } from './connection';
 import { updateCountdown } from './countdown';
 import { applyEngineEvent, setPaused } from './engineEvents';
+import type { PlaybackAction } from './playbackActions';
 import {
   canSkip,
   getCurrentAttempt,
   hasEngineCapability,
   isLive,
   SKIP_SEC,
-  type PlaybackAction,
   type PlaybackState,
 } from './playbackState';
 import {
@@ -24,9 +24,11 @@ import {
   resetPlayback,
   startRequest,
 } from './requestTransitions';
+import { applyMeteredState, chooseVersion, recordStall, removeStreams } from './versionSelection';
 
 // An engine cannot start at, or seek to, the very end of a file.
 const END_MARGIN_SEC = 1;
+const ADJUSTMENT_DELAY_MS = 1000;
 
 /** Every action also applies the timers that are due at `nowMs`. */
 export function reducePlayback(
@@ -37,7 +39,9 @@ export function reducePlayback(
   let nextState = applyAction(state, action, nowMs);
   nextState = updateSleepTimer(nextState, nowMs);
   nextState = updateBackgroundPause(nextState, nowMs);
+  nextState = updateAdjustment(nextState, nowMs);
   nextState = updateConnection(nextState, nowMs);
+  nextState = recordStall(state, nextState, nowMs);
   nextState = updateCountdown(nextState, nowMs);
   return updateCheckpoint(state, nextState, nowMs);
 }
@@ -64,6 +68,10 @@ function applyAction(state: PlaybackState, action: PlaybackAction, nowMs: number
       return removeProtectedItems(state, nowMs);
     case 'protect':
       return { ...state, isProtected: true };
+    case 'remove-streams':
+      return removeStreams(state, action.streams, nowMs);
+    case 'release-stream':
+      return { ...closeStream(state, nowMs), status: 'stopped', stopReason: 'other-app' };
     case 'set-docked':
       return { ...state, isDocked: action.isDocked };
     case 'show-video':
@@ -87,6 +95,14 @@ function applyAction(state: PlaybackState, action: PlaybackAction, nowMs: number
       return { ...state, rate: action.rate };
     case 'choose-track':
       return { ...state, chosenTracks: { ...state.chosenTracks, [action.kind]: action.track } };
+    case 'choose-version':
+      return chooseVersion(state, action.versionId, nowMs);
+    case 'set-picture-mode':
+      return { ...state, pictureMode: action.pictureMode };
+    case 'adjust-stream': {
+      const { audioDelayMs = state.audioDelayMs } = action;
+      return { ...state, audioDelayMs, adjustmentAtMs: nowMs + ADJUSTMENT_DELAY_MS };
+    }
     case 'set-sleep-timer': {
       const { durationMinutes } = action;
       if (durationMinutes === null) return { ...state, sleepTimer: null };
@@ -98,7 +114,7 @@ function applyAction(state: PlaybackState, action: PlaybackAction, nowMs: number
     case 'cancel-countdown':
       return { ...state, isCountdownCancelled: true };
     case 'network-changed':
-      return { ...state, isOnline: action.isOnline };
+      return applyMeteredState({ ...state, isOnline: action.isOnline }, action.isMetered, nowMs);
     case 'app-state-changed':
       return action.isInBackground
         ? { ...state, isInBackground: true }
@@ -166,7 +182,23 @@ function updateSleepTimer(state: PlaybackState, nowMs: number): PlaybackState {
   const isDue = state.sleepTimer !== null && nowMs >= state.sleepTimer.endsAtMs;
   // While `idle`, the item that is being read would start after the stop.
   if (!isDue || state.status === 'idle') return state;
-  return { ...closeStream(state, nowMs), status: 'stopped', sleepTimer: null };
+  return {
+    ...closeStream(state, nowMs),
+    status: 'stopped',
+    stopReason: 'sleep-timer',
+    sleepTimer: null,
+  };
+}
+
+/** An engine reads the adjustments only when a stream opens. */
+function updateAdjustment(state: PlaybackState, nowMs: number): PlaybackState {
+  if (state.adjustmentAtMs === null || nowMs < state.adjustmentAtMs) return state;
+  const nextState = { ...state, adjustmentAtMs: null };
+  if (state.source === null || state.status === 'ended') return nextState;
+  return startAttempts(
+    { ...nextState, positionSec: clampPosition(state, state.positionSec) },
+    nowMs
+  );
 }
 
 function updateBackgroundPause(state: PlaybackState, nowMs: number): PlaybackState {

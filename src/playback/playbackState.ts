@@ -1,10 +1,9 @@
 import type { Episode } from '~/db/catalog/episodes';
 import type { LiveChannel } from '~/db/catalog/items';
 import type { Progress } from '~/db/user/history';
-import type { EngineName, MediaTrack, PlayerEngineEvent, StreamSource } from '~/services/player';
+import type { EngineName, MediaTrack, PictureMode, StreamSource } from '~/services/player';
 
 import type { Attempt } from './attempts';
-import type { ChannelList } from './channelLists';
 import { hasCapability, type EngineCapability } from './engineCapabilities';
 import type { PlaybackItem } from './playbackItem';
 import type { PlaybackRequest } from './playbackRequest';
@@ -13,7 +12,7 @@ import type { PlaybackRequest } from './playbackRequest';
  * - `idle`: there is no request, or its item is being read or could not be read.
  * - `loading`, `reconnecting`: an attempt is waiting or open.
  * - `started`: the stream is playing, buffering or paused.
- * - `stopped`: the sleep timer has closed the stream.
+ * - `stopped`: the stream was closed for `stopReason`.
  */
 export type PlaybackStatus =
   'idle' | 'loading' | 'reconnecting' | 'started' | 'ended' | 'stopped' | 'offline' | 'failed';
@@ -48,12 +47,15 @@ export type PlaybackState = {
   recentChannels: { request: PlaybackRequest; isProtected: boolean }[];
 
   status: PlaybackStatus;
+  stopReason: 'sleep-timer' | 'other-app' | null;
   /** Separate from `status`, so that it survives an engine switch and a reconnect. */
   isPaused: boolean;
   isBuffering: boolean;
   rate: number;
   positionSec: number;
   durationSec: number | null;
+  /** The longest duration that the item or one of its streams has stated, or 0. */
+  expectedDurationSec: number;
   /** Relative to the open stream. */
   seekRequest: { positionSec: number; requestedAtMs: number } | null;
   startedAtMs: number;
@@ -66,6 +68,12 @@ export type PlaybackState = {
   /** When the current attempt is due, or was opened. */
   attemptAtMs: number;
   attemptsListedAtMs: number;
+
+  /** Null selects a channel's version automatically. */
+  chosenVersionId: string | null;
+  /** Repeated stalls lower it. */
+  maxQualityRank: number;
+  stallTimesMs: number[];
 
   engine: EngineName;
   /** The engine that the viewer switched to. Later items prefer it to the one in Settings. */
@@ -85,8 +93,15 @@ export type PlaybackState = {
 
   tracks: Tracks;
   chosenTracks: Record<TrackKind, MediaTrack | null>;
+  pictureMode: PictureMode;
+  audioDelayMs: number;
+  /** When the stream reopens with a new audio delay or subtitle size. */
+  adjustmentAtMs: number | null;
 
   isOnline: boolean;
+  isMetered: boolean;
+  /** While `offline`, the outage has lasted too long for a restart in the background. */
+  requiresForeground: boolean;
   isInBackground: boolean;
   isPictureInPicture: boolean;
   backgroundPauseAtMs: number | null;
@@ -99,38 +114,6 @@ export type PlaybackState = {
   hasSaveFailed: boolean;
 };
 
-/** Only the controller dispatches these. */
-type ControllerAction =
-  | { type: 'request'; request: PlaybackRequest }
-  | { type: 'load'; item: PlaybackItem; isProtected: boolean }
-  | { type: 'continue'; channelList: ChannelList | undefined }
-  | { type: 'replace-item'; request: PlaybackRequest; item: PlaybackItem }
-  | { type: 'close' }
-  | { type: 'stop' }
-  | { type: 'lock' }
-  | { type: 'protect' }
-  | { type: 'reservation-changed'; isConnectionReserved: boolean }
-  | { type: 'network-changed'; isOnline: boolean }
-  | { type: 'app-state-changed'; isInBackground: boolean }
-  | { type: 'save-failed' }
-  | { type: 'tick' };
-
-export type PlaybackAction =
-  | ControllerAction
-  | { type: 'request-failed'; failure: RequestFailure }
-  | { type: 'set-docked'; isDocked: boolean }
-  | { type: 'show-video' }
-  | { type: 'retry' }
-  | { type: 'switch-engine'; engine: EngineName }
-  | { type: 'set-paused'; isPaused: boolean }
-  | { type: 'seek'; positionSec: number }
-  | { type: 'skip'; direction: Direction }
-  | { type: 'set-rate'; rate: number }
-  | { type: 'choose-track'; kind: TrackKind; track: MediaTrack | null }
-  | { type: 'set-sleep-timer'; durationMinutes: number | null }
-  | { type: 'cancel-countdown' }
-  | { type: 'engine-event'; event: PlayerEngineEvent };
-
 export const INITIAL_STATE: PlaybackState = {
   request: null,
   requestFailure: null,
@@ -140,11 +123,13 @@ export const INITIAL_STATE: PlaybackState = {
   isDocked: false,
   recentChannels: [],
   status: 'idle',
+  stopReason: null,
   isPaused: false,
   isBuffering: false,
   rate: 1,
   positionSec: 0,
   durationSec: null,
+  expectedDurationSec: 0,
   seekRequest: null,
   startedAtMs: 0,
   advancedAtMs: 0,
@@ -153,6 +138,9 @@ export const INITIAL_STATE: PlaybackState = {
   isReconnect: false,
   attemptAtMs: 0,
   attemptsListedAtMs: 0,
+  chosenVersionId: null,
+  maxQualityRank: Infinity,
+  stallTimesMs: [],
   engine: 'native',
   chosenEngine: null,
   source: null,
@@ -164,7 +152,12 @@ export const INITIAL_STATE: PlaybackState = {
   isConnectionReserved: false,
   tracks: { audio: [], subtitle: [], defaultAudioTrackId: null },
   chosenTracks: { audio: null, subtitle: null },
+  pictureMode: 'fit',
+  audioDelayMs: 0,
+  adjustmentAtMs: null,
   isOnline: true,
+  isMetered: false,
+  requiresForeground: false,
   isInBackground: false,
   isPictureInPicture: false,
   backgroundPauseAtMs: null,
@@ -177,6 +170,16 @@ export const INITIAL_STATE: PlaybackState = {
 
 export function getCurrentAttempt({ attempts, attemptIndex }: PlaybackState): Attempt | undefined {
   return attempts[attemptIndex];
+}
+
+export function getCurrentVersion(state: PlaybackState): LiveChannel | undefined {
+  return getCurrentAttempt(state)?.stream.version;
+}
+
+/** Returns the current version if it replaces one that failed. */
+export function getSubstituteVersion(state: PlaybackState): LiveChannel | undefined {
+  const version = getCurrentVersion(state);
+  return version === state.attempts[0]?.stream.version ? undefined : version;
 }
 
 export function getLiveChannel({ item }: PlaybackState): LiveChannel | null {
@@ -212,6 +215,12 @@ export function isPlaying({ status, isPaused }: PlaybackState): boolean {
 
 export function isWaitingForVideo(state: PlaybackState): boolean {
   return state.status === 'idle' || isConnecting(state) || state.isBuffering;
+}
+
+/** True when another stream will open without an action of the viewer. */
+export function expectsSource(state: PlaybackState): boolean {
+  if (state.status === 'offline') return !state.requiresForeground;
+  return !state.requestFailure && !isInterrupted(state);
 }
 
 export function isCountingDown({ countdown }: PlaybackState): boolean {

@@ -1,8 +1,9 @@
 import type { Clock } from '~/utils/clock';
 
 import { getOpeningTimeMs } from './connection';
+import type { PlaybackAction } from './playbackActions';
 import { reducePlayback } from './playbackReducer';
-import { INITIAL_STATE, type PlaybackAction, type PlaybackState } from './playbackState';
+import { INITIAL_STATE, type PlaybackState } from './playbackState';
 
 type Listener = (state: PlaybackState, previousState: PlaybackState) => void;
 

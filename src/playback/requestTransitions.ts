@@ -1,10 +1,10 @@
 import pick from 'lodash/pick';
 
-import { listAttempts } from './attempts';
+import { listAttempts, listStreams } from './attempts';
 import { closeStream, startAttempts } from './connection';
 import type { PlaybackItem } from './playbackItem';
 import { isSameContent, type PlaybackRequest } from './playbackRequest';
-import { INITIAL_STATE, isLive, type PlaybackState } from './playbackState';
+import { getCurrentVersion, INITIAL_STATE, isLive, type PlaybackState } from './playbackState';
 
 export function closeItem(state: PlaybackState, nowMs: number): PlaybackState {
   return { ...closeStream(state, nowMs), status: 'idle', attempts: [] };
@@ -35,6 +35,14 @@ export function loadItem(
     rate: item.kind === 'live' ? 1 : state.rate,
     positionSec: item.startPositionSec,
     durationSec: item.archive?.durationSec ?? null,
+    expectedDurationSec: item.expectedDurationSec ?? 0,
+    chosenVersionId: item.chosenVersionId ?? null,
+    maxQualityRank: Infinity,
+    stallTimesMs: [],
+    // The next episode keeps the mode of the previous one.
+    pictureMode: item.pictureMode ?? (state.item?.kind === 'episode' ? state.pictureMode : 'fit'),
+    audioDelayMs: 0,
+    adjustmentAtMs: null,
     archiveOffsetSec: 0,
     streamDurationSec: null,
     chosenTracks: INITIAL_STATE.chosenTracks,
@@ -49,11 +57,14 @@ export function replaceItem(
   request: PlaybackRequest,
   item: PlaybackItem
 ): PlaybackState {
-  const [stream] = item.streams;
-  const attempts = listAttempts(item.streams, {
+  const nextState = { ...state, request, item, chosenVersionId: item.chosenVersionId ?? null };
+  const streams = listStreams(nextState);
+  const label = getCurrentVersion(state)?.label;
+  const stream = streams.find(({ version }) => version?.label === label) ?? streams[0];
+  const attempts = listAttempts(streams, {
     first: stream && { stream, engine: state.engine },
   });
-  return recordChannel({ ...state, request, item, attempts, attemptIndex: 0, recentChannels: [] });
+  return recordChannel({ ...nextState, attempts, attemptIndex: 0, recentChannels: [] });
 }
 
 function recordChannel(state: PlaybackState): PlaybackState {
@@ -83,6 +94,7 @@ export function removeProtectedItems(state: PlaybackState, nowMs: number): Playb
 export function resetPlayback(state: PlaybackState, nowMs: number): PlaybackState {
   const retainedState = pick(closeStream(state, nowMs), [
     'isOnline',
+    'isMetered',
     'isInBackground',
     'engine',
     'engineFreeAtMs',

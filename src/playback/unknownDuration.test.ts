@@ -1,4 +1,4 @@
-import { createMovie, loadItem } from '../../test/playbackDriver';
+import { createEpisode, createMovie, loadItem } from '../../test/playbackDriver';
 
 function playWithoutDuration({ positionSec, expectedDurationSec = null }) {
   const driver = loadItem(createMovie({ expectedDurationSec }));
@@ -34,4 +34,29 @@ it('has status=offline when the stream closes without a network', () => {
   driver.emitEvent('ended');
 
   expect(driver.state.status).toBe('offline');
+});
+
+it.each([
+  [20, false],
+  [1200, true],
+])('after an episode closes at %i s, has countdown=%s', (positionSec, expected) => {
+  const driver = loadItem(createEpisode());
+  driver.emitEvent('started');
+  driver.emitProgress(positionSec, null);
+
+  driver.emitEvent('ended');
+
+  expect(driver.state.countdown !== null).toBe(expected);
+});
+
+it('retries from the saved position after a stream that closed early', () => {
+  const driver = loadItem(createMovie({ startPositionSec: 513, expectedDurationSec: 960 }));
+  driver.emitEvent('started');
+  driver.emitProgress(20, null);
+  driver.emitEvent('ended');
+
+  driver.dispatch({ type: 'retry' });
+  driver.advanceTime(300);
+
+  expect(driver.connections[1]).toMatchObject({ startPositionSec: 513 });
 });

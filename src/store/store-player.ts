@@ -5,10 +5,17 @@ import { syncObservable } from '@legendapp/state/sync';
 export type PlayerPreferences = {
   /** Null selects the stream's default audio track, and no subtitles. */
   languageNames: { audio: string | null; subtitle: string | null };
+  subtitleScalePercent: number;
+  /** The viewer has accepted that another app receives the password in a stream's URL. */
+  allowsOtherApps: boolean;
 };
 
 export function getDefaultPlayerPreferences(): PlayerPreferences {
-  return { languageNames: { audio: null, subtitle: null } };
+  return {
+    languageNames: { audio: null, subtitle: null },
+    subtitleScalePercent: 100,
+    allowsOtherApps: false,
+  };
 }
 
 export const playerStore$ = observable(getDefaultPlayerPreferences());

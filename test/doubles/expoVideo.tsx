@@ -86,7 +86,12 @@ class NativePlayer {
   }
 
   /** A track that Android cannot decode has `isSupported: false`, and the player still gets ready. */
-  finishLoading({ durationSec = UNKNOWN_DURATION, videoTracks = [], audioTracks = [], subtitleTracks = [] } = {}) {
+  finishLoading({
+    durationSec = UNKNOWN_DURATION,
+    videoTracks = [],
+    audioTracks = [],
+    subtitleTracks = [],
+  } = {}) {
     const toNativeTrack = (track) => (isIos ? omit(track, ['id', 'isSupported']) : track);
     if (this.#pendingSource) this.#installItem(this.#pendingSource);
     this.duration = durationSec;

@@ -2,6 +2,7 @@ import { memo } from 'react';
 import { Animated, useWindowDimensions, View, type ViewStyle } from 'react-native';
 
 import { useProgrammes } from '~/data/query.epg';
+import { useArchiveVersion } from '~/data/query.playback';
 import type { LiveChannel } from '~/db/catalog/items';
 import { describeItem } from '~/db/user/itemTargets';
 import { useTranslator } from '~/i18n/useTranslator';
@@ -20,6 +21,7 @@ type Props = { channel: LiveChannel; viewport: GuideViewport; nowSec: number };
 
 export const GuideRow = memo(function GuideRow({ channel, viewport, nowSec }: Props) {
   const { timeline, renderedRange, scrollX } = viewport;
+  const archiveVersion = useArchiveVersion(channel);
   const programmes = useProgrammes(channel, getQueryRange(renderedRange), nowSec)?.filter(
     ({ startSec, endSec }) => endSec > renderedRange.startSec && startSec < renderedRange.endSec
   );
@@ -32,6 +34,7 @@ export const GuideRow = memo(function GuideRow({ channel, viewport, nowSec }: Pr
           key={programme.startSec}
           {...programme}
           channel={channel}
+          archiveVersion={archiveVersion}
           timeline={timeline}
           scrollX={scrollX}
           nowSec={nowSec}

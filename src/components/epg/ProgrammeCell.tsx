@@ -19,6 +19,7 @@ import { usePlayChannel } from '../navigation/usePlayChannel';
 // Each query returns new objects, so `memo` needs the programme's fields as separate props.
 type Props = Programme & {
   channel: LiveChannel;
+  archiveVersion: LiveChannel;
   timeline: TimeRange;
   scrollX: Animated.Value;
   nowSec: number;
@@ -27,6 +28,7 @@ type Props = Programme & {
 /** The current programme plays its channel, and opens its details on a long press. */
 export const ProgrammeCell = memo(function ProgrammeCell({
   channel,
+  archiveVersion,
   timeline,
   scrollX,
   nowSec,
@@ -37,7 +39,7 @@ export const ProgrammeCell = memo(function ProgrammeCell({
   const { title, startSec } = programme;
   const timeText = formatTimeRange(translator, programme);
   const isCurrent = includesTime(programme, nowSec);
-  const canReplay = !isCurrent && isInArchive(channel, programme, nowSec);
+  const canReplay = !isCurrent && isInArchive(archiveVersion, programme, nowSec);
   const playChannel = usePlayChannel(channel.id);
   const openDetails = () => router.navigate(getProgrammeHref(channel.id, startSec));
 

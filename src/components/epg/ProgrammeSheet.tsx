@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { useProgrammeDetails } from '~/data/query.epg';
 import { useItem } from '~/data/query.items';
+import { useArchiveVersion } from '~/data/query.playback';
 import { useClock } from '~/data/useClock';
 import type { LiveChannel } from '~/db/catalog/items';
 import { useTranslator } from '~/i18n/useTranslator';
@@ -92,7 +93,7 @@ function ProgrammeActions({ channel, programme, nowSec }: ProgrammeActionsProps)
   const { t } = useTranslator();
   const { startSec, endSec } = programme;
   const isCurrent = includesTime(programme, nowSec);
-  const canReplay = isInArchive(channel, programme, nowSec);
+  const canReplay = isInArchive(useArchiveVersion(channel), programme, nowSec);
   // iOS presents a screen that is pushed over a sheet as another modal.
   const openPlayer = (start?: PlayerStart) =>
     router.replace(getPlayerHref('live', channel.id, start));

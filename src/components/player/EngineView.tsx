@@ -1,9 +1,12 @@
+import { useValue } from '@legendapp/state/react';
 import { memo, useCallback, useEffect, useMemo } from 'react';
 
 import { usePlayback, usePlaybackController } from '~/data/usePlayback';
 import { useServices } from '~/data/useServices';
 import { useTranslator } from '~/i18n/useTranslator';
+import { expectsSource } from '~/playback/playbackState';
 import type { PlayerEngineEvent } from '~/services/player';
+import { playerStore$ } from '~/store/store-player';
 
 import { describeItem } from './describeItem';
 import { usePlayerHost } from './usePlayerHost';
@@ -18,6 +21,10 @@ export const EngineView = memo(function EngineView() {
   const item = usePlayback((state) => state.item);
   const source = usePlayback((state) => state.source);
   const startPositionSec = usePlayback((state) => state.startPositionSec);
+  const isSourceExpected = usePlayback(expectsSource);
+  const audioDelayMs = usePlayback((state) => state.audioDelayMs);
+  const subtitleScalePercent = useValue(playerStore$.subtitleScalePercent);
+  const pictureMode = usePlayback((state) => state.pictureMode);
   const seekRequest = usePlayback((state) => state.seekRequest);
   const isPaused = usePlayback((state) => state.isPaused);
   const rate = usePlayback((state) => state.rate);
@@ -42,7 +49,11 @@ export const EngineView = memo(function EngineView() {
     <Engine
       ref={engineRef}
       source={source}
+      expectsSource={isSourceExpected}
       startPositionSec={startPositionSec}
+      audioDelayMs={audioDelayMs}
+      subtitleScalePercent={subtitleScalePercent}
+      pictureMode={pictureMode}
       seekRequest={seekRequest}
       isPaused={isPaused}
       rate={rate}

@@ -4,6 +4,7 @@ import {
   GestureDetector,
   useCompetingGestures,
   useExclusiveGestures,
+  usePinchGesture,
   useTapGesture,
 } from 'react-native-gesture-handler';
 
@@ -12,6 +13,7 @@ import { useTranslator } from '~/i18n/useTranslator';
 import { canSkip, SKIP_SEC } from '~/playback/playbackState';
 
 import { usePlayerLayout } from './layout';
+import { useChannelChoices } from './useChannelChoices';
 import type { ControlsVisibility } from './useControlsVisibility';
 import { usePlayerHost } from './usePlayerHost';
 import { dockPlayer, usePlayerSwipe } from './usePlayerSwipe';
@@ -20,9 +22,10 @@ import { Icon } from '../common/Icon';
 
 const TAP_MAX_DISTANCE = 16;
 const DOUBLE_TAP_MAX_DELAY_MS = 250;
+const PINCH_MIN_SCALE_CHANGE = 0.1;
 const SKIP_FEEDBACK_MS = 800;
 
-/** Covers the video: a tap, a double tap to skip, and a swipe. */
+/** Covers the video: a tap, a double tap to skip, a pinch for Fill or Fit, and a swipe. */
 export function GestureSurface({ controls }: { controls: ControlsVisibility }) {
   const { t } = useTranslator();
   const { panelName, setPanelName } = usePlayerHost();
@@ -58,8 +61,17 @@ export function GestureSurface({ controls }: { controls: ControlsVisibility }) {
       );
     },
   });
+  const { choosePictureMode } = useChannelChoices();
+  const pinch = usePinchGesture({
+    testID: 'video-pinch',
+    disableReanimated: true,
+    onDeactivate({ scale, canceled }) {
+      if (!canceled && Math.abs(scale - 1) >= PINCH_MIN_SCALE_CHANGE)
+        choosePictureMode(scale > 1 ? 'fill' : 'fit');
+    },
+  });
   const swipe = usePlayerSwipe();
-  const gesture = useCompetingGestures(swipe, useExclusiveGestures(doubleTap, singleTap));
+  const gesture = useCompetingGestures(pinch, swipe, useExclusiveGestures(doubleTap, singleTap));
 
   return (
     <View className="absolute inset-0">

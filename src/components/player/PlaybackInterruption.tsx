@@ -1,3 +1,5 @@
+import { router } from 'expo-router';
+
 import { useAccountProblem } from '~/data/query.playback';
 import { usePlayback, usePlaybackController } from '~/data/usePlayback';
 import { useTranslator } from '~/i18n/useTranslator';
@@ -5,12 +7,28 @@ import { getCurrentAttempt, getOtherEngine } from '~/playback/playbackState';
 
 import { ControlPill } from './controls/ControlPill';
 import { PlayerMessage } from './PlayerMessage';
+import { usePlayerHost } from './usePlayerHost';
+import { getEditorHref } from '../navigation/hrefs';
+
+const STOP_MESSAGES = {
+  'sleep-timer': {
+    icon: 'moon-outline',
+    titleKey: 'player.stoppedTitle',
+    labelKey: 'player.keepWatching',
+  },
+  'other-app': {
+    icon: 'open-outline',
+    titleKey: 'player.otherAppTitle',
+    labelKey: 'player.watchHere',
+  },
+} as const;
 
 /** Replaces the controls while no stream is open and no attempt is pending. */
 export function PlaybackInterruption() {
   const { t } = useTranslator();
   const playback = usePlaybackController();
   const status = usePlayback((state) => state.status);
+  const stopMessage = usePlayback(({ stopReason }) => stopReason && STOP_MESSAGES[stopReason]);
   const attempt = usePlayback(getCurrentAttempt);
 
   if (status === 'offline')
@@ -22,13 +40,13 @@ export function PlaybackInterruption() {
         hint={t('player.offlineHint')}
       />
     );
-  if (status === 'stopped')
+  if (status === 'stopped' && stopMessage)
     return (
-      <PlayerMessage icon="moon-outline" tone="primary" title={t('player.stoppedTitle')}>
+      <PlayerMessage icon={stopMessage.icon} tone="primary" title={t(stopMessage.titleKey)}>
         <ControlPill
           isPrimary
           icon="play"
-          label={t('player.keepWatching')}
+          label={t(stopMessage.labelKey)}
           onPress={() => playback.dispatch({ type: 'retry' })}
         />
       </PlayerMessage>
@@ -50,6 +68,8 @@ function StreamFailure() {
   const playback = usePlaybackController();
   const otherEngine = usePlayback(getOtherEngine);
   const accountProblem = useAccountProblem();
+  const { playlistId } = usePlayerHost().request;
+  const isLoginRejected = accountProblem === 'rejected';
   const streamHint = t(otherEngine ? 'player.failedHint' : 'player.unreachableHint');
 
   return (
@@ -58,13 +78,21 @@ function StreamFailure() {
       tone="danger"
       title={t(accountProblem ? `player.${accountProblem}` : 'player.failedTitle')}
       hint={accountProblem ? t(`player.${accountProblem}-hint`) : streamHint}>
+      {isLoginRejected && (
+        <ControlPill
+          isPrimary
+          icon="create-outline"
+          label={t('editor.editTitle')}
+          onPress={() => router.replace(getEditorHref(playlistId))}
+        />
+      )}
       <ControlPill
-        isPrimary
+        isPrimary={!isLoginRejected}
         icon="refresh"
         label={t('common.retry')}
         onPress={() => playback.dispatch({ type: 'retry' })}
       />
-      {otherEngine && (
+      {otherEngine && !isLoginRejected && (
         <ControlPill
           icon="swap-horizontal"
           label={t('player.tryOtherEngine')}

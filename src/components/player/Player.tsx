@@ -12,8 +12,9 @@ import { PlayerDetails } from './details/PlayerDetails';
 import { GestureSurface } from './GestureSurface';
 import { layerStyles, usePlayerLayout } from './layout';
 import { ChannelPanel } from './panels/ChannelPanel';
-import { PlaybackPanel } from './panels/PlaybackPanel';
+import { PlaybackPanel, TrackPanel } from './panels/PlaybackPanel';
 import { PlayerPanel } from './panels/PlayerPanel';
+import { QualityPanel } from './panels/QualityPanel';
 import { PlayerToastProvider } from './PlayerToast';
 import { RadioPlayer } from './RadioPlayer';
 import { OnlineSubtitlesPanel } from './subtitles/OnlineSubtitlesPanel';
@@ -40,6 +41,8 @@ export function Player() {
       {!radioChannel && !isLandscape && <PortraitPlayer />}
 
       {panelName === 'playback' && <PlaybackPanel />}
+      {panelName === 'tracks' && <TrackPanel />}
+      {panelName === 'quality' && <QualityPanel />}
       {panelName === 'channels' && <ChannelPanel />}
       {panelName === 'subtitles' && (
         <PlayerPanel name="subtitles" title={t('subtitles.title')}>

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { usePlaybackController } from '~/data/usePlayback';
 import type { TextKey } from '~/i18n/translator';
 import { useTranslator } from '~/i18n/useTranslator';
-import { getCurrentAttempt } from '~/playback/playbackState';
+import { getSubstituteVersion } from '~/playback/playbackState';
 
 import { Fade } from './Fade';
 import { usePlayerLayout } from './layout';
@@ -30,7 +30,7 @@ export function useShowPlayerToast(): (toast: Toast) => void {
   return showToast;
 }
 
-/** Also tells the viewer when a variant plays in place of the channel. */
+/** Also tells the viewer when a channel changes its version. */
 export function PlayerToastProvider({ children }: { children: ReactNode }) {
   const playback = usePlaybackController();
   const [toast, setToast] = useState<Toast | null>(null);
@@ -39,9 +39,12 @@ export function PlayerToastProvider({ children }: { children: ReactNode }) {
     () =>
       playback.subscribe((state, previousState) => {
         if (state.item !== previousState.item) setToast(null);
-        const name = getCurrentAttempt(state)?.stream.variantName;
+        const name = getSubstituteVersion(state)?.providerName;
         const hasStarted = state.status === 'started' && previousState.status !== 'started';
-        if (name && hasStarted) setToast({ messageKey: 'player.variantNotice', values: { name } });
+        if (name && hasStarted)
+          setToast({ messageKey: 'player.substituteNotice', values: { name } });
+        if (state.maxQualityRank < previousState.maxQualityRank)
+          setToast({ messageKey: 'player.stepDownNotice' });
       }),
     [playback]
   );

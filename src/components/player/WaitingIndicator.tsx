@@ -4,7 +4,7 @@ import { usePlayback } from '~/data/usePlayback';
 import type { Translator } from '~/i18n/translator';
 import { useTranslator } from '~/i18n/useTranslator';
 import {
-  getCurrentAttempt,
+  getSubstituteVersion,
   isConnecting,
   isWaitingForVideo,
   type PlaybackState,
@@ -17,8 +17,8 @@ import { useAnnouncement } from '../common/useAnnouncement';
 
 function describeAttempt({ t }: Translator, state: PlaybackState): string | undefined {
   if (!isConnecting(state)) return undefined;
-  const name = getCurrentAttempt(state)?.stream.variantName;
-  if (name) return t('player.tryingVariant', { name });
+  const name = getSubstituteVersion(state)?.providerName;
+  if (name) return t('player.tryingVersion', { name });
   if (state.isReconnect) return t('player.reconnecting');
   return state.attemptIndex > 0 ? t('player.tryingOtherEngine') : undefined;
 }

@@ -3,7 +3,7 @@ import { useSafeAreaInsets, type EdgeInsets } from 'react-native-safe-area-conte
 
 import { useIsCompactHeight } from '../common/useTextScaleLayout';
 
-export type PanelName = 'playback' | 'channels' | 'subtitles';
+export type PanelName = 'playback' | 'tracks' | 'quality' | 'channels' | 'subtitles';
 
 export type PlayerLayout = {
   width: number;
@@ -25,7 +25,13 @@ export const MAX_FONT_SCALE = 1.3;
 const VIDEO_ASPECT_RATIO = 16 / 9;
 const MIN_REGULAR_LENGTH = 660;
 const MIN_HEIGHT_FOR_FIXED_DETAILS = 700;
-const PANEL_WIDTHS: Record<PanelName, number> = { playback: 450, channels: 320, subtitles: 380 };
+const PANEL_WIDTHS: Record<PanelName, number> = {
+  playback: 320,
+  tracks: 450,
+  quality: 320,
+  channels: 320,
+  subtitles: 380,
+};
 
 export const layerStyles = StyleSheet.create({
   /** Passes touches outside its children to the layer below. */

@@ -26,6 +26,7 @@ export function usePlayerSwipe(isEnabled = true): ReturnType<typeof usePanGestur
     disableReanimated: true,
     enabled: isEnabled,
     hitSlop: isLandscape ? -SYSTEM_GESTURE_MARGIN : 0,
+    maxPointers: 1,
     minDistance: ACTIVATION_DISTANCE,
     onDeactivate({ translationX, translationY, canceled }) {
       const isVertical = Math.abs(translationY) >= Math.abs(translationX);

@@ -47,6 +47,59 @@ export const playerTexts = {
     tr: 'Ses veya görüntü yoksa diğer oynatıcıyı deneyin. VLC, resim içinde resim özelliğini desteklemez.',
   },
 
+  tracks: { en: 'Audio and subtitles', tr: 'Ses ve altyazı' },
+  picture: { en: 'Picture', tr: 'Görüntü' },
+  'picture-fit': { en: 'Fit', tr: 'Sığdır' },
+  'picture-fill': { en: 'Fill', tr: 'Doldur' },
+  'picture-16:9': { en: '16:9', tr: '16:9' },
+  'picture-4:3': { en: '4:3', tr: '4:3' },
+  audioDelay: { en: 'Audio delay', tr: 'Ses gecikmesi' },
+  subtitleSize: { en: 'Subtitle size', tr: 'Altyazı boyutu' },
+  percent: { en: '{{percent}}%', tr: '%{{percent}}' },
+  decrease: { en: '{{name}}: decrease', tr: '{{name}}: azalt' },
+  increase: { en: '{{name}}: increase', tr: '{{name}}: artır' },
+  adjustmentsNeedVlc: {
+    en: 'Audio delay and subtitle size need VLC.',
+    tr: 'Ses gecikmesi ve altyazı boyutu için VLC gerekir.',
+  },
+  switchToVlc: { en: 'Switch to VLC', tr: 'VLC’ye geç' },
+  adjustmentsNeedSeeking: {
+    en: 'This file would start over, so its audio delay and subtitle size can’t be changed.',
+    tr: 'Bu dosya baştan başlayacağı için ses gecikmesi ve altyazı boyutu değiştirilemez.',
+  },
+
+  openInAnotherApp: { en: 'Open in another app', tr: 'Başka uygulamada aç' },
+  otherAppWarning: {
+    en: 'This stream’s address contains your provider password. Share it only with an app or a device that you trust.',
+    tr: 'Bu yayının adresinde sağlayıcı şifreniz var. Yalnızca güvendiğiniz bir uygulama veya cihazla paylaşın.',
+  },
+  otherAppConfirm: { en: 'Continue', tr: 'Devam et' },
+  otherAppTitle: { en: 'Sent to another app', tr: 'Başka uygulamaya gönderildi' },
+  otherAppMissing: {
+    en: 'No app on this phone can open the stream.',
+    tr: 'Bu telefonda yayını açabilecek bir uygulama yok.',
+  },
+  watchHere: { en: 'Watch here', tr: 'Burada izle' },
+
+  quality: { en: 'Quality', tr: 'Kalite' },
+  automaticQuality: { en: 'Automatic', tr: 'Otomatik' },
+  automaticQualityHint: {
+    en: 'The best one that plays smoothly',
+    tr: 'Takılmadan oynayan en iyi yayın',
+  },
+  providerVersions: { en: 'From your provider', tr: 'Sağlayıcınızın yayınları' },
+  standardVersion: { en: 'Standard', tr: 'Standart' },
+  backupVersion: { en: 'Backup', tr: 'Yedek' },
+  playingVersion: { en: 'Playing', tr: 'Oynatılıyor' },
+  qualityHint: {
+    en: 'Your choice is remembered for this channel.',
+    tr: 'Seçiminiz bu kanal için hatırlanır.',
+  },
+  stepDownNotice: {
+    en: 'The stream kept stalling, so the quality was lowered.',
+    tr: 'Yayın sık sık takıldığı için kalite düşürüldü.',
+  },
+
   pictureInPicture: { en: 'Picture-in-picture', tr: 'Resim içinde resim' },
   pictureInPictureDenied: {
     en: 'Allow picture-in-picture in your phone’s settings.',
@@ -72,14 +125,14 @@ export const playerTexts = {
   previousChannel: { en: 'Previous channel', tr: 'Önceki kanal' },
   lastChannel: { en: 'Last channel', tr: 'Son kanal' },
   searchResults: { en: 'Search results', tr: 'Arama sonuçları' },
-  variantNotice: {
-    en: 'This channel did not start. Playing {{name}} instead.',
-    tr: 'Bu kanal açılmadı. Yerine {{name}} oynatılıyor.',
+  substituteNotice: {
+    en: 'That stream did not start. Playing {{name}} instead.',
+    tr: 'Yayın açılmadı. Yerine {{name}} oynatılıyor.',
   },
 
   reconnecting: { en: 'Reconnecting…', tr: 'Yeniden bağlanılıyor…' },
   tryingOtherEngine: { en: 'Trying the other engine…', tr: 'Diğer oynatıcı deneniyor…' },
-  tryingVariant: { en: 'Trying {{name}}…', tr: '{{name}} deneniyor…' },
+  tryingVersion: { en: 'Trying {{name}}…', tr: '{{name}} deneniyor…' },
   tryOtherEngine: { en: 'Try other engine', tr: 'Diğer oynatıcıyı dene' },
   failedTitle: { en: 'This stream won’t play', tr: 'Bu yayın açılmıyor' },
   failedHint: {
@@ -102,6 +155,16 @@ export const playerTexts = {
   'expired-hint': {
     en: 'Renew it with your provider, then try again.',
     tr: 'Aboneliğinizi sağlayıcınızdan uzatıp yeniden deneyin.',
+  },
+  banned: { en: 'Your provider has blocked this account', tr: 'Sağlayıcınız bu hesabı engellemiş' },
+  'banned-hint': {
+    en: 'Contact your provider to have it unblocked.',
+    tr: 'Engeli kaldırtmak için sağlayıcınızla görüşün.',
+  },
+  rejected: { en: 'Wrong username or password', tr: 'Kullanıcı adı veya şifre yanlış' },
+  'rejected-hint': {
+    en: 'Your provider no longer accepts the saved details.',
+    tr: 'Sağlayıcınız kayıtlı bilgileri artık kabul etmiyor.',
   },
   protectedTitle: { en: 'This stream is protected', tr: 'Bu yayın korumalı' },
   protectedHint: {

@@ -126,14 +126,43 @@ describe('a failed stream', () => {
     expect(await screen.findByText('Subscription expired')).toBeOnTheScreen();
   });
 
-  it('moves to a variant of its channel, with a notice', async () => {
+  it('moves to another version of its channel, with a notice', async () => {
     const player = await launchPlayer('live', DEMO_IDS.voltaSport2);
 
     await failBothEngines(player);
     await startConnection(player, 3);
 
-    expect(player.props.source.uri).toMatch(/\/111\.m3u8$/);
-    expect(screen.getByText(/Playing Volta Sport 2 HD instead/)).toBeOnTheScreen();
+    expect(player.props.source.uri).toMatch(/\/110\.m3u8$/);
+    expect(screen.getByText(/Playing Volta Sport 2 instead/)).toBeOnTheScreen();
+  });
+
+  it('says that the provider has blocked the account', async () => {
+    const player = await launchPlayer('movie', DEMO_IDS.movie);
+    provider.bodiesByAction.set('', '{"user_info":{"auth":1,"status":"Banned"}}');
+
+    await failBothEngines(player);
+
+    expect(await screen.findByText('Your provider has blocked this account')).toBeOnTheScreen();
+  });
+
+  it('leads to the editor when the provider rejects the password', async () => {
+    const player = await launchPlayer('movie', DEMO_IDS.movie);
+    provider.bodiesByAction.set('', '{"user_info":{"auth":0}}');
+    await failBothEngines(player);
+    await screen.findByText('Wrong username or password');
+
+    await pressButton('Edit playlist');
+
+    expect(await screen.findByRole('heading', { name: 'Edit playlist' })).toBeOnTheScreen();
+  });
+
+  it('is retried from its own row in the channel list', async () => {
+    const player = await launchPlayer('live', DEMO_IDS.kuzeyNews);
+    await failBothEngines(player);
+
+    await pressButton(/^Kuzey News/);
+
+    expect((await waitForConnection(player, 3)).uri).toMatch(/\/101\.m3u8$/);
   });
 
   it('leads to another channel through the channel list', async () => {

@@ -15,7 +15,7 @@ export type PlayerAction = {
   /** A short setting, such as the speed. It replaces `icon` in portrait and `label` in landscape. */
   value?: string;
   isActive?: boolean;
-  /** In landscape. */
+  /** In landscape, omits `label`. A `value` then replaces `icon`. */
   isIconOnly?: boolean;
 };
 
@@ -27,11 +27,11 @@ export function ActionButton(action: PlayerAction) {
   if (isLandscape)
     return (
       <ControlPill
-        icon={icon}
+        icon={isIconOnly && value ? undefined : icon}
         label={value ?? label}
         accessibilityLabel={accessibilityLabel}
         isPrimary={isActive}
-        isIconOnly={isIconOnly}
+        isIconOnly={isIconOnly && !value}
         onPress={onPress}
       />
     );

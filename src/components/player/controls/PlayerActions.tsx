@@ -1,13 +1,20 @@
 import { ScrollView, View } from 'react-native';
 
 import { useNowNext } from '~/data/query.epg';
+import { useArchiveVersion } from '~/data/query.playback';
 import { useOnlineSubtitle } from '~/data/query.subtitles';
 import { usePlayback, usePlaybackController } from '~/data/usePlayback';
 import type { LiveChannel } from '~/db/catalog/items';
 import { useTranslator } from '~/i18n/useTranslator';
 import { isInArchive } from '~/playback/catchup';
 import { createSiblingRequest } from '~/playback/playbackRequest';
-import { getLastChannelRequest, getLiveChannel, getNextEpisode } from '~/playback/playbackState';
+import {
+  getCurrentVersion,
+  getLastChannelRequest,
+  getLiveChannel,
+  getNextEpisode,
+} from '~/playback/playbackState';
+import { joinCaption } from '~/utils/text';
 
 import { ActionButton } from './ActionButton';
 import { useFavoriteAction, useOpenSubtitleSearch, useOptionsAction } from './usePlayerActions';
@@ -27,6 +34,7 @@ export function PlayerActions() {
         {channel ? (
           <>
             <FavoriteAction channel={channel} />
+            <QualityAction channel={channel} />
             <LastChannelAction />
             <StartOverAction channel={channel} />
           </>
@@ -62,6 +70,7 @@ export function PlayerActions() {
       </ScrollView>
       <View className="flex-row gap-2">
         {channel && <FavoriteAction channel={channel} />}
+        {channel && <QualityAction channel={channel} />}
         <TrackActions />
         <ActionButton {...optionsAction} isIconOnly />
       </View>
@@ -71,6 +80,25 @@ export function PlayerActions() {
 
 function FavoriteAction({ channel }: { channel: LiveChannel }) {
   return <ActionButton {...useFavoriteAction(channel)} isIconOnly />;
+}
+
+function QualityAction({ channel }: { channel: LiveChannel }) {
+  const { t } = useTranslator();
+  const { setPanelName } = usePlayerHost();
+  const streamCount = usePlayback((state) => state.item?.streams.length ?? 0);
+  const quality = usePlayback((state) => getCurrentVersion(state)?.quality ?? undefined);
+  // While lists do not merge versions, each row is one version and `count` is 1.
+  if (Math.min(channel.versions.count, streamCount) < 2) return null;
+  return (
+    <ActionButton
+      icon="options-outline"
+      label={t('player.quality')}
+      value={quality}
+      accessibilityLabel={joinCaption([t('player.quality'), quality])}
+      isIconOnly
+      onPress={() => setPanelName('quality')}
+    />
+  );
 }
 
 function ChannelListAction() {
@@ -104,7 +132,8 @@ function StartOverAction({ channel }: { channel: LiveChannel }) {
   const playback = usePlaybackController();
   const { request } = usePlayerHost();
   const { current, nowSec } = useNowNext(channel);
-  if (!current || !isInArchive(channel, current, nowSec)) return null;
+  const archiveVersion = useArchiveVersion(channel);
+  if (!current || !isInArchive(archiveVersion, current, nowSec)) return null;
 
   const catchup = { startSec: current.startSec, durationSec: current.endSec - current.startSec };
   return (
@@ -121,7 +150,7 @@ function StartOverAction({ channel }: { channel: LiveChannel }) {
 function TrackActions() {
   const { t } = useTranslator();
   const { setPanelName } = usePlayerHost();
-  const openPanel = () => setPanelName('playback');
+  const openPanel = () => setPanelName('tracks');
   return (
     <>
       <ActionButton

@@ -1,23 +1,54 @@
-import { useEffect } from 'react';
+import { useEffect, type ComponentProps } from 'react';
 import { ScrollView } from 'react-native';
 
 import { usePlayback, usePlaybackController } from '~/data/usePlayback';
 import { useTranslator } from '~/i18n/useTranslator';
 import { getOtherEngine, getTargetEngine, isInterrupted, isLive } from '~/playback/playbackState';
+import { PICTURE_MODES } from '~/services/player';
 
+import { OtherAppButton } from './OtherAppButton';
 import { PanelSection } from './PanelSection';
 import { PlayerPanel } from './PlayerPanel';
 import { SleepTimerPicker } from './SleepTimerPicker';
-import { usePlayerHost } from '../usePlayerHost';
+import { StreamAdjustments } from './StreamAdjustments';
 import { TrackLists } from './TrackLists';
 import { SegmentPicker } from '../../common/SegmentPicker';
+import { usePlayerLayout } from '../layout';
+import { useChannelChoices } from '../useChannelChoices';
+import { usePlayerHost } from '../usePlayerHost';
 
 const RATES = [0.5, 0.75, 1, 1.25, 1.5, 2];
 
 export function PlaybackPanel() {
   const { t } = useTranslator();
+  const { isLandscape } = usePlayerLayout();
   const isChannel = usePlayback(isLive);
+  const isRadio = usePlayback((state) => state.isRadio);
   const otherEngine = usePlayback(getOtherEngine);
+  return (
+    <OptionsPanel name="playback" title={t('player.playback')}>
+      {!isChannel && <RatePicker />}
+      {!isRadio && <PicturePicker />}
+      {!isRadio && <StreamAdjustments />}
+      <OtherAppButton />
+      {!isLandscape && <TrackLists />}
+      <SleepTimerPicker />
+      {otherEngine && <EnginePicker />}
+    </OptionsPanel>
+  );
+}
+
+export function TrackPanel() {
+  const { t } = useTranslator();
+  return (
+    <OptionsPanel name="tracks" title={t('player.tracks')}>
+      <TrackLists />
+      <StreamAdjustments />
+    </OptionsPanel>
+  );
+}
+
+function OptionsPanel({ children, ...panelProps }: ComponentProps<typeof PlayerPanel>) {
   const playback = usePlaybackController();
   const { setPanelName } = usePlayerHost();
 
@@ -31,14 +62,25 @@ export function PlaybackPanel() {
   );
 
   return (
-    <PlayerPanel name="playback" title={t('player.playback')}>
-      <ScrollView contentContainerClassName="gap-4 px-4 pb-4">
-        {!isChannel && <RatePicker />}
-        <TrackLists />
-        <SleepTimerPicker />
-        {otherEngine && <EnginePicker />}
-      </ScrollView>
+    <PlayerPanel {...panelProps}>
+      <ScrollView contentContainerClassName="gap-4 px-4 pb-4">{children}</ScrollView>
     </PlayerPanel>
+  );
+}
+
+function PicturePicker() {
+  const { t } = useTranslator();
+  const { choosePictureMode } = useChannelChoices();
+  const pictureMode = usePlayback((state) => state.pictureMode);
+  return (
+    <PanelSection title={t('player.picture')}>
+      <SegmentPicker
+        label={t('player.picture')}
+        options={PICTURE_MODES.map((value) => ({ value, label: t(`player.picture-${value}`) }))}
+        value={pictureMode}
+        onChange={choosePictureMode}
+      />
+    </PanelSection>
   );
 }
 

@@ -2,7 +2,11 @@ import { act } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
 import { ExpoVideoEngine } from './ExpoVideoEngine';
-import { nativeVideo, resetNativeVideo, setPictureInPicture } from '../../../../test/doubles/expoVideo';
+import {
+  nativeVideo,
+  resetNativeVideo,
+  setPictureInPicture,
+} from '../../../../test/doubles/expoVideo';
 import { createSource, renderEngine } from '../../../../test/renderEngine';
 
 jest.mock('expo-video', () => jest.requireActual('../../../../test/doubles/expoVideo'));

@@ -77,7 +77,10 @@ export function ExpoVideoEngine({
     const loadedStream = loadedStreamRef.current;
     if (source || !loadedStream) return;
     // After a direct replacement, the provider may have refused the overlapping connection.
-    if (needsItem && loadedStream.hasStarted()) return emitEvent({ type: 'released' });
+    if (needsItem && loadedStream.hasStarted()) {
+      emitEvent({ type: 'released' });
+      return;
+    }
     loadedStreamRef.current = null;
     return clearPlayer(player, () => emitEvent({ type: 'released' }));
   }, [player, source, needsItem]);
@@ -116,18 +119,18 @@ export function ExpoVideoEngine({
 
   return (
     <PictureFrame aspectRatio={FORCED_ASPECT_RATIOS[pictureMode]}>
-    <VideoView
-      ref={viewRef}
-      player={player}
-      nativeControls={false}
-      contentFit={CONTENT_FITS[pictureMode]}
-      allowsVideoFrameAnalysis={false}
-      allowsPictureInPicture
-      startsPictureInPictureAutomatically={startsAutomatically}
-      onPictureInPictureStart={() => reportPictureInPicture(true)}
-      onPictureInPictureStop={() => reportPictureInPicture(false)}
-      style={{ width: '100%', height: '100%' }}
-    />
+      <VideoView
+        ref={viewRef}
+        player={player}
+        nativeControls={false}
+        contentFit={CONTENT_FITS[pictureMode]}
+        allowsVideoFrameAnalysis={false}
+        allowsPictureInPicture
+        startsPictureInPictureAutomatically={startsAutomatically}
+        onPictureInPictureStart={() => reportPictureInPicture(true)}
+        onPictureInPictureStop={() => reportPictureInPicture(false)}
+        style={{ width: '100%', height: '100%' }}
+      />
     </PictureFrame>
   );
 }

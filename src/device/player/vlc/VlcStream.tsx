@@ -16,7 +16,8 @@ type Props = PlayerEngineProps & { source: StreamSource; PlayerView: VlcView };
 
 /** Plays one source. The native view is not reusable: it stays paused once a stream has stopped. */
 export function VlcStream({ PlayerView, ...engineProps }: Props) {
-  const { source, isPaused, rate, pictureMode, subtitleTrackId, subtitleUri, onEvent } = engineProps;
+  const { source, isPaused, rate, pictureMode, subtitleTrackId, subtitleUri, onEvent } =
+    engineProps;
   // Any change to the view's source recreates its player.
   const [openingOptions] = useState(() =>
     pick(engineProps, ['startPositionSec', 'audioDelayMs', 'subtitleScalePercent'])

@@ -17,4 +17,3 @@ export function toMediaTracks(tracks: Track[] = []): MediaTrack[] {
       return { id: String(id), label: label || (language ?? ''), language };
     });
 }
-
