@@ -2,7 +2,6 @@ import { router } from 'expo-router';
 import { View } from 'react-native';
 
 import { useHasGuide } from '~/data/query.epg';
-import { useAllCount } from '~/data/query.items';
 import { useTranslator } from '~/i18n/useTranslator';
 
 import { CategoryChips } from '../categories/CategoryChips';
@@ -21,20 +20,20 @@ import { PlaylistButton } from '../playlists/PlaylistButton';
 type Props = {
   filter: CategoryFilter;
   ownLists?: OwnListFilter;
+  channelCount?: number;
   onSearch: (search: string) => void;
 };
 
 /** Everything above the list of the Live, Movies and Series tabs. */
-export function CatalogHeader({ filter, ownLists, onSearch }: Props) {
+export function CatalogHeader({ filter, ownLists, channelCount = 0, onSearch }: Props) {
   const { t } = useTranslator();
   const { kind, selectedCategory } = filter;
-  const channelCount = useAllCount(kind, kind === 'live') ?? 0;
   useCountryOffer();
 
   function getSearchLabel(): string {
     const selection = ownLists?.selectedOption ?? selectedCategory;
     if (selection) return t('search.fieldInCategory', { name: selection.label });
-    return kind === 'live' && channelCount > 1
+    return channelCount > 1
       ? t('search.fieldWithChannelCount', { count: channelCount })
       : t(`search.field-${kind}`);
   }

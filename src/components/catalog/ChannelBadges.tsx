@@ -66,7 +66,7 @@ export function ChannelBadges({ code, quality, hasCatchup }: Badges) {
   );
 }
 
-function Badge({ label }: { label: string }) {
+export function Badge({ label }: { label: string }) {
   return (
     <View className="min-h-[18px] justify-center rounded-badge bg-surfaceRaised px-1.5">
       <AppText variant="badge" color="textMuted" maxFontSizeMultiplier={1.3}>

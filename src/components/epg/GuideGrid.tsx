@@ -20,6 +20,7 @@ import { CatalogEmpty } from '../browse/CatalogEmpty';
 import { OwnListEmpty } from '../browse/OwnListEmpty';
 import { useChannelRows } from '../browse/useChannelRows';
 import { CatalogError } from '../catalog/CatalogError';
+import { ChannelCodesProvider } from '../catalog/ChannelBadges';
 import { CategoryChips } from '../categories/CategoryChips';
 import { useCategoryFilter } from '../categories/useCategoryFilter';
 import { useOwnListFilter } from '../categories/useOwnListFilter';
@@ -64,12 +65,14 @@ export function GuideGrid({ timeline }: { timeline: TimeRange }) {
             <Animated.View style={{ transform: [{ translateX: viewport.scrollX }] }} />
             <TimeRuler viewport={viewport} nowSec={nowSec} />
             {hasRows && (
-              <GuideRows
-                key={channels.listKey}
-                pages={channels.pages}
-                viewport={viewport}
-                nowSec={nowSec}
-              />
+              <ChannelCodesProvider channels={channels.pages.items}>
+                <GuideRows
+                  key={channels.listKey}
+                  pages={channels.pages}
+                  viewport={viewport}
+                  nowSec={nowSec}
+                />
+              </ChannelCodesProvider>
             )}
           </View>
         </Animated.ScrollView>

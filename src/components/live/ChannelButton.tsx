@@ -7,6 +7,7 @@ import { useTranslator } from '~/i18n/useTranslator';
 import type { Programme } from '~/iptv/xmltv/programmes';
 import { joinCaption } from '~/utils/text';
 
+import { ChannelBadges, useChannelBadges } from '../catalog/ChannelBadges';
 import { AppPressable, type AppPressableProps } from '../common/AppPressable';
 import { AppText } from '../common/AppText';
 import { ChannelLogo } from '../common/ChannelLogo';
@@ -30,6 +31,7 @@ export function ChannelButton({ channel, search, hasFavoriteMark, ...pressablePr
   const { t } = useTranslator();
   const { current, nowSec } = useNowNext(channel);
   const isPlaying = useIsChannelPlaying(channel);
+  const badges = useChannelBadges(channel);
   const playChannel = usePlayChannel(channel.id);
   return (
     <AppPressable
@@ -40,6 +42,7 @@ export function ChannelButton({ channel, search, hasFavoriteMark, ...pressablePr
         hasFavoriteMark && t('favorites.favorite'),
         current?.title,
       ])}
+      aria-valuetext={badges.description}
       onPress={playChannel}
       aria-selected={isPlaying}
       className={`mx-2 min-h-[76px] flex-row items-center gap-3 rounded-card p-2 ${isPlaying ? 'bg-primarySoft' : 'bg-transparent'}`}>
@@ -54,6 +57,7 @@ export function ChannelButton({ channel, search, hasFavoriteMark, ...pressablePr
           />
           {hasFavoriteMark && <Icon name="heart" size={15} color="primary" />}
           {isPlaying && <Icon name="volume-high" size={16} color="primary" />}
+          <ChannelBadges {...badges} />
         </View>
         {current && <ProgrammeSummary programme={current} nowSec={nowSec} />}
       </View>

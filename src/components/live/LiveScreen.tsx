@@ -1,5 +1,7 @@
 import { useState } from 'react';
 
+import { useAllCount } from '~/data/query.items';
+
 import { ChannelList } from './ChannelList';
 import { ChannelRow } from './ChannelRow';
 import { CatalogEmpty } from '../browse/CatalogEmpty';
@@ -17,10 +19,17 @@ export function LiveScreen() {
   const ownLists = useOwnListFilter();
   const { pages, channelList, listKey } = useChannelRows(filter, ownLists, search);
   const ownList = ownLists.selectedOption?.list;
+  // Counting is slower than a page, so it waits for the first one.
+  const channelCount = useAllCount('live', pages.status === 'success');
 
   return (
     <ChannelListContext value={channelList}>
-      <CatalogHeader filter={filter} ownLists={ownLists} onSearch={setSearch} />
+      <CatalogHeader
+        filter={filter}
+        ownLists={ownLists}
+        channelCount={channelCount}
+        onSearch={setSearch}
+      />
       <ChannelList
         key={listKey}
         pages={pages}

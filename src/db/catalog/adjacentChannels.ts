@@ -16,6 +16,7 @@ type ChannelStep = {
 /** Exclusive bounds of the channels to read. Null reads nothing in that direction. */
 type PageBounds = { beforePosition: number | null; afterPosition: number | null };
 
+/** `aroundPosition` starts at that version's group, or at the top of a list that lacks it. */
 export type ChannelCursor = PageBounds | { aroundPosition: number };
 
 /** Its bounds lead to the previous and the next page. */
@@ -41,13 +42,13 @@ async function listAdjacentChannels(
 
 /**
  * Returns the position at which a list displays the group of the version at `position`, or
- * `position` itself when the list does not have that group.
+ * null when the list does not have that group.
  */
 async function findListedPosition(
   scope: CatalogScope,
   categoryId: string | null,
   position: number
-): Promise<number> {
+): Promise<number | null> {
   const mergeKey = getMergeKey<Column>(scope, items);
   const ownKey = sql`(SELECT ${mergeKey} FROM items WHERE position = ${position})`;
   const [channel] = await selectItems(scope, 'live', {
@@ -56,7 +57,7 @@ async function findListedPosition(
       matchFirstVersions(scope, { kind: 'live', categoryId })
     ),
   });
-  return channel?.position ?? position;
+  return channel?.position ?? null;
 }
 
 /** Returns the channel after or before the group at `fromPosition`, and wraps around at both ends. */
@@ -66,7 +67,7 @@ export async function findAdjacentChannel(
 ): Promise<LiveChannel | null> {
   const wrapPosition = step.direction === 1 ? 0 : Number.MAX_SAFE_INTEGER;
   const listedPosition = await findListedPosition(scope, step.categoryId, step.fromPosition);
-  for (const fromPosition of [listedPosition, wrapPosition]) {
+  for (const fromPosition of [listedPosition ?? step.fromPosition, wrapPosition]) {
     const [channel] = await listAdjacentChannels(scope, { ...step, fromPosition }, 1);
     if (channel) return channel;
   }
@@ -79,7 +80,7 @@ export async function listChannelPage(
   cursor: ChannelCursor
 ): Promise<ChannelPage> {
   if ('aroundPosition' in cursor) {
-    const position = await findListedPosition(scope, categoryId, cursor.aroundPosition);
+    const position = (await findListedPosition(scope, categoryId, cursor.aroundPosition)) ?? 0;
     return listChannelPage(scope, categoryId, {
       beforePosition: position,
       afterPosition: position - 1,

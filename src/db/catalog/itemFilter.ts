@@ -36,11 +36,9 @@ export function matchCategoryFilter(
   { kind, categoryId }: CategoryFilter,
   item: ListedTable
 ): SQL | undefined {
+  const categoryPosition = sql`(SELECT position FROM categories WHERE id = ${categoryId} AND kind = ${kind})`;
   return and(
-    eq(item.kind, kind),
-    categoryId === null
-      ? undefined
-      : eq(item.categoryPosition, sql`(SELECT position FROM categories WHERE id = ${categoryId})`),
+    categoryId === null ? eq(item.kind, kind) : eq(item.categoryPosition, categoryPosition),
     matchVisible(scope, item)
   );
 }

@@ -1,4 +1,4 @@
-import { and, sql, type SQL } from 'drizzle-orm';
+import { and, eq, sql, type SQL } from 'drizzle-orm';
 
 import type { ContentKind } from '~/iptv/types';
 import type { SortOrder } from '~/store/store-browsing';
@@ -6,7 +6,7 @@ import type { SortOrder } from '~/store/store-browsing';
 import { createPage, PAGE_SIZE, type Page } from '../paging';
 import { matchFirstVersions, type ItemFilter } from './itemFilter';
 import { selectItems, type CatalogScope, type ItemByKind } from './items';
-import { IS_SORTABLE } from './schema';
+import { IS_SORTABLE, items } from './schema';
 import { continueSearch, listItemsAt, startSearch, type SearchState } from './search';
 
 /** A sorted list continues after the item at `position`, and a search from `search`. */
@@ -53,7 +53,8 @@ async function listSortedPage<Kind extends ContentKind>(
   const sortKey = SORT_KEYS[sortOrder];
   const pageItems = await selectItems(scope, filter.kind, {
     where: and(
-      sortOrder === 'provider' ? undefined : IS_SORTABLE,
+      // A sort index serves only a query that states its kind and its condition.
+      sortOrder === 'provider' ? undefined : and(eq(items.kind, filter.kind), IS_SORTABLE),
       cursor
         ? sql`(${sortKey}) > (SELECT ${sortKey} FROM items WHERE position = ${cursor.position})`
         : undefined,

@@ -1,7 +1,6 @@
-import { inArray, notInArray, sql, type Column, type SQL } from 'drizzle-orm';
+import { notInArray, sql, type Column, type SQL } from 'drizzle-orm';
 
-import { selectValues, type Database } from '../database';
-import { categories } from './schema';
+import type { Database } from '../database';
 
 /** Every catalog query requires a scope, so that no caller can omit the parental filter. */
 export type CatalogScope = {
@@ -71,5 +70,7 @@ function excludeCategories(item: ItemTable, categoryIds: readonly string[]): SQL
 }
 
 function selectCategoryPositions(categoryIds: readonly string[]): SQL {
-  return sql`(SELECT position FROM categories WHERE ${inArray(categories.id, selectValues(categoryIds))})`;
+  return sql`(
+    SELECT categories.position FROM json_each(${JSON.stringify(categoryIds)})
+    CROSS JOIN categories ON categories.id = value)`;
 }

@@ -1,7 +1,6 @@
 import { eq, inArray, notInArray, sql, type Column } from 'drizzle-orm';
 import difference from 'lodash/difference';
 import sortBy from 'lodash/sortBy';
-import uniqBy from 'lodash/uniqBy';
 
 import { FILTER_TOKEN_PREFIX, getSearchWords } from '~/iptv/searchText';
 import { CONTENT_KINDS, type ContentKind } from '~/iptv/types';
@@ -36,7 +35,7 @@ export type MatchCount = {
 /** `items` are the best matches. */
 export type SearchPreviews = { [Kind in ContentKind]: MatchCount & { items: ItemByKind[Kind][] } };
 
-type MatchRow = [position: number, mergeKey: string, rank: number];
+type Match = { position: number; mergeKey: string; rank: number };
 
 const MATCH_BATCH_SIZE = 500;
 const PREVIEW_SIZE = 3;
@@ -58,18 +57,24 @@ export async function continueSearch(
   filter: SearchFilter,
   search: SearchState
 ): Promise<SearchState> {
-  const rows = search.matchExpression === '' ? [] : await listMatches(scope, filter, search);
-  const rankedRows = search.lastPosition === 0 ? sortBy(rows, ([, , rank]) => rank) : rows;
+  const matches = search.matchExpression === '' ? [] : await listMatches(scope, filter, search);
+  const rankedMatches = search.lastPosition === 0 ? [...matches].sort(compareRanks) : matches;
+  const positions = [...search.positions];
   const foundKeys = new Set(search.foundKeys);
-  const newRows = uniqBy(rankedRows, ([, key]) => key).filter(([, key]) => !foundKeys.has(key));
+  for (const { position, mergeKey } of rankedMatches) {
+    if (!foundKeys.has(mergeKey)) positions.push(position);
+    foundKeys.add(mergeKey);
+  }
   return {
     ...search,
-    positions: [...search.positions, ...newRows.map(([position]) => position)],
-    foundKeys: [...search.foundKeys, ...newRows.map(([, key]) => key)],
-    lastPosition: rows.at(-1)?.[0] ?? search.lastPosition,
-    hasMoreBatches: rows.length === MATCH_BATCH_SIZE,
+    positions,
+    foundKeys: [...foundKeys],
+    lastPosition: matches.at(-1)?.position ?? search.lastPosition,
+    hasMoreBatches: matches.length === MATCH_BATCH_SIZE,
   };
 }
+
+const compareRanks = (first: Match, second: Match) => first.rank - second.rank;
 
 /** Tolerates misspelled words only when nothing of any kind matches. */
 export async function readSearchPreviews(
@@ -155,13 +160,13 @@ async function listMatches(
   scope: CatalogScope,
   filter: SearchFilter,
   { matchExpression, lastPosition }: SearchState
-): Promise<MatchRow[]> {
+): Promise<Match[]> {
   const filterToken = await getFilterToken(scope, filter);
   // Spaces do not count, so that `trt1` ranks `TRT 1` as an exact title.
   const query = getSearchWords(filter.search ?? '').join('');
   const title = sql`replace(items.search_text, ' ', '')`;
   // iOS binds every number as REAL, and FTS5 ignores a rowid constraint that is not an INTEGER.
-  return scope.database.values<MatchRow>(sql`
+  const rows = await scope.database.values<[number, string, number]>(sql`
     SELECT items.position, ${getMergeKey<Column>(scope, items)},
       CASE WHEN ${title} = ${query} THEN 1 WHEN instr(${title}, ${query}) = 1 THEN 2 ELSE 3 END
     FROM item_search CROSS JOIN items ON items.position = item_search.rowid
@@ -170,6 +175,7 @@ async function listMatches(
       AND ${matchCategoryFilter(scope, filter, items)} AND ${matchUnlocked(scope, items)}
     ORDER BY item_search.rowid
     LIMIT ${MATCH_BATCH_SIZE}`);
+  return rows.map((row) => ({ position: row[0], mergeKey: row[1], rank: row[2] }));
 }
 
 /** Returns the token with which the index skips the matches of other categories or kinds. */

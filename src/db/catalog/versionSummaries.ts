@@ -1,5 +1,4 @@
-import { and, countDistinct, inArray, sql } from 'drizzle-orm';
-import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
+import { sql, type Column } from 'drizzle-orm';
 import findLast from 'lodash/findLast';
 
 import { QUALITIES, type Quality } from '~/iptv/names/tags';
@@ -11,31 +10,28 @@ import { getMergeKey, matchUnlocked, matchVisible, type CatalogScope } from './s
 /** Describes the versions that `listVersions` returns for a group. */
 export type VersionSummary = { count: number; bestQuality: Quality | null; hasCatchup: boolean };
 
+type SummaryRow = [mergeKey: string, count: number, qualities: string, hasCatchup: number];
+
 /** Returns a summary for each of `mergeKeys` that has an unlocked version. */
 export async function summarizeVersions(
   scope: CatalogScope,
   mergeKeys: string[]
 ): Promise<Map<string, VersionSummary>> {
   if (mergeKeys.length === 0) return new Map();
-  const mergeKey = getMergeKey<SQLiteColumn>(scope, items);
-  const rows = await scope.database
-    .select({
-      key: sql<string>`${mergeKey}`,
-      isVisible: matchVisible(scope, items).as('is_visible'),
-      count: countDistinct(items.id),
-      qualities: sql<string | null>`group_concat(${items.quality})`,
-      hasCatchup: sql`max(${items.streamOptions} -> 'catchup' IS NOT NULL)`.mapWith(Boolean),
-    })
-    .from(items)
-    .where(and(inArray(mergeKey, selectValues(mergeKeys)), matchUnlocked(scope, items)))
-    .groupBy(mergeKey, sql`is_visible`)
-    // In the map, the summary of a group's visible versions replaces that of its hidden ones.
-    .orderBy(sql`is_visible`);
+  const mergeKey = getMergeKey<Column>(scope, items);
+  const rows = await scope.database.values<SummaryRow>(sql`
+    SELECT ${mergeKey}, count(DISTINCT id), coalesce(group_concat(quality), ''),
+      max(stream_options -> 'catchup' IS NOT NULL), ${matchVisible(scope, items)} AS is_visible
+    FROM items
+    WHERE ${mergeKey} IN ${selectValues(mergeKeys)} AND ${matchUnlocked(scope, items)}
+    GROUP BY ${mergeKey}, is_visible
+    ORDER BY is_visible`);
 
+  // The summary of a group's visible versions comes later, and replaces that of its hidden ones.
   return new Map(
-    rows.map(({ key, count, qualities, hasCatchup }) => [
+    rows.map(([key, count, qualities, hasCatchup]) => [
       key,
-      { count, hasCatchup, bestQuality: getBestQuality(qualities?.split(',') ?? []) },
+      { count, bestQuality: getBestQuality(qualities.split(',')), hasCatchup: hasCatchup === 1 },
     ])
   );
 }

@@ -1,4 +1,6 @@
-import { findAdjacentChannel } from './adjacentChannels';
+import range from 'lodash/range';
+
+import { findAdjacentChannel, listChannelPage } from './adjacentChannels';
 import { listCategories } from './categories';
 import { listItemPage } from './itemPages';
 import { findItem } from './items';
@@ -76,6 +78,15 @@ describe('a list', () => {
     const step = { fromPosition: position, direction, categoryId: null };
 
     expect(await findAdjacentChannel(scope, step)).toMatchObject({ name: expectedName });
+  });
+
+  it('opens around the first version when a version 100 rows later plays', async () => {
+    const names = ['Kuzey SD', ...range(100).map((index) => `Volta ${index}`), 'Kuzey HD'];
+    const library = await importEntries(names.map((name) => ({ name })));
+
+    const page = await listChannelPage(library.scope, null, { aroundPosition: 102 });
+
+    expect(page.items[0].providerName).toBe('Kuzey SD');
   });
 });
 

@@ -2,7 +2,7 @@ import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useChannelPagesAround } from '~/data/query.channelPages';
-import { usePlaybackController } from '~/data/usePlayback';
+import { usePlayback, usePlaybackController } from '~/data/usePlayback';
 import type { LiveChannel } from '~/db/catalog/items';
 import type { OwnList } from '~/db/user/ownChannels';
 import { useTranslator } from '~/i18n/useTranslator';
@@ -12,6 +12,7 @@ import { getLiveChannel } from '~/playback/playbackState';
 import { PlayerChannelRow, ROW_HEIGHT } from './PlayerChannelRow';
 import { PlayerList } from './PlayerList';
 import { useOwnChannelRows } from '../../browse/useChannelRows';
+import { ChannelCodesProvider } from '../../catalog/ChannelBadges';
 import { CategoryChips } from '../../categories/CategoryChips';
 import { useCategoryFilter, type CategoryFilter } from '../../categories/useCategoryFilter';
 import {
@@ -58,12 +59,13 @@ export function SelectedChannelList({ selection: { filter, ownLists }, header }:
   const { t } = useTranslator();
   const { categoryId } = filter;
   const startsAtTop = usePlayerLayout().scrollsDetails && header !== undefined;
-  const playingPosition = usePlayingPosition(categoryId);
-  const categoryPages = useChannelPagesAround(startsAtTop ? 0 : playingPosition, categoryId);
+  const start = useListStart(categoryId);
+  const categoryPages = useChannelPagesAround(startsAtTop ? 0 : start.position, start.categoryId);
   const ownList = useDisplayedOwnList(ownLists);
   const ownRows = useOwnChannelRows(ownList);
   const categoryList = useMemo(() => createChannelList(categoryId), [categoryId]);
   const { pages, channelList } = ownRows ?? { pages: categoryPages, channelList: categoryList };
+  const playingRowId = usePlayingRowId(pages.items);
 
   const renderChannel = useCallback(
     ({ item, index }: { item: LiveChannel; index: number }) => (
@@ -75,14 +77,17 @@ export function SelectedChannelList({ selection: { filter, ownLists }, header }:
   );
 
   return (
-    <PlayerList
-      header={header}
-      listKey={ownLists.selectedOption?.id ?? String(categoryId)}
-      pages={pages}
-      rowHeight={ROW_HEIGHT}
-      renderItem={renderChannel}
-      emptyText={t(ownList ? 'lists.emptyTitle' : 'categories.allExcludedHint')}
-    />
+    <ChannelCodesProvider channels={pages.items}>
+      <PlayerList
+        playingRowId={playingRowId}
+        header={header}
+        listKey={ownLists.selectedOption?.id ?? String(categoryId)}
+        pages={pages}
+        rowHeight={ROW_HEIGHT}
+        renderItem={renderChannel}
+        emptyText={t(ownList ? 'lists.emptyTitle' : 'categories.allExcludedHint')}
+      />
+    </ChannelCodesProvider>
   );
 }
 
@@ -93,11 +98,21 @@ function useDisplayedOwnList({ selectedOption }: OwnListFilter): OwnList | null 
   return list?.listType === 'recent' && channelList?.listType === 'recent' ? channelList : list;
 }
 
-/** Returns 0 when the category does not hold the channel. A channel change does not update it. */
-function usePlayingPosition(categoryId: string | null): number {
+/** Holds the position of the channel that played when `categoryId` was selected. */
+function useListStart(categoryId: string | null): { categoryId: string | null; position: number } {
   const playback = usePlaybackController();
-  return useMemo(() => {
-    const channel = getLiveChannel(playback.getState());
-    return channel && [null, channel.categoryId].includes(categoryId) ? channel.position : 0;
-  }, [playback, categoryId]);
+  return useMemo(
+    () => ({ categoryId, position: getLiveChannel(playback.getState())?.position ?? 0 }),
+    [playback, categoryId]
+  );
+}
+
+/** The list can have another version of the requested channel. */
+function usePlayingRowId(channels: LiveChannel[]): string | undefined {
+  const { itemId } = usePlayerHost().request;
+  const playingGroupKey = usePlayback((state) => getLiveChannel(state)?.groupKey);
+  const row =
+    channels.find(({ id }) => id === itemId) ??
+    channels.find(({ groupKey }) => groupKey === playingGroupKey);
+  return row?.id;
 }

@@ -8,6 +8,7 @@ import type { LiveChannel } from '~/db/catalog/items';
 import type { ChannelList } from '~/playback/channelLists';
 import { joinCaption } from '~/utils/text';
 
+import { Badge, useChannelBadges } from '../../catalog/ChannelBadges';
 import { AppPressable } from '../../common/AppPressable';
 import { AppText } from '../../common/AppText';
 import { ChannelLogo } from '../../common/ChannelLogo';
@@ -23,10 +24,12 @@ export const PlayerChannelRow = memo(function PlayerChannelRow({ channel, channe
   const playlistId = useActivePlaylistId();
   const isPlaying = useIsChannelPlaying(channel);
   const { current: programme, nowSec } = useNowNext(channel);
+  const { code, description } = useChannelBadges(channel);
 
   return (
     <AppPressable
       aria-label={joinCaption([channel.name, programme?.title])}
+      aria-valuetext={description}
       aria-selected={isPlaying}
       onPress={() =>
         playback.playRequest({ playlistId, itemType: 'live', itemId: channel.id, channelList })
@@ -47,6 +50,7 @@ export const PlayerChannelRow = memo(function PlayerChannelRow({ channel, channe
           </AppText>
         )}
       </View>
+      {code !== null && <Badge label={code} />}
       <View className="w-11 items-center">
         {isPlaying && <Icon name="volume-high" color="primary" />}
         {!isPlaying && programme && (

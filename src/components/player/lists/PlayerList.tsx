@@ -16,6 +16,8 @@ export type PlayerListProps<Item> = {
   /** Identifies the filter of `pages`. */
   listKey: string;
   pages: PagedItems<Item> & { loadPreviousPage?(): void };
+  /** Defaults to the id of the requested item. */
+  playingRowId?: string;
   rowHeight: number;
   /** Memoize it: each new function re-renders every row. */
   renderItem: (props: { item: Item; index: number }) => ReactElement;
@@ -55,10 +57,12 @@ export function PlayerList<Item extends { id: string }>(props: PlayerListProps<I
 
 function AnchoredList<Item extends { id: string }>({
   pages,
+  playingRowId,
   rowHeight,
   renderItem,
 }: PlayerListProps<Item>) {
-  const { itemId } = usePlayerHost().request;
+  const { request } = usePlayerHost();
+  const itemId = playingRowId ?? request.itemId;
   const listRef = useRef<LegendListRef>(null);
   const playingIndex = pages.items.findIndex(({ id }) => id === itemId);
 
