@@ -71,7 +71,7 @@ export function createRunnerFixture() {
       return job;
     },
     stopRunner: () => runAction(stopRunner),
-    cancelJob: ({ key }) => runAction(() => runner.cancelJob(key)),
+    cancelJob: ({ key }) => runAction(() => void runner.cancelJob(key)),
     openStream: (playlistId = 'home') => runAction(() => runner.reserveConnection(playlistId)),
     setNetwork: (changes) => runAction(() => connectivity.setState(changes)),
     setAppState: (appState) => runAction(() => void appState$.set(appState)),

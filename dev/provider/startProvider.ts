@@ -28,7 +28,7 @@ export type ProviderState = {
   bodiesByAction: Map<string, string>;
   /** An added entry simulates another device that uses the account. */
   openStreams: OpenStream[];
-  requests: { url: string; userAgent: string | undefined }[];
+  requests: { url: string; userAgent: string | undefined; range: string | undefined }[];
 };
 
 export type Provider = RunningServer & ProviderState;
@@ -49,7 +49,11 @@ export async function startProvider(options?: ListenOptions): Promise<Provider> 
     .use(cors({ exposedHeaders: ['Content-Range', 'ETag'] }))
     .use('/artwork', express.static(path.join(__dirname, '../artwork'), { maxAge: '1d' }))
     .use((request, _response, next) => {
-      state.requests.push({ url: request.url, userAgent: request.get('User-Agent') });
+      state.requests.push({
+        url: request.url,
+        userAgent: request.get('User-Agent'),
+        range: request.get('Range'),
+      });
       next();
     })
     // The app requests the guide in the background, where it must not consume a fault.

@@ -1,7 +1,6 @@
 import type { QueryClient, QueryKey } from '@tanstack/react-query';
 import { getLocales } from 'expo-localization';
 
-import type { Storage } from '~/db/storage';
 import { getLanguageCountry } from '~/iptv/names/regions';
 import type { ChangedData, JobEnvironment } from '~/jobs/job';
 import { settingsStore$ } from '~/store/store-settings';
@@ -17,6 +16,8 @@ function getChangedQueryKey(playlistId: string, data: ChangedData): QueryKey {
       return queryKeys.getPlaylistKey(playlistId);
     case 'guide':
       return queryKeys.getAreaKey(playlistId, 'epg');
+    case 'downloads':
+      return queryKeys.getAreaKey(playlistId, 'downloads');
     case 'episodes':
       return queryKeys.getAreaKey(playlistId, 'history', 'continueWatching');
   }
@@ -29,12 +30,13 @@ function listDeviceCountries(): string[] {
 }
 
 export function createJobEnvironment(
-  storage: Storage,
+  { storage, mediaTransfers }: Pick<JobEnvironment, 'storage' | 'mediaTransfers'>,
   queryClient: QueryClient,
   onCatalogChange: (playlistId: string) => void
 ): JobEnvironment {
   return {
     storage,
+    mediaTransfers,
     getSettings: () => settingsStore$.peek(),
     listDeviceCountries,
     // Lists keep their rows during the refetch, and with them their scroll position.

@@ -20,6 +20,7 @@ import { lockPolicy } from './lockPolicy';
 import { reloadQueries } from './queryClient';
 import { queryKeys } from './queryKeys';
 import { startSnapshotRenewal } from './startSnapshotRenewal';
+import { withSavedFiles } from './withSavedFiles';
 
 /** The objects that outlive every screen. They are created once, when the storage is open. */
 export type Runtime = {
@@ -35,7 +36,7 @@ type RuntimeDependencies = { services: Services; storage: Storage; queryClient: 
 
 export function createRuntime({ services, storage, queryClient }: RuntimeDependencies): Runtime {
   const jobEnvironment = createJobEnvironment(
-    storage,
+    { storage, mediaTransfers: services.mediaTransfers },
     queryClient,
     (playlistId) => void playback.applyCatalogChange(playlistId)
   );
@@ -45,18 +46,20 @@ export function createRuntime({ services, storage, queryClient }: RuntimeDepende
     appState$,
     listDueJobs: (conditions) => listDueJobs(jobEnvironment, conditions),
   });
+  const libraryDependencies = {
+    storage,
+    lockPolicy,
+    connectivity: services.connectivity,
+    platform: Platform.OS,
+    getDefaultEngine: () => settingsStore$.engine.peek(),
+    onHistoryChange: (playlistId: string) =>
+      void reloadQueries(queryClient, queryKeys.getAreaKey(playlistId, 'history')),
+  };
   const playback = createPlaybackController({
     activePlaylistId$: settingsStore$.activePlaylistId,
     clock: systemClock,
     connectivity: services.connectivity,
-    library: createPlaybackLibrary({
-      storage,
-      lockPolicy,
-      platform: Platform.OS,
-      getDefaultEngine: () => settingsStore$.engine.peek(),
-      onHistoryChange: (playlistId) =>
-        void reloadQueries(queryClient, queryKeys.getAreaKey(playlistId, 'history')),
-    }),
+    library: withSavedFiles(createPlaybackLibrary(libraryDependencies), libraryDependencies),
     lockPolicy,
     reserveConnection: jobs.reserveConnection,
   });
@@ -72,6 +75,7 @@ export function createRuntime({ services, storage, queryClient }: RuntimeDepende
         startSnapshotRenewal(storage, queryClient),
         playback.start(),
         settingsStore$.activePlaylistId.onChange(jobs.checkDueJobs),
+        settingsStore$.allowsMeteredDownloads.onChange(jobs.checkDueJobs),
       ];
       return () => stopFunctions.forEach((stop) => stop());
     },

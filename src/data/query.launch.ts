@@ -1,6 +1,7 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { deleteExpiredTmdbEntries } from '~/db/user/tmdbCache';
+import { recoverDownloads } from '~/downloads/mediaFiles';
 import { openRecoveredStorage } from '~/importer/recoverStorage';
 import { createErrorLogger } from '~/utils/diagnostics';
 
@@ -18,6 +19,7 @@ export function useLaunch(): UseQueryResult<Runtime> {
     structuralSharing: false,
     async queryFn({ client }) {
       const storage = await openRecoveredStorage(services);
+      await recoverDownloads(storage).catch(createErrorLogger('recoverDownloads'));
       await client.fetchQuery(getPlaylistsQuery(storage));
       // A prefetch never rejects, so a secure-store failure does not block the launch.
       await client.prefetchQuery(getNeedsNewPinQuery(storage));

@@ -8,6 +8,7 @@ export type QueryArea =
   | 'favorites'
   | 'history'
   | 'details'
+  | 'downloads'
   | 'epg'
   | 'subtitles'
   | 'secrets';

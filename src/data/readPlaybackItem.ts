@@ -1,10 +1,8 @@
-import { findCachedDurationSec } from '~/api/tmdbLookup';
 import { findEpisode, findNextEpisode } from '~/db/catalog/episodes';
 import { findItem, type LiveChannel } from '~/db/catalog/items';
-import { findProviderDetails } from '~/db/catalog/providerDetails';
 import type { Storage } from '~/db/storage';
 import { findChannelPreferences } from '~/db/user/channelPreferences';
-import { findHistoryEntry } from '~/db/user/history';
+import { findHistoryEntry, type HistoryEntry } from '~/db/user/history';
 import { findPlaylist, getConnectionLimit } from '~/db/user/playlists';
 import { readPlaylistSecrets } from '~/db/user/playlistSecrets';
 import { ensureSeriesEpisodes } from '~/importer/providerInfo';
@@ -20,6 +18,7 @@ import {
 } from '~/playback/channelVersions';
 import { getEngineWith } from '~/playback/engineCapabilities';
 import { listEngines } from '~/playback/engineChoice';
+import { readListedDurationSec } from '~/playback/listedDuration';
 import { getHistoryTarget, type PlaybackContent, type PlaybackItem } from '~/playback/playbackItem';
 import type { PlaybackRequest } from '~/playback/playbackRequest';
 import { getResumePositionSec } from '~/playback/resume';
@@ -28,11 +27,8 @@ import type { EngineName } from '~/services/player';
 import { findAppliedSubtitle } from '~/subtitles/savedFiles';
 import { ImportError } from '~/utils/errors';
 
-type ReadContext = VersionScopes & {
-  storage: Storage;
-  preferredEngine: EngineName;
-  platform: string;
-};
+type EngineContext = { storage: Storage; preferredEngine: EngineName; platform: string };
+type ReadContext = VersionScopes & EngineContext;
 
 type StoredContent = {
   content: PlaybackContent;
@@ -65,15 +61,13 @@ export async function readPlaybackItem(
   const createSource = (stream: StoredStream) =>
     createStreamSource(stream, playlist, secrets.password);
   const { archive } = stored;
-  const savedPositionSec = entry && getResumePositionSec(entry);
   const listedDurationSec = await readListedDurationSec(context, stored.content);
   return {
     ...stored.content,
     ...stored.preferences,
     playlistId,
     hasSpareConnection: getConnectionLimit(playlist) > 1,
-    startPositionSec: request.startSec ?? savedPositionSec ?? 0,
-    skipsSavedPosition: request.startSec !== undefined && savedPositionSec !== null,
+    ...getStartPosition(request, entry),
     expectedDurationSec: Math.max(entry?.durationSec ?? 0, listedDurationSec ?? 0) || null,
     streams: stored.streams.map((stream) => {
       const source = createSource(stream);
@@ -89,6 +83,42 @@ export async function readPlaybackItem(
       ...archive.range,
       getSource: (offsetSec, nowSec) => createSource(archive.getStream(offsetSec, nowSec)),
     },
+  };
+}
+
+/** Returns the item that plays `content` from the file at `uri`. */
+export async function readLocalItem(
+  context: EngineContext,
+  request: PlaybackRequest,
+  content: PlaybackContent,
+  uri: string
+): Promise<PlaybackItem> {
+  const { playlistId } = request;
+  const entry = await findHistoryEntry(
+    context.storage.userDatabase,
+    playlistId,
+    getHistoryTarget(content)
+  );
+  const source = { uri, headers: {} };
+  const engines = listEngines(source, await readStartEngine(context, request), context.platform);
+  return {
+    ...content,
+    ...getStartPosition(request, entry),
+    playlistId,
+    hasSpareConnection: false,
+    expectedDurationSec: entry?.durationSec || null,
+    streams: [{ source, engines, hasDrm: false, isLocal: true }],
+  };
+}
+
+function getStartPosition(
+  { startSec }: PlaybackRequest,
+  entry: HistoryEntry | null
+): Pick<PlaybackItem, 'startPositionSec' | 'skipsSavedPosition'> {
+  const savedPositionSec = entry && getResumePositionSec(entry);
+  return {
+    startPositionSec: startSec ?? savedPositionSec ?? 0,
+    skipsSavedPosition: startSec !== undefined && savedPositionSec !== null,
   };
 }
 
@@ -177,26 +207,9 @@ async function findCatchupContent(
 }
 
 async function readStartEngine(
-  { storage, preferredEngine }: ReadContext,
+  { storage, preferredEngine }: EngineContext,
   { playlistId, itemType, itemId }: PlaybackRequest
 ): Promise<EngineName> {
   const subtitleFile = await findAppliedSubtitle(storage, { playlistId, itemType, itemId });
   return subtitleFile ? getEngineWith('subtitleFiles') : preferredEngine;
-}
-
-async function readListedDurationSec(
-  { storage, scope }: ReadContext,
-  content: PlaybackContent
-): Promise<number | null> {
-  if (content.kind === 'episode') return content.episode.durationSec;
-  if (content.kind !== 'movie') return null;
-  const { movie } = content;
-  const details = (await findProviderDetails(scope.database, movie.id))?.details;
-  const tmdbDurationSec = await findCachedDurationSec(storage.userDatabase, {
-    type: 'movie',
-    title: movie.cleanName,
-    year: movie.year ?? details?.year ?? null,
-    providerTmdbId: movie.tmdbId ?? details?.tmdbId ?? null,
-  });
-  return tmdbDurationSec ?? details?.durationSec ?? null;
 }

@@ -14,7 +14,7 @@ import { encodeUrl } from '~/utils/urls';
 import { deviceFileService, rethrowDownloadError } from './deviceFileService';
 import { getFile } from './directories';
 
-type PausedTransfer = { request: MediaTransferRequest; resumeData: string | undefined };
+type PausedTransfer = { url: string; resumeData: string | undefined };
 
 /** A background session moves to mobile data while the app is suspended, and has no option against it. */
 function getSessionType({ allowsMetered }: MediaTransferRequest): NetworkTaskSessionType {
@@ -31,7 +31,7 @@ export function createDeviceMediaTransfers(): MediaTransferService {
   // iOS's resume data holds the URL with its password, so it stays in memory.
   const pausedTransfersByName = new Map<string, PausedTransfer>();
 
-  function takeResumeData({ destination, url, allowsMetered }: MediaTransferRequest) {
+  function takeResumeData({ destination, url }: MediaTransferRequest): string | undefined {
     const paused = pausedTransfersByName.get(destination.name);
     pausedTransfersByName.delete(destination.name);
     if (Platform.OS === 'android') {
@@ -39,9 +39,7 @@ export function createDeviceMediaTransfers(): MediaTransferService {
       return size > 0 ? String(size) : undefined;
     }
     // iOS repeats the request inside the resume data, and ignores the task's URL.
-    const isSameRequest =
-      paused?.request.url === url && paused.request.allowsMetered === allowsMetered;
-    return isSameRequest ? paused.resumeData : undefined;
+    return paused?.url === url ? paused.resumeData : undefined;
   }
 
   function createTask(
@@ -90,7 +88,7 @@ export function createDeviceMediaTransfers(): MediaTransferService {
       const result = task.state === 'paused' ? task.resumeAsync() : task.downloadAsync();
       if (await result.catch(rethrowDownloadError)) return;
       const { resumeData } = task.savable();
-      pausedTransfersByName.set(request.destination.name, { request, resumeData });
+      pausedTransfersByName.set(request.destination.name, { url: request.url, resumeData });
       throw new Error('The transfer was paused');
     } finally {
       signal.removeEventListener('abort', pauseTask);

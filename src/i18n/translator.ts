@@ -2,6 +2,8 @@ import 'dayjs/locale/tr';
 
 import dayjs from 'dayjs';
 import { I18n } from 'i18n-js';
+import ceil from 'lodash/ceil';
+import floor from 'lodash/floor';
 import mapValues from 'lodash/mapValues';
 
 import { TEXTS_BY_AREA } from './texts';
@@ -18,7 +20,9 @@ export type Translator = {
   /** The parameter `count` selects the plural form, and is formatted with group separators. */
   t(key: TextKey, parameters?: Record<string, string | number>): string;
   formatNumber(value: number): string;
-  formatByteCount(byteCount: number): string;
+  /** `ratio` is from 0 to 1. It is rounded down, so that 100% means complete. */
+  formatPercent(ratio: number): string;
+  formatByteCount(byteCount: number, options?: { fractionDigitCount?: number }): string;
   /** Rounds to minutes, as in `1 h 26 min`. */
   formatDuration(durationSec: number): string;
   /** `pattern` is a Day.js format, such as `HH:mm` or `D MMM YYYY`. */
@@ -31,6 +35,7 @@ export function createTranslator(language: Language): Translator {
   const translations = mapValues(TEXTS_BY_AREA, (texts: Texts) => mapValues(texts, language));
   const i18n = new I18n({ [language]: translations }, { locale: language });
   const numberFormat = new Intl.NumberFormat(language, { maximumFractionDigits: 2 });
+  const percentFormat = new Intl.NumberFormat(language, { style: 'percent' });
   const formatNumber = (value: number) => numberFormat.format(value);
 
   const interpolate = i18n.interpolate;
@@ -47,6 +52,7 @@ export function createTranslator(language: Language): Translator {
     language,
     t: (key, parameters) => i18n.t(key, parameters),
     formatNumber,
+    formatPercent: (ratio) => percentFormat.format(floor(ratio, 2)),
     formatDuration(durationSec) {
       const totalMinutes = Math.max(1, Math.round(durationSec / 60));
       const hours = Math.floor(totalMinutes / 60);
@@ -59,12 +65,13 @@ export function createTranslator(language: Language): Translator {
         .join(' ');
     },
     formatDate: (date, pattern) => dayjs(date).locale(language).format(pattern),
-    formatByteCount(byteCount) {
+    formatByteCount(byteCount, { fractionDigitCount = 0 } = {}) {
       const unitIndex = Math.max(
         0,
         BYTE_UNITS.findLastIndex((_, index) => byteCount >= 1024 ** (index + 1))
       );
-      return `${formatNumber(Math.ceil(byteCount / 1024 ** (unitIndex + 1)))} ${BYTE_UNITS[unitIndex]}`;
+      const value = ceil(byteCount / 1024 ** (unitIndex + 1), fractionDigitCount);
+      return `${formatNumber(value)} ${BYTE_UNITS[unitIndex]}`;
     },
   };
 }

@@ -4,7 +4,7 @@ import { requestFromProvider } from '~/api/providerRequest';
 import { splitUserinfo } from '~/iptv/credentials';
 import { createLimitError, type ImportLimits } from '~/iptv/limits';
 import type { Credentials } from '~/iptv/types';
-import type { FileLocation, FileService } from '~/services/files';
+import type { DownloadRequest, FileLocation, FileService } from '~/services/files';
 import { ImportError, throwIfCancelled, toImportError } from '~/utils/errors';
 import { EXTENDED_FIRST_BYTE_TIMEOUT_MS, PROVIDER_TIMEOUT_MS } from '~/utils/providerTimeouts';
 
@@ -88,12 +88,7 @@ async function downloadOnce(
   }
 
   const handleCancel = () => controller.abort(new ImportError('cancelled', 'signal is aborted'));
-  // OkHttp ignores a URL's userinfo.
-  const { url, credentials } = splitUserinfo(download.url);
-  const headers = {
-    'User-Agent': download.userAgent,
-    ...(credentials && { Authorization: encodeBasicAuthorization(credentials) }),
-  };
+  const { url, headers } = createHttpRequest(download.url, { 'User-Agent': download.userAgent });
 
   signal?.addEventListener('abort', handleCancel);
   restartTimer(firstByteTimeoutMs, { firstByteTimeoutMs });
@@ -113,6 +108,16 @@ async function downloadOnce(
   }
   if (controller.signal.aborted) throw controller.signal.reason;
   return { hasDeclaredLength: hasDeclaredLength ?? false };
+}
+
+/** Moves the userinfo of `fullUrl` into a header, because OkHttp ignores it. */
+export function createHttpRequest(
+  fullUrl: string,
+  headers: Record<string, string>
+): Pick<DownloadRequest, 'url' | 'headers'> {
+  const { url, credentials } = splitUserinfo(fullUrl);
+  const authorization = credentials && { Authorization: encodeBasicAuthorization(credentials) };
+  return { url, headers: { ...headers, ...authorization } };
 }
 
 function encodeBasicAuthorization({ username, password }: Credentials): string {

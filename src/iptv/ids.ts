@@ -44,3 +44,14 @@ export function parseEpisodeId(episodeId: string): { seriesId: string; key: stri
   const separatorIndex = episodeId.lastIndexOf(';');
   return { seriesId: episodeId.slice(0, separatorIndex), key: episodeId.slice(separatorIndex + 1) };
 }
+
+/** Names the item of an unlisted reference, which a download keeps playable. No catalog has this id. */
+export function createUnlistedItemId(referenceId: number): string {
+  return `unlisted-${referenceId}`;
+}
+
+/** Returns the `referenceId`, or null for an id that `createUnlistedItemId` did not create. */
+export function parseUnlistedItemId(itemId: string): number | null {
+  const referenceId = /^unlisted-(\d+)$/.exec(itemId)?.[1];
+  return referenceId ? Number(referenceId) : null;
+}

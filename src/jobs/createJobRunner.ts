@@ -16,7 +16,8 @@ export type JobRunner = {
   start(): () => void;
   /** Replaces an active job with the same key, and ignores any backoff. Never rejects. */
   startJob(job: Job): Promise<JobOutcome>;
-  cancelJob(key: string): void;
+  /** Resolves when the job has cleaned up. */
+  cancelJob(key: string): Promise<void>;
   /** Cancels the playlist's jobs, awaits their cleanup, and starts none until `task` has settled. */
   runWithoutJobs<Result>(playlistId: string, task: () => Promise<Result>): Promise<Result>;
   /** Starts the due jobs, and cancels the automatic ones that are no longer due. Never rejects. */
@@ -162,7 +163,8 @@ export function createJobRunner(dependencies: Dependencies): JobRunner {
     const { signal } = run.controller;
 
     function onWaitReasonChange(waitReason: WaitReason | null): void {
-      if (job.priority === 'low' && waitReason && waitReason !== 'background') cancelJob(job.key);
+      if (job.priority === 'low' && waitReason && waitReason !== 'background')
+        void cancelJob(job.key);
       else if (waitReason !== run.state.waitReason) updateState(run, { waitReason });
     }
 
@@ -205,11 +207,12 @@ export function createJobRunner(dependencies: Dependencies): JobRunner {
     transfers.updateTransfers();
   }
 
-  function cancelJob(key: string): void {
+  async function cancelJob(key: string): Promise<void> {
     const run = runsByKey.get(key);
     if (run?.state.status !== 'active') return;
     setBackoff(run.job, DELAY_AFTER_CANCEL_MS);
     abortRun(run);
+    await run.end;
   }
 
   return {

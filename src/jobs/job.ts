@@ -1,8 +1,10 @@
 import type { Storage } from '~/db/storage';
 import type { Playlist } from '~/db/user/playlists';
+import type { DownloadProgress } from '~/downloads/runDownload';
 import type { ImportProgress } from '~/importer/buildCatalog';
 import type { ImportOptions } from '~/importer/importPlaylist';
 import type { Scheduler } from '~/importer/scheduler';
+import type { MediaTransferService } from '~/services/mediaTransfers';
 
 /**
  * - `high`: the viewer started it. Offline, it fails instead of waiting.
@@ -34,7 +36,7 @@ export type Job = {
 
 export type ImportChoices = Pick<ImportOptions, 'acceptedCounts' | 'editedForm'>;
 
-export type JobProgress = Partial<ImportProgress>;
+export type JobProgress = Partial<ImportProgress> & { download?: DownloadProgress };
 
 export type JobContext = Scheduler & {
   signal: AbortSignal;
@@ -58,12 +60,17 @@ export type JobState = {
   error?: unknown;
 };
 
-export type ChangedData = 'playlists' | 'catalog' | 'guide' | 'episodes';
+export type ChangedData = 'playlists' | 'catalog' | 'guide' | 'episodes' | 'downloads';
 
 /** What jobs need from the app. */
 export type JobEnvironment = {
   storage: Storage;
-  getSettings(): { language: string; activePlaylistId: string | null };
+  mediaTransfers: MediaTransferService;
+  getSettings(): {
+    language: string;
+    allowsMeteredDownloads: boolean;
+    activePlaylistId: string | null;
+  };
   /** The countries of the device's region and language. */
   listDeviceCountries(): string[];
   /** Resolves when the screens have read `data` again. */

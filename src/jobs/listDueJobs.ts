@@ -2,11 +2,17 @@ import { listPlaylists, selectActivePlaylist } from '~/db/user/playlists';
 import { createErrorLogger } from '~/utils/diagnostics';
 
 import { findDueRefresh } from './catalogJobs';
+import { findDueDownload } from './downloadJobs';
 import { findDueEpisodeFetch } from './episodeJobs';
 import { findDueGuideImport } from './guideJobs';
 import type { DueConditions, FindDueJob, Job, JobEnvironment } from './job';
 
-const DUE_JOB_FINDERS: FindDueJob[] = [findDueRefresh, findDueGuideImport, findDueEpisodeFetch];
+const DUE_JOB_FINDERS: FindDueJob[] = [
+  findDueRefresh,
+  findDueDownload,
+  findDueGuideImport,
+  findDueEpisodeFetch,
+];
 
 /** Lists every job that runs without the viewer starting it. */
 export async function listDueJobs(

@@ -8,7 +8,10 @@ const MAX_CLIP_RATIO = 0.5;
 const MIN_UNVERIFIED_DURATION_SEC = 60;
 const START_TOLERANCE_SEC = 5;
 
-function isFarTooShort({ expectedDurationSec }: PlaybackState, durationSec: number): boolean {
+function isFarTooShort(
+  { expectedDurationSec }: Pick<PlaybackState, 'expectedDurationSec'>,
+  durationSec: number
+): boolean {
   return durationSec < Math.min(expectedDurationSec * MAX_CLIP_RATIO, MAX_CLIP_DURATION_SEC);
 }
 
@@ -39,5 +42,12 @@ export function isUnverifiedClip({ item, positionSec, durationSec }: PlaybackSta
   // Without a duration, a dropped connection also looks like the end.
   return durationSec === null
     ? positionSec < MAX_CLIP_DURATION_SEC
+    : durationSec < MIN_UNVERIFIED_DURATION_SEC;
+}
+
+/** Judges a whole file of `durationSec`, such as a download. */
+export function isRefusalClip(durationSec: number, expectedDurationSec: number | null): boolean {
+  return expectedDurationSec
+    ? isFarTooShort({ expectedDurationSec }, durationSec)
     : durationSec < MIN_UNVERIFIED_DURATION_SEC;
 }

@@ -5,11 +5,18 @@ import type { EngineName, PictureMode, StreamSource } from '~/services/player';
 
 import type { CatchupRange } from './catchup';
 
+/** Only a saved file that the catalog lacks has `storedTarget`, from which the rest is derived. */
 export type PlaybackContent =
   | { kind: 'live'; channel: LiveChannel }
   | { kind: 'catchup'; channel: LiveChannel; programmeTitle: string | null }
-  | { kind: 'movie'; movie: Movie }
-  | { kind: 'episode'; series: Series; episode: Episode; nextEpisode: Episode | null };
+  | { kind: 'movie'; movie: Movie; storedTarget?: ItemTarget }
+  | {
+      kind: 'episode';
+      series: Series;
+      episode: Episode;
+      nextEpisode: Episode | null;
+      storedTarget?: ItemTarget;
+    };
 
 export type Stream = {
   source: StreamSource;
@@ -46,7 +53,8 @@ export type PlaybackItem = PlaybackContent & {
 };
 
 export function getHistoryTarget(content: PlaybackContent): ItemTarget {
-  if (content.kind === 'movie') return describeItem(content.movie);
-  if (content.kind === 'episode') return describeEpisode(content.series, content.episode);
+  if (content.kind === 'movie') return content.storedTarget ?? describeItem(content.movie);
+  if (content.kind === 'episode')
+    return content.storedTarget ?? describeEpisode(content.series, content.episode);
   return describeItem(content.channel);
 }

@@ -14,6 +14,7 @@ export type Settings = {
   language: Language;
   engine: EngineName;
   mergesVersions: boolean;
+  allowsMeteredDownloads: boolean;
   parentalEnabled: boolean;
   activePlaylistId: string | null;
 };
@@ -31,6 +32,7 @@ export function getDefaultSettings(): Settings {
     language: getDeviceLanguage(),
     engine: 'native',
     mergesVersions: true,
+    allowsMeteredDownloads: false,
     parentalEnabled: false,
     activePlaylistId: null,
   };

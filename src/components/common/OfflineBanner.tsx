@@ -1,22 +1,24 @@
-import { View } from 'react-native';
+import { router } from 'expo-router';
 
 import { useNetworkState } from '~/data/useNetworkState';
 import { useTranslator } from '~/i18n/useTranslator';
 
+import { AppPressable } from './AppPressable';
 import { Banner } from './Banner';
 
-/** Renders nothing while the phone is online. */
+/** Leads to Downloads. Renders nothing while the phone is online. */
 export function OfflineBanner() {
   const { t } = useTranslator();
   const { isConnected } = useNetworkState();
   if (isConnected) return null;
   return (
-    <View accessible role="alert">
+    <AppPressable onPress={() => router.navigate('/downloads')}>
       <Banner
         icon="cloud-offline-outline"
         title={t('common.offlineTitle')}
         hint={t('common.offlineHint')}
+        hasChevron
       />
-    </View>
+    </AppPressable>
   );
 }

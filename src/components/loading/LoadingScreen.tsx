@@ -62,12 +62,12 @@ function PlaylistImport({ playlist }: { playlist: Playlist }) {
 
   // Android's Back leaves the screen without Cancel.
   const handleUnmount = useEffectEvent(() => {
-    if (!canRunInBackground) jobs.cancelJob(jobKey);
+    if (!canRunInBackground) void jobs.cancelJob(jobKey);
   });
   useEffect(() => () => handleUnmount(), []);
 
   function cancelImport(): void {
-    jobs.cancelJob(jobKey);
+    void jobs.cancelJob(jobKey);
     goBack();
   }
 

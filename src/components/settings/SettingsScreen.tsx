@@ -100,6 +100,11 @@ function LibrarySection() {
   return (
     <View className="gap-2">
       <ListSection title={t('settings.library')}>
+        <ListRow
+          icon="download-outline"
+          title={t('downloads.title')}
+          onPress={() => router.navigate('/downloads')}
+        />
         <CountriesRow />
         <ListRow icon="layers-outline" title={t('settings.mergeDuplicates')}>
           <AppSwitch

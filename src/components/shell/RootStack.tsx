@@ -82,6 +82,7 @@ export function RootStack() {
         <Stack.Protected guard={hasPlaylist}>
           <Stack.Screen name="playlists" />
           <Stack.Screen name="history" />
+          <Stack.Screen name="downloads" />
           <Stack.Screen name="modals/add-channels" />
           <Stack.Screen name="modals/list-editor" />
           <Stack.Screen name="parental-controls" />

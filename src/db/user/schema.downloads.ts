@@ -13,7 +13,7 @@ export type DownloadFailure = {
     | 'refused'
     | 'credentials-missing'
     | 'unlisted'
-    | 'unsupported'
+    | 'stream-only'
     | 'not-video'
     | 'refusal-clip'
     | 'incomplete'

@@ -1,5 +1,6 @@
 import { and, asc, eq, inArray, sql, type SQL } from 'drizzle-orm';
 
+import { parseUnlistedItemId } from '~/iptv/ids';
 import type { PlayableType } from '~/iptv/types';
 
 import type { Database } from '../database';
@@ -10,6 +11,8 @@ export type SubtitledItem = { playlistId: string; itemType: PlayableType; itemId
 
 /** A file is timed for one video, so the other versions of its item do not share it. */
 function matchItem({ playlistId, itemType, itemId }: SubtitledItem): SQL {
+  const unlistedReferenceId = parseUnlistedItemId(itemId);
+  if (unlistedReferenceId !== null) return eq(subtitleFiles.referenceId, unlistedReferenceId);
   return inArray(
     subtitleFiles.referenceId,
     sql`(

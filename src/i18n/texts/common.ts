@@ -23,8 +23,8 @@ export const commonTexts = {
   episodeCode: { en: 'S{{season}} E{{number}}', tr: 'S{{season}} B{{number}}' },
   offlineTitle: { en: 'No connection', tr: 'Bağlantı yok' },
   offlineHint: {
-    en: 'You can still browse your saved library.',
-    tr: 'Kayıtlı kitaplığınıza göz atabilirsiniz.',
+    en: 'You can still browse, and watch your downloads.',
+    tr: 'Kitaplığa göz atabilir, indirdiklerinizi izleyebilirsiniz.',
   },
   readErrorTitle: { en: 'This could not be loaded', tr: 'İçerik yüklenemedi' },
   readErrorHint: {

@@ -4,6 +4,7 @@ import { categoriesTexts } from './categories';
 import { commonTexts } from './common';
 import { countriesTexts } from './countries';
 import { detailsTexts } from './details';
+import { downloadsTexts } from './downloads';
 import { editorTexts } from './editor';
 import { epgTexts } from './epg';
 import { favoritesTexts } from './favorites';
@@ -28,6 +29,7 @@ export const TEXTS_BY_AREA = {
   common: commonTexts,
   countries: countriesTexts,
   details: detailsTexts,
+  downloads: downloadsTexts,
   editor: editorTexts,
   epg: epgTexts,
   favorites: favoritesTexts,

@@ -1,4 +1,4 @@
-import { memo, useDeferredValue } from 'react';
+import { memo, useDeferredValue, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { useTitleDetails } from '~/data/query.details';
@@ -34,6 +34,10 @@ export function PlayerDetails() {
 const ItemDetails = memo(function ItemDetails({ item }: { item: PlaybackItem }) {
   const translator = useTranslator();
   const { title, subtitle } = describeItem(translator, item);
+  if ('storedTarget' in item) {
+    const { posterUrl } = item.kind === 'movie' ? item.movie : item.series;
+    return <TitleSummary title={title} caption={subtitle} posterUrl={posterUrl} />;
+  }
   if (item.kind === 'movie') return <MovieDetails movie={item.movie} caption={subtitle} />;
   if (item.kind === 'episode')
     return <EpisodeDetails key={item.series.id} series={item.series} episode={item.episode} />;
@@ -89,18 +93,34 @@ function CurrentProgramme({ channel }: { channel: LiveChannel }) {
 
 function MovieDetails({ movie, caption }: { movie: Movie; caption: string | null }) {
   const { details } = useTitleDetails(movie);
+  return (
+    <TitleSummary title={movie.title} caption={caption} posterUrl={movie.posterUrl}>
+      {details?.synopsis ? <AppText className="px-4">{details.synopsis}</AppText> : null}
+      {details && <CastSection cast={details.cast} />}
+    </TitleSummary>
+  );
+}
+
+type TitleSummaryProps = {
+  title: string;
+  caption: string | null;
+  posterUrl: string | null;
+  children?: ReactNode;
+};
+
+/** It needs no catalog. */
+function TitleSummary({ title, caption, posterUrl, children }: TitleSummaryProps) {
   const paddingBottom = useScrollBottomPadding(true);
   const poster = (
-    <Artwork url={movie.posterUrl} className="h-[72px] w-12 rounded-thumbnail">
+    <Artwork url={posterUrl} className="h-[72px] w-12 rounded-thumbnail">
       <Icon name="film-outline" color="textMuted" />
     </Artwork>
   );
   return (
     <ScrollView contentContainerStyle={{ gap: 16, paddingTop: 12, paddingBottom }}>
-      <DetailsHeading title={movie.title} caption={caption} artwork={poster} />
+      <DetailsHeading title={title} caption={caption} artwork={poster} />
       <PlayerActions />
-      {details?.synopsis ? <AppText className="px-4">{details.synopsis}</AppText> : null}
-      {details && <CastSection cast={details.cast} />}
+      {children}
     </ScrollView>
   );
 }
