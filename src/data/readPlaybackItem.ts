@@ -44,19 +44,19 @@ export async function readPlaybackItem(
 ): Promise<PlaybackItem | null> {
   const { storage, platform } = context;
   const { playlistId } = request;
-  const playlist = await findPlaylist(storage.userDatabase, playlistId);
-  const stored = await findContent(context, request);
+  const [playlist, stored, engine] = await Promise.all([
+    findPlaylist(storage.userDatabase, playlistId),
+    findContent(context, request),
+    readStartEngine(context, request),
+  ]);
   if (!playlist || !stored) return null;
-  const secrets = await readPlaylistSecrets(storage.secrets, playlist);
+  const [secrets, entry] = await Promise.all([
+    readPlaylistSecrets(storage.secrets, playlist),
+    findHistoryEntry(storage.userDatabase, playlistId, getHistoryTarget(stored.content)),
+  ]);
   if (!secrets)
     throw new ImportError('credentials-missing', `playlistId=${playlistId} has no secrets`);
 
-  const engine = await readStartEngine(context, request);
-  const entry = await findHistoryEntry(
-    storage.userDatabase,
-    playlistId,
-    getHistoryTarget(stored.content)
-  );
   const isRadio = stored.content.kind === 'live' && stored.content.channel.isRadio;
   const createSource = (stream: StoredStream) =>
     createStreamSource(stream, playlist, secrets.password);
@@ -163,8 +163,10 @@ async function findChannelContent(
   const { storage, scope } = context;
   const channel = await findItem(scope, 'live', itemId);
   if (!channel) return null;
-  const versions = await listChannelVersions(context, channel);
-  const preferences = await findChannelPreferences(storage.userDatabase, playlistId, channel);
+  const [versions, preferences] = await Promise.all([
+    listChannelVersions(context, channel),
+    findChannelPreferences(storage.userDatabase, playlistId, channel),
+  ]);
   const chosenVersion = scope.mergesVersions ? findChosenVersion(versions, preferences) : channel;
   return {
     content: { kind: 'live', channel },

@@ -1,3 +1,9 @@
+import range from 'lodash/range';
+
+import { selectItems } from '~/db/catalog/items';
+import { addFavorites } from '~/db/user/favorites';
+import { describeItem } from '~/db/user/itemTargets';
+
 import { createChannelList, FAVORITE_CHANNELS, findAdjacentChannelId } from './channelLists';
 import { importEntries } from '../../test/importEntries';
 
@@ -29,3 +35,28 @@ it.each([
 
   expect(await findAdjacentChannelId(context, list, step)).toBe(expectedId);
 });
+
+it.each([
+  [100, 1, 99],
+  [100, -1, 101],
+  [0, 1, 149],
+  [149, -1, 0],
+])(
+  'steps from channel %i by %i through 150 reversed favorites',
+  async (number, direction, expected) => {
+    const entries = range(150).map((index) => ({ name: `Channel ${index}` }));
+    const { storage, playlistId, scope } = await importEntries(entries);
+    const { userDatabase } = storage;
+    const channels = await selectItems(scope, 'live', { where: undefined });
+    await addFavorites(userDatabase, playlistId, channels.map(describeItem).reverse());
+    const step = { channelId: `live;General;Channel ${number}`, direction };
+
+    const channelId = await findAdjacentChannelId(
+      { userDatabase, playlistId, scope },
+      FAVORITE_CHANNELS,
+      step
+    );
+
+    expect(channelId).toBe(`live;General;Channel ${expected}`);
+  }
+);

@@ -5,7 +5,8 @@ import { listItemPage, type ItemCursor } from '~/db/catalog/itemPages';
 import { findItem, type LiveChannel } from '~/db/catalog/items';
 import { getMergeKey } from '~/db/catalog/scope';
 import type { Page } from '~/db/paging';
-import type { FavoriteCursor } from '~/db/user/favorites';
+import { findCursorBefore, type FavoriteCursor } from '~/db/user/favorites';
+import { describeItem } from '~/db/user/itemTargets';
 import { listOwnChannelPage, type ListContext, type OwnList } from '~/db/user/ownChannels';
 
 const channelListSchema = z.discriminatedUnion('listType', [
@@ -72,8 +73,11 @@ async function findInList(
     channel !== null && getMergeKey(scope, row) === getMergeKey(scope, channel);
 
   if (isOwnList(list))
-    return findInPages(isPlaying, direction, (cursor: FavoriteCursor | null) =>
-      listOwnChannelPage(context, list, cursor)
+    return findInPages(
+      isPlaying,
+      direction,
+      (cursor: FavoriteCursor | null) => listOwnChannelPage(context, list, cursor),
+      channel && (await findStartCursor(context, list, channel))
     );
   const categoryId = list.categoryId ?? null;
   if (list.listType === 'search')
@@ -84,13 +88,25 @@ async function findInList(
   return (await findAdjacentChannel(scope, { fromPosition, direction, categoryId }))?.id ?? null;
 }
 
+async function findStartCursor(
+  { userDatabase, playlistId, scope: { mergesVersions } }: ListContext,
+  list: OwnList,
+  channel: LiveChannel
+): Promise<FavoriteCursor | null> {
+  if (list.listType !== 'favorites') return null;
+  const favoriteList = { playlistId, listId: list.listId ?? null, mergesVersions };
+  return findCursorBefore(userDatabase, favoriteList, describeItem(channel));
+}
+
+/** Reads from `startCursor`, and from the first page only to wrap around. */
 async function findInPages<Cursor>(
   isPlaying: (channel: LiveChannel) => boolean,
   direction: ChannelStep['direction'],
-  readPage: (cursor: Cursor | null) => Promise<Page<LiveChannel, Cursor>>
+  readPage: (cursor: Cursor | null) => Promise<Page<LiveChannel, Cursor>>,
+  startCursor: Cursor | null = null
 ): Promise<string | null> {
   const channels: LiveChannel[] = [];
-  let cursor: Cursor | null = null;
+  let cursor = startCursor;
   do {
     const page: Page<LiveChannel, Cursor> = await readPage(cursor);
     channels.push(...page.items);
@@ -99,5 +115,6 @@ async function findInPages<Cursor>(
     if (adjacentChannel) return adjacentChannel.id;
     cursor = page.nextCursor;
   } while (cursor !== null);
+  if (startCursor !== null) return findInPages(isPlaying, direction, readPage);
   return channels.at(direction === 1 ? 0 : -1)?.id ?? null;
 }

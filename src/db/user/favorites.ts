@@ -1,4 +1,16 @@
-import { and, asc, eq, getTableColumns, gt, inArray, isNotNull, sql, type SQL } from 'drizzle-orm';
+import {
+  and,
+  asc,
+  desc,
+  eq,
+  getTableColumns,
+  gt,
+  inArray,
+  isNotNull,
+  lt,
+  sql,
+  type SQL,
+} from 'drizzle-orm';
 import uniqBy from 'lodash/uniqBy';
 
 import type { ContentKind, ItemType } from '~/iptv/types';
@@ -102,6 +114,31 @@ function excludeRepeats({ mergesVersions }: FavoriteList): SQL {
       AND earlier.list_id IS favorites.list_id
       AND (earlier.position, earlier.rowid) < (favorites.position, favorites.rowid)
   )`;
+}
+
+/** Returns the cursor of a page that has `target` near its middle, or null for the first page. */
+export async function findCursorBefore(
+  database: Database,
+  list: FavoriteList,
+  target: ItemTarget
+): Promise<FavoriteCursor | null> {
+  const targetPosition = sql`(SELECT min(position) FROM favorites WHERE ${matchFavorite(list, target)})`;
+  const [cursor = null] = await database
+    .select({ position: favorites.position })
+    .from(favorites)
+    .crossJoin(itemReferences)
+    .where(
+      and(
+        joinListedReferences(list.playlistId),
+        matchList(list.listId),
+        eq(itemReferences.itemType, target.itemType),
+        lt(favorites.position, targetPosition)
+      )
+    )
+    .orderBy(desc(favorites.position))
+    .limit(1)
+    .offset(PAGE_SIZE / 2);
+  return cursor;
 }
 
 /** Returns the listed favorites in the viewer's order. `series` includes episodes. */

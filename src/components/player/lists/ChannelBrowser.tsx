@@ -31,7 +31,8 @@ export type ChannelSelection = {
 
 /** Shares its category with Live, and starts on the viewer's own list when playback did. */
 export function useChannelSelection(): ChannelSelection {
-  const { channelList } = usePlayerHost().request;
+  // A subscription would re-render every chip while the next channel is being read.
+  const channelList = usePlaybackController().getState().request?.channelList;
   const playingListId = channelList && isOwnList(channelList) ? getOwnListId(channelList) : null;
   const [selectedId, selectOption] = useState(playingListId);
   const options = useOwnListOptions();
@@ -93,7 +94,8 @@ export function SelectedChannelList({ selection: { filter, ownLists }, header }:
 
 /** While playback follows Recent, its rows keep the order in which Next and Previous visit them. */
 function useDisplayedOwnList({ selectedOption }: OwnListFilter): OwnList | null {
-  const { channelList } = usePlayerHost().request;
+  // A subscription would re-render every chip while the next channel is being read.
+  const channelList = usePlaybackController().getState().request?.channelList;
   const list = selectedOption?.list ?? null;
   return list?.listType === 'recent' && channelList?.listType === 'recent' ? channelList : list;
 }
