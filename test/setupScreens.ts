@@ -11,6 +11,7 @@ import { getDefaultSortOrders, sortOrders$ } from '~/store/store-browsing';
 import { getDefaultPlayerPreferences, playerStore$ } from '~/store/store-player';
 import { getDefaultSettings, settingsStore$ } from '~/store/store-settings';
 import { subtitleStore$ } from '~/store/store-subtitles';
+import { versionStore$ } from '~/store/store-versions';
 
 // An empty Nitro module selects MMKV's in-memory store.
 jest.mock('react-native-nitro-modules', () => ({}));
@@ -76,4 +77,5 @@ beforeEach(() => {
   playerStore$.set(getDefaultPlayerPreferences());
   sortOrders$.set(getDefaultSortOrders());
   subtitleStore$.language.set(null);
+  versionStore$.preference.set(null);
 });

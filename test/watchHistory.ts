@@ -1,9 +1,10 @@
-import { listSeasonEpisodes } from '~/db/catalog/episodeProgress';
+import { listEpisodeOutlines } from '~/db/catalog/episodeOutlines';
 import { findItemsByTitle } from '~/db/catalog/itemPages';
-import { markWatched, saveHistoryEntry } from '~/db/user/history';
+import { saveHistoryEntry } from '~/db/user/history';
 import { describeEpisode, describeItem } from '~/db/user/itemTargets';
+import { saveWatchedMarks } from '~/db/user/watchedMarks';
 import { ensureSeriesEpisodes } from '~/importer/providerInfo';
-import { isFinished } from '~/playback/resume';
+import { isFinished, saveProgress } from '~/playback/resume';
 
 import { openScope } from './testStorage';
 
@@ -23,16 +24,19 @@ export async function openWatchHistory({ storage, playlistId }) {
   async function listEpisodeTargets(title, season) {
     const series = await findByTitle('series', title);
     await ensureSeriesEpisodes(storage, playlistId, series.id);
-    const episodes = await listSeasonEpisodes(scope, series, season);
+    const outlines = await listEpisodeOutlines({ ...scope, mergesVersions: false }, [series]);
+    const episodes = outlines.get(series.id).filter((episode) => episode.season === season);
     return episodes.map((episode) => describeEpisode(series, episode));
   }
 
   function savePosition(target, positionSec = DURATION_SEC) {
     const progress = { positionSec, durationSec: DURATION_SEC };
+    const updatedAt = new Date(++timeMs).toISOString();
     return saveHistoryEntry(userDatabase, playlistId, target, {
       ...progress,
       finished: isFinished(progress),
-      updatedAt: new Date(++timeMs).toISOString(),
+      updatedAt,
+      viewedAt: updatedAt,
     });
   }
 
@@ -50,8 +54,21 @@ export async function openWatchHistory({ storage, playlistId }) {
         positionSec
       );
     },
-    async markSeasonWatched(title, season) {
-      await markWatched(userDatabase, playlistId, await listEpisodeTargets(title, season));
+    /** Plays one second, from `startPositionSec`. */
+    async openEpisode(title, { season, number, startPositionSec = 0 }) {
+      const targets = await listEpisodeTargets(title, season);
+      const target = targets.find((candidate) => candidate.number === number);
+      const progress = { positionSec: startPositionSec + 1, durationSec: DURATION_SEC };
+      await saveProgress(userDatabase, playlistId, target, progress, { startPositionSec });
     },
+    async markSeasonWatched(title, season, isWatched = true) {
+      const targets = await listEpisodeTargets(title, season);
+      await saveWatchedMarks(userDatabase, playlistId, {
+        targets,
+        isWatched,
+        mergesVersions: true,
+      });
+    },
+    listEpisodeTargets,
   };
 }

@@ -14,7 +14,7 @@ import type { CatalogScope, ItemByKind, Series } from '~/db/catalog/items';
 import { createFullScope } from '~/db/catalog/scope';
 import { readAllPages } from '~/db/paging';
 import type { Storage } from '~/db/storage';
-import { ensureSeriesEpisodes } from '~/importer/providerInfo';
+import { checkSeriesEpisodes } from '~/importer/providerInfo';
 import { parseCategoryName } from '~/iptv/names/categories';
 import type { ContentKind } from '~/iptv/types';
 
@@ -32,7 +32,7 @@ export async function createReport(
   const scope = { ...createFullScope(database), mergesVersions: false };
   if (!isSummary) {
     for (const { id } of await listItems(scope, 'series'))
-      await ensureSeriesEpisodes(storage, playlistId, id);
+      await checkSeriesEpisodes(storage, playlistId, id);
   }
 
   const guide = await createGuideReport(storage, playlistId, now);

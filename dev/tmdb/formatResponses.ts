@@ -1,3 +1,4 @@
+import dayjs from 'dayjs';
 import type { Language } from '~/i18n/types';
 import type { TmdbType } from '~/services/tmdb';
 
@@ -101,6 +102,18 @@ export function formatTranslations(type: TmdbType, { id, title, overview }: Titl
   };
 }
 
+const EPISODE_OVERVIEWS = [
+  {
+    en: 'A stranger arrives with a key that fits a door which nobody has opened in eleven years.',
+    tr: 'Bir yabancı, on bir yıldır kimsenin açmadığı bir kapıya uyan anahtarla çıkagelir.',
+  },
+  {
+    en: 'An old promise falls due, and the only witness has changed her story.',
+    tr: 'Eski bir sözün vakti gelmiştir; tek tanık ise ifadesini değiştirmiştir.',
+  },
+  { en: 'A storm cuts the last line to the outside.', tr: '' },
+];
+
 /** Returns null when the demo playlist has no such season. */
 export function formatSeason(
   record: TitleRecord,
@@ -117,7 +130,10 @@ export function formatSeason(
       season_number: season,
       episode_number: number,
       name: language === 'en' ? title : `${number}. Bölüm`,
-      overview: '',
+      overview: EPISODE_OVERVIEWS[streamId % EPISODE_OVERVIEWS.length]![language],
+      air_date: dayjs(record.releaseDate)
+        .add((season - 1) * 26 + number - 1, 'week')
+        .format('YYYY-MM-DD'),
       runtime: record.runtimeMinutes + (streamId % 4),
       still_path: `/backdrop-${STILL_SLUGS[streamId % STILL_SLUGS.length]}.webp`,
     })),

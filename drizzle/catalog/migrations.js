@@ -1,3 +1,5 @@
+// This file is required for Expo/React Native SQLite migrations - https://orm.drizzle.team/quick-sqlite/expo
+
 import journal from './meta/_journal.json';
 import m0000 from './0000_initial.sql';
 import m0001 from './0001_search_index.sql';
@@ -5,6 +7,7 @@ import m0002 from './0002_versions.sql';
 import m0003 from './0003_version_defaults.sql';
 import m0004 from './0004_numbered_episode_keys.sql';
 import m0005 from './0005_url_names.sql';
+import m0006 from './0006_episode_checks.sql';
 
   export default {
     journal,
@@ -14,7 +17,8 @@ m0001,
 m0002,
 m0003,
 m0004,
-m0005
+m0005,
+m0006
     }
   }
   

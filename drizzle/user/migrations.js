@@ -10,6 +10,7 @@ import m0005 from './0005_item_references.sql';
 import m0006 from './0006_channel_preferences.sql';
 import m0007 from './0007_add_downloads.sql';
 import m0008 from './0008_guide_choices_and_catchup.sql';
+import m0009 from './0009_add_viewed_at.sql';
 
   export default {
     journal,
@@ -22,7 +23,8 @@ m0004,
 m0005,
 m0006,
 m0007,
-m0008
+m0008,
+m0009
     }
   }
   

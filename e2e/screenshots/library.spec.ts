@@ -54,11 +54,9 @@ for (const [name, library] of Object.entries(LIBRARIES)) {
     }
 
     await clickPoster(page, library.series);
-    await page
-      .getByRole('button', { name: /^Mark episode/ })
-      .nth(1)
-      .click();
-    const watchedButton = page.getByRole('button', { name: /as unwatched|izlenmedi olarak/ });
+    await page.getByRole('button', { name: /^(?:2\. |Episode 2 )/ }).click({ delay: 700 });
+    await clickButton(page, 'Mark watched');
+    const watchedButton = page.getByRole('button', { name: /· (?:Watched|İzlendi)$/ });
     await captureScreen(page, `${name}/episodes`, {
       prepare: () =>
         watchedButton.evaluate((element) => element.scrollIntoView({ block: 'center' })),

@@ -63,12 +63,14 @@ export function loadTmdbEpisodes(
     getResponseEntry(database, { type: `season-${season}`, tmdbId, language }),
     async () => {
       const episodes = await client.listEpisodes(tmdbId, season, language);
-      if (language === 'en' || episodes.every(({ title }) => title)) return episodes;
+      if (language === 'en' || episodes.every(({ title, synopsis }) => title && synopsis))
+        return episodes;
       const englishEpisodes = await client.listEpisodes(tmdbId, season, 'en');
-      const englishTitles = new Map(englishEpisodes.map(({ number, title }) => [number, title]));
+      const englishByNumber = new Map(englishEpisodes.map((episode) => [episode.number, episode]));
       return episodes.map((episode) => ({
         ...episode,
-        title: episode.title ?? englishTitles.get(episode.number) ?? null,
+        title: episode.title ?? englishByNumber.get(episode.number)?.title ?? null,
+        synopsis: episode.synopsis ?? englishByNumber.get(episode.number)?.synopsis ?? null,
       }));
     }
   );

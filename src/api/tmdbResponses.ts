@@ -58,6 +58,8 @@ const seasonSchema = z.object({
     z.object({
       episode_number: z.number(),
       name: optionalText,
+      overview: optionalText,
+      air_date: optionalText,
       runtime: optionalNumber,
       still_path: optionalText,
     })
@@ -98,6 +100,8 @@ export function parseEpisodes(body: unknown, imageBaseUrl: string): TmdbEpisode[
   return seasonSchema.parse(body).episodes.map((episode) => ({
     number: episode.episode_number,
     title: episode.name && !GENERIC_EPISODE_NAME_PATTERN.test(episode.name) ? episode.name : null,
+    synopsis: episode.overview || null,
+    airDate: episode.air_date || null,
     durationSec: convertToSeconds(episode.runtime),
     stillUrl: getImageUrl(imageBaseUrl, 'w300', episode.still_path),
   }));

@@ -1,18 +1,18 @@
-import { useMutation, useQueryClient, type UseMutationResult } from '@tanstack/react-query';
+import { useQueryClient } from '@tanstack/react-query';
 import { useCallback } from 'react';
 
 import type { Database } from '~/db/database';
 import { clearHistory } from '~/db/user/clearHistory';
-import { deleteHistoryEntries, markWatched } from '~/db/user/history';
+import { deleteHistoryEntries } from '~/db/user/history';
 import { getTargetKind, type ItemTarget } from '~/db/user/itemTargets';
+import { saveWatchedMarks } from '~/db/user/watchedMarks';
+import { settingsStore$ } from '~/store/store-settings';
 
 import { lockPolicy } from './lockPolicy';
 import { useActivePlaylistId } from './query.playlists';
 import { reloadQueries } from './queryClient';
 import { queryKeys } from './queryKeys';
 import { useStorage } from './useStorage';
-
-type WatchedUpdate = { targets: ItemTarget[]; isWatched: boolean };
 
 /** Binds `write` to the active playlist, and reloads the `history` area after it. */
 function useHistoryWrite<Inputs extends unknown[]>(
@@ -30,20 +30,27 @@ function useHistoryWrite<Inputs extends unknown[]>(
   );
 }
 
-function updateWatched(
+function saveMarks(
   database: Database,
   playlistId: string,
-  { targets, isWatched }: WatchedUpdate
+  targets: ItemTarget[],
+  isWatched: boolean
 ): Promise<void> {
-  return (isWatched ? markWatched : deleteHistoryEntries)(database, playlistId, targets);
+  const { mergesVersions } = settingsStore$.peek();
+  return saveWatchedMarks(database, playlistId, { targets, isWatched, mergesVersions });
 }
 
-export function useMarkWatched(): UseMutationResult<void, Error, WatchedUpdate> {
-  return useMutation({ mutationFn: useHistoryWrite(updateWatched) });
+export function useSaveWatchedMarks(): (
+  targets: ItemTarget[],
+  isWatched: boolean
+) => Promise<void> {
+  return useHistoryWrite(saveMarks);
 }
 
 export function useDeleteHistoryEntries(): (targets: ItemTarget[]) => Promise<void> {
-  return useHistoryWrite(deleteHistoryEntries);
+  return useHistoryWrite((database, playlistId, targets: ItemTarget[]) =>
+    deleteHistoryEntries(database, playlistId, targets, settingsStore$.peek())
+  );
 }
 
 export function useClearHistory(): () => Promise<void> {

@@ -6,20 +6,22 @@ import type { ChangedData, JobEnvironment } from '~/jobs/job';
 import { settingsStore$ } from '~/store/store-settings';
 
 import { reloadQueries } from './queryClient';
-import { queryKeys } from './queryKeys';
+import { queryKeys, type QueryArea } from './queryKeys';
 
-function getChangedQueryKey(playlistId: string, data: ChangedData): QueryKey {
+const EPISODE_AREAS: QueryArea[] = ['episodes', 'history', 'favorites'];
+
+function listChangedQueryKeys(playlistId: string, data: ChangedData): QueryKey[] {
   switch (data) {
     case 'playlists':
-      return queryKeys.playlists;
+      return [queryKeys.playlists];
     case 'catalog':
-      return queryKeys.getPlaylistKey(playlistId);
+      return [queryKeys.getPlaylistKey(playlistId)];
     case 'guide':
-      return queryKeys.getAreaKey(playlistId, 'epg');
+      return [queryKeys.getAreaKey(playlistId, 'epg')];
     case 'downloads':
-      return queryKeys.getAreaKey(playlistId, 'downloads');
+      return [queryKeys.getAreaKey(playlistId, 'downloads')];
     case 'episodes':
-      return queryKeys.getAreaKey(playlistId, 'history', 'continueWatching');
+      return EPISODE_AREAS.map((area) => queryKeys.getAreaKey(playlistId, area));
   }
 }
 
@@ -37,12 +39,14 @@ export function createJobEnvironment(
   return {
     storage,
     mediaTransfers,
+    launchedAtMs: Date.now(),
     getSettings: () => settingsStore$.peek(),
     listDeviceCountries,
     // Lists keep their rows during the refetch, and with them their scroll position.
-    reportChange(playlistId, data) {
+    async reportChange(playlistId, data) {
       if (data === 'catalog') onCatalogChange(playlistId);
-      return reloadQueries(queryClient, getChangedQueryKey(playlistId, data));
+      const changedKeys = listChangedQueryKeys(playlistId, data);
+      await Promise.all(changedKeys.map((queryKey) => reloadQueries(queryClient, queryKey)));
     },
   };
 }

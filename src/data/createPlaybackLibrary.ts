@@ -56,7 +56,7 @@ export function createPlaybackLibrary(dependencies: Dependencies): PlaybackLibra
     async saveHistory(item, progress) {
       const { playlistId } = item;
       const target = getHistoryTarget(item);
-      if (progress) await saveProgress(userDatabase, playlistId, target, progress);
+      if (progress) await saveProgress(userDatabase, playlistId, target, progress, item);
       else await saveHistoryEntry(userDatabase, playlistId, target);
       onHistoryChange(playlistId);
     },

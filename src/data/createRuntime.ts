@@ -52,6 +52,7 @@ export function createRuntime({ services, storage, queryClient }: RuntimeDepende
     connectivity: services.connectivity,
     platform: Platform.OS,
     getDefaultEngine: () => settingsStore$.engine.peek(),
+    getMergesVersions: () => settingsStore$.mergesVersions.peek(),
     onHistoryChange: (playlistId: string) =>
       void reloadQueries(queryClient, queryKeys.getAreaKey(playlistId, 'history')),
   };

@@ -1,8 +1,9 @@
-import { findEpisode, findNextEpisode } from '~/db/catalog/episodes';
+import { findEpisode, findNextEpisode, listOtherCopies } from '~/db/catalog/episodes';
 import { findItem, type LiveChannel } from '~/db/catalog/items';
 import type { Storage } from '~/db/storage';
 import { findChannelPreferences } from '~/db/user/channelPreferences';
 import { findHistoryEntry, type HistoryEntry } from '~/db/user/history';
+import type { Merging } from '~/db/user/itemReferences';
 import { findPlaylist, getConnectionLimit } from '~/db/user/playlists';
 import { readPlaylistSecrets } from '~/db/user/playlistSecrets';
 import { ensureSeriesEpisodes } from '~/importer/providerInfo';
@@ -52,7 +53,12 @@ export async function readPlaybackItem(
   if (!playlist || !stored) return null;
   const [secrets, entry] = await Promise.all([
     readPlaylistSecrets(storage.secrets, playlist),
-    findHistoryEntry(storage.userDatabase, playlistId, getHistoryTarget(stored.content)),
+    findHistoryEntry(
+      storage.userDatabase,
+      playlistId,
+      getHistoryTarget(stored.content),
+      context.scope
+    ),
   ]);
   if (!secrets)
     throw new ImportError('credentials-missing', `playlistId=${playlistId} has no secrets`);
@@ -67,6 +73,7 @@ export async function readPlaybackItem(
     ...stored.preferences,
     playlistId,
     hasSpareConnection: getConnectionLimit(playlist) > 1,
+    mergesVersions: context.scope.mergesVersions,
     ...getStartPosition(request, entry),
     expectedDurationSec: Math.max(entry?.durationSec ?? 0, listedDurationSec ?? 0) || null,
     streams: stored.streams.map((stream) => {
@@ -88,7 +95,7 @@ export async function readPlaybackItem(
 
 /** Returns the item that plays `content` from the file at `uri`. */
 export async function readLocalItem(
-  context: EngineContext,
+  context: EngineContext & Merging,
   request: PlaybackRequest,
   content: PlaybackContent,
   uri: string
@@ -97,7 +104,8 @@ export async function readLocalItem(
   const entry = await findHistoryEntry(
     context.storage.userDatabase,
     playlistId,
-    getHistoryTarget(content)
+    getHistoryTarget(content),
+    context
   );
   const source = { uri, headers: {} };
   const engines = listEngines(source, await readStartEngine(context, request), context.platform);
@@ -106,16 +114,19 @@ export async function readLocalItem(
     ...getStartPosition(request, entry),
     playlistId,
     hasSpareConnection: false,
+    mergesVersions: context.mergesVersions,
     expectedDurationSec: entry?.durationSec || null,
     streams: [{ source, engines, hasDrm: false, isLocal: true }],
   };
 }
 
 function getStartPosition(
-  { startSec }: PlaybackRequest,
+  request: PlaybackRequest,
   entry: HistoryEntry | null
 ): Pick<PlaybackItem, 'startPositionSec' | 'skipsSavedPosition'> {
   const savedPositionSec = entry && getResumePositionSec(entry);
+  // An item that is marked as watched keeps its position, for the removal of that mark.
+  const startSec = request.startSec ?? (entry?.finished ? 0 : undefined);
   return {
     startPositionSec: startSec ?? savedPositionSec ?? 0,
     skipsSavedPosition: startSec !== undefined && savedPositionSec !== null,
@@ -152,7 +163,7 @@ async function findEpisodeContent(
   const nextEpisode = await findNextEpisode(scope, match.episode);
   return {
     content: { kind: 'episode', ...match, nextEpisode },
-    streams: [match.episode],
+    streams: [match.episode, ...(await listOtherCopies(scope, match.episode))],
   };
 }
 

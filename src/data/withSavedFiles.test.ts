@@ -76,6 +76,7 @@ async function installLibrary(
     connectivity,
     platform: 'ios',
     getDefaultEngine: () => 'native',
+    getMergesVersions: () => true,
     onHistoryChange() {},
   };
   library = withSavedFiles(createPlaybackLibrary(dependencies), dependencies);

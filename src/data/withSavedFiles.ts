@@ -17,6 +17,7 @@ type Dependencies = {
   connectivity: ConnectivityService;
   platform: string;
   getDefaultEngine: () => EngineName;
+  getMergesVersions: () => boolean;
 };
 
 /** Returns `library` with saved files in place of their streams. They need no catalog or secrets. */
@@ -36,7 +37,12 @@ export function withSavedFiles(
       if (!download) return library.readItem(request, chosenEngine);
       if (lockPolicy.isLockActive() && (await findLock(download))) return null;
       return readLocalItem(
-        { storage, platform, preferredEngine: chosenEngine ?? getDefaultEngine() },
+        {
+          storage,
+          platform,
+          preferredEngine: chosenEngine ?? getDefaultEngine(),
+          mergesVersions: dependencies.getMergesVersions(),
+        },
         { ...request, itemId: getPlaybackId(download) },
         await readSavedContent(context, download),
         storage.files.getFileUri(getVideoLocation(download))

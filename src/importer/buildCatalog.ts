@@ -17,6 +17,7 @@ import type { FileLocation } from '~/services/files';
 import { createErrorLogger } from '~/utils/diagnostics';
 import { ImportError, throwIfCancelled } from '~/utils/errors';
 
+import { carryOverEpisodes } from './carryOverEpisodes';
 import type { CatalogSourceContext, CatalogSourceResult } from './catalogSource';
 import { readM3uSource } from './readM3uSource';
 import { readXtreamSource } from './readXtreamSource';
@@ -90,6 +91,14 @@ export async function buildCatalog(
       options.acceptedCounts
     );
 
+    if (activeLibrary) {
+      const catalogs = { previousCatalog: activeLibrary.database, newCatalog: database };
+      // A failure costs only a later fetch. Rolling its transaction back needs a journal.
+      await database.executeSql('PRAGMA journal_mode = DELETE');
+      await carryOverEpisodes(storage.userDatabase, source, catalogs).catch(
+        createErrorLogger('carryOverEpisodes')
+      );
+    }
     const referenceStatements = await matchReferences(
       storage.userDatabase,
       playlist.id,

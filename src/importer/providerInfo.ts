@@ -1,20 +1,34 @@
+import isEqual from 'lodash/isEqual';
+
 import { openXtreamClient } from '~/api/xtreamAccount';
-import { findProviderDetails, saveProviderInfo } from '~/db/catalog/providerDetails';
+import {
+  findProviderDetails,
+  findProviderInfo,
+  saveProviderInfo,
+} from '~/db/catalog/providerDetails';
 import type { Database } from '~/db/database';
 import type { Storage } from '~/db/storage';
 import { findPlaylist } from '~/db/user/playlists';
 import { getStreamId } from '~/iptv/ids';
 import type { ProviderDetails } from '~/iptv/xtream/details';
 
-type ItemReference = { kind: 'movie' | 'series'; itemId: string };
-type PendingLoads = Map<string, Promise<ProviderDetails | null>>;
+import { dateAddedEpisodes } from './addedEpisodes';
 
-// A series screen asks for its details, seasons and next episode at once. They share one request.
-const pendingLoadsByCatalog = new WeakMap<Database, PendingLoads>();
+type ProviderItem = { kind: 'movie' | 'series'; itemId: string };
+type FetchResult = { details: ProviderDetails | null; haveEpisodesChanged: boolean };
+type PendingFetches = Map<string, Promise<FetchResult>>;
+
+// A series screen asks for its details, its episodes and a check at once. They share one request.
+const pendingFetchesByCatalog = new WeakMap<Database, PendingFetches>();
+
+/** An API catalog stays active after a change to an M3U link, so the id decides, not the playlist. */
+export function isApiSeries(seriesId: string): boolean {
+  return getStreamId(seriesId) !== null;
+}
 
 /**
- * Stores the episodes of an API series in the catalog, where they stay until the next refresh.
- * Call it before reading episodes. Does nothing for an M3U series. Rejects with `ImportError`.
+ * Fetches the episodes of an API series unless the catalog has them. Call it before reading
+ * episodes. Does nothing for an M3U series. Rejects with `ImportError`.
  */
 export async function ensureSeriesEpisodes(
   storage: Storage,
@@ -24,50 +38,75 @@ export async function ensureSeriesEpisodes(
   await loadProviderDetails(storage, playlistId, { kind: 'series', itemId: seriesId });
 }
 
+/** Replaces the stored episodes, and resolves to whether they changed. A failure keeps them. */
+export async function checkSeriesEpisodes(
+  storage: Storage,
+  playlistId: string,
+  seriesId: string
+): Promise<boolean> {
+  const item = { kind: 'series', itemId: seriesId } as const;
+  return (await fetchOnce(storage, playlistId, item)).haveEpisodesChanged;
+}
+
 /** Reads the details from the catalog, or fetches them. Resolves to null for an M3U playlist. */
 export async function loadProviderDetails(
   storage: Storage,
   playlistId: string,
-  item: ItemReference
+  item: ProviderItem
 ): Promise<ProviderDetails | null> {
   const playlist = await findPlaylist(storage.userDatabase, playlistId);
-  // An API catalog stays active after a change to an M3U link, until that link has been imported.
-  const isApiSeries = item.kind === 'series' && getStreamId(item.itemId) !== null;
-  if (!playlist || (playlist.type !== 'api' && !isApiSeries)) return null;
+  const hasApi = item.kind === 'series' ? isApiSeries(item.itemId) : playlist?.type === 'api';
+  if (!playlist || !hasApi) return null;
 
   const catalog = await storage.catalogs.getDatabase(playlistId);
-  const pendingLoads: PendingLoads = pendingLoadsByCatalog.get(catalog) ?? new Map();
-  pendingLoadsByCatalog.set(catalog, pendingLoads);
+  const row = await findProviderDetails(catalog, item.itemId);
+  return (row ?? (await fetchOnce(storage, playlistId, item))).details;
+}
 
-  let load = pendingLoads.get(item.itemId);
-  if (!load) {
-    load = findProviderDetails(catalog, item.itemId)
-      .then((row) => (row ? row.details : importProviderInfo(storage, playlistId, item)))
-      .finally(() => pendingLoads.delete(item.itemId));
-    pendingLoads.set(item.itemId, load);
+async function fetchOnce(
+  storage: Storage,
+  playlistId: string,
+  item: ProviderItem
+): Promise<FetchResult> {
+  const catalog = await storage.catalogs.getDatabase(playlistId);
+  const pendingFetches: PendingFetches = pendingFetchesByCatalog.get(catalog) ?? new Map();
+  pendingFetchesByCatalog.set(catalog, pendingFetches);
+
+  let result = pendingFetches.get(item.itemId);
+  if (!result) {
+    result = importProviderInfo(storage, playlistId, item, catalog).finally(() =>
+      pendingFetches.delete(item.itemId)
+    );
+    pendingFetches.set(item.itemId, result);
   }
-  return load;
+  return result;
 }
 
 async function importProviderInfo(
   storage: Storage,
   playlistId: string,
-  { kind, itemId }: ItemReference
-): Promise<ProviderDetails | null> {
+  item: ProviderItem,
+  catalog: Database
+): Promise<FetchResult> {
+  const { kind, itemId } = item;
   const providerId = getStreamId(itemId);
-  if (providerId === null) return null;
+  if (providerId === null) return { details: null, haveEpisodesChanged: false };
   const client = await openXtreamClient(storage, playlistId);
-  const info =
+  const { details, episodes: fetchedEpisodes } =
     kind === 'series'
       ? await client.getSeriesInfo(providerId)
       : { details: await client.getMovieDetails(providerId), episodes: [] };
 
-  // An overloaded provider sends empty responses, so those are requested again next time.
-  const isEmpty = kind === 'series' ? info.episodes.length === 0 : info.details === null;
-  if (isEmpty) return info.details;
+  // The catalog that replaced this one during the request can belong to another account.
+  if (catalog !== (await storage.catalogs.getDatabase(playlistId)))
+    return fetchOnce(storage, playlistId, item);
 
-  // A refresh can replace the catalog during the request, so the catalog is opened afterwards.
-  const catalog = await storage.catalogs.getDatabase(playlistId);
-  await saveProviderInfo(catalog, itemId, info);
-  return info.details;
+  // An overloaded provider sends empty responses, so those are requested again next time.
+  const isEmpty = kind === 'series' ? fetchedEpisodes.length === 0 : details === null;
+  if (isEmpty) return { details, haveEpisodesChanged: false };
+
+  const storedEpisodes = (await findProviderInfo(catalog, itemId))?.episodes ?? [];
+  const episodes = dateAddedEpisodes(fetchedEpisodes, storedEpisodes);
+  await saveProviderInfo(catalog, { itemId, details, episodes, fetchedAtMs: Date.now() });
+  return { details, haveEpisodesChanged: !isEqual(episodes, storedEpisodes) };
 }

@@ -36,6 +36,11 @@ export function createEpisodeKey(season: number, number: number, ordinal = 1): s
   return `s${season}e${number}${ordinal > 1 ? `-${ordinal}` : ''}`;
 }
 
+/** Returns `key` without its ordinal. */
+export function getFirstCopyKey(key: string): string {
+  return key.replace(/-\d+$/, '');
+}
+
 export function createEpisodeId(seriesId: string, key: string): string {
   return `${seriesId};${key}`;
 }

@@ -78,6 +78,8 @@ export type ItemRecord = ItemCategories & {
   streamOptions?: StreamOptions | null;
 };
 
+export const SPECIALS_SEASON = 0;
+
 export type EpisodeRecord = {
   seriesId: string;
   /** Identifies the episode within its series. A repeated key gets an ordinal. */

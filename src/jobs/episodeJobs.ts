@@ -1,29 +1,62 @@
-import { createFullScope } from '~/db/catalog/scope';
-import { ensureSeriesEpisodes } from '~/importer/providerInfo';
-import { listContinueWatching } from '~/playback/continueWatching';
+import difference from 'lodash/difference';
+
+import { filterFetchedWithin } from '~/db/catalog/providerDetails';
+import { getCatalogItemId } from '~/db/user/itemTargets';
+import type { Playlist } from '~/db/user/playlists';
+import { listCheckedSeries } from '~/db/user/seriesHistory';
+import { checkSeriesEpisodes, isApiSeries } from '~/importer/providerInfo';
 import { logError } from '~/utils/diagnostics';
 import { throwIfCancelled } from '~/utils/errors';
 import { rejectOnAbort } from '~/utils/rejectOnAbort';
 
 import { getImportJobKey } from './catalogJobs';
-import type { FindDueJob } from './job';
+import type { FindDueJob, Job, JobEnvironment } from './job';
 
+const CHECK_INTERVAL_MS = 2 * 60 * 60_000;
 const RETRY_DELAY_MS = 5 * 60_000;
+// Providers block clients that send many requests. The remaining series follow after the delay.
+const MAX_SERIES_PER_RUN = 30;
 
-/** Fetches the episodes that Continue Watching needs in order to name a series' next episode. */
-export const findDueEpisodeFetch: FindDueJob = async (environment, playlist, conditions) => {
-  const { storage, reportChange } = environment;
-  const { id: playlistId, type, catalogGeneration } = playlist;
-  if (!conditions.isActivePlaylist || type !== 'api' || catalogGeneration === null) return null;
-
-  const scope = createFullScope(await storage.catalogs.getDatabase(playlistId));
-  const watchContext = { scope, userDatabase: storage.userDatabase, playlistId };
-  const { unresolvedSeriesIds } = await listContinueWatching(watchContext, 'series');
-  if (unresolvedSeriesIds.length === 0) return null;
-
+/** Creates the check that a series' screen starts. */
+export function createSeriesCheckJob(
+  environment: JobEnvironment,
+  playlist: Playlist,
+  seriesId: string
+): Job {
   return {
-    key: `episodes:${playlistId}`,
-    name: 'fetchEpisodes',
+    ...createCheckJob(environment, playlist, [seriesId]),
+    key: `episodes:${playlist.id}:${seriesId}`,
+    priority: 'high',
+  };
+}
+
+/** Checks the favorite and recently watched series after each launch, and then at an interval. */
+export const findDueEpisodeCheck: FindDueJob = async (environment, playlist, conditions) => {
+  const { storage, launchedAtMs } = environment;
+  const { id: playlistId, type, catalogGeneration } = playlist;
+  const { isActivePlaylist, nowMs } = conditions;
+  if (!isActivePlaylist || type !== 'api' || catalogGeneration === null) return null;
+
+  const targets = await listCheckedSeries(storage.userDatabase, playlistId);
+  const seriesIds = targets.map(getCatalogItemId).filter(isApiSeries);
+  const catalog = await storage.catalogs.getDatabase(playlistId);
+  const checkedIds = await filterFetchedWithin(catalog, seriesIds, {
+    // Both bounds allow for a clock that has been set back.
+    startMs: Math.max(Math.min(launchedAtMs, nowMs), nowMs - CHECK_INTERVAL_MS),
+    endMs: nowMs + CHECK_INTERVAL_MS,
+  });
+  const dueIds = difference(seriesIds, checkedIds).slice(0, MAX_SERIES_PER_RUN);
+  return dueIds.length > 0 ? createCheckJob(environment, playlist, dueIds) : null;
+};
+
+function createCheckJob(
+  { storage, reportChange }: JobEnvironment,
+  playlist: Playlist,
+  seriesIds: string[]
+): Job {
+  return {
+    key: `episodes:${playlist.id}`,
+    name: 'checkEpisodes',
     playlist,
     priority: 'low',
     // These are the short requests that a detail screen also sends during playback.
@@ -33,18 +66,22 @@ export const findDueEpisodeFetch: FindDueJob = async (environment, playlist, con
     retryDelayMs: RETRY_DELAY_MS,
     async run({ signal, runTransfer }) {
       const errors: unknown[] = [];
-      for (const seriesId of unresolvedSeriesIds) {
+      for (const seriesId of seriesIds) {
         // A screen can share the request, so an abort ends only the wait for it.
         await runTransfer((transferSignal) =>
-          rejectOnAbort(ensureSeriesEpisodes(storage, playlistId, seriesId), transferSignal)
+          rejectOnAbort(checkAndReport(seriesId), transferSignal)
         ).catch((error: unknown) => {
-          logError('fetchSeriesEpisodes', error);
+          throwIfCancelled(signal);
+          logError('checkSeriesEpisodes', error);
           errors.push(error);
         });
-        throwIfCancelled(signal);
-        await reportChange(playlistId, 'episodes');
       }
       if (errors.length > 0) throw errors[0];
     },
   };
-};
+
+  async function checkAndReport(seriesId: string): Promise<void> {
+    if (await checkSeriesEpisodes(storage, playlist.id, seriesId))
+      await reportChange(playlist.id, 'episodes');
+  }
+}

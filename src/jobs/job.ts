@@ -66,6 +66,7 @@ export type ChangedData = 'playlists' | 'catalog' | 'guide' | 'episodes' | 'down
 export type JobEnvironment = {
   storage: Storage;
   mediaTransfers: MediaTransferService;
+  launchedAtMs: number;
   getSettings(): {
     language: string;
     allowsMeteredDownloads: boolean;

@@ -3,7 +3,7 @@ import { createErrorLogger } from '~/utils/diagnostics';
 
 import { findDueRefresh } from './catalogJobs';
 import { findDueDownload } from './downloadJobs';
-import { findDueEpisodeFetch } from './episodeJobs';
+import { findDueEpisodeCheck } from './episodeJobs';
 import { findDueGuideImport } from './guideJobs';
 import type { DueConditions, FindDueJob, Job, JobEnvironment } from './job';
 
@@ -11,7 +11,7 @@ const DUE_JOB_FINDERS: FindDueJob[] = [
   findDueRefresh,
   findDueDownload,
   findDueGuideImport,
-  findDueEpisodeFetch,
+  findDueEpisodeCheck,
 ];
 
 /** Lists every job that runs without the viewer starting it. */

@@ -1,4 +1,5 @@
 import { listContinueWatching } from './continueWatching';
+import { importEntries } from '../../test/importEntries';
 import { getDemoPlaylistUrl } from '../../test/testProvider';
 import { addM3uPlaylist, createTestStorage } from '../../test/testStorage';
 import { openWatchHistory } from '../../test/watchHistory';
@@ -11,9 +12,7 @@ async function addDemoHistory(name) {
   return openWatchHistory({ storage, playlistId });
 }
 
-async function listItems(kind) {
-  return (await listContinueWatching(history.context, kind)).items;
-}
+const listItems = (kind) => listContinueWatching(history.context, kind);
 
 beforeEach(async () => {
   storage = await createTestStorage();
@@ -94,6 +93,34 @@ describe('series', () => {
     history.context.scope.lockedCategoryIds = [categoryId];
 
     expect(await listItems('series')).toEqual([]);
+  });
+});
+
+describe('with S2 E4 half watched', () => {
+  const TITLE = 'Liman';
+
+  beforeEach(async () => {
+    const codes = ['S00E01', 'S01E01', 'S01E02', 'S02E01', 'S02E04', 'S02E05'];
+    const entries = codes.map((code) => ({ name: `${TITLE} ${code}`, kind: 'series' }));
+    history = await openWatchHistory(await importEntries(entries));
+    await history.playEpisode(TITLE, { season: 1, number: 2, positionSec: 600 });
+    await history.playEpisode(TITLE, { season: 2, number: 4, positionSec: 1800 });
+  });
+
+  it.each([
+    ['season 1 is marked as watched', () => history.markSeasonWatched(TITLE, 1)],
+    ['a special is finished', () => history.playEpisode(TITLE, { season: 0, number: 1 })],
+    ['a later episode plays for 1 s', () => history.openEpisode(TITLE, { season: 2, number: 5 })],
+    [
+      'another started episode plays for 1 s',
+      () => history.openEpisode(TITLE, { season: 1, number: 2, startPositionSec: 600 }),
+    ],
+  ])('still offers it after %s', async (_description, runAction) => {
+    await runAction();
+
+    expect(await listItems('series')).toMatchObject([
+      { episode: { season: 2, number: 4 }, progress: { positionSec: 1800 } },
+    ]);
   });
 });
 

@@ -44,6 +44,8 @@ export type PlaybackItem = PlaybackContent & {
   chosenVersionId?: string;
   /** Only a channel has its own. */
   pictureMode?: PictureMode;
+  /** Whether the item shares its history entry with its other versions. */
+  mergesVersions: boolean;
   startPositionSec: number;
   /** After Start over, the saved position stays until the new one can be resumed. */
   skipsSavedPosition?: boolean;

@@ -17,9 +17,9 @@ it.each([
 
   await saveProgress(storage.userDatabase, playlistId, target, { positionSec, durationSec: 1000 });
 
-  expect((await readMovieWatchStates(storage, playlistId)).get(target.groupKey)).toEqual(
-    expectedState
-  );
+  expect(
+    (await readMovieWatchStates({ ...storage, scope, playlistId })).get(target.groupKey)
+  ).toEqual(expectedState);
 });
 
 it.each([
@@ -37,5 +37,7 @@ it.each([
     await saveProgress(storage.userDatabase, playlistId, target, progress);
   }
 
-  expect((await readSeriesWatchStates(storage, playlistId)).get(groupKey)).toEqual(expectedState);
+  expect((await readSeriesWatchStates({ ...storage, scope, playlistId })).get(groupKey)).toEqual(
+    expectedState
+  );
 });

@@ -33,6 +33,9 @@ export type TmdbEpisode = {
   number: number;
   /** Null when TMDB has none in the requested language. */
   title: string | null;
+  synopsis: string | null;
+  /** `YYYY-MM-DD`. */
+  airDate: string | null;
   durationSec: number | null;
   stillUrl: string | null;
 };

@@ -6,6 +6,7 @@ import type { Translator } from '~/i18n/translator';
 import { useTranslator } from '~/i18n/useTranslator';
 import type { WatchState } from '~/playback/watchStates';
 
+import { formatEpisodeCode } from './formatEpisodeCode';
 import { PosterCard } from './PosterCard';
 import type { PosterOverlayProps } from './PosterOverlay';
 
@@ -18,7 +19,7 @@ function getOverlay({ t }: Translator, watchState: WatchState): PosterOverlayPro
     case 'movie-started':
       return { progressRatio: watchState.progressRatio };
     case 'series-started':
-      return { badge: { label: t('common.episodeCode', watchState.latestEpisode) } };
+      return { badge: { label: formatEpisodeCode({ t }, watchState.latestEpisode) } };
   }
 }
 

@@ -11,6 +11,8 @@ export type ChipProps = {
   icon?: IconName;
   /** For a chip that runs a command instead of selecting something. */
   isAction?: boolean;
+  /** For a choice that must not compete with a primary button or chip next to it. */
+  isSoft?: boolean;
   /** Defaults to `label`. Pass it when `icon` carries meaning. */
   accessibilityLabel?: string;
 };
@@ -21,10 +23,13 @@ export function Chip({
   onPress,
   icon,
   isAction,
+  isSoft,
   accessibilityLabel = label,
 }: ChipProps) {
   const idleColor = isAction ? 'primary' : 'text';
-  const color = isSelected ? 'onPrimary' : idleColor;
+  const selectedColor = isSoft ? 'primary' : 'onPrimary';
+  const selectedClassName = isSoft ? 'bg-primarySoft' : 'bg-primary';
+  const color = isSelected ? selectedColor : idleColor;
 
   function handlePress(): void {
     void selectionAsync();
@@ -37,7 +42,7 @@ export function Chip({
       aria-selected={isSelected}
       hitSlop={{ top: 6, bottom: 6 }}
       onPress={handlePress}
-      className={`min-h-9 min-w-11 max-w-full flex-row items-center justify-center gap-1.5 rounded-full px-3.5 ${isSelected ? 'bg-primary' : 'bg-surface'}`}>
+      className={`min-h-9 min-w-11 max-w-full flex-row items-center justify-center gap-1.5 rounded-full px-3.5 ${isSelected ? selectedClassName : 'bg-surface'}`}>
       {icon && <Icon name={icon} size={14} color={color} />}
       <AppText variant="label" color={color} numberOfLines={1} className="shrink">
         {label}

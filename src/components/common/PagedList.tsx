@@ -19,6 +19,7 @@ type Props<Item> = Pick<
   | 'initialScrollIndex'
   | 'onStartReached'
   | 'onStartReachedThreshold'
+  | 'refreshControl'
   | 'onScroll'
   | 'scrollEventThrottle'
 > & {

@@ -1,17 +1,22 @@
 import { router } from 'expo-router';
+import clamp from 'lodash/clamp';
 import { memo } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { useContinueWatching } from '~/data/query.continueWatching';
 import { useTranslator } from '~/i18n/useTranslator';
 import type { ContinueWatchingItem } from '~/playback/continueWatching';
+import { joinCaption } from '~/utils/text';
 
 import { describeProgress } from '../catalog/describeProgress';
-import { PosterCard } from '../catalog/PosterCard';
+import { formatEpisodeCode } from '../catalog/formatEpisodeCode';
+import { NewBadge } from '../catalog/NewBadge';
 import { AppPressable } from '../common/AppPressable';
 import { AppText } from '../common/AppText';
+import { Artwork } from '../common/Artwork';
 import { CardRow } from '../common/CardRow';
 import { Icon } from '../common/Icon';
+import { ProgressBar } from '../common/ProgressBar';
 import { getDetailHref, getPlayerHref } from '../navigation/hrefs';
 
 /** Extends over its parent's screen margin of 16. Renders nothing when no title is in progress. */
@@ -42,37 +47,60 @@ export function ContinueWatchingRow({ kind }: { kind: 'movie' | 'series' }) {
   );
 }
 
-const CARD_WIDTH = 150;
+const CARD_WIDTH = 272;
+// The margin before the card, and enough after it to show that the row continues.
+const MIN_FREE_WIDTH = 48;
 
-/** The poster plays the title, and the button below it opens the details. */
-const ContinueWatchingCard = memo(function ContinueWatchingCard({
-  item,
-  episode,
-  progress,
-}: ContinueWatchingItem) {
+/** The card opens the details, and its button plays the title. */
+const ContinueWatchingCard = memo(function ContinueWatchingCard(props: ContinueWatchingItem) {
+  const { item, episode, progress, newEpisodeCount } = props;
   const translator = useTranslator();
   const { t } = translator;
+  const { width, fontScale } = useWindowDimensions();
   const description = progress && describeProgress(translator, progress);
+  const episodeCode = episode && formatEpisodeCode(translator, episode);
+  const status = description?.timeLeft ?? (episode?.isNew ? null : t('details.upNext'));
+  const newLabel =
+    newEpisodeCount > 0 &&
+    t(episode?.isNew ? 'details.new' : 'details.newCount', { count: newEpisodeCount });
+
   return (
-    <View>
-      <PosterCard
-        item={item}
-        width={CARD_WIDTH}
-        href={episode ? getPlayerHref('episode', episode.id) : getPlayerHref('movie', item.id)}
-        caption={
-          episode
-            ? t('common.episodeCode', { season: episode.season, number: episode.number })
-            : undefined
-        }
-        badge={{ icon: 'play', label: description?.timeLeft ?? t('details.upNext') }}
-        progressRatio={description?.ratio}
-      />
+    <View
+      className="min-h-[72px] flex-row overflow-hidden rounded-poster bg-surface"
+      style={{ width: clamp(CARD_WIDTH * fontScale, CARD_WIDTH, width - MIN_FREE_WIDTH) }}>
       <AppPressable
         aria-label={t('details.openDetails', { title: item.title })}
         onPress={() => router.navigate(getDetailHref(item.kind, item.id))}
-        className="absolute bottom-0 right-0 size-11 items-end justify-end">
-        <View className="bg-background pl-1">
-          <Icon name="information-circle-outline" size={18} color="textMuted" />
+        className="flex-1 flex-row gap-3">
+        <Artwork url={item.posterUrl} className="w-12">
+          <Icon name="film-outline" color="textMuted" />
+        </Artwork>
+        <View className="flex-1 justify-center gap-0.5 py-1.5">
+          <AppText variant="label" numberOfLines={1}>
+            {item.title}
+          </AppText>
+          <View className="flex-row flex-wrap items-center gap-x-1.5">
+            <AppText variant="caption" color="textMuted" className="shrink">
+              {joinCaption([episodeCode, status])}
+            </AppText>
+            {newLabel && <NewBadge label={newLabel} />}
+          </View>
+          {description && (
+            <View className="pt-1">
+              <ProgressBar ratio={description.ratio} />
+            </View>
+          )}
+        </View>
+      </AppPressable>
+      <AppPressable
+        aria-label={joinCaption([item.title, episodeCode ?? item.year, status, newLabel])}
+        accessibilityHint={t('details.startsPlayback')}
+        onPress={() =>
+          router.navigate(getPlayerHref(episode ? 'episode' : 'movie', (episode ?? item).id))
+        }
+        className="w-14 items-center justify-center">
+        <View className="size-9 items-center justify-center rounded-full bg-primarySoft pl-0.5">
+          <Icon name="play" size={18} color="primary" />
         </View>
       </AppPressable>
     </View>

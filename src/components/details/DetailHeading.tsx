@@ -9,6 +9,7 @@ import { useTheme } from '~/theme/ThemeProvider';
 import { joinCaption } from '~/utils/text';
 
 import { TOP_BAR_HEIGHT } from './DetailTopBar';
+import { getCaptionLabel } from '../catalog/formatItemCaption';
 import { AppText } from '../common/AppText';
 import { Artwork } from '../common/Artwork';
 import { Icon } from '../common/Icon';
@@ -48,7 +49,7 @@ export function DetailHeading({ item, details, hasBackdrop, lengthText }: Props)
             {item.title}
           </AppText>
           <AppText variant="secondary" color="textMuted">
-            {joinCaption([genreText, item.label])}
+            {joinCaption([genreText, getCaptionLabel(item)])}
           </AppText>
           <View className={`gap-1 ${hasLargeText ? 'flex-col' : 'flex-row'} items-start`}>
             {details?.rating ? <Rating rating={details.rating} /> : null}

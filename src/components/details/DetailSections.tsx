@@ -8,12 +8,9 @@ import type { SimilarTitle } from '~/db/catalog/similarTitles';
 import { useTranslator } from '~/i18n/useTranslator';
 import type { TitleDetails } from '~/iptv/titleDetails';
 import type { CastMember } from '~/services/tmdb';
-import { DarkScope } from '~/theme/ThemeProvider';
 import { joinCaption } from '~/utils/text';
 
-import { openTrailer } from './openTrailer';
 import { PosterCard } from '../catalog/PosterCard';
-import { AppPressable } from '../common/AppPressable';
 import { AppText } from '../common/AppText';
 import { Artwork } from '../common/Artwork';
 import { CardRow } from '../common/CardRow';
@@ -21,21 +18,13 @@ import { Icon } from '../common/Icon';
 import { Poster } from '../common/Poster';
 import { SectionHeading } from '../common/SectionHeading';
 
-/** The cast, the trailer and the similar titles. A section without content is omitted. */
+/** The cast and the similar titles. A section without content is omitted. */
 export function DetailSections({ item, details }: { item: Movie | Series; details: TitleDetails }) {
   const { t } = useTranslator();
   const similarTitles = useSimilarTitles(item, details.similarTitles);
   return (
     <View className="gap-3 pt-1">
       <CastSection cast={details.cast} />
-      {details.trailerKey !== null && (
-        <Section title={t('details.trailer')}>
-          <TrailerCard
-            trailerKey={details.trailerKey}
-            imageUrl={details.backdropUrl ?? item.posterUrl}
-          />
-        </Section>
-      )}
       {similarTitles.length > 0 && (
         <Section title={t('details.similarTitles')}>
           <CardRow
@@ -94,30 +83,6 @@ function CastCard({ member }: { member: CastMember }) {
         {member.name}
       </AppText>
     </View>
-  );
-}
-
-type TrailerCardProps = { trailerKey: string; imageUrl: string | null };
-
-function TrailerCard({ trailerKey, imageUrl }: TrailerCardProps) {
-  const translator = useTranslator();
-  const { t } = translator;
-  return (
-    <AppPressable
-      aria-label={joinCaption([t('details.trailer'), t('details.opensInBrowser')])}
-      onPress={() => openTrailer(translator, trailerKey)}
-      className="mx-4">
-      <Artwork url={imageUrl} className="aspect-video w-full rounded-poster" />
-      <DarkScope className="absolute inset-0 items-center justify-center">
-        <View className="size-14 items-center justify-center rounded-full bg-scrim pl-1">
-          <Icon name="play" size={26} />
-        </View>
-        <View className="absolute bottom-2.5 left-2.5 flex-row items-center gap-1 rounded-full bg-scrim px-2 py-[3px]">
-          <AppText variant="badge">{t('details.opensInBrowser')}</AppText>
-          <Icon name="open-outline" size={14} />
-        </View>
-      </DarkScope>
-    </AppPressable>
   );
 }
 

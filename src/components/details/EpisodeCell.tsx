@@ -1,62 +1,73 @@
+import { selectionAsync } from 'expo-haptics';
 import { router } from 'expo-router';
 import { memo } from 'react';
 import { View } from 'react-native';
 
-import type { WatchedChange } from '~/data/actions.episodes';
 import type { Series } from '~/db/catalog/items';
 import { describeEpisode } from '~/db/user/itemTargets';
 import { useTranslator } from '~/i18n/useTranslator';
-import { joinCaption } from '~/utils/text';
 
-import { EpisodeButton, type EpisodeDisplay } from './EpisodeButton';
+import type { Menu, MenuAction } from './ActionMenu';
+import { EpisodeButton, formatEpisodeTitle, type EpisodeDisplay } from './EpisodeButton';
+import type { SetWatched } from './useWatchedMarks';
 import { useFavoriteToggle } from '../catalog/useFavoriteToggle';
-import { IconButton } from '../common/IconButton';
+import { AppText } from '../common/AppText';
+import { EpisodeDownloadButton } from '../downloads/DownloadButtons';
 import { getPlayerHref } from '../navigation/hrefs';
 
 type Props = EpisodeDisplay & {
   series: Series;
-  onSetWatched: (change: WatchedChange) => void;
+  onSetWatched: SetWatched;
+  onOpenMenu: (menu: Menu) => void;
 };
 
+/** Without a synopsis. */
 export const EPISODE_CELL_HEIGHT = 80;
 
 export const EpisodeCell = memo(function EpisodeCell(props: Props) {
-  const { series, episode, isWatched, onSetWatched } = props;
-  const { t } = useTranslator();
-  const { season, number } = episode;
-
-  return (
-    <View className="ml-4 min-h-20 flex-row items-center border-b border-surfaceRaised pr-1.5">
-      <EpisodeButton
-        {...props}
-        onPress={() => router.navigate(getPlayerHref('episode', episode.id))}
-      />
-      <EpisodeFavoriteButton series={series} episode={episode} />
-      <IconButton
-        icon={isWatched ? 'checkmark-circle' : 'checkmark-circle-outline'}
-        label={t(isWatched ? 'details.markEpisodeUnwatched' : 'details.markEpisodeWatched', {
-          number,
-        })}
-        color={isWatched ? 'primary' : 'textMuted'}
-        background="none"
-        onPress={() => onSetWatched({ season, episode, isWatched: !isWatched })}
-      />
-    </View>
-  );
-});
-
-function EpisodeFavoriteButton({ series, episode }: Pick<Props, 'series' | 'episode'>) {
-  const { t } = useTranslator();
+  const { series, onSetWatched, onOpenMenu, ...display } = props;
+  const { episode, tmdbEpisode, state } = display;
+  const translator = useTranslator();
+  const { t } = translator;
   const { isFavorite, actionLabel, toggleFavorite } = useFavoriteToggle(
     describeEpisode(series, episode)
   );
+  const synopsis = episode.synopsis ?? tmdbEpisode?.synopsis;
+  const isWatched = state?.isWatched ?? false;
+  const actions: MenuAction[] = [
+    { icon: isFavorite ? 'heart' : 'heart-outline', label: actionLabel, run: toggleFavorite },
+    {
+      icon: isWatched ? 'close-circle-outline' : 'checkmark-circle-outline',
+      label: t(isWatched ? 'details.markUnwatched' : 'details.markWatched'),
+      run: () => onSetWatched([{ ...episode, isWatched }], !isWatched),
+    },
+  ];
+
+  function openMenu(): void {
+    void selectionAsync();
+    onOpenMenu({ title: formatEpisodeTitle(translator, display), actions });
+  }
+
   return (
-    <IconButton
-      icon={isFavorite ? 'heart' : 'heart-outline'}
-      label={joinCaption([actionLabel, t('details.episode', { number: episode.number })])}
-      color={isFavorite ? 'primary' : 'textMuted'}
-      background="none"
-      onPress={toggleFavorite}
-    />
+    <View className="ml-4 border-b border-surfaceRaised py-0.5">
+      <View className="min-h-20 flex-row items-center pr-1.5">
+        <EpisodeButton
+          {...display}
+          isFavorite={isFavorite}
+          accessibilityActions={actions.map(({ label }) => ({ name: label, label }))}
+          onAccessibilityAction={({ nativeEvent }) =>
+            actions.find(({ label }) => label === nativeEvent.actionName)?.run()
+          }
+          onLongPress={openMenu}
+          onPress={() => router.navigate(getPlayerHref('episode', episode.id))}
+        />
+        <EpisodeDownloadButton series={series} episode={episode} />
+      </View>
+      {synopsis ? (
+        <AppText variant="secondary" color="textMuted" numberOfLines={2} className="mb-2 pr-4">
+          {synopsis}
+        </AppText>
+      ) : null}
+    </View>
   );
-}
+});

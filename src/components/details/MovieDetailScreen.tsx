@@ -3,13 +3,13 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useTitleDetails } from '~/data/query.details';
 import { useHistoryEntry } from '~/data/query.history';
-import { useItem } from '~/data/query.items';
+import { useTitleVersions } from '~/data/query.versions';
 import type { Movie } from '~/db/catalog/items';
 import type { HistoryEntry } from '~/db/user/history';
 import { describeItem } from '~/db/user/itemTargets';
 import type { Translator } from '~/i18n/translator';
 import { useTranslator } from '~/i18n/useTranslator';
-import { getResumableProgress } from '~/playback/continueWatching';
+import { getResumableProgress } from '~/playback/resume';
 import { formatTimecode } from '~/utils/formatTimecode';
 import { joinCaption } from '~/utils/text';
 
@@ -21,29 +21,32 @@ import { PlayActions } from './PlayActions';
 import { Synopsis } from './Synopsis';
 import { useHasBackdrop } from './useHasBackdrop';
 import { useIsScrolled } from './useIsScrolled';
+import { VersionChips } from './VersionChips';
+import { getCaptionLabel } from '../catalog/formatItemCaption';
 import { AppText } from '../common/AppText';
 import { OfflineBanner } from '../common/OfflineBanner';
 import { Poster } from '../common/Poster';
 import { useScrollBottomPadding } from '../common/useScrollBottomPadding';
 import { useIsCompactHeight } from '../common/useTextScaleLayout';
+import { MovieDownloadButton } from '../downloads/DownloadButtons';
 import { ItemLockGate } from '../parental/ItemLockGate';
 
 const COLLAPSED_SYNOPSIS_LENGTH = 200;
 
 export function MovieDetailScreen({ movieId }: { movieId: string }) {
-  const movie = useItem('movie', movieId);
+  const { query, versions, selectedVersion } = useTitleVersions('movie', movieId);
   return (
     <ItemLockGate itemType="movie" itemId={movieId}>
-      {movie.data ? (
-        <MovieDetail key={movieId} movie={movie.data} />
+      {selectedVersion ? (
+        <MovieDetail key={movieId} movie={selectedVersion} versions={versions} />
       ) : (
-        <ItemFallback query={movie} />
+        <ItemFallback query={query} />
       )}
     </ItemLockGate>
   );
 }
 
-function MovieDetail({ movie }: { movie: Movie }) {
+function MovieDetail({ movie, versions }: { movie: Movie; versions: Movie[] }) {
   const translator = useTranslator();
   const detailsState = useTitleDetails(movie);
   const { details } = detailsState;
@@ -71,13 +74,15 @@ function MovieDetail({ movie }: { movie: Movie }) {
         ) : (
           <PosterHeading movie={movie} />
         )}
+        <VersionChips versions={versions} selectedId={movie.id} />
         <PlayActions
           label={getPlayLabel(translator, entry)}
           itemType="movie"
           itemId={movie.id}
           progress={getResumableProgress(entry)}
-          trailerKey={details?.trailerKey}
-        />
+          trailerKey={details?.trailerKey}>
+          <MovieDownloadButton movie={movie} />
+        </PlayActions>
         <OfflineBanner />
         {details?.synopsis ? (
           <Synopsis text={details.synopsis} collapsedLength={COLLAPSED_SYNOPSIS_LENGTH} />
@@ -113,7 +118,7 @@ function PosterHeading({ movie }: { movie: Movie }) {
         {movie.title}
       </AppText>
       <AppText variant="secondary" color="textMuted" className="text-center">
-        {joinCaption([movie.year, movie.categoryName, movie.label])}
+        {joinCaption([movie.year, movie.categoryName, getCaptionLabel(movie)])}
       </AppText>
     </View>
   );

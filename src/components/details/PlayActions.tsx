@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { Progress } from '~/db/user/history';
@@ -8,6 +9,7 @@ import { openTrailer } from './openTrailer';
 import { TextButton } from './TextButton';
 import { describeProgress } from '../catalog/describeProgress';
 import { AppText } from '../common/AppText';
+import { Icon } from '../common/Icon';
 import { PillButton } from '../common/PillButton';
 import { ProgressBar } from '../common/ProgressBar';
 import { getPlayerHref, type PlayerStart } from '../navigation/hrefs';
@@ -15,35 +17,42 @@ import { getPlayerHref, type PlayerStart } from '../navigation/hrefs';
 type Props = {
   label: string;
   itemType: 'movie' | 'episode';
-  /** Undefined while the episode to play is loading. */
-  itemId: string | undefined;
+  /** Undefined while the episode to play is loading, and null when there is none. */
+  itemId: string | null | undefined;
   /** Null when playback starts from the beginning. */
   progress: Progress | null;
   trailerKey: string | null | undefined;
+  /** A secondary button. With it, Play has a row of its own. */
+  children?: ReactNode;
 };
 
-export function PlayActions({ label, itemType, itemId, progress, trailerKey }: Props) {
+export function PlayActions({ label, itemType, itemId, progress, trailerKey, children }: Props) {
   const translator = useTranslator();
   const { t } = translator;
   const description = progress && describeProgress(translator, progress);
 
   function openPlayer(start?: PlayerStart): void {
-    if (itemId !== undefined) router.navigate(getPlayerHref(itemType, itemId, start));
+    if (itemId) router.navigate(getPlayerHref(itemType, itemId, start));
   }
 
   return (
     <View className={`px-4 pt-4 ${description ? 'pb-0' : 'pb-3'}`}>
       <View className="flex-row flex-wrap gap-2">
-        <View className="max-w-full grow-[99]">
-          <PillButton
-            icon="play"
-            label={label}
-            isBusy={itemId === undefined}
-            onPress={openPlayer}
-          />
+        <View className={children ? 'w-full' : 'max-w-full grow-[99]'}>
+          {itemId === null ? (
+            <PlayPlaceholder label={label} />
+          ) : (
+            <PillButton
+              icon="play"
+              label={label}
+              isBusy={itemId === undefined}
+              onPress={openPlayer}
+            />
+          )}
         </View>
+        {children ? <View className="min-w-[45%] grow">{children}</View> : null}
         {trailerKey ? (
-          <View className="grow">
+          <View className={children ? 'min-w-[45%] grow' : 'grow'}>
             <PillButton
               variant="secondary"
               icon="film-outline"
@@ -64,6 +73,17 @@ export function PlayActions({ label, itemType, itemId, progress, trailerKey }: P
           <TextButton label={t('details.startOver')} onPress={() => openPlayer({ startSec: 0 })} />
         </View>
       )}
+    </View>
+  );
+}
+
+function PlayPlaceholder({ label }: { label: string }) {
+  return (
+    <View className="min-h-[52px] flex-row items-center justify-center gap-2 rounded-full border border-border px-5 py-2">
+      <Icon name="checkmark-circle" color="primary" />
+      <AppText variant="headline" color="textMuted" className="shrink text-center">
+        {label}
+      </AppText>
     </View>
   );
 }

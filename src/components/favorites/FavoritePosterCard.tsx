@@ -7,6 +7,7 @@ import { useTranslator } from '~/i18n/useTranslator';
 import { joinCaption } from '~/utils/text';
 
 import { RemovableCard, useStartRemoval } from './FavoriteRemoval';
+import { formatEpisodeCode } from '../catalog/formatEpisodeCode';
 import { PosterCard } from '../catalog/PosterCard';
 import { AppPressable } from '../common/AppPressable';
 import { Icon } from '../common/Icon';
@@ -20,7 +21,7 @@ export const FavoritePosterCard = memo(function FavoritePosterCard({ favorite }:
   const { item, target } = favorite;
   const episode = target.itemType === 'episode' ? target : undefined;
   const startRemoval = useStartRemoval();
-  const episodeCode = episode && t('common.episodeCode', getNumbering(episode));
+  const episodeCode = episode && formatEpisodeCode({ t }, getNumbering(episode));
 
   const removeButton = (
     <AppPressable

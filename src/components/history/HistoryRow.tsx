@@ -5,8 +5,15 @@ import { useWindowDimensions, View } from 'react-native';
 import { useDeleteHistoryEntries } from '~/data/actions.history';
 import type { HistoryItem } from '~/db/user/historyPages';
 import { useTranslator } from '~/i18n/useTranslator';
+import { joinCaption } from '~/utils/text';
 
-import { describeHistoryEntry, getHistoryAction, type HistoryAction } from './describeHistory';
+import {
+  describeHistoryEntry,
+  findEpisodeCode,
+  getHistoryAction,
+  hasProgress,
+  type HistoryAction,
+} from './describeHistory';
 import { AppPressable } from '../common/AppPressable';
 import { AppText } from '../common/AppText';
 import { Artwork } from '../common/Artwork';
@@ -32,13 +39,14 @@ export const HistoryRow = memo(function HistoryRow({ entry, item }: Props) {
   const deleteEntries = useDeleteHistoryEntries();
 
   const title = item.kind === 'live' ? item.name : item.title;
+  const fullTitle = joinCaption([title, findEpisodeCode(translator, entry)]);
   const caption = describeHistoryEntry(translator, entry);
   const action = getHistoryAction(entry);
   const isActionInline = width / fontScale >= MIN_INLINE_ACTION_WIDTH;
 
   function requestRemoval(): Promise<void> {
     const confirmation = {
-      title: t('history.removeTitle', { title }),
+      title: t('history.removeTitle', { title: fullTitle }),
       message: t('history.removeMessage'),
       confirmLabel: t('history.remove'),
     };
@@ -64,7 +72,7 @@ export const HistoryRow = memo(function HistoryRow({ entry, item }: Props) {
                 {caption}
               </AppText>
             </View>
-            {entry.durationSec > 0 && (
+            {hasProgress(entry) && (
               <View className="pt-2">
                 <ProgressBar ratio={entry.finished ? 1 : entry.positionSec / entry.durationSec} />
               </View>
@@ -75,7 +83,7 @@ export const HistoryRow = memo(function HistoryRow({ entry, item }: Props) {
       </AppPressable>
       <IconButton
         icon="close"
-        label={t('history.removeLabel', { title })}
+        label={t('history.removeLabel', { title: fullTitle })}
         color="textMuted"
         background="none"
         onPress={requestRemoval}

@@ -17,7 +17,9 @@ const createEntry = (fields) => ({
 
 it.each([
   [{}, '19 min left'],
-  [{ itemType: 'episode', season: 0, number: 3 }, 'S0 E3 · 19 min left'],
+  [{ itemType: 'episode', season: 0, number: 1 }, 'Special · 19 min left'],
+  [{ itemType: 'episode', season: 0, number: 3 }, 'Special 3 · 19 min left'],
+  [{ itemType: 'episode', season: 2, number: 3, positionSec: 3600 }, 'S2 E3'],
   [{ finished: true }, 'Watched'],
   [{ itemType: 'live' }, 'Live TV · 19:05'],
 ])('describes an entry with %j as %j', (fields, expected) => {
@@ -28,6 +30,7 @@ it.each([
   [{ positionSec: 300 }, 'resume'],
   [{ positionSec: 10 }, 'play'],
   [{ positionSec: 3590, finished: true }, 'replay'],
+  [{ positionSec: 300, finished: true }, 'replay'],
   [{ itemType: 'live' }, 'watch'],
 ])('offers an entry with %j the action %j', (fields, expected) => {
   expect(getHistoryAction(createEntry(fields))).toBe(expected);

@@ -1,9 +1,12 @@
 import type { HistoryEntry } from '~/db/user/history';
 import type { HistoryItem } from '~/db/user/historyPages';
+import { getNumbering } from '~/db/user/itemTargets';
 import type { Translator } from '~/i18n/translator';
-import { getResumePositionSec } from '~/playback/resume';
+import { getResumableProgress, isMarkedUnwatched } from '~/playback/resume';
 import { countCalendarDays } from '~/utils/countCalendarDays';
 import { joinCaption } from '~/utils/text';
+
+import { formatEpisodeCode } from '../catalog/formatEpisodeCode';
 
 export type HistoryAction = 'watch' | 'play' | 'resume' | 'replay';
 
@@ -12,23 +15,31 @@ export type DatedHistoryItem = HistoryItem & { dayHeading: string | null };
 
 export function getHistoryAction(entry: HistoryEntry): HistoryAction {
   if (entry.itemType === 'live') return 'watch';
-  if (getResumePositionSec(entry) !== null) return 'resume';
+  if (getResumableProgress(entry)) return 'resume';
   return entry.finished ? 'replay' : 'play';
 }
 
-export function describeHistoryEntry(
-  { t, formatDate, formatDuration }: Translator,
-  { itemType, updatedAt, season, number, finished, positionSec, durationSec }: HistoryEntry
-): string {
+export function describeHistoryEntry(translator: Translator, entry: HistoryEntry): string {
+  const { t, formatDate, formatDuration } = translator;
+  const { itemType, updatedAt, finished, positionSec, durationSec } = entry;
   if (itemType === 'live')
     return joinCaption([t('history.liveTv'), formatDate(updatedAt, 'HH:mm')]);
 
-  const episodeCode =
-    season !== null && number !== null && t('common.episodeCode', { season, number });
   const timeLeft =
-    durationSec > 0 &&
+    hasProgress(entry) &&
     t('common.timeLeft', { duration: formatDuration(durationSec - positionSec) });
-  return joinCaption([episodeCode, finished ? t('history.watched') : timeLeft]);
+  return joinCaption([
+    findEpisodeCode(translator, entry),
+    finished ? t('history.watched') : timeLeft,
+  ]);
+}
+
+export function hasProgress(entry: HistoryEntry): boolean {
+  return entry.durationSec > 0 && !isMarkedUnwatched(entry);
+}
+
+export function findEpisodeCode(translator: Translator, entry: HistoryEntry): string | null {
+  return entry.itemType === 'episode' ? formatEpisodeCode(translator, getNumbering(entry)) : null;
 }
 
 export function addDayHeadings(

@@ -3,8 +3,10 @@ import type { Translator } from '~/i18n/translator';
 import type { PlaybackContent } from '~/playback/playbackItem';
 import { joinCaption } from '~/utils/text';
 
-export function describeEpisode({ t }: Translator, { season, number, title }: Episode): string {
-  return joinCaption([t('common.episodeCode', { season, number }), title]);
+import { formatEpisodeCode } from '../catalog/formatEpisodeCode';
+
+export function describeEpisode(translator: Translator, episode: Episode): string {
+  return joinCaption([formatEpisodeCode(translator, episode), episode.title]);
 }
 
 export function describeItem(

@@ -1,4 +1,4 @@
-import { and, asc, count, eq, sql } from 'drizzle-orm';
+import { and, asc, count, eq, ne, notLike, sql, type SQL } from 'drizzle-orm';
 
 import { createEpisodeId, parseEpisodeId } from '~/iptv/ids';
 
@@ -10,10 +10,16 @@ type StoredEpisode = typeof episodes.$inferSelect;
 
 export type Episode = Omit<StoredEpisode, 'key'> & { id: string };
 export type Season = { season: number; episodeCount: number };
+export type EpisodeNumbering = Pick<Episode, 'season' | 'number'>;
 export type EpisodeCursor = Pick<Episode, 'number' | 'position'>;
 
-export function toEpisode({ key, ...columns }: StoredEpisode): Episode {
+function toEpisode({ key, ...columns }: StoredEpisode): Episode {
   return { id: createEpisodeId(columns.seriesId, key), ...columns };
+}
+
+/** While versions are merged, only the first copy of an episode is listed. Its key has no ordinal. */
+export function excludeCopies({ mergesVersions }: CatalogScope): SQL | undefined {
+  return mergesVersions ? notLike(episodes.key, '%-%') : undefined;
 }
 
 export async function listSeasons(scope: CatalogScope, seriesId: string): Promise<Season[]> {
@@ -38,7 +44,14 @@ export async function listEpisodePage(
   const rows = await scope.database
     .select()
     .from(episodes)
-    .where(and(eq(episodes.seriesId, seriesId), eq(episodes.season, season), isAfterCursor))
+    .where(
+      and(
+        eq(episodes.seriesId, seriesId),
+        eq(episodes.season, season),
+        isAfterCursor,
+        excludeCopies(scope)
+      )
+    )
     .orderBy(asc(episodes.number), asc(episodes.position))
     .limit(PAGE_SIZE);
   return createPage(rows.map(toEpisode), ({ number, position }) => ({ number, position }));
@@ -57,6 +70,24 @@ export async function findEpisode(
     .where(and(eq(episodes.seriesId, seriesId), eq(episodes.key, key)))
     .get();
   return row ? { series, episode: toEpisode(row) } : null;
+}
+
+/** Returns the copies that the row of `episode` stands for, so that playback can fall back to them. */
+export async function listOtherCopies(scope: CatalogScope, episode: Episode): Promise<Episode[]> {
+  if (!scope.mergesVersions) return [];
+  const rows = await scope.database
+    .select()
+    .from(episodes)
+    .where(
+      and(
+        eq(episodes.seriesId, episode.seriesId),
+        eq(episodes.season, episode.season),
+        eq(episodes.number, episode.number),
+        ne(episodes.position, episode.position)
+      )
+    )
+    .orderBy(asc(episodes.position));
+  return rows.map(toEpisode);
 }
 
 /** Returns the next higher number, or the first episode of the next season. Gaps are skipped. */
@@ -78,4 +109,23 @@ export async function findNextEpisode(
     .limit(1)
     .get();
   return row ? toEpisode(row) : null;
+}
+
+/** Returns the ids of those of `candidates` that their series lacks. A series without episodes lacks none. */
+export async function listRemovedEpisodeIds(
+  { database }: CatalogScope,
+  candidates: (EpisodeNumbering & { id: string })[]
+): Promise<string[]> {
+  if (candidates.length === 0) return [];
+  const candidateRows = candidates.map((episode) => ({
+    ...episode,
+    ...parseEpisodeId(episode.id),
+  }));
+  const rows = await database.values<[string]>(sql`
+    SELECT value->>'id' FROM json_each(${JSON.stringify(candidateRows)})
+    WHERE EXISTS (SELECT 1 FROM episodes WHERE series_id = value->>'seriesId')
+      AND NOT EXISTS (
+        SELECT 1 FROM episodes WHERE series_id = value->>'seriesId'
+          AND season = value->>'season' AND number = value->>'number' AND episodes.key = value->>'key')`);
+  return rows.flat();
 }

@@ -3,7 +3,7 @@ import type { SelectedFields } from 'drizzle-orm/sqlite-core';
 import uniqBy from 'lodash/uniqBy';
 
 import type { Quality, Translation } from '~/iptv/names/tags';
-import type { ContentKind, StreamOptions } from '~/iptv/types';
+import { SPECIALS_SEASON, type ContentKind, type StreamOptions } from '~/iptv/types';
 
 import { selectValues } from '../database';
 import { categories, items } from './schema';
@@ -50,7 +50,7 @@ export type LiveChannel = BaseItem &
     isRadio: boolean;
   };
 export type Movie = BaseItem & Playable & Titled & { kind: 'movie' };
-/** `seasonCount` is 0 until the episodes of an API series have been fetched. */
+/** `seasonCount` omits the specials, and is 0 until the episodes of an API series have been fetched. */
 export type Series = BaseItem & Titled & { kind: 'series'; seasonCount: number };
 
 export type ItemByKind = { live: LiveChannel; movie: Movie; series: Series };
@@ -93,7 +93,7 @@ const titledColumns = {
   posterUrl: items.imageUrl,
   tmdbId: items.tmdbId,
 };
-const seasonCount = sql<number>`(SELECT count(DISTINCT ${episodes.season}) FROM ${episodes} WHERE ${episodes.seriesId} = ${items.id})`;
+const seasonCount = sql<number>`(SELECT count(DISTINCT ${episodes.season}) FROM ${episodes} WHERE ${episodes.seriesId} = ${items.id} AND ${episodes.season} <> ${SPECIALS_SEASON})`;
 
 function getColumnsByKind({ mergesVersions }: CatalogScope) {
   const displayName = mergesVersions ? items.title : items.providerName;

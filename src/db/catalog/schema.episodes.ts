@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import type { StreamOptions } from '~/iptv/types';
@@ -18,9 +19,14 @@ export const episodes = sqliteTable(
     synopsis: text(),
     /** `YYYY-MM-DD`. */
     airDate: text(),
-    /** Unix time. */
+    /** Unix time of the fetch or refresh that added it to a known series, or else the provider's. */
     addedAtSec: integer(),
     streamOptions: text({ mode: 'json' }).$type<StreamOptions>(),
   },
-  (table) => [index('episodes_by_series').on(table.seriesId, table.season, table.number)]
+  (table) => [
+    index('episodes_by_series').on(table.seriesId, table.season, table.number),
+    index('episodes_by_added')
+      .on(table.addedAtSec, table.seriesId)
+      .where(sql`added_at_sec IS NOT NULL`),
+  ]
 );

@@ -1,4 +1,4 @@
-import { sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import type { ProviderDetails } from '~/iptv/xtream/details';
 
@@ -6,4 +6,5 @@ import type { ProviderDetails } from '~/iptv/xtream/details';
 export const providerDetails = sqliteTable('provider_details', {
   itemId: text().primaryKey(),
   details: text({ mode: 'json' }).$type<ProviderDetails>(),
+  fetchedAtMs: integer().notNull().default(0),
 });

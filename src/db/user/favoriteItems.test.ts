@@ -3,6 +3,7 @@ import range from 'lodash/range';
 import { addFavorites, getFavoriteKey, listFavoriteKeys, removeFavorite } from './favorites';
 import { describeEpisode } from './itemTargets';
 import { itemReferences } from './schema.itemReferences';
+import { importApiRows } from '../../../test/importApiRows';
 import { importEntries } from '../../../test/importEntries';
 import {
   addFavoriteVersions,
@@ -105,11 +106,11 @@ describe('a favorite channel with two versions', () => {
   });
 });
 
-describe('a favorite episode that the catalog does not hold', () => {
+describe('a favorite episode of a series whose episodes were not fetched', () => {
   let library;
 
   beforeEach(async () => {
-    library = await importEntries([{ name: 'Ninety Pines S01E01', kind: 'series' }]);
+    library = await importApiRows([{ id: 7, name: 'Ninety Pines', kind: 'series' }]);
     const [series] = await listVersions(library);
     const episode = { id: `${series.id};s2e3`, season: 2, number: 3, title: 'Fog' };
     await addFavorites(library.storage.userDatabase, library.playlistId, [

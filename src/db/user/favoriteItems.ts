@@ -4,7 +4,7 @@ import type { CatalogScope, ItemByKind } from '../catalog/items';
 import type { Database } from '../database';
 import { readResolvedPage, type Page } from '../paging';
 import { listFavoritePage, type Favorite, type FavoriteCursor, type ListId } from './favorites';
-import { resolveTargets, type ResolvedTarget } from './resolveTargets';
+import { resolvePlayableTargets, type ResolvedTarget } from './resolveTargets';
 
 export type FavoriteItem<Kind extends ContentKind> = ResolvedTarget<Favorite, Kind> & {
   id: string;
@@ -29,7 +29,7 @@ export function listFavoriteItemPage<Kind extends ContentKind>(
     cursor,
     (pageCursor) => listFavoritePage(userDatabase, list, kind, pageCursor),
     async (favorites) =>
-      (await resolveTargets(scope, favorites)).flatMap(({ target, item }) =>
+      (await resolvePlayableTargets(scope, favorites)).flatMap(({ target, item }) =>
         hasKind(item) ? { id: target.itemId, target, item } : []
       )
   );

@@ -1,10 +1,11 @@
 import range from 'lodash/range';
 
 import { clearHistory } from './clearHistory';
-import { deleteHistoryEntries, findHistoryEntry, markWatched, saveHistoryEntry } from './history';
+import { deleteHistoryEntries, findHistoryEntry, saveHistoryEntry } from './history';
 import { describeEpisode } from './itemTargets';
 import { history } from './schema.history';
 import { itemReferences } from './schema.itemReferences';
+import { saveWatchedMarks } from './watchedMarks';
 import { formatPlaylist } from '../../../test/formatPlaylist';
 import { importEntries } from '../../../test/importEntries';
 import { serveBody } from '../../../test/testProvider';
@@ -46,6 +47,9 @@ async function addEntries(names, intervalMs = 1000) {
 async function listNames(scopeChanges, listedLibrary = library) {
   return (await listHistory(listedLibrary, scopeChanges)).map(({ item }) => item.providerName);
 }
+
+const saveMarks = (targets, { isWatched = true, mergesVersions = true } = {}) =>
+  saveWatchedMarks(database, playlistId, { targets, isWatched, mergesVersions });
 
 const addOtherPlaylist = () =>
   addM3uPlaylist(library.storage, serveBody(formatPlaylist(ENTRIES)), 'Travel');
@@ -115,11 +119,29 @@ describe('a movie with two versions', () => {
   });
 
   it('stays watched when a save for its other version omits finished', async () => {
-    await markWatched(database, playlistId, [ultraHd]);
+    await saveMarks([ultraHd]);
 
     await saveHistoryEntry(database, playlistId, fullHd, { positionSec: 5 });
 
     expect(await findHistoryEntry(database, playlistId, fullHd)).toMatchObject({ finished: true });
+  });
+
+  it('keeps its position when the other version is marked', async () => {
+    await saveMarks([fullHd]);
+
+    expect(await findHistoryEntry(database, playlistId, fullHd)).toMatchObject({
+      positionSec: 600,
+      finished: true,
+    });
+  });
+
+  it('is listed once for each played version without mergesVersions', async () => {
+    await saveHistoryEntry(database, playlistId, fullHd, { positionSec: 60 });
+
+    expect(await listNames({ mergesVersions: false })).toEqual([
+      'Kum (2021) 1080p',
+      'Kum (2021) 4K',
+    ]);
   });
 
   it('loses the entries of both versions in one removal', async () => {
@@ -177,21 +199,32 @@ describe('clearHistory', () => {
   });
 });
 
-describe('markWatched', () => {
-  it('moves the position of a started item to its end', async () => {
+describe('saveWatchedMarks', () => {
+  it.each([
+    ['a started item', { positionSec: 60, durationSec: 900, finished: false }],
+    ['a finished item', { positionSec: 900, durationSec: 900, finished: true }],
+  ])('restores the entry of %s when its mark is toggled twice', async (_description, fields) => {
     const [target] = await describeVersions(library, ['Kum (2021) 4K']);
-    await saveHistoryEntry(database, playlistId, target, { positionSec: 60, durationSec: 900 });
+    const entry = { ...fields, updatedAt: '2020-01-01T00:00:00.000Z' };
+    await saveHistoryEntry(database, playlistId, target, entry);
 
-    await markWatched(database, playlistId, [target]);
+    await saveMarks([target], { isWatched: !entry.finished });
+    await saveMarks([target], { isWatched: entry.finished });
 
-    expect(await findHistoryEntry(database, playlistId, target)).toMatchObject({
-      positionSec: 900,
-      finished: true,
-    });
+    expect(await findHistoryEntry(database, playlistId, target)).toMatchObject(entry);
+  });
+
+  it('leaves no entry for an unplayed item whose mark is toggled twice', async () => {
+    const targets = await describeVersions(library, ['Kum (2021) 4K']);
+
+    await saveMarks(targets);
+    await saveMarks(targets, { isWatched: false });
+
+    expect(await database.$count(history)).toBe(0);
   });
 
   it('does not add an item that was never played to the page', async () => {
-    await markWatched(database, playlistId, await describeVersions(library, ['Kum (2021) 4K']));
+    await saveMarks(await describeVersions(library, ['Kum (2021) 4K']));
 
     expect(await listNames()).toEqual([]);
   });
@@ -202,7 +235,7 @@ describe('markWatched', () => {
       describeEpisode(series, { id: `${series.id};s1e${number}`, season: 1, number, title: '' })
     );
 
-    await markWatched(database, playlistId, targets);
+    await saveMarks(targets);
 
     expect(await database.$count(history)).toBe(4000);
   });

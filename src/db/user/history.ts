@@ -1,10 +1,10 @@
-import { and, eq, getTableColumns, inArray, ne, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, inArray, ne, sql, type SQL } from 'drizzle-orm';
 import pick from 'lodash/pick';
 
 import type { PlayableType } from '~/iptv/types';
 
-import { selectValues, type Database } from '../database';
-import { saveReference, saveReferences, selectGroupReferenceIds } from './itemReferences';
+import type { Database } from '../database';
+import { MERGED, saveReference, selectGroupReferenceIds, type Merging } from './itemReferences';
 import type { ItemTarget } from './itemTargets';
 import { history } from './schema.history';
 import { itemReferences } from './schema.itemReferences';
@@ -29,14 +29,17 @@ const IS_NEWEST_OF_GROUP = sql`NOT EXISTS (
     AND (newer.updated_at, newer.reference_id) > (history.updated_at, history.reference_id)
 )`;
 
-/** Joins `history` with `item_references`. Of the versions of an item, it keeps the newest entry. */
-export function joinCurrentEntries(playlistId: string): SQL | undefined {
+/** Joins `history` with `item_references`. Of merged versions, it keeps the newest entry. */
+export function joinCurrentEntries(
+  playlistId: string,
+  { mergesVersions }: Merging
+): SQL | undefined {
   return and(
     eq(itemReferences.id, history.referenceId),
     eq(itemReferences.playlistId, playlistId),
     // A refresh can reclassify a movie as a series, which is not playable.
     ne(itemReferences.itemType, 'series'),
-    IS_NEWEST_OF_GROUP
+    mergesVersions ? IS_NEWEST_OF_GROUP : undefined
   );
 }
 
@@ -44,7 +47,8 @@ export function joinCurrentEntries(playlistId: string): SQL | undefined {
 export async function findHistoryEntry(
   database: Database,
   playlistId: string,
-  target: ItemTarget
+  target: ItemTarget,
+  merging: Merging = MERGED
 ): Promise<HistoryEntry | null> {
   const entry = await database
     .select(ENTRY_COLUMNS)
@@ -52,8 +56,8 @@ export async function findHistoryEntry(
     .crossJoin(itemReferences)
     .where(
       and(
-        inArray(history.referenceId, selectGroupReferenceIds(playlistId, [target])),
-        joinCurrentEntries(playlistId)
+        inArray(history.referenceId, selectGroupReferenceIds(playlistId, [target], merging)),
+        joinCurrentEntries(playlistId, merging)
       )
     )
     .get();
@@ -65,12 +69,13 @@ export async function saveHistoryEntry(
   database: Database,
   playlistId: string,
   target: ItemTarget,
-  changes: Partial<Progress & Pick<HistoryEntry, 'finished' | 'updatedAt'>> = {}
+  changes: Partial<Progress & Pick<HistoryEntry, 'finished' | 'updatedAt' | 'viewedAt'>> = {},
+  merging: Merging = MERGED
 ): Promise<void> {
   const updatedAt = new Date().toISOString();
-  const entry = await findHistoryEntry(database, playlistId, target);
+  const entry = await findHistoryEntry(database, playlistId, target, merging);
   const columns = {
-    ...pick(entry, ['positionSec', 'durationSec', 'finished']),
+    ...pick(entry, ['positionSec', 'durationSec', 'finished', 'viewedAt']),
     updatedAt,
     ...changes,
   };
@@ -80,27 +85,31 @@ export async function saveHistoryEntry(
     .onConflictDoUpdate({ target: history.referenceId, set: columns });
 }
 
-export async function markWatched(
+/** Returns the id of the group's movie or series that has the newest entry. */
+export async function findPlayedVersionId(
   database: Database,
   playlistId: string,
-  targets: ItemTarget[]
-): Promise<void> {
-  const referenceIds = await saveReferences(database, playlistId, targets);
-  // Without a WHERE clause, SQLite parses ON CONFLICT as a join constraint.
-  await database.run(sql`
-    INSERT INTO history (reference_id, finished, updated_at)
-    SELECT value, true, ${new Date().toISOString()} FROM ${selectValues(referenceIds)} WHERE true
-    ON CONFLICT DO UPDATE
-    SET finished = true, updated_at = excluded.updated_at, position_sec = duration_sec`);
+  groupKey: string
+): Promise<string | undefined> {
+  const entry = await database
+    .select({ seriesId: itemReferences.seriesId, itemId: itemReferences.itemId })
+    .from(itemReferences)
+    .crossJoin(history)
+    .where(and(eq(itemReferences.groupKey, groupKey), joinCurrentEntries(playlistId, MERGED)))
+    .orderBy(desc(history.updatedAt))
+    .limit(1)
+    .get();
+  return entry?.seriesId ?? entry?.itemId;
 }
 
 /** Deletes the entries of every version of `targets`. */
 export async function deleteHistoryEntries(
   database: Database,
   playlistId: string,
-  targets: ItemTarget[]
+  targets: ItemTarget[],
+  merging: Merging = MERGED
 ): Promise<void> {
   await database
     .delete(history)
-    .where(inArray(history.referenceId, selectGroupReferenceIds(playlistId, targets)));
+    .where(inArray(history.referenceId, selectGroupReferenceIds(playlistId, targets, merging)));
 }

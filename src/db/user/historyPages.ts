@@ -1,4 +1,4 @@
-import { and, desc, eq, gt, or, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, gt, gte, isNotNull, or, sql, type SQL } from 'drizzle-orm';
 
 import type { ContentKind } from '~/iptv/types';
 
@@ -6,7 +6,8 @@ import type { CatalogScope, ItemByKind } from '../catalog/items';
 import type { Database } from '../database';
 import { createPage, PAGE_SIZE, readResolvedPage, type Page } from '../paging';
 import { ENTRY_COLUMNS, joinCurrentEntries, type HistoryEntry } from './history';
-import { resolveTargets } from './resolveTargets';
+import { MERGED, type Merging } from './itemReferences';
+import { resolvePlayableTargets } from './resolveTargets';
 import { history } from './schema.history';
 import { itemReferences } from './schema.itemReferences';
 
@@ -26,9 +27,9 @@ export function listHistoryPage(
   const wasPlayed = or(eq(history.finished, false), gt(history.durationSec, 0));
   return readResolvedPage(
     cursor,
-    (pageCursor) => listEntryPage(userDatabase, playlistId, pageCursor, wasPlayed),
+    (pageCursor) => listEntryPage(userDatabase, playlistId, pageCursor, wasPlayed, scope),
     async (entries) =>
-      (await resolveTargets(scope, entries)).map(({ target, item }) => ({
+      (await resolvePlayableTargets(scope, entries)).map(({ target, item }) => ({
         id: target.itemId,
         entry: target,
         item,
@@ -36,12 +37,29 @@ export function listHistoryPage(
   );
 }
 
+/** Returns the newest unfinished movies that were played to `minPositionSec` or further. */
+export async function listStartedMovieEntries(
+  database: Database,
+  playlistId: string,
+  filter: Merging & { minPositionSec: number; limit: number }
+): Promise<HistoryEntry[]> {
+  const isStartedMovie = and(
+    eq(itemReferences.itemType, 'movie'),
+    isNotNull(itemReferences.groupKey),
+    eq(history.finished, false),
+    gte(history.positionSec, filter.minPositionSec)
+  );
+  const { items } = await listEntryPage(database, playlistId, null, isStartedMovie, filter);
+  return items.slice(0, filter.limit);
+}
+
 /** Returns the entries that meet `condition`, newest first, including unlisted and locked ones. */
 export async function listEntryPage(
   database: Database,
   playlistId: string,
   cursor: HistoryCursor | null,
-  condition?: SQL
+  condition?: SQL,
+  merging: Merging = MERGED
 ): Promise<Page<HistoryEntry, HistoryCursor>> {
   const isAfterCursor = cursor
     ? sql`(${history.updatedAt}, ${history.referenceId}) < (${cursor.updatedAt}, ${cursor.referenceId})`
@@ -51,7 +69,7 @@ export async function listEntryPage(
     .from(history)
     // CROSS JOIN keeps `history` as the outer loop, so that its index provides the order.
     .crossJoin(itemReferences)
-    .where(and(isAfterCursor, condition, joinCurrentEntries(playlistId)))
+    .where(and(isAfterCursor, condition, joinCurrentEntries(playlistId, merging)))
     .orderBy(desc(history.updatedAt), desc(history.referenceId))
     .limit(PAGE_SIZE);
   return createPage(entries, ({ updatedAt, referenceId }) => ({ updatedAt, referenceId }));

@@ -8,6 +8,11 @@ import { itemReferences } from './schema.itemReferences';
 
 export type ItemReference = typeof itemReferences.$inferSelect;
 
+/** Without `mergesVersions`, each version of an item has its own data. A `CatalogScope` is one. */
+export type Merging = { mergesVersions: boolean };
+
+export const MERGED: Merging = { mergesVersions: true };
+
 // Bounds the duration of one JavaScript task.
 const REFERENCES_PER_BATCH = 100;
 
@@ -50,12 +55,17 @@ export async function saveReference(
 }
 
 /** Returns a subquery for `inArray`: the ids of the references of every version of `targets`. */
-export function selectGroupReferenceIds(playlistId: string, targets: ItemTarget[]): SQL {
+export function selectGroupReferenceIds(
+  playlistId: string,
+  targets: ItemTarget[],
+  { mergesVersions }: Merging = MERGED
+): SQL {
   return sql`(
     WITH target AS (SELECT value FROM json_each(${JSON.stringify(targets)}))
     SELECT id FROM target CROSS JOIN item_references
     WHERE playlist_id = ${playlistId}
       AND group_key = value->>'groupKey' AND episode_key IS value->>'episodeKey'
+      AND (${Number(mergesVersions)} OR item_id = value->>'itemId')
     UNION ALL
     SELECT id FROM target CROSS JOIN item_references
     WHERE playlist_id = ${playlistId} AND value->>'groupKey' IS NULL AND group_key IS NULL

@@ -1,9 +1,8 @@
-import { createEpisodeId, parseEpisodeId } from '~/iptv/ids';
+import { createEpisodeId, getFirstCopyKey, parseEpisodeId } from '~/iptv/ids';
 import type { ContentKind, ItemType } from '~/iptv/types';
 
 import type { itemReferences } from './schema.itemReferences';
-import type { EpisodeNumbering } from '../catalog/episodeProgress';
-import { findEpisode, type Episode } from '../catalog/episodes';
+import { findEpisode, type Episode, type EpisodeNumbering } from '../catalog/episodes';
 import { findItem, type CatalogScope, type ItemByKind, type Series } from '../catalog/items';
 
 /**
@@ -44,13 +43,13 @@ export function describeEpisode(
     title,
   }: Pick<Episode, 'id'> & Pick<ItemTarget, 'season' | 'number' | 'title'>
 ): ItemTarget {
-  const episodeKey = parseEpisodeId(id).key;
+  const { key } = parseEpisodeId(id);
   return {
     ...describeItem(series),
     itemType: 'episode',
-    itemId: createEpisodeId(series.id, episodeKey),
+    itemId: createEpisodeId(series.id, key),
     seriesId: series.id,
-    episodeKey,
+    episodeKey: getFirstCopyKey(key),
     season,
     number,
     title,

@@ -3,6 +3,7 @@ import groupBy from 'lodash/groupBy';
 
 import { CONTENT_KINDS, type ContentKind } from '~/iptv/types';
 
+import { listRemovedEpisodeIds } from '../catalog/episodes';
 import { selectItems, type CatalogScope, type ItemByKind } from '../catalog/items';
 import { items } from '../catalog/schema';
 import { getMergeKey } from '../catalog/scope';
@@ -11,6 +12,7 @@ import {
   describeEpisode,
   describeItem,
   getCatalogItemId,
+  getNumbering,
   getTargetKind,
   type ItemTarget,
 } from './itemTargets';
@@ -54,6 +56,19 @@ export async function resolveTargets<Target extends ItemTarget>(
     const item = candidates.find(({ id }) => id === storedItem.id) ?? candidates[0];
     return item ? { target: { ...target, ...describeVersion(item, target) }, item } : [];
   });
+}
+
+/** As `resolveTargets`, but also omits the episodes that the provider has removed. */
+export async function resolvePlayableTargets<Target extends ItemTarget>(
+  scope: CatalogScope,
+  targets: Target[]
+): Promise<ResolvedTarget<Target>[]> {
+  const resolvedTargets = await resolveTargets(scope, targets);
+  const episodes = resolvedTargets.flatMap(({ target }) =>
+    target.itemType === 'episode' ? { id: target.itemId, ...getNumbering(target) } : []
+  );
+  const removedIds = await listRemovedEpisodeIds(scope, episodes);
+  return resolvedTargets.filter(({ target }) => !removedIds.includes(target.itemId));
 }
 
 function describeVersion(item: Item, target: ItemTarget): ItemTarget {

@@ -28,8 +28,9 @@ export const itemReferences = sqliteTable(
     epgChannelId: text(),
     /** True when no other group had `epgChannelId` in the last catalog that listed the item. */
     hasOwnEpgChannelId: integer({ mode: 'boolean' }).notNull().default(false),
-    // Set for an episode only. A refresh drops the episodes of an API series, so lists display these.
+    // Set for an episode only. The catalog can lack an API series' episodes, so lists display these.
     seriesId: text(),
+    /** Equal for the copies of an episode. `itemId` tells them apart. */
     episodeKey: text(),
     season: integer(),
     number: integer(),

@@ -1,97 +1,99 @@
-import { and, desc, eq, inArray, sql } from 'drizzle-orm';
-
-import { createEpisodeId } from '~/iptv/ids';
+import { and, desc, eq, getTableColumns, inArray, isNotNull, max, or, sql } from 'drizzle-orm';
 
 import { selectValues, type Database } from '../database';
-import { ENTRY_COLUMNS, joinCurrentEntries, type HistoryEntry } from './history';
+import { joinCurrentEntries, type HistoryEntry } from './history';
+import type { Merging } from './itemReferences';
+import type { ItemTarget } from './itemTargets';
+import { favorites } from './schema.favorites';
 import { history } from './schema.history';
 import { itemReferences } from './schema.itemReferences';
-import { getNumberingKey, type EpisodeNumbering } from '../catalog/episodeProgress';
-import type { Series } from '../catalog/items';
+import type { EpisodeNumbering } from '../catalog/episodes';
 
-// These functions read the entries of every version of a series, and return them with the episode
-// ids of the version that they are given.
+export type EpisodeEntry = EpisodeNumbering &
+  Record<'groupKey' | 'seriesId' | 'episodeKey', string> &
+  Pick<
+    HistoryEntry,
+    'itemId' | 'positionSec' | 'durationSec' | 'finished' | 'updatedAt' | 'viewedAt'
+  >;
 
-/** Text that sorts by season and number. */
-export const EPISODE_ORDER = sql`printf('%06d%06d', ${itemReferences.season}, ${itemReferences.number})`;
+/** A series with history or a favorite. `followedAt` is its newest entry's time, or the favorite's. */
+export type FollowedSeries = ItemTarget & { followedAt: string };
 
-/** Among episodes that were marked together, the last episode is the latest. */
-export const EPISODE_RECENCY = sql`${history.updatedAt} || ${EPISODE_ORDER}`;
+type SeriesFilter = Merging & { groupKeys: string[] };
 
-function convertToVersion(entry: HistoryEntry, series: Series): HistoryEntry {
-  return {
-    ...entry,
-    seriesId: series.id,
-    itemId: createEpisodeId(series.id, entry.episodeKey ?? ''),
-  };
-}
-
-export async function findLatestEpisodeEntry(
-  database: Database,
-  playlistId: string,
-  series: Series
-): Promise<HistoryEntry | undefined> {
-  const entry = await database
-    .select(ENTRY_COLUMNS)
-    .from(history)
-    .innerJoin(itemReferences, joinCurrentEntries(playlistId))
-    .where(eq(itemReferences.groupKey, series.groupKey))
-    .orderBy(desc(EPISODE_RECENCY))
-    .limit(1)
-    .get();
-  return entry && convertToVersion(entry, series);
-}
-
-export async function listUnfinishedEpisodeEntries(
-  database: Database,
-  playlistId: string,
-  seriesList: Series[]
-): Promise<HistoryEntry[]> {
-  const groupKeys = seriesList.map(({ groupKey }) => groupKey);
-  const entries = await database
-    .select(ENTRY_COLUMNS)
-    .from(history)
-    .innerJoin(itemReferences, joinCurrentEntries(playlistId))
-    .where(
-      and(inArray(itemReferences.groupKey, selectValues(groupKeys)), eq(history.finished, false))
-    );
-  return seriesList.flatMap((series) =>
-    entries
-      .filter(({ groupKey }) => groupKey === series.groupKey)
-      .map((entry) => convertToVersion(entry, series))
-  );
-}
+const RECENT_SERIES_COUNT = 20;
+const MAX_FAVORITE_SERIES_COUNT = 200;
 
 /** Reads one JSON array, because mapping thousands of rows would block the JavaScript thread. */
-export async function listWatchedEpisodeIds(
+export async function listEpisodeEntries(
   database: Database,
   playlistId: string,
-  series: Series
-): Promise<string[]> {
-  const [keysJson] = await database.get<[string]>(sql`
-    SELECT json_group_array(episode_key)
-    FROM history JOIN item_references ON ${joinCurrentEntries(playlistId)}
-    WHERE group_key = ${series.groupKey} AND finished`);
-  return JSON.parse(keysJson).map((key: string) => createEpisodeId(series.id, key));
+  filter: SeriesFilter
+): Promise<EpisodeEntry[]> {
+  const [json] = await database.get<[string]>(sql`
+    SELECT json_group_array(json_object(
+      'itemId', item_id, 'groupKey', group_key, 'seriesId', series_id, 'episodeKey', episode_key,
+      'season', season, 'number', number, 'positionSec', position_sec, 'durationSec', duration_sec,
+      'finished', json(iif(finished, 'true', 'false')), 'updatedAt', updated_at, 'viewedAt', viewed_at
+    ))
+    FROM item_references CROSS JOIN history
+    WHERE group_key IN ${selectValues(filter.groupKeys)} AND ${joinCurrentEntries(playlistId, filter)}`);
+  return JSON.parse(json);
 }
 
-/** Returns the numbering keys of the watched episodes that follow any of `starts` in its series. */
-export async function listLaterWatchedKeys(
+/** Returns the group keys of the series that were watched last, newest first. */
+export async function listRecentSeriesKeys(
+  database: Database,
+  playlistId: string
+): Promise<string[]> {
+  // Unlike GROUP BY, DISTINCT stops reading `history_by_time` at the limit.
+  const rows = await database.values<[string]>(sql`
+    SELECT DISTINCT group_key FROM history INDEXED BY history_by_time
+    CROSS JOIN item_references ON id = reference_id
+    WHERE playlist_id = ${playlistId} AND item_type = 'episode' AND group_key IS NOT NULL
+    ORDER BY updated_at DESC LIMIT ${RECENT_SERIES_COUNT}`);
+  return rows.flat();
+}
+
+/** Returns the version of each series that was played last, or else the one that is a favorite. */
+export function listFollowedSeries(
   database: Database,
   playlistId: string,
-  starts: (EpisodeNumbering & { series: Series })[]
-): Promise<string[]> {
-  const startRows = starts.map(({ series: { id, groupKey }, season, number }) => ({
-    id,
-    groupKey,
-    season,
-    number,
-  }));
-  const { season, number } = itemReferences;
-  const [keysJson] = await database.get<[string]>(sql`
-    SELECT json_group_array(${getNumberingKey({ seriesId: sql`(value->>'id')`, season, number })})
-    FROM json_each(${JSON.stringify(startRows)}) CROSS JOIN item_references CROSS JOIN history
-    WHERE group_key = value->>'groupKey' AND ${joinCurrentEntries(playlistId)}
-      AND finished AND (season, number) > (value->>'season', value->>'number')`);
-  return JSON.parse(keysJson);
+  { groupKeys, mergesVersions }: SeriesFilter
+): Promise<FollowedSeries[]> {
+  const { id, groupKey, seriesId, itemId } = itemReferences;
+  return database
+    .select({
+      ...getTableColumns(itemReferences),
+      // SQLite takes the other columns from the row that has this maximum.
+      recency: max(sql`coalesce(${history.updatedAt}, '')`),
+      followedAt: sql<string>`coalesce(${history.updatedAt}, ${favorites.addedAt})`,
+    })
+    .from(itemReferences)
+    .leftJoin(history, eq(history.referenceId, id))
+    .leftJoin(favorites, eq(favorites.referenceId, id))
+    .where(
+      and(
+        eq(itemReferences.playlistId, playlistId),
+        inArray(groupKey, selectValues(groupKeys)),
+        or(isNotNull(history.referenceId), isNotNull(favorites.referenceId))
+      )
+    )
+    .groupBy(mergesVersions ? groupKey : sql`coalesce(${seriesId}, ${itemId})`)
+    .orderBy(desc(history.updatedAt))
+    .all();
+}
+
+/** Returns the series whose new episodes are looked for: the recently watched, then the favorites. */
+export async function listCheckedSeries(
+  database: Database,
+  playlistId: string
+): Promise<FollowedSeries[]> {
+  const favoriteRows = await database.values<[string]>(sql`
+    SELECT group_key FROM favorites CROSS JOIN item_references ON id = reference_id
+    WHERE playlist_id = ${playlistId} AND item_type = 'series' AND group_key IS NOT NULL
+    ORDER BY position DESC LIMIT ${MAX_FAVORITE_SERIES_COUNT}`);
+  const groupKeys = [...(await listRecentSeriesKeys(database, playlistId)), ...favoriteRows.flat()];
+  // Every version that the viewer has used is checked, so the result suits both merge settings.
+  return listFollowedSeries(database, playlistId, { groupKeys, mergesVersions: false });
 }

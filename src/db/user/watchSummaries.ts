@@ -1,48 +1,60 @@
-import { and, eq, isNotNull, max, sql } from 'drizzle-orm';
+import { and, eq, isNotNull, max, sql, type SQL } from 'drizzle-orm';
 
 import type { Database } from '../database';
 import { joinCurrentEntries, type Progress } from './history';
+import type { Merging } from './itemReferences';
 import { history } from './schema.history';
 import { itemReferences } from './schema.itemReferences';
-import { EPISODE_ORDER, EPISODE_RECENCY } from './seriesHistory';
 
-type MovieSummary = Progress & { groupKey: string; finished: boolean };
+type MovieSummary = Progress & { mergeKey: string; finished: boolean };
 /** `seriesId`, `season` and `number` are those of the episode that was played last. */
 type SeriesSummary = {
-  groupKey: string;
+  mergeKey: string;
   seriesId: string;
   season: number;
   number: number;
   finishedCount: number;
 };
 
-const { itemType, groupKey, seriesId, season, number } = itemReferences;
-const { positionSec, durationSec, finished } = history;
+const { itemType, itemId, groupKey, seriesId, season, number } = itemReferences;
+const { positionSec, durationSec, finished, viewedAt, updatedAt } = history;
+
+/** Text that sorts by season and number. */
+const EPISODE_ORDER = sql`printf('%06d%06d', ${season}, ${number})`;
+
+/** A viewed episode is later than any other. Of episodes that were marked together, the last is. */
+const EPISODE_RECENCY = sql`coalesce(${viewedAt}, '0') || ${updatedAt} || ${EPISODE_ORDER}`;
+
+function selectMergeKey({ mergesVersions }: Merging): SQL<string> {
+  return mergesVersions ? sql`${groupKey}` : sql`coalesce(${seriesId}, ${itemId})`;
+}
 
 export async function listMovieSummaries(
   database: Database,
-  playlistId: string
+  playlistId: string,
+  merging: Merging
 ): Promise<MovieSummary[]> {
   // One JSON value crosses from SQLite to JavaScript faster than thousands of rows.
   const summary = sql`json_object(
-    'groupKey', ${groupKey}, 'positionSec', ${positionSec}, 'durationSec', ${durationSec},
+    'mergeKey', ${selectMergeKey(merging)}, 'positionSec', ${positionSec}, 'durationSec', ${durationSec},
     'finished', json(iif(${finished}, 'true', 'false'))
   )`;
   const rows = await database
     .select({ json: sql<string>`json_group_array(${summary})` })
     .from(history)
-    .innerJoin(itemReferences, joinCurrentEntries(playlistId))
+    .innerJoin(itemReferences, joinCurrentEntries(playlistId, merging))
     .where(and(eq(itemType, 'movie'), isNotNull(groupKey)));
   return rows.flatMap(({ json }): MovieSummary[] => JSON.parse(json));
 }
 
 export function listSeriesSummaries(
   database: Database,
-  playlistId: string
+  playlistId: string,
+  merging: Merging
 ): Promise<SeriesSummary[]> {
   return database
     .select({
-      groupKey: sql<string>`${groupKey}`,
+      mergeKey: selectMergeKey(merging),
       // SQLite takes `seriesId`, `season` and `number` from the row that has this maximum.
       recency: max(EPISODE_RECENCY),
       seriesId: sql<string>`${seriesId}`,
@@ -51,8 +63,8 @@ export function listSeriesSummaries(
       finishedCount: sql<number>`count(DISTINCT ${EPISODE_ORDER}) FILTER (WHERE ${finished})`,
     })
     .from(history)
-    .innerJoin(itemReferences, joinCurrentEntries(playlistId))
+    .innerJoin(itemReferences, joinCurrentEntries(playlistId, merging))
     .where(and(eq(itemType, 'episode'), isNotNull(groupKey)))
-    .groupBy(groupKey)
+    .groupBy(selectMergeKey(merging))
     .all();
 }

@@ -9,7 +9,7 @@ import {
   readReferenceBatches,
   type ItemReference,
 } from '~/db/user/itemReferences';
-import { createEpisodeId } from '~/iptv/ids';
+import { createEpisodeId, parseEpisodeId } from '~/iptv/ids';
 import { createErrorLogger } from '~/utils/diagnostics';
 
 import {
@@ -87,6 +87,9 @@ function updateReference(
     groupKey: listing.groupKey,
     ...(episodeKey === null
       ? { itemType: listing.kind, itemId: listing.id }
-      : { seriesId: listing.id, itemId: createEpisodeId(listing.id, episodeKey) }),
+      : {
+          seriesId: listing.id,
+          itemId: createEpisodeId(listing.id, parseEpisodeId(reference.itemId).key),
+        }),
   };
 }

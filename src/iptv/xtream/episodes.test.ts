@@ -61,3 +61,20 @@ it('stores the stream URL with the password masked', () => {
     'http://tv.example/series/deniz/{password}/9.mkv'
   );
 });
+
+it.each([
+  [{ air_date: '2026-12-03' }, '2026-12-03'],
+  [{ releasedate: '2026-12-03 20:00:00' }, '2026-12-03'],
+  [{ releasedate: '0000-00-00' }, null],
+  [{ release_date: 2026 }, null],
+])('reads from info %j the date %j', (info, expected) => {
+  expect(parseRow({ info }).airDate).toBe(expected);
+});
+
+it.each([
+  ['1700000000', 1_700_000_000],
+  ['1700000000000', null],
+  ['', null],
+])('reads added=%j as %j', (added, expected) => {
+  expect(parseRow({ added }).addedAtSec).toBe(expected);
+});

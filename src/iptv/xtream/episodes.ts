@@ -13,18 +13,26 @@ import {
   readNonNegativeInteger,
   readObject,
   readPositiveInteger,
+  readText,
   type JsonObject,
 } from './fields';
 import { getMaskedStreamUrlPrefix, type XtreamLogin } from './urls';
 
 export type XtreamEpisode = Omit<EpisodeRecord, 'seriesId' | 'streamOptions'> & {
   imageUrl: string | null;
+  synopsis: string | null;
+  /** `YYYY-MM-DD`. */
+  airDate: string | null;
+  /** Unix time. */
+  addedAtSec: number | null;
 };
 
 type UnkeyedEpisode = Omit<XtreamEpisode, 'key'>;
 
 /** `groupSeason` and `index` are the row's position in `episodes`. */
 type PositionedRow = { row: JsonObject; groupSeason: number | null; index: number };
+
+const DATE_PATTERN = /^(?:19|20)\d\d-(?:0[1-9]|1[0-2])-(?:0[1-9]|[12]\d|3[01])/;
 
 /** Reads a `get_series_info` response. Drops rows that have no id or repeat one. */
 export function parseEpisodes(response: unknown, login: XtreamLogin): XtreamEpisode[] {
@@ -45,11 +53,25 @@ export function parseEpisodes(response: unknown, login: XtreamLogin): XtreamEpis
       streamUrl: `${urlPrefix}${streamId}.${readExtension(row.container_extension)}`,
       durationSec: readPositiveInteger(info.duration_secs),
       imageUrl: readImageUrl(info.movie_image, maskPassword),
+      synopsis: readName(maskPassword(readText(info.plot) ?? readText(info.overview) ?? '')),
+      airDate: readAirDate(info),
+      addedAtSec: readPastTimeSec(row.added),
     };
   }
 
   const rows = uniqBy(listEpisodeRows(readObject(response).episodes), ({ row }) => readId(row.id));
   return addKeys(rows.map(mapRow).filter((episode) => episode !== null));
+}
+
+function readAirDate(info: JsonObject): string | null {
+  const date = readText(info.air_date || info.releasedate || info.release_date || info.releaseDate);
+  return DATE_PATTERN.exec(date ?? '')?.[0] ?? null;
+}
+
+/** A time in the future would keep an episode new. */
+function readPastTimeSec(value: unknown): number | null {
+  const timeSec = readPositiveInteger(value);
+  return timeSec !== null && timeSec * 1000 <= Date.now() ? timeSec : null;
 }
 
 function addKeys(episodes: UnkeyedEpisode[]): XtreamEpisode[] {

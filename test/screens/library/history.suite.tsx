@@ -8,6 +8,7 @@ import { installPlaylist, renderApp, renderAppWithPlaylist } from '../../renderA
 import { findByTitle } from '../../subscription';
 import { serveBody } from '../../testProvider';
 import { findButton, navigateTo, pressButton, queryButton } from '../../userActions';
+import { openWatchHistory } from '../../watchHistory';
 
 /** Opens History with the position 5:00 of two movies. */
 async function renderHistory() {
@@ -51,6 +52,24 @@ describe('History', () => {
 
     await waitFor(() => expect(queryButton(/^Deep Hush/)).not.toBeOnTheScreen());
     expect(queryButton(/^Tax Returns Explained/)).toBeOnTheScreen();
+  });
+
+  it('names the episode that it is about to remove', async () => {
+    const installation = await installPlaylist();
+    await (
+      await openWatchHistory(installation)
+    ).playEpisode('Polar Static', { season: 2, number: 3 });
+    const { dialogs } = await renderApp({
+      services: installation.services,
+      initialUrl: '/history',
+    });
+
+    await pressButton('Remove from history: Polar Static · S2 E3');
+
+    await screen.findByText('Nothing watched yet');
+    expect(dialogs.requestConfirmation.mock.calls).toMatchObject([
+      [{ title: 'Remove “Polar Static · S2 E3”?' }],
+    ]);
   });
 
   it('clears every row after a confirmation', async () => {

@@ -55,10 +55,10 @@ describe('Movie Detail', () => {
     expect(screen.getByText('Defne Aksoylu')).toBeOnTheScreen();
   });
 
-  it('opens the trailer in the browser', async () => {
+  it('opens the trailer in the browser from its only entry', async () => {
     await openTmdbMovie();
 
-    await pressButton('Trailer');
+    await pressButton(/^Trailer/);
 
     expect(openBrowserAsync).toHaveBeenCalledWith('https://www.youtube.com/watch?v=abc');
   });

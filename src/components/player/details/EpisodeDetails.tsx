@@ -1,9 +1,9 @@
-import { useCallback, useEffect, useState } from 'react';
+import keyBy from 'lodash/keyBy';
+import { useCallback, useEffect, useMemo, useState } from 'react';
 import { View } from 'react-native';
 
-import { useSeriesProgress } from '~/data/query.continueWatching';
 import { useTitleDetails } from '~/data/query.details';
-import { useEpisodePages } from '~/data/query.episodes';
+import { useEpisodePages, useSeriesProgress } from '~/data/query.episodes';
 import { useTmdbEpisodes } from '~/data/query.tmdb';
 import { usePlaybackController } from '~/data/usePlayback';
 import type { Episode } from '~/db/catalog/episodes';
@@ -13,6 +13,7 @@ import { createSiblingRequest } from '~/playback/playbackRequest';
 import { joinCaption } from '~/utils/text';
 
 import { DetailsHeading } from './DetailsHeading';
+import { formatEpisodeCode } from '../../catalog/formatEpisodeCode';
 import { AppText } from '../../common/AppText';
 import { Icon } from '../../common/Icon';
 import { EpisodeButton } from '../../details/EpisodeButton';
@@ -38,6 +39,7 @@ export function EpisodeDetails({ series, episode }: { series: Series; episode: E
   const tmdbEpisodes = useTmdbEpisodes(tmdbId, season);
   const tmdbTitle = useTmdbEpisodes(tmdbId, episode.season)?.[episode.number]?.title;
   const progress = useSeriesProgress(series).data;
+  const statesById = useMemo(() => keyBy(progress?.episodes, 'id'), [progress]);
   const pages = useEpisodePages(series.id, season);
 
   // The list opens at the playing episode, which can be on a later page of a long season.
@@ -56,8 +58,7 @@ export function EpisodeDetails({ series, episode }: { series: Series; episode: E
           <EpisodeButton
             episode={item}
             tmdbEpisode={tmdbEpisodes?.[item.number]}
-            isWatched={progress?.watchedEpisodeIds.has(item.id) ?? false}
-            progress={progress?.progressByEpisodeId.get(item.id) ?? null}
+            state={statesById[item.id]}
             hasWideStill={hasWideStill}
             isPlaying={isPlaying}
             onPress={() => playback.playRequest(createSiblingRequest(request, item.id))}
@@ -66,7 +67,7 @@ export function EpisodeDetails({ series, episode }: { series: Series; episode: E
         </View>
       );
     },
-    [playback, request, tmdbEpisodes, progress, hasWideStill]
+    [playback, request, tmdbEpisodes, statesById, hasWideStill]
   );
 
   const { number } = episode;
@@ -74,10 +75,7 @@ export function EpisodeDetails({ series, episode }: { series: Series; episode: E
     <View className="gap-3 py-1.5 pt-3">
       <DetailsHeading
         title={episode.title || tmdbTitle || t('details.episode', { number })}
-        caption={joinCaption([
-          t('common.episodeCode', { season: episode.season, number }),
-          series.title,
-        ])}
+        caption={joinCaption([formatEpisodeCode({ t }, episode), series.title])}
       />
       {episode.synopsis ? (
         <AppText variant="secondary" numberOfLines={2} className="px-4">
@@ -87,7 +85,7 @@ export function EpisodeDetails({ series, episode }: { series: Series; episode: E
       <PlayerActions />
       <View className="border-t border-surfaceRaised pt-1.5">
         <SeasonChips
-          seasons={progress?.seasons.map((entry) => entry.season) ?? [season]}
+          episodes={progress?.episodes ?? [{ season, isNew: false }]}
           selectedSeason={season}
           onSelect={(selectedSeason) =>
             setChoice({ episodeId: episode.id, season: selectedSeason })

@@ -1,0 +1,2 @@
+ALTER TABLE `provider_details` ADD `fetched_at_ms` integer DEFAULT 0 NOT NULL;--> statement-breakpoint
+CREATE INDEX `episodes_by_added` ON `episodes` (`added_at_sec`,`series_id`) WHERE added_at_sec IS NOT NULL;
