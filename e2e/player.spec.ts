@@ -75,3 +75,24 @@ test('acceptance check 8: 2x and +15 set the rate to 2 and add 15 s to the posit
   await clickButton(page, 'Play');
   await expect(page.locator('video')).toHaveJSProperty('playbackRate', 2);
 });
+
+test('a refusal clip in place of a resumed movie fails, and keeps the position', async ({
+  page,
+}) => {
+  await openTitle(page, 'Movies', /^Deep Hush/);
+  await clickButton(page, 'Play');
+  await pauseAtStart(page);
+  await dragSeekBar(page, 300 / FILM_DURATION_SEC);
+  await clickButton(page, 'Back');
+  await page.route(/\/movie\/demo\//, (route) =>
+    route.continue({ url: route.request().url().replace('/movie/', '/series/') })
+  );
+
+  await clickButton(page, /^Resume.*5:00/);
+  await expect(page.getByText('This stream won’t play')).toBeVisible();
+  // The controls, which have their own Back button, fade out.
+  await expect(page.getByRole('slider')).toBeHidden();
+  await clickButton(page, 'Back');
+
+  await expect(page.getByRole('button', { name: /^Resume.*5:00/ })).toBeVisible();
+});

@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { execFileSync } from 'node:child_process';
 import { cpSync, readFileSync, symlinkSync } from 'node:fs';
 import path from 'node:path';
 
@@ -41,10 +42,22 @@ function verifyIosProject(infoPlist: string, appDelegate: string): void {
   );
   // Picture-in-picture requires the audio background mode.
   assert.match(plist, /UIBackgroundModes<\/key><array><string>audio<\/string><\/array>/);
+  // The status bar options of react-native-screens require it.
+  assert.match(plist, /UIViewControllerBasedStatusBarAppearance<\/key><true\/>/);
   for (const orientation of ['Portrait', 'LandscapeLeft', 'LandscapeRight']) {
     assert.match(plist, new RegExp(`<string>UIInterfaceOrientation${orientation}</string>`));
   }
   assert.deepEqual(listMatches(plist, /<key>(\w+)UsageDescription</g), ['NSLocalNetwork']);
+}
+
+/** Without `buildFromSource`, Android links a prebuilt expo-video that lacks the patch. */
+function verifyAutolinking(): void {
+  const output = execFileSync(
+    'npx',
+    ['expo-modules-autolinking', 'resolve', '--platform', 'android', '--json'],
+    { cwd: PROJECT_DIRECTORY, encoding: 'utf8' }
+  );
+  assert.deepEqual(JSON.parse(output).configuration, { buildFromSource: ['expo-video'] });
 }
 
 const directory = createTemporaryDirectory();
@@ -64,4 +77,5 @@ verifyIosProject(
   readGeneratedFile('ios/Seyir/Info.plist'),
   readGeneratedFile('ios/Seyir/AppDelegate.swift')
 );
+verifyAutolinking();
 console.log('The generated Android and iOS projects have the expected settings.');

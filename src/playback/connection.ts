@@ -60,7 +60,7 @@ function scheduleAttempt(state: PlaybackState, attemptIndex: number, nowMs: numb
   const attempt = state.attempts[attemptIndex];
   // Index 0 makes a retry begin with the same attempt as this list did.
   if (!isStreamReachable(state, attempt))
-    return { ...closedState, status: 'offline', attemptIndex: 0 };
+    return { ...closedState, status: 'offline', attemptIndex: 0, requiresForeground: false };
   if (!attempt || hasListTimedOut(state, nowMs)) return markFailed(state, nowMs);
   return {
     ...closedState,

@@ -5,10 +5,10 @@ import type { TextStyle } from 'react-native';
 
 export const FONT_ASSETS = { Roboto_400Regular, Roboto_500Medium, Rosario_700Bold };
 
-// Rosario's default digits are old-style, and its "fi" ligature hides Turkish's dotted i.
+// Rosario's default digits are old-style.
 const DISPLAY: TextStyle = {
   fontFamily: 'Rosario_700Bold',
-  fontVariant: ['lining-nums', 'no-common-ligatures'],
+  fontVariant: ['lining-nums'],
 };
 const REGULAR = { fontFamily: 'Roboto_400Regular' };
 const MEDIUM = { fontFamily: 'Roboto_500Medium' };
@@ -32,6 +32,10 @@ export const TEXT_STYLES = {
 export const INPUT_TEXT_STYLE: TextStyle = { ...REGULAR, fontSize: 16 };
 
 export type TextVariant = keyof typeof TEXT_STYLES;
+
+export function hasDisplayFont(variant: TextVariant): boolean {
+  return TEXT_STYLES[variant].fontFamily === DISPLAY.fontFamily;
+}
 
 /** Headings grow less than body text, so that a long word still fits on a small phone. */
 export const MAX_HEADING_SCALES: Partial<Record<TextVariant, number>> = {

@@ -1,5 +1,4 @@
-import { useIsFocused } from 'expo-router';
-import { StatusBar } from 'expo-status-bar';
+import { Stack } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -23,13 +22,14 @@ export function DetailTopBar({ item, hasBackdrop, isScrolled }: Props) {
   const { t } = useTranslator();
   const { mode, palette, colors } = useTheme();
   const { top } = useSafeAreaInsets();
-  const isFocused = useIsFocused();
   const isOverArtwork = hasBackdrop && !isScrolled;
   const buttonBackground = isOverArtwork ? 'scrim' : 'surface';
 
   return (
     <View className="absolute inset-x-0 top-0 z-10" style={{ paddingTop: top }}>
-      {isOverArtwork && isFocused && <StatusBar style="light" />}
+      <Stack.Screen
+        options={{ statusBarStyle: isOverArtwork || mode === 'dark' ? 'light' : 'dark' }}
+      />
       {!isOverArtwork && (
         <Animated.View
           entering={FadeIn}

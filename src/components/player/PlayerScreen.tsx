@@ -1,5 +1,4 @@
 import { Stack, useFocusEffect } from 'expo-router';
-import { StatusBar } from 'expo-status-bar';
 import { useCallback, useEffect, useEffectEvent, useLayoutEffect } from 'react';
 import { View } from 'react-native';
 
@@ -45,9 +44,10 @@ export function PlayerScreen({ link, orientation }: Props) {
       <Stack.Screen
         options={{
           orientation: FIXED_ORIENTATIONS.find((name) => name === orientation) ?? 'default',
+          statusBarStyle: 'light',
+          statusBarHidden: isLandscape,
         }}
       />
-      <StatusBar style="light" hidden={isLandscape} />
     </View>
   );
 }

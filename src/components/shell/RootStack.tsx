@@ -6,7 +6,6 @@ import {
   type NativeStackNavigationOptions,
   type Theme,
 } from 'expo-router';
-import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect, useMemo, type ReactNode } from 'react';
 
@@ -71,9 +70,13 @@ export function RootStack() {
 
   return (
     <ThemeProvider value={navigationTheme}>
-      <StatusBar style={mode === 'dark' ? 'light' : 'dark'} />
       <Stack
-        screenOptions={({ route }) => getScreenOptions(route.name)}
+        screenOptions={({ route }) => ({
+          ...getScreenOptions(route.name),
+          // iOS ignores `<StatusBar>` under react-native-screens.
+          statusBarStyle: mode === 'dark' ? 'light' : 'dark',
+          statusBarHidden: false,
+        })}
         screenLayout={({ route, children }) => (
           <MiniPlayerInsetProvider routeName={route.name}>{children}</MiniPlayerInsetProvider>
         )}>

@@ -55,7 +55,8 @@ export const playerTexts = {
   'picture-4:3': { en: '4:3', tr: '4:3' },
   audioDelay: { en: 'Audio delay', tr: 'Ses gecikmesi' },
   subtitleSize: { en: 'Subtitle size', tr: 'Altyazı boyutu' },
-  percent: { en: '{{percent}}%', tr: '%{{percent}}' },
+  // i18n-js also reads `%{` as the start of a placeholder.
+  percent: { en: '%{percent}%', tr: '%%{percent}' },
   decrease: { en: '{{name}}: decrease', tr: '{{name}}: azalt' },
   increase: { en: '{{name}}: increase', tr: '{{name}}: artır' },
   adjustmentsNeedVlc: {

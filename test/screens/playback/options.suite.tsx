@@ -3,7 +3,9 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { findTmdbDetails } from '~/api/tmdbLookup';
 import { getPlayerHref } from '~/components/navigation/hrefs';
 import { updateCategories } from '~/parental/categories';
+import { settingsStore$ } from '~/store/store-settings';
 
+import { fakeScheduleDate, renderWithGuide } from './guideSchedule';
 import { createFakeTmdb } from '../../fakes/createFakeTmdb';
 import { formatPlaylist } from '../../formatPlaylist';
 import { enableParentalControls, enterPin } from '../../parentalActions';
@@ -20,6 +22,7 @@ import { findButton, navigateTo, pressButton } from '../../userActions';
 import { listHistory, listVersions } from '../../viewerLibrary';
 
 const MOVIE_ID = 'movie:203';
+const CHANNEL_ID = 'live;TR | News;TR: Kuzey SD';
 const ENTRIES = [
   { name: 'TR: Kuzey SD', group: 'TR | News', url: 'http://tv.example/sd.m3u8' },
   { name: 'TR: Kuzey HD', group: 'TR | News', url: 'http://tv.example/hd.m3u8' },
@@ -31,7 +34,7 @@ const chooseOption = async (name) => fireEvent.press(await screen.findByRole('ra
 
 async function playChannel() {
   const installation = await installPlaylist(serveBody(formatPlaylist(ENTRIES)));
-  const player = await launchPlayer('live', 'live;TR | News;TR: Kuzey SD', { installation });
+  const player = await launchPlayer('live', CHANNEL_ID, { installation });
   return { ...installation, player: await startConnection(player, 1) };
 }
 
@@ -83,6 +86,37 @@ describe('the Quality sheet', () => {
 
     expect((await waitForConnection(player, 2)).uri).toBe('http://tv.example/hd.m3u8');
     expect(screen.queryByText('TR: Kuzey FHD')).toBeNull();
+  });
+});
+
+describe('catch-up of a merged channel', () => {
+  beforeEach(fakeScheduleDate);
+
+  it('uses the only version with an archive', async () => {
+    const { player } = await renderWithGuide(
+      `/player?itemType=live&itemId=${encodeURIComponent(CHANNEL_ID)}`,
+      [
+        { ...ENTRIES[0], attributes: 'tvg-id="kuzey.tr"' },
+        { ...ENTRIES[1], attributes: 'catchup="shift"' },
+        ENTRIES[2],
+      ]
+    );
+    await startConnection(player, 1);
+
+    await pressButton('Start over');
+
+    expect((await waitForConnection(player, 2)).uri).toMatch(/\/hd\.m3u8\?utc=/);
+  });
+});
+
+describe('the status bar', () => {
+  it('is light on the Player in the light theme', async () => {
+    settingsStore$.theme.set('light');
+
+    await playMovie();
+
+    const nativeScreens = screen.container.queryAll(({ props }) => props.statusBarStyle);
+    expect(nativeScreens.at(-1).props.statusBarStyle).toBe('light');
   });
 });
 
