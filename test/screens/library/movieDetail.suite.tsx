@@ -12,10 +12,11 @@ import { updateCategories } from '~/parental/categories';
 
 import { openDetails } from './openDetails';
 import { createTmdbDetails } from '../../fakes/createFakeTmdb';
+import { formatPlaylist } from '../../formatPlaylist';
 import { enableParentalControls, enterPin } from '../../parentalActions';
 import { expectPlayback } from '../../playerActions';
 import { installApiPlaylist, installPlaylist, renderAppWithPlaylist } from '../../renderApp';
-import { provider } from '../../testProvider';
+import { provider, serveBody } from '../../testProvider';
 import { findButton, pressButton, queryButton } from '../../userActions';
 import { openWatchHistory } from '../../watchHistory';
 
@@ -186,6 +187,18 @@ describe('Movie Detail', () => {
     await enterPin();
 
     await screen.findByText('2021');
+    await act(() => setTimeout(10));
+    expect(installation.services.tmdb.searchTitles).not.toHaveBeenCalled();
+  });
+
+  it('does not send TMDB the title of a movie that an adult category lists too', async () => {
+    const url = 'http://tv.example/movie/midnight.mp4';
+    const entries = ['Popular', 'XXX'].map((group) => ({ name: 'Midnight (2021)', group, url }));
+    const installation = await installPlaylist(serveBody(formatPlaylist(entries)));
+
+    await openDetails(installation, 'movie', 'Midnight');
+
+    await screen.findByText(/Popular/);
     await act(() => setTimeout(10));
     expect(installation.services.tmdb.searchTitles).not.toHaveBeenCalled();
   });
