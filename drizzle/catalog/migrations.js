@@ -8,6 +8,7 @@ import m0003 from './0003_version_defaults.sql';
 import m0004 from './0004_numbered_episode_keys.sql';
 import m0005 from './0005_url_names.sql';
 import m0006 from './0006_episode_checks.sql';
+import m0007 from './0007_shared_url_categories.sql';
 
   export default {
     journal,
@@ -18,7 +19,8 @@ m0002,
 m0003,
 m0004,
 m0005,
-m0006
+m0006,
+m0007
     }
   }
   

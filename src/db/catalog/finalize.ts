@@ -48,6 +48,11 @@ const STORE_SHARED_URLS = `
     GROUP BY stream_url HAVING min(item_id) <> max(item_id)
   ), json_each(item_ids) AS sharing_item`;
 
+const STORE_SHARED_URL_CATEGORIES = `
+  INSERT OR IGNORE INTO shared_url_categories (stream_url, category_position)
+  SELECT shared_urls.stream_url, category_position
+  FROM shared_urls CROSS JOIN items ON items.id = item_id`;
+
 // NOT INDEXED reads the table in order. An index would read each row from another page.
 const COUNT_CATEGORY_ITEMS = `
   UPDATE categories SET item_count = counts.item_count, group_count = counts.group_count
@@ -69,6 +74,7 @@ const STATEMENTS = [
   DELETE_REPEATS_WITHIN_CATEGORY,
   NUMBER_REPEATED_EPISODES,
   STORE_SHARED_URLS,
+  STORE_SHARED_URL_CATEGORIES,
   ...GROUP_KEY_STATEMENTS,
   COUNT_CATEGORY_ITEMS,
   DELETE_EMPTY_CATEGORIES,

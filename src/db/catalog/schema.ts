@@ -101,6 +101,13 @@ export const sharedUrls = sqliteTable(
   ]
 );
 
+/** The categories of each shared URL. Thousands of items can have one placeholder URL. */
+export const sharedUrlCategories = sqliteTable(
+  'shared_url_categories',
+  { streamUrl: text().notNull(), categoryPosition: integer().notNull() },
+  (table) => [primaryKey({ columns: [table.streamUrl, table.categoryPosition] })]
+);
+
 /** The longer words of `item_search`, in which a misspelled search word finds its corrections. */
 export const searchWords = sqliteTable('search_words', { word: text().primaryKey() });
 

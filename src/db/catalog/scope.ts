@@ -46,7 +46,7 @@ export function matchUnlocked(scope: CatalogScope, item: ItemTable): SQL {
   if (lockedCategoryIds.length === 0) return isCategoryOpen;
   // Without `+`, SQLite searches the index once for each locked category.
   return sql`${isCategoryOpen} AND NOT EXISTS (
-    SELECT 1 FROM ${selectStreamListings(item.id)}
+    SELECT 1 FROM ${selectStreamCategories(item.id)}
     WHERE +category_position IN ${selectCategoryPositions(lockedCategoryIds)})`;
 }
 
@@ -55,13 +55,14 @@ export function matchVisible(scope: CatalogScope, item: ItemTable): SQL {
   return excludeCategories(item, scope.hiddenCategoryIds);
 }
 
-/** Returns a subquery of the rows that have `itemId`, or one of that item's URLs. */
-export function selectStreamListings(itemId: Column | string): SQL {
+/** Returns a subquery of the categories that list `itemId`, or one of that item's URLs. */
+export function selectStreamCategories(itemId: Column | string): SQL {
   return sql`(
-    SELECT listing.category_position FROM (SELECT 1)
-    LEFT JOIN shared_urls AS own_url ON own_url.item_id = ${itemId}
-    LEFT JOIN shared_urls AS same_url ON same_url.stream_url = own_url.stream_url
-    CROSS JOIN items AS listing ON listing.id = coalesce(same_url.item_id, ${itemId}))`;
+    SELECT coalesce(url_category.category_position, listing.category_position) AS category_position
+    FROM items AS listing
+    LEFT JOIN shared_urls ON shared_urls.item_id = listing.id
+    LEFT JOIN shared_url_categories AS url_category ON url_category.stream_url = shared_urls.stream_url
+    WHERE listing.id = ${itemId})`;
 }
 
 function excludeCategories(item: ItemTable, categoryIds: readonly string[]): SQL {

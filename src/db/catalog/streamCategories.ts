@@ -5,7 +5,7 @@ import type { ItemType } from '~/iptv/types';
 
 import type { Database } from '../database';
 import { categories, items } from './schema';
-import { selectStreamListings } from './scope';
+import { selectStreamCategories } from './scope';
 
 export type ItemCategoryIds = {
   /** The categories that list the item under its id. */
@@ -29,7 +29,7 @@ export async function listItemCategoryIds(
   const streamCategories = await database
     .select({ id: categories.id })
     .from(categories)
-    .where(inArray(categories.position, selectStreamListings(listedId)));
+    .where(inArray(categories.position, selectStreamCategories(listedId)));
   return {
     ownCategoryIds: ownCategories.map(({ id }) => id),
     streamCategoryIds: streamCategories.map(({ id }) => id),
