@@ -6,7 +6,8 @@ const colorTokens = Object.keys(palettes[0].dark);
 
 /** @type {import('tailwindcss').Config} */
 module.exports = {
-  content: ['./src/**/*.{ts,tsx}'],
+  // Tailwind reads a regular expression's character set as a class, which fails a native bundle.
+  content: ['./src/**/*.tsx'],
   presets: [require('nativewind/preset')],
   darkMode: 'class',
   theme: {
