@@ -2,6 +2,7 @@ import { Gunzip } from 'fflate';
 
 import { assertWithinLimit, type ImportLimits } from '~/iptv/limits';
 import { READ_CHUNK_BYTES, type FileLocation, type FileService } from '~/services/files';
+import { createErrorLogger } from '~/utils/diagnostics';
 import { toImportError } from '~/utils/errors';
 
 // Inflating runs in JavaScript. Small reads keep each task short, because every read yields.
@@ -19,8 +20,25 @@ export async function* readBodyChunks(
   chunkBytes?: number
 ): AsyncGenerator<Uint8Array> {
   yield* (await isGzipFile(files, location))
-    ? inflateChunks(files.readChunks(location, GZIP_CHUNK_BYTES), limits)
-    : files.readChunks(location, chunkBytes);
+    ? inflateChunks(readAhead(files.readChunks(location, GZIP_CHUNK_BYTES)), limits)
+    : readAhead(files.readChunks(location, chunkBytes));
+}
+
+/** Requests the next chunk before it yields one, so that the file is read during the parsing. */
+async function* readAhead(chunks: AsyncIterable<Uint8Array>): AsyncGenerator<Uint8Array> {
+  const iterator = chunks[Symbol.asyncIterator]();
+  try {
+    let result = await iterator.next();
+    while (!result.done) {
+      const nextResult = iterator.next();
+      // A caller that stops early never awaits it.
+      nextResult.catch(createErrorLogger('readChunk'));
+      yield result.value;
+      result = await nextResult;
+    }
+  } finally {
+    await iterator.return?.();
+  }
 }
 
 /** Servers label gzip files inconsistently, so neither the extension nor a header is reliable. */

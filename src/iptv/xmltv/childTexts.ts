@@ -1,7 +1,7 @@
 import { decodeText, NAME_TERMINATORS } from './markup';
 
 type ChildTag = { startPrefix: string; endPrefix: string };
-export type ChildText = { startIndex: number; textIndex: number; endIndex: number; text: string };
+export type ChildText = { startIndex: number; textIndex: number; text: string };
 
 export const TITLE_TAG: ChildTag = { startPrefix: '<title', endPrefix: '</title' };
 export const DESCRIPTION_TAG: ChildTag = { startPrefix: '<desc', endPrefix: '</desc' };
@@ -9,13 +9,21 @@ export const NAME_TAG: ChildTag = { startPrefix: '<display-name', endPrefix: '</
 
 const LANGUAGE_PATTERN = /\slang\s*=\s*["']([a-z]+)/i;
 
-/** Returns the non-empty `tag` elements of normalized `content`. */
-export function listChildTexts(content: string, tag: ChildTag): ChildText[] {
+/** Returns the non-empty elements of normalized `content` that have the given tag. */
+export function listChildTexts(content: string, { startPrefix, endPrefix }: ChildTag): ChildText[] {
   const children = [];
-  let child = findNextChild(content, tag, 0);
-  while (child) {
-    children.push(child);
-    child = findNextChild(content, tag, child.endIndex);
+  let startIndex = content.indexOf(startPrefix);
+  while (startIndex !== -1) {
+    let endIndex = startIndex + startPrefix.length;
+    if (NAME_TERMINATORS.includes(content.charAt(endIndex))) {
+      // The only attribute of these elements is `lang`, so the first `>` ends the start tag.
+      const textIndex = content.indexOf('>', endIndex) + 1;
+      endIndex = content[textIndex - 2] === '/' ? textIndex : content.indexOf(endPrefix, textIndex);
+      if (textIndex === 0 || endIndex === -1) break;
+      const text = decodeText(content.slice(textIndex, endIndex));
+      if (text !== '') children.push({ startIndex, textIndex, text });
+    }
+    startIndex = content.indexOf(startPrefix, endIndex);
   }
   return children;
 }
@@ -32,20 +40,3 @@ export function findTranslation(
   })?.text;
 }
 
-/** The only attribute of these elements is `lang`, so the first `>` ends the start tag. */
-function findNextChild(content: string, tag: ChildTag, fromIndex: number): ChildText | null {
-  const { startPrefix, endPrefix } = tag;
-  let startIndex = content.indexOf(startPrefix, fromIndex);
-  while (startIndex !== -1) {
-    let endIndex = startIndex + startPrefix.length;
-    if (NAME_TERMINATORS.includes(content.charAt(endIndex))) {
-      const textIndex = content.indexOf('>', endIndex) + 1;
-      endIndex = content[textIndex - 2] === '/' ? textIndex : content.indexOf(endPrefix, textIndex);
-      if (textIndex === 0 || endIndex === -1) return null;
-      const text = decodeText(content.slice(textIndex, endIndex));
-      if (text !== '') return { startIndex, textIndex, endIndex, text };
-    }
-    startIndex = content.indexOf(startPrefix, endIndex);
-  }
-  return null;
-}
