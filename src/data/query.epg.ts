@@ -8,6 +8,7 @@ import { useIsFocused } from 'expo-router';
 import { createContext, use, useEffect } from 'react';
 
 import type { LiveChannel } from '~/db/catalog/items';
+import { listGuideCandidates, type GuideCandidates } from '~/db/epg/guideChannels';
 import {
   findGuideRange,
   findProgrammeDetails,
@@ -18,6 +19,7 @@ import {
   DAY_SEC,
   findNowNext,
   floorTime,
+  getNowSec,
   GUIDE_DAY_COUNT,
   removeOverlaps,
   type NowNext,
@@ -27,6 +29,7 @@ import {
 } from '~/iptv/xmltv/programmes';
 
 import { getCachedShortEpg, useHasShortEpg, useShortEpg } from './query.shortEpg';
+import { useCatalogAccess } from './useCatalogAccess';
 import { useClock } from './useClock';
 import { useEpgAccess, type EpgAccess } from './useEpgAccess';
 
@@ -60,6 +63,38 @@ export function useHasGuide(): boolean {
   return useHasShortEpg(useEpgAccess()) || guideEndSec > nowSec - GUIDE_DAY_COUNT * DAY_SEC;
 }
 
+/** True while XMLTV or the short EPG has programmes ahead. Undefined while loading. */
+export function useHasCurrentGuide(): boolean | undefined {
+  const { nowSec } = useClock();
+  const { data: guideRange, isPending } = useGuideRange();
+  const hasShortEpg = useHasShortEpg(useEpgAccess());
+  return isPending ? undefined : hasShortEpg || (guideRange?.matchedEndSec ?? 0) > nowSec;
+}
+
+/** True when there is an XMLTV guide to choose a channel from. */
+export function useHasGuideChannels(): boolean {
+  return Boolean(useGuideRange().data);
+}
+
+/** The result is null without an XMLTV guide. */
+export function useGuideCandidates(
+  channel: LiveChannel,
+  search: string
+): UseQueryResult<GuideCandidates | null> {
+  const epgAccess = useEpgAccess();
+  const catalogAccess = useCatalogAccess();
+  return useQuery({
+    ...catalogAccess.getQueryOptions('epg', ['candidates', channel.id, search]),
+    // The current programmes are read again for each opening.
+    gcTime: 0,
+    async queryFn() {
+      const epgScope = await epgAccess.openScope();
+      const query = { channel, search, nowSec: getNowSec() };
+      return epgScope && listGuideCandidates(epgScope, await catalogAccess.openScope(), query);
+    },
+  });
+}
+
 /** Returns the programmes that overlap `range` and the one after them, or undefined while loading. */
 export function useProgrammes(
   channel: LiveChannel,
@@ -67,12 +102,12 @@ export function useProgrammes(
   nowSec: number
 ): Programme[] | undefined {
   const access = useEpgAccess();
-  const storedProgrammes = useStoredProgrammes(access, channel, range);
+  const { programmes: storedProgrammes, hasChoice } = useStoredProgrammes(access, channel, range);
   const { data: guideRange, isPending } = useQuery(getGuideRangeQuery(access));
   // A failed refresh keeps the previous guide, also after its last programme.
   const needsShortEpg =
-    access.isApiPlaylist && !isPending && (guideRange?.matchedEndSec ?? 0) < nowSec;
-  const shortEpg = useShortEpg(access, channel, needsShortEpg);
+    access.isApiPlaylist && !isPending && !hasChoice && (guideRange?.matchedEndSec ?? 0) < nowSec;
+  const shortEpg = useShortEpg(access, channel, needsShortEpg, nowSec);
 
   if (!needsShortEpg) return storedProgrammes;
   return storedProgrammes && shortEpg && removeOverlaps([...storedProgrammes, ...shortEpg]);
@@ -82,7 +117,7 @@ function useStoredProgrammes(
   access: EpgAccess,
   channel: LiveChannel,
   range: TimeRange
-): Programme[] | undefined {
+): { programmes: Programme[] | undefined; hasChoice: boolean } {
   const page = use(EpgPageContext) ?? { key: channel.id, channels: [channel] };
   const { data, isError } = useQuery({
     queryKey: access.getQueryKey('programmes', range, page.key),
@@ -90,19 +125,26 @@ function useStoredProgrammes(
     placeholderData: keepPreviousData,
     async queryFn() {
       const scope = await access.openScope();
-      return scope && { range, byChannelId: await listProgrammes(scope, page.channels, range) };
+      if (!scope) return null;
+      const byChannelId = await listProgrammes(scope, page.channels, range);
+      return { range, byChannelId, chosenGroupKeys: [...scope.choices.keys()] };
     },
   });
 
-  if (isError || data === null) return NO_PROGRAMMES;
+  if (isError || data === null) return { programmes: NO_PROGRAMMES, hasChoice: false };
   // The previous result is a placeholder only for a `range` that overlaps or adjoins its own.
   const isAdjacent =
     data && data.range.startSec <= range.endSec && data.range.endSec >= range.startSec;
-  return isAdjacent ? data.byChannelId[channel.id] : undefined;
+  return {
+    programmes: isAdjacent ? data.byChannelId[channel.id] : undefined,
+    hasChoice: data?.chosenGroupKeys.includes(channel.groupKey) ?? false,
+  };
 }
 
 /** Re-renders on each minute, and when the programme changes. */
-export function useNowNext(channel: LiveChannel): NowNext & { nowSec: number } {
+export function useNowNext(
+  channel: LiveChannel
+): NowNext & { nowSec: number; hasNoGuide: boolean } {
   const { nowSec, scheduleTick } = useClock();
   const startSec = floorTime(nowSec, NOW_NEXT_WINDOW_SEC);
   const endSec = startSec + NOW_NEXT_WINDOW_SEC;
@@ -112,7 +154,7 @@ export function useNowNext(channel: LiveChannel): NowNext & { nowSec: number } {
   const changeSec = Math.min(current?.endSec ?? next?.startSec ?? endSec, endSec);
   useEffect(() => scheduleTick(changeSec), [scheduleTick, changeSec]);
 
-  return { current, next, nowSec };
+  return { current, next, nowSec, hasNoGuide: programmes?.length === 0 };
 }
 
 export function useProgrammeDetails(

@@ -4,10 +4,17 @@ import { useIsFocused } from 'expo-router';
 import { openXtreamClient } from '~/api/xtreamAccount';
 import type { LiveChannel } from '~/db/catalog/items';
 import { getStreamId } from '~/iptv/ids';
-import { removeOverlaps, shiftRange, type ProgrammeDetails } from '~/iptv/xmltv/programmes';
+import {
+  getNowSec,
+  removeOverlaps,
+  shiftRange,
+  type ProgrammeDetails,
+} from '~/iptv/xmltv/programmes';
 import { createRateLimiter } from '~/utils/createRateLimiter';
 import { logError } from '~/utils/diagnostics';
+import { ImportError } from '~/utils/errors';
 
+import { queryKeys } from './queryKeys';
 import type { EpgAccess } from './useEpgAccess';
 import { useNetworkState } from './useNetworkState';
 import { useStorage } from './useStorage';
@@ -15,6 +22,9 @@ import { useStorage } from './useStorage';
 const LISTING_COUNT = 12;
 const CACHE_DURATION_MS = 30 * 60_000;
 const REQUEST_DELAY_MS = 200;
+const PAUSE_DURATION_SEC = 5 * 60;
+// 458 is the connection limit of an Xtream panel.
+const OVERLOAD_STATUSES = [429, 458, 503];
 
 // Providers block by IP address, so every screen and playlist shares one limiter.
 const runRateLimited = createRateLimiter(REQUEST_DELAY_MS);
@@ -34,18 +44,32 @@ export function getCachedShortEpg(
 export function useShortEpg(
   access: EpgAccess,
   channel: LiveChannel,
-  isNeeded: boolean
+  isNeeded: boolean,
+  nowSec: number
 ): ProgrammeDetails[] | undefined {
   const storage = useStorage();
   const { isConnected } = useNetworkState();
   const streamId = getStreamId(channel.id) ?? '';
+  const pauseKey = queryKeys.getAreaKey(access.playlistId, 'epg', 'pauseEndSec');
+  const { data: pauseEndSec = 0 } = useQuery<number>({
+    queryKey: pauseKey,
+    queryFn: skipToken,
+    gcTime: Infinity,
+  });
   // A provider has listings only for channels that it has linked to a guide channel.
-  const isEnabled = isNeeded && isConnected && channel.epgChannelId !== null;
+  const isEnabled =
+    isNeeded && isConnected && nowSec >= pauseEndSec && channel.epgChannelId !== null;
 
   async function fetchProgrammes(signal: AbortSignal): Promise<ProgrammeDetails[]> {
     const xtreamClient = await openXtreamClient(storage, access.playlistId, signal);
     const listings = removeOverlaps(await xtreamClient.getShortEpg(streamId, LISTING_COUNT));
     return listings.map((listing) => shiftRange(listing, access.offsetMinutes * 60));
+  }
+
+  /** The cancelled queries cache nothing, so they run again when the pause ends. */
+  function pauseRequests(client: QueryClient): void {
+    client.setQueryData(pauseKey, getNowSec() + PAUSE_DURATION_SEC);
+    void client.cancelQueries({ queryKey: access.getQueryKey('short') });
   }
 
   const { data } = useQuery({
@@ -61,6 +85,7 @@ export function useShortEpg(
       const programmes = await runRateLimited(() => fetchProgrammes(signal), signal).catch(
         (error: unknown) => {
           if (!signal.aborted) logError('fetchShortEpg', error);
+          if (isOverloadError(error)) pauseRequests(client);
           return getCachedShortEpg(client, access, channel.id);
         }
       );
@@ -69,6 +94,10 @@ export function useShortEpg(
     },
   });
   return isEnabled ? data : (data ?? []);
+}
+
+function isOverloadError(error: unknown): boolean {
+  return error instanceof ImportError && OVERLOAD_STATUSES.includes(error.failure.httpStatus ?? 0);
 }
 
 /** True once the provider has returned a listing for any channel. */

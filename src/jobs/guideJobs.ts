@@ -1,45 +1,71 @@
 import { listGuideSources } from '~/db/catalog/guideSources';
+import type { Database } from '~/db/database';
+import { endsBy, lacksSelectedChannels } from '~/db/epg/coverage';
 import { findEpgDatabase, type Storage } from '~/db/storage';
+import { listGuideChoices } from '~/db/user/channelPreferences';
 import { updatePlaylist, type Playlist } from '~/db/user/playlists';
 import { readPlaylistSecrets } from '~/db/user/playlistSecrets';
+import { readGuideSelection } from '~/importer/epg/guideSelection';
 import { listGuideUrls } from '~/importer/epg/guideUrls';
-import { importEpg, isEpgStale } from '~/importer/epg/importEpg';
+import { importEpg, isEpgStale, isUnusableFile } from '~/importer/epg/importEpg';
+import { HOUR_SEC } from '~/iptv/xmltv/programmes';
 import { DEFAULT_GUIDE_COUNT } from '~/iptv/xmltv/selectGuideUrls';
 import { createErrorLogger } from '~/utils/diagnostics';
 
 import { getImportJobKey } from './catalogJobs';
 import type { JobRunner } from './createJobRunner';
-import type { FindDueJob } from './job';
+import type { FindDueJob, Job, JobEnvironment } from './job';
 
 const RETRY_DELAY_MS = 15 * 60_000;
+/** On a metered connection, a guide is downloaded only when it ends within this time. */
+const MIN_REMAINING_SEC = 6 * HOUR_SEC;
 
-export const findDueGuideImport: FindDueJob = async (environment, playlist, conditions) => {
-  const { storage, listDeviceCountries, reportChange } = environment;
-  if (!conditions.isActivePlaylist) return null;
-  const isDue =
-    isEpgStale(playlist, conditions.nowMs / 1000) || (await isGuideUnreadable(storage, playlist));
-  if (!isDue) return null;
+export const getGuideJobKey = ({ id }: Pick<Playlist, 'id'>): string => `guide:${id}`;
 
+/** The import that the viewer starts with Retry. */
+export async function createGuideJob(
+  { storage, listDeviceCountries, reportChange }: JobEnvironment,
+  playlist: Playlist
+): Promise<Job> {
   const deviceCountries = listDeviceCountries();
   return {
-    key: `guide:${playlist.id}`,
+    key: getGuideJobKey(playlist),
     name: 'importEpg',
     playlist,
-    priority: 'low',
+    priority: 'high',
     usesProviderConnection: await hasProviderGuide(storage, playlist, deviceCountries),
     allowsMetered: true,
     // A guide holds only the channels of the catalog that it was imported for.
     blockedByKey: getImportJobKey(playlist),
     retryDelayMs: RETRY_DELAY_MS,
     async run(context) {
-      await importEpg(storage, playlist.id, {
-        deviceCountries,
-        signal: context.signal,
-        scheduler: context,
-      });
-      void reportChange(playlist.id, 'guide');
-      await reportChange(playlist.id, 'playlists');
+      try {
+        await importEpg(storage, playlist.id, {
+          deviceCountries,
+          signal: context.signal,
+          scheduler: context,
+        });
+        void reportChange(playlist.id, 'guide');
+      } finally {
+        await reportChange(playlist.id, 'playlists');
+      }
     },
+  };
+}
+
+export const findDueGuideImport: FindDueJob = async (environment, playlist, conditions) => {
+  if (!conditions.isActivePlaylist) return null;
+  const { storage } = environment;
+  const nowSec = conditions.nowMs / 1000;
+  const database =
+    (await findEpgDatabase(storage, playlist.id).catch(createErrorLogger('openEpgFile'))) ?? null;
+  if (!isEpgStale(playlist, nowSec) && !(await isGuideLacking(storage, playlist, database)))
+    return null;
+
+  return {
+    ...(await createGuideJob(environment, playlist)),
+    priority: 'low',
+    allowsMetered: await isGuideUrgent(storage, playlist, database, nowSec),
   };
 };
 
@@ -56,10 +82,29 @@ export async function expireCountryGuides(
   );
 }
 
-/** True when the system has purged the EPG file, or the file is damaged. */
-async function isGuideUnreadable(storage: Storage, playlist: Playlist): Promise<boolean> {
-  if (playlist.epgGeneration === null) return false;
-  return !(await findEpgDatabase(storage, playlist.id).catch(createErrorLogger('openEpgFile')));
+/** True when the EPG file is purged or damaged, or lacks a channel that the viewer now needs. */
+async function isGuideLacking(
+  storage: Storage,
+  playlist: Playlist,
+  database: Database | null
+): Promise<boolean> {
+  if (playlist.epgGeneration === null || isUnusableFile(playlist.epgError)) return false;
+  return (
+    !database || lacksSelectedChannels(database, await readGuideSelection(storage, playlist.id))
+  );
+}
+
+/** True without a guide, after a change of its sources, and when it is about to end. */
+async function isGuideUrgent(
+  storage: Storage,
+  playlist: Playlist,
+  database: Database | null,
+  nowSec: number
+): Promise<boolean> {
+  if (playlist.epgRefreshedAt === null) return true;
+  if (isUnusableFile(playlist.epgError)) return false;
+  const choices = await listGuideChoices(storage.userDatabase, playlist.id);
+  return !database || endsBy(database, choices, nowSec + MIN_REMAINING_SEC);
 }
 
 /** A guide from another host takes none of the provider's connections. */

@@ -20,12 +20,13 @@ import { useHasLargeText } from '../common/useTextScaleLayout';
 export function DayPickerSheet({ selectedSec }: { selectedSec: number }) {
   const { t } = useTranslator();
   const { nowSec } = useClock();
-  const timeline = getTimeline(useGuideRange().data ?? null, nowSec);
+  const guideRange = useGuideRange().data ?? null;
+  const timeline = getTimeline(guideRange, nowSec);
   return (
     <PickerSheet title={t('epg.chooseDay')}>
       <ScrollBody>
         <View role="radiogroup" className="-mx-1 flex-row flex-wrap">
-          {listDayTimes(timeline, selectedSec).map((timeSec) => (
+          {listDayTimes(timeline, selectedSec, guideRange).map((timeSec) => (
             <DayOption
               key={timeSec}
               timeSec={timeSec}

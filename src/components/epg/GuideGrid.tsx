@@ -1,7 +1,8 @@
 import { LegendList } from '@legendapp/list/react-native';
 import { router } from 'expo-router';
+import inRange from 'lodash/inRange';
 import range from 'lodash/range';
-import { useMemo } from 'react';
+import { useCallback, useMemo } from 'react';
 import { Animated, Platform, View } from 'react-native';
 
 import type { PagedItems } from '~/data/useCatalogQuery';
@@ -9,11 +10,18 @@ import { useClock } from '~/data/useClock';
 import type { LiveChannel } from '~/db/catalog/items';
 import type { OwnList } from '~/db/user/ownChannels';
 import { useTranslator } from '~/i18n/useTranslator';
-import { includesTime, type TimeRange } from '~/iptv/xmltv/programmes';
+import { getNowSec, includesTime } from '~/iptv/xmltv/programmes';
 
 import { EpgPageProvider } from './EpgPageProvider';
 import { formatClockTime, formatDay } from './formatGuideTime';
-import { CHANNEL_COLUMN_WIDTH, getTimeX, ROW_HEIGHT, RULER_HEIGHT, SLOT_SEC } from './guideLayout';
+import {
+  convertToPoints,
+  getTimeX,
+  getTonightSec,
+  SLOT_SEC,
+  type GuideGeometry,
+  type GuideLayout,
+} from './guideLayout';
 import { GuideRow } from './GuideRow';
 import { useGuideScroll, type GuideViewport } from './useGuideScroll';
 import { CatalogEmpty } from '../browse/CatalogEmpty';
@@ -36,19 +44,28 @@ import { useScrollBottomPadding } from '../common/useScrollBottomPadding';
 import { ChannelListContext } from '../navigation/usePlayChannel';
 
 /** A vertical list inside a horizontal scroll view. Both scroll natively. */
-export function GuideGrid({ timeline }: { timeline: TimeRange }) {
+export function GuideGrid({ geometry }: { geometry: GuideGeometry }) {
+  const { layout, timeline } = geometry;
   const { t } = useTranslator();
   const { nowSec } = useClock();
   const filter = useCategoryFilter('live');
   const ownLists = useOwnListFilter();
   const channels = useChannelRows(filter, ownLists);
-  const { viewport, slotStartSec, scrollViewProps, scrollToNow } = useGuideScroll(timeline);
+  const { viewport, slotStartSec, isNowVisible, scrollViewProps, scrollToTime } =
+    useGuideScroll(geometry);
+  const tonightSec = getTonightSec(nowSec);
+  const offersTonight =
+    isNowVisible && includesTime(viewport.renderedRange, nowSec) && nowSec < tonightSec;
   const hasRows = channels.pages.items.length > 0;
 
   return (
     <ChannelListContext value={channels.channelList}>
       <TitleBar title={t('epg.guide')}>
-        <CompactButton variant="soft" label={t('epg.now')} onPress={scrollToNow} />
+        <CompactButton
+          variant="soft"
+          label={t(offersTonight ? 'epg.tonight' : 'epg.now')}
+          onPress={() => scrollToTime(offersTonight ? tonightSec : getNowSec())}
+        />
       </TitleBar>
       <CategoryChips filter={filter} ownLists={ownLists} />
       <OfflineBanner />
@@ -60,7 +77,7 @@ export function GuideGrid({ timeline }: { timeline: TimeRange }) {
           overScrollMode="never"
           showsHorizontalScrollIndicator={false}
           scrollEventThrottle={1}>
-          <View style={{ width: getTimeX(timeline, timeline.endSec) }}>
+          <View style={{ width: getTimeX(geometry, timeline.endSec) }}>
             {/* A value that loses its last view drops its native node, and with it the scroll events. */}
             <Animated.View style={{ transform: [{ translateX: viewport.scrollX }] }} />
             <TimeRuler viewport={viewport} nowSec={nowSec} />
@@ -76,9 +93,9 @@ export function GuideGrid({ timeline }: { timeline: TimeRange }) {
             )}
           </View>
         </Animated.ScrollView>
-        <DayButton timeSec={slotStartSec} nowSec={nowSec} />
+        <DayButton layout={layout} timeSec={slotStartSec} nowSec={nowSec} />
         {!hasRows && (
-          <View className="absolute inset-x-0 bottom-0" style={{ top: RULER_HEIGHT }}>
+          <View className="absolute inset-x-0 bottom-0" style={{ top: layout.rulerHeight }}>
             <GuideStatus pages={channels.pages} ownList={ownLists.selectedOption?.list} />
           </View>
         )}
@@ -87,10 +104,10 @@ export function GuideGrid({ timeline }: { timeline: TimeRange }) {
   );
 }
 
-type DayButtonProps = { timeSec: number; nowSec: number };
+type DayButtonProps = { layout: GuideLayout; timeSec: number; nowSec: number };
 
 /** The corner of the grid. It names the day of `timeSec`, and opens the day picker. */
-function DayButton({ timeSec, nowSec }: DayButtonProps) {
+function DayButton({ layout, timeSec, nowSec }: DayButtonProps) {
   const translator = useTranslator();
   const dayText = formatDay(translator, timeSec, nowSec);
   return (
@@ -98,7 +115,7 @@ function DayButton({ timeSec, nowSec }: DayButtonProps) {
       aria-label={translator.t('epg.chooseDay')}
       aria-valuetext={dayText}
       onPress={() => router.navigate({ pathname: '/sheets/guide-day', params: { timeSec } })}
-      style={{ width: CHANNEL_COLUMN_WIDTH, height: RULER_HEIGHT }}
+      style={{ width: layout.channelColumnWidth, height: layout.rulerHeight }}
       pressedClassName="active:bg-surface"
       className="absolute left-0 top-0 flex-row items-center justify-center gap-1 bg-background px-1">
       <AppText variant="label" className="shrink" numberOfLines={1} adjustsFontSizeToFit>
@@ -115,11 +132,12 @@ type GuideRowsProps = { pages: PagedItems<LiveChannel>; viewport: GuideViewport;
 const OVERSCROLL_PROPS = Platform.select({ android: { overScrollMode: 'never' } as const });
 
 const getChannelKey = ({ id }: LiveChannel) => id;
-const getRowHeight = () => ROW_HEIGHT;
 
 /** The vertical list of the grid. It is as wide as the timeline. */
 function GuideRows({ pages, viewport, nowSec }: GuideRowsProps) {
   const paddingBottom = useScrollBottomPadding(true);
+  const { rowHeight } = viewport.geometry.layout;
+  const getRowHeight = useCallback(() => rowHeight, [rowHeight]);
   const rowProps = useMemo(() => ({ viewport, nowSec }), [viewport, nowSec]);
   return (
     <LegendList
@@ -132,7 +150,7 @@ function GuideRows({ pages, viewport, nowSec }: GuideRowsProps) {
       )}
       keyExtractor={getChannelKey}
       getFixedItemSize={getRowHeight}
-      estimatedItemSize={ROW_HEIGHT}
+      estimatedItemSize={rowHeight}
       recycleItems
       onEndReached={pages.loadNextPage}
       onEndReachedThreshold={2}
@@ -159,23 +177,24 @@ function GuideStatus({ pages, ownList }: { pages: PagedItems<LiveChannel>; ownLi
 
 type TimeRulerProps = { viewport: GuideViewport; nowSec: number };
 
-/** At the largest font scale, the now badge covers the label of a mark at this distance from it. */
-const BADGE_OVERLAP = { startSec: -19 * 60, endSec: 7 * 60 };
+/** At the largest font scale, the now badge covers the label of a mark this many points from it. */
+const BADGE_OVERLAP = [-76, 28] as const;
 
-function TimeRuler({ viewport: { timeline, renderedRange }, nowSec }: TimeRulerProps) {
+function TimeRuler({ viewport: { geometry, renderedRange }, nowSec }: TimeRulerProps) {
+  const { layout, timeline } = geometry;
   const translator = useTranslator();
   const markTimes = range(renderedRange.startSec, renderedRange.endSec, SLOT_SEC).filter(
     (timeSec) => includesTime(timeline, timeSec)
   );
 
   return (
-    <View aria-hidden style={{ height: RULER_HEIGHT }}>
+    <View aria-hidden style={{ height: layout.rulerHeight }}>
       {markTimes.map((timeSec) => (
         <View
           key={timeSec}
           className="absolute bottom-1 top-2.5 border-l border-border pl-1 pt-1"
-          style={{ left: getTimeX(timeline, timeSec) }}>
-          {!includesTime(BADGE_OVERLAP, timeSec - nowSec) && (
+          style={{ left: getTimeX(geometry, timeSec) }}>
+          {!inRange(convertToPoints(layout, timeSec - nowSec), ...BADGE_OVERLAP) && (
             <AppText variant="caption" color="textMuted" numberOfLines={1}>
               {formatClockTime(translator, timeSec)}
             </AppText>
@@ -184,13 +203,13 @@ function TimeRuler({ viewport: { timeline, renderedRange }, nowSec }: TimeRulerP
       ))}
       <View
         className="absolute bottom-0 top-2.5 -ml-10 w-20 items-center"
-        style={{ left: getTimeX(timeline, nowSec) }}>
+        style={{ left: getTimeX(geometry, nowSec) }}>
         <View className="rounded-full bg-live px-2 py-1">
           <AppText variant="badge" color="onPrimary" numberOfLines={1}>
             {formatClockTime(translator, nowSec)}
           </AppText>
         </View>
-        <View className="w-0.5 flex-1 bg-live opacity-60" />
+        <View className="w-0.5 flex-1 bg-live" />
       </View>
     </View>
   );

@@ -1,105 +1,146 @@
+import { router } from 'expo-router';
 import { memo } from 'react';
 import { Animated, useWindowDimensions, View, type ViewStyle } from 'react-native';
 
-import { useProgrammes } from '~/data/query.epg';
+import { useHasGuideChannels, useProgrammes } from '~/data/query.epg';
 import { useArchiveVersion } from '~/data/query.playback';
 import type { LiveChannel } from '~/db/catalog/items';
 import { describeItem } from '~/db/user/itemTargets';
 import { useTranslator } from '~/i18n/useTranslator';
+import { includesTime, type TimeRange } from '~/iptv/xmltv/programmes';
 import { joinCaption } from '~/utils/text';
 
-import { CELL_GAP, CHANNEL_COLUMN_WIDTH, getQueryRange, getTimeX, ROW_HEIGHT } from './guideLayout';
+import { GuideCell } from './GuideCell';
+import { getQueryRange, listGaps, type GuideGeometry } from './guideLayout';
 import { ProgrammeCell } from './ProgrammeCell';
 import type { GuideViewport } from './useGuideScroll';
+import { Badge, useChannelBadges } from '../catalog/ChannelBadges';
 import { useFavoriteToggle } from '../catalog/useFavoriteToggle';
 import { AppPressable, type AppPressableProps } from '../common/AppPressable';
 import { AppText } from '../common/AppText';
 import { ChannelLogo } from '../common/ChannelLogo';
+import { getGuideChannelHref } from '../navigation/hrefs';
 import { usePlayChannel } from '../navigation/usePlayChannel';
 
 type Props = { channel: LiveChannel; viewport: GuideViewport; nowSec: number };
 
+type CellProps = { channel: LiveChannel; geometry: GuideGeometry; scrollX: Animated.Value };
+
 export const GuideRow = memo(function GuideRow({ channel, viewport, nowSec }: Props) {
-  const { timeline, renderedRange, scrollX } = viewport;
+  const { geometry, renderedRange, scrollX } = viewport;
+  const cellProps = { channel, geometry, scrollX };
   const archiveVersion = useArchiveVersion(channel);
-  const programmes = useProgrammes(channel, getQueryRange(renderedRange), nowSec)?.filter(
+  const programmes = useProgrammes(channel, getQueryRange(renderedRange), nowSec);
+  const renderedProgrammes = (programmes ?? []).filter(
     ({ startSec, endSec }) => endSec > renderedRange.startSec && startSec < renderedRange.endSec
   );
 
   return (
-    <View style={{ height: ROW_HEIGHT }}>
-      <GuideChannelCell channel={channel} scrollX={scrollX} />
-      {programmes?.map((programme) => (
+    <View style={{ height: geometry.layout.rowHeight }}>
+      <GuideChannelCell {...cellProps} />
+      {renderedProgrammes.map((programme) => (
         <ProgrammeCell
           key={programme.startSec}
           {...programme}
-          channel={channel}
+          {...cellProps}
           archiveVersion={archiveVersion}
-          timeline={timeline}
-          scrollX={scrollX}
           nowSec={nowSec}
         />
       ))}
-      {!programmes?.length && (
-        <NoProgrammeCell channel={channel} scrollX={scrollX} isLoading={!programmes} />
+      {renderedProgrammes.length > 0 ? (
+        listGaps(renderedProgrammes, renderedRange).map((gap) => (
+          <GapCell key={gap.startSec} {...cellProps} range={gap} />
+        ))
+      ) : (
+        <EmptyRowCell
+          {...cellProps}
+          isLoading={!programmes}
+          isUnmatched={programmes?.length === 0 && includesTime(renderedRange, nowSec)}
+        />
       )}
-      <View
-        className="pointer-events-none absolute -ml-px h-full w-0.5 bg-live opacity-60"
-        style={{ left: getTimeX(timeline, nowSec) }}
-      />
     </View>
   );
 });
 
-type NoProgrammeCellProps = { channel: LiveChannel; scrollX: Animated.Value; isLoading: boolean };
+function GapCell({ channel, ...cellProps }: CellProps & { range: TimeRange }) {
+  const { t } = useTranslator();
+  const playChannel = usePlayChannel(channel.id);
+  return (
+    <GuideCell
+      {...cellProps}
+      aria-label={joinCaption([t('epg.noProgramme'), channel.name])}
+      onPress={playChannel}
+      className="bg-surface"
+      renderContent={(size) =>
+        size === 'regular' && (
+          <AppText variant="secondary" color="textMuted" numberOfLines={2}>
+            {t('epg.noProgramme')}
+          </AppText>
+        )
+      }
+    />
+  );
+}
 
-function NoProgrammeCell({ channel, scrollX, isLoading }: NoProgrammeCellProps) {
+type EmptyRowCellProps = CellProps & { isLoading: boolean; isUnmatched: boolean };
+
+function EmptyRowCell({ channel, geometry, scrollX, isLoading, isUnmatched }: EmptyRowCellProps) {
   const { t } = useTranslator();
   const { width } = useWindowDimensions();
+  const { channelColumnWidth, cellGap } = geometry.layout;
+  const canChoose = useHasGuideChannels() && isUnmatched;
   const playChannel = usePlayChannel(channel.id);
   return (
     <PinnedButton
       scrollX={scrollX}
-      style={{ left: CHANNEL_COLUMN_WIDTH, width: width - CHANNEL_COLUMN_WIDTH - CELL_GAP }}
-      aria-label={joinCaption([t(isLoading ? 'common.loading' : 'epg.noProgramme'), channel.name])}
-      onPress={playChannel}
-      className="my-0.5 flex-1 justify-center rounded-still bg-surface px-2.5">
+      style={{ left: channelColumnWidth, width: width - channelColumnWidth - cellGap }}
+      aria-label={joinCaption([
+        t(isLoading ? 'common.loading' : 'epg.noProgramme'),
+        channel.name,
+        canChoose && t('epg.chooseChannel'),
+      ])}
+      onPress={canChoose ? () => router.navigate(getGuideChannelHref(channel.id)) : playChannel}
+      className="my-0.5 flex-1 justify-center gap-0.5 rounded-still bg-surface px-2.5">
       {!isLoading && (
-        <AppText variant="secondary" color="textMuted" numberOfLines={2}>
+        <AppText variant="secondary" color="textMuted" numberOfLines={canChoose ? 1 : 2}>
           {t('epg.noProgramme')}
+        </AppText>
+      )}
+      {canChoose && (
+        <AppText variant="label" color="primary" numberOfLines={1}>
+          {t('epg.chooseChannel')}
         </AppText>
       )}
     </PinnedButton>
   );
 }
 
-type GuideChannelCellProps = { channel: LiveChannel; scrollX: Animated.Value };
-
-const GuideChannelCell = memo(function GuideChannelCell({
-  channel,
-  scrollX,
-}: GuideChannelCellProps) {
+const GuideChannelCell = memo(function GuideChannelCell({ channel, geometry, scrollX }: CellProps) {
   const { actionLabel, toggleFavorite } = useFavoriteToggle(describeItem(channel), {
     showsConfirmation: true,
   });
+  const { code } = useChannelBadges(channel);
   const playChannel = usePlayChannel(channel.id);
   return (
     <PinnedButton
       scrollX={scrollX}
-      style={{ left: 0, width: CHANNEL_COLUMN_WIDTH, zIndex: 1 }}
-      aria-label={channel.name}
+      style={{ left: 0, width: geometry.layout.channelColumnWidth, zIndex: 1 }}
+      aria-label={joinCaption([channel.name, code])}
       accessibilityActions={[{ name: 'longpress', label: actionLabel }]}
       onAccessibilityAction={toggleFavorite}
       onPress={playChannel}
       onLongPress={toggleFavorite}
       pressedClassName="active:bg-surface"
       className="flex-1 items-center justify-center gap-0.5 bg-background px-1">
-      <ChannelLogo
-        name={channel.name}
-        logoUrl={channel.logoUrl}
-        className="size-11 rounded-still"
-      />
-      <AppText variant="caption" color="textMuted" numberOfLines={1}>
+      <View className="flex-row items-center gap-1">
+        <ChannelLogo
+          name={channel.name}
+          logoUrl={channel.logoUrl}
+          className="size-8 rounded-thumbnail"
+        />
+        {code !== null && <Badge label={code} />}
+      </View>
+      <AppText variant="caption" color="textMuted" numberOfLines={2} className="text-center">
         {channel.name}
       </AppText>
     </PinnedButton>
@@ -122,7 +163,7 @@ function PinnedButton({ scrollX, style, ...pressableProps }: PinnedButtonProps) 
       style={{
         ...style,
         position: 'absolute',
-        height: ROW_HEIGHT,
+        height: '100%',
         transform: [{ translateX: scrollX }],
       }}>
       <AppPressable pressRetentionOffset={PRESS_RETENTION_OFFSET} {...pressableProps} />

@@ -7,7 +7,7 @@ import { useTranslator } from '~/i18n/useTranslator';
 import { getNowSec } from '~/iptv/xmltv/programmes';
 
 import { GuideGrid } from './GuideGrid';
-import { getTimeline, MAX_FONT_SCALE } from './guideLayout';
+import { getTimeline, MAX_FONT_SCALE, PHONE_LAYOUT } from './guideLayout';
 import { MaxFontScaleContext } from '../common/AppText';
 import { PillButton } from '../common/PillButton';
 import { ReadError } from '../common/ReadError';
@@ -24,13 +24,16 @@ export function GuideScreen() {
   const hasGuide = useHasGuide();
   const { data: guideRange = null, status, refetch } = useGuideRange();
   const [openedAtSec] = useState(getNowSec);
-  const timeline = useMemo(() => getTimeline(guideRange, openedAtSec), [guideRange, openedAtSec]);
+  const geometry = useMemo(
+    () => ({ layout: PHONE_LAYOUT, timeline: getTimeline(guideRange, openedAtSec) }),
+    [guideRange, openedAtSec]
+  );
 
   if (hasGuide) {
     return (
       <Screen>
         <MaxFontScaleContext value={MAX_FONT_SCALE}>
-          <GuideGrid key={timeline.startSec} timeline={timeline} />
+          <GuideGrid key={geometry.timeline.startSec} geometry={geometry} />
         </MaxFontScaleContext>
       </Screen>
     );

@@ -1,16 +1,16 @@
 import { router } from 'expo-router';
-import { memo, useMemo, type ReactNode } from 'react';
-import { Animated, View } from 'react-native';
+import { memo } from 'react';
+import { View, type Animated } from 'react-native';
 
 import type { LiveChannel } from '~/db/catalog/items';
 import { useTranslator } from '~/i18n/useTranslator';
-import { includesTime, type Programme, type TimeRange } from '~/iptv/xmltv/programmes';
+import { includesTime, type Programme } from '~/iptv/xmltv/programmes';
 import { isInArchive } from '~/playback/catchup';
 import { joinCaption } from '~/utils/text';
 
-import { formatTimeRange } from './formatGuideTime';
-import { CELL_GAP, CHANNEL_COLUMN_WIDTH, getTimeX } from './guideLayout';
-import { AppPressable, type AppPressableProps } from '../common/AppPressable';
+import { formatClockTime, formatTimeRange } from './formatGuideTime';
+import { GuideCell, type CellSize } from './GuideCell';
+import type { GuideGeometry } from './guideLayout';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 import { getProgrammeHref } from '../navigation/hrefs';
@@ -20,7 +20,7 @@ import { usePlayChannel } from '../navigation/usePlayChannel';
 type Props = Programme & {
   channel: LiveChannel;
   archiveVersion: LiveChannel;
-  timeline: TimeRange;
+  geometry: GuideGeometry;
   scrollX: Animated.Value;
   nowSec: number;
 };
@@ -29,7 +29,7 @@ type Props = Programme & {
 export const ProgrammeCell = memo(function ProgrammeCell({
   channel,
   archiveVersion,
-  timeline,
+  geometry,
   scrollX,
   nowSec,
   ...programme
@@ -43,12 +43,33 @@ export const ProgrammeCell = memo(function ProgrammeCell({
   const playChannel = usePlayChannel(channel.id);
   const openDetails = () => router.navigate(getProgrammeHref(channel.id, startSec));
 
+  function renderContent(size: CellSize) {
+    const color = isCurrent ? 'primary' : 'textMuted';
+    if (size === 'icon') return <Icon name="information-circle-outline" size={18} color={color} />;
+    const isCompact = size === 'compact';
+    return (
+      <>
+        <AppText variant={isCompact ? 'badge' : 'label'} numberOfLines={isCompact ? 2 : 1}>
+          {title}
+        </AppText>
+        <View className="flex-row items-center gap-1">
+          {canReplay && <Icon name="play-circle" size={14} color="primary" />}
+          <AppText variant="caption" color={color} className="shrink" numberOfLines={1}>
+            {isCompact ? formatClockTime(translator, startSec) : timeText}
+          </AppText>
+        </View>
+      </>
+    );
+  }
+
   return (
     <GuideCell
       range={programme}
-      timeline={timeline}
+      geometry={geometry}
       scrollX={scrollX}
-      isHighlighted={isCurrent}
+      elapsedEndSec={isCurrent ? nowSec : undefined}
+      renderContent={renderContent}
+      className={isCurrent ? 'bg-primarySoft' : 'bg-surface'}
       aria-label={joinCaption([
         title,
         channel.name,
@@ -59,77 +80,7 @@ export const ProgrammeCell = memo(function ProgrammeCell({
       accessibilityActions={[{ name: 'longpress', label: t('epg.details') }]}
       onAccessibilityAction={openDetails}
       onPress={isCurrent ? playChannel : openDetails}
-      onLongPress={openDetails}>
-      <AppText variant="label" numberOfLines={1}>
-        {title}
-      </AppText>
-      <View className="flex-row items-center gap-1">
-        {canReplay && <Icon name="play-circle" size={14} color="primary" />}
-        <AppText
-          variant="caption"
-          color={isCurrent ? 'primary' : 'textMuted'}
-          className="shrink"
-          numberOfLines={1}>
-          {timeText}
-        </AppText>
-      </View>
-    </GuideCell>
+      onLongPress={openDetails}
+    />
   );
 });
-
-type GuideCellProps = Omit<AppPressableProps, 'children'> & {
-  range: TimeRange;
-  timeline: TimeRange;
-  scrollX: Animated.Value;
-  isHighlighted: boolean;
-  children: ReactNode;
-};
-
-// `maxWidth` bounds the bitmap that iOS allocates for the text of a day-long programme.
-const CONTENT_STYLE = { gap: 2, paddingHorizontal: 10, maxWidth: 400 };
-const MIN_CONTENT_WIDTH = 48;
-const FADE_DISTANCE = 16;
-
-/** A button that spans `range`. */
-function GuideCell({
-  range,
-  timeline,
-  scrollX,
-  isHighlighted,
-  children,
-  ...pressableProps
-}: GuideCellProps) {
-  const left = getTimeX(timeline, Math.max(range.startSec, timeline.startSec));
-  const right = getTimeX(timeline, Math.min(range.endSec, timeline.endSec));
-  const width = Math.max(1, right - left - CELL_GAP);
-  const stickyStyle = useMemo(
-    () => createStickyStyle(scrollX, left, width),
-    [scrollX, left, width]
-  );
-
-  return (
-    <AppPressable
-      {...pressableProps}
-      style={{ left, width }}
-      className={`absolute bottom-0.5 top-0.5 justify-center overflow-hidden rounded-still ${isHighlighted ? 'bg-primarySoft' : 'bg-surface'}`}>
-      <Animated.View style={{ ...CONTENT_STYLE, ...stickyStyle }}>{children}</Animated.View>
-    </AppPressable>
-  );
-}
-
-/** Keeps the content beside the channel column while the cell scrolls under it, then fades it out. */
-function createStickyStyle(scrollX: Animated.Value, left: number, width: number) {
-  const startOffset = left - CHANNEL_COLUMN_WIDTH;
-  const fadeOffset = startOffset + Math.max(0, width - MIN_CONTENT_WIDTH);
-  const translateX = scrollX.interpolate({
-    inputRange: [startOffset, startOffset + width],
-    outputRange: [0, width],
-    extrapolate: 'clamp',
-  });
-  const opacity = scrollX.interpolate({
-    inputRange: [fadeOffset, fadeOffset + FADE_DISTANCE],
-    outputRange: [1, 0],
-    extrapolate: 'clamp',
-  });
-  return { opacity, transform: [{ translateX }] };
-}

@@ -2,7 +2,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { View } from 'react-native';
 
-import { useProgrammeDetails } from '~/data/query.epg';
+import { useHasGuideChannels, useProgrammeDetails } from '~/data/query.epg';
 import { useItem } from '~/data/query.items';
 import { useArchiveVersion } from '~/data/query.playback';
 import { useClock } from '~/data/useClock';
@@ -12,7 +12,8 @@ import { includesTime, type Programme } from '~/iptv/xmltv/programmes';
 import { isInArchive } from '~/playback/catchup';
 import { joinCaption } from '~/utils/text';
 
-import { formatDay, formatTimeRange } from './formatGuideTime';
+import { formatProgrammeDay, formatTimeRange } from './formatGuideTime';
+import { AppPressable } from '../common/AppPressable';
 import { AppText } from '../common/AppText';
 import { ChannelLogo } from '../common/ChannelLogo';
 import { InlineNote } from '../common/InlineMessage';
@@ -23,7 +24,10 @@ import { ScrollBody } from '../common/ScrollBody';
 import { ScrollingStatus } from '../common/ScrollingStatus';
 import { RowSkeleton } from '../common/Skeleton';
 import { StatusMessage } from '../common/StatusMessage';
-import { getPlayerHref, type PlayerStart } from '../navigation/hrefs';
+import { getGuideChannelHref, getPlayerHref, type PlayerStart } from '../navigation/hrefs';
+
+/** The sheet's header holds this many characters at 320 points, with large text. It does not scroll. */
+const MAX_HEADER_TITLE_LENGTH = 36;
 
 export function ProgrammeSheet({ channelId, startSec }: { channelId: string; startSec: number }) {
   const channelQuery = useItem('live', channelId);
@@ -39,12 +43,20 @@ function ProgrammeContent({ channel, startSec }: { channel: LiveChannel; startSe
   if (!programme) return <ProgrammeFallback query={query} />;
 
   const subtitle = joinCaption([
+    formatProgrammeDay(translator, programme, nowSec),
     formatTimeRange(translator, programme),
-    formatDay(translator, startSec, nowSec),
   ]);
+  const hasLongTitle = programme.title.length > MAX_HEADER_TITLE_LENGTH;
   return (
-    <PickerSheet title={programme.title} subtitle={subtitle}>
+    <PickerSheet
+      title={hasLongTitle ? translator.t('epg.details') : programme.title}
+      subtitle={subtitle}>
       <ScrollBody>
+        {hasLongTitle && (
+          <AppText role="heading" variant="headline">
+            {programme.title}
+          </AppText>
+        )}
         <View className="flex-row items-center gap-3">
           <ChannelLogo
             name={channel.name}
@@ -59,8 +71,25 @@ function ProgrammeContent({ channel, startSec }: { channel: LiveChannel; startSe
         <AppText color={programme.description ? 'text' : 'textMuted'}>
           {programme.description ?? translator.t('epg.noDescription')}
         </AppText>
+        <GuideChannelLink channelId={channel.id} />
       </ScrollBody>
     </PickerSheet>
+  );
+}
+
+/** Corrects a channel that displays another channel's programmes. */
+function GuideChannelLink({ channelId }: { channelId: string }) {
+  const { t } = useTranslator();
+  if (!useHasGuideChannels()) return null;
+  return (
+    <AppPressable
+      aria-label={t('epg.chooseChannel')}
+      onPress={() => router.replace(getGuideChannelHref(channelId))}
+      className="min-h-12 items-center justify-center">
+      <AppText variant="label" color="primary">
+        {t('epg.chooseChannel')}
+      </AppText>
+    </AppPressable>
   );
 }
 

@@ -1,5 +1,5 @@
 import type { Translator } from '~/i18n/translator';
-import type { TimeRange } from '~/iptv/xmltv/programmes';
+import { includesTime, type TimeRange } from '~/iptv/xmltv/programmes';
 import { countCalendarDays } from '~/utils/countCalendarDays';
 
 export function formatClockTime({ formatDate }: Translator, timeSec: number): string {
@@ -22,4 +22,17 @@ export function formatDay(
   if (dayOffset === 0) return t('epg.today');
   if (dayOffset === 1) return t('epg.tomorrow');
   return formatDate(timeSec * 1000, pattern);
+}
+
+/** A running programme is on today, also when it started before midnight. */
+export function formatProgrammeDay(
+  translator: Translator,
+  programme: TimeRange,
+  nowSec: number
+): string {
+  return formatDay(
+    translator,
+    includesTime(programme, nowSec) ? nowSec : programme.startSec,
+    nowSec
+  );
 }

@@ -11,11 +11,17 @@ import {
 
 import { getNowSec, type TimeRange } from '~/iptv/xmltv/programmes';
 
-import { getRenderedRange, getScrollOffset, getSlotStartSec } from './guideLayout';
+import {
+  getRenderedRange,
+  getScrollOffset,
+  getSlotStartSec,
+  isTimeVisible,
+  type GuideGeometry,
+} from './guideLayout';
 
 /** The horizontal state that the ruler and every row share. */
 export type GuideViewport = {
-  timeline: TimeRange;
+  geometry: GuideGeometry;
   renderedRange: TimeRange;
   scrollX: Animated.Value;
 };
@@ -23,41 +29,53 @@ export type GuideViewport = {
 type GuideScroll = {
   viewport: GuideViewport;
   slotStartSec: number;
+  /** As of the last scroll. */
+  isNowVisible: boolean;
   scrollViewProps: Pick<ScrollViewProps, 'onScroll' | 'onContentSizeChange'> & {
     ref: RefObject<ScrollViewInstance | null>;
   };
-  scrollToNow: () => void;
+  scrollToTime: (timeSec: number) => void;
 };
 
 /**
  * Starts at the current time, and scrolls to each new `timeSec`. The native driver moves the pinned
  * views in the frame of the scroll, which Reanimated does not while React commits new cells.
  */
-export function useGuideScroll(timeline: TimeRange): GuideScroll {
+export function useGuideScroll(geometry: GuideGeometry): GuideScroll {
   const { width } = useWindowDimensions();
   const ref = useRef<ScrollViewInstance>(null);
   const hasContentSize = useRef(false);
-  const [initialOffset] = useState(() => getScrollOffset(timeline, getNowSec()));
+  const [initialOffset] = useState(() => getScrollOffset(geometry, getNowSec()));
   const [scrollX] = useState(() => new Animated.Value(initialOffset));
-  const [slotStartSec, setSlotStartSec] = useState(getSlotStartSec(timeline, initialOffset));
+  const [slotStartSec, setSlotStartSec] = useState(getSlotStartSec(geometry, initialOffset));
+  const [isNowVisible, setIsNowVisible] = useState(true);
 
   const onScroll = useMemo(
     () =>
       Animated.event([{ nativeEvent: { contentOffset: { x: scrollX } } }], {
         useNativeDriver: true,
-        listener: ({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) =>
-          setSlotStartSec(getSlotStartSec(timeline, nativeEvent.contentOffset.x)),
+        listener: ({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) => {
+          const scrollOffset = nativeEvent.contentOffset.x;
+          setSlotStartSec(getSlotStartSec(geometry, scrollOffset));
+          setIsNowVisible(
+            isTimeVisible(geometry, getNowSec(), { scrollOffset, screenWidth: width })
+          );
+        },
       }),
-    [scrollX, timeline]
+    [scrollX, geometry, width]
   );
 
   const viewport = useMemo(
-    () => ({ timeline, scrollX, renderedRange: getRenderedRange(slotStartSec, width) }),
-    [timeline, scrollX, slotStartSec, width]
+    () => ({
+      geometry,
+      scrollX,
+      renderedRange: getRenderedRange(geometry.layout, slotStartSec, width),
+    }),
+    [geometry, scrollX, slotStartSec, width]
   );
 
   const scrollToOffset = (x: number) => ref.current?.scrollTo({ x, animated: false });
-  const scrollToTime = (timeSec: number) => scrollToOffset(getScrollOffset(timeline, timeSec));
+  const scrollToTime = (timeSec: number) => scrollToOffset(getScrollOffset(geometry, timeSec));
   useRequestedTime(scrollToTime);
 
   function onContentSizeChange(): void {
@@ -68,8 +86,9 @@ export function useGuideScroll(timeline: TimeRange): GuideScroll {
   return {
     viewport,
     slotStartSec,
+    isNowVisible,
     scrollViewProps: { ref, onScroll, onContentSizeChange },
-    scrollToNow: () => scrollToTime(getNowSec()),
+    scrollToTime,
   };
 }
 

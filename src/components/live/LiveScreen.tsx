@@ -1,6 +1,8 @@
 import { useState } from 'react';
 
+import { useHasCurrentGuide } from '~/data/query.epg';
 import { useAllCount } from '~/data/query.items';
+import { useActivePlaylist } from '~/data/query.playlists';
 
 import { ChannelList } from './ChannelList';
 import { ChannelRow } from './ChannelRow';
@@ -12,6 +14,7 @@ import { useChannelRows } from '../browse/useChannelRows';
 import { useCategoryFilter } from '../categories/useCategoryFilter';
 import { useOwnListFilter } from '../categories/useOwnListFilter';
 import { ChannelListContext } from '../navigation/usePlayChannel';
+import { GuideFailureBanner } from '../playlists/GuideFailureBanner';
 
 export function LiveScreen() {
   const [search, setSearch] = useState('');
@@ -34,7 +37,7 @@ export function LiveScreen() {
         key={listKey}
         pages={pages}
         renderChannel={(channel) => <ChannelRow channel={channel} search={search} />}
-        header={search === '' ? undefined : <SearchEverywhereRow query={search} />}
+        header={search === '' ? <MissingGuideBanner /> : <SearchEverywhereRow query={search} />}
         emptyState={
           ownList && search === '' ? (
             <OwnListEmpty list={ownList} />
@@ -45,4 +48,11 @@ export function LiveScreen() {
       />
     </ChannelListContext>
   );
+}
+
+/** It scrolls with the list, because some providers never have a guide. */
+function MissingGuideBanner() {
+  const playlist = useActivePlaylist();
+  const isGuideMissing = useHasCurrentGuide() === false;
+  return playlist && isGuideMissing && <GuideFailureBanner playlist={playlist} />;
 }

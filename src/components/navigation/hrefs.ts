@@ -33,6 +33,10 @@ export function getProgrammeHref(channelId: string, startSec: number): Href {
   return { pathname: '/sheets/programme', params: { itemId: encodeItemId(channelId), startSec } };
 }
 
+export function getGuideChannelHref(channelId: string): Href {
+  return { pathname: '/sheets/guide-channel', params: { itemId: encodeItemId(channelId) } };
+}
+
 export function getLoadingHref(playlistId: string): Href {
   return { pathname: '/loading', params: { playlistId } };
 }

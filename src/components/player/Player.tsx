@@ -12,6 +12,7 @@ import { PlayerDetails } from './details/PlayerDetails';
 import { GestureSurface } from './GestureSurface';
 import { layerStyles, usePlayerLayout } from './layout';
 import { ChannelPanel } from './panels/ChannelPanel';
+import { GuideChannelPanel } from './panels/GuideChannelPanel';
 import { PlaybackPanel, TrackPanel } from './panels/PlaybackPanel';
 import { PlayerPanel } from './panels/PlayerPanel';
 import { QualityPanel } from './panels/QualityPanel';
@@ -44,6 +45,7 @@ export function Player() {
       {panelName === 'tracks' && <TrackPanel />}
       {panelName === 'quality' && <QualityPanel />}
       {panelName === 'channels' && <ChannelPanel />}
+      {panelName === 'guideChannel' && <GuideChannelPanel />}
       {panelName === 'subtitles' && (
         <PlayerPanel name="subtitles" title={t('subtitles.title')}>
           <OnlineSubtitlesPanel itemType={request.itemType} itemId={request.itemId} />

@@ -3,7 +3,8 @@ import { useSafeAreaInsets, type EdgeInsets } from 'react-native-safe-area-conte
 
 import { useIsCompactHeight } from '../common/useTextScaleLayout';
 
-export type PanelName = 'playback' | 'tracks' | 'quality' | 'channels' | 'subtitles';
+export type PanelName =
+  'playback' | 'tracks' | 'quality' | 'channels' | 'subtitles' | 'guideChannel';
 
 export type PlayerLayout = {
   width: number;
@@ -31,6 +32,7 @@ const PANEL_WIDTHS: Record<PanelName, number> = {
   quality: 320,
   channels: 320,
   subtitles: 380,
+  guideChannel: 380,
 };
 
 export const layerStyles = StyleSheet.create({

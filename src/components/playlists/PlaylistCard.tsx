@@ -6,6 +6,7 @@ import type { Playlist } from '~/db/user/playlists';
 import { useTranslator } from '~/i18n/useTranslator';
 
 import { describePlaylist, listStatusLines, type StatusLine } from './describePlaylist';
+import { GuideFailureBanner } from './GuideFailureBanner';
 import { PlaylistActions } from './PlaylistActions';
 import { PlaylistAvatar } from './PlaylistAvatar';
 import { AppPressable } from '../common/AppPressable';
@@ -53,6 +54,7 @@ export function PlaylistCard({ playlist, isActive }: Props) {
           ))}
         </View>
       </AppPressable>
+      <GuideFailureBanner playlist={playlist} className="-mt-2" />
       <PlaylistActions playlist={playlist} />
     </View>
   );

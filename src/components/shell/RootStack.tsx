@@ -91,6 +91,7 @@ export function RootStack() {
           <Stack.Screen name="parental-controls" />
           <Stack.Screen name="guide" />
           <Stack.Screen name="sheets/guide-day" />
+          <Stack.Screen name="sheets/guide-channel" options={{ sheetAllowedDetents: [0.95] }} />
           <Stack.Screen name="sheets/programme" />
           <Stack.Screen name="search" />
           <Stack.Screen name="sheets/categories" />

@@ -8,6 +8,7 @@ import {
 } from '~/iptv/xmltv/matchKeys';
 import {
   getShiftSec,
+  HOUR_SEC,
   type Programme,
   type ProgrammeDetails,
   type TimeRange,
@@ -64,12 +65,18 @@ const SELECT_PROGRAMME_DETAILS = `${REQUESTS}
   )
   FROM requests CROSS JOIN programmes ON channel_position = position AND start_sec = from_sec`;
 
+// A placeholder programme that started weeks ago must not add empty days.
+const MAX_FIRST_DURATION_SEC = 4 * HOUR_SEC;
+
 // One index lookup per channel, instead of a scan of every programme.
 const SELECT_START_RANGE = `
   SELECT min(first_start_sec), max(last_start_sec), max(last_start_sec) FILTER (WHERE is_complete)
   FROM (
     SELECT is_complete,
-      (SELECT min(start_sec) FROM programmes WHERE channel_position = position) AS first_start_sec,
+      (
+        SELECT max(start_sec, end_sec - ${MAX_FIRST_DURATION_SEC}) FROM programmes
+        WHERE channel_position = position ORDER BY start_sec
+      ) AS first_start_sec,
       (SELECT max(start_sec) FROM programmes WHERE channel_position = position) AS last_start_sec
     FROM channels
   )`;
@@ -133,9 +140,13 @@ export async function findProgrammeDetails(
   return row ? JSON.parse(String(row[0])) : null;
 }
 
-/** Returns the range from the first to the last start time of the guide. */
-export async function findGuideRange({ database, offsetMinutes }: EpgScope): Promise<GuideRange> {
+/** Returns the range from the first to the last start time of the guide, or null without a programme. */
+export async function findGuideRange({
+  database,
+  offsetMinutes,
+}: EpgScope): Promise<GuideRange | null> {
   const [row = []] = await database.executeSql(SELECT_START_RANGE);
+  if (row[0] === null) return null;
   const [startSec = 0, endSec = 0, matchedEndSec = 0] = row.map(
     (timeSec) => Number(timeSec) + offsetMinutes * 60
   );

@@ -9,7 +9,7 @@ import { createPasswordMasker } from '~/iptv/credentials';
 import { DEFAULT_IMPORT_LIMITS, type ImportLimits } from '~/iptv/limits';
 import { getNowSec, HOUR_SEC } from '~/iptv/xmltv/programmes';
 import { createErrorLogger } from '~/utils/diagnostics';
-import { ImportError, throwIfCancelled, toImportError } from '~/utils/errors';
+import { ImportError, throwIfCancelled, toImportError, type ImportFailure } from '~/utils/errors';
 
 import type { Scheduler } from '../scheduler';
 import { listGuideUrls } from './guideUrls';
@@ -40,6 +40,11 @@ export function isEpgStale(
   return Math.abs(nowSec - Date.parse(epgRefreshedAt) / 1000) > MAX_GUIDE_AGE_SEC;
 }
 
+/** True when an early retry would download the same oversized or unsupported file. */
+export function isUnusableFile(failure: ImportFailure | null): boolean {
+  return failure?.code === 'size-limit-exceeded' || failure?.fileFormat !== undefined;
+}
+
 /**
  * Writes a new EPG file, and activates it with one update of the playlist's row. A failure leaves
  * the previous guide as it was, and is stored as `epgError`. Rejects with `ImportError`.
@@ -54,11 +59,9 @@ export async function importEpg(
   } catch (cause) {
     const error = toImportError(cause, 'unexpected');
     if (error.code === 'cancelled' || options.signal?.aborted) throw error;
-    // An early retry would download the same oversized or unsupported file.
-    const isPermanent = error.code === 'size-limit-exceeded' || error.failure.fileFormat;
     await updatePlaylist(storage.userDatabase, playlistId, {
       epgError: error.failure,
-      ...(isPermanent && { epgRefreshedAt: new Date().toISOString() }),
+      ...(isUnusableFile(error.failure) && { epgRefreshedAt: new Date().toISOString() }),
     }).catch(createErrorLogger('storeEpgError'));
     throw error;
   }

@@ -39,4 +39,3 @@ export function findTranslation(
     return LANGUAGE_PATTERN.exec(startTag)?.[1]?.toLowerCase() === language;
   })?.text;
 }
-

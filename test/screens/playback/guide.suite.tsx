@@ -76,6 +76,25 @@ describe('Guide', () => {
     expect(queryButton(/^Evening Bulletin/)).toBeNull();
   });
 
+  it('scrolls to the evening with Tonight, and then offers Now', async () => {
+    jest.setSystemTime(parseTimeMs('10T12:00'));
+    await renderWithGuide('/guide');
+
+    await pressButton('Tonight');
+
+    await findButton(/^Warm-up/);
+    expect(queryButton('Now')).toBeOnTheScreen();
+  });
+
+  it('names the gap before a programme', async () => {
+    jest.setSystemTime(parseTimeMs('10T19:00'));
+
+    await renderWithGuide('/guide');
+
+    await findButton(/^Warm-up/);
+    expect(queryButton('No programme information · Volta Sport')).toBeOnTheScreen();
+  });
+
   it('lists only the channels of the selected category', async () => {
     await renderWithGuide('/guide');
 

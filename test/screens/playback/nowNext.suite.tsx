@@ -1,8 +1,9 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import * as programmesModule from '~/db/epg/programmes';
 import { openStorage } from '~/db/storage';
 import { importEpg } from '~/importer/epg/importEpg';
+import { listDiagnosticEntries } from '~/utils/diagnostics';
 
 import {
   countRequests,
@@ -25,15 +26,18 @@ import { provider, serveBody } from '../../testProvider';
 import { addApiPlaylist } from '../../testStorage';
 import { findButton, pressButton, queryButton } from '../../userActions';
 
-/** Renders Live for an API playlist with one channel, whose `xmltv.php` serves `schedule`. */
-async function renderWithApiGuide(schedule) {
-  const channel = { stream_id: 101, name: 'Kuzey News', epg_channel_id: 'kuzey.tr' };
-  provider.bodiesByAction.set('get_live_streams', JSON.stringify([channel]));
+const KUZEY_ROW = { stream_id: 101, name: 'Kuzey News', epg_channel_id: 'kuzey.tr' };
+const VOLTA_ROW = { stream_id: 102, name: 'Volta Sport', epg_channel_id: 'volta.tr' };
+
+/** Renders Live for an API playlist whose `xmltv.php` serves `schedule`. */
+async function renderWithApiGuide(schedule, { channels = [KUZEY_ROW], faults = [] } = {}) {
+  provider.bodiesByAction.set('get_live_streams', JSON.stringify(channels));
   serveBody(formatSchedule(schedule), '/xmltv.php');
   const services = createTestServices();
   const storage = await openStorage(services);
   const playlistId = await addApiPlaylist(storage, provider.url, DEMO_ACCOUNT);
   await importEpg(storage, playlistId);
+  provider.faults.push(...faults);
   await renderApp({ services });
 }
 
@@ -84,6 +88,24 @@ describe('short EPG', () => {
     await renderWithApiGuide([['kuzey.tr', 'Tide Tables', '09T20:15', '09T21:00']]);
 
     expect(await findButton(/^Kuzey News · ./)).toBeOnTheScreen();
+  });
+
+  it('pauses after status 429, and then repeats the refused request first', async () => {
+    await renderWithApiGuide([], { channels: [KUZEY_ROW, VOLTA_ROW], faults: ['429'] });
+    await waitFor(() =>
+      expect(listDiagnosticEntries()).toContainEqual(
+        expect.objectContaining({ operation: 'fetchShortEpg' })
+      )
+    );
+
+    jest.setSystemTime(parseTimeMs('10T21:24'));
+    await leaveAppAndReturn();
+
+    await findButton(/^Volta Sport · ./);
+    const streamIds = provider.requests.flatMap(
+      ({ url }) => /short_epg&stream_id=(\d+)/.exec(url)?.[1] ?? []
+    );
+    expect(streamIds).toEqual(['101', '101', '102']);
   });
 
   it('is not requested beside a current XMLTV guide', async () => {

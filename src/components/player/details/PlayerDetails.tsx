@@ -22,6 +22,7 @@ import { ProgrammeProgress } from '../../epg/ProgrammeProgress';
 import { PlayerActions } from '../controls/PlayerActions';
 import { describeItem } from '../describeItem';
 import { ChannelBrowser } from '../lists/ChannelBrowser';
+import { GuideChannelButton } from '../panels/GuideChannelPanel';
 
 /** What the portrait Player displays under the video. */
 export function PlayerDetails() {
@@ -66,7 +67,7 @@ function Logo({ channel: { name, logoUrl } }: { channel: LiveChannel }) {
 function CurrentProgramme({ channel }: { channel: LiveChannel }) {
   const translator = useTranslator();
   const { t, formatDuration } = translator;
-  const { current, next, nowSec } = useNowNext(channel);
+  const { current, next, nowSec, hasNoGuide } = useNowNext(channel);
   return (
     <>
       <DetailsHeading
@@ -74,6 +75,7 @@ function CurrentProgramme({ channel }: { channel: LiveChannel }) {
         caption={current ? joinCaption([channel.name, formatTimeRange(translator, current)]) : null}
         artwork={<Logo channel={channel} />}
       />
+      {hasNoGuide && <GuideChannelButton className="mx-4" />}
       {current && (
         <View className="gap-1.5 px-4">
           <ProgrammeProgress programme={current} nowSec={nowSec} />

@@ -6,6 +6,7 @@ import { useTranslator } from '~/i18n/useTranslator';
 import { getOtherEngine, getTargetEngine, isInterrupted, isLive } from '~/playback/playbackState';
 import { PICTURE_MODES } from '~/services/player';
 
+import { GuideChannelButton } from './GuideChannelPanel';
 import { OtherAppButton } from './OtherAppButton';
 import { PanelSection } from './PanelSection';
 import { PlayerPanel } from './PlayerPanel';
@@ -34,6 +35,7 @@ export function PlaybackPanel() {
       {!isLandscape && <TrackLists />}
       <SleepTimerPicker />
       {otherEngine && <EnginePicker />}
+      {isChannel && <GuideChannelButton />}
     </OptionsPanel>
   );
 }
