@@ -18,6 +18,8 @@ import { startServer, type ListenOptions, type RunningServer } from '../node/sta
 export type ProviderState = {
   accounts: ProviderAccount[];
   faults: Fault[];
+  /** The same for `xmltv.php` and `get_short_epg`. */
+  guideFaults: Fault[];
   mediaFaults: MediaFaults;
   /**
    * Fixed response bodies by path. They take precedence over the routes. An array is sent in
@@ -37,6 +39,7 @@ export async function startProvider(options?: ListenOptions): Promise<Provider> 
   const state: ProviderState = {
     accounts: [...DEFAULT_ACCOUNTS],
     faults: [],
+    guideFaults: [],
     mediaFaults: {},
     bodiesByPath: new Map(),
     bodiesByAction: new Map(),
@@ -44,7 +47,7 @@ export async function startProvider(options?: ListenOptions): Promise<Provider> 
     requests: [],
   };
 
-  const guideRouter = createGuideRouter(state.accounts);
+  const guideRouter = createGuideRouter(state.accounts, state.guideFaults);
   const app = express()
     .use(cors({ exposedHeaders: ['Content-Range', 'ETag'] }))
     .use('/artwork', express.static(path.join(__dirname, '../artwork'), { maxAge: '1d' }))

@@ -1,8 +1,18 @@
-import { captureScreen } from './captureScreen';
+import express from 'express';
+
+import { captureBothOrientations, captureScreen } from './captureScreen';
 import { navigateTo, setConnected, waitForText } from './previewActions';
+import { startServer } from '../../dev/node/startServer';
 import { DEMO_ACCOUNT, LONG_TITLE_ACCOUNT } from '../../dev/provider/accounts';
-import { addM3uPlaylist } from '../addPlaylist';
-import { clickButton, selectOption, test } from '../fixtures';
+import { formatChannel, formatGuide, formatProgramme } from '../../test/formatGuide';
+import {
+  addM3uPlaylist,
+  addResellerChannels,
+  openEditor,
+  submitM3uForm,
+  waitForHome,
+} from '../addPlaylist';
+import { clickButton, fillField, PROVIDER_URL, selectOption, test } from '../fixtures';
 
 const LONG_PRESS = { delay: 800 };
 
@@ -61,4 +71,79 @@ test('programmes that are not on now', async ({ page }) => {
   await navigateTo(page, '/sheets/programme?itemId=live:101&startSec=1');
   await waitForText(page, 'Programme not available');
   await captureScreen(page, 'states/programme-missing');
+});
+
+async function addPlaylistWithGuideUrl(page, guideUrl) {
+  await openEditor(page);
+  await clickButton(page, 'Advanced');
+  await fillField(page, 'Guide URL', guideUrl);
+  await submitM3uForm(page, DEMO_ACCOUNT);
+  await waitForHome(page);
+}
+
+/** It has short programmes, gaps, and three names that do not match Usturlap TV. */
+function formatIrregularGuide() {
+  const schedules = [
+    [
+      'a.tr',
+      'Kuzey News',
+      ['Market Watch', -30, 10],
+      ['Weather', 10, 20],
+      ['Headlines', 20, 25],
+      ['Tide Tables', 25, 45],
+      ['The Long Interview', 45, 75],
+    ],
+    ['b.tr', 'Volta Sport 1', ['Coast League Final', 30, 150]],
+    ['c.tr', 'Usturlap +1', ['Salt Lake Diaries', -10, 40]],
+    ['d.tr', 'Usturlap Tarih', ['The Clockmakers', -40, 20]],
+    ['e.de', 'Usturlap Europe', ['Mapping the Moon', -30, 30]],
+  ];
+  const getTimeSec = (minutes) => Math.floor(Date.now() / 300_000) * 300 + minutes * 60;
+  return formatGuide(
+    schedules.flatMap(([channelId, name, ...programmes]) => [
+      formatChannel(channelId, name),
+      ...programmes.map(([title, start, end]) =>
+        formatProgramme({ channelId, title, startSec: getTimeSec(start), endSec: getTimeSec(end) })
+      ),
+    ])
+  );
+}
+
+test('an irregular guide, and Choose guide channel', async ({ page }) => {
+  const server = await startServer(
+    express().use((_request, response) => response.send(formatIrregularGuide()))
+  );
+  await addPlaylistWithGuideUrl(page, server.url);
+  await clickButton(page, 'Guide');
+  await server.close();
+  await captureScreen(page, 'states/guide-irregular');
+
+  await clickButton(page, /Usturlap TV · Choose guide channel$/);
+  await captureScreen(page, 'demo/guide-channel');
+
+  await clickButton(page, 'Close');
+  await clickButton(page, /^Usturlap TV/);
+  await captureScreen(page, 'states/player-without-guide');
+
+  await clickButton(page, 'Choose guide channel');
+  await captureBothOrientations(page, 'demo/player-guide-channel');
+});
+
+test('a guide that fails', async ({ page }) => {
+  await addPlaylistWithGuideUrl(page, `${PROVIDER_URL}/missing.xml`);
+  await waitForText(page, 'The guide was not found (404)');
+  await captureScreen(page, 'states/live-guide-failed');
+
+  await navigateTo(page, '/playlists');
+  await captureScreen(page, 'states/playlists-guide-failed');
+});
+
+test("Guide of a reseller's library", async ({ page }) => {
+  await addResellerChannels(page);
+  await clickButton(page, 'Guide');
+  await page
+    .getByRole('button', { name: /Available to replay$/ })
+    .first()
+    .waitFor({ timeout: 120_000 });
+  await captureScreen(page, 'reseller/guide');
 });

@@ -3,7 +3,7 @@ import { useCallback } from 'react';
 
 import type { Database } from '~/db/database';
 import { clearHistory } from '~/db/user/clearHistory';
-import { deleteHistoryEntries } from '~/db/user/history';
+import { deleteHistoryEntries, type HistoryTarget } from '~/db/user/history';
 import { getTargetKind, type ItemTarget } from '~/db/user/itemTargets';
 import { saveWatchedMarks } from '~/db/user/watchedMarks';
 import { settingsStore$ } from '~/store/store-settings';
@@ -47,8 +47,8 @@ export function useSaveWatchedMarks(): (
   return useHistoryWrite(saveMarks);
 }
 
-export function useDeleteHistoryEntries(): (targets: ItemTarget[]) => Promise<void> {
-  return useHistoryWrite((database, playlistId, targets: ItemTarget[]) =>
+export function useDeleteHistoryEntries(): (targets: HistoryTarget[]) => Promise<void> {
+  return useHistoryWrite((database, playlistId, targets: HistoryTarget[]) =>
     deleteHistoryEntries(database, playlistId, targets, settingsStore$.peek())
   );
 }

@@ -5,8 +5,8 @@ import { resolveTargets } from '~/db/user/resolveTargets';
 import type { LockPolicy } from '~/parental/lockPolicy';
 import { ALL_CHANNELS, findAdjacentChannelId } from '~/playback/channelLists';
 import type { PlaybackLibrary } from '~/playback/createPlaybackController';
-import { getHistoryTarget } from '~/playback/playbackItem';
-import { saveProgress } from '~/playback/resume';
+import { getCatchupTarget, getHistoryTarget } from '~/playback/playbackItem';
+import { saveCatchupProgress, saveProgress } from '~/playback/resume';
 import type { EngineName } from '~/services/player';
 
 import { readPlaybackItem } from './readPlaybackItem';
@@ -16,12 +16,14 @@ type Dependencies = {
   lockPolicy: LockPolicy;
   platform: string;
   getDefaultEngine: () => EngineName;
+  getLanguage: () => string;
   onHistoryChange: (playlistId: string) => void;
 };
 
 /** It awaits no query: React Query uses timers, which Android suspends in picture-in-picture. */
 export function createPlaybackLibrary(dependencies: Dependencies): PlaybackLibrary {
-  const { storage, lockPolicy, platform, getDefaultEngine, onHistoryChange } = dependencies;
+  const { storage, lockPolicy, platform, getDefaultEngine, getLanguage, onHistoryChange } =
+    dependencies;
   const { userDatabase } = storage;
   return {
     async readItem(request, chosenEngine) {
@@ -32,6 +34,7 @@ export function createPlaybackLibrary(dependencies: Dependencies): PlaybackLibra
         unprotectedScope: await lockPolicy.openScope(storage, playlistId, { ignoresUnlock: true }),
         preferredEngine: chosenEngine ?? getDefaultEngine(),
         platform,
+        getLanguage,
       };
       return readPlaybackItem(context, request);
     },
@@ -56,7 +59,9 @@ export function createPlaybackLibrary(dependencies: Dependencies): PlaybackLibra
     async saveHistory(item, progress) {
       const { playlistId } = item;
       const target = getHistoryTarget(item);
-      if (progress) await saveProgress(userDatabase, playlistId, target, progress, item);
+      if (progress && item.kind === 'catchup')
+        await saveCatchupProgress(userDatabase, playlistId, getCatchupTarget(item), progress);
+      else if (progress) await saveProgress(userDatabase, playlistId, target, progress, item);
       else await saveHistoryEntry(userDatabase, playlistId, target);
       onHistoryChange(playlistId);
     },

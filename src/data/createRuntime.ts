@@ -53,6 +53,7 @@ export function createRuntime({ services, storage, queryClient }: RuntimeDepende
     platform: Platform.OS,
     getDefaultEngine: () => settingsStore$.engine.peek(),
     getMergesVersions: () => settingsStore$.mergesVersions.peek(),
+    getLanguage: () => settingsStore$.language.peek(),
     onHistoryChange: (playlistId: string) =>
       void reloadQueries(queryClient, queryKeys.getAreaKey(playlistId, 'history')),
   };

@@ -3,6 +3,7 @@ import { useIsFocused } from 'expo-router';
 
 import { openXtreamClient } from '~/api/xtreamAccount';
 import type { LiveChannel } from '~/db/catalog/items';
+import { listVersions } from '~/db/catalog/versions';
 import { getStreamId } from '~/iptv/ids';
 import {
   getNowSec,
@@ -15,6 +16,7 @@ import { logError } from '~/utils/diagnostics';
 import { ImportError } from '~/utils/errors';
 
 import { queryKeys } from './queryKeys';
+import { useCatalogAccess } from './useCatalogAccess';
 import type { EpgAccess } from './useEpgAccess';
 import { useNetworkState } from './useNetworkState';
 import { useStorage } from './useStorage';
@@ -49,21 +51,29 @@ export function useShortEpg(
 ): ProgrammeDetails[] | undefined {
   const storage = useStorage();
   const { isConnected } = useNetworkState();
-  const streamId = getStreamId(channel.id) ?? '';
+  const { openScope } = useCatalogAccess();
   const pauseKey = queryKeys.getAreaKey(access.playlistId, 'epg', 'pauseEndSec');
   const { data: pauseEndSec = 0 } = useQuery<number>({
     queryKey: pauseKey,
     queryFn: skipToken,
     gcTime: Infinity,
   });
-  // A provider has listings only for channels that it has linked to a guide channel.
-  const isEnabled =
-    isNeeded && isConnected && nowSec >= pauseEndSec && channel.epgChannelId !== null;
+  const mayHaveListings = channel.epgChannelId !== null || channel.versions.count > 1;
+  const isEnabled = isNeeded && isConnected && nowSec >= pauseEndSec && mayHaveListings;
 
   async function fetchProgrammes(signal: AbortSignal): Promise<ProgrammeDetails[]> {
-    const xtreamClient = await openXtreamClient(storage, access.playlistId, signal);
-    const listings = removeOverlaps(await xtreamClient.getShortEpg(streamId, LISTING_COUNT));
-    return listings.map((listing) => shiftRange(listing, access.offsetMinutes * 60));
+    // A provider has listings only for the versions that it has linked to a guide channel.
+    const versions =
+      channel.epgChannelId === null ? await listVersions(await openScope(), channel) : [channel];
+    const linkedVersion = versions.find(({ epgChannelId }) => epgChannelId !== null);
+    if (!linkedVersion) return [];
+    const listings = await runRateLimited(async () => {
+      const xtreamClient = await openXtreamClient(storage, access.playlistId, signal);
+      return xtreamClient.getShortEpg(getStreamId(linkedVersion.id) ?? '', LISTING_COUNT);
+    }, signal);
+    return removeOverlaps(listings).map((listing) =>
+      shiftRange(listing, access.offsetMinutes * 60)
+    );
   }
 
   /** The cancelled queries cache nothing, so they run again when the pause ends. */
@@ -82,13 +92,11 @@ export function useShortEpg(
     refetchInterval: CACHE_DURATION_MS,
     async queryFn({ client, signal }) {
       // A failure is cached like a result, so that scrolling does not repeat a refused request.
-      const programmes = await runRateLimited(() => fetchProgrammes(signal), signal).catch(
-        (error: unknown) => {
-          if (!signal.aborted) logError('fetchShortEpg', error);
-          if (isOverloadError(error)) pauseRequests(client);
-          return getCachedShortEpg(client, access, channel.id);
-        }
-      );
+      const programmes = await fetchProgrammes(signal).catch((error: unknown) => {
+        if (!signal.aborted) logError('fetchShortEpg', error);
+        if (isOverloadError(error)) pauseRequests(client);
+        return getCachedShortEpg(client, access, channel.id);
+      });
       if (programmes.length > 0) client.setQueryData(access.getQueryKey('hasShortEpg'), true);
       return programmes;
     },

@@ -31,6 +31,7 @@ function readChannel({ itemId = SD_ID, catchup, scope, unprotectedScope = scope 
     storage,
     scope: { ...library.scope, ...scope },
     unprotectedScope: { ...library.scope, ...unprotectedScope },
+    getLanguage: () => 'en',
     preferredEngine: 'native',
     platform: 'ios',
   };

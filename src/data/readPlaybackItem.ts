@@ -1,6 +1,7 @@
 import { findEpisode, findNextEpisode, listOtherCopies } from '~/db/catalog/episodes';
 import { findItem, type LiveChannel } from '~/db/catalog/items';
 import type { Storage } from '~/db/storage';
+import { findCatchupEntry } from '~/db/user/catchupHistory';
 import { findChannelPreferences } from '~/db/user/channelPreferences';
 import { findHistoryEntry, type HistoryEntry } from '~/db/user/history';
 import type { Merging } from '~/db/user/itemReferences';
@@ -20,7 +21,12 @@ import {
 import { getEngineWith } from '~/playback/engineCapabilities';
 import { listEngines } from '~/playback/engineChoice';
 import { readListedDurationSec } from '~/playback/listedDuration';
-import { getHistoryTarget, type PlaybackContent, type PlaybackItem } from '~/playback/playbackItem';
+import {
+  getCatchupTarget,
+  getHistoryTarget,
+  type PlaybackContent,
+  type PlaybackItem,
+} from '~/playback/playbackItem';
 import type { PlaybackRequest } from '~/playback/playbackRequest';
 import { getResumePositionSec } from '~/playback/resume';
 import { createStreamSource, type StoredStream } from '~/playback/streamSource';
@@ -29,7 +35,7 @@ import { findAppliedSubtitle } from '~/subtitles/savedFiles';
 import { ImportError } from '~/utils/errors';
 
 type EngineContext = { storage: Storage; preferredEngine: EngineName; platform: string };
-type ReadContext = VersionScopes & EngineContext;
+type ReadContext = VersionScopes & EngineContext & { getLanguage: () => string };
 
 type StoredContent = {
   content: PlaybackContent;
@@ -53,12 +59,14 @@ export async function readPlaybackItem(
   if (!playlist || !stored) return null;
   const [secrets, entry] = await Promise.all([
     readPlaylistSecrets(storage.secrets, playlist),
-    findHistoryEntry(
-      storage.userDatabase,
-      playlistId,
-      getHistoryTarget(stored.content),
-      context.scope
-    ),
+    stored.content.kind === 'catchup'
+      ? findCatchupEntry(storage.userDatabase, playlistId, getCatchupTarget(stored.content))
+      : findHistoryEntry(
+          storage.userDatabase,
+          playlistId,
+          getHistoryTarget(stored.content),
+          context.scope
+        ),
   ]);
   if (!secrets)
     throw new ImportError('credentials-missing', `playlistId=${playlistId} has no secrets`);
@@ -67,6 +75,8 @@ export async function readPlaybackItem(
   const createSource = (stream: StoredStream) =>
     createStreamSource(stream, playlist, secrets.password);
   const { archive } = stored;
+  // A resumed archive holds only the programme's remainder.
+  const savedDurationSec = archive ? 0 : (entry?.durationSec ?? 0);
   const listedDurationSec = await readListedDurationSec(context, stored.content);
   return {
     ...stored.content,
@@ -75,7 +85,7 @@ export async function readPlaybackItem(
     hasSpareConnection: getConnectionLimit(playlist) > 1,
     mergesVersions: context.scope.mergesVersions,
     ...getStartPosition(request, entry),
-    expectedDurationSec: Math.max(entry?.durationSec ?? 0, listedDurationSec ?? 0) || null,
+    expectedDurationSec: Math.max(savedDurationSec, listedDurationSec ?? 0) || null,
     streams: stored.streams.map((stream) => {
       const source = createSource(stream);
       return {
@@ -201,7 +211,8 @@ async function findCatchupContent(
     storage,
     playlistId,
     { ...channel, streamUrl, streamOptions },
-    range
+    range,
+    context.getLanguage()
   );
   if (!catchup) return null;
   const preferences = await findChannelPreferences(storage.userDatabase, playlistId, channel);
@@ -212,7 +223,7 @@ async function findCatchupContent(
   // A URL that holds no time names one file, which plays like a movie.
   const isFile = catchup.getStreamUrl(0, 0) === catchup.getStreamUrl(ARCHIVE_STEP_SEC, 0);
   return {
-    content: { kind: 'catchup', channel, programmeTitle: catchup.programmeTitle },
+    content: { kind: 'catchup', channel, programmeTitle: catchup.programmeTitle, range },
     streams: [{ streamUrl: catchup.streamUrl, streamOptions, version }],
     preferences: { pictureMode: preferences?.pictureMode },
     archive: isFile ? undefined : { range, getStream },

@@ -4,6 +4,7 @@ import { createStream, loadItem } from '../../test/playbackDriver';
 function playArchive({ streamDurationSec, positionSec, startSec = -7200 }) {
   const driver = loadItem({
     kind: 'catchup',
+    channel: { id: 'channel' },
     streams: [createStream('archive')],
     startPositionSec: 0,
     archive: {

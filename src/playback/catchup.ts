@@ -1,6 +1,6 @@
 import type { LiveChannel } from '~/db/catalog/items';
 import { escapePlaceholder, PASSWORD_PLACEHOLDER } from '~/iptv/credentials';
-import { DAY_SEC, GUIDE_DAY_COUNT, HOUR_SEC, type Programme } from '~/iptv/xmltv/programmes';
+import { DAY_SEC, getArchiveDurationSec, HOUR_SEC, type Programme } from '~/iptv/xmltv/programmes';
 import { splitOnce } from '~/utils/text';
 
 import { formatServerTime, type ServerClock } from './catchupServerTime';
@@ -19,7 +19,7 @@ const FLUSSONIC_URL_PATTERN = /^(https?:\/\/[^?]+)\/([^/?]*?)(\.m3u8)?(\?.*)?$/i
 /** Returns 0 for a channel without an archive. */
 export function getArchiveDayCount(channel: CatchupChannel): number {
   if (getModeTemplate(channel) === null) return 0;
-  return channel.streamOptions?.catchup?.days ?? GUIDE_DAY_COUNT;
+  return getArchiveDurationSec(channel.streamOptions) / DAY_SEC;
 }
 
 export function isInArchive(
@@ -49,9 +49,11 @@ export function getCatchupUrl(
     () => formatServerTime(startSec, serverClock)
   );
   // A template can assemble the placeholder from parts, to obtain a password that it never held.
-  const holdsPassword = [channel.streamUrl, channel.streamOptions?.catchup?.source].some((text) =>
-    text?.includes(PASSWORD_PLACEHOLDER)
-  );
+  const holdsPassword = [
+    channel.streamUrl,
+    channel.streamOptions?.catchup?.source,
+    values.catchupId,
+  ].some((text) => text?.includes(PASSWORD_PLACEHOLDER));
   return holdsPassword ? url : escapePlaceholder(url);
 }
 

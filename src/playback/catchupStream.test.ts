@@ -1,4 +1,5 @@
 import { findItem } from '~/db/catalog/items';
+import { updatePlaylist } from '~/db/user/playlists';
 import { savePlaylist } from '~/importer/savePlaylist';
 
 import { findCatchupStream } from './catchupStream';
@@ -84,4 +85,36 @@ it('requests the remainder of the same programme from offsetSec', async () => {
   const stream = await findCatchupStream(storage, playlistId, channels[0], range);
 
   expect(stream.getStreamUrl(600, NOW_SEC)).toBe('http://tv.example/1510/50');
+});
+
+describe('without a time zone from the server', () => {
+  async function findStreamUrl(startAttribute, playlistChanges = { catchupOffsetMinutes: 0 }) {
+    const { storage, playlistId, channels, importGuides } = await createGuideFixture();
+    await importGuides([
+      formatGuide([
+        `<programme channel="kuzey.tr" start="${startAttribute}"><title>A</title></programme>`,
+      ]),
+    ]);
+    await updatePlaylist(storage.userDatabase, playlistId, playlistChanges);
+    const channel = {
+      ...channels[0],
+      streamUrl: 'http://tv.example/ada/token/1.ts',
+      streamOptions: { catchup: { mode: 'xc' } },
+    };
+    const range = { startSec: NOW_SEC, durationSec: 60 };
+    return (await findCatchupStream(storage, playlistId, channel, range, 'en')).streamUrl;
+  }
+
+  it.each([
+    ["the guide's UTC offset", '20300310130000 +0100', '13-00'],
+    ["the device's time zone for a guide that states none", '20300310120000', '15-00'],
+  ])('uses %s', async (_, startAttribute, expectedTime) => {
+    expect(await findStreamUrl(startAttribute)).toContain(`/2030-03-10:${expectedTime}/`);
+  });
+
+  it("adds the playlist's catch-up offset", async () => {
+    const streamUrl = await findStreamUrl('20300310130000 +0100', { catchupOffsetMinutes: -90 });
+
+    expect(streamUrl).toContain('/2030-03-10:11-30/');
+  });
 });

@@ -26,7 +26,7 @@ export async function findCatchupStream(
   playlistId: string,
   channel: LiveChannel,
   range: CatchupRange,
-  language = 'en'
+  language: string
 ): Promise<CatchupStream | null> {
   const playlist = await findPlaylist(storage.userDatabase, playlistId);
   if (!playlist) return null;

@@ -25,7 +25,7 @@ export function updateCheckpoint(
   const played = next.item === previous.item ? next : previous;
   if (isErrorClip(played)) return next;
   const { item, positionSec, durationSec } = played;
-  if (item?.kind !== 'movie' && item?.kind !== 'episode') return next;
+  if (!item || item.kind === 'live') return next;
   if (durationSec === null && item.startPositionSec > 0) return next;
   // A file without a duration cannot seek, so it enters the history with nothing to resume.
   const progress =

@@ -1,5 +1,6 @@
 import type { Episode } from '~/db/catalog/episodes';
 import type { LiveChannel, Movie, Series } from '~/db/catalog/items';
+import type { CatchupTarget } from '~/db/user/catchupHistory';
 import { describeEpisode, describeItem, type ItemTarget } from '~/db/user/itemTargets';
 import type { EngineName, PictureMode, StreamSource } from '~/services/player';
 
@@ -8,7 +9,7 @@ import type { CatchupRange } from './catchup';
 /** Only a saved file that the catalog lacks has `storedTarget`, from which the rest is derived. */
 export type PlaybackContent =
   | { kind: 'live'; channel: LiveChannel }
-  | { kind: 'catchup'; channel: LiveChannel; programmeTitle: string | null }
+  | { kind: 'catchup'; channel: LiveChannel; programmeTitle: string | null; range: CatchupRange }
   | { kind: 'movie'; movie: Movie; storedTarget?: ItemTarget }
   | {
       kind: 'episode';
@@ -59,4 +60,12 @@ export function getHistoryTarget(content: PlaybackContent): ItemTarget {
   if (content.kind === 'episode')
     return content.storedTarget ?? describeEpisode(content.series, content.episode);
   return describeItem(content.channel);
+}
+
+export function getCatchupTarget({
+  channel,
+  range,
+  programmeTitle,
+}: PlaybackContent & { kind: 'catchup' }): CatchupTarget {
+  return { ...describeItem(channel), programme: { ...range, title: programmeTitle } };
 }

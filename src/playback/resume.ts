@@ -1,4 +1,5 @@
 import type { Database } from '~/db/database';
+import { saveCatchupEntry, type CatchupTarget } from '~/db/user/catchupHistory';
 import { saveHistoryEntry, type Progress } from '~/db/user/history';
 import type { Merging } from '~/db/user/itemReferences';
 import type { ItemTarget } from '~/db/user/itemTargets';
@@ -54,4 +55,17 @@ export function saveProgress(
     ...(isViewing && { viewedAt: new Date().toISOString() }),
   };
   return saveHistoryEntry(database, playlistId, target, changes, { mergesVersions });
+}
+
+export function saveCatchupProgress(
+  database: Database,
+  playlistId: string,
+  target: CatchupTarget,
+  progress: Progress
+): Promise<void> {
+  return saveCatchupEntry(database, playlistId, target, {
+    positionSec: Math.floor(progress.positionSec),
+    durationSec: Math.floor(progress.durationSec),
+    finished: isFinished(progress),
+  });
 }

@@ -2,6 +2,7 @@ import { Router } from 'express';
 import { DAY_SEC, getNowSec } from '~/iptv/xmltv/programmes';
 
 import { findAccount, type ProviderAccount } from '../accounts';
+import { createFaultRouter, type Fault } from '../faults';
 import type { GuideChannel, ProviderChannel } from '../library';
 import { sendText } from '../sendText';
 import { formatArchiveManifest, parseServerTime } from './archive';
@@ -18,8 +19,15 @@ const DEFAULT_LISTING_COUNT = 4;
 const encodeBase64 = (text: string) => Buffer.from(text).toString('base64');
 
 /** Serves `xmltv.php`, the short EPG and the catch-up archive, around the current time. */
-export function createGuideRouter(accounts: ProviderAccount[]): Router {
+export function createGuideRouter(accounts: ProviderAccount[], faults: Fault[]): Router {
+  const faultRouter = createFaultRouter(faults);
   return Router()
+    .use((request, response, next) => {
+      const isGuideRequest =
+        request.path === '/xmltv.php' || request.query.action === 'get_short_epg';
+      if (isGuideRequest) faultRouter(request, response, next);
+      else next();
+    })
     .get('/xmltv.php', async ({ query }, response) => {
       const account = findAccount(accounts, query);
       if (!account) return response.sendStatus(401);

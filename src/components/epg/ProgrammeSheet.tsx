@@ -138,7 +138,11 @@ function ProgrammeActions({ channel, programme, nowSec }: ProgrammeActionsProps)
           icon={isCurrent ? 'play-skip-back' : 'play'}
           label={t(isCurrent ? 'epg.startOver' : 'epg.replay')}
           onPress={() =>
-            openPlayer({ catchupStartSec: startSec, catchupDurationSec: endSec - startSec })
+            openPlayer({
+              catchupStartSec: startSec,
+              catchupDurationSec: endSec - startSec,
+              ...(isCurrent && { startSec: 0 }),
+            })
           }
         />
       )}

@@ -38,9 +38,18 @@ export const HistoryRow = memo(function HistoryRow({ entry, item }: Props) {
   const confirmAndDelete = useConfirmedDeletion();
   const deleteEntries = useDeleteHistoryEntries();
 
-  const title = item.kind === 'live' ? item.name : item.title;
+  const { programme } = entry;
+  const itemName = item.kind === 'live' ? item.name : item.title;
+  const title = programme?.title ?? itemName;
   const fullTitle = joinCaption([title, findEpisodeCode(translator, entry)]);
-  const caption = describeHistoryEntry(translator, entry);
+  const caption = joinCaption([
+    programme && (programme.title ? itemName : t('player.catchup')),
+    describeHistoryEntry(translator, entry),
+  ]);
+  const playerStart = programme && {
+    catchupStartSec: programme.startSec,
+    catchupDurationSec: programme.durationSec,
+  };
   const action = getHistoryAction(entry);
   const isActionInline = width / fontScale >= MIN_INLINE_ACTION_WIDTH;
 
@@ -57,7 +66,7 @@ export const HistoryRow = memo(function HistoryRow({ entry, item }: Props) {
     <View className="flex-row items-center">
       <AppPressable
         aria-label={`${title}, ${caption}, ${t(`history.${action}`)}`}
-        onPress={() => router.navigate(getPlayerHref(entry.itemType, entry.itemId))}
+        onPress={() => router.navigate(getPlayerHref(entry.itemType, entry.itemId, playerStart))}
         className="flex-1 flex-row items-center gap-3 py-2 pl-4">
         <Thumbnail item={item} />
         <View

@@ -14,7 +14,7 @@ export type HistoryAction = 'watch' | 'play' | 'resume' | 'replay';
 export type DatedHistoryItem = HistoryItem & { dayHeading: string | null };
 
 export function getHistoryAction(entry: HistoryEntry): HistoryAction {
-  if (entry.itemType === 'live') return 'watch';
+  if (entry.itemType === 'live' && !entry.programme) return 'watch';
   if (getResumableProgress(entry)) return 'resume';
   return entry.finished ? 'replay' : 'play';
 }
@@ -22,7 +22,7 @@ export function getHistoryAction(entry: HistoryEntry): HistoryAction {
 export function describeHistoryEntry(translator: Translator, entry: HistoryEntry): string {
   const { t, formatDate, formatDuration } = translator;
   const { itemType, updatedAt, finished, positionSec, durationSec } = entry;
-  if (itemType === 'live')
+  if (itemType === 'live' && !entry.programme)
     return joinCaption([t('history.liveTv'), formatDate(updatedAt, 'HH:mm')]);
 
   const timeLeft =

@@ -2,7 +2,7 @@ import { createFullScope, type CatalogScope } from '../catalog/scope';
 import type { Database } from '../database';
 import type { Page } from '../paging';
 import { deleteHistoryEntries, type HistoryEntry } from './history';
-import { listEntryPage, type HistoryCursor } from './historyPages';
+import { listPageWithCatchup, type HistoryCursor } from './historyPages';
 import { deleteUnusedReferences } from './itemReferences';
 import type { ItemTarget } from './itemTargets';
 import { resolveTargets } from './resolveTargets';
@@ -21,7 +21,7 @@ export async function clearHistory(
 ): Promise<void> {
   let cursor: HistoryCursor | null = null;
   do {
-    const page: Page<HistoryEntry, HistoryCursor> = await listEntryPage(
+    const page: Page<HistoryEntry, HistoryCursor> = await listPageWithCatchup(
       database,
       playlistId,
       cursor

@@ -4,12 +4,16 @@ import pick from 'lodash/pick';
 import type { PlayableType } from '~/iptv/types';
 
 import type { Database } from '../database';
+import { deleteCatchupEntry, type CatchupProgramme } from './catchupHistory';
 import { MERGED, saveReference, selectGroupReferenceIds, type Merging } from './itemReferences';
 import type { ItemTarget } from './itemTargets';
 import { history } from './schema.history';
 import { itemReferences } from './schema.itemReferences';
 
-export type HistoryEntry = ItemTarget & typeof history.$inferSelect & { itemType: PlayableType };
+/** With `programme`, it names a part of the channel's archive instead of the channel. */
+export type HistoryTarget = ItemTarget & { programme?: CatchupProgramme };
+
+export type HistoryEntry = HistoryTarget & typeof history.$inferSelect & { itemType: PlayableType };
 
 export type Progress = Pick<HistoryEntry, 'positionSec' | 'durationSec'>;
 
@@ -106,10 +110,15 @@ export async function findPlayedVersionId(
 export async function deleteHistoryEntries(
   database: Database,
   playlistId: string,
-  targets: ItemTarget[],
+  targets: HistoryTarget[],
   merging: Merging = MERGED
 ): Promise<void> {
+  const itemTargets = [];
+  for (const { programme, ...target } of targets) {
+    if (programme) await deleteCatchupEntry(database, playlistId, { ...target, programme });
+    else itemTargets.push(target);
+  }
   await database
     .delete(history)
-    .where(inArray(history.referenceId, selectGroupReferenceIds(playlistId, targets, merging)));
+    .where(inArray(history.referenceId, selectGroupReferenceIds(playlistId, itemTargets, merging)));
 }

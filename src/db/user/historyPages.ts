@@ -1,10 +1,14 @@
 import { and, desc, eq, gt, gte, isNotNull, or, sql, type SQL } from 'drizzle-orm';
+import orderBy from 'lodash/orderBy';
 
 import type { ContentKind } from '~/iptv/types';
+import { getArchiveDurationSec, getNowSec } from '~/iptv/xmltv/programmes';
 
 import type { CatalogScope, ItemByKind } from '../catalog/items';
+import { listVersions } from '../catalog/versions';
 import type { Database } from '../database';
 import { createPage, PAGE_SIZE, readResolvedPage, type Page } from '../paging';
+import { listCatchupEntries } from './catchupHistory';
 import { ENTRY_COLUMNS, joinCurrentEntries, type HistoryEntry } from './history';
 import { MERGED, type Merging } from './itemReferences';
 import { resolvePlayableTargets } from './resolveTargets';
@@ -27,13 +31,28 @@ export function listHistoryPage(
   const wasPlayed = or(eq(history.finished, false), gt(history.durationSec, 0));
   return readResolvedPage(
     cursor,
-    (pageCursor) => listEntryPage(userDatabase, playlistId, pageCursor, wasPlayed, scope),
-    async (entries) =>
-      (await resolvePlayableTargets(scope, entries)).map(({ target, item }) => ({
-        id: target.itemId,
-        entry: target,
-        item,
-      }))
+    (pageCursor) => listPageWithCatchup(userDatabase, playlistId, pageCursor, wasPlayed, scope),
+    async (entries) => {
+      const historyItems = [];
+      for (const { target: entry, item } of await resolvePlayableTargets(scope, entries)) {
+        const { itemId, programme } = entry;
+        if (!programme) historyItems.push({ id: itemId, entry, item });
+        else if (await isStillArchived(scope, item, programme.startSec))
+          historyItems.push({ id: `${programme.startSec} ${itemId}`, entry, item });
+      }
+      return historyItems;
+    }
+  );
+}
+
+async function isStillArchived(
+  scope: CatalogScope,
+  { id, groupKey }: HistoryItem['item'],
+  startSec: number
+): Promise<boolean> {
+  const versions = await listVersions(scope, { kind: 'live', id, groupKey });
+  return versions.some(
+    ({ streamOptions }) => startSec >= getNowSec() - getArchiveDurationSec(streamOptions)
   );
 }
 
@@ -72,5 +91,23 @@ export async function listEntryPage(
     .where(and(isAfterCursor, condition, joinCurrentEntries(playlistId, merging)))
     .orderBy(desc(history.updatedAt), desc(history.referenceId))
     .limit(PAGE_SIZE);
-  return createPage(entries, ({ updatedAt, referenceId }) => ({ updatedAt, referenceId }));
+  return createPage(entries, getCursor);
+}
+
+/** Like `listEntryPage`, with every catch-up programme among the entries. */
+export async function listPageWithCatchup(
+  database: Database,
+  playlistId: string,
+  cursor: HistoryCursor | null,
+  condition?: SQL,
+  merging?: Merging
+): Promise<Page<HistoryEntry, HistoryCursor>> {
+  const { items } = await listEntryPage(database, playlistId, cursor, condition, merging);
+  const entries = [...items, ...(await listCatchupEntries(database, playlistId, cursor))];
+  const sortedEntries = orderBy(entries, ['updatedAt', 'referenceId'], ['desc', 'desc']);
+  return createPage(sortedEntries.slice(0, PAGE_SIZE), getCursor);
+}
+
+function getCursor({ updatedAt, referenceId }: HistoryEntry): HistoryCursor {
+  return { updatedAt, referenceId };
 }

@@ -30,14 +30,14 @@ const KUZEY_ROW = { stream_id: 101, name: 'Kuzey News', epg_channel_id: 'kuzey.t
 const VOLTA_ROW = { stream_id: 102, name: 'Volta Sport', epg_channel_id: 'volta.tr' };
 
 /** Renders Live for an API playlist whose `xmltv.php` serves `schedule`. */
-async function renderWithApiGuide(schedule, { channels = [KUZEY_ROW], faults = [] } = {}) {
+async function renderWithApiGuide(schedule, { channels = [KUZEY_ROW], shortEpgFaults = [] } = {}) {
   provider.bodiesByAction.set('get_live_streams', JSON.stringify(channels));
   serveBody(formatSchedule(schedule), '/xmltv.php');
   const services = createTestServices();
   const storage = await openStorage(services);
   const playlistId = await addApiPlaylist(storage, provider.url, DEMO_ACCOUNT);
   await importEpg(storage, playlistId);
-  provider.faults.push(...faults);
+  provider.guideFaults.push(...shortEpgFaults);
   await renderApp({ services });
 }
 
@@ -91,7 +91,7 @@ describe('short EPG', () => {
   });
 
   it('pauses after status 429, and then repeats the refused request first', async () => {
-    await renderWithApiGuide([], { channels: [KUZEY_ROW, VOLTA_ROW], faults: ['429'] });
+    await renderWithApiGuide([], { channels: [KUZEY_ROW, VOLTA_ROW], shortEpgFaults: ['429'] });
     await waitFor(() =>
       expect(listDiagnosticEntries()).toContainEqual(
         expect.objectContaining({ operation: 'fetchShortEpg' })
@@ -106,6 +106,16 @@ describe('short EPG', () => {
       ({ url }) => /short_epg&stream_id=(\d+)/.exec(url)?.[1] ?? []
     );
     expect(streamIds).toEqual(['101', '101', '102']);
+  });
+
+  it('is requested for the version of a merged channel that has an EPG id', async () => {
+    const firstVersion = { stream_id: 999, name: 'Kuzey News 4K' };
+
+    await renderWithApiGuide([], {
+      channels: [firstVersion, { ...KUZEY_ROW, epg_channel_id: 'kuzey' }],
+    });
+
+    await waitFor(() => expect(countRequests('get_short_epg&stream_id=101')).toBe(1));
   });
 
   it('is not requested beside a current XMLTV guide', async () => {

@@ -141,7 +141,7 @@ function StartOverAction({ channel }: { channel: LiveChannel }) {
       icon="play-skip-back-outline"
       label={t('epg.startOver')}
       onPress={() =>
-        playback.playRequest({ ...createSiblingRequest(request, channel.id), catchup })
+        playback.playRequest({ ...createSiblingRequest(request, channel.id), catchup, startSec: 0 })
       }
     />
   );
