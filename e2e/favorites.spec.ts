@@ -9,6 +9,7 @@ test('a dragged favorite keeps its position after a restart', async ({ page }) =
   await page.getByRole('tab', { name: 'Favorites' }).click();
   await clickButton(page, 'Edit');
   await checkChannels(page, 3);
+  await clickButton(page, 'Add 3 channels');
 
   await startDrag(page, 'Kuzey News · 1 of 3', 140);
   await page.mouse.up();

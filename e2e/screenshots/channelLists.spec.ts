@@ -30,10 +30,13 @@ test("the viewer's channel lists", async ({ page }) => {
   await captureScreen(page, 'lists/drag', { sizes: [page.viewportSize()] });
   await page.mouse.up();
   await clickButton(page, 'Done');
-  await page
-    .getByRole('button', { name: /^Remove / })
-    .first()
-    .click();
-  await waitForText(page, 'Undo');
-  await captureScreen(page, 'lists/undo');
+  await captureScreen(page, 'lists/undo', {
+    async prepare() {
+      await page
+        .getByRole('button', { name: /^Remove |^Favorilerden çıkar/ })
+        .first()
+        .click();
+      await waitForText(page, /^(Undo|Geri al)$/);
+    },
+  });
 });

@@ -1,4 +1,5 @@
 import { getCatalogLocation, getEpgLocation, openStorage, type Storage } from '~/db/storage';
+import { deleteUnusedReferences } from '~/db/user/itemReferences';
 import { listPlaylists, updatePlaylist, type Playlist } from '~/db/user/playlists';
 import { deleteOrphanedSecrets, deleteStaleSecrets } from '~/db/user/secretIndex';
 import type { FileLocation, FileService } from '~/services/files';
@@ -48,6 +49,10 @@ export async function recoverStorage(storage: Storage): Promise<void> {
   await deleteUnusedFiles(files, playlists).catch(createErrorLogger('deleteUnusedFiles'));
   await deleteOrphanedSecrets(secrets, playlists).catch(createErrorLogger('deleteOrphanedSecrets'));
   await cleanStoredLogins(storage).catch(createErrorLogger('cleanStoredLogins'));
+  for (const { id } of playlists)
+    await deleteUnusedReferences(userDatabase, id).catch(
+      createErrorLogger('deleteUnusedReferences')
+    );
   for (const playlist of playlists.filter(({ status }) => status === 'loading')) {
     await updatePlaylist(userDatabase, playlist.id, { status: getIdleStatus(playlist) }).catch(
       createErrorLogger('resetPlaylistStatus')

@@ -1,6 +1,7 @@
 import { selectionAsync } from 'expo-haptics';
+import keyBy from 'lodash/keyBy';
 import xorBy from 'lodash/xorBy';
-import { memo, useCallback, useState } from 'react';
+import { memo, useCallback, useMemo, useState } from 'react';
 import { View } from 'react-native';
 
 import { useAddFavorites } from '~/data/actions.favorites';
@@ -42,7 +43,8 @@ export function AddChannelsScreen({ listId }: { listId: ListId }) {
   const listName = useNamedLists().data?.find(({ id }) => id === listId)?.name;
   const [search, setSearch] = useState('');
   const filter = useCategoryFilter('live');
-  const { categoryId } = filter;
+  const { categoryId, categories } = filter;
+  const categoriesById = useMemo(() => keyBy(categories, 'id'), [categories]);
   const pages = useItemPages({ kind: 'live', categoryId, search });
   const [checkedChannels, setCheckedChannels] = useState<LiveChannel[]>([]);
   const count = checkedChannels.length;
@@ -97,6 +99,7 @@ export function AddChannelsScreen({ listId }: { listId: ListId }) {
             renderItem={({ item }) => (
               <ChannelCheckRow
                 channel={item}
+                categoryLabel={categoriesById[item.categoryId]?.label}
                 listId={listId}
                 isChecked={checkedChannels.some(({ id }) => id === item.id)}
                 onToggle={toggleChannel}
@@ -120,6 +123,7 @@ export function AddChannelsScreen({ listId }: { listId: ListId }) {
 
 type RowProps = {
   channel: LiveChannel;
+  categoryLabel: string | undefined;
   listId: ListId;
   isChecked: boolean;
   onToggle: (channel: LiveChannel) => void;
@@ -127,6 +131,7 @@ type RowProps = {
 
 const ChannelCheckRow = memo(function ChannelCheckRow({
   channel,
+  categoryLabel,
   listId,
   isChecked,
   onToggle,
@@ -134,7 +139,7 @@ const ChannelCheckRow = memo(function ChannelCheckRow({
   const { t } = useTranslator();
   const isInList = useIsFavorite(describeItem(channel), listId);
   // The category tells the namesakes of different countries apart.
-  const caption = isInList ? t('lists.alreadyAdded') : channel.categoryName;
+  const caption = isInList ? t('lists.alreadyAdded') : categoryLabel;
   return (
     <AppPressable
       role="checkbox"
@@ -152,7 +157,7 @@ const ChannelCheckRow = memo(function ChannelCheckRow({
         <AppText variant="rowTitle" numberOfLines={2}>
           {channel.name}
         </AppText>
-        {caption !== null && (
+        {caption !== undefined && (
           <AppText variant="secondary" color="textMuted" numberOfLines={1}>
             {caption}
           </AppText>

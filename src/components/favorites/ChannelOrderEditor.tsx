@@ -1,3 +1,4 @@
+import { useObservable } from '@legendapp/state/react';
 import { selectionAsync } from 'expo-haptics';
 import { router } from 'expo-router';
 import { View } from 'react-native';
@@ -70,12 +71,15 @@ function SortableChannels({ namedList, storedChannels }: SortableProps) {
   const listRef = useAnimatedRef<Animated.FlatList<LiveChannel>>();
   const { channels, moveChannel } = useChannelOrder(namedList?.id ?? null, storedChannels);
 
+  const dragIndexes$ = useObservable<Record<string, number>>({});
+
   const renderRow = (channel: LiveChannel, index: number) => (
     <ChannelOrderRow
       channel={channel}
       namedList={namedList}
       index={index}
       rowCount={channels.length}
+      dragIndexes$={dragIndexes$}
       onMove={moveChannel}
     />
   );
@@ -103,8 +107,14 @@ function SortableChannels({ namedList, storedChannels }: SortableProps) {
         itemExiting={null}
         scrollableRef={listRef}
         autoScrollActivationOffset={64}
-        onOrderChange={() => void selectionAsync()}
-        onDragEnd={({ fromIndex, toIndex }) => moveChannel(fromIndex, toIndex)}
+        onOrderChange={({ keyToIndex }) => {
+          void selectionAsync();
+          dragIndexes$.set({ ...keyToIndex });
+        }}
+        onDragEnd={({ fromIndex, toIndex }) => {
+          moveChannel(fromIndex, toIndex);
+          dragIndexes$.set({});
+        }}
       />
     </View>
   );

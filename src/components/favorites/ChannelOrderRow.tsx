@@ -1,3 +1,5 @@
+import type { Observable } from '@legendapp/state';
+import { useValue } from '@legendapp/state/react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import Sortable, { useItemContext } from 'react-native-sortables';
@@ -20,15 +22,25 @@ type Props = {
   namedList: NamedList | null;
   index: number;
   rowCount: number;
+  /** During a drag, the index at which each channel id is displayed. */
+  dragIndexes$: Observable<Record<string, number>>;
   onMove: (fromIndex: number, toIndex: number) => void;
 };
 
 /** A row with a lower index must be inside a `Sortable.Grid`. The others have Move to top. */
 export const MAX_DRAGGABLE_COUNT = 100;
 
-export function ChannelOrderRow({ channel, namedList, index, rowCount, onMove }: Props) {
+export function ChannelOrderRow({
+  channel,
+  namedList,
+  index,
+  rowCount,
+  dragIndexes$,
+  onMove,
+}: Props) {
   const { t } = useTranslator();
   const hasLargeText = useHasLargeText();
+  const displayedIndex = useValue(() => dragIndexes$.get()[channel.id] ?? index);
   const isDraggable = index < MAX_DRAGGABLE_COUNT;
   const moves = [
     { name: 'moveUp', label: t('lists.moveUp'), toIndex: index - 1 },
@@ -54,7 +66,7 @@ export function ChannelOrderRow({ channel, namedList, index, rowCount, onMove }:
           onAccessibilityAction={({ nativeEvent }) => runMove(nativeEvent.actionName)}
           className="flex-1 flex-row items-center py-2">
           <AppText variant="label" color="textMuted" className="min-w-10 px-1 text-center">
-            {index + 1}
+            {displayedIndex + 1}
           </AppText>
           {!hasLargeText && (
             <ChannelLogo

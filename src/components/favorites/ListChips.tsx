@@ -38,7 +38,7 @@ export function ListChips({ onEdit }: { onEdit?: () => void }) {
 
   return (
     <View className="flex-row items-center">
-      <View className="flex-1">
+      <View className={`flex-1 border-border ${onEdit ? 'border-r' : 'border-r-0'}`}>
         <ChipRow
           options={chips}
           selectedIndex={chips.findIndex(({ isSelected }) => isSelected)}

@@ -1,5 +1,7 @@
 import range from 'lodash/range';
 
+import { recoverStorage } from '~/importer/recoverStorage';
+
 import { addFavorites, getFavoriteKey, listFavoriteKeys, removeFavorite } from './favorites';
 import { describeEpisode } from './itemTargets';
 import { itemReferences } from './schema.itemReferences';
@@ -54,6 +56,17 @@ it('removes only the given favorite', async () => {
   await removeByName(library, 'Kuzey');
 
   expect(await listFavoriteNames(library)).toEqual(['Volta']);
+});
+
+it("deletes a removed favorite's reference at the next launch", async () => {
+  const library = await importWithFavorites(['Kuzey', 'Volta']);
+  await removeByName(library, 'Kuzey');
+
+  await recoverStorage(library.storage);
+
+  expect(await library.storage.userDatabase.select().from(itemReferences)).toMatchObject([
+    { providerName: 'Volta' },
+  ]);
 });
 
 describe('a favorite channel with two versions', () => {
