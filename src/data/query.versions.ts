@@ -2,9 +2,11 @@ import { useValue } from '@legendapp/state/react';
 import type { UseQueryResult } from '@tanstack/react-query';
 
 import type { ItemByKind } from '~/db/catalog/items';
+import { getCatalogItemId } from '~/db/user/itemTargets';
 import { readTitleVersions, selectTitleVersion } from '~/playback/titleVersions';
 import { versionStore$ } from '~/store/store-versions';
 
+import { useDownloads } from './query.downloads';
 import { useWatchQuery } from './useWatchQuery';
 
 type VersionsState<Version> = {
@@ -22,9 +24,13 @@ export function useTitleVersions<Kind extends 'movie' | 'series'>(
   const query = useWatchQuery(['versions', kind, itemId], (context) =>
     readTitleVersions(context, kind, itemId)
   );
+  const downloadedIds = useDownloads((downloads) =>
+    downloads.map(({ reference }) => getCatalogItemId(reference))
+  ).data;
   return {
     query,
     versions: query.data?.versions ?? [],
-    selectedVersion: query.data && selectTitleVersion(query.data, preference, itemId),
+    selectedVersion:
+      query.data && selectTitleVersion(query.data, preference, itemId, downloadedIds),
   };
 }

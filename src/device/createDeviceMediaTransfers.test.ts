@@ -6,6 +6,7 @@ import { createDeviceMediaTransfers } from './createDeviceMediaTransfers';
 import { ONE_CONNECTION_ACCOUNT } from '../../dev/provider/accounts';
 import { downloadTasks, Paths } from '../../test/doubles/expoFileSystem';
 import { createDownloadFixture, FILM, readMedia, waitUntil } from '../../test/downloadFixture';
+import { listFiles } from '../../test/subscription';
 import { provider } from '../../test/testProvider';
 import { createDataDirectory } from '../../test/testStorage';
 
@@ -82,6 +83,25 @@ describe.each(['android', 'ios'])('on %s', (platform) => {
 
     await fixture.expectSavedFile(FILM);
     expect(getLastRange()).toBe('bytes=300000-');
+  });
+
+  it('stops a transfer of unknown size when the disk fills, and frees its space', async () => {
+    const fixture = await createFixture(platform);
+    const listPartialFiles = () =>
+      listFiles(fixture.dataDirectory).filter((name) => /CFNetworkDownload|\.mp4$/.test(name));
+    fixture.storage.files.getDiskSpace = async () => ({
+      availableBytes: listPartialFiles().length > 0 ? 0 : 2 ** 35,
+    });
+    Object.assign(provider.mediaFaults, {
+      ignoresRanges: true,
+      omitsLength: true,
+      interruption: { type: 'stall', offset: 300_000 },
+    });
+
+    await fixture.queueMovie();
+
+    expect((await fixture.waitForOutcome()).failure).toEqual({ code: 'storage-full' });
+    expect(listPartialFiles()).toEqual([]);
   });
 
   function startTransfer(signal = new AbortController().signal) {

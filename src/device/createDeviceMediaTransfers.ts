@@ -30,6 +30,7 @@ function pausesInBackground(request: MediaTransferRequest): boolean {
 export function createDeviceMediaTransfers(): MediaTransferService {
   // iOS's resume data holds the URL with its password, so it stays in memory.
   const pausedTransfersByName = new Map<string, PausedTransfer>();
+  const activeTasksByName = new Map<string, DownloadTask>();
 
   function takeResumeData({ destination, url }: MediaTransferRequest): string | undefined {
     const paused = pausedTransfersByName.get(destination.name);
@@ -62,7 +63,7 @@ export function createDeviceMediaTransfers(): MediaTransferService {
   }
 
   async function transferFile(request: MediaTransferRequest): Promise<void> {
-    const { signal } = request;
+    const { destination, signal } = request;
     throwIfCancelled(signal);
     let isPauseRequested = false;
     let hasProgress = false;
@@ -80,6 +81,7 @@ export function createDeviceMediaTransfers(): MediaTransferService {
       isPauseRequested = true;
     }
 
+    activeTasksByName.set(destination.name, task);
     signal.addEventListener('abort', pauseTask);
     const unsubscribeAppState = appState$.onChange(({ value }) => {
       if (value === 'background' && pausesInBackground(request)) pauseTask();
@@ -88,9 +90,10 @@ export function createDeviceMediaTransfers(): MediaTransferService {
       const result = task.state === 'paused' ? task.resumeAsync() : task.downloadAsync();
       if (await result.catch(rethrowDownloadError)) return;
       const { resumeData } = task.savable();
-      pausedTransfersByName.set(request.destination.name, { url: request.url, resumeData });
+      pausedTransfersByName.set(destination.name, { url: request.url, resumeData });
       throw new Error('The transfer was paused');
     } finally {
+      activeTasksByName.delete(destination.name);
       signal.removeEventListener('abort', pauseTask);
       unsubscribeAppState();
       task.release();
@@ -101,6 +104,8 @@ export function createDeviceMediaTransfers(): MediaTransferService {
     supportsBackground: Platform.OS === 'ios',
     transferFile,
     discardTransfer(destination) {
+      // Only a cancel frees the partial data, which iOS keeps in a file of its own.
+      if (Platform.OS === 'ios') activeTasksByName.get(destination.name)?.cancel();
       pausedTransfersByName.delete(destination.name);
       return deviceFileService.deleteFile(destination);
     },

@@ -4,10 +4,10 @@ import { findEpisode, findNextEpisode, type Episode } from '~/db/catalog/episode
 import { findItem, type CatalogScope, type Series } from '~/db/catalog/items';
 import { createFullScope } from '~/db/catalog/scope';
 import { findCatalogDatabase, type Storage } from '~/db/storage';
-import { listPlaylistDownloads, type Download } from '~/db/user/downloads';
+import { listItemDownloads, listPlaylistDownloads, type Download } from '~/db/user/downloads';
 import { getCatalogItemId, getNumbering } from '~/db/user/itemTargets';
 import { ensureSeriesEpisodes } from '~/importer/providerInfo';
-import { parseEpisodeId } from '~/iptv/ids';
+import { getFirstCopyKey, parseEpisodeId } from '~/iptv/ids';
 import type { LockPolicy } from '~/parental/lockPolicy';
 import type { PlaybackContent } from '~/playback/playbackItem';
 import type { PlaybackRequest } from '~/playback/playbackRequest';
@@ -51,17 +51,19 @@ export async function findSavedDownload(
   { playlistId, itemType, itemId }: PlaybackRequest
 ): Promise<Download | null> {
   if (itemType === 'live') return null;
-  const downloads = await listSavedDownloads(storage, playlistId);
-  const ownDownload = downloads.find((download) => getPlaybackId(download) === itemId);
+  const ownDownload = (await listItemDownloads(storage.userDatabase, playlistId, itemId)).find(
+    (download) => download.status === 'saved' && getPlaybackId(download) === itemId
+  );
   if (ownDownload || isOnline) return ownDownload ?? null;
 
   const episode = itemType === 'episode' ? parseEpisodeId(itemId) : null;
   const scope = await findFullScope(storage, playlistId);
   const item =
     scope && (await findItem(scope, episode ? 'series' : 'movie', episode?.seriesId ?? itemId));
-  for (const download of downloads) {
+  for (const download of await listSavedDownloads(storage, playlistId)) {
     const { groupKey, episodeKey } = download.reference;
-    const isVersion = groupKey === item?.groupKey && episodeKey === (episode?.key ?? null);
+    const isVersion =
+      groupKey === item?.groupKey && episodeKey === (episode && getFirstCopyKey(episode.key));
     if (isVersion && !(await findDownloadLock(storage, lockPolicy, download))) return download;
   }
   return null;

@@ -169,12 +169,13 @@ async function transferRemainder(
   let spaceError: unknown;
   let nextSpaceCheckBytes = 0;
 
-  function handleProgress(receivedBytes: number): void {
+  function handleProgress(receivedBytes: number, reportedTotalBytes: number | null): void {
     context.onProgress(receivedBytes, totalBytes);
-    if (receivedBytes < nextSpaceCheckBytes) return;
+    if (receivedBytes < nextSpaceCheckBytes || receivedBytes === reportedTotalBytes) return;
     nextSpaceCheckBytes = receivedBytes + SPACE_CHECK_INTERVAL_BYTES;
-    requireSpace(storage.files, 0).catch((error: unknown) => {
+    requireSpace(storage.files, 0).catch(async (error: unknown) => {
       spaceError = error;
+      await mediaTransfers.discardTransfer(destination).catch(createErrorLogger('discardTransfer'));
       controller.abort();
     });
   }

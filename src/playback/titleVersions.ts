@@ -36,10 +36,12 @@ export function createVersionPreference(version: Movie | Series): VersionPrefere
 export function selectTitleVersion<Version extends Movie | Series>(
   { versions, playedVersionId }: TitleVersions<Version>,
   preference: VersionPreference | null,
-  openedId: string
+  openedId: string,
+  downloadedIds: string[] = []
 ): Version | undefined {
   const rules: VersionRule[] = [
     ({ id }) => id === preference?.itemId,
+    ({ id }) => downloadedIds.includes(id),
     ({ id }) => id === playedVersionId,
     ...(preference ? listPreferenceRules(preference) : []),
     ({ id }) => id === openedId,

@@ -16,6 +16,6 @@ export type MediaTransferService = {
    * `HttpStatusError` for a status outside 200-299.
    */
   transferFile(request: MediaTransferRequest): Promise<void>;
-  /** Deletes `destination`, and makes its next transfer start over. */
+  /** Deletes `destination` and its partial data. For a running transfer, call it before the abort. */
   discardTransfer(destination: FileLocation): Promise<void>;
 };

@@ -56,11 +56,12 @@ async function writeBody({ signal, options }, response, filePath, offset) {
   }
 }
 
-/** Writes to the destination, and resumes from an offset without validating it. */
+/** Writes to the destination, resumes without validation, and stays pending after a cancel. */
 function createAndroidTransfer(task) {
   const { url, filePath, options, resumeData } = task;
   return {
     getResumeData: () => String(getSize(filePath)),
+    finishCancel: () => new Promise(() => {}),
     async run() {
       const headers = { ...(resumeData && { Range: `bytes=${resumeData}-` }), ...options.headers };
       const response = await fetch(url, { headers, signal: task.signal });
@@ -81,6 +82,10 @@ function createIosTransfer(task) {
       };
   return {
     getResumeData: () => (state.validator ? btoa(JSON.stringify(state)) : undefined),
+    finishCancel() {
+      fs.rmSync(state.systemPath, { force: true });
+      throw new Error('Download was cancelled');
+    },
     async run() {
       const offset = getSize(state.systemPath);
       const rangeHeaders = offset > 0 && { Range: `bytes=${offset}-`, 'If-Range': state.validator };
@@ -131,6 +136,11 @@ export class DownloadTask {
     this.controller?.abort();
   }
 
+  cancel() {
+    this.state = 'cancelled';
+    this.controller?.abort();
+  }
+
   savable() {
     this.assertState('paused');
     return { url: this.url, headers: this.options.headers, resumeData: this.resumeData };
@@ -152,6 +162,7 @@ export class DownloadTask {
     try {
       await transfer.run();
     } catch (error) {
+      if (this.state === 'cancelled') return transfer.finishCancel();
       this.state = this.signal.aborted ? 'paused' : 'error';
       if (this.state === 'error') throw new Error(`Unable to download a file: ${error.message}`);
       this.resumeData = transfer.getResumeData();

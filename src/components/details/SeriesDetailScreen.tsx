@@ -139,7 +139,12 @@ function SeriesDetail({ series, versions }: { series: Series; versions: Series[]
           onSelectStart={(startNumber) => setSelection({ ...selection, startNumber })}
           onSetWatched={setWatched}
           onOpenMenu={setMenu}>
-          <DownloadNextButton series={series} unwatchedEpisodes={progress.upcomingEpisodes} />
+          <DownloadNextButton
+            series={series}
+            unwatchedEpisodes={progress.upcomingEpisodes.filter(
+              ({ season }) => season >= selection.season
+            )}
+          />
         </SeasonPicker>
       )}
     </View>

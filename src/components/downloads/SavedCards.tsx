@@ -8,7 +8,7 @@ import type { ListedDownload } from '~/downloads/listDownloads';
 import { useTranslator } from '~/i18n/useTranslator';
 import { joinCaption } from '~/utils/text';
 
-import { formatEpisodeCode, formatSize } from './describeDownload';
+import { formatDownloadCode, formatSize } from './describeDownload';
 import { DownloadPoster } from './DownloadPoster';
 import { useDownloadCommands } from './useDownloadCommands';
 import { AppPressable } from '../common/AppPressable';
@@ -90,7 +90,7 @@ export function SavedSeriesCard({
 
 function SavedEpisode({ download, isEditing }: FileProps) {
   const translator = useTranslator();
-  const name = joinCaption([formatEpisodeCode(translator, download), download.reference.title]);
+  const name = joinCaption([formatDownloadCode(translator, download), download.reference.title]);
   const size = formatSize(translator, download.receivedBytes);
   return (
     <View className="ml-[52px] border-t border-border">

@@ -6,8 +6,12 @@ import type { Translator } from '~/i18n/translator';
 import type { DownloadState } from '~/jobs/downloadState';
 import { joinCaption } from '~/utils/text';
 
+import { formatEpisodeCode } from '../catalog/formatEpisodeCode';
+
+const NO_BREAK_SPACE = '\u00a0';
+
 export function formatSize({ formatByteCount }: Translator, byteCount: number): string {
-  return formatByteCount(byteCount, { fractionDigitCount: 1 });
+  return formatByteCount(byteCount, { fractionDigitCount: 1 }).replace(' ', NO_BREAK_SPACE);
 }
 
 /** From 0 to 1, and 0 while the size is unknown. */
@@ -15,13 +19,16 @@ export function getProgressRatio({ receivedBytes, totalBytes }: DownloadState): 
   return totalBytes ? Math.min(receivedBytes / totalBytes, 1) : 0;
 }
 
-export function formatEpisodeCode({ t }: Translator, download: ListedDownload): string | null {
+export function formatDownloadCode(
+  translator: Translator,
+  download: ListedDownload
+): string | null {
   const isEpisode = getDownloadType(download) === 'episode';
-  return isEpisode ? t('common.episodeCode', getNumbering(download.reference)) : null;
+  return isEpisode ? formatEpisodeCode(translator, getNumbering(download.reference)) : null;
 }
 
 export function formatDownloadTitle(translator: Translator, download: ListedDownload): string {
-  return joinCaption([download.title, formatEpisodeCode(translator, download)]);
+  return joinCaption([download.title, formatDownloadCode(translator, download)]);
 }
 
 function describeFailure(translator: Translator, failure: DownloadFailure): string {

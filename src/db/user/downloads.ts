@@ -1,5 +1,7 @@
 import { and, asc, eq, getTableColumns, inArray, sql, type SQL } from 'drizzle-orm';
 
+import { parseUnlistedItemId } from '~/iptv/ids';
+
 import type { Database } from '../database';
 import type { ItemReference } from './itemReferences';
 import { downloads, type DownloadStatus } from './schema.downloads';
@@ -24,6 +26,18 @@ export function selectDownloads(database: Database, where?: SQL): Promise<Downlo
 
 export function listPlaylistDownloads(database: Database, playlistId: string): Promise<Download[]> {
   return selectDownloads(database, eq(itemReferences.playlistId, playlistId));
+}
+
+/** Returns the downloads that have or had `itemId`, which can be from `createUnlistedItemId`. */
+export function listItemDownloads(
+  database: Database,
+  playlistId: string,
+  itemId: string
+): Promise<Download[]> {
+  const referenceId = parseUnlistedItemId(itemId);
+  const isItem =
+    referenceId === null ? eq(itemReferences.itemId, itemId) : eq(itemReferences.id, referenceId);
+  return selectDownloads(database, and(eq(itemReferences.playlistId, playlistId), isItem));
 }
 
 export function listQueuedDownloads(database: Database): Promise<Download[]> {
