@@ -1,3 +1,5 @@
+import { expect } from '@playwright/test';
+
 import { clickButton } from './fixtures';
 
 export async function checkChannels(page, channelCount) {
@@ -15,7 +17,7 @@ export async function startDrag(page, label, distance) {
   const handleX = page.viewportSize().width - 42;
   await page.mouse.move(handleX, y + height / 2);
   await page.mouse.down();
-  // The grid starts the drag on a later frame, and cancels it after an earlier movement.
-  await page.waitForTimeout(200);
+  // The row grows when the drag has started. An earlier movement would cancel it.
+  await expect.poll(async () => (await row.boundingBox()).height).toBeGreaterThan(height);
   await page.mouse.move(handleX, y + height / 2 + distance, { steps: 20 });
 }
