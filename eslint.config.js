@@ -10,6 +10,7 @@ const LAYERS = [
   'components',
   'data',
   'jobs',
+  'backup',
   'downloads',
   'importer',
   'playback',

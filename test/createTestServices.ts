@@ -3,6 +3,7 @@ import { createHash, randomUUID } from 'node:crypto';
 import { createTestStorageServices } from './createTestStorageServices';
 import { createFakeClipboard } from './fakes/createFakeClipboard';
 import { createFakeConnectivity } from './fakes/createFakeConnectivity';
+import { createFakeDocuments } from './fakes/createFakeDocuments';
 import { createFakePlayer } from './fakes/createFakePlayer';
 import { createFakeSubtitleClient } from './fakes/createFakeSubtitleClient';
 import { createFakeTmdb } from './fakes/createFakeTmdb';
@@ -19,6 +20,7 @@ export function createTestServices(dataDirectory = createDataDirectory()) {
     clipboard: createFakeClipboard(),
     connectivity: createFakeConnectivity(),
     dialogs: { requestConfirmation: jest.fn(async () => true), setSystemTheme: jest.fn() },
+    documents: createFakeDocuments(dataDirectory),
     mediaTransfers: createNodeMediaTransfers(dataDirectory),
     player: createFakePlayer(),
     tmdb: createFakeTmdb(),

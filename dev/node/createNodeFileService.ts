@@ -1,5 +1,5 @@
 import { createReadStream, statSync } from 'node:fs';
-import { open, readdir, rm, statfs, writeFile } from 'node:fs/promises';
+import { open, readdir, rename, rm, statfs, writeFile } from 'node:fs/promises';
 import { Readable } from 'node:stream';
 import { buffer } from 'node:stream/consumers';
 import { fileURLToPath, pathToFileURL } from 'node:url';
@@ -43,6 +43,8 @@ export function createNodeFileService(dataDirectory: string): FileService {
       return { availableBytes: bavail * bsize, totalBytes: blocks * bsize };
     },
     writeText: (location, text) => writeFile(getFilePath(dataDirectory, location), text),
+    moveFile: (source, destination) =>
+      rename(getFilePath(dataDirectory, source), getFilePath(dataDirectory, destination)),
     getFileUri: (location) => pathToFileURL(getFilePath(dataDirectory, location)).href,
     listFileNames: (directory) => readdir(getDirectoryPath(dataDirectory, directory)),
     deleteFile: (location) => rm(getFilePath(dataDirectory, location), { force: true }),

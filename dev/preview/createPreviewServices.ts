@@ -4,6 +4,7 @@ import type { DialogService } from '~/services/dialogs';
 import type { CryptoService } from '~/services/secrets';
 import type { Services } from '~/services/services';
 
+import { createPreviewDocuments } from './createPreviewDocuments';
 import { createPreviewStorageServices } from './createPreviewStorageServices';
 import { PORTS } from '../ports';
 import { previewPlayerService } from './player/previewPlayerService';
@@ -41,12 +42,14 @@ const browserDialogs: DialogService = {
 };
 
 export function createPreviewServices(): Services {
+  const storageServices = createPreviewStorageServices();
   return {
-    ...createPreviewStorageServices(),
+    ...storageServices,
     crypto: browserCrypto,
     clipboard: deviceClipboardService,
     connectivity: browserConnectivity,
     dialogs: browserDialogs,
+    documents: createPreviewDocuments(storageServices.files),
     player: previewPlayerService,
     tmdb: createStandInTmdbClient(`http://localhost:${PORTS.tmdb}`),
     subtitles: createStandInSubtitleClient(`http://localhost:${PORTS.subtitles}`),

@@ -129,6 +129,8 @@ function createFileService(sendRequest: SendRequest, baseUrl: string): FileServi
     getDiskSpace: async () => (await sendRequest('GET', '/disk-space')).json(),
     writeText: async (location, text) =>
       void (await sendRequest('PUT', getPath(location), { text })),
+    moveFile: async (source, destination) =>
+      void (await sendRequest('POST', `${getPath(source)}/move`, destination)),
     getFileUri: (location) => baseUrl + getPath(location),
     listFileNames: async (directory) => (await sendRequest('GET', `/files/${directory}`)).json(),
     deleteFile: async (location) => void (await sendRequest('DELETE', getPath(location))),

@@ -1,3 +1,4 @@
+import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
 import cors from 'cors';
@@ -41,6 +42,7 @@ export function startStorageServer({
     )
     .use(
       cors({ origin: allowedOrigins, maxAge: 7200 }),
+      express.raw({ limit: '500mb' }),
       express.json({ limit: '50mb', type: '*/*' })
     )
     .use('/:profileId', (request: Request<{ profileId: string }>, response, next) => {
@@ -119,6 +121,14 @@ function createFileRouter(files: FileService, profileDirectory: string): Router 
     })
     .put('/files/:directory/:name', async ({ params, body }, response) => {
       await files.writeText(parseLocation(params), body.text);
+      response.end();
+    })
+    .put('/files/:directory/:name/upload', async ({ params, body }, response) => {
+      await writeFile(getFilePath(profileDirectory, parseLocation(params)), body ?? '');
+      response.end();
+    })
+    .post('/files/:directory/:name/move', async ({ params, body }, response) => {
+      await files.moveFile(parseLocation(params), parseLocation(body));
       response.end();
     })
     .delete('/files/:directory/:name', async ({ params }, response) => {

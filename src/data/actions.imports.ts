@@ -26,6 +26,7 @@ export function useStartImport(): (playlistId: string, choices?: ImportChoices) 
 
     // Otherwise the import would wait for the mini player to free the only connection.
     if (
+      job.usesProviderConnection &&
       playback.getState().request?.playlistId === playlistId &&
       getConnectionLimit(playlist) === 1
     )

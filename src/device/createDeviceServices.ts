@@ -7,6 +7,7 @@ import { createDeviceConnectivity } from './createDeviceConnectivity';
 import { createDeviceMediaTransfers } from './createDeviceMediaTransfers';
 import { deviceClipboardService } from './deviceClipboardService';
 import { deviceDialogService } from './deviceDialogService';
+import { deviceDocumentService } from './deviceDocumentService';
 import { deviceFileService } from './deviceFileService';
 import { deviceCryptoService, deviceSecretStore } from './deviceSecrets';
 import { deviceSqlService } from './deviceSqlService';
@@ -23,6 +24,7 @@ export function createDeviceServices(): Services {
     clipboard: deviceClipboardService,
     connectivity: createDeviceConnectivity(),
     dialogs: deviceDialogService,
+    documents: deviceDocumentService,
     mediaTransfers: createDeviceMediaTransfers(),
     player: devicePlayerService,
     tmdb: tmdbApiKey ? createTmdbClient({ apiKey: tmdbApiKey }) : null,

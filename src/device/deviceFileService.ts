@@ -90,6 +90,8 @@ export const deviceFileService: FileService = {
   getFileSize: async (location) => getFile(location).size,
   deleteFile,
   writeText: (location, text) => getFile(location).write(text),
+  moveFile: (source, destination) =>
+    getFile(source).move(getFile(destination), { overwrite: true }),
   getFileUri: (location) => getFile(location).uri,
   listFileNames: async (directory) =>
     getDirectory(directory)

@@ -7,7 +7,7 @@ import type { Database } from '~/db/database';
 import { openCatalogFile, type Storage } from '~/db/storage';
 import { listCategorizedKinds } from '~/db/user/knownCategories';
 import type { Playlist } from '~/db/user/playlists';
-import { readPlaylistSecrets } from '~/db/user/playlistSecrets';
+import { getMissingSourceCode, readPlaylistSecrets } from '~/db/user/playlistSecrets';
 import { DEFAULT_IMPORT_LIMITS, type ImportLimits } from '~/iptv/limits';
 import type { PlaylistForm } from '~/iptv/playlistForm';
 import type { CategoryRecord, ContentKind } from '~/iptv/types';
@@ -19,7 +19,7 @@ import { ImportError, throwIfCancelled } from '~/utils/errors';
 
 import { carryOverEpisodes } from './carryOverEpisodes';
 import type { CatalogSourceContext, CatalogSourceResult } from './catalogSource';
-import { readM3uSource } from './readM3uSource';
+import { readFileSource, readM3uSource } from './readM3uSource';
 import { readXtreamSource } from './readXtreamSource';
 import { matchReferences } from './references/matchReferences';
 import { getFormColumns, getFormSecrets } from './savePlaylist';
@@ -57,8 +57,10 @@ export type BuiltCatalog = CatalogSourceResult & {
   referenceStatements: BatchItem<'sqlite'>[];
 };
 
-type ImportSource = Pick<CatalogSourceContext, 'playlist' | 'secrets'>;
+type ImportSource = Pick<CatalogSourceContext, 'playlist' | 'secrets' | 'newFileLocation'>;
 type ActiveLibrary = Library & { categories: CategoryRecord[] };
+
+const SOURCE_READERS = { api: readXtreamSource, m3u: readM3uSource, file: readFileSource };
 
 /** Writes the provider's library to `location`, and checks that it can replace the active one. */
 export async function buildCatalog(
@@ -119,11 +121,15 @@ async function readImportSource(
 ): Promise<ImportSource> {
   if (editedForm) {
     const editedPlaylist = { ...playlist, ...getFormColumns(editedForm, playlist) };
-    return { playlist: editedPlaylist, secrets: getFormSecrets(editedForm) };
+    const newFileLocation = editedForm.type === 'file' ? editedForm.file?.location : undefined;
+    return { playlist: editedPlaylist, secrets: getFormSecrets(editedForm), newFileLocation };
   }
   const secrets = await readPlaylistSecrets(storage.secrets, playlist);
   if (!secrets)
-    throw new ImportError('credentials-missing', `No secrets exist for playlistId=${playlist.id}`);
+    throw new ImportError(
+      getMissingSourceCode(playlist),
+      `No secrets exist for playlistId=${playlist.id}`
+    );
   return { playlist, secrets };
 }
 
@@ -157,11 +163,12 @@ async function readCategorizedKinds(
 
 async function writeCatalog(
   storage: Storage,
-  { playlist, secrets, activeCategories }: ImportSource & { activeCategories: CategoryRecord[] },
+  source: ImportSource & { activeCategories: CategoryRecord[] },
   database: Database,
   options: BuildOptions
 ): Promise<CatalogSourceResult> {
   const { limits = DEFAULT_IMPORT_LIMITS, timeoutMs, signal, scheduler, onProgress } = options;
+  const { playlist, activeCategories } = source;
   const writer = createCatalogWriter(database);
   // An API import downloads its later lists during the `processing` stage.
   let stage: ImportProgress['stage'] = 'downloading';
@@ -170,13 +177,11 @@ async function writeCatalog(
   const reportProgress = () =>
     onProgress?.({ stage, kind, receivedBytes, counts: writer.getCounts() });
 
-  const readSource = playlist.type === 'api' ? readXtreamSource : readM3uSource;
-  const sourceResult = await readSource({
+  const sourceResult = await SOURCE_READERS[playlist.type]({
+    ...source,
     files: storage.files,
     // One refusal must not replace the custom user-agent permanently, so each import tries it first.
     playlist: playlist.customUserAgent ? { ...playlist, workingUserAgent: null } : playlist,
-    secrets,
-    activeCategories,
     categorizedKinds: await readCategorizedKinds(storage, playlist.id, activeCategories),
     findMoveTarget: await readMoveTargets(storage.userDatabase, playlist.id),
     writer,

@@ -4,7 +4,7 @@ import type { StoredPlaylistSecrets } from '~/db/user/playlistSecrets';
 import type { ImportLimits } from '~/iptv/limits';
 import type { FindMoveTarget } from '~/iptv/m3u/groups';
 import type { CategoryRecord, ContentKind } from '~/iptv/types';
-import type { FileService } from '~/services/files';
+import type { FileLocation, FileService } from '~/services/files';
 
 import type { Scheduler } from './scheduler';
 import type { BodyEnd } from './smallerLibrary';
@@ -14,6 +14,8 @@ export type CatalogSourceContext = {
   files: FileService;
   playlist: Playlist;
   secrets: StoredPlaylistSecrets;
+  /** Is read in place of a file playlist's private copy. */
+  newFileLocation?: FileLocation;
   /** The categories of the library that the import replaces. */
   activeCategories: CategoryRecord[];
   /** The kinds for which the provider has listed categories before. */

@@ -3,8 +3,8 @@ import { decodeAllChunks } from '~/utils/decodeChunks';
 
 import { deleteFiles } from './deleteFiles';
 
-/** They hold what the viewer downloaded. Each file's name starts with its playlist's id. */
-const DIRECTORIES: DirectoryName[] = ['subtitles', 'media'];
+/** They hold what the viewer downloaded or opened. Each file's name starts with its playlist's id. */
+const DIRECTORIES: DirectoryName[] = ['subtitles', 'media', 'playlists'];
 
 /** One file name per line. */
 const RETAINED_NAMES_LOCATION: FileLocation = { directory: 'user', name: 'retained-files.txt' };

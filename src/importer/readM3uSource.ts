@@ -8,6 +8,7 @@ import { ImportError, UnexpectedBodyError } from '~/utils/errors';
 
 import type { CatalogSourceContext, CatalogSourceResult } from './catalogSource';
 import { withDownloadedFile, type DownloadedFile } from './download';
+import { getPlaylistFileLocation } from './openedFiles';
 import { parseBody } from './parseBody';
 
 /** A guide import selects a few of them. */
@@ -27,6 +28,20 @@ export async function readM3uSource(context: CatalogSourceContext): Promise<Cata
   return withDownloadedFile(context.files, download, (file) =>
     readM3uFile(context, file, maskPassword)
   );
+}
+
+export async function readFileSource(context: CatalogSourceContext): Promise<CatalogSourceResult> {
+  const { files, playlist, secrets, limits } = context;
+  const location = context.newFileLocation ?? getPlaylistFileLocation(playlist.id);
+  const byteCount = await files.getFileSize(location);
+  if (byteCount === 0) throw new ImportError('file-missing', 'File has byteCount=0');
+  assertWithinLimit(limits, 'maxBodyBytes', byteCount);
+  context.onDownloadProgress(byteCount);
+
+  const password = secrets.loginPassword;
+  const credentials = password ? { username: playlist.username ?? '', password } : null;
+  const file = { location, userAgent: getUserAgent(playlist), hasDeclaredLength: true };
+  return readM3uFile(context, file, createPasswordMasker(credentials));
 }
 
 async function readM3uFile(

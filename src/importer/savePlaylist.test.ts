@@ -12,6 +12,7 @@ const API_FORM = {
   username: 'deniz',
   password: 'secret',
   m3uUrl: '',
+  file: null,
   userAgent: 'Box/1.0',
   epgUrl: 'http://guide.example/tr.xml',
   epgOffsetMinutes: -90,

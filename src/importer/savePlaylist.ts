@@ -17,6 +17,8 @@ import { DEFAULT_TEXT_ENCODING } from '~/iptv/textEncodings';
 import type { Credentials } from '~/iptv/types';
 import { findLinkLogin } from '~/iptv/xtream/urls';
 
+import { getPlaylistFileLocation } from './openedFiles';
+
 type Account = Pick<Playlist, 'serverUrl' | 'm3uUrl' | 'username'>;
 type FormColumns = Partial<Playlist> & Account & Pick<Playlist, 'name' | 'type'>;
 
@@ -48,14 +50,17 @@ export async function submitPlaylistForm(
 
 function listImportInputs(form: PlaylistForm): string[] {
   const { userAgent = '', textEncoding = DEFAULT_TEXT_ENCODING } = form;
-  const source =
-    form.type === 'api' ? [form.serverUrl, form.username, form.password] : [form.m3uUrl];
-  return [userAgent, textEncoding, ...source];
+  return [userAgent, textEncoding, ...listSourceValues(form)];
+}
+
+function listSourceValues(form: PlaylistForm): string[] {
+  if (form.type === 'api') return [form.serverUrl, form.username, form.password];
+  return [form.type === 'm3u' ? form.m3uUrl : (form.file?.location.name ?? '')];
 }
 
 /** Creates a playlist from a validated `form`, or edits `editedPlaylistId`. Returns the id. */
 export async function savePlaylist(
-  { userDatabase, secrets }: Storage,
+  { userDatabase, secrets, files }: Storage,
   form: PlaylistForm,
   editedPlaylistId?: string
 ): Promise<string> {
@@ -88,6 +93,11 @@ export async function savePlaylist(
     else await secrets.deleteSecret(columns.passwordRef);
     throw error;
   }
+
+  const fileLocation = getPlaylistFileLocation(id);
+  if (form.type !== 'file' && playlist?.type === 'file') await files.deleteFile(fileLocation);
+  if (form.type === 'file' && form.file && !isEqual(form.file.location, fileLocation))
+    await files.moveFile(form.file.location, fileLocation);
   return id;
 }
 
@@ -116,12 +126,13 @@ export function getFormColumns(form: PlaylistForm, playlist: Playlist | undefine
 export function getFormSecrets(form: PlaylistForm): StoredPlaylistSecrets {
   return {
     loginPassword: findFormCredentials(form)?.password ?? null,
-    m3uUrl: form.m3uUrl || null,
+    m3uUrl: (form.type !== 'file' && form.m3uUrl) || null,
     epgUrl: form.epgUrl || null,
   };
 }
 
 function findFormCredentials(form: PlaylistForm): Credentials | null {
+  if (form.type === 'file') return form.file?.credentials ?? null;
   return form.type === 'api' ? form : findUrlCredentials(form.m3uUrl);
 }
 
@@ -144,13 +155,19 @@ export function getFormValues(
   secrets: PlaylistSecrets | null
 ): PlaylistFormValues {
   const m3uUrl = secrets?.m3uUrl ?? '';
+  const credentials = { username: playlist.username ?? '', password: secrets?.loginPassword ?? '' };
+  const file = {
+    location: getPlaylistFileLocation(playlist.id),
+    credentials: credentials.password ? credentials : null,
+  };
   return {
     name: playlist.name,
     type: playlist.type,
     serverUrl: playlist.serverUrl ?? findLinkLogin(m3uUrl)?.serverUrl ?? '',
-    username: playlist.username ?? '',
-    password: secrets?.loginPassword ?? '',
+    ...credentials,
     m3uUrl,
+    // A phone that lacks the secrets lacks the file too.
+    file: playlist.type === 'file' && secrets ? file : null,
     userAgent: playlist.customUserAgent ?? '',
     epgUrl: secrets?.epgUrl ?? '',
     epgOffsetMinutes: playlist.epgOffsetMinutes,

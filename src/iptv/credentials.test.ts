@@ -1,4 +1,9 @@
-import { createPasswordMasker, findUrlCredentials, unmaskPassword } from './credentials';
+import {
+  createPasswordMasker,
+  findFileCredentials,
+  findUrlCredentials,
+  unmaskPassword,
+} from './credentials';
 
 it.each([
   'http://a/get.php?username=deniz&password=p%26ss',
@@ -61,4 +66,14 @@ describe.each([
   it('restores the URL as the provider wrote it', () => {
     expect(unmaskPassword(maskedUrl, credentials.password)).toBe(streamUrl);
   });
+});
+
+it.each([
+  [
+    'http://h/deniz/p%26ss/1\r\nhttp://h/movie/deniz/p%26ss/2.mkv',
+    { username: 'deniz', password: 'p&ss' },
+  ],
+  ['http://a/hls/news/1.m3u8\nhttp://b/index.m3u8\nhttp://c/index.m3u8', null],
+])('reads the login that most streams of the file %j have', (text, expected) => {
+  expect(findFileCredentials(text)).toEqual(expected);
 });

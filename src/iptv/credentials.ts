@@ -1,3 +1,4 @@
+import countBy from 'lodash/countBy';
 import escapeRegExp from 'lodash/escapeRegExp';
 import mapValues from 'lodash/mapValues';
 
@@ -11,6 +12,9 @@ const SPACED_PASSWORD_PLACEHOLDER = `${PASSWORD_PLACEHOLDER}{spaced}`;
 
 const USERINFO_PATTERN = /^([a-z]+:\/\/)([^/?#:]*):([^/?#]*)@/i;
 const PLAYLIST_PATH_PATTERN = /\/playlist\/([^/?#]+)\/([^/?#]+)\/m3u/i;
+// `/movie/U/P/1.mp4`, or a channel's short `/U/P/1.ts`.
+const STREAM_LOGIN_PATTERN =
+  /^https?:\/\/[^/\s]+\/(?:(?:live|movie|series)\/([^/\s]+\/[^/\s]+)\/\d+\.\w+|([\w.~%-]+\/[\w.~%-]+)\/\d+(?:\.ts|\.m3u8)?)$/gim;
 
 export type MaskPassword = (text: string) => string;
 
@@ -38,6 +42,17 @@ export function findUrlCredentials(url: string): Credentials | null {
   const [, pathUsername, pathPassword] = PLAYLIST_PATH_PATTERN.exec(url) ?? [];
   if (pathUsername && pathPassword) return decodeCredentials(pathUsername, pathPassword);
   return splitUserinfo(url).credentials;
+}
+
+/** Reads the login from the start of an M3U file: the one that most of its streams have. */
+export function findFileCredentials(text: string): Credentials | null {
+  const streamCount = text.match(/^[a-z]+:\/\//gim)?.length ?? 0;
+  const loginCounts = countBy(
+    [...text.matchAll(STREAM_LOGIN_PATTERN)],
+    (match) => match[1] ?? match[2]
+  );
+  const [login] = Object.entries(loginCounts).find(([, count]) => count * 2 > streamCount) ?? [];
+  return login ? decodeCredentials(...splitOnce(login, '/')) : null;
 }
 
 /**

@@ -10,6 +10,8 @@ function parseForm(values) {
 it.each([
   ' http://tv.example:8080\n',
   'HTTP://TV.Example:8080',
+  'tv.example:8080',
+  '//tv.example:8080/',
   'http://tv.example:8080/',
   'http:// tv.example :8080',
   '\u200ehttp://tv.example:8080\u200b',
@@ -83,7 +85,10 @@ it.each([
   ['name', ' YAZLIK', 'nameTaken'],
   ['serverUrl', '', 'urlRequired'],
   ['serverUrl', 'ftp://x', 'urlScheme'],
-  ['serverUrl', 'tv.example:8080', 'urlScheme'],
+  ['serverUrl', 'ftp://tv.example', 'urlScheme'],
+  ['serverUrl', 'mailto:ada@tv.example', 'urlScheme'],
+  ['serverUrl', 'http://tv.example:8080/c/', 'urlPortal'],
+  ['serverUrl', 'tv.example/stalker_portal/c/index.html', 'urlPortal'],
   ['serverUrl', 'http://', 'urlInvalid'],
   ['serverUrl', 'http://tv.example:port', 'urlInvalid'],
   ['serverUrl', 'http://http://tv.example', 'urlInvalid'],
@@ -96,7 +101,7 @@ it.each([
   ['username', ' ', 'usernameRequired'],
   ['password', '', 'passwordRequired'],
   ['userAgent', 'Oynatıcı', 'userAgentInvalid'],
-  ['epgUrl', 'guide.xml', 'urlScheme'],
+  ['epgUrl', 'ftp://guide', 'urlScheme'],
 ])('rejects the %s %j with %s', (fieldName, value, expectedCode) => {
   const { error } = parseForm({ [fieldName]: value });
 
@@ -111,4 +116,28 @@ it.each([
   ['http://yayın.example', 'secret'],
 ])('accepts the server URL %s with the password %s', (serverUrl, password) => {
   expect(parseForm({ serverUrl, password }).data.serverUrl).toBe(serverUrl);
+});
+
+it('adds the scheme to an M3U link', () => {
+  expect(parseForm({ type: 'm3u', m3uUrl: '192.168.1.9:9981/c/tv.m3u' }).data.m3uUrl).toBe(
+    'http://192.168.1.9:9981/c/tv.m3u'
+  );
+});
+
+it('names a portal address in the M3U field', () => {
+  const { error } = parseForm({ type: 'm3u', m3uUrl: 'http://tv.example/c/' });
+
+  expect(error.issues[0].message).toBe('urlPortal');
+});
+
+describe('the link of an API form', () => {
+  const m3uUrl = 'http://tv.example:8080/get.php?username=deniz&password=secret';
+
+  it('stays while it has the same login', () => {
+    expect(parseForm({ m3uUrl }).data.m3uUrl).toBe(m3uUrl);
+  });
+
+  it('is dropped after an edit of the login', () => {
+    expect(parseForm({ m3uUrl, password: 'renewed' }).data.m3uUrl).toBe('');
+  });
 });

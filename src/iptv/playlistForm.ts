@@ -1,18 +1,23 @@
+import isEqual from 'lodash/isEqual';
+import pickBy from 'lodash/pickBy';
 import { z } from 'zod';
 
+import type { FileLocation } from '~/services/files';
 import { logErrorOnce } from '~/utils/diagnostics';
 import { foldText } from '~/utils/text';
 
+import { addMissingScheme, isPortalUrl, removeInvisibleCharacters } from './formUrls';
+import { parseMessage } from './messages/parseMessage';
 import { normalizeName } from './names/normalizeName';
+import { MAX_PLAYLIST_NAME_LENGTH } from './playlistNames';
 import { DEFAULT_TEXT_ENCODING } from './textEncodings';
+import type { Credentials } from './types';
 import {
   findLinkLogin,
   normalizeServerUrl,
   removeEmbeddedCredential,
   type XtreamLogin,
 } from './xtream/urls';
-
-export const MAX_PLAYLIST_NAME_LENGTH = 40;
 
 /** Each code selects a translated message. */
 export type PlaylistFormErrorCode =
@@ -23,6 +28,8 @@ export type PlaylistFormErrorCode =
   | 'urlScheme'
   | 'urlInvalid'
   | 'urlExtraText'
+  | 'urlPortal'
+  | 'fileRequired'
   | 'usernameRequired'
   | 'passwordRequired'
   | 'userAgentInvalid';
@@ -35,13 +42,25 @@ type AdvancedSettings = {
   textEncoding: string;
 };
 
-/** The editor's state. It keeps the fields of both types, so that switching types loses no text. */
-export type PlaylistFormValues = XtreamLogin &
-  AdvancedSettings & { name: string; type: 'api' | 'm3u'; m3uUrl: string };
+/** An M3U file in the app's directories, with the login that its stream URLs hold. */
+export type PlaylistFile = { location: FileLocation; credentials: Credentials | null };
 
-/** A validated form. An API form can have the link that its login came from, for the editor. */
+/** The editor's state. It keeps the fields of every type, so that switching types loses no text. */
+export type PlaylistFormValues = XtreamLogin &
+  AdvancedSettings & {
+    name: string;
+    type: PlaylistForm['type'];
+    m3uUrl: string;
+    file: PlaylistFile | null;
+  };
+
+/** A validated form. An API form can have the link that its login came from, as a fallback. */
 export type PlaylistForm = { name: string } & Partial<AdvancedSettings> &
-  (({ type: 'api'; m3uUrl?: string } & XtreamLogin) | { type: 'm3u'; m3uUrl: string });
+  (
+    | ({ type: 'api'; m3uUrl?: string } & XtreamLogin)
+    | { type: 'm3u'; m3uUrl: string }
+    | { type: 'file'; file: PlaylistFile | null }
+  );
 
 export const EMPTY_FORM_VALUES: PlaylistFormValues = {
   name: '',
@@ -50,6 +69,7 @@ export const EMPTY_FORM_VALUES: PlaylistFormValues = {
   username: '',
   password: '',
   m3uUrl: '',
+  file: null,
   userAgent: '',
   epgUrl: '',
   epgOffsetMinutes: 0,
@@ -57,25 +77,18 @@ export const EMPTY_FORM_VALUES: PlaylistFormValues = {
 };
 
 const HTTP_SCHEME_PATTERN = /^https?:\/\//i;
-// Mail and messaging apps add line breaks, zero-width characters and direction marks to copied text.
-const INVISIBLE_CHARACTER_PATTERN = /[\t\r\n\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g;
 // user.db stores a server URL and a link's host, so neither may include the text of a message.
 const HOSTNAME_PATTERN = /^(?:[\p{L}\p{N}._-]+|\[[\da-f:.]+\])$/iu;
 const SERVER_URL_PATTERN = /^https?:\/\/[^\s/]*(?:\/[\p{L}\p{N}._~%/-]*)?$/u;
 // OkHttp throws on any other character in a header value.
 const HEADER_VALUE_PATTERN = /^[ -~]*$/;
 
-const cleanText = (text: string) => text.replace(INVISIBLE_CHARACTER_PATTERN, '').trim();
+const cleanText = (text: string) =>
+  removeInvisibleCharacters(text)
+    .replace(/[\t\r\n]/g, '')
+    .trim();
 const cleanUrl = (url: string) =>
-  cleanText(url).replace(HTTP_SCHEME_PATTERN, (scheme) => scheme.toLowerCase());
-
-/** Returns the login when the text of the server field has a whole link, such as a `get.php` link. */
-export function findPastedLogin(text: string): XtreamLogin | null {
-  // In a message, a line break ends the link. Text without a space is one link that was wrapped.
-  const words = text.trim().includes(' ') ? text.split(/\s+/) : [text];
-  const logins = words.map((word) => findLinkLogin(cleanUrl(word)));
-  return logins.find((login) => login !== null) ?? null;
-}
+  addMissingScheme(cleanText(url)).replace(HTTP_SCHEME_PATTERN, (scheme) => scheme.toLowerCase());
 
 /** Returns the API form for the login of a `get.php` link, and null for any other form. */
 export function findApiForm(form: PlaylistForm): PlaylistForm | null {
@@ -84,20 +97,27 @@ export function findApiForm(form: PlaylistForm): PlaylistForm | null {
   return login ? { ...form, ...login, type: 'api', textEncoding: DEFAULT_TEXT_ENCODING } : null;
 }
 
-function cleanValues(values: PlaylistFormValues): PlaylistForm {
+function cleanValues(enteredValues: PlaylistFormValues): PlaylistForm {
+  // Save can be pressed while the server field has a typed link and the focus.
+  const message = enteredValues.type === 'api' ? parseMessage(enteredValues.serverUrl) : null;
+  const values =
+    message?.m3uUrl && message.password ? { ...enteredValues, ...pickBy(message) } : enteredValues;
+  const serverUrl = cleanUrl(values.serverUrl.replace(/\s+/g, ' '));
   const credentials = {
     username: cleanText(values.username),
     password: cleanText(values.password),
   };
-  const login = findPastedLogin(values.serverUrl) ?? {
+  const login = findLinkLogin(serverUrl) ?? {
     ...credentials,
-    serverUrl: normalizeServerUrl(cleanUrl(values.serverUrl.replace(/\s+/g, ' ')), credentials),
+    serverUrl: normalizeServerUrl(serverUrl, credentials),
   };
+  const m3uUrl = cleanUrl(values.m3uUrl);
   return {
     ...values,
     ...login,
     name: normalizeName(values.name),
-    m3uUrl: cleanUrl(values.m3uUrl),
+    // The link of another login must not become this one's fallback.
+    m3uUrl: values.type === 'm3u' || isEqual(findLinkLogin(m3uUrl), login) ? m3uUrl : '',
     userAgent: cleanText(values.userAgent),
     epgUrl: cleanUrl(values.epgUrl),
   };
@@ -126,7 +146,10 @@ const optionalUrlSchema = z.string().check(
   createCheck((url) => url === '' || HTTP_SCHEME_PATTERN.test(url), 'urlScheme'),
   createCheck((url) => url === '' || hasValidHost(url), 'urlInvalid')
 );
-const urlSchema = optionalUrlSchema.check(createRequiredCheck('urlRequired'));
+const urlSchema = optionalUrlSchema.check(
+  createRequiredCheck('urlRequired'),
+  createCheck((url) => !isPortalUrl(url), 'urlPortal')
+);
 const serverUrlSchema = z
   .string()
   .check(
@@ -173,9 +196,15 @@ export function createPlaylistFormSchema(
           serverUrl: serverUrlSchema,
           username: z.string().check(createRequiredCheck('usernameRequired')),
           password: z.string().check(createRequiredCheck('passwordRequired')),
+          m3uUrl: z.optional(z.string()),
         })
         .refine(hasNoPasswordInServerUrl, { path: ['serverUrl'], error: 'urlExtraText' }),
       z.object({ ...sharedFields, type: z.literal('m3u'), m3uUrl: urlSchema }),
+      z.object({
+        ...sharedFields,
+        type: z.literal('file'),
+        file: z.custom<PlaylistFile | null>((file) => file !== null, 'fileRequired'),
+      }),
     ])
   );
 }

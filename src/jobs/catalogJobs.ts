@@ -1,7 +1,7 @@
 import { hasDefaultKeys } from '~/db/catalog/defaultKeys';
 import { findCatalogDatabase } from '~/db/storage';
 import type { Playlist } from '~/db/user/playlists';
-import { importPlaylist } from '~/importer/importPlaylist';
+import { importWithFallback } from '~/importer/importWithFallback';
 
 import type { FindDueJob, ImportChoices, Job, JobEnvironment } from './job';
 
@@ -25,13 +25,13 @@ export function createImportJob(
     name: 'importPlaylist',
     playlist,
     priority: 'high',
-    usesProviderConnection: true,
+    usesProviderConnection: (choices.editedForm ?? playlist).type !== 'file',
     allowsMetered: true,
     retryDelayMs: playlist.hasChannelsOnly ? MISSING_ITEMS_RETRY_DELAY_MS : RETRY_DELAY_MS,
     importChoices: choices,
     async run(context) {
       try {
-        const { counts } = await importPlaylist(storage, playlist.id, {
+        const { counts } = await importWithFallback(storage, playlist.id, {
           ...choices,
           channelsOnly: playlist.catalogGeneration === null,
           signal: context.signal,
@@ -58,6 +58,8 @@ export const findDueRefresh: FindDueJob = async (environment, playlist, conditio
   if (!conditions.isActivePlaylist) return null;
   const catalog = await findCatalogDatabase(storage, id);
   if (!catalog) return { ...job, priority: 'normal', retryDelayMs: MISSING_ITEMS_RETRY_DELAY_MS };
+
+  if (playlist.type === 'file') return null;
 
   // The age is negative after the phone's clock has been set back.
   const isStale = Math.abs(conditions.nowMs - Date.parse(lastRefreshedAt)) > MAX_CATALOG_AGE_MS;

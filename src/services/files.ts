@@ -2,10 +2,11 @@
  * - `user`: user.db. Persistent.
  * - `subtitles`: downloaded subtitle files. Persistent.
  * - `media`: downloaded movies and episodes, and their posters. Persistent, and never backed up.
+ * - `playlists`: the private copies of M3U files. Persistent, and never backed up.
  * - `catalogs`: catalog and EPG databases. Never backed up; iOS may purge it.
- * - `downloads`: response bodies of running imports. Emptied at launch.
+ * - `downloads`: response bodies of running imports, and opened or shared files. Emptied at launch.
  */
-export type DirectoryName = 'user' | 'subtitles' | 'media' | 'catalogs' | 'downloads';
+export type DirectoryName = 'user' | 'subtitles' | 'media' | 'playlists' | 'catalogs' | 'downloads';
 
 export type FileLocation = { directory: DirectoryName; name: string };
 
@@ -37,6 +38,8 @@ export type FileService = {
   /** Resolves to null when the system does not report it. */
   getDiskSpace(): Promise<DiskSpace | null>;
   writeText(location: FileLocation, text: string): Promise<void>;
+  /** Replaces an existing `destination`. */
+  moveFile(source: FileLocation, destination: FileLocation): Promise<void>;
   /** Returns a URI that a player engine can open. */
   getFileUri(location: FileLocation): string;
   listFileNames(directory: DirectoryName): Promise<string[]>;

@@ -1,6 +1,7 @@
 import type { ClipboardService } from './clipboard';
 import type { ConnectivityService } from './connectivity';
 import type { DialogService } from './dialogs';
+import type { DocumentService } from './documents';
 import type { FileService } from './files';
 import type { MediaTransferService } from './mediaTransfers';
 import type { PlayerService } from './player';
@@ -21,6 +22,7 @@ export type Services = StorageServices & {
   clipboard: ClipboardService;
   connectivity: ConnectivityService;
   dialogs: DialogService;
+  documents: DocumentService;
   mediaTransfers: MediaTransferService;
   player: PlayerService;
   /** Null in a build without a TMDB key. */

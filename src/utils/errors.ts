@@ -16,6 +16,7 @@ export type ImportErrorCode =
   | 'size-limit-exceeded'
   | 'storage-full'
   | 'credentials-missing'
+  | 'file-missing'
   | 'cancelled'
   | 'unexpected';
 

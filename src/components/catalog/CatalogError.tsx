@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 
 import { useActivePlaylist, usePlaylistSecrets } from '~/data/query.playlists';
 import { CatalogMissingError } from '~/db/storage';
+import { getMissingSourceCode } from '~/db/user/playlistSecrets';
 import { describeImportFailure } from '~/i18n/describeImportFailure';
 import { useTranslator } from '~/i18n/useTranslator';
 
@@ -29,14 +30,12 @@ function MissingCatalog() {
   const playlist = useActivePlaylist();
   const secrets = usePlaylistSecrets(playlist?.id);
 
-  if (secrets.data === null) {
+  if (playlist && secrets.data === null) {
+    const code = getMissingSourceCode(playlist);
     return (
-      <StatusMessage
-        icon="key-outline"
-        title={t('importError.credentials-missing')}
-        hint={t('importError.credentials-missing-hint')}>
+      <StatusMessage icon="key-outline" {...describeImportFailure(translator, { code })}>
         <PillButton
-          label={t('playlists.enterDetails')}
+          label={t(code === 'file-missing' ? 'files.open' : 'playlists.enterDetails')}
           onPress={() => router.navigate(getEditorHref(playlist?.id))}
         />
       </StatusMessage>

@@ -1,35 +1,39 @@
+import { use } from 'react';
 import { useController } from 'react-hook-form';
 
 import { useTranslator } from '~/i18n/useTranslator';
+import { findPastedMessage } from '~/iptv/messages/formChanges';
 import type { PlaylistFormErrorCode, PlaylistFormValues } from '~/iptv/playlistForm';
 
+import { FillFromMessageContext } from './useFormFilling';
 import { FormField, type FormFieldProps } from '../common/FormField';
 
-type TextFieldName = Exclude<keyof PlaylistFormValues, 'type' | 'epgOffsetMinutes'>;
+type TextFieldName = Exclude<keyof PlaylistFormValues, 'type' | 'epgOffsetMinutes' | 'file'>;
 
-type Props = Omit<FormFieldProps, 'onChangeText' | 'onBlur'> & {
-  name: TextFieldName;
-  /** Called after a paste and when the field loses focus, but not while the viewer types. */
-  onTextComplete?: (text: string) => void;
-};
+type Props = Omit<FormFieldProps, 'onChangeText' | 'onBlur'> & { name: TextFieldName };
 
 /** Connects a `FormField` to the enclosing form, and translates its error code. */
-export function EditorField({ name, onTextComplete, ...fieldProps }: Props) {
+export function EditorField({ name, ...fieldProps }: Props) {
   const { t } = useTranslator();
+  const fillFromMessage = use(FillFromMessageContext);
   const {
     field: { ref, value, onChange, onBlur },
     fieldState: { error },
   } = useController<PlaylistFormValues, TextFieldName>({ name });
 
   function handleChangeText(text: string): void {
-    onChange(text);
     // TextInput has no paste event. A keystroke changes the length by one.
-    if (Math.abs(text.length - value.length) !== 1) onTextComplete?.(text);
+    const isPaste = Math.abs(text.length - value.length) !== 1;
+    const message = isPaste && findPastedMessage(name, value, text);
+    if (message) fillFromMessage(message);
+    else onChange(text);
   }
 
   function handleBlur(): void {
     onBlur();
-    onTextComplete?.(value);
+    // A link can also be typed.
+    const message = name === 'serverUrl' ? findPastedMessage(name, '', value) : null;
+    if (message?.password) fillFromMessage(message);
   }
 
   return (

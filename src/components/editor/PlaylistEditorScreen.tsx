@@ -1,9 +1,11 @@
-import { usePlaylist, usePlaylistSecrets } from '~/data/query.playlists';
+import { usePlaylist, usePlaylists, usePlaylistSecrets } from '~/data/query.playlists';
 import { useJobState } from '~/data/useJobState';
 import type { Playlist } from '~/db/user/playlists';
 import { useTranslator } from '~/i18n/useTranslator';
+import type { OpenedPlaylist } from '~/importer/openedFiles';
 import { getFormValues } from '~/importer/savePlaylist';
 import { EMPTY_FORM_VALUES } from '~/iptv/playlistForm';
+import { createUniqueName } from '~/iptv/playlistNames';
 import { getImportJobKey } from '~/jobs/catalogJobs';
 
 import { PlaylistForm } from './PlaylistForm';
@@ -18,10 +20,12 @@ type Props = {
   /** Absent for a new playlist. */
   playlistId?: string;
   /** Starts from the unsaved edit whose import has failed, if there is one. */
-  resumesEdit: boolean;
+  resumesEdit?: boolean;
+  /** A new playlist's file, from another app. */
+  openedPlaylist?: OpenedPlaylist;
 };
 
-export function PlaylistEditorScreen({ playlistId, resumesEdit }: Props) {
+export function PlaylistEditorScreen({ playlistId, resumesEdit = false, openedPlaylist }: Props) {
   const playlist = usePlaylist(playlistId);
   return (
     <PinGate isModal>
@@ -29,10 +33,19 @@ export function PlaylistEditorScreen({ playlistId, resumesEdit }: Props) {
         {playlist ? (
           <StoredPlaylistForm playlist={playlist} resumesEdit={resumesEdit} />
         ) : (
-          <PlaylistForm defaultValues={EMPTY_FORM_VALUES} />
+          <NewPlaylistForm opened={openedPlaylist} />
         )}
       </Screen>
     </PinGate>
+  );
+}
+
+function NewPlaylistForm({ opened }: { opened: OpenedPlaylist | undefined }) {
+  const takenNames = usePlaylists().map(({ name }) => name);
+  if (!opened) return <PlaylistForm defaultValues={EMPTY_FORM_VALUES} />;
+  const name = createUniqueName(opened.name, takenNames);
+  return (
+    <PlaylistForm defaultValues={{ ...EMPTY_FORM_VALUES, name, type: 'file', file: opened.file }} />
   );
 }
 

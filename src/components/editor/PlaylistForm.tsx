@@ -1,24 +1,27 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { router } from 'expo-router';
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { FormProvider, useForm, useWatch, type FieldErrors } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 
 import { useSubmitPlaylistForm } from '~/data/actions.editor';
 import { useStartImport } from '~/data/actions.imports';
 import { usePlaylists } from '~/data/query.playlists';
+import { useServices } from '~/data/useServices';
 import { useTranslator } from '~/i18n/useTranslator';
+import { discardStagedFile } from '~/importer/openedFiles';
 import type { Submission } from '~/importer/savePlaylist';
-import {
-  createPlaylistFormSchema,
-  MAX_PLAYLIST_NAME_LENGTH,
-  type PlaylistFormValues,
-} from '~/iptv/playlistForm';
+import { createPlaylistFormSchema, type PlaylistFormValues } from '~/iptv/playlistForm';
+import { MAX_PLAYLIST_NAME_LENGTH } from '~/iptv/playlistNames';
+import type { FileLocation } from '~/services/files';
 
 import { AdvancedSection, hasAdvancedSettings } from './AdvancedSection';
 import { EditorField } from './EditorField';
+import { FileField } from './FileField';
+import { FillButtons } from './FillButtons';
 import { LoginFields } from './LoginFields';
+import { FillFromMessageContext, useFormFilling } from './useFormFilling';
 import { AppText } from '../common/AppText';
 import { IconButton } from '../common/IconButton';
 import { InlineError, InlineNote } from '../common/InlineMessage';
@@ -30,13 +33,16 @@ import { TitleBar } from '../common/TitleBar';
 import { useDiscardConfirmation } from '../common/useDiscardConfirmation';
 import { useIsKeyboardVisible } from '../common/useIsKeyboardVisible';
 import { goBack } from '../navigation/goBack';
-import { getLoadingHref } from '../navigation/hrefs';
+import { getLoadingHref, getRestoreHref } from '../navigation/hrefs';
 
 type Props = {
   defaultValues: PlaylistFormValues;
   editedPlaylistId?: string;
   areSecretsMissing?: boolean;
 };
+
+const REMOTE_TYPES = ['api', 'm3u'] as const;
+const ALL_TYPES = [...REMOTE_TYPES, 'file'] as const;
 
 export function PlaylistForm({ defaultValues, editedPlaylistId, areSecretsMissing }: Props) {
   const { t } = useTranslator();
@@ -47,7 +53,7 @@ export function PlaylistForm({ defaultValues, editedPlaylistId, areSecretsMissin
     defaultValues,
     resolver: zodResolver(createPlaylistFormSchema(takenNames)),
   });
-  const [type, name] = useWatch({ control: form.control, name: ['type', 'name'] });
+  const [type, name, file] = useWatch({ control: form.control, name: ['type', 'name', 'file'] });
   const [isAdvancedExpanded, setIsAdvancedExpanded] = useState(hasAdvancedSettings(defaultValues));
   const {
     mutate: savePlaylist,
@@ -59,6 +65,14 @@ export function PlaylistForm({ defaultValues, editedPlaylistId, areSecretsMissin
   const allowRemoval = useDiscardConfirmation(form.formState.isDirty);
   const startImport = useStartImport();
   const isKeyboardVisible = useIsKeyboardVisible();
+  const filling = useFormFilling(form, takenNames, () => setIsAdvancedExpanded(true));
+  const hasFileType = file !== null || defaultValues.type === 'file';
+  useStagedFileCleanup(file?.location, { isSubmitted: isSaving && type === 'file' });
+
+  function openRestore(fileId: string): void {
+    allowRemoval();
+    router.replace(getRestoreHref(fileId));
+  }
 
   function closeEditor({ playlistId, needsImport, editedForm }: Submission): void {
     allowRemoval();
@@ -98,47 +112,66 @@ export function PlaylistForm({ defaultValues, editedPlaylistId, areSecretsMissin
           />
         )}
       </TitleBar>
-      <ScrollBody>
-        {areSecretsMissing && <InlineNote icon="key" message={t('editor.secretsMissing')} />}
-        <SegmentPicker
-          label={t('editor.type')}
-          options={[
-            { value: 'api', label: t('editor.api') },
-            { value: 'm3u', label: t('editor.m3u') },
-          ]}
-          value={type}
-          onChange={(newType) => form.setValue('type', newType)}
-        />
-        <EditorField
-          name="name"
-          label={t('editor.name')}
-          placeholder={t('editor.namePlaceholder')}
-          autoCapitalize="sentences"
-          returnKeyType="next"
-          submitBehavior="submit"
-          onSubmitEditing={() => form.setFocus(type === 'api' ? 'serverUrl' : 'm3uUrl')}
-          accessory={
-            <AppText variant="caption" color="textMuted" maxFontSizeMultiplier={1.3}>
-              {`${[...name.trim()].length}/${MAX_PLAYLIST_NAME_LENGTH}`}
-            </AppText>
-          }
-        />
-        {type === 'api' ? (
-          <LoginFields onSubmit={submitForm} />
-        ) : (
-          <LinkField onSubmit={submitForm} />
-        )}
-        <AdvancedSection
-          isExpanded={isAdvancedExpanded}
-          onToggle={() => setIsAdvancedExpanded(!isAdvancedExpanded)}
-        />
-      </ScrollBody>
+      <FillFromMessageContext value={filling.fillFromMessage}>
+        <ScrollBody>
+          <FillButtons filling={filling} onBackupOpen={openRestore} />
+          {areSecretsMissing && type !== 'file' && (
+            <InlineNote icon="key" message={t('editor.secretsMissing')} />
+          )}
+          <SegmentPicker
+            label={t('editor.type')}
+            options={
+              hasFileType
+                ? ALL_TYPES.map((value) => ({ value, label: t(`editor.short-${value}`) }))
+                : REMOTE_TYPES.map((value) => ({ value, label: t(`editor.${value}`) }))
+            }
+            value={type}
+            onChange={filling.chooseType}
+          />
+          <EditorField
+            name="name"
+            label={t('editor.name')}
+            placeholder={t('editor.namePlaceholder')}
+            autoCapitalize="sentences"
+            returnKeyType={type === 'file' ? 'done' : 'next'}
+            submitBehavior={type === 'file' ? 'blurAndSubmit' : 'submit'}
+            onSubmitEditing={() => form.setFocus(type === 'api' ? 'serverUrl' : 'm3uUrl')}
+            accessory={
+              <AppText variant="caption" color="textMuted" maxFontSizeMultiplier={1.3}>
+                {`${[...name.trim()].length}/${MAX_PLAYLIST_NAME_LENGTH}`}
+              </AppText>
+            }
+          />
+          {type === 'api' && <LoginFields onSubmit={submitForm} />}
+          {type === 'm3u' && <LinkField onSubmit={submitForm} />}
+          {type === 'file' && <FileField />}
+          <AdvancedSection
+            isExpanded={isAdvancedExpanded}
+            onToggle={() => setIsAdvancedExpanded(!isAdvancedExpanded)}
+          />
+        </ScrollBody>
+      </FillFromMessageContext>
       <ScreenFooter>
         {isError && <InlineError message={t('editor.saveFailed')} />}
         <PillButton label={t('common.save')} isBusy={isSaving} onPress={submitForm} />
       </ScreenFooter>
     </FormProvider>
   );
+}
+
+/** Deletes an opened file that the viewer replaces or does not save, because it can hold a password. */
+function useStagedFileCleanup(
+  location: FileLocation | undefined,
+  { isSubmitted }: { isSubmitted: boolean }
+): void {
+  const { files } = useServices();
+  const { directory, name } = location ?? {};
+  const discardFile = useEffectEvent((unusedLocation: FileLocation) => {
+    if (!isSubmitted) void discardStagedFile(files, unusedLocation);
+  });
+  useEffect(() => {
+    if (directory && name) return () => discardFile({ directory, name });
+  }, [directory, name]);
 }
 
 function LinkField({ onSubmit }: { onSubmit: () => void }) {

@@ -40,6 +40,8 @@ export function ImportErrorActions(failedImport: FailedImport) {
   const apiForm = form && API_OFFER_CODES.includes(error.code) ? findApiForm(form) : null;
   const openEditor = () => router.replace(getResumedEditorHref(playlist.id));
 
+  if (error.code === 'file-missing')
+    return <PillButton icon="document-outline" label={t('files.open')} onPress={openEditor} />;
   if (error.code === 'credentials-missing') {
     return (
       <PillButton icon="key-outline" label={t('playlists.enterDetails')} onPress={openEditor} />

@@ -9,11 +9,13 @@ const STAGES = ['downloading', 'processing', 'done'] as const;
 
 type Stage = (typeof STAGES)[number];
 
-export function ImportStages({ state }: { state: JobState }) {
+export function ImportStages({ state, isFile }: { state: JobState; isFile: boolean }) {
   const { t, formatByteCount } = useTranslator();
   const { stage: reportedStage = 'downloading', receivedBytes = 0 } = state.progress;
   const currentStage: Stage = state.status === 'succeeded' ? 'done' : reportedStage;
-  useAnnouncement(t(`loading.${currentStage}`));
+  const getTitle = (stage: Stage) =>
+    t(isFile && stage === 'downloading' ? 'loading.readingFile' : `loading.${stage}`);
+  useAnnouncement(getTitle(currentStage));
 
   function getStatus(stage: Stage): StageStatus {
     if (currentStage === 'done' || STAGES.indexOf(stage) < STAGES.indexOf(currentStage))
@@ -34,7 +36,7 @@ export function ImportStages({ state }: { state: JobState }) {
       {STAGES.map((stage) => (
         <StageRow
           key={stage}
-          title={t(`loading.${stage}`)}
+          title={getTitle(stage)}
           status={getStatus(stage)}
           detail={getDetail(stage)}
         />

@@ -106,7 +106,10 @@ function PlaylistImport({ playlist }: { playlist: Playlist }) {
         {failedImport?.error.code === 'text-encoding' ? (
           <TextEncodingChoices {...failedImport} />
         ) : (
-          <ImportStages state={state} />
+          <ImportStages
+            state={state}
+            isFile={(state.job.importChoices?.editedForm ?? playlist).type === 'file'}
+          />
         )}
         {!error && (
           <AppText variant="secondary" color="textMuted" className="text-center">

@@ -41,12 +41,17 @@ export function getLoadingHref(playlistId: string): Href {
   return { pathname: '/loading', params: { playlistId } };
 }
 
-/** Without `playlistId`, the editor creates a playlist. */
 /** Opens the editor with the form of the playlist's failed import, where that was an edit. */
 export function getResumedEditorHref(playlistId: string): Href {
   return { pathname: '/modals/playlist-editor', params: { playlistId, resumesEdit: 'true' } };
 }
 
+/** Without `fileId`, the screen asks for a file. */
+export function getRestoreHref(fileId?: string): Href {
+  return { pathname: '/modals/restore', params: fileId ? { fileId } : {} };
+}
+
+/** Without `playlistId`, the editor creates a playlist. */
 export function getEditorHref(playlistId?: string): Href {
   return { pathname: '/modals/playlist-editor', params: playlistId ? { playlistId } : {} };
 }

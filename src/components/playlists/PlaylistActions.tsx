@@ -6,6 +6,7 @@ import type { Playlist } from '~/db/user/playlists';
 import { useTranslator } from '~/i18n/useTranslator';
 import type { ColorToken } from '~/theme/palettes';
 
+import { useFileRefresh } from './useFileRefresh';
 import { AppPressable } from '../common/AppPressable';
 import { AppText } from '../common/AppText';
 import { Icon, type IconName } from '../common/Icon';
@@ -14,10 +15,12 @@ import { getEditorHref } from '../navigation/hrefs';
 import { useOpenImport } from '../navigation/useOpenImport';
 import { useRequirePin } from '../parental/useRequirePin';
 
-export function PlaylistActions({ playlist: { id, name } }: { playlist: Playlist }) {
+export function PlaylistActions({ playlist }: { playlist: Playlist }) {
+  const { id, name, type } = playlist;
   const { t } = useTranslator();
   const requirePin = useRequirePin();
   const openImport = useOpenImport();
+  const refreshFromFile = useFileRefresh(playlist);
   const confirmAndDelete = useConfirmedDeletion();
   const { mutateAsync: deletePlaylist } = useDeletePlaylist();
 
@@ -37,7 +40,7 @@ export function PlaylistActions({ playlist: { id, name } }: { playlist: Playlist
         icon="refresh"
         label={t('playlists.refresh')}
         playlistName={name}
-        onPress={() => openImport(id)}
+        onPress={() => (type === 'file' ? void refreshFromFile() : openImport(id))}
       />
       <ActionButton
         icon="create-outline"

@@ -12,6 +12,7 @@ import { joinCaption } from '~/utils/text';
 
 import { AppearanceSection } from './AppearanceSection';
 import { APP_VERSION } from '../about/appVersion';
+import { BackupSection } from '../backup/BackupSection';
 import { AppPressable } from '../common/AppPressable';
 import { AppSwitch } from '../common/AppSwitch';
 import { AppText } from '../common/AppText';
@@ -44,6 +45,7 @@ export function SettingsScreen() {
         )}
         <PlaylistsCard />
         <LibrarySection />
+        <BackupSection />
         <AppearanceSection />
         <PlaybackSection />
         <ListSection>

@@ -35,6 +35,13 @@ export function formatAddress(address: CategoryAddress): string {
   return `${address.kind};${address.name ?? ''}`;
 }
 
+export function listKnownCategories(
+  database: Database,
+  playlistId: string
+): Promise<KnownCategory[]> {
+  return database.select().from(knownCategories).where(eq(knownCategories.playlistId, playlistId));
+}
+
 /**
  * Returns the categories of any kind that have one of `names`, and those that have one of `keys`
  * apart from a code that only one side has.

@@ -48,6 +48,11 @@ export function findApiLogin(
     : findLinkLogin(m3uUrl ?? '');
 }
 
+/** Names what a playlist without secrets needs. Its file is not copied to a new phone either. */
+export function getMissingSourceCode({ type }: Playlist): 'file-missing' | 'credentials-missing' {
+  return type === 'file' ? 'file-missing' : 'credentials-missing';
+}
+
 /** Returns null when the secrets are absent, as after a restore to a new phone. */
 export async function readPlaylistSecrets(
   secretStore: SecretStore,

@@ -9,7 +9,7 @@ export type KindFailures = Partial<Record<ContentKind, ImportFailure>>;
 export const playlists = sqliteTable('playlists', {
   id: text().primaryKey(),
   name: text().notNull().unique(),
-  type: text({ enum: ['api', 'm3u'] }).notNull(),
+  type: text({ enum: ['api', 'm3u', 'file'] }).notNull(),
   serverUrl: text(),
   /** The link's origin only. The full link can hold a token, so it is in secure storage. */
   m3uUrl: text(),

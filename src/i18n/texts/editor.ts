@@ -6,6 +6,27 @@ export const editorTexts = {
   type: { en: 'Playlist type', tr: 'Liste türü' },
   api: { en: 'Provider API', tr: 'Sağlayıcı API’si' },
   m3u: { en: 'M3U link', tr: 'M3U bağlantısı' },
+  file: { en: 'M3U file', tr: 'M3U dosyası' },
+  'short-api': { en: 'API', tr: 'API' },
+  'short-m3u': { en: 'Link', tr: 'Bağlantı' },
+  'short-file': { en: 'File', tr: 'Dosya' },
+  fileNote: {
+    en: 'Seyir keeps a private copy on this phone, outside your backups. Refresh asks for a newer file.',
+    tr: 'Seyir bu telefonda, yedeklere girmeyen özel bir kopya saklar. Yenilediğinizde güncel dosyayı sorar.',
+  },
+  paste: { en: 'Paste', tr: 'Yapıştır' },
+  pasteFilled: {
+    en: 'Filled in from your provider’s message.',
+    tr: 'Sağlayıcınızın mesajından dolduruldu.',
+  },
+  pastePartial: {
+    en: 'The message had only some of the details. Enter the rest.',
+    tr: 'Mesajda bilgilerin yalnızca bir kısmı vardı. Kalanını siz girin.',
+  },
+  pasteNoLogin: {
+    en: 'No login or link was found. Copy your provider’s whole message, then tap Paste.',
+    tr: 'Giriş bilgisi veya bağlantı bulunamadı. Sağlayıcınızın mesajının tamamını kopyalayıp Yapıştır’a dokunun.',
+  },
   name: { en: 'Name', tr: 'Ad' },
   namePlaceholder: { en: 'e.g. Home', tr: 'Örn. Ev' },
   serverUrl: { en: 'Server URL', tr: 'Sunucu adresi' },
@@ -61,6 +82,11 @@ export const editorTexts = {
     en: 'Enter only the address here, without your login or other text',
     tr: 'Buraya yalnızca adresi yazın; giriş bilgilerinizi veya başka bir metni eklemeyin',
   },
+  urlPortal: {
+    en: 'This is a portal address (/c/) for MAG boxes. Ask your provider for a username and password, or an M3U link.',
+    tr: 'Bu, MAG cihazlarına özel bir portal adresi (/c/). Sağlayıcınızdan kullanıcı adı ve şifre ya da M3U bağlantısı isteyin.',
+  },
+  fileRequired: { en: 'Open the playlist’s M3U file', tr: 'Listenin M3U dosyasını açın' },
   usernameRequired: { en: 'Enter your username', tr: 'Kullanıcı adınızı yazın' },
   passwordRequired: { en: 'Enter your password', tr: 'Şifrenizi yazın' },
   userAgentInvalid: {

@@ -117,6 +117,11 @@ export const importErrorTexts = {
     en: 'Passwords are not copied to a new phone. Your favorites and history are safe.',
     tr: 'Şifreler yeni telefona aktarılmaz. Favorileriniz ve geçmişiniz yerinde duruyor.',
   },
+  'file-missing': { en: 'Open your file again', tr: 'Dosyanızı yeniden açın' },
+  'file-missing-hint': {
+    en: 'This playlist’s M3U file is not on this phone. Your favorites and history are safe.',
+    tr: 'Bu listenin M3U dosyası bu telefonda yok. Favorileriniz ve geçmişiniz yerinde duruyor.',
+  },
   cancelled: { en: 'Loading was cancelled', tr: 'Yükleme iptal edildi' },
   'cancelled-hint': { en: 'Your library was left as it was.', tr: 'Kitaplığınız değiştirilmedi.' },
   unexpected: { en: 'The playlist could not be saved', tr: 'Liste kaydedilemedi' },

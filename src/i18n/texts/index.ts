@@ -1,4 +1,5 @@
 import { aboutTexts } from './about';
+import { backupTexts } from './backup';
 import { catalogTexts } from './catalog';
 import { categoriesTexts } from './categories';
 import { commonTexts } from './common';
@@ -8,6 +9,7 @@ import { downloadsTexts } from './downloads';
 import { editorTexts } from './editor';
 import { epgTexts } from './epg';
 import { favoritesTexts } from './favorites';
+import { filesTexts } from './files';
 import { historyTexts } from './history';
 import { importErrorTexts } from './importError';
 import { listsTexts } from './lists';
@@ -24,6 +26,7 @@ import { welcomeTexts } from './welcome';
 
 export const TEXTS_BY_AREA = {
   about: aboutTexts,
+  backup: backupTexts,
   catalog: catalogTexts,
   categories: categoriesTexts,
   common: commonTexts,
@@ -33,6 +36,7 @@ export const TEXTS_BY_AREA = {
   editor: editorTexts,
   epg: epgTexts,
   favorites: favoritesTexts,
+  files: filesTexts,
   history: historyTexts,
   importError: importErrorTexts,
   lists: listsTexts,

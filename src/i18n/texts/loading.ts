@@ -9,6 +9,7 @@ export const loadingTexts = {
   episodes: { en: 'Episodes', tr: 'Bölüm' },
   series: { en: 'Series', tr: 'Dizi' },
   downloading: { en: 'Downloading', tr: 'İndirme' },
+  readingFile: { en: 'Reading the file', tr: 'Dosya okunuyor' },
   processing: { en: 'Processing', tr: 'İşleme' },
   done: { en: 'Done', tr: 'Tamamlandı' },
   failed: { en: 'Failed', tr: 'Başarısız' },

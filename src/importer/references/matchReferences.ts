@@ -67,7 +67,7 @@ export async function matchReferences(
   return statements;
 }
 
-function updateReference(
+export function updateReference(
   reference: ItemReference,
   description: Description,
   listing: Listing | undefined

@@ -81,6 +81,14 @@ export function getApiUrl(
   return `${serverUrl}/player_api.php?${query}`;
 }
 
+/** The inverse of `findLinkLogin`. */
+export function getLinkUrl(login: XtreamLogin): string {
+  return getApiUrl(login, { type: 'm3u_plus', output: 'ts' }).replace(
+    '/player_api.php?',
+    '/get.php?'
+  );
+}
+
 /** A stream's URL is this prefix, its id and an extension. */
 export function getMaskedStreamUrlPrefix(
   { serverUrl, username }: XtreamLogin,

@@ -97,7 +97,7 @@ describe('Playlist Editor', () => {
 
     it('expands Advanced to show an error in it', async () => {
       await pressButton('Advanced');
-      await typeText('Guide URL', 'guide.xml');
+      await typeText('Guide URL', 'ftp://guide');
       await pressButton('Advanced');
 
       await pressButton('Save');

@@ -1,0 +1,5 @@
+import { BackupScreen } from '~/components/backup/BackupScreen';
+
+export default function BackupRoute() {
+  return <BackupScreen />;
+}

@@ -1,0 +1,5 @@
+import { IncomingFileScreen } from '~/components/editor/IncomingFileScreen';
+
+export default function OpenFileRoute() {
+  return <IncomingFileScreen />;
+}

@@ -1,0 +1,43 @@
+import type { Database } from '~/db/database';
+import { listKnownCategories } from '~/db/user/knownCategories';
+import { listPlaylists, type Playlist } from '~/db/user/playlists';
+
+import { BACKUP_APP, BACKUP_VERSION, backupSchema, type Backup, type SectionRow } from './format';
+import { listReferences } from './referenceRows';
+import { readSectionRows } from './sectionRows';
+import { SECTIONS } from './sections';
+
+/** What user.db does not hold. */
+export type AppState = Pick<Backup, 'hasParentalControls' | 'activePlaylistId' | 'preferences'>;
+
+/** Reads only user.db, which holds no password, full link, stream URL or PIN. */
+export async function createBackup(userDatabase: Database, appState: AppState): Promise<Backup> {
+  const playlists = await listPlaylists(userDatabase);
+  return backupSchema.parse({
+    ...appState,
+    app: BACKUP_APP,
+    version: BACKUP_VERSION,
+    createdAt: new Date().toISOString(),
+    playlists: await Promise.all(
+      playlists.map((playlist) => readPlaylistData(userDatabase, playlist))
+    ),
+  });
+}
+
+async function readPlaylistData(database: Database, playlist: Playlist): Promise<object> {
+  const sections: Record<string, SectionRow[]> = {};
+  for (const [name, section] of Object.entries(SECTIONS))
+    sections[name] = await readSectionRows(database, playlist.id, section);
+
+  const usedIds = new Set(
+    Object.values(sections).flatMap((rows) => rows.map((row) => row.referenceId))
+  );
+  const references = await listReferences(database, playlist.id);
+  return {
+    playlist,
+    references: references.filter(({ id }) => usedIds.has(id)),
+    // Those without preferences too: any other category is new, and awaits the guardian's review.
+    categories: await listKnownCategories(database, playlist.id),
+    sections,
+  };
+}
