@@ -79,8 +79,11 @@ test('episodes that the provider does not send', async ({ page }) => {
   await clickButton(page, 'Back');
 
   await page.route(/get_series_info/, (route) => route.abort());
-  await setConnected(page, false);
   await clickButton(page, /^Ninety Pines/);
   await waitForText(page, 'Episodes could not be loaded');
   await captureScreen(page, 'states/episodes-error');
+
+  await setConnected(page, false);
+  await waitForText(page, 'Episodes need a connection');
+  await captureScreen(page, 'states/episodes-offline');
 });

@@ -3,6 +3,7 @@ import range from 'lodash/range';
 import { addFavorites } from '~/db/user/favorites';
 import { getPlaylist } from '~/db/user/playlists';
 import { listContinueWatching } from '~/playback/continueWatching';
+import { readSeriesWatchStates } from '~/playback/watchStates';
 
 import { findDueEpisodeCheck } from './episodeJobs';
 import { importApiRows } from '../../test/importApiRows';
@@ -88,6 +89,17 @@ describe('a new episode', () => {
     expect(await listItems()).toMatchObject([
       { item: { title: 'Liman' }, episode: { number: 4, isNew: true } },
       { item: { title: 'Poyraz' }, newEpisodeCount: 0 },
+    ]);
+  });
+
+  it('ends the watched state of its series, although it replaces an earlier episode', async () => {
+    await history.markSeasonWatched('Liman', 1);
+    serveEpisodes([2, 3, 4]);
+
+    await runLaunchCheck();
+
+    expect([...(await readSeriesWatchStates(history.context)).values()]).toEqual([
+      { type: 'series-started', latestEpisode: { season: 1, number: 3 } },
     ]);
   });
 

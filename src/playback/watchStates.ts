@@ -40,11 +40,16 @@ export async function readSeriesWatchStates({
     summaries.map(({ seriesId }) => seriesId)
   );
   return new Map(
-    summaries.map(({ mergeKey, seriesId, season, number, finishedCount }) => [
-      mergeKey,
-      finishedCount >= (episodeCounts.get(seriesId) ?? Infinity)
-        ? { type: 'watched' }
-        : { type: 'series-started', latestEpisode: { season, number } },
-    ])
+    summaries.map(({ mergeKey, seriesId, season, number, finishedCount, lastFinishedOrder }) => {
+      const { count = Infinity, lastOrder } = episodeCounts.get(seriesId) ?? {};
+      // The count alone stays equal when a provider drops an episode for each one that it adds.
+      const isWatched = finishedCount >= count && lastFinishedOrder >= (lastOrder ?? '');
+      return [
+        mergeKey,
+        isWatched
+          ? { type: 'watched' }
+          : { type: 'series-started', latestEpisode: { season, number } },
+      ];
+    })
   );
 }

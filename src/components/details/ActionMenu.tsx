@@ -1,6 +1,7 @@
 import { Modal, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import type { TextKey } from '~/i18n/translator';
 import { useTranslator } from '~/i18n/useTranslator';
 import { ThemeProvider, useTheme } from '~/theme/ThemeProvider';
 
@@ -10,7 +11,7 @@ import { Icon, type IconName } from '../common/Icon';
 import { IconButton } from '../common/IconButton';
 import { ListSection } from '../common/ListSection';
 
-export type MenuAction = { icon: IconName; label: string; run: () => void };
+export type MenuAction = { icon: IconName; labelKey: TextKey; run: () => void };
 export type Menu = { title: string; actions: MenuAction[] };
 
 type Props = { menu: Menu; onClose: () => void };
@@ -59,12 +60,12 @@ export function ActionMenu({ menu: { title, actions }, onClose }: Props) {
             <ListSection>
               {actions.map((action) => (
                 <AppPressable
-                  key={action.label}
-                  aria-label={action.label}
+                  key={action.labelKey}
+                  aria-label={t(action.labelKey)}
                   onPress={() => runAction(action)}
                   className="min-h-[52px] flex-row items-center gap-3 px-4 py-2">
                   <Icon name={action.icon} size={24} color="primary" />
-                  <AppText className="flex-1">{action.label}</AppText>
+                  <AppText className="flex-1">{t(action.labelKey)}</AppText>
                 </AppPressable>
               ))}
             </ListSection>

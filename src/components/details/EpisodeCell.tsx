@@ -29,16 +29,18 @@ export const EpisodeCell = memo(function EpisodeCell(props: Props) {
   const { episode, tmdbEpisode, state } = display;
   const translator = useTranslator();
   const { t } = translator;
-  const { isFavorite, actionLabel, toggleFavorite } = useFavoriteToggle(
-    describeEpisode(series, episode)
-  );
+  const { isFavorite, toggleFavorite } = useFavoriteToggle(describeEpisode(series, episode));
   const synopsis = episode.synopsis ?? tmdbEpisode?.synopsis;
   const isWatched = state?.isWatched ?? false;
   const actions: MenuAction[] = [
-    { icon: isFavorite ? 'heart' : 'heart-outline', label: actionLabel, run: toggleFavorite },
+    {
+      icon: isFavorite ? 'heart' : 'heart-outline',
+      labelKey: isFavorite ? 'favorites.remove' : 'favorites.add',
+      run: toggleFavorite,
+    },
     {
       icon: isWatched ? 'close-circle-outline' : 'checkmark-circle-outline',
-      label: t(isWatched ? 'details.markUnwatched' : 'details.markWatched'),
+      labelKey: isWatched ? 'details.markUnwatched' : 'details.markWatched',
       run: () => onSetWatched([{ ...episode, isWatched }], !isWatched),
     },
   ];
@@ -54,9 +56,12 @@ export const EpisodeCell = memo(function EpisodeCell(props: Props) {
         <EpisodeButton
           {...display}
           isFavorite={isFavorite}
-          accessibilityActions={actions.map(({ label }) => ({ name: label, label }))}
+          accessibilityActions={actions.map(({ labelKey }) => ({
+            name: labelKey,
+            label: t(labelKey),
+          }))}
           onAccessibilityAction={({ nativeEvent }) =>
-            actions.find(({ label }) => label === nativeEvent.actionName)?.run()
+            actions.find(({ labelKey }) => labelKey === nativeEvent.actionName)?.run()
           }
           onLongPress={openMenu}
           onPress={() => router.navigate(getPlayerHref('episode', episode.id))}

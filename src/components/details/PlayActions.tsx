@@ -50,9 +50,9 @@ export function PlayActions({ label, itemType, itemId, progress, trailerKey, chi
             />
           )}
         </View>
-        {children ? <View className="min-w-[45%] grow">{children}</View> : null}
+        {children ? <View className="min-w-[48%] grow">{children}</View> : null}
         {trailerKey ? (
-          <View className={children ? 'min-w-[45%] grow' : 'grow'}>
+          <View className={children ? 'min-w-[48%] grow' : 'grow'}>
             <PillButton
               variant="secondary"
               icon="film-outline"

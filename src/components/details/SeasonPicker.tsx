@@ -47,13 +47,13 @@ export function SeasonPicker(props: Props) {
     if (watchedCount < seasonEpisodes.length)
       actions.push({
         icon: 'checkmark-circle-outline',
-        label: t('details.markSeasonWatched'),
+        labelKey: 'details.markSeasonWatched',
         run: () => onSetWatched(seasonEpisodes, true),
       });
     if (watchedCount > 0)
       actions.push({
         icon: 'close-circle-outline',
-        label: t('details.markSeasonUnwatched'),
+        labelKey: 'details.markSeasonUnwatched',
         run: () => onSetWatched(seasonEpisodes, false),
       });
     onOpenMenu({ title: formatSeasonName(translator, selection.season), actions });

@@ -60,7 +60,7 @@ function SeriesDetail({ series, versions }: { series: Series; versions: Series[]
   const detailsState = useTitleDetails(series);
   const { details } = detailsState;
   const hasBackdrop = useHasBackdrop(detailsState);
-  const refreshControl = useEpisodeCheck(series.id);
+  const { refreshControl, menuActions } = useEpisodeCheck(series.id);
   const progressQuery = useSeriesProgress(series);
   const progress = progressQuery.data;
   const statesById = useMemo(() => keyBy(progress?.episodes, 'id'), [progress]);
@@ -138,7 +138,9 @@ function SeriesDetail({ series, versions }: { series: Series; versions: Series[]
           onSelectSeason={selectSeason}
           onSelectStart={(startNumber) => setSelection({ ...selection, startNumber })}
           onSetWatched={setWatched}
-          onOpenMenu={setMenu}>
+          onOpenMenu={({ title, actions }) =>
+            setMenu({ title, actions: [...actions, ...menuActions] })
+          }>
           <DownloadNextButton
             series={series}
             unwatchedEpisodes={progress.upcomingEpisodes.filter(

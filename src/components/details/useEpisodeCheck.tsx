@@ -7,14 +7,18 @@ import { useNetworkState } from '~/data/useNetworkState';
 import { useTranslator } from '~/i18n/useTranslator';
 import { useTheme } from '~/theme/ThemeProvider';
 
+import type { MenuAction } from './ActionMenu';
 import { TOP_BAR_HEIGHT } from './DetailTopBar';
 import { showToast } from '../common/showToast';
 
-/**
- * Checks an API series for new episodes when its screen opens and when the connection returns.
- * Returns the list's control for pull to refresh, or undefined for an M3U series.
- */
-export function useEpisodeCheck(seriesId: string): ReactElement<RefreshControlProps> | undefined {
+type EpisodeCheck = {
+  refreshControl?: ReactElement<RefreshControlProps>;
+  /** For a viewer who cannot pull, or has scrolled far. */
+  menuActions: MenuAction[];
+};
+
+/** Checks an API series for new episodes when its screen opens, on a reconnect and on request. */
+export function useEpisodeCheck(seriesId: string): EpisodeCheck {
   const { t } = useTranslator();
   const { colors } = useTheme();
   const { top } = useSafeAreaInsets();
@@ -35,8 +39,8 @@ export function useEpisodeCheck(seriesId: string): ReactElement<RefreshControlPr
       showToast(t(isConnected ? 'details.checkFailed' : 'common.offlineTitle'));
   }
 
-  if (!startCheck) return undefined;
-  return (
+  if (!startCheck) return { menuActions: [] };
+  const refreshControl = (
     <RefreshControl
       refreshing={isRefreshing}
       onRefresh={refreshEpisodes}
@@ -46,4 +50,8 @@ export function useEpisodeCheck(seriesId: string): ReactElement<RefreshControlPr
       progressBackgroundColor={colors.surfaceRaised}
     />
   );
+  return {
+    refreshControl,
+    menuActions: [{ icon: 'refresh', labelKey: 'details.checkEpisodes', run: refreshEpisodes }],
+  };
 }

@@ -1,5 +1,6 @@
 import { and, eq, isNotNull, max, sql, type SQL } from 'drizzle-orm';
 
+import { selectEpisodeOrder } from '../catalog/episodeCounts';
 import type { Database } from '../database';
 import { joinCurrentEntries, type Progress } from './history';
 import type { Merging } from './itemReferences';
@@ -14,13 +15,13 @@ type SeriesSummary = {
   season: number;
   number: number;
   finishedCount: number;
+  lastFinishedOrder: string;
 };
 
 const { itemType, itemId, groupKey, seriesId, season, number } = itemReferences;
 const { positionSec, durationSec, finished, viewedAt, updatedAt } = history;
 
-/** Text that sorts by season and number. */
-const EPISODE_ORDER = sql`printf('%06d%06d', ${season}, ${number})`;
+const EPISODE_ORDER = selectEpisodeOrder(itemReferences);
 
 /** A viewed episode is later than any other. Of episodes that were marked together, the last is. */
 const EPISODE_RECENCY = sql`coalesce(${viewedAt}, '0') || ${updatedAt} || ${EPISODE_ORDER}`;
@@ -61,6 +62,8 @@ export function listSeriesSummaries(
       season: sql<number>`${season}`,
       number: sql<number>`${number}`,
       finishedCount: sql<number>`count(DISTINCT ${EPISODE_ORDER}) FILTER (WHERE ${finished})`,
+      // A second `max` would make SQLite take the other columns from an arbitrary row.
+      lastFinishedOrder: sql<string>`json_group_array(iif(${finished}, ${EPISODE_ORDER}, '') ORDER BY ${finished}, ${EPISODE_ORDER})->>'$[#-1]'`,
     })
     .from(history)
     .innerJoin(itemReferences, joinCurrentEntries(playlistId, merging))

@@ -50,6 +50,7 @@ export const detailsTexts = {
     en: 'They will appear here when you are back online.',
     tr: 'İnternete bağlandığınızda burada görünecekler.',
   },
+  checkEpisodes: { en: 'Check for new episodes', tr: 'Yeni bölümleri denetle' },
   checkFailed: { en: 'Could not check for new episodes', tr: 'Yeni bölümler denetlenemedi' },
   noEpisodesTitle: { en: 'No episodes yet', tr: 'Henüz bölüm yok' },
   noEpisodesHint: {

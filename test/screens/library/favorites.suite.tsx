@@ -144,7 +144,9 @@ describe('Favorites', () => {
       initialUrl: '/series',
     });
     await pressButton(/^Harbor Crossing/);
-    await pressButton('Add to Favorites · Episode 2');
+    await fireEvent(await findButton(/^(?:2\. |Episode 2 )/), 'accessibilityAction', {
+      nativeEvent: { actionName: 'favorites.add' },
+    });
     await pressButton('Back');
     await openFavorites('Series');
 
