@@ -39,7 +39,7 @@ export async function carryOverEpisodes(
     await dateListedEpisodes(scopes, series);
 }
 
-/** An API import lists no episodes. */
+/** An API import lists no episodes. The copied ones are due for a check at once. */
 async function copyFetchedEpisodes(
   { previousScope, newScope }: Scopes,
   login: XtreamLogin
@@ -53,7 +53,7 @@ async function copyFetchedEpisodes(
     const info = await findProviderInfo(previousScope.database, previousSeries.id);
     // The URL of another server or username must not be completed with the new password.
     if (info?.episodes.every(({ streamUrl }) => streamUrl.startsWith(urlPrefix)))
-      await saveProviderInfo(newScope.database, info);
+      await saveProviderInfo(newScope.database, { ...info, fetchedAtMs: 0 });
   }
 }
 

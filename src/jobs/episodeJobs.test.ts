@@ -60,6 +60,14 @@ describe('the schedule', () => {
     expect((await findDueJob({ nowMs: Date.now() + hours * 3_600_000 })) !== null).toBe(isDue);
   });
 
+  it('has a job after a refresh', async () => {
+    await history.playEpisode('Liman', { season: 1, number: 1 });
+
+    await library.refreshRows([{ id: 1, kind: 'series', name: 'Liman' }]);
+
+    expect(await findDueJob()).toMatchObject({ name: 'checkEpisodes' });
+  });
+
   it('checks a watched series and a favorite at launch', async () => {
     await history.playEpisode('Liman', { season: 1, number: 1 });
     await addFavoriteVersions(library, ['Poyraz']);
