@@ -11,6 +11,7 @@ const LAYERS = [
   'data',
   'jobs',
   'backup',
+  'reminders',
   'downloads',
   'importer',
   'playback',

@@ -4,6 +4,7 @@ import { createTestStorageServices } from './createTestStorageServices';
 import { createFakeClipboard } from './fakes/createFakeClipboard';
 import { createFakeConnectivity } from './fakes/createFakeConnectivity';
 import { createFakeDocuments } from './fakes/createFakeDocuments';
+import { createFakeNotifications } from './fakes/createFakeNotifications';
 import { createFakePlayer } from './fakes/createFakePlayer';
 import { createFakeSubtitleClient } from './fakes/createFakeSubtitleClient';
 import { createFakeTmdb } from './fakes/createFakeTmdb';
@@ -22,6 +23,7 @@ export function createTestServices(dataDirectory = createDataDirectory()) {
     dialogs: { requestConfirmation: jest.fn(async () => true), setSystemTheme: jest.fn() },
     documents: createFakeDocuments(dataDirectory),
     mediaTransfers: createNodeMediaTransfers(dataDirectory),
+    notifications: createFakeNotifications(),
     player: createFakePlayer(),
     tmdb: createFakeTmdb(),
     subtitles: createFakeSubtitleClient(),

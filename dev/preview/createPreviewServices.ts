@@ -5,6 +5,7 @@ import type { CryptoService } from '~/services/secrets';
 import type { Services } from '~/services/services';
 
 import { createPreviewDocuments } from './createPreviewDocuments';
+import { createPreviewNotifications } from './createPreviewNotifications';
 import { createPreviewStorageServices } from './createPreviewStorageServices';
 import { PORTS } from '../ports';
 import { previewPlayerService } from './player/previewPlayerService';
@@ -50,6 +51,7 @@ export function createPreviewServices(): Services {
     connectivity: browserConnectivity,
     dialogs: browserDialogs,
     documents: createPreviewDocuments(storageServices.files),
+    notifications: createPreviewNotifications(),
     player: previewPlayerService,
     tmdb: createStandInTmdbClient(`http://localhost:${PORTS.tmdb}`),
     subtitles: createStandInSubtitleClient(`http://localhost:${PORTS.subtitles}`),

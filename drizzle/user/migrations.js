@@ -11,6 +11,7 @@ import m0006 from './0006_channel_preferences.sql';
 import m0007 from './0007_add_downloads.sql';
 import m0008 from './0008_guide_choices_and_catchup.sql';
 import m0009 from './0009_add_viewed_at.sql';
+import m0010 from './0010_add_reminders.sql';
 
   export default {
     journal,
@@ -24,7 +25,8 @@ m0005,
 m0006,
 m0007,
 m0008,
-m0009
+m0009,
+m0010
     }
   }
   

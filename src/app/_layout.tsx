@@ -2,6 +2,7 @@ import { ArtworkPasswordProvider } from '~/components/common/ArtworkPasswordProv
 import { NewPinGate } from '~/components/parental/NewPinGate';
 import { useRelockInBackground } from '~/components/parental/useRelockInBackground';
 import { PlayerHost } from '~/components/player/PlayerHost';
+import { NotificationTapHandler } from '~/components/reminders/NotificationTapHandler';
 import { CrashScreen } from '~/components/shell/CrashScreen';
 import { LaunchGate } from '~/components/shell/LaunchGate';
 import { PlayerErrorBoundary } from '~/components/shell/PlayerErrorBoundary';
@@ -22,6 +23,7 @@ export default function RootLayout() {
       <ArtworkPasswordProvider>
         <NewPinGate>
           <RootStack />
+          <NotificationTapHandler />
           <PlayerErrorBoundary>
             <PlayerHost />
           </PlayerErrorBoundary>

@@ -15,6 +15,7 @@ it('has a section for every table that is not named here', async () => {
 
   expect(difference(tableNames, sectionTables, tablesWithOwnRules).sort()).toEqual([
     'downloads',
+    'reminders',
     'subtitle_files',
     'subtitle_quota',
     'subtitle_quota_reports',

@@ -1,5 +1,6 @@
 import { findChannelPreferences, savePictureMode } from '~/db/user/channelPreferences';
 import { findCountryChoice } from '~/db/user/countryChoices';
+import { insertFollowedName, listFollowedNames } from '~/db/user/followedNames';
 import { saveHistoryEntry } from '~/db/user/history';
 import { describeItem } from '~/db/user/itemTargets';
 import { listNamedLists, saveNamedList } from '~/db/user/namedLists';
@@ -62,6 +63,14 @@ describe('on a new phone', () => {
     await importPlaylist(storage, playlistId);
     return { storage, playlistId };
   }
+
+  it('restores followed names', async () => {
+    await insertFollowedName(oldPhone.storage.userDatabase, oldPhone.playlistId, 'Lodos SK');
+
+    const { storage, playlistId } = await moveToNewPhone();
+
+    expect(await listFollowedNames(storage.userDatabase, playlistId)).toEqual(['Lodos SK']);
+  });
 
   it('restores favorites, history and locks although the provider has renumbered', async () => {
     changeChannels(({ streamId }) => ({ streamId: streamId + 1 }));

@@ -7,6 +7,7 @@ import { countryChoices, unnamedPreferences } from '~/db/user/schema.categories'
 import { channelPreferences } from '~/db/user/schema.channelPreferences';
 import { channelLists, favorites } from '~/db/user/schema.favorites';
 import { history } from '~/db/user/schema.history';
+import { followedNames } from '~/db/user/schema.reminders';
 import { QUALITIES } from '~/iptv/names/tags';
 import { PICTURE_MODES } from '~/services/player';
 
@@ -83,6 +84,7 @@ export const SECTIONS = {
     },
     spansVersions: true,
   },
+  followedNames: { table: followedNames, fields: { name: z.string() }, keyFields: ['name'] },
   countryChoices: {
     table: countryChoices,
     fields: { codes: z.array(z.string().nullable()).nullable() },

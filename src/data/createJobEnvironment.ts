@@ -34,7 +34,7 @@ function listDeviceCountries(): string[] {
 export function createJobEnvironment(
   { storage, mediaTransfers }: Pick<JobEnvironment, 'storage' | 'mediaTransfers'>,
   queryClient: QueryClient,
-  onCatalogChange: (playlistId: string) => void
+  onChange: (playlistId: string, data: ChangedData) => void
 ): JobEnvironment {
   return {
     storage,
@@ -44,7 +44,7 @@ export function createJobEnvironment(
     listDeviceCountries,
     // Lists keep their rows during the refetch, and with them their scroll position.
     async reportChange(playlistId, data) {
-      if (data === 'catalog') onCatalogChange(playlistId);
+      onChange(playlistId, data);
       const changedKeys = listChangedQueryKeys(playlistId, data);
       await Promise.all(changedKeys.map((queryKey) => reloadQueries(queryClient, queryKey)));
     },

@@ -16,6 +16,7 @@ import { systemClock } from '~/utils/clock';
 
 import { createJobEnvironment } from './createJobEnvironment';
 import { createPlaybackLibrary } from './createPlaybackLibrary';
+import { createReminders, type Reminders } from './createReminders';
 import { lockPolicy } from './lockPolicy';
 import { reloadQueries } from './queryClient';
 import { queryKeys } from './queryKeys';
@@ -28,6 +29,7 @@ export type Runtime = {
   jobs: JobRunner;
   jobEnvironment: JobEnvironment;
   playback: PlaybackController;
+  reminders: Reminders;
   /** Starts observing the app state and the network. Returns a function that stops all work. */
   start(): () => void;
 };
@@ -35,10 +37,14 @@ export type Runtime = {
 type RuntimeDependencies = { services: Services; storage: Storage; queryClient: QueryClient };
 
 export function createRuntime({ services, storage, queryClient }: RuntimeDependencies): Runtime {
+  const reminders = createReminders(storage, services.notifications, queryClient);
   const jobEnvironment = createJobEnvironment(
     { storage, mediaTransfers: services.mediaTransfers },
     queryClient,
-    (playlistId) => void playback.applyCatalogChange(playlistId)
+    (playlistId, data) => {
+      if (data === 'catalog') void playback.applyCatalogChange(playlistId);
+      if (data === 'catalog' || data === 'guide') void reminders.updateAll();
+    }
   );
   const jobs = createJobRunner({
     clock: systemClock,
@@ -71,11 +77,13 @@ export function createRuntime({ services, storage, queryClient }: RuntimeDepende
     jobs,
     jobEnvironment,
     playback,
+    reminders,
     start() {
       const stopFunctions = [
         jobs.start(),
         startSnapshotRenewal(storage, queryClient),
         playback.start(),
+        reminders.start(),
         settingsStore$.activePlaylistId.onChange(jobs.checkDueJobs),
         settingsStore$.allowsMeteredDownloads.onChange(jobs.checkDueJobs),
       ];

@@ -15,7 +15,7 @@ import type { ContentKind } from '~/iptv/types';
 
 import { useCatalogPages, useCatalogQuery, type PagedItems } from './useCatalogQuery';
 
-type ListOptions = { includesHidden?: boolean };
+export type ListOptions = { includesHidden?: boolean };
 
 export function useItemPages<Kind extends ContentKind>(
   filter: ItemFilter<Kind>,
@@ -25,7 +25,7 @@ export function useItemPages<Kind extends ContentKind>(
     area: 'items',
     keyParts: ['pages', filter, options],
     readPage: (scope, cursor: ItemCursor | null) =>
-      listItemPage(applyOptions(scope, options), filter, cursor),
+      listItemPage(applyListOptions(scope, options), filter, cursor),
   });
 }
 
@@ -59,7 +59,7 @@ export function useSearchPreviews(
   return useCatalogQuery({
     area: 'items',
     keyParts: ['searchPreviews', search, options],
-    read: (scope) => readSearchPreviews(applyOptions(scope, options), search),
+    read: (scope) => readSearchPreviews(applyListOptions(scope, options), search),
   });
 }
 
@@ -84,6 +84,9 @@ export function useItem<Kind extends ContentKind>(
   });
 }
 
-function applyOptions(scope: CatalogScope, { includesHidden }: ListOptions): CatalogScope {
+export function applyListOptions(
+  scope: CatalogScope,
+  { includesHidden }: ListOptions
+): CatalogScope {
   return includesHidden ? { ...scope, hiddenCategoryIds: [] } : scope;
 }

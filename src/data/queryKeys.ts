@@ -10,6 +10,7 @@ export type QueryArea =
   | 'details'
   | 'downloads'
   | 'epg'
+  | 'reminders'
   | 'subtitles'
   | 'secrets';
 
@@ -17,6 +18,7 @@ export const queryKeys = {
   launch: ['launch'],
   playlists: ['playlists'],
   pin: ['pin'],
+  notificationPermission: ['notificationPermission'],
   getPlaylistKey: (playlistId: string): QueryKey => ['playlist', playlistId],
   getAreaKey: (playlistId: string, area: QueryArea, ...parts: unknown[]): QueryKey => [
     'playlist',

@@ -9,6 +9,7 @@ import { deviceClipboardService } from './deviceClipboardService';
 import { deviceDialogService } from './deviceDialogService';
 import { deviceDocumentService } from './deviceDocumentService';
 import { deviceFileService } from './deviceFileService';
+import { deviceNotificationService } from './deviceNotificationService';
 import { deviceCryptoService, deviceSecretStore } from './deviceSecrets';
 import { deviceSqlService } from './deviceSqlService';
 import { devicePlayerService } from './player/devicePlayerService';
@@ -26,6 +27,7 @@ export function createDeviceServices(): Services {
     dialogs: deviceDialogService,
     documents: deviceDocumentService,
     mediaTransfers: createDeviceMediaTransfers(),
+    notifications: deviceNotificationService,
     player: devicePlayerService,
     tmdb: tmdbApiKey ? createTmdbClient({ apiKey: tmdbApiKey }) : null,
     subtitles: subtitleApiKey ? createSubtitleClient({ apiKey: subtitleApiKey }) : null,

@@ -1,9 +1,10 @@
 export type Confirmation = {
   title: string;
   message: string;
-  /** Label of the destructive button. */
   confirmLabel: string;
   cancelLabel: string;
+  /** Defaults to true. */
+  isDestructive?: boolean;
 };
 
 export type DialogService = {

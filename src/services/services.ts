@@ -4,6 +4,7 @@ import type { DialogService } from './dialogs';
 import type { DocumentService } from './documents';
 import type { FileService } from './files';
 import type { MediaTransferService } from './mediaTransfers';
+import type { NotificationService } from './notifications';
 import type { PlayerService } from './player';
 import type { CryptoService, SecretStore } from './secrets';
 import type { SqlService } from './sql';
@@ -24,6 +25,7 @@ export type Services = StorageServices & {
   dialogs: DialogService;
   documents: DocumentService;
   mediaTransfers: MediaTransferService;
+  notifications: NotificationService;
   player: PlayerService;
   /** Null in a build without a TMDB key. */
   tmdb: TmdbClient | null;

@@ -4,6 +4,7 @@ import { Animated, useWindowDimensions, View, type ViewStyle } from 'react-nativ
 
 import { useHasGuideChannels, useProgrammes } from '~/data/query.epg';
 import { useArchiveVersion } from '~/data/query.playback';
+import { useChannelReminders } from '~/data/query.reminders';
 import type { LiveChannel } from '~/db/catalog/items';
 import { describeItem } from '~/db/user/itemTargets';
 import { useTranslator } from '~/i18n/useTranslator';
@@ -30,6 +31,9 @@ export const GuideRow = memo(function GuideRow({ channel, viewport, nowSec }: Pr
   const { geometry, renderedRange, scrollX } = viewport;
   const cellProps = { channel, geometry, scrollX };
   const archiveVersion = useArchiveVersion(channel);
+  const reminderStartTimes = useChannelReminders(channel.groupKey)
+    .map(({ programme }) => programme.startSec)
+    .filter((startSec) => startSec > nowSec);
   const programmes = useProgrammes(channel, getQueryRange(renderedRange), nowSec);
   const renderedProgrammes = (programmes ?? []).filter(
     ({ startSec, endSec }) => endSec > renderedRange.startSec && startSec < renderedRange.endSec
@@ -44,6 +48,7 @@ export const GuideRow = memo(function GuideRow({ channel, viewport, nowSec }: Pr
           {...programme}
           {...cellProps}
           archiveVersion={archiveVersion}
+          hasReminder={reminderStartTimes.includes(programme.startSec)}
           nowSec={nowSec}
         />
       ))}

@@ -20,6 +20,7 @@ import { usePlayChannel } from '../navigation/usePlayChannel';
 type Props = Programme & {
   channel: LiveChannel;
   archiveVersion: LiveChannel;
+  hasReminder: boolean;
   geometry: GuideGeometry;
   scrollX: Animated.Value;
   nowSec: number;
@@ -29,6 +30,7 @@ type Props = Programme & {
 export const ProgrammeCell = memo(function ProgrammeCell({
   channel,
   archiveVersion,
+  hasReminder,
   geometry,
   scrollX,
   nowSec,
@@ -53,6 +55,7 @@ export const ProgrammeCell = memo(function ProgrammeCell({
           {title}
         </AppText>
         <View className="flex-row items-center gap-1">
+          {hasReminder && <Icon name="notifications" size={14} color="primary" />}
           {canReplay && <Icon name="play-circle" size={14} color="primary" />}
           <AppText variant="caption" color={color} className="shrink" numberOfLines={1}>
             {isCompact ? formatClockTime(translator, startSec) : timeText}
@@ -75,6 +78,7 @@ export const ProgrammeCell = memo(function ProgrammeCell({
         channel.name,
         timeText,
         isCurrent && t('epg.onNow'),
+        hasReminder && t('reminders.isSet'),
         canReplay && t('epg.inArchive'),
       ])}
       accessibilityActions={[{ name: 'longpress', label: t('epg.details') }]}

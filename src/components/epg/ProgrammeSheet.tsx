@@ -8,7 +8,7 @@ import { useArchiveVersion } from '~/data/query.playback';
 import { useClock } from '~/data/useClock';
 import type { LiveChannel } from '~/db/catalog/items';
 import { useTranslator } from '~/i18n/useTranslator';
-import { includesTime, type Programme } from '~/iptv/xmltv/programmes';
+import { DAY_SEC, includesTime, type ProgrammeDetails } from '~/iptv/xmltv/programmes';
 import { isInArchive } from '~/playback/catchup';
 import { joinCaption } from '~/utils/text';
 
@@ -25,6 +25,7 @@ import { ScrollingStatus } from '../common/ScrollingStatus';
 import { RowSkeleton } from '../common/Skeleton';
 import { StatusMessage } from '../common/StatusMessage';
 import { getGuideChannelHref, getPlayerHref, type PlayerStart } from '../navigation/hrefs';
+import { ReminderPillButton } from '../reminders/ReminderButtons';
 
 /** The sheet's header holds this many characters at 320 points, with large text. It does not scroll. */
 const MAX_HEADER_TITLE_LENGTH = 36;
@@ -46,6 +47,7 @@ function ProgrammeContent({ channel, startSec }: { channel: LiveChannel; startSe
     formatProgrammeDay(translator, programme, nowSec),
     formatTimeRange(translator, programme),
   ]);
+  const startsWithinDay = startSec > nowSec && startSec < nowSec + DAY_SEC;
   const hasLongTitle = programme.title.length > MAX_HEADER_TITLE_LENGTH;
   return (
     <PickerSheet
@@ -63,9 +65,18 @@ function ProgrammeContent({ channel, startSec }: { channel: LiveChannel; startSe
             logoUrl={channel.logoUrl}
             className="size-11 rounded-still"
           />
-          <AppText variant="rowTitle" numberOfLines={2} className="flex-1">
-            {channel.name}
-          </AppText>
+          <View className="flex-1">
+            <AppText variant="rowTitle" numberOfLines={2}>
+              {channel.name}
+            </AppText>
+            {startsWithinDay && (
+              <AppText variant="secondary" color="textMuted">
+                {translator.t('reminders.startsIn', {
+                  duration: translator.formatDuration(startSec - nowSec),
+                })}
+              </AppText>
+            )}
+          </View>
         </View>
         <ProgrammeActions channel={channel} programme={programme} nowSec={nowSec} />
         <AppText color={programme.description ? 'text' : 'textMuted'}>
@@ -116,7 +127,7 @@ function ProgrammeFallback({ query }: { query: UseQueryResult }) {
   );
 }
 
-type ProgrammeActionsProps = { channel: LiveChannel; programme: Programme; nowSec: number };
+type ProgrammeActionsProps = { channel: LiveChannel; programme: ProgrammeDetails; nowSec: number };
 
 function ProgrammeActions({ channel, programme, nowSec }: ProgrammeActionsProps) {
   const { t } = useTranslator();
@@ -131,6 +142,9 @@ function ProgrammeActions({ channel, programme, nowSec }: ProgrammeActionsProps)
     <View className="gap-3">
       {endSec <= nowSec && !canReplay && (
         <InlineNote icon="time-outline" message={t('epg.notInArchive')} />
+      )}
+      {startSec > nowSec && (
+        <ReminderPillButton broadcast={{ channel, programme }} nowSec={nowSec} />
       )}
       {canReplay && (
         <PillButton

@@ -3,14 +3,17 @@ import { Link } from 'expo-router';
 import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 
+import type { OnTv } from '~/data/query.onTv';
 import { usePrefetchDetails } from '~/data/query.tmdb';
 import type { Series } from '~/db/catalog/items';
 import type { MatchCount, SearchPreviews } from '~/db/catalog/search';
 import { useTranslator } from '~/i18n/useTranslator';
+import { isEventName } from '~/iptv/names/channels';
 import { CONTENT_KINDS, type ContentKind } from '~/iptv/types';
 import { joinCaption } from '~/utils/text';
 
 import { formatMatchCount } from './formatMatchCount';
+import { listOnTvEntries, OnTvRow } from './OnTvResults';
 import { CatalogError } from '../catalog/CatalogError';
 import { CatalogPoster } from '../catalog/CatalogPoster';
 import { ChannelCodesProvider } from '../catalog/ChannelBadges';
@@ -30,21 +33,27 @@ import { useColumnCount } from '../common/useTextScaleLayout';
 import { EpgPageProvider } from '../epg/EpgPageProvider';
 import { ChannelRow } from '../live/ChannelRow';
 import { getDetailHref } from '../navigation/hrefs';
+import { FollowCard } from '../reminders/FollowCard';
+
+export type ResultType = ContentKind | 'onTv';
 
 type Props = {
   search: string;
   previews: UseQueryResult<SearchPreviews>;
+  onTv: OnTv;
   /** Offers the matches of hidden categories. */
   hiddenRow: ReactElement | undefined;
-  onShowAll: (kind: ContentKind) => void;
+  onShowAll: (type: ResultType) => void;
 };
 
-/** The best matches of each kind. */
-export function SearchOverview({ search, previews, hiddenRow, onShowAll }: Props) {
+const ON_TV_ROWS_PER_GROUP = 2;
+
+/** The best matches of each type. */
+export function SearchOverview({ search, previews, onTv, hiddenRow, onShowAll }: Props) {
   const paddingBottom = useScrollBottomPadding();
   const columnCount = useColumnCount();
 
-  if (previews.isPending) return <RowSkeleton />;
+  if (previews.isPending || onTv.isPending) return <RowSkeleton />;
   if (previews.isError) {
     return (
       <ScrollingStatus isAboveKeyboard>
@@ -52,9 +61,14 @@ export function SearchOverview({ search, previews, hiddenRow, onShowAll }: Props
       </ScrollingStatus>
     );
   }
-  if (CONTENT_KINDS.every((kind) => previews.data[kind].matchCount === 0)) {
+  const followCard = onTv.hasGuide && <FollowCard search={search} />;
+  if (
+    onTv.matchCount === 0 &&
+    CONTENT_KINDS.every((kind) => previews.data[kind].matchCount === 0)
+  ) {
     return (
       <>
+        {followCard}
         {hiddenRow}
         <NoResults />
       </>
@@ -62,28 +76,43 @@ export function SearchOverview({ search, previews, hiddenRow, onShowAll }: Props
   }
 
   const { live, movie, series } = previews.data;
+  const onTvEntries = listOnTvEntries(onTv, ON_TV_ROWS_PER_GROUP);
+  // A viewer who types a channel's name expects that channel above its programmes.
+  const hasRegularChannel = live.items.some(({ cleanName }) => !isEventName(cleanName));
+  const liveSection = (
+    <EpgPageProvider channels={live.items} rowIndex={0}>
+      <ChannelCodesProvider channels={live.items}>
+        <ResultSection type="live" matches={live} onShowAll={onShowAll}>
+          {live.items.map((channel) => (
+            <ChannelRow key={channel.id} channel={channel} search={search} />
+          ))}
+        </ResultSection>
+      </ChannelCodesProvider>
+    </EpgPageProvider>
+  );
   return (
     <ScrollView
       {...LIST_SCROLL_PROPS}
       style={{ flex: 1 }}
       contentContainerStyle={{ paddingBottom }}>
-      <EpgPageProvider channels={live.items} rowIndex={0}>
-        <ChannelCodesProvider channels={live.items}>
-          <ResultSection kind="live" matches={live} onShowAll={onShowAll}>
-            {live.items.map((channel) => (
-              <ChannelRow key={channel.id} channel={channel} search={search} />
-            ))}
-          </ResultSection>
-        </ChannelCodesProvider>
-      </EpgPageProvider>
-      <ResultSection kind="movie" matches={movie} onShowAll={onShowAll} className="flex-row px-2.5">
+      {hasRegularChannel && liveSection}
+      {onTv.matchCount > 0 && followCard}
+      <ChannelCodesProvider channels={onTvEntries.map(({ channel }) => channel)}>
+        <ResultSection type="onTv" matches={onTv} onShowAll={onShowAll}>
+          {onTvEntries.map((entry) => (
+            <OnTvRow key={entry.id} entry={entry} search={search} />
+          ))}
+        </ResultSection>
+      </ChannelCodesProvider>
+      {!hasRegularChannel && liveSection}
+      <ResultSection type="movie" matches={movie} onShowAll={onShowAll} className="flex-row px-2.5">
         {movie.items.slice(0, columnCount).map((item) => (
           <View key={item.id} className="px-1.5" style={{ width: `${100 / columnCount}%` }}>
             <CatalogPoster item={item} search={search} />
           </View>
         ))}
       </ResultSection>
-      <ResultSection kind="series" matches={series} onShowAll={onShowAll}>
+      <ResultSection type="series" matches={series} onShowAll={onShowAll}>
         {series.items.map((item) => (
           <SeriesResultRow key={item.id} series={item} search={search} />
         ))}
@@ -94,9 +123,9 @@ export function SearchOverview({ search, previews, hiddenRow, onShowAll }: Props
 }
 
 type ResultSectionProps = {
-  kind: ContentKind;
+  type: ResultType;
   matches: MatchCount;
-  onShowAll: (kind: ContentKind) => void;
+  onShowAll: (type: ResultType) => void;
   /** Lays out `children`. */
   className?: string;
   /** One element per displayed match. */
@@ -104,13 +133,13 @@ type ResultSectionProps = {
 };
 
 /** Its heading is a button while there are more matches than `children`. */
-function ResultSection({ kind, matches, onShowAll, className, children }: ResultSectionProps) {
+function ResultSection({ type, matches, onShowAll, className, children }: ResultSectionProps) {
   const { t } = useTranslator();
   const { matchCount } = matches;
   if (matchCount === 0) return null;
 
-  const title = t(`common.${kind}`);
-  const results = t(`search.count-${kind}`, {
+  const title = t(type === 'onTv' ? 'search.onTv' : `common.${type}`);
+  const results = t(`search.count-${type}`, {
     count: matchCount,
     total: formatMatchCount(matches),
   });
@@ -119,7 +148,7 @@ function ResultSection({ kind, matches, onShowAll, className, children }: Result
       {matchCount > children.length ? (
         <AppPressable
           aria-label={t('search.showAll', { results })}
-          onPress={() => onShowAll(kind)}
+          onPress={() => onShowAll(type)}
           className="px-4">
           <SectionHeading title={title} detail={results}>
             <Icon name="chevron-forward" size={18} color="textMuted" />

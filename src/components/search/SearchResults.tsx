@@ -1,13 +1,16 @@
 import { useState, type ReactElement } from 'react';
 
+import { useGuideRange } from '~/data/query.epg';
 import { useHiddenMatchCount, useItemPages, useSearchPreviews } from '~/data/query.items';
+import { useOnTv } from '~/data/query.onTv';
 import { useTranslator } from '~/i18n/useTranslator';
-import { CONTENT_KINDS, type ContentKind } from '~/iptv/types';
+import { CONTENT_KINDS } from '~/iptv/types';
 import { joinCaption } from '~/utils/text';
 
 import { formatMatchCount } from './formatMatchCount';
 import { HiddenMatchesRow } from './HiddenMatchesRow';
-import { SearchOverview } from './SearchOverview';
+import { OnTvResults } from './OnTvResults';
+import { SearchOverview, type ResultType } from './SearchOverview';
 import { CatalogPoster } from '../catalog/CatalogPoster';
 import { PosterGrid } from '../catalog/PosterGrid';
 import { Chip } from '../common/Chip';
@@ -19,14 +22,17 @@ import { ChannelRow } from '../live/ChannelRow';
 
 type MatchListProps = { search: string; includesHidden: boolean; hiddenRow?: ReactElement };
 
-/** Null selects all kinds. */
-const KIND_OPTIONS = [null, ...CONTENT_KINDS];
+/** Null selects all types. */
+const TYPE_OPTIONS: (ResultType | null)[] = [null, 'onTv', ...CONTENT_KINDS];
 
 export function SearchResults({ search }: { search: string }) {
   const { t } = useTranslator();
-  const [selectedKind, setSelectedKind] = useState<ContentKind | null>(null);
+  const [selectedType, setSelectedType] = useState<ResultType | null>(null);
   const [includesHidden, setIncludesHidden] = useState(false);
   const previews = useSearchPreviews(search, { includesHidden });
+  const onTv = useOnTv(search, { includesHidden });
+  const offersOnTv =
+    Boolean(useGuideRange().data) || onTv.matchCount > 0 || selectedType === 'onTv';
   // The count waits for the results, which share its database connection.
   const { data: hiddenMatches } = useHiddenMatchCount(search, previews.isSuccess);
 
@@ -39,38 +45,47 @@ export function SearchResults({ search }: { search: string }) {
   ) : undefined;
   const listProps = { search, includesHidden, hiddenRow };
 
-  function getChipLabel(kind: ContentKind | null): string {
-    if (kind === null) return t('catalog.all');
-    const countLabel = previews.data && formatMatchCount(previews.data[kind]);
-    return joinCaption([t(`common.${kind}`), countLabel]);
+  function getChipLabel(type: ResultType | null): string {
+    if (type === null) return t('catalog.all');
+    if (type === 'onTv')
+      return joinCaption([
+        t('search.onTv'),
+        !onTv.isPending && !onTv.error && formatMatchCount(onTv),
+      ]);
+    const countLabel = previews.data && formatMatchCount(previews.data[type]);
+    return joinCaption([t(`common.${type}`), countLabel]);
   }
 
   return (
     <>
       <ChipRow
-        options={KIND_OPTIONS}
+        options={TYPE_OPTIONS.filter((type) => type !== 'onTv' || offersOnTv)}
         getKey={String}
-        renderChip={(kind) => (
+        renderChip={(type) => (
           <Chip
-            label={getChipLabel(kind)}
-            isSelected={kind === selectedKind}
-            onPress={() => setSelectedKind(kind)}
+            label={getChipLabel(type)}
+            isSelected={type === selectedType}
+            onPress={() => setSelectedType(type)}
           />
         )}
       />
       <OfflineBanner />
-      {selectedKind === null && (
+      {selectedType === null && (
         <SearchOverview
           key={search}
           search={search}
           previews={previews}
+          onTv={onTv}
           hiddenRow={hiddenRow}
-          onShowAll={setSelectedKind}
+          onShowAll={setSelectedType}
         />
       )}
-      {selectedKind === 'live' && <ChannelMatches key={search} {...listProps} />}
-      {selectedKind === 'movie' && <PosterMatches key={search} kind="movie" {...listProps} />}
-      {selectedKind === 'series' && <PosterMatches key={search} kind="series" {...listProps} />}
+      {selectedType === 'onTv' && (
+        <OnTvResults key={search} search={search} onTv={onTv} hiddenRow={hiddenRow} />
+      )}
+      {selectedType === 'live' && <ChannelMatches key={search} {...listProps} />}
+      {selectedType === 'movie' && <PosterMatches key={search} kind="movie" {...listProps} />}
+      {selectedType === 'series' && <PosterMatches key={search} kind="series" {...listProps} />}
     </>
   );
 }

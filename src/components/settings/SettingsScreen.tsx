@@ -107,6 +107,11 @@ function LibrarySection() {
           title={t('downloads.title')}
           onPress={() => router.navigate('/downloads')}
         />
+        <ListRow
+          icon="notifications-outline"
+          title={t('reminders.title')}
+          onPress={() => router.navigate('/reminders')}
+        />
         <CountriesRow />
         <ListRow icon="layers-outline" title={t('settings.mergeDuplicates')}>
           <AppSwitch

@@ -94,6 +94,8 @@ export function RootStack() {
           <Stack.Screen name="sheets/guide-channel" options={{ sheetAllowedDetents: [0.95] }} />
           <Stack.Screen name="sheets/programme" />
           <Stack.Screen name="search" />
+          <Stack.Screen name="reminders" />
+          <Stack.Screen name="modals/follow-name" />
           <Stack.Screen name="sheets/categories" />
           {/* Android would keep its buttons below the screen at a lower detent. */}
           <Stack.Screen name="sheets/countries" options={{ sheetAllowedDetents: [0.95] }} />

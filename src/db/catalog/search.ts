@@ -2,6 +2,7 @@ import { eq, inArray, notInArray, sql, type Column } from 'drizzle-orm';
 import difference from 'lodash/difference';
 import sortBy from 'lodash/sortBy';
 
+import { isEventName } from '~/iptv/names/channels';
 import { FILTER_TOKEN_PREFIX, getSearchWords } from '~/iptv/searchText';
 import { CONTENT_KINDS, type ContentKind } from '~/iptv/types';
 
@@ -100,6 +101,29 @@ export async function readSearchPreviews(
   const previews = await readPreviews(createExactExpression(words));
   if (Object.values(previews).some(({ matchCount }) => matchCount > 0)) return previews;
   return readPreviews(await createTolerantExpression(scope.database, words));
+}
+
+/** Returns the matching channels whose name states an event, as in `PPV 3: Lodos vs Poyraz`. */
+export async function searchEventChannels(
+  scope: CatalogScope,
+  query: string,
+  limit: number
+): Promise<ItemByKind['live'][]> {
+  const filter = { kind: 'live', categoryId: null, search: query } as const;
+  const { positions } = await readFirstBatch(
+    scope,
+    filter,
+    createExactExpression(getSearchWords(query))
+  );
+  const rows = await scope.database
+    .select({ position: items.position, title: items.title })
+    .from(items)
+    .where(inArray(items.position, selectValues(positions)))
+    .orderBy(items.position);
+  const eventPositions = rows
+    .filter(({ title }) => isEventName(title))
+    .map(({ position }) => position);
+  return listItemsAt(scope, 'live', eventPositions.slice(0, limit));
 }
 
 /** Counts the unlocked matches that only hidden categories list. */

@@ -9,7 +9,7 @@ import {
   getArchiveDurationSec,
   getShiftSec,
   shiftRange,
-  type Programme,
+  type ProgrammeDetails,
   type TimeRange,
 } from '~/iptv/xmltv/programmes';
 
@@ -29,10 +29,12 @@ export type ProgrammeQuery = {
   limit: number;
   /** Selects the programmes that have ended by the end of `range`, on channels with an archive. */
   isReplay?: boolean;
+  /** Omits the programmes that are already running at the start of `range`. */
+  startsInRange?: boolean;
 };
 
 export type ProgrammeMatch = {
-  programme: Programme;
+  programme: ProgrammeDetails;
   /** The first version of the group that has the programme. */
   channel: LiveChannel;
   /** The version with the longest archive. Null when none has one. */
@@ -50,12 +52,17 @@ const LIMIT_GROWTH_FACTOR = 3;
 export async function searchProgrammes(
   epgScope: EpgScope,
   catalogScope: CatalogScope,
-  { text, range, limit, isReplay = false }: ProgrammeQuery
+  { text, range, limit, isReplay = false, startsInRange = false }: ProgrammeQuery
 ): Promise<ProgrammeMatch[]> {
-  const indexQuery = { text, isReplay, range: await getSourceRange(epgScope, range) };
+  const indexQuery = {
+    text,
+    isReplay,
+    startsInRange,
+    range: await getSourceRange(epgScope, range),
+  };
   const groupsByPosition = new Map<number, GuidedGroup[]>();
   const isSelected = ({ programme, archiveChannel }: ProgrammeMatch) =>
-    programme.endSec > range.startSec &&
+    (startsInRange ? programme.startSec >= range.startSec : programme.endSec > range.startSec) &&
     (isReplay
       ? programme.endSec <= range.endSec && archiveChannel !== null
       : programme.startSec < range.endSec);

@@ -1,7 +1,7 @@
 import { sql } from 'drizzle-orm';
 
 import { splitWords } from '~/iptv/searchText';
-import { DAY_SEC, type Programme, type TimeRange } from '~/iptv/xmltv/programmes';
+import { DAY_SEC, type ProgrammeDetails, type TimeRange } from '~/iptv/xmltv/programmes';
 
 import { createExactExpression } from '../catalog/matchExpressions';
 import { selectValues, type Database } from '../database';
@@ -9,12 +9,13 @@ import { selectTitle } from './programmes';
 import type { EpgScope } from './scope';
 
 /** Its times are as the source states them. */
-export type IndexHit = { channelPosition: number; programme: Programme };
+export type IndexHit = { channelPosition: number; programme: ProgrammeDetails };
 
 type IndexQuery = {
   text: string;
   range: TimeRange;
   isReplay: boolean;
+  startsInRange: boolean;
   excludedPositions: number[];
   limit: number;
 };
@@ -44,7 +45,7 @@ export async function buildSearchIndex(database: Database, nowSec: number): Prom
 /** Lists the programmes that overlap `range` and have each word of `text` as a word prefix. */
 export async function listIndexHits(
   scope: EpgScope,
-  { text, range, isReplay, excludedPositions, limit }: IndexQuery
+  { text, range, isReplay, startsInRange, excludedPositions, limit }: IndexQuery
 ): Promise<IndexHit[]> {
   // The tokenizer folds the letter case and diacritics of titles and queries alike, except for `ı`.
   const words = splitWords(text.normalize('NFC').replaceAll('ı', 'i'));
@@ -55,19 +56,23 @@ export async function listIndexHits(
     SELECT 1 FROM matches WHERE matches.channel_position = ${position} AND archive_duration_sec > 0)`;
   // iOS binds every number as REAL, and FTS5 ignores a rowid constraint that is not an INTEGER.
   const getRowid = (timeSec: number) => sql`CAST(${timeSec} AS INTEGER) * ${ROWID_FACTOR}`;
-  const rows = await scope.database.values<[number, number, number, string, string | null]>(sql`
-    SELECT channel_position, start_sec, end_sec, ${selectTitle(scope)}, catchup_id
+  const minStartSec = startsInRange ? range.startSec : range.startSec - MAX_DURATION_SEC;
+  const rows = await scope.database.values<
+    [number, number, number, string, string | null, string | null]
+  >(sql`
+    SELECT channel_position, start_sec, end_sec, ${selectTitle(scope)}, catchup_id,
+      coalesce(translations->${scope.language}->>'description', description)
     FROM programme_search CROSS JOIN programmes
       ON channel_position = ${position} AND start_sec = programme_search.rowid / ${ROWID_FACTOR}
     WHERE programme_search MATCH ${createExactExpression(words)}
-      AND programme_search.rowid >= ${getRowid(range.startSec - MAX_DURATION_SEC)}
+      AND programme_search.rowid >= ${getRowid(minStartSec)}
       AND programme_search.rowid < ${getRowid(range.endSec)}
       AND ${position} NOT IN ${selectValues(excludedPositions)}
       AND ${isReplay ? hasArchive : sql`TRUE`} AND end_sec > ${range.startSec}
     ORDER BY programme_search.rowid ${isReplay ? sql`DESC` : sql`ASC`}
     LIMIT ${limit}`);
-  return rows.map(([channelPosition, startSec, endSec, title, catchupId]) => ({
+  return rows.map(([channelPosition, startSec, endSec, title, catchupId, description]) => ({
     channelPosition,
-    programme: { startSec, endSec, title, catchupId },
+    programme: { startSec, endSec, title, catchupId, description },
   }));
 }

@@ -18,6 +18,7 @@ import { parentalTexts } from './parental';
 import { pendingItemsTexts } from './pendingItems';
 import { playerTexts } from './player';
 import { playlistsTexts } from './playlists';
+import { remindersTexts } from './reminders';
 import { searchTexts } from './search';
 import { settingsTexts } from './settings';
 import { storageTexts } from './storage';
@@ -45,6 +46,7 @@ export const TEXTS_BY_AREA = {
   pendingItems: pendingItemsTexts,
   player: playerTexts,
   playlists: playlistsTexts,
+  reminders: remindersTexts,
   search: searchTexts,
   settings: settingsTexts,
   storage: storageTexts,

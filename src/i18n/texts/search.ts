@@ -11,13 +11,19 @@ export const searchTexts = {
   everywhere: { en: 'Search everywhere for “{{query}}”', tr: 'Her yerde ara: “{{query}}”' },
   promptTitle: { en: 'Search your library', tr: 'Kitaplığınızda arayın' },
   promptHint: {
-    en: 'Type the start of any word in the name of a channel, movie or series.',
-    tr: 'Kanal, film veya dizi adındaki herhangi bir sözcüğün başını yazın.',
+    en: 'Type the start of any word in the name of a channel, programme, movie or series.',
+    tr: 'Kanal, program, film veya dizi adındaki herhangi bir sözcüğün başını yazın.',
   },
   noResultsTitle: { en: 'No results', tr: 'Sonuç yok' },
   noResultsHint: {
     en: 'Check the spelling, or try fewer words.',
     tr: 'Yazımı kontrol edin veya daha az sözcükle deneyin.',
+  },
+  onTv: { en: 'On TV', tr: 'TV’de' },
+  eventChannels: { en: 'Event channels', tr: 'Etkinlik kanalları' },
+  'count-onTv': {
+    en: { one: '1 programme', other: '{{total}} programmes' },
+    tr: '{{total}} program',
   },
   'count-live': { en: { one: '1 channel', other: '{{total}} channels' }, tr: '{{total}} kanal' },
   'count-movie': { en: { one: '1 movie', other: '{{total}} movies' }, tr: '{{total}} film' },

@@ -1,0 +1,5 @@
+import { FollowNameScreen } from '~/components/reminders/FollowNameScreen';
+
+export default function FollowNameRoute() {
+  return <FollowNameScreen />;
+}

@@ -1,0 +1,5 @@
+import { RemindersScreen } from '~/components/reminders/RemindersScreen';
+
+export default function RemindersRoute() {
+  return <RemindersScreen />;
+}

@@ -1,0 +1,41 @@
+import range from 'lodash/range';
+
+import { searchOnTv } from './searchOnTv';
+import {
+  createGuideFixture,
+  formatScheduleGuide,
+  KUZEY_ENTRY,
+  NOW_SEC,
+  summarizeSchedule,
+} from '../../test/guideFixture';
+import { openScope } from '../../test/testStorage';
+
+async function searchLodos(schedule, entries) {
+  const { storage, playlistId, importGuides, openEpgScope } = await createGuideFixture(entries);
+  await importGuides([formatScheduleGuide(schedule)]);
+  return searchOnTv(await openEpgScope(), await openScope(storage, playlistId), 'lodos', NOW_SEC);
+}
+
+const summarizeMatches = (matches) => summarizeSchedule(matches.map(({ programme }) => programme));
+
+it('lists a programme that spans two periods once', async () => {
+  const { matches } = await searchLodos('Lodos -1..1, Lodos 12..14');
+
+  expect(summarizeMatches(matches)).toBe('Lodos -1..1, Lodos 12..14');
+});
+
+it('lists a later programme when the running ones exceed the limit', async () => {
+  const entries = range(50).map((index) => ({ ...KUZEY_ENTRY, name: `Copy ${index}` }));
+
+  const { matches } = await searchLodos('Lodos -1..1, Lodos 30..31', entries);
+
+  expect(summarizeMatches(matches.slice(39, 41))).toBe('Lodos -1..1, Lodos 30..31');
+});
+
+it('lists only the channels whose name states an event', async () => {
+  const entries = [KUZEY_ENTRY, { name: 'Lodos Cinema' }, { name: 'PPV 3: Lodos vs Poyraz' }];
+
+  const { eventChannels } = await searchLodos('News 0..1', entries);
+
+  expect(eventChannels).toMatchObject([{ name: 'PPV 3: Lodos vs Poyraz' }]);
+});

@@ -1,0 +1,56 @@
+import type { LiveChannel } from '~/db/catalog/items';
+import type { CatalogScope } from '~/db/catalog/scope';
+import { searchEventChannels } from '~/db/catalog/search';
+import type { EpgScope } from '~/db/epg/scope';
+import { searchProgrammes, type ProgrammeMatch } from '~/db/epg/search';
+import { DAY_SEC, GUIDE_DAY_COUNT } from '~/iptv/xmltv/programmes';
+import { isInArchive } from '~/playback/catchup';
+
+import { getNightEndSec } from './periods';
+
+export type OnTvResults = {
+  matches: ProgrammeMatch[];
+  eventChannels: LiveChannel[];
+  /** True when a period, or `eventChannels`, was truncated. */
+  hasMoreMatches: boolean;
+};
+
+const MAX_MATCHES_PER_PERIOD = 40;
+
+/** Limits each period on its own, so that a title on many channels now does not hide later ones. */
+export async function searchOnTv(
+  epgScope: EpgScope | null,
+  catalogScope: CatalogScope,
+  text: string,
+  nowSec: number
+): Promise<OnTvResults> {
+  const limit = MAX_MATCHES_PER_PERIOD + 1;
+  const nightEndSec = getNightEndSec(nowSec);
+  const guideEndSec = nowSec + GUIDE_DAY_COUNT * DAY_SEC;
+  const periodQueries = [
+    { range: { startSec: nowSec, endSec: nowSec + 1 } },
+    { range: { startSec: nowSec + 1, endSec: nightEndSec }, startsInRange: true },
+    { range: { startSec: nightEndSec, endSec: guideEndSec }, startsInRange: true },
+    { range: { startSec: 0, endSec: nowSec }, isReplay: true },
+  ];
+  const periods = await Promise.all(
+    periodQueries.map((query) =>
+      epgScope ? searchProgrammes(epgScope, catalogScope, { ...query, text, limit }) : []
+    )
+  );
+  const eventChannels = await searchEventChannels(catalogScope, text, limit);
+  return {
+    matches: periods.flatMap((matches) => matches.slice(0, MAX_MATCHES_PER_PERIOD)),
+    eventChannels: eventChannels.slice(0, MAX_MATCHES_PER_PERIOD),
+    hasMoreMatches: [...periods, eventChannels].some(({ length }) => length === limit),
+  };
+}
+
+/** False for a programme that has ended, and that no archive holds. */
+export function isWatchable(
+  { programme, archiveChannel }: ProgrammeMatch,
+  nowSec: number
+): boolean {
+  if (programme.endSec > nowSec) return true;
+  return archiveChannel !== null && isInArchive(archiveChannel, programme, nowSec);
+}
