@@ -20,6 +20,7 @@ export function parseSecret(
     username: target.username ?? '',
     userAgent: target.customUserAgent ?? '',
     epgOffsetMinutes: target.epgOffsetMinutes,
+    catchupOffsetMinutes: target.catchupOffsetMinutes,
     textEncoding: target.textEncoding,
     ...(target.type === 'api' ? { password: secret } : { m3uUrl: secret }),
   });

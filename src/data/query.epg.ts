@@ -42,9 +42,9 @@ export const EpgPageContext = createContext<EpgPage | null>(null);
 const NOW_NEXT_WINDOW_SEC = 30 * 60;
 const NO_PROGRAMMES: Programme[] = [];
 
-function getGuideRangeQuery({ getQueryKey, openScope }: EpgAccess) {
+function getGuideRangeQuery({ getUntranslatedKey, openScope }: EpgAccess) {
   return queryOptions({
-    queryKey: getQueryKey('range'),
+    queryKey: getUntranslatedKey('range'),
     async queryFn() {
       const scope = await openScope();
       return scope && findGuideRange(scope);

@@ -36,7 +36,7 @@ export function getCachedShortEpg(
   access: EpgAccess,
   channelId: string
 ): ProgrammeDetails[] {
-  return queryClient.getQueryData(access.getQueryKey('short', channelId)) ?? [];
+  return queryClient.getQueryData(access.getUntranslatedKey('short', channelId)) ?? [];
 }
 
 /**
@@ -79,11 +79,11 @@ export function useShortEpg(
   /** The cancelled queries cache nothing, so they run again when the pause ends. */
   function pauseRequests(client: QueryClient): void {
     client.setQueryData(pauseKey, getNowSec() + PAUSE_DURATION_SEC);
-    void client.cancelQueries({ queryKey: access.getQueryKey('short') });
+    void client.cancelQueries({ queryKey: access.getUntranslatedKey('short') });
   }
 
   const { data } = useQuery({
-    queryKey: access.getQueryKey('short', channel.id),
+    queryKey: access.getUntranslatedKey('short', channel.id),
     enabled: isEnabled,
     // Unlike `enabled`, this cancels the queued requests when the Player covers the list.
     subscribed: useIsFocused(),
@@ -97,7 +97,8 @@ export function useShortEpg(
         if (isOverloadError(error)) pauseRequests(client);
         return getCachedShortEpg(client, access, channel.id);
       });
-      if (programmes.length > 0) client.setQueryData(access.getQueryKey('hasShortEpg'), true);
+      if (programmes.length > 0)
+        client.setQueryData(access.getUntranslatedKey('hasShortEpg'), true);
       return programmes;
     },
   });
@@ -110,6 +111,6 @@ function isOverloadError(error: unknown): boolean {
 
 /** True once the provider has returned a listing for any channel. */
 export function useHasShortEpg(access: EpgAccess): boolean {
-  const queryKey = access.getQueryKey('hasShortEpg');
+  const queryKey = access.getUntranslatedKey('hasShortEpg');
   return useQuery({ queryKey, queryFn: skipToken, gcTime: Infinity }).data === true;
 }

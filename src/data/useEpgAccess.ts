@@ -13,6 +13,8 @@ export type EpgAccess = {
   isApiPlaylist: boolean;
   offsetMinutes: number;
   getQueryKey(...keyParts: unknown[]): QueryKey;
+  /** For a result that does not depend on the language. */
+  getUntranslatedKey(...keyParts: unknown[]): QueryKey;
   /** Resolves to null when the playlist has no XMLTV guide. */
   openScope(): Promise<EpgScope | null>;
 };
@@ -24,12 +26,14 @@ export function useEpgAccess(): EpgAccess {
   const playlist = usePlaylist(playlistId);
   const offsetMinutes = playlist?.epgOffsetMinutes ?? 0;
   const language = useValue(settingsStore$.language);
+  const getUntranslatedKey = (...keyParts: unknown[]) =>
+    queryKeys.getAreaKey(playlistId, 'epg', offsetMinutes, ...keyParts);
   return {
     playlistId,
     isApiPlaylist: playlist?.type === 'api',
     offsetMinutes,
-    getQueryKey: (...keyParts) =>
-      queryKeys.getAreaKey(playlistId, 'epg', offsetMinutes, language, ...keyParts),
+    getQueryKey: (...keyParts) => getUntranslatedKey(language, ...keyParts),
+    getUntranslatedKey,
     openScope: () => openEpgScope(storage, playlistId, language),
   };
 }

@@ -26,7 +26,9 @@ export async function* readBodyChunks(
 
 /** Requests the next chunk before it yields one, so that the file is read during the parsing. */
 async function* readAhead(chunks: AsyncIterable<Uint8Array>): AsyncGenerator<Uint8Array> {
-  const iterator = chunks[Symbol.asyncIterator]();
+  const iterator = (async function* () {
+    yield* chunks;
+  })();
   try {
     let result = await iterator.next();
     while (!result.done) {
@@ -37,7 +39,7 @@ async function* readAhead(chunks: AsyncIterable<Uint8Array>): AsyncGenerator<Uin
       result = await nextResult;
     }
   } finally {
-    await iterator.return?.();
+    await iterator.return();
   }
 }
 

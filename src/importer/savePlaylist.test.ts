@@ -16,6 +16,7 @@ const API_FORM = {
   userAgent: 'Box/1.0',
   epgUrl: 'http://guide.example/tr.xml',
   epgOffsetMinutes: -90,
+  catchupOffsetMinutes: 60,
   textEncoding: 'windows-1254',
 };
 const OTHER_PROVIDER_FORM = { ...API_FORM, serverUrl: 'http://other.example', password: 'other' };

@@ -119,6 +119,7 @@ export function getFormColumns(form: PlaylistForm, playlist: Playlist | undefine
       playlist?.customUserAgent === customUserAgent ? playlist.workingUserAgent : null,
     textEncoding: form.textEncoding ?? DEFAULT_TEXT_ENCODING,
     epgOffsetMinutes: form.epgOffsetMinutes ?? 0,
+    catchupOffsetMinutes: form.catchupOffsetMinutes ?? 0,
     ...(playlist && !isSameAccount(playlist, account) && UNKNOWN_ACCOUNT_DETAILS),
   };
 }
@@ -171,6 +172,7 @@ export function getFormValues(
     userAgent: playlist.customUserAgent ?? '',
     epgUrl: secrets?.epgUrl ?? '',
     epgOffsetMinutes: playlist.epgOffsetMinutes,
+    catchupOffsetMinutes: playlist.catchupOffsetMinutes,
     textEncoding: playlist.textEncoding,
   };
 }

@@ -39,6 +39,7 @@ type AdvancedSettings = {
   userAgent: string;
   epgUrl: string;
   epgOffsetMinutes: number;
+  catchupOffsetMinutes: number;
   textEncoding: string;
 };
 
@@ -73,6 +74,7 @@ export const EMPTY_FORM_VALUES: PlaylistFormValues = {
   userAgent: '',
   epgUrl: '',
   epgOffsetMinutes: 0,
+  catchupOffsetMinutes: 0,
   textEncoding: DEFAULT_TEXT_ENCODING,
 };
 
@@ -184,6 +186,7 @@ export function createPlaylistFormSchema(
     ),
     epgUrl: z.optional(optionalUrlSchema),
     epgOffsetMinutes: z.optional(z.int()),
+    catchupOffsetMinutes: z.optional(z.int()),
     textEncoding: z.optional(z.string()),
   };
   return z.pipe(

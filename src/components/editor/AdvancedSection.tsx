@@ -14,7 +14,13 @@ import { Chip } from '../common/Chip';
 import { Icon } from '../common/Icon';
 import { IconButton } from '../common/IconButton';
 
-const FIELD_NAMES = ['userAgent', 'epgUrl', 'epgOffsetMinutes', 'textEncoding'] as const;
+const FIELD_NAMES = [
+  'userAgent',
+  'epgUrl',
+  'epgOffsetMinutes',
+  'catchupOffsetMinutes',
+  'textEncoding',
+] as const;
 const STEP_MINUTES = 30;
 const MAX_OFFSET_MINUTES = 12 * 60;
 
@@ -60,7 +66,18 @@ export function AdvancedSection({
             inputMode="url"
             returnKeyType="done"
           />
-          <GuideOffsetField />
+          <OffsetField
+            name="epgOffsetMinutes"
+            label={t('editor.epgOffset')}
+            decreaseLabel={t('editor.decreaseOffset')}
+            increaseLabel={t('editor.increaseOffset')}
+          />
+          <OffsetField
+            name="catchupOffsetMinutes"
+            label={t('editor.catchupOffset')}
+            decreaseLabel={t('editor.decreaseCatchupOffset')}
+            increaseLabel={t('editor.increaseCatchupOffset')}
+          />
           <TextEncodingField />
         </View>
       )}
@@ -68,12 +85,19 @@ export function AdvancedSection({
   );
 }
 
+type OffsetFieldProps = {
+  name: 'epgOffsetMinutes' | 'catchupOffsetMinutes';
+  label: string;
+  decreaseLabel: string;
+  increaseLabel: string;
+};
+
 /** A stepper, because the numeric keypad of iOS has no minus sign. */
-function GuideOffsetField() {
+function OffsetField({ name, label, decreaseLabel, increaseLabel }: OffsetFieldProps) {
   const { t, formatDuration } = useTranslator();
   const {
     field: { value, onChange },
-  } = useController<PlaylistFormValues, 'epgOffsetMinutes'>({ name: 'epgOffsetMinutes' });
+  } = useController<PlaylistFormValues, typeof name>({ name });
 
   function formatOffset(offsetMinutes: number): string {
     if (offsetMinutes === 0) return t('editor.noOffset');
@@ -90,12 +114,12 @@ function GuideOffsetField() {
   return (
     <View className="gap-1.5">
       <AppText variant="label" color="textMuted" className="px-1">
-        {t('editor.epgOffset')}
+        {label}
       </AppText>
       <View className="min-h-[52px] flex-row items-center rounded-poster border-[1.5px] border-border bg-surface px-1">
         <IconButton
           icon="remove"
-          label={t('editor.decreaseOffset')}
+          label={decreaseLabel}
           color="primary"
           background="none"
           onPress={() => changeOffset(-STEP_MINUTES)}
@@ -103,7 +127,7 @@ function GuideOffsetField() {
         <AppText className="flex-1 text-center">{formatOffset(value)}</AppText>
         <IconButton
           icon="add"
-          label={t('editor.increaseOffset')}
+          label={increaseLabel}
           color="primary"
           background="none"
           onPress={() => changeOffset(STEP_MINUTES)}

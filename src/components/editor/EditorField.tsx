@@ -8,7 +8,10 @@ import type { PlaylistFormErrorCode, PlaylistFormValues } from '~/iptv/playlistF
 import { FillFromMessageContext } from './useFormFilling';
 import { FormField, type FormFieldProps } from '../common/FormField';
 
-type TextFieldName = Exclude<keyof PlaylistFormValues, 'type' | 'epgOffsetMinutes' | 'file'>;
+type TextFieldName = Exclude<
+  keyof PlaylistFormValues,
+  'type' | 'epgOffsetMinutes' | 'catchupOffsetMinutes' | 'file'
+>;
 
 type Props = Omit<FormFieldProps, 'onChangeText' | 'onBlur'> & { name: TextFieldName };
 

@@ -7,7 +7,7 @@ export const listsTexts = {
   edit: { en: 'Edit', tr: 'Düzenle' },
   done: { en: 'Done', tr: 'Bitti' },
   name: { en: 'List name', tr: 'Liste adı' },
-  namePlaceholder: { en: 'Sports', tr: 'Spor' },
+  namePlaceholder: { en: 'Match day', tr: 'Maç günü' },
   nameRequired: { en: 'Enter a name', tr: 'Bir ad girin' },
   nameTooLong: { en: 'Use 40 characters or fewer', tr: 'En fazla 40 karakter kullanın' },
   nameTaken: { en: 'Another list has this name', tr: 'Bu adda başka bir liste var' },

@@ -1,5 +1,5 @@
 import { ImportError, UnexpectedBodyError } from '~/utils/errors';
-import { memoizeParser } from '~/utils/memoizeParser';
+import { memoizeLast, memoizeParser } from '~/utils/memoizeParser';
 
 import { assertWithinLimit, type ImportLimits } from '../limits';
 import {
@@ -53,12 +53,13 @@ export function createXmltvScanner(options: XmltvScannerOptions): TextSink {
   const { limits, languages, isProgrammeSkipped, onChannel, onProgramme } = options;
   // The same start and stop times recur on every channel.
   const getTime = memoizeParser(parseTimeAttribute, MAX_CACHED_TIME_COUNT);
+  const decodeChannelId = memoizeLast(decodeText);
   let unfinishedSection = '';
   let unfinishedElement = '';
   let rootState: 'absent' | 'open' | 'closed' = 'absent';
 
   function emitProgramme({ attributes, content }: XmlElement): void {
-    const channelId = decodeText(attributes.channel ?? '');
+    const channelId = decodeChannelId(attributes.channel ?? '');
     const { timeSec: startSec, utcOffsetMinutes } = getTime(attributes.start ?? '');
     if (channelId === '' || startSec === null) return;
     const stopSec = getTime(attributes.stop ?? '').timeSec;

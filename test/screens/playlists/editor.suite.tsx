@@ -107,13 +107,16 @@ describe('Playlist Editor', () => {
       ).toBeOnTheScreen();
     });
 
-    it('saves the guide time offset', async () => {
+    it.each([
+      ['epgOffsetMinutes', 'Show programmes earlier'],
+      ['catchupOffsetMinutes', 'Start recordings earlier'],
+    ])('saves %s', async (fieldName, buttonLabel) => {
       await pressButton('Advanced');
-      await pressButton('Show programmes earlier');
+      await pressButton(buttonLabel);
 
       await saveWithoutImport();
 
-      expect(await readPlaylists()).toMatchObject([{ epgOffsetMinutes: -30 }]);
+      expect(await readPlaylists()).toMatchObject([{ [fieldName]: -30 }]);
     });
 
     it('leaves no password in the settings', async () => {
