@@ -20,7 +20,8 @@ test('On TV and reminders', async ({ page }) => {
   await clickButton(page, 'Close');
 
   await navigateTo(page, '/search?query=Poyrazspor');
-  await waitForText(page, 'Later');
+  // The guide is imported after the movies and series.
+  await page.getByRole('heading', { name: 'Later' }).waitFor({ timeout: 120_000 });
   await clickButton(page, /^Remind me · /);
   await captureScreen(page, 'reminders/search');
   await clickButton(page, /^On TV · /);

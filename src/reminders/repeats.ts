@@ -1,3 +1,5 @@
+import groupBy from 'lodash/groupBy';
+
 import { getSearchWords } from '~/iptv/searchText';
 import { DAY_SEC, type ProgrammeDetails } from '~/iptv/xmltv/programmes';
 import { foldText } from '~/utils/text';
@@ -26,16 +28,16 @@ export function getTitleKey(title: string): string {
 export function createRepeatFilter(
   knownProgrammes: ProgrammeDetails[]
 ): (programme: ProgrammeDetails) => boolean {
-  const entries = knownProgrammes.map((programme) => ({
-    programme,
-    key: getTitleKey(programme.title),
-  }));
+  const programmesByKey = new Map(
+    Object.entries(groupBy(knownProgrammes, ({ title }) => getTitleKey(title)))
+  );
   return (programme) => {
     const key = getTitleKey(programme.title);
+    const recordedProgrammes = programmesByKey.get(key) ?? [];
     const isRepeat =
-      hasRepeatTag(programme.title) ||
-      entries.some((entry) => entry.key === key && hasSameContent(entry.programme, programme));
-    if (!isRepeat) entries.push({ programme, key });
+      recordedProgrammes.some((recorded) => hasSameContent(recorded, programme)) ||
+      hasRepeatTag(programme.title);
+    if (!isRepeat) programmesByKey.set(key, [...recordedProgrammes, programme]);
     return !isRepeat;
   };
 }

@@ -77,25 +77,24 @@ export function SearchOverview({ search, previews, onTv, hiddenRow, onShowAll }:
 
   const { live, movie, series } = previews.data;
   const onTvEntries = listOnTvEntries(onTv, ON_TV_ROWS_PER_GROUP);
-  // A viewer who types a channel's name expects that channel above its programmes.
-  const hasRegularChannel = live.items.some(({ cleanName }) => !isEventName(cleanName));
-  const liveSection = (
-    <EpgPageProvider channels={live.items} rowIndex={0}>
-      <ChannelCodesProvider channels={live.items}>
-        <ResultSection type="live" matches={live} onShowAll={onShowAll}>
-          {live.items.map((channel) => (
-            <ChannelRow key={channel.id} channel={channel} search={search} />
-          ))}
-        </ResultSection>
-      </ChannelCodesProvider>
-    </EpgPageProvider>
-  );
+  const isLiveCoveredByOnTv =
+    onTv.eventChannels.length > 0 && live.items.every(({ cleanName }) => isEventName(cleanName));
   return (
     <ScrollView
       {...LIST_SCROLL_PROPS}
       style={{ flex: 1 }}
       contentContainerStyle={{ paddingBottom }}>
-      {hasRegularChannel && liveSection}
+      {!isLiveCoveredByOnTv && (
+        <EpgPageProvider channels={live.items} rowIndex={0}>
+          <ChannelCodesProvider channels={live.items}>
+            <ResultSection type="live" matches={live} onShowAll={onShowAll}>
+              {live.items.map((channel) => (
+                <ChannelRow key={channel.id} channel={channel} search={search} />
+              ))}
+            </ResultSection>
+          </ChannelCodesProvider>
+        </EpgPageProvider>
+      )}
       {onTv.matchCount > 0 && followCard}
       <ChannelCodesProvider channels={onTvEntries.map(({ channel }) => channel)}>
         <ResultSection type="onTv" matches={onTv} onShowAll={onShowAll}>
@@ -104,7 +103,6 @@ export function SearchOverview({ search, previews, onTv, hiddenRow, onShowAll }:
           ))}
         </ResultSection>
       </ChannelCodesProvider>
-      {!hasRegularChannel && liveSection}
       <ResultSection type="movie" matches={movie} onShowAll={onShowAll} className="flex-row px-2.5">
         {movie.items.slice(0, columnCount).map((item) => (
           <View key={item.id} className="px-1.5" style={{ width: `${100 / columnCount}%` }}>
