@@ -10,6 +10,8 @@ function setPermission(page, permission) {
   }, permission);
 }
 
+const clickFirstButton = (page, name) => page.getByRole('button', { name }).first().click();
+
 test('On TV and reminders', async ({ page }) => {
   await addResellerChannels(page);
   await setPermission(page, 'granted');
@@ -22,7 +24,7 @@ test('On TV and reminders', async ({ page }) => {
   await navigateTo(page, '/search?query=Poyrazspor');
   // The guide is imported after the movies and series.
   await page.getByRole('heading', { name: 'Later' }).waitFor({ timeout: 120_000 });
-  await clickButton(page, /^Remind me · /);
+  await clickFirstButton(page, /^Remind me · /);
   await captureScreen(page, 'reminders/search');
   await clickButton(page, /^On TV · /);
   await clickButton(page, 'Follow “Poyrazspor”');
@@ -30,7 +32,7 @@ test('On TV and reminders', async ({ page }) => {
 
   await clickButton(page, 'Following “Poyrazspor”');
   await captureScreen(page, 'reminders/list');
-  await clickButton(page, /^Lodos SK - Poyrazspor/);
+  await clickFirstButton(page, /^Lodos SK - Poyrazspor/);
   await clickButton(page, 'Remove reminder');
   await captureScreen(page, 'reminders/programme');
 
