@@ -44,7 +44,7 @@ test('the review of new categories', async ({ page }) => {
   await page.getByText('PIN saved').waitFor({ state: 'detached' });
   await captureScreen(page, 'categories/review-banner');
 
-  await clickButton(page, /new categories are locked/);
+  await clickButton(page, /locked for review/);
   await enterPin(page);
   await captureScreen(page, 'categories/review');
 });

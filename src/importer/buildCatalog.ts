@@ -1,6 +1,6 @@
 import type { BatchItem } from 'drizzle-orm/batch';
 
-import { listCategories, type CatalogCategory } from '~/db/catalog/categories';
+import { listCategories } from '~/db/catalog/categories';
 import { countCatalog, getTotalItemCount, type CatalogCounts } from '~/db/catalog/counts';
 import { createCatalogWriter } from '~/db/catalog/writer';
 import type { Database } from '~/db/database';
@@ -19,6 +19,7 @@ import { ImportError, throwIfCancelled } from '~/utils/errors';
 
 import { carryOverEpisodes } from './carryOverEpisodes';
 import type { CatalogSourceContext, CatalogSourceResult } from './catalogSource';
+import { prepareCategories } from './prepareCategories';
 import { readFileSource, readM3uSource } from './readM3uSource';
 import { readXtreamSource } from './readXtreamSource';
 import { matchReferences } from './references/matchReferences';
@@ -53,8 +54,8 @@ export type BuildOptions = {
 
 export type BuiltCatalog = CatalogSourceResult & {
   counts: CatalogCounts;
-  categories: CatalogCategory[];
-  referenceStatements: BatchItem<'sqlite'>[];
+  /** They move the viewer's data to the catalog, in the transaction that activates it. */
+  userStatements: BatchItem<'sqlite'>[];
 };
 
 type ImportSource = Pick<CatalogSourceContext, 'playlist' | 'secrets' | 'newFileLocation'>;
@@ -107,8 +108,9 @@ export async function buildCatalog(
       database,
       activeLibrary?.database ?? null
     );
-    const categories = await listCategories(database);
-    return { ...sourceResult, counts, categories, referenceStatements };
+    const categoryStatements = await prepareCategories(storage, playlist, database);
+    const userStatements = [...referenceStatements, ...categoryStatements];
+    return { ...sourceResult, counts, userStatements };
   } finally {
     await database.close();
   }

@@ -14,7 +14,6 @@ import { createErrorLogger } from '~/utils/diagnostics';
 import { throwIfCancelled, toImportError, type ImportFailure } from '~/utils/errors';
 
 import { buildCatalog, type BuildOptions, type BuiltCatalog } from './buildCatalog';
-import { prepareCategories } from './prepareCategories';
 import { getIdleStatus } from './recoverStorage';
 import { savePlaylist } from './savePlaylist';
 
@@ -60,7 +59,6 @@ async function replaceCatalog(
     await updatePlaylist(userDatabase, playlistId, { status: 'loading' });
     options.onStart?.();
     catalog = await buildCatalog(storage, playlist, location, options);
-    const categoryStatements = await prepareCategories(storage, playlist, catalog.categories);
     throwIfCancelled(options.signal);
     if (options.editedForm) await savePlaylist(storage, options.editedForm, playlistId);
     const playlistChanges: Partial<NewPlaylist> = {
@@ -73,10 +71,7 @@ async function replaceCatalog(
       lastRefreshedAt: new Date().toISOString(),
       lastError: null,
     };
-    await activateCatalog(userDatabase, playlistId, playlistChanges, [
-      ...catalog.referenceStatements,
-      ...categoryStatements,
-    ]);
+    await activateCatalog(userDatabase, playlistId, playlistChanges, catalog.userStatements);
   } catch (error) {
     // Deleting comes first: on a full disk, it frees the space that the update needs.
     // `recoverStorage` completes any cleanup of this function that fails.

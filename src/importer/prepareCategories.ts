@@ -1,24 +1,53 @@
 import type { BatchItem } from 'drizzle-orm/batch';
+import differenceBy from 'lodash/differenceBy';
 
-import type { CatalogCategory } from '~/db/catalog/categories';
+import { listCategories, type CatalogCategory } from '~/db/catalog/categories';
+import { listMoveDestinationIds } from '~/db/catalog/movedItems';
+import type { Database } from '~/db/database';
 import type { Storage } from '~/db/storage';
+import { formatAddress } from '~/db/user/knownCategories';
 import type { Playlist } from '~/db/user/playlists';
-import { openCatalog } from '~/parental/categories';
+import { openCatalog, type OpenCatalog } from '~/parental/categories';
+import { locksStreamsEverywhere } from '~/parental/lockPolicy';
 import { nameStoredPreferences } from '~/parental/nameStoredPreferences';
 import { createCategoryStatements } from '~/parental/recordCategories';
 import { createErrorLogger } from '~/utils/diagnostics';
 
-/** Returns the statements that give a new catalog's `categories` their locks and preferences. */
+/** Returns the statements that give the categories of `newCatalog` their locks and preferences. */
 export async function prepareCategories(
   storage: Storage,
   playlist: Playlist,
-  categories: CatalogCategory[]
+  newCatalog: Database
 ): Promise<BatchItem<'sqlite'>[]> {
   const { userDatabase } = storage;
-  // This records the categories of a version 1 catalog that no screen has opened.
-  if (playlist.catalogGeneration)
-    await openCatalog(storage, playlist.id).catch(createErrorLogger('readPreviousCategories'));
+  const categories = await listCategories(newCatalog);
+  // `openCatalog` also records the categories of a version 1 catalog that no screen has opened.
+  const destinations = playlist.catalogGeneration
+    ? await openCatalog(storage, playlist.id)
+        .then((previous) => listLockedItemDestinations(previous, newCatalog, categories))
+        .catch(createErrorLogger('readPreviousCategories'))
+    : undefined;
 
   await nameStoredPreferences(userDatabase, playlist.id, { categories, isFromVersion1: false });
-  return createCategoryStatements(userDatabase, playlist.id, categories, { isNewCatalog: true });
+  return createCategoryStatements(userDatabase, playlist.id, categories, {
+    isNewCatalog: true,
+    // Without the previous catalog, any category can have received a locked item.
+    lockedItemDestinations: destinations ?? categories,
+  });
+}
+
+/** Returns the new or unreviewed `categories` that list an item which has left a locked one. */
+async function listLockedItemDestinations(
+  previous: OpenCatalog,
+  newCatalog: Database,
+  categories: CatalogCategory[]
+): Promise<CatalogCategory[]> {
+  const reviewedCategories = previous.categories.filter(({ needsReview }) => !needsReview);
+  const destinationIds = new Set(
+    await listMoveDestinationIds(previous.database, newCatalog, {
+      sourceIds: previous.categories.filter(locksStreamsEverywhere).map(({ id }) => id),
+      candidateIds: differenceBy(categories, reviewedCategories, formatAddress).map(({ id }) => id),
+    })
+  );
+  return categories.filter(({ id }) => destinationIds.has(id));
 }

@@ -101,7 +101,7 @@ export async function chooseCountries(storage: Storage, choice: CountryChoice): 
   invalidateCategories();
 }
 
-/** For turning parental controls on: a category that arrived before that needs no review. */
+/** For turning parental controls on: of the earlier arrivals, only a possible lock needs a review. */
 export async function skipPendingReviews({ userDatabase }: Storage): Promise<void> {
   await clearReviewFlags(userDatabase);
   invalidateCategories();

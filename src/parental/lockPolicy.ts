@@ -55,12 +55,12 @@ export function hasLockOrReview({ locked, needsReview }: Lockable): boolean {
   return locked || needsReview;
 }
 
-/** True for a new category that only the missing review keeps locked. */
+/** True for a category that only the missing review keeps locked. */
 export function isAwaitingReview({ locked, needsReview }: Lockable): boolean {
   return needsReview && !locked;
 }
 
-function locksStreamsEverywhere({ locked, mayBeRenamedLock }: Category): boolean {
+export function locksStreamsEverywhere({ locked, mayBeRenamedLock }: Category): boolean {
   return locked || mayBeRenamedLock;
 }
 

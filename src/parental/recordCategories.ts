@@ -13,6 +13,7 @@ import {
   findKnownCategories,
   formatAddress,
   listKindHistories,
+  type CategoryAddress,
   type KindHistory,
   type KnownCategory,
 } from '~/db/user/knownCategories';
@@ -26,6 +27,12 @@ import {
 } from './categoryMatching';
 
 type Statement = BatchItem<'sqlite'>;
+
+type CatalogOrigin = {
+  isNewCatalog: boolean;
+  /** The categories that can have received an item of a locked one. */
+  lockedItemDestinations?: CategoryAddress[];
+};
 
 type Recording = {
   userDatabase: Database;
@@ -42,7 +49,7 @@ export async function createCategoryStatements(
   userDatabase: Database,
   playlistId: string,
   categories: CatalogCategory[],
-  { isNewCatalog }: { isNewCatalog: boolean }
+  { isNewCatalog, lockedItemDestinations = [] }: CatalogOrigin
 ): Promise<Statement[]> {
   const listedAddresses = new Set(categories.map(formatAddress));
   const histories = await listKindHistories(userDatabase, playlistId, [...listedAddresses]);
@@ -81,7 +88,10 @@ export async function createCategoryStatements(
     const kinds = CONTENT_KINDS.filter((kind) => !historiesByKind[kind]?.importNumber);
     statements.push(createExemptionUpdate(userDatabase, playlistId, importNumber, kinds));
   }
-  return [...statements, createRenamedLockUpdate(userDatabase, playlistId, importNumber)];
+  return [
+    ...statements,
+    createRenamedLockUpdate(userDatabase, playlistId, importNumber, lockedItemDestinations),
+  ];
 }
 
 async function createAdditionStatements(

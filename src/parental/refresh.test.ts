@@ -127,6 +127,46 @@ describe.each(['m3u', 'api'])('a refresh of an %s playlist', (type) => {
     expect(await library.listChannels()).toEqual(['Pofuduk']);
   });
 
+  describe('before parental controls are turned on', () => {
+    const MOVED = { Kids: KIDS, Sports: ['Volta'], XXX: ADULT, Boxing: ['TR: Ring HD'] };
+
+    it.each([
+      ['moves a locked channel to a new group', [MOVED]],
+      [
+        'moves it on to another new group',
+        [MOVED, { ...MOVED, Boxing: ['Arena'], Fight: ['Ring'] }],
+      ],
+      ['removes the keyword from an adult group', [{ Kids: KIDS, Sports: SPORTS, Late: ADULT }]],
+      ['omits a locked group and then renames it', [{ Kids: KIDS }, { Kids: KIDS, Arena: SPORTS }]],
+    ])('keeps a lock when the provider %s', async (_title, refreshes) => {
+      const library = await importLockedSports(type);
+      for (const groups of refreshes) await library.refreshGroups(groups);
+
+      await skipPendingReviews(library.storage);
+
+      expect(await library.listChannels()).toEqual(['Pofuduk']);
+    });
+
+    it('keeps the lock of a moved channel after a purge', async () => {
+      const library = await importLockedSports(type);
+      await library.purgeCatalog();
+      await library.refreshGroups(MOVED);
+
+      await skipPendingReviews(library.storage);
+
+      expect(await library.listChannels()).toEqual(['Pofuduk']);
+    });
+
+    it('opens a new group that has received no locked channel', async () => {
+      const library = await importLockedSports(type);
+      await library.refreshGroups({ ...MOVED, Popular: ['Kuzey', 'Volta'] });
+
+      await skipPendingReviews(library.storage);
+
+      expect(await library.listChannels()).toEqual(['Pofuduk', 'Kuzey']);
+    });
+  });
+
   describe('with a locked stream that an earlier group lists too', () => {
     let library;
 
@@ -143,6 +183,16 @@ describe.each(['m3u', 'api'])('a refresh of an %s playlist', (type) => {
     it('keeps the stream locked there when its own group gets unrelated names', async () => {
       await library.refreshGroups({ 'Most watched': ['Ring', 'Pofuduk'], Athletics: SPORTS });
       await library.refreshGroups({ 'Most watched': ['Ring', 'Pofuduk'], Arena: SPORTS });
+
+      expect(await library.listChannels('Most watched')).toEqual(['Pofuduk']);
+    });
+
+    it('keeps the stream locked there when it moves to a new group', async () => {
+      await library.refreshGroups({
+        'Most watched': ['Ring', 'Pofuduk'],
+        Sports: ['Volta', 'Arena'],
+        Boxing: ['Ring'],
+      });
 
       expect(await library.listChannels('Most watched')).toEqual(['Pofuduk']);
     });

@@ -1,3 +1,4 @@
+import partition from 'lodash/partition';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -29,6 +30,8 @@ type BulkLockProps = {
   onLockChange: (categories: Category[], locked: boolean) => void;
 };
 
+type ReviewCardProps = { categories: Category[]; title: string; hint: string; children: ReactNode };
+
 const ROW_HEIGHT = 64;
 const MAX_REVIEW_NAME_COUNT = 5;
 
@@ -47,7 +50,6 @@ export function CategoryLockList({ header }: { header: ReactNode }) {
     (category) => category.kind === kind && matchesName(category.name ?? t('common.uncategorized'))
   );
   const lockedCount = categories.filter(hasLockOrReview).length;
-  const newCategories = categories.filter(isAwaitingReview);
 
   function renderEmptyState() {
     if (query.isPending) return <RowSkeleton />;
@@ -79,9 +81,7 @@ export function CategoryLockList({ header }: { header: ReactNode }) {
       ListEmptyComponent={renderEmptyState()}
       ListHeaderComponent={
         <View className="gap-3 pb-3 pt-2">
-          {!isSearching && newCategories.length > 0 && (
-            <ReviewCard categories={newCategories} onLockChange={setLocked} />
-          )}
+          {!isSearching && <ReviewCards categories={categories} onLockChange={setLocked} />}
           {!isSearching && header}
           {!isSearching && <ListHeading lockedCount={lockedCount} />}
           <SegmentPicker
@@ -123,37 +123,68 @@ function ListHeading({ lockedCount }: { lockedCount: number }) {
   );
 }
 
-function ReviewCard({ categories, onLockChange }: BulkLockProps) {
+/** The tap that opens the other categories must not open one that can hold locked items. */
+function ReviewCards({ categories, onLockChange }: BulkLockProps) {
   const { t } = useTranslator();
-  const count = categories.length;
+  const [renamedLocks, others] = partition(categories.filter(isAwaitingReview), 'mayBeRenamedLock');
+  return (
+    <>
+      <ReviewCard
+        categories={renamedLocks}
+        title={t('parental.renamedLockTitle', { count: renamedLocks.length })}
+        hint={t('parental.renamedLockHint')}>
+        <PillButton
+          icon="lock-closed-outline"
+          label={t('parental.keepLocked')}
+          onPress={() => onLockChange(renamedLocks, true)}
+        />
+        <PillButton
+          variant="secondary"
+          label={t('parental.openAnyway')}
+          onPress={() => onLockChange(renamedLocks, false)}
+        />
+      </ReviewCard>
+      <ReviewCard
+        categories={others}
+        title={t('parental.reviewTitle', { count: others.length })}
+        hint={t('parental.reviewHint')}>
+        <PillButton
+          icon="lock-open-outline"
+          label={t('parental.openReviewed', { count: others.length })}
+          onPress={() => onLockChange(others, false)}
+        />
+        <PillButton
+          variant="secondary"
+          label={t('parental.keepLocked')}
+          onPress={() => onLockChange(others, true)}
+        />
+      </ReviewCard>
+    </>
+  );
+}
+
+function ReviewCard({ categories, title, hint, children }: ReviewCardProps) {
+  const { t } = useTranslator();
+  if (categories.length === 0) return null;
   const names = categories
     .slice(0, MAX_REVIEW_NAME_COUNT)
     .map(({ name }) => name ?? t('common.uncategorized'))
     .join(', ');
-  const otherCount = count - MAX_REVIEW_NAME_COUNT;
+  const otherCount = categories.length - MAX_REVIEW_NAME_COUNT;
   return (
     <View className="gap-3 rounded-card bg-surface p-4">
       <View className="gap-1">
         <AppText role="heading" variant="headline">
-          {t('parental.reviewTitle', { count })}
+          {title}
         </AppText>
         <AppText variant="secondary">
           {otherCount > 0 ? t('parental.reviewNames', { names, count: otherCount }) : names}
         </AppText>
         <AppText variant="secondary" color="textMuted">
-          {t('parental.reviewHint')}
+          {hint}
         </AppText>
       </View>
-      <PillButton
-        icon="lock-open-outline"
-        label={t('parental.openNew', { count })}
-        onPress={() => onLockChange(categories, false)}
-      />
-      <PillButton
-        variant="secondary"
-        label={t('parental.keepLocked')}
-        onPress={() => onLockChange(categories, true)}
-      />
+      {children}
     </View>
   );
 }

@@ -9,13 +9,13 @@ import { isAwaitingReview } from '~/parental/lockPolicy';
 import { AppPressable } from '../common/AppPressable';
 import { Banner } from '../common/Banner';
 
-/** Leads to Parental Controls while new categories wait for the guardian's review. */
+/** Leads to Parental Controls while categories wait for the guardian's review. */
 export function ReviewBanner() {
   const { t } = useTranslator();
   const parentalEnabled = useValue(lockPolicy.isEnabled);
-  const newCategories = useCategories().data?.filter(isAwaitingReview) ?? [];
-  // A provider adds categories to hidden countries every day, and nobody misses those.
-  const affectsLists = newCategories.some(
+  const unreviewedCategories = useCategories().data?.filter(isAwaitingReview) ?? [];
+  // A provider adds categories to hidden countries every day, and those affect no list.
+  const affectsLists = unreviewedCategories.some(
     ({ hidden, mayBeRenamedLock }) => !hidden || mayBeRenamedLock
   );
 
@@ -24,7 +24,7 @@ export function ReviewBanner() {
     <AppPressable onPress={() => router.navigate('/parental-controls')}>
       <Banner
         icon="lock-closed-outline"
-        title={t('parental.reviewTitle', { count: newCategories.length })}
+        title={t('parental.reviewTitle', { count: unreviewedCategories.length })}
         hint={t('parental.reviewBannerHint')}
         hasChevron
       />

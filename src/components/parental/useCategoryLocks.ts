@@ -10,9 +10,9 @@ import { logError } from '~/utils/diagnostics';
 import { showToast } from '../common/showToast';
 
 type CategoryLocks = {
-  /** New categories first, then locked ones. Includes the changes that are still being saved. */
+  /** Unreviewed categories first, then locked ones. Includes the changes that are still being saved. */
   categories: Category[];
-  /** Either value completes the review of a new category. */
+  /** Either value completes a category's review. */
   setLocked: (categories: Category[], locked: boolean) => void;
   setAdult: (category: Category, isAdult: boolean) => void;
 };

@@ -35,7 +35,7 @@ function selectListings(catalog: Database, condition: SQL | undefined): Promise<
 
 export function findListings(
   catalog: Database,
-  column: 'id' | 'tmdbId' | 'providerName' | 'epgChannelId',
+  column: 'id' | 'tmdbId' | 'nameKey' | 'providerName' | 'epgChannelId',
   values: (string | number)[]
 ): Promise<Listing[]> {
   return selectListings(catalog, inArray(items[column], selectValues(values)));

@@ -1,4 +1,16 @@
-import { and, eq, exists, inArray, isNull, max, notInArray, or, sql, type SQL } from 'drizzle-orm';
+import {
+  and,
+  between,
+  eq,
+  exists,
+  inArray,
+  isNull,
+  max,
+  notInArray,
+  or,
+  sql,
+  type SQL,
+} from 'drizzle-orm';
 import type { BatchItem } from 'drizzle-orm/batch';
 
 import type { ContentKind } from '~/iptv/types';
@@ -30,6 +42,9 @@ export type KindHistory = {
 const { kind, name, baseKey, code, importNumber, isAdult, locked } = knownCategories;
 const ADDRESS = sql`${kind} || ';' || ${name}`;
 const HAS_LOCK = sql`coalesce(${locked}, ${isAdult})`;
+
+/** For this many imports, a new category can be an absent locked one under another name. */
+const MAX_OUTAGE_IMPORT_COUNT = 3;
 
 export function formatAddress(address: CategoryAddress): string {
   return `${address.kind};${address.name ?? ''}`;
@@ -151,28 +166,36 @@ export function createExemptionUpdate(
     .where(and(isListed, inArray(kind, firstImportedKinds), exists(removedLocks)));
 }
 
-/** Sets `mayBeRenamedLock`. It must follow the other statements of import `currentImportNumber`. */
+/**
+ * Sets `mayBeRenamedLock` on the unreviewed categories among `lockedItemDestinations`, and on those
+ * of a kind that has lost a lock. It must follow the other statements of `currentImportNumber`.
+ */
 export function createRenamedLockUpdate(
   database: Database,
   playlistId: string,
-  currentImportNumber: number
+  currentImportNumber: number,
+  lockedItemDestinations: CategoryAddress[]
 ): BatchItem<'sqlite'> {
   const { needsReview, mayBeRenamedLock } = knownCategories;
   const isInPlaylist = eq(knownCategories.playlistId, playlistId);
-  const kindsWithRemovedLock = database
-    .select({ kind })
-    .from(knownCategories)
-    .where(
-      and(
-        isInPlaylist,
-        eq(importNumber, currentImportNumber - 1),
-        or(HAS_LOCK, eq(mayBeRenamedLock, true))
-      )
-    );
+  const selectLockedKinds = (condition?: SQL) =>
+    database
+      .select({ kind })
+      .from(knownCategories)
+      .where(and(isInPlaylist, or(HAS_LOCK, eq(mayBeRenamedLock, true)), condition));
+  const isRecentlyRemoved = between(
+    importNumber,
+    currentImportNumber - MAX_OUTAGE_IMPORT_COUNT,
+    currentImportNumber - 1
+  );
+  const canHoldLockedItems = or(
+    inArray(kind, selectLockedKinds(isRecentlyRemoved)),
+    and(matchAddresses(playlistId, lockedItemDestinations), exists(selectLockedKinds()))
+  );
   return database
     .update(knownCategories)
     .set({ mayBeRenamedLock: true })
-    .where(and(isInPlaylist, eq(needsReview, true), inArray(kind, kindsWithRemovedLock)));
+    .where(and(isInPlaylist, eq(needsReview, true), canHoldLockedItems));
 }
 
 export async function updateKnownCategories(
@@ -187,12 +210,12 @@ export async function updateKnownCategories(
     .where(matchAddresses(playlistId, addresses));
 }
 
-/** Applies to every playlist. */
+/** Applies to every playlist, except to a category with `mayBeRenamedLock`. */
 export async function clearReviewFlags(database: Database): Promise<void> {
   await database
     .update(knownCategories)
-    .set({ needsReview: false, mayBeRenamedLock: false })
-    .where(eq(knownCategories.needsReview, true));
+    .set({ needsReview: false })
+    .where(eq(knownCategories.mayBeRenamedLock, false));
 }
 
 function getLockValue(changes: CategoryChanges): SQL | true | undefined {

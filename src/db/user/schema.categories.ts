@@ -27,9 +27,9 @@ export const knownCategories = sqliteTable(
     /** Counts the playlist's imports, up to the last one that listed the category. 0 for none. */
     importNumber: integer().notNull(),
     itemCount: integer().notNull(),
-    /** It has effect only while parental controls are on, and turning them on clears it. */
+    /** It has effect only while parental controls are on. */
     needsReview: integer({ mode: 'boolean' }).notNull(),
-    /** It awaits a review since a locked category disappeared, so it can be that one renamed. */
+    /** It awaits a review, and can be a locked category, or a part of one, under another name. */
     mayBeRenamedLock: integer({ mode: 'boolean' }).notNull(),
 
     /** An import can set it, and only the guardian can clear it. */

@@ -84,10 +84,13 @@ export const parentalTexts = {
   lockAll: { en: 'Lock all {{count}}', tr: 'Tümünü kilitle ({{count}})' },
   unlockAll: { en: 'Unlock all {{count}}', tr: 'Tümünü aç ({{count}})' },
   unlockAllButAdult: { en: 'Unlock all but adult', tr: 'Yetişkin hariç aç' },
-  new: { en: 'New', tr: 'Yeni' },
+  unreviewed: { en: 'Not reviewed', tr: 'Onay bekliyor' },
   reviewTitle: {
-    en: { one: '1 new category is locked', other: '{{count}} new categories are locked' },
-    tr: '{{count}} yeni kategori kilitli',
+    en: {
+      one: '1 category is locked for review',
+      other: '{{count}} categories are locked for review',
+    },
+    tr: '{{count}} kategori onay bekliyor',
   },
   reviewBannerHint: {
     en: 'Review in Parental Controls.',
@@ -95,13 +98,25 @@ export const parentalTexts = {
   },
   reviewNames: { en: '{{names}} and {{count}} more', tr: '{{names}} ve {{count}} kategori daha' },
   reviewHint: {
-    en: 'A new category can be a locked one under another name. Adult ones stay locked either way.',
-    tr: 'Yeni bir kategori, kilitlediğiniz birinin adı değişmiş hâli olabilir. Yetişkin kategorileri her durumda kilitli kalır.',
+    en: 'New and restored categories are locked until you review them. Adult ones stay locked either way.',
+    tr: 'Yeni ve geri yüklenen kategoriler siz onaylayana kadar kilitlidir. Yetişkin kategorileri her durumda kilitli kalır.',
   },
-  openNew: {
-    en: { one: 'Open the new category', other: 'Open {{count}} new categories' },
-    tr: '{{count}} yeni kategoriyi aç',
+  openReviewed: {
+    en: { one: 'Open the category', other: 'Open {{count}} categories' },
+    tr: '{{count}} kategoriyi aç',
   },
+  renamedLockTitle: {
+    en: {
+      one: '1 category may hold locked content',
+      other: '{{count}} categories may hold locked content',
+    },
+    tr: '{{count}} kategoride kilitli içerik olabilir',
+  },
+  renamedLockHint: {
+    en: 'Your provider may have renamed a locked category, or moved its content here.',
+    tr: 'Sağlayıcınız kilitli bir kategorinin adını değiştirmiş veya içeriğini buraya taşımış olabilir.',
+  },
+  openAnyway: { en: 'Open anyway', tr: 'Yine de aç' },
   keepLocked: { en: 'Keep locked', tr: 'Kilitli kalsın' },
   noCategories: { en: 'No categories', tr: 'Kategori yok' },
   noCategoriesHint: {

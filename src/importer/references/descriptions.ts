@@ -8,6 +8,7 @@ import { getCatalogItemId, getTargetKind } from '~/db/user/itemTargets';
 import { parseCategoryName } from '~/iptv/names/categories';
 import { parseChannelName } from '~/iptv/names/channels';
 import { parseTitleName } from '~/iptv/names/titles';
+import { logError } from '~/utils/diagnostics';
 
 /** What is known of an item before a refresh. */
 export type Description = Omit<Listing, 'groupKey' | 'providerName'> & {
@@ -55,11 +56,14 @@ export function describeListing(listing: Listing): Description {
   });
 }
 
-/** Completes `references` with what the previous catalog knows of their items. */
+/**
+ * Completes `references` with what the previous catalog knows of their items. An invalid row gets
+ * null, so that it cannot fail every refresh.
+ */
 export async function describeReferences(
   references: ItemReference[],
   readPreviousCatalog: ReadPreviousCatalog
-): Promise<[referenceId: number, Description][]> {
+): Promise<[referenceId: number, Description | null][]> {
   const listings = await readPreviousCatalog((catalog) =>
     findListings(catalog, 'id', references.map(getCatalogItemId))
   );
@@ -68,12 +72,12 @@ export async function describeReferences(
     epgChannelIds.length > 0 ? listExclusiveEpgChannelIds(catalog, epgChannelIds) : []
   );
 
-  return references.map((reference) => {
+  function describeReference(reference: ItemReference): Description {
     const id = getCatalogItemId(reference);
     const wasListed = reference.groupKey !== null;
     const listing = wasListed ? listings.find((candidate) => candidate.id === id) : undefined;
     const names = reference.providerName === null && listing ? listing : reference;
-    const description = addNameKey({
+    return addNameKey({
       ...pick(names, NAME_FIELDS),
       id,
       kind: getTargetKind(reference),
@@ -83,6 +87,14 @@ export async function describeReferences(
         ? exclusiveIds.includes(names.epgChannelId)
         : reference.hasOwnEpgChannelId,
     });
-    return [reference.id, description];
+  }
+
+  return references.map((reference) => {
+    try {
+      return [reference.id, describeReference(reference)];
+    } catch (error) {
+      logError('describeReference', error);
+      return [reference.id, null];
+    }
   });
 }

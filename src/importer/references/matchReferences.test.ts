@@ -198,6 +198,33 @@ describe('a favorite movie', () => {
   });
 });
 
+describe.each([
+  ['without a year', createMovie(1, 'Kum (1984)'), createMovie(2, 'Kum')],
+  ['with a year', createMovie(1, 'Kum'), createMovie(2, 'Kum (2021)')],
+  ['in an adult category', createMovie(1, 'Kum'), createMovie(2, 'Kum', { group: 'XXX' })],
+  ['with a country', createChannel(1, 'Kanal 1'), createChannel(2, 'DE: Kanal 1')],
+])('a favorite that has a namesake %s', (_title, favorite, namesake) => {
+  it('is unlisted while the provider omits it', async () => {
+    expect(await listFavoritesAfter([favorite, namesake], [namesake], [namesake])).toEqual([]);
+  });
+
+  it('returns after it was omitted', async () => {
+    const laterRows = [namesake, { ...favorite, id: 9 }];
+
+    expect(await listFavoritesAfter([favorite, namesake], [namesake], laterRows)).toEqual([
+      expect.stringContaining(':9 '),
+    ]);
+  });
+
+  it("is kept when it gets that namesake's name and category", async () => {
+    const laterRows = [{ ...namesake, id: 1 }, namesake];
+
+    expect(await listFavoritesAfter([favorite, namesake], laterRows)).toEqual([
+      expect.stringContaining(':1 '),
+    ]);
+  });
+});
+
 describe('a favorite in a playlist without stream ids', () => {
   it.each([
     ['NTV', 'NTV (1080p)', 'live'],
@@ -299,9 +326,24 @@ describe.each([
 describe('an error in matching', () => {
   const createEntries = (count) => range(count).map((index) => ({ name: `Channel ${index}` }));
 
+  it.each(['provider_name', 'category_name'])(
+    'unlists only the reference whose %s is invalid',
+    async (column) => {
+      const library = await importEntries(createEntries(2));
+      await addFavoriteVersions(library, ['Channel 0', 'Channel 1']);
+      await library.storage.userDatabase.executeSql(
+        `UPDATE item_references SET ${column} = x'ff' WHERE provider_name = 'Channel 0'`
+      );
+
+      await library.refreshEntries(createEntries(2));
+
+      expect(await listFavoriteNames(library)).toEqual(['Channel 1']);
+    }
+  );
+
   it.each([
     ['does not disable the check for a smaller library', 5, 'incomplete'],
-    ['fails the refresh', 100, 'unexpected'],
+    ['fails the refresh when no reference can be read', 100, 'unexpected'],
   ])('%s', async (_title, channelCount, expectedCode) => {
     const { storage, refreshEntries } = await importEntries(createEntries(100));
     await storage.userDatabase.executeSql('DROP TABLE item_references');

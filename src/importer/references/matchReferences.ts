@@ -1,4 +1,5 @@
 import type { BatchItem } from 'drizzle-orm/batch';
+import compact from 'lodash/compact';
 import isEqual from 'lodash/isEqual';
 import pick from 'lodash/pick';
 
@@ -19,6 +20,7 @@ import {
   type ReadPreviousCatalog,
 } from './descriptions';
 import { applyRules, IDENTITY_RULES } from './matchRules';
+import { omitNamesakes } from './namesakes';
 import { matchRenamedChannels } from './renamedChannels';
 
 /**
@@ -37,14 +39,15 @@ export async function matchReferences(
     return (await readRows(previousCatalog).catch(createErrorLogger('readPreviousCatalog'))) ?? [];
   };
 
-  const descriptionsById = new Map<number, Description>();
+  const descriptionsById = new Map<number, Description | null>();
   for await (const references of readReferenceBatches(userDatabase, playlistId)) {
     for (const [id, description] of await describeReferences(references, readPreviousCatalog))
       descriptionsById.set(id, description);
   }
 
-  const descriptions = [...descriptionsById.values()];
-  const matches = await applyRules(newCatalog, IDENTITY_RULES, descriptions);
+  const descriptions = compact([...descriptionsById.values()]);
+  const ruleMatches = await applyRules(newCatalog, IDENTITY_RULES, descriptions);
+  const matches = await omitNamesakes(newCatalog, readPreviousCatalog, ruleMatches);
   const renames = await matchRenamedChannels(
     newCatalog,
     readPreviousCatalog,
@@ -56,7 +59,8 @@ export async function matchReferences(
   for await (const references of readReferenceBatches(userDatabase, playlistId)) {
     const changedReferences = references.flatMap((reference) => {
       const description = descriptionsById.get(reference.id);
-      if (!description) return [];
+      if (description === undefined) return [];
+      if (description === null) return { ...reference, groupKey: null };
       const listing = matches.get(description) ?? renames.get(description);
       const newReference = updateReference(reference, description, listing);
       return isEqual(newReference, reference) ? [] : newReference;

@@ -1,4 +1,5 @@
 import chunk from 'lodash/chunk';
+import compact from 'lodash/compact';
 
 import type { Database } from '~/db/database';
 import type { ItemReference } from '~/db/user/itemReferences';
@@ -18,11 +19,12 @@ export async function matchRestoredReferences(
   const results: ItemReference[] = [];
   for (const batch of chunk(references, REFERENCES_PER_TASK)) {
     const descriptions = new Map(await describeReferences(batch, async () => []));
-    const matches = await applyRules(catalog, IDENTITY_RULES, [...descriptions.values()]);
+    const matches = await applyRules(catalog, IDENTITY_RULES, compact([...descriptions.values()]));
     for (const reference of batch) {
       const description = descriptions.get(reference.id);
-      if (description)
-        results.push(updateReference(reference, description, matches.get(description)));
+      results.push(
+        description ? updateReference(reference, description, matches.get(description)) : reference
+      );
     }
   }
   return results;

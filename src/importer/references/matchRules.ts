@@ -19,7 +19,7 @@ export type MatchRule = {
 export type Matches = Map<Description, Listing>;
 
 // Bounds the duration of one JavaScript task.
-const DESCRIPTIONS_PER_QUERY = 100;
+export const DESCRIPTIONS_PER_QUERY = 100;
 
 /** The rules that identify an item whether or not the provider has renumbered, strongest first. */
 export const IDENTITY_RULES: MatchRule[] = [

@@ -80,7 +80,7 @@ describe('a corrupt user.db', () => {
 
     await pressButton('Restore the copy');
 
-    expect(await screen.findByText('1 new category is locked')).toBeOnTheScreen();
+    expect(await screen.findByText('1 category is locked for review')).toBeOnTheScreen();
     expect(queryButton(/^Kuzey News/)).toBeNull();
   });
 

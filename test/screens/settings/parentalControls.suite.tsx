@@ -227,6 +227,44 @@ describe('Parental Controls', () => {
   });
 });
 
+describe('a new category that has received a locked channel', () => {
+  const NEWS = { name: 'Kuzey News', group: 'News' };
+  const ADULT = { name: 'Velvet', group: 'XXX' };
+
+  beforeEach(async () => {
+    const { services, storage, playlistId, playlistUrl } = await installLockedPlaylist([
+      NEWS,
+      ADULT,
+      { name: 'Midnight', group: 'XXX' },
+    ]);
+    const newEntries = [
+      { name: 'Midnight', group: 'Late' },
+      { name: 'Pofuduk', group: 'Kids' },
+    ];
+    serveBody(formatPlaylist([NEWS, ADULT, ...newEntries]), new URL(playlistUrl).pathname);
+    await importPlaylist(storage, playlistId);
+    await renderApp({ services });
+    await pressButton(/2 categories are locked for review/);
+    await enterPin();
+  });
+
+  it('stays locked after the tap that opens the other new categories', async () => {
+    await pressButton('Open the category');
+    await pressButton('Back');
+
+    await findButton(/^Pofuduk/);
+
+    expect(listLockedContent()).toEqual([]);
+  });
+
+  it('opens with a tap of its own', async () => {
+    await pressButton('Open anyway');
+    await pressButton('Back');
+
+    expect(await findButton(/^Midnight/)).toBeOnTheScreen();
+  });
+});
+
 describe('categories that arrive with a refresh', () => {
   let installation;
   let services;
@@ -240,7 +278,7 @@ describe('categories that arrive with a refresh', () => {
 
   async function reviewCategories(buttonName) {
     await renderApp({ services });
-    await pressButton(/1 new category is locked/);
+    await pressButton(/locked for review/);
     await enterPin();
     await pressButton(buttonName);
     await pressButton('Back');
@@ -255,7 +293,7 @@ describe('categories that arrive with a refresh', () => {
   });
 
   it('open with one tap, apart from the adult ones', async () => {
-    await reviewCategories('Open the new category');
+    await reviewCategories('Open the category');
 
     await findButton(/^Ring TV/);
 
@@ -265,7 +303,7 @@ describe('categories that arrive with a refresh', () => {
   it('can stay locked without the banner', async () => {
     await reviewCategories('Keep locked');
 
-    await waitFor(() => expect(queryButton(/new category/)).toBeNull());
+    await waitFor(() => expect(queryButton(/locked for review/)).toBeNull());
 
     expect(await findButton('DÖVÜŞ SPORLARI · Locked')).toBeOnTheScreen();
   });
@@ -277,7 +315,7 @@ describe('categories that arrive with a refresh', () => {
     await renderApp({ services });
 
     await findButton(/^Kuzey News/);
-    expect(queryButton(/new category/)).toBeNull();
+    expect(queryButton(/locked for review/)).toBeNull();
   });
 
   it('need no review when they arrived before parental controls were turned on', async () => {
