@@ -25,6 +25,7 @@ function verifyAndroidProject(manifest: string, gradleProperties: string): void 
   assert.match(manifest, /android:allowBackup="false"/);
   // Android 12 ignores allowBackup for device-to-device transfers; these rules cover them.
   assert.match(manifest, /android:dataExtractionRules="@xml\/secure_store_data_extraction_rules"/);
+  assert.match(manifest, /android:scheme="content" android:mimeType="audio\/x-mpegurl"/);
   assert.match(gradleProperties, /^android\.minSdkVersion=26$/m);
   assert.deepEqual(
     listMatches(manifest, /<uses-permission android:name="[\w.]*\.(\w+)"\/>/g),
@@ -41,6 +42,8 @@ function verifyIosProject(infoPlist: string, appDelegate: string): void {
     plist,
     /NSAppTransportSecurity<\/key><dict><key>NSAllowsArbitraryLoads<\/key><true\/><\/dict>/
   );
+  // The app deletes a file that another app passes, so iOS must pass a copy.
+  assert.match(plist, /LSSupportsOpeningDocumentsInPlace<\/key><false\/>/);
   // Picture-in-picture requires the audio background mode.
   assert.match(plist, /UIBackgroundModes<\/key><array><string>audio<\/string><\/array>/);
   // The status bar options of react-native-screens require it.

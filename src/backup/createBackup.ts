@@ -34,7 +34,8 @@ async function readPlaylistData(database: Database, playlist: Playlist): Promise
   );
   const references = await listReferences(database, playlist.id);
   return {
-    playlist,
+    // A file's username is read from its stream URLs, so it can be a token.
+    playlist: playlist.type === 'file' ? { ...playlist, username: null } : playlist,
     references: references.filter(({ id }) => usedIds.has(id)),
     // Those without preferences too: any other category is new, and awaits the guardian's review.
     categories: await listKnownCategories(database, playlist.id),

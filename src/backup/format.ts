@@ -17,7 +17,7 @@ export const MAX_BACKUP_BYTES = 50 * 1024 ** 2;
 const APP_FIELD_PATTERN = new RegExp(`"app"\\s*:\\s*"${BACKUP_APP}"`);
 
 const textSchema = z.string().nullable();
-const integerSchema = z.int().nullable();
+const numberSchema = z.number().nullable();
 const flagSchema = z.boolean().nullable();
 const addressSchema = z
   .url({ protocol: /^https?$/ })
@@ -30,14 +30,14 @@ const referenceSchema = z.object({
   itemId: z.string(),
   providerName: textSchema,
   categoryName: textSchema,
-  year: integerSchema,
-  tmdbId: integerSchema,
+  year: numberSchema,
+  tmdbId: numberSchema,
   epgChannelId: textSchema,
   hasOwnEpgChannelId: z.boolean(),
   seriesId: textSchema,
   episodeKey: textSchema,
-  season: integerSchema,
-  number: integerSchema,
+  season: numberSchema,
+  number: numberSchema,
   title: textSchema,
 });
 
@@ -64,7 +64,7 @@ function createRowsSchema({ fields }: Section): z.ZodType<SectionRow[]> {
 // `z.object` drops every other column, so the file holds only what these schemas name.
 const playlistSchema = z.object({
   /** It becomes part of file names. */
-  id: z.guid(),
+  id: z.string().regex(/^[\w-]{1,64}$/),
   name: z.string().trim().min(1),
   type: z.enum(['api', 'm3u', 'file']),
   serverUrl: addressSchema,

@@ -23,9 +23,10 @@ const hasSameName: MatchRule = (stored, restored) =>
 
 const isSameAccount: MatchRule = (stored, restored) => {
   const origin = getProviderOrigin(stored);
-  if (origin !== getProviderOrigin(restored) || stored.username !== restored.username) return false;
+  if (origin !== getProviderOrigin(restored)) return false;
   // Files, and the links of one host that show no login, differ only by name.
-  return (origin !== null && Boolean(stored.username)) || hasSameName(stored, restored);
+  const hasLogin = origin !== null && Boolean(stored.username || restored.username);
+  return hasLogin ? stored.username === restored.username : hasSameName(stored, restored);
 };
 
 const MATCH_RULES: MatchRule[] = [

@@ -13,6 +13,7 @@ import { chooseCountries, openCatalog, updateCategories } from '~/parental/categ
 import { DEMO_ACCOUNT } from '../../dev/provider/accounts';
 import { DEMO_CHANNELS, demoLibrary } from '../../dev/provider/demoLibrary';
 import { createBackupText, dumpUserDatabase, restoreBackupText } from '../../test/backupFixture';
+import { openStoredData } from '../../test/dumps/openStoredData';
 import {
   addFavoriteByTitle,
   createPlaylistForm,
@@ -252,5 +253,18 @@ it('adds another account whose name is taken under a numbered name', async () =>
   expect((await listPlaylists(storage.userDatabase)).map(({ name }) => name).sort()).toEqual([
     'Home',
     'Home 2',
+  ]);
+});
+
+it('carries the favorites and history that version 1.0 stored', async () => {
+  const oldStorage = await openStoredData();
+  const storage = await createTestStorage();
+
+  await restoreBackupText(storage, await createBackupText(oldStorage));
+
+  const [oldRows, rows] = [await dumpUserDatabase(oldStorage), await dumpUserDatabase(storage)];
+  expect([rows.favorites.length, rows.history.length]).toEqual([
+    oldRows.favorites.length,
+    oldRows.history.length,
   ]);
 });

@@ -12,9 +12,9 @@ const SPACED_PASSWORD_PLACEHOLDER = `${PASSWORD_PLACEHOLDER}{spaced}`;
 
 const USERINFO_PATTERN = /^([a-z]+:\/\/)([^/?#:]*):([^/?#]*)@/i;
 const PLAYLIST_PATH_PATTERN = /\/playlist\/([^/?#]+)\/([^/?#]+)\/m3u/i;
-// `/movie/U/P/1.mp4`, or a channel's short `/U/P/1.ts`.
+// `/movie/U/P/1.mp4`, or a channel's short `/U/P/1.ts`, where a longer `U` is a token.
 const STREAM_LOGIN_PATTERN =
-  /^https?:\/\/[^/\s]+\/(?:(?:live|movie|series)\/([^/\s]+\/[^/\s]+)\/\d+\.\w+|([\w.~%-]+\/[\w.~%-]+)\/\d+(?:\.ts|\.m3u8)?)$/gim;
+  /^https?:\/\/[^/\s]+\/(?:(?:live|movie|series)\/([^/\s]+\/[^/\s]+)\/\d+\.\w+|([\w.~%-]{1,24}\/[\w.~%-]+)\/\d+(?:\.ts|\.m3u8)?)$/gim;
 
 export type MaskPassword = (text: string) => string;
 

@@ -2,6 +2,7 @@ import { updatePlaylist } from '~/db/user/playlists';
 import { deleteFiles } from '~/importer/deleteFiles';
 import { importEpg } from '~/importer/epg/importEpg';
 import { importPlaylist } from '~/importer/importPlaylist';
+import { savePlaylist } from '~/importer/savePlaylist';
 
 import { listDueJobs } from './listDueJobs';
 import { DEMO_ACCOUNT, ONE_CONNECTION_ACCOUNT } from '../../dev/provider/accounts';
@@ -59,6 +60,27 @@ describe('a refresh', () => {
     await purgeFiles('catalog');
 
     expect(await findDueJob('importPlaylist')).toMatchObject({ allowsMetered: true });
+  });
+
+  describe('of a playlist from a file', () => {
+    beforeEach(async () => {
+      const file = { location: { directory: 'downloads', name: 'a' }, credentials: null };
+      await storage.files.writeText(file.location, '#EXTINF:-1,News\nhttp://tv.example/1.ts\n');
+      await importPlaylist(
+        storage,
+        await savePlaylist(storage, { name: 'Home', type: 'file', file })
+      );
+    });
+
+    it('is not due daily', async () => {
+      expect(await findDueJob('importPlaylist', { hours: 25 })).toBeNull();
+    });
+
+    it('is due after a purge, and takes no connection', async () => {
+      await purgeFiles('catalog');
+
+      expect(await findDueJob('importPlaylist')).toMatchObject({ usesProviderConnection: false });
+    });
   });
 
   it('of a channels-only catalog is due on any connection, also when it is inactive', async () => {

@@ -14,6 +14,7 @@ const ADDRESS_PATTERN = new RegExp(
   String.raw`https?://${URL_TEXT}+|(?<![\w@./-])${HOST}(?::\d{2,5})?(?![\w@])(?:/${URL_TEXT}*)?`,
   'gi'
 );
+const MAX_LABEL_LENGTH = 100;
 const MAX_LABEL_WORD_COUNT = 4;
 
 const ROLES_BY_URL: [AddressRole, RegExp][] = [
@@ -38,9 +39,9 @@ export function listAddresses(text: string): Address[] {
   const addresses: Address[] = [];
   for (const { 0: match, index: startIndex } of text.matchAll(ADDRESS_PATTERN)) {
     const isEnclosed = /[(['*]/.test(text.charAt(startIndex - 1));
-    const url = addMissingScheme(
-      trimTrailing(match, isEnclosed ? ".,;)]'*" : '.,;').replaceAll('&amp;', '&')
-    );
+    // A link on its own is in no sentence, and its password can end with punctuation.
+    const address = match === text ? match : trimTrailing(match, isEnclosed ? ".,;)]'*" : '.,;');
+    const url = addMissingScheme(address.replaceAll('&amp;', '&'));
     const labelWords = listLabelWords(text.slice(addresses.at(-1)?.endIndex, startIndex));
     // A username such as `ali.veli` looks like a host.
     const isBareHost = !/[:/]/.test(match);
@@ -54,7 +55,7 @@ export function listAddresses(text: string): Address[] {
 
 /** Returns the last words of the last line that has any, nearest first. */
 function listLabelWords(precedingText: string): string[] {
-  const lines = foldText(precedingText).split('\n').reverse();
+  const lines = foldText(precedingText.slice(-MAX_LABEL_LENGTH)).split('\n').reverse();
   const words = lines.find((line) => /[a-z]/.test(line))?.match(/[a-z\d]+/g) ?? [];
   return words.slice(-MAX_LABEL_WORD_COUNT).reverse();
 }

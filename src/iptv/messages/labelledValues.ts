@@ -13,11 +13,18 @@ type Candidate = { field: Field; value: string; score: number; endIndex: number 
 const LABELS: Record<Field, string> = {
   username:
     'kullan[ıiİ]c[ıiİ](?: ?ad[ıiİ](?:n[ıiİ]z)?| [iİ]sm[iİ])?|k\\. ?ad[ıiİ]|user(?:[ _-]?(?:name|id))?|login|benutzer(?:name)?|nutzername',
-  password: '[şs][iİ]fre(?:n[iİ]z)?|parola(?:n[ıiİ]z)?|pass(?:wor[dt]|wd)?|pwd?|kennwort',
+  password: '[şs][iİ]fre(?:n[iİ]z)?|parola(?:n[ıiİ]z)?|pass(?: ?wor[dt]|wd)?|pwd?|kennwort',
   port: 'port(?:u| no)?',
 };
 const LABEL = String.raw`(?:${FIELDS.map((field) => `(${LABELS[field]})`).join('|')})(?![\p{L}\p{N}])`;
-const LABEL_PATTERN = new RegExp(String.raw`(?<![\p{L}\p{N}])${LABEL}`, 'giu');
+// "Adult password" labels a provider's own PIN.
+const PIN_QUALIFIER = '(?:adult|parental|xxx|yeti[şs]kin|jugendschutz)[ -]';
+const LABEL_PATTERN = new RegExp(String.raw`(?<![\p{L}\p{N}]|${PIN_QUALIFIER})${LABEL}`, 'giu');
+// "User/Pass: deniz / secret"
+const PAIR_PATTERN = new RegExp(
+  String.raw`(?:${LABELS.username}) ?/ ?(?:${LABELS.password}) ?:\s*([^\s/]+) ?/ ?(\S+)`,
+  'iu'
+);
 const ADDRESS_LABEL = 'server|sunucu|host|dns|portal|url|m3u|playlist|epg';
 const NEXT_LABEL_PATTERN = new RegExp(
   String.raw`^[^\p{L}\p{N}]*(?:${LABEL}|${ADDRESS_LABEL})`,
@@ -68,11 +75,9 @@ export function findLabelledValues(
       candidates.filter((other) => other.field === field && other.score >= MIN_SCORE),
       'score'
     )?.value;
-  return {
-    username: findValue('username'),
-    password: findValue('password'),
-    port: findValue('port'),
-  };
+  const [, username = findValue('username'), password = findValue('password')] =
+    PAIR_PATTERN.exec(text) ?? [];
+  return { username, password, port: findValue('port') };
 }
 
 function readCandidate(text: string, label: RegExpExecArray, startsRow: boolean): Candidate | null {

@@ -25,7 +25,7 @@ const LANGUAGES = [
     labels: [
       ['Server URL', 'Host', 'Portal URL'],
       ['Username', 'User name', 'USER'],
-      ['Password', 'pass'],
+      ['Password', 'Pass word', 'pass'],
     ],
     sentences: [
       'Welcome aboard.',

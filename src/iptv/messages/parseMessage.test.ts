@@ -6,6 +6,9 @@ const LOGIN = { serverUrl: SERVER, username: 'deniz', password: 'Zx9k2' };
 
 const MESSAGES = [
   LINK,
+  `${SERVER}\ndeniz\nZx9k2`,
+  `Sunucu: ${SERVER}\nKullanıcı adı / Şifre: deniz / Zx9k2`,
+  `Adult password: 0000\nServer: ${SERVER}\nUser: deniz\nPass: Zx9k2 (case-sensitive)`,
   LINK.replace('http://', ''),
   LINK.replaceAll('&', '&amp;'),
   `Listeniz hazır (${LINK}).`,
@@ -82,3 +85,7 @@ it.each(['', 'See you at 8', 'ftp://x', 'I forgot my password again', 'ada@mail.
     expect(parseMessage(text)).toBeNull();
   }
 );
+
+it('keeps the final period of a link that is pasted alone', () => {
+  expect(parseMessage(`${SERVER}/get.php?username=deniz&password=abc.`).password).toBe('abc.');
+});

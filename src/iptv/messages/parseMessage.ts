@@ -1,5 +1,3 @@
-import { isAscii } from '~/utils/text';
-
 import { listAddresses, type Address, type AddressRole } from './addresses';
 import { findLabelledValues } from './labelledValues';
 import { removeInvisibleCharacters } from '../formUrls';
@@ -13,12 +11,13 @@ const MAX_MESSAGE_LENGTH = 10_000;
 
 const EMPHASIS_PATTERN = /(?<!\S)(\*{1,2}|`{1,3})(\S(?:.{0,300}?\S)??)\1(?![^\s:,.])/g;
 const WRAPPED_LINK_PATTERN = /^https?:\/\/\S+\?\S*(?:\n[^\s:]+)+$/i;
+const UNLABELLED_LOGIN_PATTERN = /^(https?:\/\/[^\s/]+\/?|[\w.-]+:\d+\/?)\s+([^\s:]+)\s+(\S+)$/i;
 const PORT_PATTERN = /^https?:\/\/[^/]+:\d+/i;
 const PATH_PATTERN = /^https?:\/\/[^/]+\/./i;
 
 /** Reads a login or link from a message in Turkish, English or German. Null when it has neither. */
 export function parseMessage(rawText: string): ProviderMessage | null {
-  const text = cleanMessage(rawText);
+  const text = cleanMessage(rawText).replace(UNLABELLED_LOGIN_PATTERN, '$1\nUser: $2\nPass: $3');
   const addresses = listAddresses(text);
   const source = readLinkSource(text, addresses) ?? readLabelledSource(text, addresses);
   if (!source) return null;
@@ -30,7 +29,8 @@ export function parseMessage(rawText: string): ProviderMessage | null {
 function cleanMessage(rawText: string): string {
   const visibleText = removeInvisibleCharacters(rawText.slice(0, MAX_MESSAGE_LENGTH));
   // NFKC turns decorative letters, full-width colons and non-breaking spaces into plain ones.
-  const text = (isAscii(visibleText) ? visibleText : visibleText.normalize('NFKC'))
+  const text = visibleText
+    .normalize('NFKC')
     .replace(/\r\n?/g, '\n')
     .replace(EMPHASIS_PATTERN, '$2')
     .trim();
