@@ -1,9 +1,16 @@
 import { observable } from '@legendapp/state';
 
+import { isSameAccount } from '~/db/user/playlists';
 import { createJobRunner } from '~/jobs/createJobRunner';
 
 import { createFakeClock } from './fakes/createFakeClock';
 import { createFakeConnectivity } from './fakes/createFakeConnectivity';
+
+const PLAYLISTS = [
+  { id: 'home', username: 'deniz' },
+  { id: 'mirror', username: 'deniz' },
+  { id: 'travel', username: null },
+];
 
 /** Starts a runner on a fake clock. Each returned action resolves when the runner has reacted. */
 export function createRunnerFixture() {
@@ -11,7 +18,13 @@ export function createRunnerFixture() {
   const connectivity = createFakeConnectivity();
   const appState$ = observable('active');
   const listDueJobs = jest.fn(async () => []);
-  const runner = createJobRunner({ clock, connectivity, appState$, listDueJobs });
+  const runner = createJobRunner({
+    clock,
+    connectivity,
+    appState$,
+    isSameAccount: (...playlistIds) => isSameAccount(PLAYLISTS, ...playlistIds),
+    listDueJobs,
+  });
   const stopRunner = runner.start();
 
   async function runAction(action) {

@@ -1,11 +1,11 @@
 import { useQueryClient } from '@tanstack/react-query';
 
-import { getConnectionLimit, type Playlist } from '~/db/user/playlists';
+import { getConnectionLimit, isSameAccount } from '~/db/user/playlists';
 import { createImportJob } from '~/jobs/catalogJobs';
 import type { ImportChoices } from '~/jobs/job';
 
 import { activatePlaylist } from './actions.playlists';
-import { queryKeys } from './queryKeys';
+import { getCachedPlaylists } from './query.playlists';
 import { useRuntime } from './useRuntime';
 
 /** Returns a function that starts the import that Loading displays. */
@@ -15,8 +15,8 @@ export function useStartImport(): (playlistId: string, choices?: ImportChoices) 
 
   return (playlistId, choices) => {
     // The cache has a playlist that was saved after the caller's last render.
-    const playlists = queryClient.getQueryData<Playlist[]>(queryKeys.playlists);
-    const playlist = playlists?.find(({ id }) => id === playlistId);
+    const playlists = getCachedPlaylists(queryClient);
+    const playlist = playlists.find(({ id }) => id === playlistId);
     if (!playlist) return;
 
     const job = createImportJob(jobEnvironment, playlist, choices);
@@ -24,10 +24,12 @@ export function useStartImport(): (playlistId: string, choices?: ImportChoices) 
     const isAlreadyStarted = state?.status === 'active' && !state.isAutomatic && !state.isAborted;
     if (isAlreadyStarted && !choices) return;
 
+    const { request } = playback.getState();
     // Otherwise the import would wait for the mini player to free the only connection.
     if (
       job.usesProviderConnection &&
-      playback.getState().request?.playlistId === playlistId &&
+      request &&
+      isSameAccount(playlists, request.playlistId, playlistId) &&
       getConnectionLimit(playlist) === 1
     )
       void playback.stopPlayback();

@@ -2,6 +2,7 @@ import type { QueryClient } from '@tanstack/react-query';
 import { Platform } from 'react-native';
 
 import type { Storage } from '~/db/storage';
+import { isSameAccount } from '~/db/user/playlists';
 import { createJobRunner, type JobRunner } from '~/jobs/createJobRunner';
 import type { JobEnvironment } from '~/jobs/job';
 import { listDueJobs } from '~/jobs/listDueJobs';
@@ -18,6 +19,7 @@ import { createJobEnvironment } from './createJobEnvironment';
 import { createPlaybackLibrary } from './createPlaybackLibrary';
 import { createReminders, type Reminders } from './createReminders';
 import { lockPolicy } from './lockPolicy';
+import { getCachedPlaylists } from './query.playlists';
 import { reloadQueries } from './queryClient';
 import { queryKeys } from './queryKeys';
 import { startSnapshotRenewal } from './startSnapshotRenewal';
@@ -50,6 +52,8 @@ export function createRuntime({ services, storage, queryClient }: RuntimeDepende
     clock: systemClock,
     connectivity: services.connectivity,
     appState$,
+    isSameAccount: (...playlistIds) =>
+      isSameAccount(getCachedPlaylists(queryClient), ...playlistIds),
     listDueJobs: (conditions) => listDueJobs(jobEnvironment, conditions),
   });
   const libraryDependencies = {

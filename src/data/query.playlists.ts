@@ -1,5 +1,10 @@
 import { useValue } from '@legendapp/state/react';
-import { useQuery, type QueryKey, type UseQueryResult } from '@tanstack/react-query';
+import {
+  useQuery,
+  type QueryClient,
+  type QueryKey,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 
 import type { Storage } from '~/db/storage';
 import {
@@ -22,6 +27,10 @@ export function getPlaylistsQuery({ userDatabase }: Storage): {
   queryFn: () => Promise<Playlist[]>;
 } {
   return { queryKey: queryKeys.playlists, queryFn: () => listPlaylists(userDatabase) };
+}
+
+export function getCachedPlaylists(queryClient: QueryClient): Playlist[] {
+  return queryClient.getQueryData<Playlist[]>(queryKeys.playlists) ?? [];
 }
 
 /** Re-renders only when the result of `select` changes. */

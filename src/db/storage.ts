@@ -1,6 +1,7 @@
 import type { FileLocation } from '~/services/files';
 import type { StorageServices } from '~/services/services';
 
+import { escapeStoredPlaceholders } from './catalog/storedPlaceholders';
 import { openDatabase, type Database } from './database';
 import { createDatabasePool, type DatabasePool } from './databasePool';
 import { readDatabaseState } from './databaseState';
@@ -107,9 +108,11 @@ export async function openStorage(services: StorageServices): Promise<Storage> {
     (await readDatabaseState(services, location)) === 'valid';
 
   const catalogs = createDatabasePool(async (playlistId) => {
-    const generation = (await findPlaylist(userDatabase, playlistId))?.catalogGeneration;
-    const location = generation ? getCatalogLocation(playlistId, generation) : null;
-    if (!location || !(await isValidFile(location))) throw new CatalogMissingError(playlistId);
+    const playlist = await findPlaylist(userDatabase, playlistId);
+    if (!playlist?.catalogGeneration) throw new CatalogMissingError(playlistId);
+    const location = getCatalogLocation(playlistId, playlist.catalogGeneration);
+    if (!(await isValidFile(location))) throw new CatalogMissingError(playlistId);
+    await escapeStoredPlaceholders(sql, location, playlist);
     return openCatalogFile(services, location);
   });
 

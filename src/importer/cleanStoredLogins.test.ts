@@ -1,15 +1,21 @@
+import { EMPTY_COUNTS } from '~/db/catalog/counts';
 import { listFavoriteItemPage } from '~/db/user/favoriteItems';
 import { findPlaylist, updatePlaylist } from '~/db/user/playlists';
 
 import { cleanStoredLogins } from './cleanStoredLogins';
+import { importPlaylist } from './importPlaylist';
+import { savePlaylist } from './savePlaylist';
 import { openStoredData } from '../../test/dumps/openStoredData';
+import { formatPlaylist } from '../../test/formatPlaylist';
 import { listFilesContaining } from '../../test/subscription';
+import { serveBody } from '../../test/testProvider';
 import {
   createDataDirectory,
   createTestStorage,
   openScope,
   saveApiPlaylist,
 } from '../../test/testStorage';
+import { listFavorites } from '../../test/viewerLibrary';
 
 const CREDENTIALS = { username: 'deniz', password: 'zx9secret' };
 
@@ -74,5 +80,60 @@ describe('a favorite of version 1.0 whose name is a URL with a login', () => {
     );
 
     expect(page.items[0].item).toMatchObject({ id: 'live;News;9.ts', name: '9.ts' });
+  });
+});
+
+describe('a favorite of version 1.0 among names that are URLs', () => {
+  const URLS = ['a/index.m3u8', 'b/index.m3u8', 'c/9.ts'].map(
+    (path) => `http://tv.example/${path}`
+  );
+  const CATALOG = URLS.map(
+    (
+      url
+    ) => `INSERT INTO items (id, keeps_repeats, kind, category_position, title, search_text, stream_url)
+      VALUES ('live;News;${url}', 1, 'live', 1, '${url}', '', '${url}');`
+  ).join('');
+
+  async function openWithFavorite(url, catalog) {
+    const user = `DELETE FROM favorites;
+      INSERT INTO favorites VALUES (9, 'home', 'live', 'live;News;${url}', '2027-01-08', NULL);`;
+    storage = await openStoredData({ user, catalog });
+    await cleanStoredLogins(storage);
+  }
+
+  async function refreshPlaylist() {
+    const m3uUrl = serveBody(
+      formatPlaylist(URLS.map((url) => ({ name: url, url, group: 'News' })))
+    );
+    await savePlaylist(storage, { name: 'Home', type: 'm3u', m3uUrl }, 'home');
+    await importPlaylist(storage, 'home', { acceptedCounts: EMPTY_COUNTS });
+  }
+
+  const listFavoriteUrls = async () =>
+    (await listFavorites({ storage, playlistId: 'home' })).map(({ item }) => item.streamUrl);
+
+  it('stays the same stream when another has its file name', async () => {
+    await openWithFavorite(URLS[1], CATALOG);
+
+    expect(await listFavoriteUrls()).toEqual(['http://tv.example/b/index.m3u8']);
+  });
+
+  it('stays that stream after a refresh', async () => {
+    await openWithFavorite(URLS[1], CATALOG);
+
+    await refreshPlaylist();
+
+    expect(await listFavoriteUrls()).toEqual(['http://tv.example/b/index.m3u8']);
+  });
+
+  it.each([
+    ['returns with a unique file name', URLS[2], ['http://tv.example/c/9.ts']],
+    ['stays unlisted with an ambiguous one', URLS[1], []],
+  ])('after a purge, %s', async (_title, url, expectedUrls) => {
+    await openWithFavorite(url, null);
+
+    await refreshPlaylist();
+
+    expect(await listFavoriteUrls()).toEqual(expectedUrls);
   });
 });

@@ -17,6 +17,12 @@ export function createNamedItemId(kind: ContentKind, group: string | null, name:
   return `${kind};${group ?? ''};${name}`;
 }
 
+/** Reads the id of a channel or movie. Returns null unless `createNamedItemId` created it. */
+export function parseNamedItemId(itemId: string): { group: string | null; name: string } | null {
+  const [, group, name] = /^(?:\d+;)?(?:live|movie);([^;]*);(.*)$/.exec(itemId) ?? [];
+  return name ? { group: group || null, name } : null;
+}
+
 export function createProviderCategoryId(kind: ContentKind, providerId: string): string {
   return `${kind}:${providerId}`;
 }

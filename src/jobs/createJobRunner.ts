@@ -8,7 +8,7 @@ import { createEmitter } from '~/utils/createEmitter';
 import { createErrorLogger, logError } from '~/utils/diagnostics';
 import { throwIfCancelled } from '~/utils/errors';
 
-import { createTransferScheduler } from './createTransferScheduler';
+import { createTransferScheduler, type IsSameAccount } from './createTransferScheduler';
 import type { DueConditions, Job, JobContext, JobOutcome, JobState, WaitReason } from './job';
 
 export type JobRunner = {
@@ -33,6 +33,7 @@ type Dependencies = {
   clock: Clock;
   connectivity: ConnectivityService;
   appState$: Observable<AppStateName>;
+  isSameAccount: IsSameAccount;
   /** Must list a job before the jobs that it blocks. */
   listDueJobs: (conditions: DueConditions) => Promise<Job[]>;
 };
@@ -47,7 +48,7 @@ const DELAY_AFTER_CANCEL_MS = 5 * 60_000;
 const MAX_RETRY_DELAY_MS = 60 * 60_000;
 
 export function createJobRunner(dependencies: Dependencies): JobRunner {
-  const { clock, connectivity, appState$, listDueJobs } = dependencies;
+  const { clock, connectivity, appState$, isSameAccount, listDueJobs } = dependencies;
   const stateChanges = createEmitter();
   const runsByKey = new Map<string, Run>();
   const backoffsByKey = new Map<string, Backoff>();
@@ -65,6 +66,7 @@ export function createJobRunner(dependencies: Dependencies): JobRunner {
     clock,
     connectivity,
     isInBackground,
+    isSameAccount,
     listActiveJobs: () => listActiveRuns().map(({ job }) => job),
     onRelease: handleConditionChange,
   });

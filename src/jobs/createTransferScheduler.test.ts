@@ -27,7 +27,7 @@ describe('playback', () => {
   );
 
   it.each([
-    ['of another playlist', { playlist: { id: 'travel', maxConnectionCount: 1 } }],
+    ['of another account', { playlist: { id: 'travel', maxConnectionCount: 1 } }],
     ['from another server', { usesProviderConnection: false }],
   ])('aborts no transfer %s', async (_, overrides) => {
     const job = await fixture.startJob(overrides);
@@ -35,6 +35,14 @@ describe('playback', () => {
     await fixture.openStream();
 
     expect(job.attempts[0].signal.aborted).toBe(false);
+  });
+
+  it('aborts a transfer of another playlist with the same account', async () => {
+    const job = await fixture.startJob();
+
+    await fixture.openStream('mirror');
+
+    expect(job.attempts[0].signal.aborted).toBe(true);
   });
 
   it('is ready only when the aborted transfer has closed', async () => {
@@ -150,7 +158,7 @@ describe('two jobs of an account with one connection', () => {
 });
 
 it.each([
-  ['of another playlist', { playlist: { id: 'travel', maxConnectionCount: 1 } }],
+  ['of another account', { playlist: { id: 'travel', maxConnectionCount: 1 } }],
   ['on another server', { usesProviderConnection: false }],
 ])('lets no job wait for one %s', async (_, overrides) => {
   await fixture.startJob({ key: 'other', ...overrides });
@@ -158,6 +166,14 @@ it.each([
   const job = await fixture.startJob();
 
   expect(job.attempts).toHaveLength(1);
+});
+
+it('lets a job wait for one of another playlist with the same account', async () => {
+  await fixture.startJob({ key: 'other', playlist: { id: 'mirror', maxConnectionCount: 1 } });
+
+  const job = await fixture.startJob();
+
+  expect(getState(job).waitReason).toBe('other-job');
 });
 
 describe('a transfer that was running in the background', () => {

@@ -12,10 +12,14 @@ import { ImportError, throwIfCancelled } from '~/utils/errors';
 
 import { JOB_PRIORITIES, type Job, type WaitReason } from './job';
 
+/** Playlists of one account share its connection limit. */
+export type IsSameAccount = (playlistId: string, otherPlaylistId: string) => boolean;
+
 type Dependencies = {
   clock: Clock;
   connectivity: ConnectivityService;
   isInBackground: () => boolean;
+  isSameAccount: IsSameAccount;
   /** Returns the oldest job first. */
   listActiveJobs: () => Job[];
   onRelease: () => void;
@@ -42,7 +46,8 @@ const RELEASE_DELAY_MS = 1000;
 const THROTTLED_CHUNK_DELAY_MS = 500;
 
 export function createTransferScheduler(dependencies: Dependencies): TransferScheduler {
-  const { clock, connectivity, isInBackground, listActiveJobs, onRelease } = dependencies;
+  const { clock, connectivity, isInBackground, isSameAccount, listActiveJobs, onRelease } =
+    dependencies;
   const changes = createEmitter();
   const streams = new Set<{ playlistId: string; isOpening: boolean }>();
   const attempts = new Set<{ signal: AbortSignal; result: Promise<unknown> }>();
@@ -51,10 +56,15 @@ export function createTransferScheduler(dependencies: Dependencies): TransferSch
     if (!connectivity.getState().isConnected && job.priority !== 'high') return 'offline';
     if (!job.usesProviderConnection) return null;
 
-    const playlistStreams = [...streams].filter(({ playlistId }) => playlistId === job.playlist.id);
-    const freeConnectionCount = getConnectionLimit(job.playlist) - playlistStreams.length;
+    const accountStreams = [...streams].filter(({ playlistId }) =>
+      isSameAccount(playlistId, job.playlist.id)
+    );
+    const freeConnectionCount = getConnectionLimit(job.playlist) - accountStreams.length;
     if (freeConnectionCount <= 0) return 'playback';
-    return countPrecedingJobs(job, listActiveJobs()) < freeConnectionCount ? null : 'other-job';
+    const accountJobs = listActiveJobs().filter(({ playlist }) =>
+      isSameAccount(playlist.id, job.playlist.id)
+    );
+    return countPrecedingJobs(job, accountJobs) < freeConnectionCount ? null : 'other-job';
   }
 
   async function waitUntilAllowed(owner: TransferOwner, needsForeground: boolean): Promise<void> {
@@ -143,10 +153,10 @@ export function createTransferScheduler(dependencies: Dependencies): TransferSch
 }
 
 /** Counts the jobs that get one of the provider's connections before `job` does. */
-function countPrecedingJobs(job: Job, activeJobs: Job[]): number {
-  const queue = sortBy([...activeJobs, job], ({ priority }) => JOB_PRIORITIES.indexOf(priority));
+function countPrecedingJobs(job: Job, accountJobs: Job[]): number {
+  const queue = sortBy([...accountJobs, job], ({ priority }) => JOB_PRIORITIES.indexOf(priority));
   return takeWhile(queue, ({ key }) => key !== job.key).filter(
-    (other) => other.usesProviderConnection && other.playlist.id === job.playlist.id
+    (other) => other.usesProviderConnection
   ).length;
 }
 

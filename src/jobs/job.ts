@@ -20,7 +20,7 @@ export type Job = {
   name: string;
   playlist: Pick<Playlist, 'id' | 'maxConnectionCount'>;
   priority: (typeof JOB_PRIORITIES)[number];
-  /** Whether its transfers count against the playlist's connection limit. */
+  /** Whether its transfers count against the account's connection limit. */
   usesProviderConnection: boolean;
   /** Whether it runs on a metered connection when it is due. `startJob` ignores this. */
   allowsMetered: boolean;

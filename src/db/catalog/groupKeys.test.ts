@@ -6,6 +6,7 @@ import { createItemMapper } from '~/iptv/xtream/itemMapper';
 import { hasDefaultKeys } from './defaultKeys';
 import { items } from './schema';
 import { createCatalogWriter } from './writer';
+import { importEntries } from '../../../test/importEntries';
 import { createTestStorage } from '../../../test/testStorage';
 import { getCatalogLocation, openCatalogFile } from '../storage';
 
@@ -96,6 +97,15 @@ it('adds a movie to neither of two TMDB groups that have its name', async () => 
   const rows = [7, 8, null].map((tmdb) => ({ name: 'Kum (2021)', tmdb }));
 
   expect(await listGroups('movie', rows)).toEqual([[1], [2], [3]]);
+});
+
+it('separates entries that have only the same file name', async () => {
+  const urls = ['http://tv.example/a/index.m3u8', 'http://tv.example/b/index.m3u8?token=1'];
+  const { scope } = await importEntries(urls.map((url) => ({ name: url, url })));
+
+  const groups = groupBy(await scope.database.select().from(items), 'groupKey');
+
+  expect(Object.keys(groups)).toEqual(['live;General;index.m3u8', '2;live;General;index.m3u8']);
 });
 
 it('gives no row of a new catalog a default key', async () => {

@@ -35,10 +35,12 @@ const JOIN_ROWS_OF_STREAM = `
   WHERE first_row.position IN (SELECT min(position) FROM items GROUP BY id HAVING count(*) > 1)
     AND items.id = first_row.id AND items.group_key <> first_row.group_key`;
 
+// An entry without a name of its own has its file name, which can be as common as `index.m3u8`.
 const SEPARATE_ADULT_AND_UNNAMED_ITEMS = `
   UPDATE items SET group_key = id WHERE id IN (
     SELECT id FROM items
     WHERE name_key = '${EMPTY_NAME_KEY}'
+      OR (keeps_repeats AND instr(stream_url || '?', '/' || provider_name || '?'))
       OR category_position IN (SELECT position FROM categories WHERE is_adult)
   )`;
 

@@ -16,6 +16,17 @@ export function getConnectionLimit({
   return maxConnectionCount ?? 1;
 }
 
+/** Compares only usernames, because a provider has several host names, and a file has none. */
+export function isSameAccount(
+  allPlaylists: Pick<Playlist, 'id' | 'username'>[],
+  playlistId: string,
+  otherPlaylistId: string
+): boolean {
+  const getAccountKey = (id: string) =>
+    allPlaylists.find((playlist) => playlist.id === id)?.username || id;
+  return getAccountKey(playlistId) === getAccountKey(otherPlaylistId);
+}
+
 /** Falls back to the oldest playlist when `storedId` names none that exists. */
 export function selectActivePlaylist(
   allPlaylists: Playlist[],
