@@ -78,7 +78,7 @@ function GapCell({ channel, ...cellProps }: CellProps & { range: TimeRange }) {
       className="bg-surface"
       renderContent={(size) =>
         size === 'regular' && (
-          <AppText variant="secondary" color="textMuted" numberOfLines={2}>
+          <AppText variant="secondary" color="textMuted" numberOfLines={2} className="max-w-32">
             {t('epg.noProgramme')}
           </AppText>
         )

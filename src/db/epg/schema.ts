@@ -2,7 +2,8 @@ import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import type { Translations } from '~/iptv/xmltv/scanner';
 
-// Drizzle cannot declare the FTS5 table `programme_search`; a migration does, with its source view.
+// Drizzle cannot declare the FTS5 table `programme_search`; migrations do, with its source
+// view and its `search_words`.
 
 /** An id that occurs in two sources is two channels. `position` follows the order of the sources. */
 export const channels = sqliteTable('channels', {

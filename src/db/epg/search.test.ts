@@ -122,3 +122,10 @@ it('follows manual matches that are newer than the import', async () => {
 
   expect(listChannelNames(await search('derby'))).toEqual(['Vadi']);
 });
+
+it('finds a prefix that starts over 100 words', async () => {
+  const titles = range(120).map((index) => `Derby${index} ${index}..${index + 1}`);
+  const { search } = await openSearch(formatScheduleGuide(titles.join(', ')));
+
+  expect(await search('der', { hours: [0, 150], limit: 200 })).toHaveLength(120);
+});

@@ -43,11 +43,13 @@ export type ProgrammeMatch = {
 
 type GuidedGroup = Omit<ProgrammeMatch, 'programme'>;
 
-const LIMIT_GROWTH_FACTOR = 3;
+const HIT_SURPLUS_RATIO = 1.25;
+const MAX_GROWTH_FACTOR = 10;
 
 /**
  * Returns the programmes that overlap `range`, once for each channel group that is neither locked
- * nor hidden. They are in the order of their start times, which `isReplay` reverses.
+ * nor hidden. `limit` keeps those that end first, and they are sorted by start. `isReplay` reverses
+ * both.
  */
 export async function searchProgrammes(
   epgScope: EpgScope,
@@ -68,7 +70,9 @@ export async function searchProgrammes(
       : programme.startSec < range.endSec);
 
   // Only the catalog knows which hits are locked or hidden, so more are read until enough remain.
-  for (let hitLimit = limit; ; hitLimit *= LIMIT_GROWTH_FACTOR) {
+  let expectedHitCount = limit;
+  for (;;) {
+    const hitLimit = Math.ceil(expectedHitCount * HIT_SURPLUS_RATIO);
     const excludedPositions = [...groupsByPosition.keys()].filter(
       (position) => groupsByPosition.get(position)?.length === 0
     );
@@ -92,6 +96,7 @@ export async function searchProgrammes(
     const results = uniqBy(candidates.filter(isSelected), getMatchKey);
     if (results.length >= limit || hits.length < hitLimit)
       return orderBy(results, 'programme.startSec', isReplay ? 'desc' : 'asc').slice(0, limit);
+    expectedHitCount = hitLimit * Math.min(limit / results.length, MAX_GROWTH_FACTOR);
   }
 }
 
