@@ -14,7 +14,7 @@ const ACTIONS_BY_KIND = {
 };
 
 /** Serves `{ id, name, kind?, group?, groupId? }` rows. Their other fields are sent as they are. */
-function serveRows(rows) {
+export function serveRows(rows) {
   for (const [servedKind, [categoryAction, itemAction]] of Object.entries(ACTIONS_BY_KIND)) {
     const apiRows = rows
       .filter(({ kind = 'live' }) => kind === servedKind)

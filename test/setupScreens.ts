@@ -7,7 +7,7 @@ import { configure } from '@testing-library/react-native';
 import { ScrollView, View } from 'react-native';
 
 import { lockPolicy } from '~/data/lockPolicy';
-import { getDefaultSortOrders, sortOrders$ } from '~/store/store-browsing';
+import { getDefaultSortOrders, hidesWatched$, sortOrders$ } from '~/store/store-browsing';
 import { getDefaultPlayerPreferences, playerStore$ } from '~/store/store-player';
 import { getDefaultSettings, settingsStore$ } from '~/store/store-settings';
 import { subtitleStore$ } from '~/store/store-subtitles';
@@ -76,6 +76,7 @@ beforeEach(() => {
   lockPolicy.endUnlock();
   playerStore$.set(getDefaultPlayerPreferences());
   sortOrders$.set(getDefaultSortOrders());
+  hidesWatched$.set({ movie: false, series: false });
   subtitleStore$.language.set(null);
   versionStore$.preference.set(null);
 });

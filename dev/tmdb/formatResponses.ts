@@ -3,20 +3,12 @@ import type { Language } from '~/i18n/types';
 import type { TmdbType } from '~/services/tmdb';
 
 import { MOVIE_RECORDS } from './movieRecords';
+import { ADULT_RECORD, PEOPLE, type PersonRecord } from './people';
 import { GENRES, type TitleRecord } from './records';
 import { SERIES_RECORDS } from './seriesRecords';
 import { DEMO_SERIES } from '../provider/demoLibrary';
 
 export const RECORDS_BY_TYPE = { movie: MOVIE_RECORDS, tv: SERIES_RECORDS };
-
-const CAST = [
-  { name: 'Defne Aksoylu', profile_path: '/profile-1.webp' },
-  { name: 'Tomas Verrin', profile_path: '/profile-2.webp' },
-  { name: 'Imani Okoret', profile_path: '/profile-3.webp' },
-  { name: 'Maren Holtby', profile_path: '/profile-4.webp' },
-  { name: 'Baran Erdinçer', profile_path: '/profile-5.webp' },
-  { name: 'İlkay Sarpdere', profile_path: null },
-];
 
 const STILL_SLUGS = [...SERIES_RECORDS, ...MOVIE_RECORDS].flatMap(
   ({ artworkSlug }) => artworkSlug ?? []
@@ -80,10 +72,38 @@ export function formatAppendedResources(
   };
   const otherRecords = RECORDS_BY_TYPE[type].filter(({ id }) => id !== record.id);
   return {
-    credits: { cast: CAST.map((member, order) => ({ id: order + 1, order, ...member })), crew: [] },
+    credits: { cast: PEOPLE.map((person, order) => ({ ...person, order })), crew: [] },
     videos: { results: videoLanguages.includes(trailer.iso_639_1) ? [trailer] : [] },
     similar: formatTitleList(type, otherRecords, language),
   };
+}
+
+/** A person without a photo has no other details either. */
+export function formatPerson(person: PersonRecord, language: Language): object {
+  const biography = `${person.name} left a ferry company for the stage, and toured for nine years before a first screen role. A run of quiet, watchful characters followed, most of them close to the sea.`;
+  const hasDetails = person.profile_path !== null;
+  return {
+    ...person,
+    adult: false,
+    biography: hasDetails && language === 'en' ? biography : '',
+    birthday: hasDetails ? `${1980 + person.id}-04-12` : null,
+    deathday: null,
+    place_of_birth: hasDetails ? 'İzmir, Türkiye' : null,
+  };
+}
+
+/** Every person is in the cast of every title. */
+export function formatCombinedCredits(language: Language): object {
+  const formatCredit = (type: TmdbType, record: TitleRecord) => ({
+    ...formatTitle(type, record, language),
+    media_type: type,
+  });
+  const cast = [
+    ...MOVIE_RECORDS.map((record) => formatCredit('movie', record)),
+    ...SERIES_RECORDS.map((record) => formatCredit('tv', record)),
+    { ...formatCredit('movie', ADULT_RECORD), adult: true },
+  ];
+  return { cast, crew: [] };
 }
 
 export function formatTranslations(type: TmdbType, { id, title, overview }: TitleRecord): object {

@@ -4,18 +4,21 @@ import cors from 'cors';
 import express, { Router, type Request } from 'express';
 import pick from 'lodash/pick';
 import type { Language } from '~/i18n/types';
-import { getSearchWords } from '~/iptv/searchText';
+import { getSearchWords, toSearchText } from '~/iptv/searchText';
 import type { TmdbType } from '~/services/tmdb';
 
 import { STAND_IN_TMDB_API_KEY } from './createStandInTmdbClient';
 import {
   formatAppendedResources,
+  formatCombinedCredits,
   formatDetails,
+  formatPerson,
   formatSeason,
   formatTitleList,
   formatTranslations,
   RECORDS_BY_TYPE,
 } from './formatResponses';
+import { PEOPLE } from './people';
 import type { TitleRecord } from './records';
 import { startServer, type ListenOptions, type RunningServer } from '../node/startServer';
 
@@ -74,6 +77,25 @@ function createTypeRouter(type: TmdbType): Router {
     .use(`/${type}`, recordRouter);
 }
 
+function createPersonRouter(): Router {
+  return Router()
+    .get('/search/person', ({ query }, response) => {
+      const text = toSearchText(String(query.query));
+      response.json({
+        page: 1,
+        results: PEOPLE.filter(({ name }) => toSearchText(name).includes(text)),
+      });
+    })
+    .get('/person/:id', (request, response, next) => {
+      const person = PEOPLE.find(({ id }) => id === Number(request.params.id));
+      if (!person) return next();
+      const language = getLanguage(request);
+      const resources = { combined_credits: formatCombinedCredits(language) };
+      const resourceNames = String(request.query.append_to_response).split(',');
+      response.json({ ...formatPerson(person, language), ...pick(resources, resourceNames) });
+    });
+}
+
 /** Serves TMDB's API under `/3` and its images under `/t/p`, for the demo playlist's titles. */
 export function startTmdbServer(options?: ListenOptions): Promise<RunningServer> {
   const app = express()
@@ -83,7 +105,7 @@ export function startTmdbServer(options?: ListenOptions): Promise<RunningServer>
       if (request.query.api_key === STAND_IN_TMDB_API_KEY) next();
       else response.status(401).json(INVALID_KEY_BODY);
     })
-    .use('/3', createTypeRouter('movie'), createTypeRouter('tv'))
+    .use('/3', createTypeRouter('movie'), createTypeRouter('tv'), createPersonRouter())
     .use((_request, response) => response.status(404).json(NOT_FOUND_BODY));
   return startServer(app, options);
 }

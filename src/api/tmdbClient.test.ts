@@ -34,7 +34,7 @@ describe('against the stand-in server', () => {
       genres: ['Drama', 'Mystery'],
       trailerKey: 'seyir-9201',
       cast: expect.arrayContaining([
-        { name: 'Defne Aksoylu', photoUrl: `${server.url}/t/p/w185/profile-1.webp` },
+        { id: 1, name: 'Defne Aksoylu', photoUrl: `${server.url}/t/p/w185/profile-1.webp` },
       ]),
       similarTitles: expect.arrayContaining([expect.objectContaining({ title: 'Deep Hush' })]),
     });
@@ -109,6 +109,13 @@ describe('against fixed responses', () => {
     const client = await startClient((_request, response) => response.end(JSON.stringify(body)));
     return client.getDetails('movie', 1, 'en');
   }
+
+  it('returns null for an adult performer', async () => {
+    const body = JSON.stringify({ id: 1, name: 'Velvet Rose', adult: true });
+    const client = await startClient((_request, response) => response.end(body));
+
+    expect(await client.getPerson(1, 'en')).toBeNull();
+  });
 
   it('reads empty fields as null', async () => {
     const body = { id: 1, overview: '', release_date: '', vote_average: 0, poster_path: null };

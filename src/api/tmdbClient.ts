@@ -7,6 +7,8 @@ import { HttpStatusError } from '~/utils/errors';
 import {
   parseDetails,
   parseEpisodes,
+  parsePerson,
+  parsePersonList,
   parseTitleList,
   parseTranslatedTitles,
 } from './tmdbResponses';
@@ -76,6 +78,16 @@ export function createTmdbClient({
         language: LOCALES[language],
       });
       return body === null ? [] : parseEpisodes(body, imageBaseUrl);
+    },
+    async searchPeople(name) {
+      return parsePersonList(await requestBody('/search/person', { query: name }), imageBaseUrl);
+    },
+    async getPerson(personId, language) {
+      const body = await requestBody(`/person/${personId}`, {
+        language: LOCALES[language],
+        append_to_response: 'combined_credits',
+      });
+      return body === null ? null : parsePerson(body, imageBaseUrl);
     },
   };
 }

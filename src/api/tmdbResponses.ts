@@ -3,7 +3,14 @@ import uniqBy from 'lodash/uniqBy';
 import { z } from 'zod';
 
 import type { Language } from '~/i18n/types';
-import type { TmdbDetails, TmdbEpisode, TmdbTitle } from '~/services/tmdb';
+import type {
+  CastMember,
+  TmdbDetails,
+  TmdbEpisode,
+  TmdbPerson,
+  TmdbTitle,
+  TmdbType,
+} from '~/services/tmdb';
 
 const MAX_CAST_COUNT = 15;
 // TMDB names an untranslated episode by its number.
@@ -28,6 +35,25 @@ const titleSchema = z.object({
 
 const titleListSchema = z.object({ results: z.array(titleSchema) });
 
+const castMemberSchema = z.object({
+  id: z.number(),
+  name: z.string(),
+  profile_path: optionalText,
+  adult: z.boolean().nullish(),
+});
+
+const personListSchema = z.object({ results: z.array(castMemberSchema) });
+
+const personSchema = castMemberSchema.extend({
+  biography: optionalText,
+  birthday: optionalText,
+  deathday: optionalText,
+  place_of_birth: optionalText,
+  combined_credits: z
+    .object({ cast: z.array(titleSchema.extend({ media_type: z.string() })) })
+    .default({ cast: [] }),
+});
+
 const videoSchema = z.object({
   key: z.string(),
   site: optionalText,
@@ -42,9 +68,7 @@ const detailsSchema = titleSchema.extend({
   runtime: optionalNumber,
   backdrop_path: optionalText,
   genres: z.array(z.object({ name: optionalText })).default([]),
-  credits: z
-    .object({ cast: z.array(z.object({ name: z.string(), profile_path: optionalText })) })
-    .default({ cast: [] }),
+  credits: z.object({ cast: z.array(castMemberSchema) }).default({ cast: [] }),
   videos: z.object({ results: z.array(videoSchema) }).default({ results: [] }),
   similar: titleListSchema.default({ results: [] }),
 });
@@ -82,11 +106,30 @@ export function parseDetails(body: unknown, imageBaseUrl: string, language: Lang
     trailerKey: getTrailerKey(details.videos.results, language),
     cast: uniqBy(details.credits.cast, 'name')
       .slice(0, MAX_CAST_COUNT)
-      .map((member) => ({
-        name: member.name,
-        photoUrl: getImageUrl(imageBaseUrl, 'w185', member.profile_path),
-      })),
+      .map((member) => mapCastMember(member, imageBaseUrl)),
     similarTitles: mapTitles(details.similar, imageBaseUrl),
+  };
+}
+
+export function parsePersonList(body: unknown, imageBaseUrl: string): Required<CastMember>[] {
+  const { results } = personListSchema.parse(body);
+  return results.filter(({ adult }) => !adult).map((person) => mapCastMember(person, imageBaseUrl));
+}
+
+export function parsePerson(body: unknown, imageBaseUrl: string): TmdbPerson | null {
+  const person = personSchema.parse(body);
+  if (person.adult) return null;
+  const listTitles = (type: TmdbType) => {
+    const results = person.combined_credits.cast.filter((credit) => credit.media_type === type);
+    return mapTitles({ results }, imageBaseUrl);
+  };
+  return {
+    ...mapCastMember(person, imageBaseUrl),
+    biography: person.biography?.trim() || null,
+    birthYear: getYear(person.birthday),
+    deathYear: getYear(person.deathday),
+    birthplace: person.place_of_birth?.trim() || null,
+    titlesByType: { movie: listTitles('movie'), tv: listTitles('tv') },
   };
 }
 
@@ -122,10 +165,21 @@ function mapTitle(result: z.infer<typeof titleSchema>, imageBaseUrl: string): Tm
     id: result.id,
     title,
     originalTitle: result.original_title ?? result.original_name ?? title,
-    year: Number((result.release_date ?? result.first_air_date)?.slice(0, 4)) || null,
+    year: getYear(result.release_date ?? result.first_air_date),
     voteCount: result.vote_count ?? 0,
     posterUrl: getImageUrl(imageBaseUrl, 'w342', result.poster_path),
   };
+}
+
+function mapCastMember(
+  { id, name, profile_path }: z.infer<typeof castMemberSchema>,
+  imageBaseUrl: string
+): Required<CastMember> {
+  return { id, name, photoUrl: getImageUrl(imageBaseUrl, 'w185', profile_path) };
+}
+
+function getYear(date: string | null | undefined): number | null {
+  return Number(date?.slice(0, 4)) || null;
 }
 
 function convertToSeconds(runtimeMinutes: number | null | undefined): number | null {

@@ -14,7 +14,7 @@ function createStoreSchema(fields: Record<string, z.ZodType>): z.ZodType<object>
 }
 
 const textSchema = z.string().nullable();
-const sortOrderSchema = z.enum(['provider', 'title', 'year']);
+const sortOrderSchema = z.enum(['provider', 'added', 'rating', 'title', 'year']);
 
 /** One entry for each store. No file may set `parentalEnabled`, or the consent `allowsOtherApps`. */
 export const preferencesSchema = z.object({
@@ -27,6 +27,7 @@ export const preferencesSchema = z.object({
     allowsMeteredDownloads: z.boolean(),
   }),
   sortOrders: createStoreSchema({ movie: sortOrderSchema, series: sortOrderSchema }),
+  hidesWatched: createStoreSchema({ movie: z.boolean(), series: z.boolean() }),
   player: createStoreSchema({
     languageNames: z.object({ audio: textSchema, subtitle: textSchema }),
     subtitleScalePercent: z.int().min(25).max(400),

@@ -20,7 +20,7 @@ import { savePlaylist } from '~/importer/savePlaylist';
 import type { PlaylistForm } from '~/iptv/playlistForm';
 import { createImportJob } from '~/jobs/catalogJobs';
 import { backupStore$ } from '~/store/store-backup';
-import { sortOrders$ } from '~/store/store-browsing';
+import { hidesWatched$, sortOrders$ } from '~/store/store-browsing';
 import { playerStore$ } from '~/store/store-player';
 import { settingsStore$ } from '~/store/store-settings';
 import { subtitleStore$ } from '~/store/store-subtitles';
@@ -47,6 +47,7 @@ export type RestoreRequest = { backup: Backup; forms: Map<string, PlaylistForm> 
 const STORES: Record<keyof Preferences, Store> = {
   settings: settingsStore$,
   sortOrders: sortOrders$,
+  hidesWatched: hidesWatched$,
   player: playerStore$,
   subtitles: subtitleStore$,
   versions: versionStore$,

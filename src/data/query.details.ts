@@ -1,5 +1,5 @@
 import type { Movie, Series } from '~/db/catalog/items';
-import { resolveSimilarTitles, type SimilarTitle } from '~/db/catalog/similarTitles';
+import { resolveTmdbTitles, type ResolvedTitle } from '~/db/catalog/tmdbTitles';
 import { mergeDetails, type TitleDetails } from '~/iptv/titleDetails';
 import type { TmdbTitle } from '~/services/tmdb';
 
@@ -42,12 +42,13 @@ export function useTitleDetails(item: Movie | Series): DetailsState {
   };
 }
 
-export function useSimilarTitles(item: Movie | Series, titles: TmdbTitle[]): SimilarTitle[] {
+export function useSimilarTitles(item: Movie | Series, titles: TmdbTitle[]): ResolvedTitle[] {
   const { data } = useCatalogQuery({
     area: 'details',
     keyParts: ['similar', item.id, titles],
     enabled: titles.length > 0,
-    read: (scope) => resolveSimilarTitles(scope, item, titles),
+    read: (scope) =>
+      resolveTmdbTitles(scope, { kind: item.kind, excludedGroupKey: item.groupKey }, titles),
   });
   return data ?? [];
 }

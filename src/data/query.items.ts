@@ -1,7 +1,12 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 
 import type { ItemFilter } from '~/db/catalog/itemFilter';
-import { listItemPage, type ItemCursor } from '~/db/catalog/itemPages';
+import {
+  listItemPage,
+  listRankingPage,
+  type ItemCursor,
+  type Ranking,
+} from '~/db/catalog/itemPages';
 import { findItem, type ItemByKind } from '~/db/catalog/items';
 import { countAll, countPartlyLockedCategories } from '~/db/catalog/rowCounts';
 import type { CatalogScope } from '~/db/catalog/scope';
@@ -14,6 +19,7 @@ import {
 import type { ContentKind } from '~/iptv/types';
 
 import { useCatalogPages, useCatalogQuery, type PagedItems } from './useCatalogQuery';
+import { useExcludeAdultItems } from './useExcludeAdultItems';
 
 export type ListOptions = { includesHidden?: boolean };
 
@@ -26,6 +32,16 @@ export function useItemPages<Kind extends ContentKind>(
     keyParts: ['pages', filter, options],
     readPage: (scope, cursor: ItemCursor | null) =>
       listItemPage(applyListOptions(scope, options), filter, cursor),
+  });
+}
+
+export function useRankingPages(ranking: Ranking): PagedItems<ItemByKind[Ranking['kind']]> {
+  const excludeAdultItems = useExcludeAdultItems();
+  return useCatalogPages({
+    area: 'items',
+    keyParts: ['ranking', ranking],
+    readPage: async (scope, cursor: ItemCursor | null) =>
+      listRankingPage(await excludeAdultItems(scope), ranking, cursor),
   });
 }
 

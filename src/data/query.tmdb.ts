@@ -31,7 +31,7 @@ type DetailsQuery = {
 const TMDB_TYPES = { movie: 'movie', series: 'tv' } as const;
 
 /** Returns null without an API key. */
-function useTmdbContext(): TmdbContext | null {
+export function useTmdbContext(): TmdbContext | null {
   const { tmdb } = useServices();
   const { userDatabase } = useStorage();
   const { language } = useTranslator();

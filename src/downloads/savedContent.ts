@@ -142,6 +142,7 @@ function describeStoredTitle(
     quality,
     translation,
     tmdbId,
+    rating: null,
     versions: { count: 1, bestQuality: quality, hasCatchup: false },
   };
 }

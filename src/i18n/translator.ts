@@ -22,6 +22,7 @@ export type Translator = {
   formatNumber(value: number): string;
   /** `ratio` is from 0 to 1. It is rounded down, so that 100% means complete. */
   formatPercent(ratio: number): string;
+  formatRating(rating: number): string;
   formatByteCount(byteCount: number, options?: { fractionDigitCount?: number }): string;
   /** Rounds to minutes, as in `1 h 26 min`. */
   formatDuration(durationSec: number): string;
@@ -36,6 +37,10 @@ export function createTranslator(language: Language): Translator {
   const i18n = new I18n({ [language]: translations }, { locale: language });
   const numberFormat = new Intl.NumberFormat(language, { maximumFractionDigits: 2 });
   const percentFormat = new Intl.NumberFormat(language, { style: 'percent' });
+  const ratingFormat = new Intl.NumberFormat(language, {
+    minimumFractionDigits: 1,
+    maximumFractionDigits: 1,
+  });
   const formatNumber = (value: number) => numberFormat.format(value);
 
   const interpolate = i18n.interpolate;
@@ -53,6 +58,7 @@ export function createTranslator(language: Language): Translator {
     t: (key, parameters) => i18n.t(key, parameters),
     formatNumber,
     formatPercent: (ratio) => percentFormat.format(floor(ratio, 2)),
+    formatRating: (rating) => ratingFormat.format(rating),
     formatDuration(durationSec) {
       const totalMinutes = Math.max(1, Math.round(durationSec / 60));
       const hours = Math.floor(totalMinutes / 60);

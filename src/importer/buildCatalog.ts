@@ -1,5 +1,6 @@
 import type { BatchItem } from 'drizzle-orm/batch';
 
+import { dateAddedTitles } from '~/db/catalog/addedTitles';
 import { listCategories } from '~/db/catalog/categories';
 import { countCatalog, getTotalItemCount, type CatalogCounts } from '~/db/catalog/counts';
 import { createCatalogWriter } from '~/db/catalog/writer';
@@ -11,6 +12,7 @@ import { getMissingSourceCode, readPlaylistSecrets } from '~/db/user/playlistSec
 import { DEFAULT_IMPORT_LIMITS, type ImportLimits } from '~/iptv/limits';
 import type { PlaylistForm } from '~/iptv/playlistForm';
 import type { CategoryRecord, ContentKind } from '~/iptv/types';
+import { getNowSec } from '~/iptv/xmltv/programmes';
 import { UNCATEGORIZED_NAMES } from '~/iptv/xtream/categories';
 import { readMoveTargets } from '~/parental/categoryMoves';
 import type { FileLocation } from '~/services/files';
@@ -101,6 +103,8 @@ export async function buildCatalog(
       await carryOverEpisodes(storage.userDatabase, source, catalogs).catch(
         createErrorLogger('carryOverEpisodes')
       );
+      if (source.playlist.type !== 'api')
+        await dateAddedTitles(catalogs, getNowSec()).catch(createErrorLogger('dateAddedTitles'));
     }
     const referenceStatements = await matchReferences(
       storage.userDatabase,

@@ -22,7 +22,7 @@ const NUMBER_WIDTH = 8;
 
 // Providers send no vote count. A higher average comes only from a handful of votes.
 const MAX_CREDIBLE_RATING = 9.5;
-const UNRELIABLE_RATING_SCORE = 5;
+export const AVERAGE_RATING = 5;
 
 /** SQLite has no collation for a locale, so this key has Turkish order and puts 2 before 10. */
 export function toTitleSortKey(title: string): string {
@@ -33,5 +33,5 @@ export function toTitleSortKey(title: string): string {
 /** Ascends from the best rating to none. A rating above 9.5 sorts as an average one. */
 export function toRatingSortKey(rating: number | null): number {
   if (rating === null) return 0;
-  return -(rating > MAX_CREDIBLE_RATING ? UNRELIABLE_RATING_SCORE : rating);
+  return -(rating > MAX_CREDIBLE_RATING ? AVERAGE_RATING : rating);
 }

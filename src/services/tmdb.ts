@@ -13,7 +13,22 @@ export type TmdbTitle = {
   posterUrl: string | null;
 };
 
-export type CastMember = { name: string; photoUrl: string | null };
+export type CastMember = {
+  /** TMDB's. A provider's cast has none, nor do the details that version 1.0 cached. */
+  id?: number;
+  name: string;
+  photoUrl: string | null;
+};
+
+export type TmdbPerson = Required<CastMember> & {
+  /** Null when TMDB has none in the requested language. */
+  biography: string | null;
+  birthYear: number | null;
+  deathYear: number | null;
+  birthplace: string | null;
+  /** The titles that have the person in their cast, without adult ones. */
+  titlesByType: Record<TmdbType, TmdbTitle[]>;
+};
 
 export type TmdbDetails = TmdbTitle & {
   /** Null when TMDB has none in the requested language. */
@@ -51,4 +66,8 @@ export type TmdbClient = {
   listTranslatedTitles(type: TmdbType, tmdbId: number): Promise<string[]>;
   /** Resolves to an empty list for an unknown `season`. */
   listEpisodes(tmdbId: number, season: number, language: Language): Promise<TmdbEpisode[]>;
+  /** Returns the most popular first, without adult performers. */
+  searchPeople(name: string): Promise<Required<CastMember>[]>;
+  /** Resolves to null for an unknown `personId`, and for an adult performer. */
+  getPerson(personId: number, language: Language): Promise<TmdbPerson | null>;
 };

@@ -2,7 +2,9 @@ import { observable } from '@legendapp/state';
 import { ObservablePersistMMKV } from '@legendapp/state/persist-plugins/mmkv';
 import { syncObservable } from '@legendapp/state/sync';
 
-export type SortOrder = 'provider' | 'title' | 'year';
+export const SORT_ORDERS = ['provider', 'added', 'rating', 'title', 'year'] as const;
+
+export type SortOrder = (typeof SORT_ORDERS)[number];
 
 export function getDefaultSortOrders(): Record<'movie' | 'series', SortOrder> {
   return { movie: 'provider', series: 'provider' };
@@ -11,6 +13,11 @@ export function getDefaultSortOrders(): Record<'movie' | 'series', SortOrder> {
 export const sortOrders$ = observable(getDefaultSortOrders());
 
 syncObservable(sortOrders$, { persist: { name: 'sortOrders', plugin: ObservablePersistMMKV } });
+
+/** The filter Unwatched only. */
+export const hidesWatched$ = observable({ movie: false, series: false });
+
+syncObservable(hidesWatched$, { persist: { name: 'hidesWatched', plugin: ObservablePersistMMKV } });
 
 /** A refresh can change a category's id and name, so its key is stored too. */
 export type SelectedCategory = {

@@ -17,6 +17,17 @@ export function createTmdbDetails(fields) {
   };
 }
 
+/** Is in the cast of every title. */
+const PERSON = {
+  id: 7,
+  name: 'Defne Aksoylu',
+  photoUrl: null,
+  biography: null,
+  birthYear: 1981,
+  deathYear: null,
+  birthplace: null,
+};
+
 /** A `TmdbClient` that contains only the titles that a test adds. A search returns all of its type. */
 export function createFakeTmdb() {
   const titlesByType = { movie: [], tv: [] };
@@ -28,5 +39,7 @@ export function createFakeTmdb() {
     ),
     listTranslatedTitles: jest.fn(async () => []),
     listEpisodes: jest.fn(async () => []),
+    searchPeople: jest.fn(async () => [PERSON]),
+    getPerson: jest.fn(async () => ({ ...PERSON, titlesByType })),
   };
 }

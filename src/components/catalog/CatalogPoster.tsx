@@ -1,16 +1,17 @@
 import { memo } from 'react';
 
 import { useWatchState } from '~/data/query.watchStates';
-import type { Movie, Series } from '~/db/catalog/items';
 import type { Translator } from '~/i18n/translator';
 import { useTranslator } from '~/i18n/useTranslator';
 import type { WatchState } from '~/playback/watchStates';
 
 import { formatEpisodeCode } from './formatEpisodeCode';
-import { PosterCard } from './PosterCard';
+import { PosterCard, type PosterCardProps } from './PosterCard';
 import type { PosterOverlayProps } from './PosterOverlay';
 
-type Props = { item: Movie | Series; search: string };
+type Props = Pick<PosterCardProps, 'item' | 'search' | 'width' | 'isCompact'> & {
+  showsRating?: boolean;
+};
 
 function getOverlay({ t }: Translator, watchState: WatchState): PosterOverlayProps {
   switch (watchState.type) {
@@ -24,13 +25,13 @@ function getOverlay({ t }: Translator, watchState: WatchState): PosterOverlayPro
 }
 
 /** A poster that shows how much of its item the viewer has watched. */
-export const CatalogPoster = memo(function CatalogPoster({ item, search }: Props) {
+export const CatalogPoster = memo(function CatalogPoster({ showsRating, ...cardProps }: Props) {
   const translator = useTranslator();
-  const watchState = useWatchState(item);
+  const watchState = useWatchState(cardProps.item);
   return (
     <PosterCard
-      item={item}
-      search={search}
+      {...cardProps}
+      rating={showsRating ? cardProps.item.rating : null}
       {...(watchState && getOverlay(translator, watchState))}
     />
   );

@@ -16,7 +16,7 @@ import { HighlightedText } from '../common/HighlightedText';
 import { Poster } from '../common/Poster';
 import { getDetailHref } from '../navigation/hrefs';
 
-type Props = PosterOverlayProps & {
+export type PosterCardProps = PosterOverlayProps & {
   item: Movie | Series;
   /** Defaults to the year, the language label and the season count. */
   caption?: string;
@@ -28,13 +28,19 @@ type Props = PosterOverlayProps & {
   cornerButton?: ReactNode;
   /** The query whose matches are highlighted in the title. */
   search?: string;
+  /** Omits the title and the caption below the poster. */
+  isCompact?: boolean;
 };
 
-export const PosterCard = memo(function PosterCard(props: Props) {
-  const { item, badge, progressRatio, width, href, cornerButton, search } = props;
+export const PosterCard = memo(function PosterCard(props: PosterCardProps) {
+  const { item, badge, progressRatio, rating, width, href, cornerButton, search, isCompact } =
+    props;
   const translator = useTranslator();
   const prefetchDetails = usePrefetchDetails();
   const caption = props.caption ?? formatItemCaption(translator, item);
+  const ratingLabel = rating
+    ? translator.t('details.rating', { rating: translator.formatRating(rating) })
+    : null;
   const opensDetails = href === undefined;
   // Without `push`, a similar title would replace its screen. With it, each tap opens one.
   const isOnDetailScreen = useRoute().name.endsWith('-detail');
@@ -43,7 +49,7 @@ export const PosterCard = memo(function PosterCard(props: Props) {
     // The zoom source takes exactly one native child.
     <View collapsable={false}>
       <Poster title={item.title} posterUrl={item.posterUrl} />
-      <PosterOverlay badge={badge} progressRatio={progressRatio} />
+      <PosterOverlay badge={badge} progressRatio={progressRatio} rating={rating} />
     </View>
   );
 
@@ -52,13 +58,22 @@ export const PosterCard = memo(function PosterCard(props: Props) {
       <Link asChild push={isOnDetailScreen} href={href ?? getDetailHref(item.kind, item.id)}>
         <CardPressable
           role="button"
-          aria-label={joinCaption([item.title, caption, badge?.label])}
+          aria-label={joinCaption([item.title, caption, ratingLabel, badge?.label])}
           onPressIn={opensDetails ? () => prefetchDetails(item) : undefined}>
           {opensDetails ? <Link.AppleZoom>{poster}</Link.AppleZoom> : poster}
-          <HighlightedText variant="label" text={item.title} search={search} className="mt-1.5" />
-          <AppText variant="caption" color="textMuted" numberOfLines={1} className="min-h-4">
-            {caption}
-          </AppText>
+          {!isCompact && (
+            <>
+              <HighlightedText
+                variant="label"
+                text={item.title}
+                search={search}
+                className="mt-1.5"
+              />
+              <AppText variant="caption" color="textMuted" numberOfLines={1} className="min-h-4">
+                {caption}
+              </AppText>
+            </>
+          )}
         </CardPressable>
       </Link>
       {cornerButton && <DarkScope className="absolute right-0 top-0">{cornerButton}</DarkScope>}

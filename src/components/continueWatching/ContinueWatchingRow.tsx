@@ -17,6 +17,7 @@ import { Artwork } from '../common/Artwork';
 import { CardRow } from '../common/CardRow';
 import { Icon } from '../common/Icon';
 import { ProgressBar } from '../common/ProgressBar';
+import { SectionLink } from '../common/SectionLink';
 import { getDetailHref, getPlayerHref } from '../navigation/hrefs';
 
 /** Extends over its parent's screen margin of 16. Renders nothing when no title is in progress. */
@@ -26,16 +27,11 @@ export function ContinueWatchingRow({ kind }: { kind: 'movie' | 'series' }) {
   if (items.length === 0) return null;
   return (
     <View className="-mx-4 pb-1">
-      <AppPressable
-        aria-label={t('details.continueWatching')}
-        accessibilityHint={t('details.opensHistory')}
-        onPress={() => router.navigate('/history')}
-        className="min-h-11 max-w-full flex-row items-center gap-1 self-start px-4">
-        <AppText variant="section" className="shrink">
-          {t('details.continueWatching')}
-        </AppText>
-        <Icon name="chevron-forward" color="textMuted" />
-      </AppPressable>
+      <SectionLink
+        title={t('details.continueWatching')}
+        href="/history"
+        hint={t('details.opensHistory')}
+      />
       <CardRow
         // The title that was played last moves to the front, so the row scrolls back to it.
         key={items[0]?.item.id}

@@ -64,8 +64,8 @@ export function DetailHeading({ item, details, hasBackdrop, lengthText }: Props)
 }
 
 function Rating({ rating }: { rating: number }) {
-  const { t } = useTranslator();
-  const ratingText = rating.toFixed(1);
+  const { t, formatRating } = useTranslator();
+  const ratingText = formatRating(rating);
   return (
     <View
       accessible

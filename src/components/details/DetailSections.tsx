@@ -1,36 +1,44 @@
+import { router } from 'expo-router';
 import clamp from 'lodash/clamp';
 import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import { useSimilarTitles } from '~/data/query.details';
+import { useServices } from '~/data/useServices';
 import type { Movie, Series } from '~/db/catalog/items';
-import type { SimilarTitle } from '~/db/catalog/similarTitles';
 import { useTranslator } from '~/i18n/useTranslator';
 import type { TitleDetails } from '~/iptv/titleDetails';
 import type { CastMember } from '~/services/tmdb';
-import { joinCaption } from '~/utils/text';
 
-import { PosterCard } from '../catalog/PosterCard';
+import { TmdbTitleCard } from '../catalog/TmdbTitleCard';
+import { AppPressable } from '../common/AppPressable';
 import { AppText } from '../common/AppText';
 import { Artwork } from '../common/Artwork';
 import { CardRow } from '../common/CardRow';
 import { Icon } from '../common/Icon';
-import { Poster } from '../common/Poster';
 import { SectionHeading } from '../common/SectionHeading';
+import { getPersonHref } from '../navigation/hrefs';
+
+const SIMILAR_CARD_WIDTH = 104;
+const MAX_WIDTH_SCALE = 1.5;
+
+const openPerson = (member: CastMember) => router.navigate(getPersonHref(member));
 
 /** The cast and the similar titles. A section without content is omitted. */
 export function DetailSections({ item, details }: { item: Movie | Series; details: TitleDetails }) {
   const { t } = useTranslator();
+  const hasTmdb = useServices().tmdb !== null;
+  const cardWidth = SIMILAR_CARD_WIDTH * clamp(useWindowDimensions().fontScale, 1, MAX_WIDTH_SCALE);
   const similarTitles = useSimilarTitles(item, details.similarTitles);
   return (
     <View className="gap-3 pt-1">
-      <CastSection cast={details.cast} />
+      <CastSection cast={details.cast} onSelect={hasTmdb ? openPerson : undefined} />
       {similarTitles.length > 0 && (
         <Section title={t('details.similarTitles')}>
           <CardRow
             items={similarTitles}
             getKey={({ id }) => String(id)}
-            renderCard={(similarTitle) => <SimilarTitleCard similarTitle={similarTitle} />}
+            renderCard={(title) => <TmdbTitleCard resolvedTitle={title} width={cardWidth} />}
           />
         </Section>
       )}
@@ -54,16 +62,32 @@ function Section({ title, children }: { title: string; children: ReactNode }) {
   );
 }
 
-export function CastSection({ cast }: { cast: CastMember[] }) {
+type CastProps = {
+  cast: CastMember[];
+  /** Makes each member a button. */
+  onSelect?: (member: CastMember) => void;
+};
+
+export function CastSection({ cast, onSelect }: CastProps) {
   const { t } = useTranslator();
   if (cast.length === 0) return null;
+
+  function renderCard(member: CastMember) {
+    const card = <CastCard member={member} />;
+    if (!onSelect) return card;
+    return (
+      <AppPressable
+        aria-label={member.name}
+        accessibilityHint={t('person.opensTitles')}
+        onPress={() => onSelect(member)}>
+        {card}
+      </AppPressable>
+    );
+  }
+
   return (
     <Section title={t('details.cast')}>
-      <CardRow
-        items={cast}
-        getKey={(_member, index) => String(index)}
-        renderCard={(member) => <CastCard member={member} />}
-      />
+      <CardRow items={cast} getKey={(_member, index) => String(index)} renderCard={renderCard} />
     </Section>
   );
 }
@@ -81,33 +105,6 @@ function CastCard({ member }: { member: CastMember }) {
       </Artwork>
       <AppText variant="caption" numberOfLines={3} className="text-center">
         {member.name}
-      </AppText>
-    </View>
-  );
-}
-
-const SIMILAR_CARD_WIDTH = 104;
-const MAX_WIDTH_SCALE = 1.5;
-
-function SimilarTitleCard({ similarTitle }: { similarTitle: SimilarTitle }) {
-  const { t } = useTranslator();
-  const { fontScale } = useWindowDimensions();
-  const width = SIMILAR_CARD_WIDTH * clamp(fontScale, 1, MAX_WIDTH_SCALE);
-  const { item, title, posterUrl } = similarTitle;
-
-  if (item) {
-    return <PosterCard item={{ ...item, posterUrl: item.posterUrl ?? posterUrl }} width={width} />;
-  }
-  return (
-    <View accessible aria-label={joinCaption([title, t('details.unavailable')])} style={{ width }}>
-      <View className="opacity-40">
-        <Poster title={title} posterUrl={posterUrl} />
-      </View>
-      <AppText variant="label" color="textMuted" numberOfLines={1} className="mt-1.5">
-        {title}
-      </AppText>
-      <AppText variant="caption" color="textMuted" numberOfLines={1}>
-        {t('details.unavailable')}
       </AppText>
     </View>
   );

@@ -3,6 +3,7 @@ import mapValues from 'lodash/mapValues';
 
 import type { PlayableType } from '~/iptv/types';
 import type { ChannelList } from '~/playback/channelLists';
+import type { CastMember } from '~/services/tmdb';
 
 export type PlayerStart = {
   /** Overrides the saved position. 0 starts over. */
@@ -18,6 +19,11 @@ const encodeItemId = encodeURIComponent;
 
 export function getDetailHref(kind: 'movie' | 'series', itemId: string): Href {
   return { pathname: `/${kind}-detail`, params: { itemId: encodeItemId(itemId) } };
+}
+
+export function getPersonHref({ id, name }: CastMember): Href {
+  const params = { name: encodeItemId(name), ...(id !== undefined && { personId: id }) };
+  return { pathname: '/person-detail', params };
 }
 
 export function getPlayerHref(

@@ -102,6 +102,8 @@ export function RootStack() {
           <Stack.Screen name="sheets/sort-order" />
           <Stack.Screen name="movie-detail" />
           <Stack.Screen name="series-detail" />
+          <Stack.Screen name="person-detail" />
+          <Stack.Screen name="ranking" />
           <Stack.Screen
             name="player"
             options={{

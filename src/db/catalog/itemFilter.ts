@@ -1,4 +1,4 @@
-import { and, eq, lt, not, sql, type Column, type SQL } from 'drizzle-orm';
+import { and, eq, not, sql, type Column, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/sqlite-core';
 
 import type { ContentKind } from '~/iptv/types';
@@ -20,8 +20,10 @@ export type ItemFilter<Kind extends ContentKind = ContentKind> = {
   categoryId: string | null;
   /** Matches titles by word prefixes, in any order. Matches are ranked, whatever `sortOrder` is. */
   search?: string;
-  /** Channels are always in provider order. */
-  sortOrder?: Kind extends 'live' ? never : SortOrder;
+  /** For movies and series. The default is provider order. */
+  sortOrder?: SortOrder;
+  /** The merge keys that a list omits. A search omits none. */
+  excludedKeys?: string[];
 };
 
 export type CategoryFilter = Pick<ItemFilter, 'kind' | 'categoryId'>;
@@ -29,6 +31,20 @@ export type CategoryFilter = Pick<ItemFilter, 'kind' | 'categoryId'>;
 type ListedTable = ItemTable & Record<'kind' | 'isEmptySlot', Column>;
 
 const earlierItems = alias(items, 'earlier_items');
+
+/** Each key is unique, and follows `kind` in its index. */
+const SORT_KEYS = {
+  provider: ['position'],
+  added: ['addedSortKey', 'position'],
+  rating: ['ratingSortKey', 'position'],
+  title: ['titleSortKey', 'position'],
+  year: ['yearSortKey', 'position'],
+} as const;
+
+export function getSortKey(sortOrder: SortOrder, item: typeof items | typeof earlierItems): SQL {
+  const columns = SORT_KEYS[sortOrder].map((name) => item[name]);
+  return sql.join(columns, sql`, `);
+}
 
 /** Returns the condition that `item` is in a visible category that `filter` selects. */
 export function matchCategoryFilter(
@@ -45,12 +61,18 @@ export function matchCategoryFilter(
 
 /**
  * Returns the condition for `selectItems` that lists each group once: as its first row that
- * `filter` selects and that is neither hidden nor locked.
+ * `filter` selects and that is neither hidden nor locked. Where `sortOrder` compares them, that is
+ * its newest or best rated row.
  */
-export function matchFirstVersions(scope: CatalogScope, filter: CategoryFilter): SQL | undefined {
+export function matchFirstVersions(
+  scope: CatalogScope,
+  filter: CategoryFilter,
+  sortOrder: SortOrder = 'provider'
+): SQL | undefined {
+  const versionOrder = sortOrder === 'added' || sortOrder === 'rating' ? sortOrder : 'provider';
   const isEarlierVersion = and(
     eq(getMergeKey<Column>(scope, earlierItems), getMergeKey<Column>(scope, items)),
-    lt(earlierItems.position, items.position),
+    sql`(${getSortKey(versionOrder, earlierItems)}) < (${getSortKey(versionOrder, items)})`,
     matchListed(scope, filter, earlierItems),
     matchUnlocked(scope, earlierItems)
   );

@@ -1,12 +1,14 @@
-import { and, eq, sql, type SQL } from 'drizzle-orm';
+import { and, eq, lt, notInArray, sql, type Column, type SQL } from 'drizzle-orm';
 
+import { AVERAGE_RATING, toRatingSortKey } from '~/iptv/sortKeys';
 import type { ContentKind } from '~/iptv/types';
-import type { SortOrder } from '~/store/store-browsing';
 
+import { selectValues } from '../database';
 import { createPage, PAGE_SIZE, type Page } from '../paging';
-import { matchFirstVersions, type ItemFilter } from './itemFilter';
+import { getSortKey, matchFirstVersions, type ItemFilter } from './itemFilter';
 import { selectItems, type CatalogScope, type ItemByKind } from './items';
 import { IS_SORTABLE, items } from './schema';
+import { getMergeKey } from './scope';
 import { continueSearch, listItemsAt, startSearch, type SearchState } from './search';
 
 /** A sorted list continues after the item at `position`, and a search from `search`. */
@@ -14,11 +16,12 @@ export type ItemCursor = { position?: number; search?: SearchState };
 
 type ItemPage<Kind extends ContentKind> = Page<ItemByKind[Kind], ItemCursor>;
 
-/** Each key is unique, and follows `kind` in its index. */
-const SORT_KEYS: Record<SortOrder, SQL> = {
-  provider: sql`items.position`,
-  title: sql`items.title_sort_key, items.position`,
-  year: sql`items.year_sort_key, items.position`,
+/** Recently Added or Top Rated. */
+export type Ranking = { kind: 'movie' | 'series'; sortOrder: 'added' | 'rating' };
+
+const RANKING_CONDITIONS = {
+  added: lt(items.addedSortKey, 0),
+  rating: lt(items.ratingSortKey, toRatingSortKey(AVERAGE_RATING)),
 };
 
 /** Returns the page after `cursor`. */
@@ -30,6 +33,16 @@ export function listItemPage<Kind extends ContentKind>(
   return filter.search?.trim()
     ? listMatchPage(scope, filter, cursor)
     : listSortedPage(scope, filter, cursor);
+}
+
+/** Like a sorted All, without the titles that have no date, or no credible rating above average. */
+export function listRankingPage(
+  scope: CatalogScope,
+  ranking: Ranking,
+  cursor: ItemCursor | null
+): Promise<ItemPage<Ranking['kind']>> {
+  const filter = { ...ranking, categoryId: null };
+  return listSortedPage(scope, filter, cursor, RANKING_CONDITIONS[ranking.sortOrder]);
 }
 
 /** Returns the first page of the versions that match `title`, starting with the exact matches. */
@@ -47,10 +60,11 @@ export async function findItemsByTitle<Kind extends ContentKind>(
 async function listSortedPage<Kind extends ContentKind>(
   scope: CatalogScope,
   filter: ItemFilter<Kind>,
-  cursor: ItemCursor | null
+  cursor: ItemCursor | null,
+  condition?: SQL
 ): Promise<ItemPage<Kind>> {
-  const sortOrder: SortOrder = filter.sortOrder ?? 'provider';
-  const sortKey = SORT_KEYS[sortOrder];
+  const { sortOrder = 'provider', excludedKeys } = filter;
+  const sortKey = getSortKey(sortOrder, items);
   const pageItems = await selectItems(scope, filter.kind, {
     where: and(
       // A sort index serves only a query that states its kind and its condition.
@@ -58,7 +72,9 @@ async function listSortedPage<Kind extends ContentKind>(
       cursor
         ? sql`(${sortKey}) > (SELECT ${sortKey} FROM items WHERE position = ${cursor.position})`
         : undefined,
-      matchFirstVersions(scope, filter)
+      condition,
+      excludedKeys && notInArray(getMergeKey<Column>(scope, items), selectValues(excludedKeys)),
+      matchFirstVersions(scope, filter, sortOrder)
     ),
     orderBy: [sortKey],
     limit: PAGE_SIZE,

@@ -35,6 +35,8 @@ type Playable = { streamUrl: string; streamOptions: StreamOptions | null };
 type Titled = {
   title: string;
   year: number | null;
+  /** The provider's, from 0 to 10. */
+  rating: number | null;
   translation: Translation | null;
   posterUrl: string | null;
   tmdbId: number | null;
@@ -89,6 +91,7 @@ const channelColumns = {
 };
 const titledColumns = {
   year: items.year,
+  rating: items.rating,
   translation: items.translation,
   posterUrl: items.imageUrl,
   tmdbId: items.tmdbId,

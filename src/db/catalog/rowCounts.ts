@@ -3,7 +3,7 @@ import { and, eq, notInArray, sql, type Column, type SQL } from 'drizzle-orm';
 import type { ContentKind } from '~/iptv/types';
 
 import { selectValues } from '../database';
-import { matchListed, omitsEmptySlots } from './itemFilter';
+import { matchListed, omitsEmptySlots, type CategoryFilter } from './itemFilter';
 import { categories, items } from './schema';
 import { getMergeKey, getMergeKeyIndex, matchUnlocked, type CatalogScope } from './scope';
 
@@ -32,6 +32,21 @@ export async function countPartlyLockedCategories(
     FROM categories
     WHERE position IN (SELECT category_position FROM items WHERE items.position IN locked_rows)`);
   return Object.fromEntries(rows);
+}
+
+/** Counts the `mergeKeys` that the list of `filter` has. */
+export async function countListedKeys(
+  scope: CatalogScope,
+  filter: CategoryFilter,
+  mergeKeys: string[]
+): Promise<number> {
+  const [keyCount] = await scope.database.get<[number]>(sql`
+    SELECT count(*) FROM json_each(${JSON.stringify(mergeKeys)}) AS merge_key
+    WHERE EXISTS (
+      SELECT 1 FROM items INDEXED BY ${getMergeKeyIndex(scope)}
+      WHERE ${getMergeKey<Column>(scope, items)} = merge_key.value
+        AND ${matchListed(scope, filter, items)} AND ${matchUnlocked(scope, items)})`);
+  return keyCount;
 }
 
 /** For each set of categories, counts the rows that All would list if only that set were visible. */

@@ -1,3 +1,4 @@
+import { runWithPreviousDatabase } from '../attach';
 import type { Database } from '../database';
 
 // A guide can give a numeric id to another channel, so such an id must keep its name.
@@ -35,13 +36,7 @@ export async function copyArchivedProgrammes(
   database: Database,
   nowSec: number
 ): Promise<void> {
-  const [filePathRow] = await previousDatabase.executeSql(
-    "SELECT file FROM pragma_database_list WHERE name = 'main'"
+  await runWithPreviousDatabase(database, previousDatabase, () =>
+    database.executeSql(INSERT_ARCHIVED_PROGRAMMES, [nowSec])
   );
-  await database.executeSql('ATTACH ? AS previous', filePathRow);
-  try {
-    await database.executeSql(INSERT_ARCHIVED_PROGRAMMES, [nowSec]);
-  } finally {
-    await database.executeSql('DETACH previous');
-  }
 }

@@ -6,7 +6,7 @@ import type { TmdbType } from '~/services/tmdb';
 export const tmdbCache = sqliteTable(
   'tmdb_cache',
   {
-    type: text().$type<TmdbType | `season-${number}`>().notNull(),
+    type: text().$type<TmdbType | 'person' | `season-${number}`>().notNull(),
     tmdbId: integer().notNull(),
     language: text().$type<Language>().notNull(),
     fetchedAt: text().notNull(),

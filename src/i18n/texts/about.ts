@@ -19,8 +19,8 @@ export const aboutTexts = {
     tr: 'Giriş bilgilerinizi veya bağlantınızı alır; neyi açıp izlediğinizi görür. Yayınlar, görseller ve rehber, listenizde belirtilen sunuculardan yüklenir.',
   },
   tmdbData: {
-    en: 'Receives the title, year or TMDB number of a movie or series that you tap, and your language.',
-    tr: 'Dokunduğunuz film veya dizinin adını, yılını ya da TMDB numarasını ve dil tercihinizi alır.',
+    en: 'Receives the name, year or TMDB number of a movie, series or cast member that you tap, and your language.',
+    tr: 'Dokunduğunuz film, dizi veya oyuncunun adını, yılını ya da TMDB numarasını ve dil tercihinizi alır.',
   },
   subtitleData: {
     en: 'Receives the title, episode and language when you search for subtitles, and your OpenSubtitles login if you sign in.',

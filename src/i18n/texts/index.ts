@@ -16,6 +16,7 @@ import { listsTexts } from './lists';
 import { loadingTexts } from './loading';
 import { parentalTexts } from './parental';
 import { pendingItemsTexts } from './pendingItems';
+import { personTexts } from './person';
 import { playerTexts } from './player';
 import { playlistsTexts } from './playlists';
 import { remindersTexts } from './reminders';
@@ -44,6 +45,7 @@ export const TEXTS_BY_AREA = {
   loading: loadingTexts,
   parental: parentalTexts,
   pendingItems: pendingItemsTexts,
+  person: personTexts,
   player: playerTexts,
   playlists: playlistsTexts,
   reminders: remindersTexts,

@@ -18,6 +18,7 @@ export type ProviderDetails = {
 };
 
 const MAX_RATING = 10;
+const SCORE_PATTERN = /^([\d.,]+)(?: ?\/ ?(\d+)| ?(%))?$/;
 const YEAR_PATTERN = /\b(?:19|20)\d\d\b/;
 const TRAILER_KEY_PATTERN = /(?:^|[?&]v=|youtu\.be\/|\/embed\/)([\w-]{11})(?:$|[?&#])/;
 
@@ -53,7 +54,14 @@ export function readTmdbId(row: JsonObject): number | null {
 }
 
 export function readRating(row: JsonObject): number | null {
-  const rating = Number(readText(row.rating));
+  return readScore(row.rating, MAX_RATING) ?? readScore(row.rating_5based, 5);
+}
+
+/** Scales `7.4`, `7,4`, `3.7/5` or `74%` to `MAX_RATING`. 0 means unrated. */
+function readScore(value: unknown, defaultScale: number): number | null {
+  const [, digits = '', scale, percentSign] = SCORE_PATTERN.exec(readText(value) ?? '') ?? [];
+  const maxScore = percentSign ? 100 : Number(scale ?? defaultScale);
+  const rating = Number(digits.replace(',', '.')) / (maxScore / MAX_RATING);
   return rating > 0 && rating <= MAX_RATING ? rating : null;
 }
 

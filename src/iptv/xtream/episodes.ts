@@ -14,6 +14,7 @@ import {
   readObject,
   readPositiveInteger,
   readText,
+  readTimeSec,
   type JsonObject,
 } from './fields';
 import { getMaskedStreamUrlPrefix, type XtreamLogin } from './urls';
@@ -70,7 +71,7 @@ function readAirDate(info: JsonObject): string | null {
 
 /** A time in the future would keep an episode new. */
 function readPastTimeSec(value: unknown): number | null {
-  const timeSec = readPositiveInteger(value);
+  const timeSec = readTimeSec(value);
   return timeSec !== null && timeSec * 1000 <= Date.now() ? timeSec : null;
 }
 

@@ -8,6 +8,9 @@ export type JsonObject = Record<string, unknown>;
 
 const ID_PATTERN = /^[\w-]+$/;
 const EXTENSION_PATTERN = /^\.?(\w+)$/;
+const DATE_TIME_PATTERN = /^(\d{4}-\d\d-\d\d)(?:[ T](\d\d:\d\d:\d\d))?/;
+// In seconds, this is the year 5138.
+const MIN_MILLISECOND_TIME = 1e11;
 const DEFAULT_VIDEO_EXTENSION = 'mp4';
 // With the `u` flag, the range matches only half of a surrogate pair, which is not valid text.
 const LONE_SURROGATE_PATTERN = /[\ud800-\udfff]/gu;
@@ -61,6 +64,14 @@ export function readNonNegativeInteger(value: unknown): number | null {
 /** For fields in which 0 means unknown. */
 export function readPositiveInteger(value: unknown): number | null {
   return readNonNegativeInteger(value) || null;
+}
+
+/** Accepts Unix time in seconds or milliseconds, and `YYYY-MM-DD hh:mm:ss`, which it reads as UTC. */
+export function readTimeSec(value: unknown): number | null {
+  const time = readPositiveInteger(value);
+  if (time !== null) return time < MIN_MILLISECOND_TIME ? time : Math.floor(time / 1000);
+  const [, date, timeOfDay = '00:00:00'] = DATE_TIME_PATTERN.exec(readText(value) ?? '') ?? [];
+  return date ? readPositiveInteger(Date.parse(`${date}T${timeOfDay}Z`) / 1000) : null;
 }
 
 export function readFlag(value: unknown): boolean {

@@ -129,6 +129,12 @@ it.each([
 it.each([
   ['movie', { added: '1700000000', rating: '7.4' }, { addedAtSec: 1700000000, rating: 7.4 }],
   ['series', { last_modified: 1700000000, rating: 8 }, { addedAtSec: 1700000000, rating: 8 }],
+  ['movie', { added: 1700000000123 }, { addedAtSec: 1700000000 }],
+  ['movie', { added: '2023-11-14 22:13:20' }, { addedAtSec: 1700000000 }],
+  ['movie', { added: '2023-11-14T22:13:20.000Z' }, { addedAtSec: 1700000000 }],
+  ['movie', { added: '0000-00-00 00:00:00' }, { addedAtSec: null }],
+  ['movie', { added: '9999999999' }, { addedAtSec: null }],
+  ['movie', { rating: '', rating_5based: 3.7 }, { rating: 7.4 }],
   ['movie', { added: '', rating: '0' }, { addedAtSec: null, rating: null }],
   ['live', { stream_type: 'radio_streams' }, { isRadio: true }],
 ])('reads from a %s row with %j the fields %j', (kind, fields, expected) => {

@@ -1,11 +1,11 @@
 import { createPasswordMasker } from '../credentials';
 import { createStreamItemId } from '../ids';
 import { createChannelRecord, createTitleRecord } from '../itemRecords';
-import { isHeading } from '../names/headings';
-import type { ContentKind, ItemRecord, StreamOptions } from '../types';
 import type { XtreamAccount } from './account';
 import type { CategoryIndex } from './categories';
 import { readImageUrl, readRating, readTmdbId, readYear } from './details';
+import { isHeading } from '../names/headings';
+import type { ContentKind, ItemRecord, StreamOptions } from '../types';
 import {
   readExtension,
   readFlag,
@@ -14,9 +14,11 @@ import {
   readObject,
   readPositiveInteger,
   readText,
+  readTimeSec,
   type JsonObject,
 } from './fields';
 import { getMaskedStreamUrlPrefix, type XtreamLogin } from './urls';
+import { DAY_SEC, getNowSec } from '../xmltv/programmes';
 
 type ItemSource = {
   kind: ContentKind;
@@ -36,6 +38,8 @@ export function createItemMapper({
 }: ItemSource): MapItemRow {
   const maskPassword = createPasswordMasker(login);
   const urlPrefix = getMaskedStreamUrlPrefix(login, kind);
+  // A time in the future would keep a title first in Recently Added. One day allows for time zones.
+  const maxAddedAtSec = getNowSec() + DAY_SEC;
 
   return (value) => {
     const row = readObject(value);
@@ -62,7 +66,8 @@ export function createItemMapper({
     item.tmdbId = readTmdbId(row);
     item.rating = readRating(row);
     // A series has only `last_modified`, which each new episode updates.
-    item.addedAtSec = readPositiveInteger(row.added) ?? readPositiveInteger(row.last_modified);
+    const addedAtSec = readTimeSec(row.added) ?? readTimeSec(row.last_modified);
+    item.addedAtSec = addedAtSec !== null && addedAtSec <= maxAddedAtSec ? addedAtSec : null;
     if (kind === 'movie')
       item.streamUrl = `${urlPrefix}${providerId}.${readExtension(row.container_extension)}`;
     return item;

@@ -72,7 +72,7 @@ describe('a tab that is not focused', () => {
     app.listItemPage.mockClear();
 
     await startBackgroundRefresh(app, [...SMALL_LIBRARY, { name: 'Polar Static', kind: 'movie' }]);
-    await findButton(/^Polar Static/);
+    await screen.findAllByRole('button', { name: /^Polar Static/ });
 
     expect(listQueriedPageKinds(app)).toEqual(['movie']);
   });

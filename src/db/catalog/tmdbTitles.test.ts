@@ -2,7 +2,7 @@ import { eq } from 'drizzle-orm';
 
 import { findItem } from './items';
 import { items } from './schema';
-import { resolveSimilarTitles } from './similarTitles';
+import { resolveTmdbTitles } from './tmdbTitles';
 import { createTmdbDetails } from '../../../test/fakes/createFakeTmdb';
 import { importEntries } from '../../../test/importEntries';
 
@@ -31,9 +31,9 @@ beforeEach(async () => {
 
 async function resolveItemTitles(...titles) {
   const source = await findItem(scope, 'movie', 'movie;General;Orbit of Ash');
-  const similarTitles = await resolveSimilarTitles(
+  const similarTitles = await resolveTmdbTitles(
     { ...scope, ...scopeChanges },
-    source,
+    { kind: 'movie', excludedGroupKey: source.groupKey },
     titles.map(createTmdbDetails)
   );
   return similarTitles.map(({ item }) => item?.title ?? null);

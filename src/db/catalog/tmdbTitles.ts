@@ -1,4 +1,6 @@
 import { sql } from 'drizzle-orm';
+import groupBy from 'lodash/groupBy';
+import keyBy from 'lodash/keyBy';
 import sortBy from 'lodash/sortBy';
 import uniq from 'lodash/uniq';
 import uniqBy from 'lodash/uniqBy';
@@ -10,10 +12,10 @@ import type { Database } from '../database';
 import type { CatalogScope, Movie, Series } from './items';
 import { listItemsAt } from './search';
 
-/** `item` is null when the playlist does not have the title. */
-export type SimilarTitle = TmdbTitle & { item: Movie | Series | null };
+type TitleFilter = { kind: 'movie' | 'series'; excludedGroupKey?: string };
 
-type SourceItem = Pick<Movie | Series, 'kind' | 'groupKey'>;
+/** `item` is null when the playlist does not have the title. */
+export type ResolvedTitle = TmdbTitle & { kind: TitleFilter['kind']; item: Movie | Series | null };
 
 type TitleVersion = { titleIndex: number; position: number };
 
@@ -32,40 +34,39 @@ const MAX_EXTRA_CHARACTER_COUNT = 8;
  * Pairs each of `titles` with its item in the catalog. Those that have one come first. A title whose
  * versions are all hidden or locked is omitted, so that it does not appear as an unavailable one.
  */
-export async function resolveSimilarTitles(
+export async function resolveTmdbTitles(
   scope: CatalogScope,
-  source: SourceItem,
+  filter: TitleFilter,
   titles: TmdbTitle[]
-): Promise<SimilarTitle[]> {
-  const versions = await listTitleVersions(scope.database, source, titles);
+): Promise<ResolvedTitle[]> {
+  const versions = await listTitleVersions(scope.database, filter, titles);
   const versionPositions = versions.map(({ position }) => position);
-  const unlockedItems = await listItemsAt(scope, source.kind, versionPositions);
-  const listedItems = unlockedItems.filter(
-    ({ categoryId }) => !scope.hiddenCategoryIds.includes(categoryId)
-  );
+  const unlockedItems = await listItemsAt(scope, filter.kind, versionPositions);
+  const hiddenCategoryIds = new Set(scope.hiddenCategoryIds);
+  const listedItems = unlockedItems.filter(({ categoryId }) => !hiddenCategoryIds.has(categoryId));
+  const itemsByPosition = keyBy(listedItems, 'position');
+  const versionsByTitle = groupBy(versions, 'titleIndex');
 
-  const similarTitles = titles.flatMap((title, index) => {
-    const positions = versions.flatMap((version) =>
-      version.titleIndex === index ? version.position : []
-    );
-    const item = listedItems.find(({ position }) => positions.includes(position)) ?? null;
-    return item || positions.length === 0 ? { ...title, item } : [];
+  const resolvedTitles = titles.flatMap((title, index) => {
+    const titleVersions = versionsByTitle[index] ?? [];
+    const [item = null] = titleVersions.flatMap(({ position }) => itemsByPosition[position] ?? []);
+    return item || titleVersions.length === 0 ? { ...title, kind: filter.kind, item } : [];
   });
-  const distinctTitles = uniqBy(similarTitles, ({ id, item }) => item?.groupKey ?? id);
+  const distinctTitles = uniqBy(resolvedTitles, ({ id, item }) => item?.groupKey ?? id);
   return sortBy(distinctTitles, ({ item }) => item === null);
 }
 
 /** Includes hidden and locked versions. */
 async function listTitleVersions(
   database: Database,
-  source: SourceItem,
+  filter: TitleFilter,
   titles: TmdbTitle[]
 ): Promise<TitleVersion[]> {
-  const candidates = await listCandidates(database, source, titles);
+  const candidates = await listCandidates(database, filter, titles);
   return candidates.flatMap(([titleIndex, position, title, year, providerTmdbId]) => {
-    const similar = titles[titleIndex];
+    const tmdbTitle = titles[titleIndex];
     const isVersion =
-      similar && (providerTmdbId === similar.id || isTitleMatch({ title, year }, similar));
+      tmdbTitle && (providerTmdbId === tmdbTitle.id || isTitleMatch({ title, year }, tmdbTitle));
     return isVersion ? { titleIndex, position } : [];
   });
 }
@@ -73,12 +74,12 @@ async function listTitleVersions(
 /** Returns the items that have the year of one of `titles`, and either its id or its words. */
 async function listCandidates(
   database: Database,
-  source: SourceItem,
+  filter: TitleFilter,
   titles: TmdbTitle[]
 ): Promise<CandidateRow[]> {
   const columns = sql`title_index, items.position, items.title, items.year, items.tmdb_id`;
   const isCompatible = sql`(items.year IS NULL OR abs(items.year - searches.year) <= ${YEAR_TOLERANCE})
-    AND items.kind = ${source.kind} AND items.group_key <> ${source.groupKey}`;
+    AND items.kind = ${filter.kind} AND items.group_key <> ${filter.excludedGroupKey ?? ''}`;
   return database.values<CandidateRow>(sql`
     WITH searches AS MATERIALIZED (
       SELECT key AS title_index, value->>'id' AS id, value->>'year' AS year,
