@@ -1,4 +1,4 @@
-import { asc, gt } from 'drizzle-orm';
+import { asc, eq, gt } from 'drizzle-orm';
 
 import type { CategoryRecord } from '~/iptv/types';
 
@@ -13,6 +13,13 @@ export type CatalogCategory = Pick<CategoryRecord, 'id' | 'kind' | 'name' | 'isA
 
 // Bounds one JavaScript task when a playlist has thousands of categories.
 const CATEGORIES_PER_READ = 500;
+
+export function findCategory(
+  database: Database,
+  categoryId: string
+): Promise<CatalogCategory | undefined> {
+  return database.select().from(categories).where(eq(categories.id, categoryId)).get();
+}
 
 /** Returns the categories in provider order. */
 export async function listCategories(database: Database): Promise<CatalogCategory[]> {

@@ -53,6 +53,10 @@ const STORE_SHARED_URL_CATEGORIES = `
   SELECT shared_urls.stream_url, category_position
   FROM shared_urls CROSS JOIN items ON items.id = item_id`;
 
+const MARK_SHARED_ITEMS = `
+  UPDATE items SET is_shared = TRUE
+  WHERE id IN (${REPEATED_ITEM_IDS} UNION ALL SELECT item_id FROM shared_urls)`;
+
 // NOT INDEXED reads the table in order. An index would read each row from another page.
 const COUNT_CATEGORY_ITEMS = `
   UPDATE categories SET item_count = counts.item_count, group_count = counts.group_count
@@ -75,6 +79,7 @@ const STATEMENTS = [
   NUMBER_REPEATED_EPISODES,
   STORE_SHARED_URLS,
   STORE_SHARED_URL_CATEGORIES,
+  MARK_SHARED_ITEMS,
   ...GROUP_KEY_STATEMENTS,
   COUNT_CATEGORY_ITEMS,
   DELETE_EMPTY_CATEGORIES,

@@ -5,6 +5,7 @@ import type { ContentKind } from '~/iptv/types';
 
 import { selectValues } from '../database';
 import { createPage, PAGE_SIZE, type Page } from '../paging';
+import { findCategory } from './categories';
 import { getSortKey, matchFirstVersions, type ItemFilter } from './itemFilter';
 import { selectItems, type CatalogScope, type ItemByKind } from './items';
 import { IS_SORTABLE, items } from './schema';
@@ -23,6 +24,9 @@ const RANKING_CONDITIONS = {
   added: lt(items.addedSortKey, 0),
   rating: lt(items.ratingSortKey, toRatingSortKey(AVERAGE_RATING)),
 };
+
+// Sorting a smaller category is faster than finding its rows in the index of the whole kind.
+const MIN_INDEXED_ITEM_COUNT = 400;
 
 /** Returns the page after `cursor`. */
 export function listItemPage<Kind extends ContentKind>(
@@ -67,8 +71,7 @@ async function listSortedPage<Kind extends ContentKind>(
   const sortKey = getSortKey(sortOrder, items);
   const pageItems = await selectItems(scope, filter.kind, {
     where: and(
-      // A sort index serves only a query that states its kind and its condition.
-      sortOrder === 'provider' ? undefined : and(eq(items.kind, filter.kind), IS_SORTABLE),
+      await matchSortIndex(scope, filter),
       cursor
         ? sql`(${sortKey}) > (SELECT ${sortKey} FROM items WHERE position = ${cursor.position})`
         : undefined,
@@ -80,6 +83,17 @@ async function listSortedPage<Kind extends ContentKind>(
     limit: PAGE_SIZE,
   });
   return createPage(pageItems, ({ position }) => ({ position }));
+}
+
+/** Returns the condition without which SQLite does not use the index of `sortOrder`. */
+async function matchSortIndex(
+  { database }: CatalogScope,
+  { kind, categoryId, sortOrder = 'provider' }: ItemFilter
+): Promise<SQL | undefined> {
+  if (sortOrder === 'provider') return undefined;
+  const category = categoryId === null ? undefined : await findCategory(database, categoryId);
+  if (category && category.itemCount < MIN_INDEXED_ITEM_COUNT) return undefined;
+  return and(eq(items.kind, kind), IS_SORTABLE);
 }
 
 async function listMatchPage<Kind extends ContentKind>(

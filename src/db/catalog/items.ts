@@ -1,11 +1,12 @@
 import { and, asc, eq, inArray, not, sql, type SQL } from 'drizzle-orm';
-import type { SelectedFields } from 'drizzle-orm/sqlite-core';
+import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
 import uniqBy from 'lodash/uniqBy';
 
 import type { Quality, Translation } from '~/iptv/names/tags';
 import { SPECIALS_SEASON, type ContentKind, type StreamOptions } from '~/iptv/types';
 
 import { selectValues } from '../database';
+import { readRows } from '../readRows';
 import { categories, items } from './schema';
 import { episodes } from './schema.episodes';
 import { getMergeKey, matchUnlocked, matchVisible, type CatalogScope } from './scope';
@@ -113,15 +114,16 @@ export async function selectItems<Kind extends ContentKind>(
   kind: Kind,
   { where, orderBy = [], limit = UNLIMITED }: ItemSelection
 ): Promise<ItemByKind[Kind][]> {
-  const columns: SelectedFields = getColumnsByKind(scope)[kind];
-  const rows = (await scope.database
+  const columns: Record<string, SQLiteColumn | SQL> = getColumnsByKind(scope)[kind];
+  const query = scope.database
     .select(columns)
     .from(items)
     // CROSS JOIN keeps `items` as the outer loop, so that its index provides the order.
     .crossJoin(categories)
     .where(and(where, matchUnlocked(scope, items), eq(categories.position, items.categoryPosition)))
     .orderBy(...orderBy)
-    .limit(limit)) as ItemRow<ContentKind>[];
+    .limit(limit);
+  const rows = (await readRows(columns, query)) as ItemRow<ContentKind>[];
 
   const getKey = (row: ItemRow<ContentKind>) => getMergeKey(scope, row);
   const summaries = await summarizeVersions(scope, rows.map(getKey));

@@ -12,6 +12,7 @@ import { searchWords } from './schema';
 export const MIN_CORRECTED_WORD_LENGTH = 4;
 const MAX_CORRECTED_WORD_LENGTH = 24;
 const MAX_CORRECTED_WORD_COUNT = 8;
+const MAX_JOINED_WORD_COUNT = 8;
 const MIN_SPLIT_LENGTH = 2;
 
 const NUMBERED_WORD_PATTERN = /^(\D+)(\d+)$/;
@@ -44,11 +45,13 @@ function joinTerms(terms: string[][]): string {
   return uniq(terms.map((alternatives) => `(${alternatives.join(' OR ')})`)).join(' AND ');
 }
 
-/** `tv 8` also matches `TV8`, and `trt1` also matches `TRT 1`. */
+/** `tv 8` also matches `TV8`, `g.o.r.a` `GORA`, and `trt1` `TRT 1`. */
 function listSpellings(words: string[], index: number): string[] {
   const word = words[index] ?? '';
   const spellings = [`"${word}"*`];
   if (index > 0) spellings.push(`"${words[index - 1]}${word}"*`);
+  if (index > 1 && index < MAX_JOINED_WORD_COUNT)
+    spellings.push(`"${words.slice(0, index + 1).join('')}"*`);
   const [, letters, digits] = NUMBERED_WORD_PATTERN.exec(word) ?? [];
   if (digits) spellings.push(`("${letters}" AND "${digits}"*)`);
   return spellings;

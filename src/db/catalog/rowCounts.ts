@@ -7,16 +7,32 @@ import { matchListed, omitsEmptySlots, type CategoryFilter } from './itemFilter'
 import { categories, items } from './schema';
 import { getMergeKey, getMergeKeyIndex, matchUnlocked, type CatalogScope } from './scope';
 
+// Pages share the connection, and run between two batches.
+const COUNT_BATCH_SIZE = 20_000;
+
 /** Counts the rows that All lists. It reads one index, because reading each row takes a second. */
-export async function countAll(scope: CatalogScope, kind: ContentKind): Promise<number> {
-  const [rowCount] = await scope.database.get<[number]>(sql`
-    SELECT count(*) FROM (
-      SELECT 1 FROM items INDEXED BY ${getMergeKeyIndex(scope)}
-      WHERE category_position IN ${selectListedCategories(scope, kind)}
+export async function countAll(
+  scope: CatalogScope,
+  kind: ContentKind,
+  batchSize = COUNT_BATCH_SIZE
+): Promise<number> {
+  const mergeKey = getMergeKey<Column>(scope, items);
+  let rowCount = 0;
+  let lastKey = '';
+  for (;;) {
+    const [endKey] = await scope.database.get<[string | null]>(sql`
+      SELECT max(key) FROM (
+        SELECT ${mergeKey} AS key FROM items WHERE key > ${lastKey} ORDER BY key LIMIT ${batchSize})`);
+    if (endKey === null) return rowCount;
+    const [batchCount] = await scope.database.get<[number]>(sql`
+      SELECT count(DISTINCT ${mergeKey}) FROM items INDEXED BY ${getMergeKeyIndex(scope)}
+      WHERE ${mergeKey} > ${lastKey} AND ${mergeKey} <= ${endKey}
+        AND +category_position IN ${selectListedCategories(scope, kind)}
         AND position NOT IN ${selectRowsLockedElsewhere(scope, kind)}
-        AND position NOT IN ${selectOmittedSlots(scope, kind)}
-      GROUP BY ${getMergeKey<Column>(scope, items)})`);
-  return rowCount;
+        AND position NOT IN ${selectOmittedSlots(scope, kind)}`);
+    rowCount += batchCount;
+    lastKey = endKey;
+  }
 }
 
 /** Counts the rows of the open categories that list a locked stream. Other counts are stored. */
@@ -87,15 +103,12 @@ function selectListedCategories(scope: CatalogScope, kind: ContentKind): SQL {
 function selectRowsLockedElsewhere(scope: CatalogScope, kind: ContentKind): SQL {
   if (scope.lockedCategoryIds.length === 0) return selectValues([]);
   return sql`(
-    SELECT position FROM items
-    WHERE id IN (
-        SELECT id FROM items GROUP BY id HAVING count(*) > 1
-        UNION ALL SELECT item_id FROM shared_urls)
-      AND +category_position IN ${selectListedCategories(scope, kind)}
+    SELECT position FROM items INDEXED BY shared_items
+    WHERE kind = ${kind} AND is_shared AND category_position IN ${selectListedCategories(scope, kind)}
       AND NOT (${matchUnlocked(scope, items)}))`;
 }
 
 function selectOmittedSlots(scope: CatalogScope, kind: ContentKind): SQL {
   if (!omitsEmptySlots(scope, { kind, categoryId: null })) return selectValues([]);
-  return sql`(SELECT position FROM items WHERE kind = ${kind} AND is_empty_slot)`;
+  return sql`(SELECT position FROM items INDEXED BY empty_slots WHERE kind = ${kind} AND is_empty_slot)`;
 }

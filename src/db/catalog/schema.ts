@@ -59,6 +59,8 @@ export const items = sqliteTable(
     isRadio: integer({ mode: 'boolean' }).notNull().default(false),
     /** An event channel that has no event at present. */
     isEmptySlot: integer({ mode: 'boolean' }).notNull().default(false),
+    /** True when another row has its id or one of its URLs, so that row's category can lock it. */
+    isShared: integer({ mode: 'boolean' }).notNull().default(false),
     imageUrl: text(),
     /** Empty for a series. */
     streamUrl: text().notNull(),
@@ -75,6 +77,12 @@ export const items = sqliteTable(
       .on(table.tmdbId)
       .where(sql`tmdb_id IS NOT NULL`),
     index('items_by_category').on(categoryPosition),
+    index('shared_items')
+      .on(kind)
+      .where(sql`is_shared`),
+    index('empty_slots')
+      .on(kind)
+      .where(sql`is_empty_slot`),
     index('items_by_kind').on(kind, position, categoryPosition),
     index('items_by_title')
       .on(kind, table.titleSortKey, position, categoryPosition)

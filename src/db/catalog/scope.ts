@@ -16,7 +16,7 @@ export type CatalogScope = {
 };
 
 /** `items`, or an alias of it. */
-export type ItemTable = Record<'id' | 'groupKey' | 'categoryPosition', Column>;
+export type ItemTable = Record<'id' | 'groupKey' | 'categoryPosition' | 'isShared', Column>;
 
 /** For work that displays nothing, such as matching after a refresh. */
 export function createFullScope(database: Database): CatalogScope {
@@ -45,9 +45,9 @@ export function matchUnlocked(scope: CatalogScope, item: ItemTable): SQL {
   const isCategoryOpen = excludeCategories(item, [...lockedCategoryIds, ...unreviewedCategoryIds]);
   if (lockedCategoryIds.length === 0) return isCategoryOpen;
   // Without `+`, SQLite searches the index once for each locked category.
-  return sql`${isCategoryOpen} AND NOT EXISTS (
+  return sql`${isCategoryOpen} AND NOT (${item.isShared} AND EXISTS (
     SELECT 1 FROM ${selectStreamCategories(item.id)}
-    WHERE +category_position IN ${selectCategoryPositions(lockedCategoryIds)})`;
+    WHERE +category_position IN ${selectCategoryPositions(lockedCategoryIds)}))`;
 }
 
 /** Returns the condition that the category of `item` is not hidden. */

@@ -102,6 +102,7 @@ describe('spelling', () => {
     ['tv 8 5', 'TV8,5'],
     ['kuzey haber', 'KUZEYHABER'],
     ['gora', 'G.O.R.A.'],
+    ['g.o.r.a', 'GORA'],
     ['spiderman', 'The Amazing Spider-Man 2'],
     ['avventura', "L'Avventura"],
     ['lavventura', 'L’Avventura'],
@@ -193,8 +194,14 @@ describe('ranking', () => {
     expect(await searchChannels(scope, 'harbor')).toEqual(['Harbor', ...createInnerMatches(499)]);
   });
 
+  it('ranks an exact title after the 500th match first', async () => {
+    const scope = await importChannels([...createInnerMatches(600), 'Harbor']);
+
+    expect(await searchChannels(scope, 'harbor')).toEqual(['Harbor', ...createInnerMatches(600)]);
+  });
+
   it('lists every match after the 500th once, in provider order', async () => {
-    const names = [...createInnerMatches(1100), 'Harbor'];
+    const names = [...createInnerMatches(1100), 'Harborview'];
 
     expect(await searchChannels(await importChannels(names), 'harbor')).toEqual(names);
   });

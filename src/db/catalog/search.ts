@@ -1,12 +1,15 @@
-import { eq, inArray, notInArray, sql, type Column } from 'drizzle-orm';
+import { inArray, notInArray, sql, type Column } from 'drizzle-orm';
 import difference from 'lodash/difference';
 import sortBy from 'lodash/sortBy';
 
 import { isEventName } from '~/iptv/names/channels';
+import { createNameKey, foldWords, getNameKeyRange, joinWords } from '~/iptv/names/nameKeys';
 import { FILTER_TOKEN_PREFIX, getSearchWords } from '~/iptv/searchText';
 import { CONTENT_KINDS, type ContentKind } from '~/iptv/types';
 
 import { selectValues } from '../database';
+import { PAGE_SIZE } from '../paging';
+import { findCategory } from './categories';
 import { matchCategoryFilter, type CategoryFilter, type ItemFilter } from './itemFilter';
 import { selectItems, type ItemByKind } from './items';
 import { createExactExpression, createTolerantExpression } from './matchExpressions';
@@ -59,7 +62,8 @@ export async function continueSearch(
   search: SearchState
 ): Promise<SearchState> {
   const matches = search.matchExpression === '' ? [] : await listMatches(scope, filter, search);
-  const rankedMatches = search.lastPosition === 0 ? [...matches].sort(compareRanks) : matches;
+  const rankedMatches =
+    search.lastPosition === 0 ? await rankMatches(scope, filter, matches) : matches;
   const positions = [...search.positions];
   const foundKeys = new Set(search.foundKeys);
   for (const { position, mergeKey } of rankedMatches) {
@@ -75,7 +79,16 @@ export async function continueSearch(
   };
 }
 
-const compareRanks = (first: Match, second: Match) => first.rank - second.rank;
+async function rankMatches(
+  scope: CatalogScope,
+  filter: SearchFilter,
+  firstBatch: Match[]
+): Promise<Match[]> {
+  // A short title such as `Up` can come after thousands of other matches.
+  const exactTitles =
+    firstBatch.length === MATCH_BATCH_SIZE ? await listExactTitles(scope, filter) : [];
+  return [...firstBatch, ...exactTitles].sort((first, second) => first.rank - second.rank);
+}
 
 /** Tolerates misspelled words only when nothing of any kind matches. */
 export async function readSearchPreviews(
@@ -202,16 +215,23 @@ async function listMatches(
   return rows.map((row) => ({ position: row[0], mergeKey: row[1], rank: row[2] }));
 }
 
+async function listExactTitles(scope: CatalogScope, filter: SearchFilter): Promise<Match[]> {
+  const name = joinWords(foldWords(filter.search ?? ''));
+  const { start, end } = getNameKeyRange(createNameKey(filter.kind, name, null));
+  const rows = await scope.database.values<[number, string]>(sql`
+    SELECT position, ${getMergeKey<Column>(scope, items)} FROM items INDEXED BY items_by_name_key
+    WHERE name_key >= ${start} AND name_key < ${end}
+      AND ${matchCategoryFilter(scope, filter, items)} AND ${matchUnlocked(scope, items)}
+    LIMIT ${PAGE_SIZE}`);
+  return rows.map(([position, mergeKey]) => ({ position, mergeKey, rank: 1 }));
+}
+
 /** Returns the token with which the index skips the matches of other categories or kinds. */
 async function getFilterToken(
   { database }: CatalogScope,
   { kind, categoryId }: CategoryFilter
 ): Promise<string> {
   if (categoryId === null) return FILTER_TOKEN_PREFIX + kind;
-  const category = await database
-    .select({ position: categories.position })
-    .from(categories)
-    .where(eq(categories.id, categoryId))
-    .get();
+  const category = await findCategory(database, categoryId);
   return FILTER_TOKEN_PREFIX + (category?.position ?? 0);
 }

@@ -148,3 +148,10 @@ describe.each([
     expect((await findChannel()).versions).toEqual(expectedSummary);
   });
 });
+
+it('counts a group once when a batch ends among its versions', async () => {
+  const names = ['Amber', 'Kuzey SD', 'Kuzey HD', 'Kuzey 4K', 'Volta'];
+  const library = await importEntries(names.map((name) => ({ name })));
+
+  expect(await countAll(library.scope, 'live', 2)).toBe(3);
+});

@@ -17,6 +17,7 @@ import type { ContentKind, ItemType } from '~/iptv/types';
 
 import type { Database } from '../database';
 import { createPage, PAGE_SIZE, type Page } from '../paging';
+import { readRows } from '../readRows';
 import { saveReferences, selectGroupReferenceIds } from './itemReferences';
 import type { ItemTarget } from './itemTargets';
 import { favorites } from './schema.favorites';
@@ -148,8 +149,9 @@ export async function listFavoritePage(
   kind: ContentKind,
   cursor: FavoriteCursor | null
 ): Promise<Page<Favorite, FavoriteCursor>> {
-  const rows = await database
-    .select({ ...getTableColumns(itemReferences), ...getTableColumns(favorites) })
+  const columns = { ...getTableColumns(itemReferences), ...getTableColumns(favorites) };
+  const query = database
+    .select(columns)
     .from(favorites)
     // CROSS JOIN keeps `favorites` as the outer loop, so that its index provides the order.
     .crossJoin(itemReferences)
@@ -164,5 +166,5 @@ export async function listFavoritePage(
     )
     .orderBy(asc(favorites.position))
     .limit(PAGE_SIZE);
-  return createPage(rows, ({ position }) => ({ position }));
+  return createPage(await readRows(columns, query), ({ position }) => ({ position }));
 }

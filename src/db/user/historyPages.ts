@@ -8,6 +8,7 @@ import type { CatalogScope, ItemByKind } from '../catalog/items';
 import { listVersions } from '../catalog/versions';
 import type { Database } from '../database';
 import { createPage, PAGE_SIZE, readResolvedPage, type Page } from '../paging';
+import { readRows } from '../readRows';
 import { listCatchupEntries } from './catchupHistory';
 import { ENTRY_COLUMNS, joinCurrentEntries, type HistoryEntry } from './history';
 import { MERGED, type Merging } from './itemReferences';
@@ -83,7 +84,7 @@ export async function listEntryPage(
   const isAfterCursor = cursor
     ? sql`(${history.updatedAt}, ${history.referenceId}) < (${cursor.updatedAt}, ${cursor.referenceId})`
     : undefined;
-  const entries = await database
+  const query = database
     .select(ENTRY_COLUMNS)
     .from(history)
     // CROSS JOIN keeps `history` as the outer loop, so that its index provides the order.
@@ -91,7 +92,7 @@ export async function listEntryPage(
     .where(and(isAfterCursor, condition, joinCurrentEntries(playlistId, merging)))
     .orderBy(desc(history.updatedAt), desc(history.referenceId))
     .limit(PAGE_SIZE);
-  return createPage(entries, getCursor);
+  return createPage(await readRows(ENTRY_COLUMNS, query), getCursor);
 }
 
 /** Like `listEntryPage`, with every catch-up programme among the entries. */
