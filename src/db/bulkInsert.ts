@@ -15,8 +15,11 @@ export type BatchPipeline = {
   waitForBatch(): Promise<void>;
 };
 
-/** A writer takes a batch after this many chunks of input, which bounds the batch's memory. */
-export const CHUNKS_PER_BATCH = 4;
+/**
+ * A writer takes a batch after this much input, which bounds the batch's memory. A smaller batch
+ * overlaps less with parsing, because each of its native calls waits for the JavaScript thread.
+ */
+export const INPUT_BYTES_PER_BATCH = 256 * 1024;
 
 // Bounds the duration of one JSON.stringify call.
 const ROWS_PER_STATEMENT = 2000;

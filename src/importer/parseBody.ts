@@ -1,3 +1,4 @@
+import { CATALOG_CHUNK_BYTES } from '~/db/catalog/writer';
 import type { FileLocation } from '~/services/files';
 import { decodeChunks } from '~/utils/decodeChunks';
 import { ImportError } from '~/utils/errors';
@@ -6,9 +7,6 @@ import type { CatalogSourceContext } from './catalogSource';
 import { readBodyChunks } from './readBodyChunks';
 
 type TextParser<Result> = { write(text: string): void; end(): Result };
-
-// Bounds one JavaScript task, which parses the name of every entry and new category of a chunk.
-const CHUNK_BYTES = 16 * 1024;
 
 const REPLACEMENT_CHARACTER = '\ufffd';
 // Up to both limits, replacement characters are damaged bytes and not a wrong encoding.
@@ -32,7 +30,7 @@ export async function parseBody<Result>(
   let replacementCount = 0;
 
   async function* readChunks(): AsyncGenerator<Uint8Array> {
-    for await (const chunk of readBodyChunks(files, location, limits, CHUNK_BYTES)) {
+    for await (const chunk of readBodyChunks(files, location, limits, CATALOG_CHUNK_BYTES)) {
       byteCount += chunk.length;
       yield chunk;
     }

@@ -1,4 +1,5 @@
 import { logErrorOnce } from './diagnostics';
+import { memoizeLast } from './memoizeParser';
 
 const NON_ASCII_PATTERN = /[^ -~]/;
 const COMBINING_MARK_PATTERN = /[\u0300-\u036f]/g;
@@ -7,13 +8,16 @@ export function isAscii(text: string): boolean {
   return !NON_ASCII_PATTERN.test(text);
 }
 
-/** Removes letter case and diacritics, so that `IŞIK`, `ışık` and `isik` are equal. */
-export function foldText(text: string): string {
+/**
+ * Removes letter case and diacritics, so that `IŞIK`, `ışık` and `isik` are equal. An import
+ * derives several keys from each title in turn, so the last result is cached.
+ */
+export const foldText = memoizeLast((text): string => {
   const lowerCaseText = text.toLowerCase();
   // `normalize` costs a JNI call on Android.
   if (isAscii(lowerCaseText)) return lowerCaseText;
   return lowerCaseText.normalize('NFD').replace(COMBINING_MARK_PATTERN, '').replaceAll('ı', 'i');
-}
+});
 
 /** Returns `text` unchanged when it is not valid percent-encoding, as in `100%`. */
 export function decodePercentEncoding(text: string): string {

@@ -8,14 +8,21 @@ export const IMPORT_PRAGMAS = [
   'PRAGMA temp_store = FILE',
 ];
 
-/**
- * Prepares a new, empty catalog for its rows. It drops the indexes of `items`, because sorting once
- * is several times faster than inserting in random order. Returns the statements that create them.
- */
+// For text keys in random order, sorting once is several times faster than inserting. The other
+// indexes grow while JavaScript parses, so the viewer does not wait for them.
+const DEFERRED_INDEX_NAMES = [
+  'items_by_id',
+  'items_by_name_key',
+  'items_by_group',
+  'items_by_title',
+];
+
+/** Prepares a new, empty catalog for its rows. Returns the statements that create its deferred indexes. */
 export async function prepareCatalog(database: Database): Promise<string[]> {
   for (const pragma of IMPORT_PRAGMAS) await database.executeSql(pragma);
   const indexes = await database.executeSql(
-    "SELECT name, sql FROM sqlite_schema WHERE type = 'index' AND tbl_name = 'items'"
+    'SELECT name, sql FROM sqlite_schema WHERE name IN (SELECT value FROM json_each(?))',
+    [JSON.stringify(DEFERRED_INDEX_NAMES)]
   );
   for (const [name] of indexes) await database.executeSql(`DROP INDEX ${name}`);
   return indexes.map(([, statement]) => String(statement));

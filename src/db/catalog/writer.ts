@@ -2,7 +2,7 @@ import noop from 'lodash/noop';
 
 import { logErrorOnce } from '~/utils/diagnostics';
 
-import { CHUNKS_PER_BATCH, createBulkInsert, type BulkInsert } from '../bulkInsert';
+import { createBulkInsert, INPUT_BYTES_PER_BATCH, type BulkInsert } from '../bulkInsert';
 import type { Database } from '../database';
 import { finalizeCatalog } from './finalize';
 import { prepareCatalog } from './prepare';
@@ -15,6 +15,11 @@ export type CatalogWriter = CatalogRows & {
 };
 
 export const ENTRIES_PER_TRANSACTION = 5000;
+
+/** Bounds one JavaScript task, which parses the name of every entry and new category of a chunk. */
+export const CATALOG_CHUNK_BYTES = 16 * 1024;
+
+const CHUNKS_PER_BATCH = INPUT_BYTES_PER_BATCH / CATALOG_CHUNK_BYTES;
 
 /** `database` must be a new, empty catalog that nothing else uses. A failure leaves it invalid. */
 export function createCatalogWriter(database: Database): CatalogWriter {

@@ -9,8 +9,9 @@ import {
   getGuideCountry,
 } from '~/iptv/xmltv/matchKeys';
 import type { XmltvChannel, XmltvProgramme } from '~/iptv/xmltv/scanner';
+import { READ_CHUNK_BYTES } from '~/services/files';
 
-import { CHUNKS_PER_BATCH, createBatchPipeline, createBulkInsert } from '../bulkInsert';
+import { createBatchPipeline, createBulkInsert, INPUT_BYTES_PER_BATCH } from '../bulkInsert';
 import type { Database } from '../database';
 import { repairSchedules } from './repairSchedules';
 import { getCompleteRange, getPreviewRange } from './storedRanges';
@@ -48,6 +49,7 @@ type GuideChannel = XmltvChannel & {
 
 const MAX_PREVIEW_PROGRAMME_COUNT = 200_000;
 const CHANNELS_PER_BATCH = 100;
+const CHUNKS_PER_BATCH = INPUT_BYTES_PER_BATCH / READ_CHUNK_BYTES;
 
 const SELECT_MATCHED_IDS = `
   SELECT value->>'id', max(is_needed) FROM json_each(?)

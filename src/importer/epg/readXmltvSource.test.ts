@@ -1,8 +1,7 @@
 import range from 'lodash/range';
 
-import { CHUNKS_PER_BATCH } from '~/db/bulkInsert';
+import { INPUT_BYTES_PER_BATCH } from '~/db/bulkInsert';
 import { DEFAULT_IMPORT_LIMITS } from '~/iptv/limits';
-import { READ_CHUNK_BYTES } from '~/services/files';
 
 import { formatChannel, formatGuide, formatProgramme } from '../../../test/formatGuide';
 import {
@@ -43,7 +42,7 @@ it('keeps no programme of a source that is truncated after several batches', asy
 });
 
 describe('order of elements', () => {
-  const BATCH_PADDING = ' '.repeat(CHUNKS_PER_BATCH * READ_CHUNK_BYTES);
+  const BATCH_PADDING = ' '.repeat(INPUT_BYTES_PER_BATCH);
   const CHANNELS = [formatChannel('other', 'Other'), formatChannel('17', 'Kuzey News')];
 
   const formatHour = (channelId, title, hour) =>

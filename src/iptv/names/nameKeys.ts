@@ -1,4 +1,4 @@
-import { isAscii } from '~/utils/text';
+import { foldText, isAscii } from '~/utils/text';
 
 import type { ContentKind } from '../types';
 
@@ -7,22 +7,21 @@ import type { ContentKind } from '../types';
 const QUALIFIER_SEPARATOR = '|';
 const CHARACTER_AFTER_SEPARATOR = '}';
 
-// Accents and the emoji selector. The marks of other scripts distinguish words, so they stay.
-const IGNORED_MARK_PATTERN = /[\u0300-\u036f]|\ufe0f/g;
-const SPECIAL_CHARACTER_PATTERN = /[^A-Za-z\d ]/;
+const EMOJI_SELECTOR = '\ufe0f';
+const SPECIAL_CHARACTER_PATTERN = /[^a-z\d ]/;
 const ASCII_SEPARATOR_PATTERN = /[^a-z\d+]+/g;
+// The marks that `foldText` leaves distinguish words of other scripts.
 const SEPARATOR_PATTERN = /[^\p{L}\p{N}\p{M}+]+/gu;
 const NON_NUMERIC_SPACE_PATTERN = / (?!\d)|(?<!\d) /g;
 
 /** Returns the words of `text` without case, accents and punctuation, joined by spaces. */
 export function foldWords(text: string): string {
-  // An import calls this for every name, and most need neither `normalize` nor a Unicode pattern.
-  if (!SPECIAL_CHARACTER_PATTERN.test(text)) return text.toLowerCase().trim();
-  const letters = isAscii(text)
-    ? text
-    : text.normalize('NFKD').replace(IGNORED_MARK_PATTERN, '').replaceAll('ı', 'i');
-  const separatorPattern = isAscii(letters) ? ASCII_SEPARATOR_PATTERN : SEPARATOR_PATTERN;
-  return letters.toLowerCase().replace(separatorPattern, ' ').trim();
+  const foldedText = foldText(text);
+  // An import calls this for every name, and most need no Unicode pattern.
+  if (!SPECIAL_CHARACTER_PATTERN.test(foldedText)) return foldedText.trim();
+  if (isAscii(foldedText)) return foldedText.replace(ASCII_SEPARATOR_PATTERN, ' ').trim();
+  const letters = foldText(text.normalize('NFKD')).replaceAll(EMOJI_SELECTOR, '');
+  return letters.replace(SEPARATOR_PATTERN, ' ').trim();
 }
 
 /** Keeps only the spaces between digits: `tv 8` equals `tv8`, but `tv 8 5` is not `tv 85`. */
