@@ -27,6 +27,7 @@ export async function openXtreamClient(
     userAgent: getUserAgent(playlist),
     onUserAgentChange: (workingUserAgent) =>
       updatePlaylist(userDatabase, playlistId, { workingUserAgent }),
+    textEncoding: playlist.textEncoding,
     signal,
   });
 }

@@ -41,6 +41,8 @@ export type XtreamClientOptions = {
   userAgent: string;
   /** Called when the provider refused `userAgent` and accepted the alternate one. */
   onUserAgentChange: (userAgent: string) => void | Promise<void>;
+  /** A `TextDecoder` label. Defaults to UTF-8. */
+  textEncoding?: string;
   timeoutMs?: number;
   signal?: AbortSignal;
 };
@@ -53,11 +55,12 @@ export function createXtreamClient({
   login,
   userAgent,
   onUserAgentChange,
+  textEncoding,
   timeoutMs = PROVIDER_TIMEOUT_MS,
   signal,
 }: XtreamClientOptions): XtreamClient {
   const http = createAxios({
-    responseType: 'text',
+    responseType: 'arraybuffer',
     // Each URL holds the password, and OkHttp has a disk cache. For iOS, see withIosNetworkPrivacy.
     headers: { 'Cache-Control': 'no-store' },
   });
@@ -71,7 +74,7 @@ export function createXtreamClient({
     const timeoutSignal = AbortSignal.timeout(timeoutMs);
     const sizeController = new AbortController();
     const { data } = await http
-      .get<string>(url, {
+      .get<ArrayBuffer>(url, {
         headers: { 'User-Agent': requestUserAgent },
         signal: AbortSignal.any(compact([signal, timeoutSignal, sizeController.signal])),
         maxContentLength: maxBytes,
@@ -90,8 +93,8 @@ export function createXtreamClient({
         // A body that is cut off also has a response, with status 200.
         throw status && status !== 200 ? new HttpStatusError(status) : error;
       });
-    // `trim` also removes a byte order mark.
-    const json = parseJson(data.trim());
+    // A PHP panel can send several byte order marks, which `trim` removes.
+    const json = parseJson(new TextDecoder(textEncoding).decode(data).trim());
     if (json === undefined) throw new UnexpectedBodyError('invalid-format', 'Response is not JSON');
     return json;
   }

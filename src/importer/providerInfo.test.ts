@@ -1,4 +1,5 @@
 import { findEpisode, listSeasons } from '~/db/catalog/episodes';
+import { updatePlaylist } from '~/db/user/playlists';
 
 import { importPlaylist } from './importPlaylist';
 import { ensureSeriesEpisodes, loadProviderDetails } from './providerInfo';
@@ -114,4 +115,14 @@ it('returns no details for an M3U playlist', async () => {
   const m3uPlaylistId = await addM3uPlaylist(storage, getDemoPlaylistUrl(), 'Link');
 
   expect(await loadProviderDetails(storage, m3uPlaylistId, MOVIE)).toBeNull();
+});
+
+it("decodes details with the playlist's text encoding", async () => {
+  await updatePlaylist(storage.userDatabase, playlistId, { textEncoding: 'windows-1254' });
+  const body = Buffer.from('{"info":{"genre":"Sava\xfe"}}', 'latin1');
+  provider.bodiesByPath.set('/player_api.php', body);
+
+  expect(await loadProviderDetails(storage, playlistId, MOVIE)).toMatchObject({
+    genres: ['Savaş'],
+  });
 });
