@@ -11,19 +11,22 @@ export type EpisodeName = {
   remainder: string;
 };
 
-const SEASON = '(?:season|sezon|staffel|saison|seizoen|temporada|stagione)';
+const SEASON =
+  '(?:season|sezon(?:a|ul)?|staffel|saison|seizoen|temporada|stagione|säsong|сезон|الموسم)';
 const PART = 'b[oö]l[uü]m';
-const EPISODE = `(?:[eé]p[iİ]sod(?:e|io)|${PART}|folge|aflevering|cap[ií]tulo)`;
+const EPISODE = `(?:[eé]p[iİ][sz][oó]d(?:e|io|a|ul)|${PART}|blm|folge|aflevering|cap[ií]tulo|odcinek|avsnitt|серия|الحلقة)`;
 const GAP = '[\\s.,_:|-]*';
-const WORD_START = '(?:\\b|_)';
+// `\b` finds no word that starts with a non-ASCII letter or follows an underscore.
+const WORD_START = '(?<![a-z\\d])';
 
 // Turkish puts a number before its word or after it: `2. Sezon`, `Sezon 2`.
-const ORDINAL_SEASON = `(?<season>\\d{1,2})\\.\\s*(?:${SEASON}|s(?![^\\s.,_:|-]))`;
+const ORDINAL_SEASON = `(?<season>\\d{1,2})[.ªº°]\\s*(?:${SEASON}|s(?![^\\s.,_:|-]))`;
 const UNDOTTED_SEASON = `(?<season>\\d{1,2})\\s*${SEASON}`;
 const NUMBERED_SEASON = `(?:${SEASON}${GAP}|s)(?<season>\\d{1,4})(?!\\d)`;
 const ORDINAL_EPISODE = `(?<number>\\d{1,5})\\.?\\s*${EPISODE}`;
 // An air date such as `09.03.2024` can follow the word.
 const NUMBERED_EPISODE = `${EPISODE}${GAP}(?<number>\\d{1,5})\\b(?!\\.\\d\\d\\.)`;
+const ABBREVIATED_EPISODE = '(?:e|ep\\.? ?)(?<number>\\d{1,5})\\b';
 // Separators, and tags such as `Dublaj`.
 const INFIX = '(?<infix>\\D{0,30}?)';
 // `Kuzey Destanı 1. Bölüm (2010)` and `12x12 (2018)` are movies.
@@ -33,10 +36,11 @@ const compilePatterns = (patterns: string[]) =>
   patterns.map((pattern) => new RegExp(WORD_START + pattern, 'i'));
 
 const EXPLICIT_PATTERNS = compilePatterns([
-  `s(?<season>\\d{1,4})${GAP}(?:e|ep ?|bl ?|b(?=\\d\\d))(?<number>\\d{1,5})`,
+  `s(?<season>\\d{1,4})${GAP}(?:x?e|ep\\.? ?|bl ?|b(?=\\d\\d))(?<number>\\d{1,5})`,
   ...[ORDINAL_SEASON, NUMBERED_SEASON, UNDOTTED_SEASON].flatMap((season) => [
     `${season}${INFIX}${ORDINAL_EPISODE}`,
     `${season}${INFIX}${NUMBERED_EPISODE}`,
+    `${season}${GAP}${ABBREVIATED_EPISODE}`,
     `${NUMBERED_EPISODE}${INFIX}${WORD_START}${season}`,
     `${ORDINAL_EPISODE}${INFIX}${WORD_START}${season}`,
   ]),
@@ -47,6 +51,9 @@ const ON_DEMAND_PATTERNS = [
   // In `Yıldız Yolu 4 Bölüm 2` and `Yıldız Yolu 4 Episode IV`, the number belongs to the title.
   ...compilePatterns([
     `(?<number>\\d{1,5})(?:\\.\\s*${EPISODE}|\\s*${PART})(?!\\s\\d{1,3}(?:\\s|$))${NO_YEAR_AFTER}`,
+    // The Spanish and Portuguese code, and the British word for a season.
+    't(?<season>\\d{1,2}) ?e(?<number>\\d{2,3})\\b',
+    `series (?<season>\\d{1,2})${GAP}${NUMBERED_EPISODE}`,
   ]),
 ];
 
@@ -61,6 +68,7 @@ const SERIES_PATH_PATTERNS = [
   ...compilePatterns([
     NUMBERED_EPISODE,
     ORDINAL_EPISODE,
+    ABBREVIATED_EPISODE,
     '(?<season>\\d{1,2})x(?<number>\\d{1,3})\\b',
   ]),
 ];
@@ -76,7 +84,7 @@ const PATTERNS_BY_EVIDENCE = {
 export type EpisodeEvidence = keyof typeof PATTERNS_BY_EVIDENCE;
 
 // Every pattern above contains one of these, so one test rules out most channels and movies.
-const MARKER_PART_PATTERN = new RegExp(`(?:[ebx]|(?:ep|bl) ?)\\d|${EPISODE}`, 'i');
+const MARKER_PART_PATTERN = new RegExp(`(?:[ebx]|(?:ep\\.?|bl) ?)\\d|${EPISODE}`, 'i');
 
 const SEASON_SUFFIX_PATTERN = new RegExp(
   `(?:\\b(?:${SEASON}\\s*|s)(\\d{1,2})|\\b(\\d{1,2})\\.?\\s*${SEASON})[)\\]]?$`,
@@ -85,7 +93,7 @@ const SEASON_SUFFIX_PATTERN = new RegExp(
 const SEASON_SEPARATORS = ' |:([-';
 const INFIX_SEPARATOR_PATTERN = /[\s.,_:|/()[\]–-]+/g;
 const AIR_DATE_PATTERN = /\(?\b\d{1,2}[./]\d{1,2}[./]\d{4}\b\)?/;
-const LEADING_SEPARATOR_PATTERN = /^(?:-?e\d+)*[\s.:|_)\]–-]*/i;
+const LEADING_SEPARATOR_PATTERN = /^(?:-?e\d+)*[\s.:|_)\]–—-]*/i;
 
 export function parseEpisodeName(name: string, evidence: EpisodeEvidence): EpisodeName | null {
   if (evidence !== 'seriesPath' && !MARKER_PART_PATTERN.test(name)) return null;

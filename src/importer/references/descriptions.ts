@@ -1,4 +1,5 @@
 import compact from 'lodash/compact';
+import groupBy from 'lodash/groupBy';
 import pick from 'lodash/pick';
 
 import { findListings, listExclusiveEpgChannelIds, type Listing } from '~/db/catalog/listings';
@@ -7,6 +8,7 @@ import type { ItemReference } from '~/db/user/itemReferences';
 import { getCatalogItemId, getTargetKind } from '~/db/user/itemTargets';
 import { parseCategoryName } from '~/iptv/names/categories';
 import { parseChannelName } from '~/iptv/names/channels';
+import { normalizeName } from '~/iptv/names/normalizeName';
 import { parseTitleName } from '~/iptv/names/titles';
 import { logError } from '~/utils/diagnostics';
 
@@ -39,11 +41,12 @@ export const NAME_FIELDS = [
 function addNameKey(description: Omit<Description, 'nameKey'>): Description {
   const { kind, providerName, categoryName, epgChannelId, year } = description;
   if (providerName === null) return { ...description, nameKey: '' };
+  const name = normalizeName(providerName);
   const category = parseCategoryName(kind, categoryName);
   const { nameKey } =
     kind === 'live'
-      ? parseChannelName(providerName, category, epgChannelId)
-      : parseTitleName(providerName, category, year);
+      ? parseChannelName(name, category, epgChannelId)
+      : parseTitleName(name, category, year);
   return { ...description, nameKey: nameKey ?? '' };
 }
 
@@ -72,10 +75,12 @@ export async function describeReferences(
     epgChannelIds.length > 0 ? listExclusiveEpgChannelIds(catalog, epgChannelIds) : []
   );
 
+  const listingsById = groupBy(listings, 'id');
+
   function describeReference(reference: ItemReference): Description {
     const id = getCatalogItemId(reference);
     const wasListed = reference.groupKey !== null;
-    const listing = wasListed ? listings.find((candidate) => candidate.id === id) : undefined;
+    const listing = wasListed ? listingsById[id]?.[0] : undefined;
     const names = reference.providerName === null && listing ? listing : reference;
     return addNameKey({
       ...pick(names, NAME_FIELDS),

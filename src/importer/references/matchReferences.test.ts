@@ -62,6 +62,19 @@ describe('a favorite channel', () => {
     expect(await listFavoriteNames(library)).toEqual(['TR: Kuzey']);
   });
 
+  it('stays the same channel when an earlier release stored its name with an HTML entity', async () => {
+    const rows = [createChannel(1, 'Tuz &amp; Kor')];
+    const library = await importApiRows(rows);
+    await addFavoriteVersions(library, ['Tuz & Kor']);
+    await library.storage.userDatabase.executeSql('UPDATE item_references SET provider_name = ?', [
+      'Tuz &amp; Kor',
+    ]);
+
+    await library.refreshRows([{ ...rows[0], id: 2 }]);
+
+    expect(await listFavoriteNames(library)).toEqual(['Tuz & Kor']);
+  });
+
   it('stays the same channel when it is saved from a screen that predates the refresh', async () => {
     const library = await importApiRows(ROWS);
     const targets = await describeVersions(library, ['Volta']);

@@ -22,6 +22,22 @@ it.each([
   ['Pines S01B07', 'live', 1, 7],
   ['Pines S01 BL07', 'live', 1, 7],
   ['Pines Staffel 2 Folge 3', 'live', 2, 3],
+  ['Pines S01 EP.03', 'live', 1, 3],
+  ['Pines S01xE05', 'live', 1, 5],
+  ['Pines_S01E02_720p', 'live', 1, 2],
+  ['Pines — S01E02 — Pilot', 'live', 1, 2],
+  ['Pines Season 1 - Ep. 5', 'live', 1, 5],
+  ['Pines Season 01 E05', 'live', 1, 5],
+  ['Pines 1. Sezon 3. Blm', 'live', 1, 3],
+  ['Pines 2ª Temporada Episódio 4', 'live', 2, 4],
+  ['Pines Sezona 2 Epizoda 4', 'live', 2, 4],
+  ['Pines 2 сезон 5 серия', 'live', 2, 5],
+  ['Pines Сезон 2 Серия 5', 'live', 2, 5],
+  ['Pines الموسم 2 الحلقة 5', 'live', 2, 5],
+  ['Pines T02E06', 'movie', 2, 6],
+  ['Pines Series 2 Episode 3', 'movie', 2, 3],
+  ['Pines E05', 'series', 1, 5],
+  ['Pines - Ep. 7', 'series', 1, 7],
   ['Pines S02 Pines - S02E03', 'series', 2, 3],
   ['Pines 8.Bölüm', 'movie', 1, 8],
   ['Pines 1x02', 'movie', 1, 2],
@@ -50,6 +66,7 @@ it.each([
   ['movie', { name: '12x12 (2018)', kind: 'movie' }],
   ['movie', { name: 'Star Road 4 Episode IV', kind: 'movie' }],
   ['movie', { name: 'Destan: Bölüm 2', kind: 'movie' }],
+  ['movie', { name: 'Star Road Ep. 4', kind: 'movie' }],
   ['live', { name: 'Arena S1 B1', url: 'http://a/arena.m3u8' }],
   ['live', { name: 'Lodos (2160)', url: 'http://a/lodos.m3u8' }],
   ['live', { name: 'Lodos (2020)', url: 'http://a/a.mp4', attributes: 'tvg-id="Lodos.tr@SD"' }],
@@ -211,4 +228,27 @@ it('joins a series whose groups differ by a season suffix', () => {
 
 it('gives no name key to a channel that has only the file name of a manifest', () => {
   expect(mapEntry({ name: '', url: 'http://a/news/index.m3u8' }).item.nameKey).toBeNull();
+});
+
+it('ignores terminal color codes in every line', () => {
+  const playlist = formatPlaylist([{ name: 'Pines S01E02', kind: 'series' }]);
+  const coloredPlaylist = playlist.replace(/\S+/g, '\x1b[1;32m$&\x1b[0m');
+
+  expect(mapM3u(coloredPlaylist)).toEqual(mapM3u(playlist));
+});
+
+it.each([
+  ['Salt &amp; Ember', 'Salt & Ember'],
+  ['Raven&#039;s Ferry', "Raven's Ferry"],
+  ["Raven\\'s Ferry", "Raven's Ferry"],
+  ['R&B; Soul', 'R&B; Soul'],
+])('unescapes the name %j as %j', (name, expectedTitle) => {
+  expect(mapEntry({ name, kind: 'movie' }).item.title).toBe(expectedTitle);
+});
+
+it('does not split a group at the semicolon of an HTML entity', () => {
+  expect(mapEntry({ name: 'Vadi', group: 'Kids &amp; Family' }).item).toMatchObject({
+    category: { name: 'Kids & Family' },
+    otherCategories: [],
+  });
 });

@@ -4,7 +4,7 @@ import { replaceUrlsWithFileNames } from '~/utils/urls';
 
 import type { MaskPassword } from '../credentials';
 import { parseEpisodeRemainder, splitSeasonSuffix, type EpisodeName } from '../episodeNames';
-import { createNamedItemId, createStreamItemId } from '../ids';
+import { createEpisodeKey, createNamedItemId, createStreamItemId } from '../ids';
 import { createChannelRecord, createTitleRecord } from '../itemRecords';
 import { normalizeName } from '../names/normalizeName';
 import { parseTitleName } from '../names/titles';
@@ -27,7 +27,7 @@ type SeriesSource = { seriesName: string; group: Group; episodeLanguage: string 
 type ParsedSeries = SeriesSource & { item: ItemRecord; season: number | null };
 
 const MAX_CACHED_GROUP_COUNT = 10_000;
-const MARKER_SEPARATORS = ' _([|:–-';
+const MARKER_SEPARATORS = ' _([|:–—-';
 
 export function createM3uEntryMapper(
   maskPassword: MaskPassword,
@@ -65,7 +65,7 @@ export function createM3uEntryMapper(
       item: lastSeries.item,
       episode: {
         seriesId: lastSeries.item.id,
-        key: `s${season}e${number}`,
+        key: createEpisodeKey(season, number),
         season,
         number,
         title,

@@ -6,6 +6,9 @@ export type TextSink = {
   end(): void;
 };
 
+// A list that was saved from a terminal has these around names and URLs.
+const COLOR_CODE_PATTERN = /\x1b\[[\d;]*[mK]/g;
+
 /** Calls `onLine` with each trimmed, non-blank line. Lines end in LF, CRLF or CR. */
 export function createLineSplitter(limits: ImportLimits, onLine: (line: string) => void): TextSink {
   let partialLine = '';
@@ -13,8 +16,9 @@ export function createLineSplitter(limits: ImportLimits, onLine: (line: string) 
   function emitLine(rawLine: string): void {
     if (rawLine.length > limits.maxLineLength)
       throw createLimitError(limits, 'maxLineLength', rawLine.length);
+    const text = rawLine.includes('\x1b') ? rawLine.replace(COLOR_CODE_PATTERN, '') : rawLine;
     // `trim` also removes a byte order mark.
-    const line = rawLine.trim();
+    const line = text.trim();
     if (line !== '') onLine(line);
   }
 

@@ -2,6 +2,7 @@ import type { ContentKind } from '../types';
 import { isFeedTag, splitFeedTags } from './feedTags';
 import { parseHeading } from './headings';
 import { createNameKey, foldWords, joinWords } from './nameKeys';
+import { normalizeName } from './normalizeName';
 import { findPrefixOrJoinedCode, removeSpacedCode, trimOrnaments } from './prefixes';
 import {
   findRegionWords,
@@ -51,7 +52,8 @@ const TOPIC_CODE_PATTERN = /^(?:hr horse racing|mu music|ki kids)\b/;
 
 /** It is slow beside the rules for items, so call it once for each category. */
 export function parseCategoryName(kind: ContentKind, providerName: string | null): CategoryName {
-  const name = providerName ?? '';
+  // A stored name can be from an earlier version of `normalizeName`.
+  const name = normalizeName(providerName ?? '');
   const { rest, prefixCode, prefixTags } = splitPrefixes(parseHeading(name) || name);
   const { text, tagWords: suffixTags } = splitFeedTags(rest);
   const tagWords = [...prefixTags, ...suffixTags];

@@ -7,6 +7,8 @@ function parseChannel(name, categoryName = 'TR | ULUSAL', epgChannelId = null) {
 
 it.each([
   ['TR: Vadi 1 HD', 'HD', 'HD'],
+  ['Vadi 1HD', 'HD', 'HD'],
+  ['Vadi 1-FHD', 'FHD', 'FHD'],
   ['TR:Vadi 1 ᴴᴰ', 'HD', 'HD'],
   ['┃TR┃ Vadi 1 HEVC 4K', '4K', 'HEVC 4K'],
   ['|TR| Vadi 1 UHD [H.265]', '4K', 'UHD H.265'],

@@ -1,3 +1,5 @@
+import { decodeHTMLStrict } from 'entities/decode';
+
 import { replaceUrlsWithFileNames } from '~/utils/urls';
 
 /** Longer names are truncated, which bounds the cost of every pattern that reads a name. */
@@ -12,10 +14,16 @@ const INVISIBLE_CHARACTER_PATTERN = /[\0-\x08\x0e-\x1f\u200b\ufeff]/g;
  * are copied to user.db, so the result holds no URL.
  */
 export function normalizeName(rawName: string): string {
-  const text = replaceUrlsWithFileNames(rawName);
+  const text = replaceUrlsWithFileNames(unescapeName(rawName));
   const name = text.length > MAX_NAME_LENGTH ? truncateName(text) : text;
   if (!name.includes('  ') && !IRREGULAR_TEXT_PATTERN.test(name)) return name.trim();
   return name.replace(INVISIBLE_CHARACTER_PATTERN, '').replace(/\s+/g, ' ').trim().normalize('NFC');
+}
+
+/** Panels written in PHP send `Tom &amp; Jerry`, `Ocean&#039;s` and `Ocean\'s`. */
+function unescapeName(name: string): string {
+  const text = name.includes(';') ? decodeHTMLStrict(name) : name;
+  return text.replaceAll("\\'", "'");
 }
 
 function truncateName(name: string): string {

@@ -38,7 +38,7 @@ const TAG_DEFINITIONS: [Tag, string][] = [
   [{ type: 'translation', translation: 'subtitled' }, 'vostfr vose subtitulado legendado napisy'],
   [{ type: 'note' }, '3d imax extended unrated remastered yerli yabanci film aile bilim kurgu suc'],
   [{ type: 'note' }, 'aksiyon animasyon belgesel bilimkurgu dram fantastik gerilim komedi korku'],
-  [{ type: 'note' }, 'macera romantik savas action comedy drama horror thriller western'],
+  [{ type: 'note' }, 'macera romantik savas action comedy drama horror thriller western izle'],
 ];
 
 const TAGS_BY_WORD = new Map(

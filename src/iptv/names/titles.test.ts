@@ -12,6 +12,16 @@ it.each([
   ['Deep Hush (2023) [TR Dublaj]', 'Deep Hush', 2023, 'TR Dublaj'],
   ['Deep Hush Türkçe Altyazılı', 'Deep Hush', null, 'Türkçe Altyazılı'],
   ['Deep.Hush.2023.1080p.BluRay.x264-GROUP.mkv', 'Deep Hush', 2023, '1080p'],
+  ['Deep.Hush.2023.2160p.WEB-DL.DDP5.1.Atmos.HDR.H.265-GROUP', 'Deep Hush', 2023, '2160p HDR'],
+  ['Deep Hush 2023 1080p AMZN WEB-DL', 'Deep Hush', 2023, '1080p'],
+  ['Deep Hush (2023) 1080p Yerli Film', 'Deep Hush', 2023, '1080p'],
+  ['Deep_Hush_2023_720p', 'Deep Hush', 2023, '720p'],
+  ['Deep Hush (2023) | IMDb 8.3', 'Deep Hush', 2023, null],
+  ['Deep Hush 2023 ⭐8.3', 'Deep Hush', 2023, null],
+  ['Deep Hush (2023) (4K Dolby Vision)', 'Deep Hush', 2023, '4K'],
+  ['Deep Hush 2023 Türkçe Dublaj izle', 'Deep Hush', 2023, 'Türkçe Dublaj'],
+  ['Deep Hush TR-Dublaj', 'Deep Hush', null, 'TR Dublaj'],
+  ['🎬 Deep Hush — 2023', 'Deep Hush', 2023, null],
   ['1923 (2022)', '1923', 2022, null],
 ])('cleans %j', (name, title, year, label) => {
   expect(cleanTitle(name)).toMatchObject({ title, year, label });
@@ -20,6 +30,9 @@ it.each([
 it.each([
   '1923',
   'Station 2099',
+  'Beni İzle',
+  'Mortal Sub-Zero',
+  'Hush 1080p CD2',
   'Plain English',
   'ALL OF US',
   'R.A.I.N.',

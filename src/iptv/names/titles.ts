@@ -66,8 +66,12 @@ const TWO_WORD_QUALITY_PATTERN = / (?:full|ultra) hd$/i;
 // The number belongs to `Class of 1984` and `Space: 1999`.
 const OPEN_PHRASE_PATTERN = / of$|:$/i;
 const PART_PATTERN = /\d|\b(?:part|partie|parte|teil|vol|chapter|[ivx]+)\b|bölüm|kısım/i;
-const TRAILING_ORNAMENT_PATTERN = new RegExp(` [${ORNAMENTS}]{1,8}$`);
-const TRAILING_SEPARATORS = ' -–|:,_•●';
+// A rating, or a format whose words are no tags on their own.
+const REMARK_PATTERN =
+  / (?:\(?(?:imdb:? ?|⭐\ufe0f? ?)\d[.,]\d(?:\/10)?\)?|dolby (?:vision|atmos))/gi;
+const RELEASE_DETAILS_PATTERN = / (?:480|576|720|1080|2160)p (?!.*\b(?:cd|part) ?\d).*/i;
+const OUTER_ORNAMENT_PATTERN = new RegExp(`^[${ORNAMENTS}]{1,8} | [${ORNAMENTS}]{1,8}$`, 'g');
+const TRAILING_SEPARATORS = ' -–—|:,_•●';
 const MAX_PREFIX_COUNT = 3;
 // Each suffix costs a scan of the text before it.
 const MAX_SUFFIX_COUNT = 12;
@@ -113,9 +117,9 @@ export function hasOnlyTags(text: string): boolean {
 function splitTitle(name: string, categoryName: string, providerYear: number | null): TitleParts {
   const { text, tagWords } = isAscii(name)
     ? { text: name, tagWords: [] }
-    : splitSuperscripts(name.replace(TRAILING_ORNAMENT_PATTERN, ''));
+    : splitSuperscripts(name.replace(OUTER_ORNAMENT_PATTERN, ''));
   const parts: TitleParts = {
-    title: replaceFileNameDots(text),
+    title: replaceFileNameDots(text.includes(' ') ? text : text.replaceAll('_', ' ').trim()),
     year: null,
     languages: [],
     qualities: tagWords,
@@ -124,6 +128,7 @@ function splitTitle(name: string, categoryName: string, providerYear: number | n
     note: '',
   };
   removeSuffixes(parts, providerYear);
+  if (parts.year === null) removeReleaseDetails(parts, providerYear);
   if (parts.year === null) removeNote(parts);
   if (parts.year === null) removeGenres(parts, providerYear);
   removePrefixes(parts, categoryName);
@@ -248,6 +253,16 @@ function isOrigin(text: string): boolean {
   return ORIGIN_PATTERN.test(text) && !isQualityTag(text) && parseCountryCode(text) !== null;
 }
 
+/** Removes remarks, and the codecs and release group that follow the resolution in a file's name. */
+function removeReleaseDetails(parts: TitleParts, providerYear: number | null): void {
+  const details = RELEASE_DETAILS_PATTERN.exec(parts.title)?.[0] ?? '';
+  const title = parts.title.replace(details, '').replace(REMARK_PATTERN, '');
+  if (title === parts.title) return;
+  for (const word of details.split(' ').reverse()) collectTags(word, parts);
+  parts.title = title;
+  removeSuffixes(parts, providerYear);
+}
+
 /** Removes the text after the year in `Finch (2021) TOM HANKS`, unless it numbers a part. */
 function removeNote(parts: TitleParts): void {
   if (!parts.title.includes(') ')) return;
@@ -278,18 +293,28 @@ function isTitleWord(
   providerYear: number | null
 ): boolean {
   const type = getTitleTagType(word);
-  if (type === null && !isReleaseYear(word)) return true;
+  if (type === null && !isReleaseYear(word)) return !isJoinedTranslation(word);
   if (isOnlyPrefix(precedingText)) return true;
 
-  const followsSeparator = '-–|)]'.includes(precedingText.slice(-1));
+  const followsSeparator = '-–—|)]'.includes(precedingText.slice(-1));
   if (type === null)
     return !followsSeparator && !isPlausibleBareYear(Number(word), precedingText, providerYear);
   if (type !== 'language' && type !== 'note') return false;
 
   const followsYear = isReleaseYear(trimTrailing(precedingText, ')').slice(-4));
-  if (type === 'note') return !followsYear;
+  if (type === 'note') return !followsYear && !endsWithVersionTag(precedingText);
   const precedesTranslation = getTitleTagType(tags.languages[0] ?? '') === 'translation';
   return !followsSeparator && !followsYear && !precedesTranslation && word !== 'TR';
+}
+
+function endsWithVersionTag(text: string): boolean {
+  const type = getTitleTagType(text.slice(text.lastIndexOf(' ') + 1));
+  return type === 'quality' || type === 'translation';
+}
+
+/** Returns true for `TR-Dublaj`. */
+function isJoinedTranslation(word: string): boolean {
+  return word.includes('-') && getTranslation(word.split('-')) !== null;
 }
 
 function isPlausibleBareYear(
