@@ -12,6 +12,7 @@ import m0007 from './0007_add_downloads.sql';
 import m0008 from './0008_guide_choices_and_catchup.sql';
 import m0009 from './0009_add_viewed_at.sql';
 import m0010 from './0010_add_reminders.sql';
+import m0011 from './0011_subtitle_language.sql';
 
   export default {
     journal,
@@ -26,7 +27,8 @@ m0006,
 m0007,
 m0008,
 m0009,
-m0010
+m0010,
+m0011
     }
   }
   

@@ -15,7 +15,14 @@ function parseResults(data) {
 
 it('uses defaults for the fields that a result omits', () => {
   expect(parseResults([createEntry({ release: null })])).toEqual([
-    { fileId: 7, releaseName: 'Ninety Pines', downloadCount: 0, isHearingImpaired: false },
+    {
+      fileId: 7,
+      releaseName: 'Ninety Pines',
+      title: null,
+      year: null,
+      downloadCount: 0,
+      isHearingImpaired: false,
+    },
   ]);
 });
 

@@ -37,7 +37,13 @@ const resultSchema = z.object({
     download_count: z.nullish(z.number()),
     hearing_impaired: z.nullish(z.boolean()),
     feature_details: z.nullish(
-      z.object({ season_number: z.nullish(z.number()), episode_number: z.nullish(z.number()) })
+      z.object({
+        title: z.catch(z.nullish(z.string()), null),
+        parent_title: z.catch(z.nullish(z.string()), null),
+        year: z.catch(z.nullish(z.number()), null),
+        season_number: z.nullish(z.number()),
+        episode_number: z.nullish(z.number()),
+      })
     ),
     // A result with several files is split across discs, and none of them covers the whole stream.
     files: z.tuple([z.object({ file_id: z.number() })]),
@@ -89,6 +95,8 @@ function parseResult(entry: unknown, { title, episode }: SubtitleQuery): Subtitl
   return {
     fileId: attributes.files[0].file_id,
     releaseName: attributes.release?.trim() || title,
+    title: feature?.parent_title ?? feature?.title ?? null,
+    year: feature?.year ?? null,
     downloadCount: attributes.download_count ?? 0,
     isHearingImpaired: attributes.hearing_impaired ?? false,
   };

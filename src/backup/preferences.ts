@@ -30,6 +30,7 @@ export const preferencesSchema = z.object({
   hidesWatched: createStoreSchema({ movie: z.boolean(), series: z.boolean() }),
   player: createStoreSchema({
     languageNames: z.object({ audio: textSchema, subtitle: textSchema }),
+    trackNames: z.object({ audio: textSchema, subtitle: textSchema }),
     subtitleScalePercent: z.int().min(25).max(400),
   }),
   versions: createStoreSchema({

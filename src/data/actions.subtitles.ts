@@ -1,7 +1,8 @@
 import { useMutation, useQueryClient, type UseMutationResult } from '@tanstack/react-query';
 
 import { setAppliedSubtitleFile, type SubtitledItem } from '~/db/user/subtitleFiles';
-import type { SubtitleLogin } from '~/services/subtitles';
+import type { SubtitleLanguage } from '~/i18n/subtitleLanguages';
+import { SubtitleError, type SubtitleLogin } from '~/services/subtitles';
 import { requestSubtitleLink } from '~/subtitles/requests';
 import {
   downloadSubtitle,
@@ -24,6 +25,13 @@ import { useStorage } from './useStorage';
 
 // The service keeps a link valid for three hours.
 const LINK_REUSE_MS = 2 * 60 * 60 * 1000;
+const EXPIRED_LINK_STATUSES = [401, 403, 404, 410];
+
+function isExpiredLinkError(error: unknown): boolean {
+  return (
+    error instanceof SubtitleError && EXPIRED_LINK_STATUSES.includes(error.details.httpStatus ?? 0)
+  );
+}
 
 /** Mutations with the same `scopeId` run one at a time, so each reads what the previous wrote. */
 function useSavedSubtitleMutation<Variables>(
@@ -46,16 +54,20 @@ function useSavedSubtitleMutation<Variables>(
 /** Downloads the chosen file unless it is saved, and applies it. */
 export function useApplyOnlineSubtitle(
   target: SubtitleTarget,
-  language: string
+  language: SubtitleLanguage
 ): UseMutationResult<void, Error, SubtitleChoice> {
   const queryClient = useQueryClient();
   const context = useSubtitleContext();
   const { storage } = context;
 
-  // The link is cached, so that a retry after a failed transfer spends no second download.
-  const fetchLink = (fileId: number) =>
-    queryClient.fetchQuery({
-      queryKey: queryKeys.getSubtitleServiceKey('link', fileId),
+  async function downloadChoice(
+    item: SubtitledItem,
+    { fileId, releaseName }: SubtitleChoice
+  ): Promise<void> {
+    // The link is cached, so that a retry after a failed transfer spends no second download.
+    const queryKey = queryKeys.getSubtitleServiceKey('link', fileId);
+    const link = await queryClient.fetchQuery({
+      queryKey,
       staleTime: LINK_REUSE_MS,
       gcTime: LINK_REUSE_MS,
       queryFn: () =>
@@ -63,28 +75,29 @@ export function useApplyOnlineSubtitle(
           reloadQueries(queryClient, SUBTITLE_QUOTA_KEY)
         ),
     });
-
-  return useSavedSubtitleMutation(
-    target,
-    'applySubtitle',
-    async (item, { fileId, releaseName }: SubtitleChoice) => {
-      const savedFiles = await listSavedSubtitles(storage, item);
-      if (!savedFiles.some((file) => file.fileId === fileId)) {
-        const link = await fetchLink(fileId);
-        await downloadSubtitle(storage, { ...item, fileId, releaseName, language }, link);
-      }
-      await setAppliedSubtitleFile(storage.userDatabase, item, fileId);
+    try {
+      await downloadSubtitle(storage, { ...item, fileId, releaseName, language }, link);
+    } catch (error) {
+      if (isExpiredLinkError(error)) queryClient.removeQueries({ queryKey });
+      throw error;
     }
-  );
+  }
+
+  return useSavedSubtitleMutation(target, 'applySubtitle', async (item, choice: SubtitleChoice) => {
+    const savedFiles = await listSavedSubtitles(storage, item);
+    if (!savedFiles.some(({ fileId }) => fileId === choice.fileId))
+      await downloadChoice(item, choice);
+    await setAppliedSubtitleFile(storage.userDatabase, item, choice.fileId);
+  });
 }
 
-/** Keeps the file, so that applying it again spends no download. */
-export function useTurnOffOnlineSubtitle(
+/** The variable is the `fileId` to apply. Null applies none, and keeps the files. */
+export function useSelectSavedSubtitle(
   target: SubtitleTarget
-): UseMutationResult<void, Error, void> {
+): UseMutationResult<void, Error, number | null> {
   const { userDatabase } = useStorage();
-  return useSavedSubtitleMutation<void>(target, 'turnOffSubtitle', (item) =>
-    setAppliedSubtitleFile(userDatabase, item, null)
+  return useSavedSubtitleMutation(target, 'selectSubtitle', (item, fileId: number | null) =>
+    setAppliedSubtitleFile(userDatabase, item, fileId)
   );
 }
 

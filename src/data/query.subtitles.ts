@@ -10,6 +10,7 @@ import { useMemo } from 'react';
 import type { SubtitledItem, SubtitleFile } from '~/db/user/subtitleFiles';
 import type { SubtitleQuery, SubtitleResult, SubtitleSubject } from '~/services/subtitles';
 import { readSubtitleQuota, type SubtitleQuota } from '~/subtitles/quota';
+import { sortSubtitleResults } from '~/subtitles/ranking';
 import { searchSubtitlePage } from '~/subtitles/requests';
 import { getSubtitleLocation, listSavedSubtitles } from '~/subtitles/savedFiles';
 import type { SubtitleContext } from '~/subtitles/session';
@@ -86,7 +87,7 @@ export function useOnlineSubtitle(target: SubtitleTarget): {
 }
 
 export function useSubtitleSearch(
-  subject: SubtitleSubject,
+  { year, ...subject }: SubtitleSubject,
   { language, enabled }: { language: string; enabled: boolean }
 ): SubtitleSearch {
   const context = useSubtitleContext();
@@ -104,14 +105,11 @@ export function useSubtitleSearch(
   });
 
   const pages = enabled ? data?.pages : undefined;
-  const results = useMemo(
-    () =>
-      uniqBy(
-        pages?.flatMap((page) => page.results),
-        'fileId'
-      ),
-    [pages]
-  );
+  const { title } = subject;
+  const results = useMemo(() => {
+    const pageResults = pages?.flatMap((page) => page.results);
+    return sortSubtitleResults(uniqBy(pageResults, 'fileId'), { title, year });
+  }, [pages, title, year]);
   // The service's total includes the results that the client omits.
   const totalCount = hasNextPage ? pages?.[0]?.totalCount : pages && results.length;
   return {

@@ -86,7 +86,7 @@ function getTitleKeys({ title, originalTitle }: TmdbTitle, translatedTitles: str
 }
 
 /** Gives one key to spellings that differ in case, accents, spacing, punctuation or numerals. */
-function getTitleKey(title: string): string {
+export function getTitleKey(title: string): string {
   return getSearchWords(title)
     .filter((word) => !IGNORED_WORDS.has(word))
     .map((word) => DIGITS_BY_NUMERAL.get(word) ?? word)

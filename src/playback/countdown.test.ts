@@ -62,6 +62,19 @@ it('stays cancelled at the end', () => {
 });
 
 it.each([
+  [-1, 10],
+  [1, undefined],
+])('after Cancel and a skip in direction=%i, is at %s near the end', (direction, remainingSec) => {
+  const driver = startEpisodeAt(3592);
+  driver.dispatch({ type: 'cancel-countdown' });
+
+  driver.dispatch({ type: 'skip', direction });
+  driver.dispatch({ type: 'seek', positionSec: 3599 });
+
+  expect(driver.state.countdown?.remainingSec).toBe(remainingSec);
+});
+
+it.each([
   ['a movie', createMovie({ startPositionSec: 3595 })],
   ['the last episode', createEpisode({ startPositionSec: 3595, nextEpisode: null })],
 ])('does not start for %s', (_, item) => {

@@ -148,18 +148,14 @@ function clampPosition({ durationSec }: PlaybackState, positionSec: number): num
 function seekTo(state: PlaybackState, targetSec: number, nowMs: number): PlaybackState {
   if (isLive(state) || state.status === 'idle') return state;
   const positionSec = clampPosition(state, getSeekTargetSec(state, targetSec, nowMs));
+  const isCountdownCancelled = state.isCountdownCancelled && targetSec >= state.positionSec;
+  const nextState = { ...state, positionSec, isCountdownCancelled };
   // VLC cannot seek in a file that has ended.
-  if (state.status === 'ended')
-    return startAttempts(
-      { ...state, positionSec, isPaused: false, isCountdownCancelled: false },
-      nowMs
-    );
-  if (needsArchiveRequest(state, positionSec))
-    return startAttempts({ ...state, positionSec }, nowMs);
-  if (state.status !== 'started') return { ...state, positionSec };
+  if (state.status === 'ended') return startAttempts({ ...nextState, isPaused: false }, nowMs);
+  if (needsArchiveRequest(state, positionSec)) return startAttempts(nextState, nowMs);
+  if (state.status !== 'started') return nextState;
   return {
-    ...state,
-    positionSec,
+    ...nextState,
     seekRequest: { positionSec: positionSec - state.archiveOffsetSec, requestedAtMs: nowMs },
     advancedAtMs: nowMs,
   };

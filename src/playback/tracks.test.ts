@@ -32,3 +32,28 @@ it.each([
 ])('selects %s', (_, chosenTrack, languageName, expectedId) => {
   expect(selectTrack(TRACKS, { chosenTrack, languageName })?.id).toBe(expectedId);
 });
+
+it.each([
+  ['Türkçe', ['Forced', ''], ''],
+  ['Türkçe · Forced', ['', 'Forced'], 'Forced'],
+  ['Türkçe · 5.1', ['Stereo', '5.1'], '5.1'],
+  ['Türkçe', ['ZORUNLU', 'Tam'], 'Tam'],
+  ['Türkçe · Forced', ['Full', 'Turkish (forced)'], 'Turkish (forced)'],
+  ['Türkçe · SDH', ['Forced', ''], ''],
+  [null, ['Commentary', ''], ''],
+  ['Türkçe', ['Forced'], 'Forced'],
+])('after "%s", selects from the labels %j "%s"', (trackName, labels, expectedLabel) => {
+  const tracks = labels.map((label) => ({ id: label, label, language: 'tr' }));
+
+  const track = selectTrack(tracks, { chosenTrack: null, languageName: 'Türkçe', trackName });
+
+  expect(track.label).toBe(expectedLabel);
+});
+
+it('selects a track without a language by its label', () => {
+  const tracks = ['Orijinal', 'Dublaj'].map((label) => ({ id: label, label, language: null }));
+
+  const track = selectTrack(tracks, { chosenTrack: null, languageName: null, trackName: 'Dublaj' });
+
+  expect(track.id).toBe('Dublaj');
+});

@@ -1,8 +1,9 @@
 import findKey from 'lodash/findKey';
 import isEqual from 'lodash/isEqual';
+import minBy from 'lodash/minBy';
 
 import type { MediaTrack } from '~/services/player';
-import { joinCaption } from '~/utils/text';
+import { foldText, joinCaption } from '~/utils/text';
 
 // expo-video reports ISO 639 codes and VLC reports English names. Hermes has no Intl.DisplayNames.
 const ALIASES_BY_LANGUAGE_NAME = {
@@ -31,6 +32,14 @@ const ALIASES_BY_LANGUAGE_NAME = {
 };
 const UNDETERMINED_LANGUAGE = 'und';
 
+// The folded words that mark a track as partial or supplementary.
+const ROLE_PATTERNS = [
+  /\b(?:forced|zorunlu|signs)\b/,
+  /\b(?:sdh|cc|hearing|isitme)\b/,
+  /\b(?:comment|yorum)/,
+  /\b(?:descri|betimleme)/,
+];
+
 function findLanguageName(alias: string): string | undefined {
   return findKey(ALIASES_BY_LANGUAGE_NAME, (aliases) => aliases.includes(alias.toLowerCase()));
 }
@@ -53,15 +62,30 @@ type TrackPreference = {
   chosenTrack: MediaTrack | null;
   /** A result of `getLanguageName`. */
   languageName: string | null;
+  /** A result of `getTrackName`. */
+  trackName: string | null;
 };
 
-/** Returns the chosen track if the stream has it, else its first track in the remembered language. */
+function countRoleDifferences(firstName: string, secondName: string): number {
+  return ROLE_PATTERNS.filter(
+    (pattern) => pattern.test(foldText(firstName)) !== pattern.test(foldText(secondName))
+  ).length;
+}
+
+/**
+ * Returns the chosen track if the stream has it, else the one with the remembered name, else the
+ * one in the remembered language whose role, such as forced or commentary, is closest.
+ */
 export function selectTrack(
   tracks: MediaTrack[],
-  { chosenTrack, languageName }: TrackPreference
+  { chosenTrack, languageName, trackName }: TrackPreference
 ): MediaTrack | undefined {
   return (
     tracks.find((track) => isEqual(track, chosenTrack)) ??
-    tracks.find((track) => languageName !== null && getLanguageName(track) === languageName)
+    tracks.find((track) => getTrackName(track) === trackName) ??
+    minBy(
+      tracks.filter((track) => languageName !== null && getLanguageName(track) === languageName),
+      (track) => countRoleDifferences(track.label, trackName ?? '')
+    )
   );
 }

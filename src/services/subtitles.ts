@@ -8,19 +8,23 @@ export type SubtitleSession = {
   allowedDownloads: number;
 };
 
-/** The movie or episode to search for. For an episode, `title` and `tmdbId` are the series'. */
+/** The movie or episode to search for. For an episode, all but `episode` describe the series. */
 export type SubtitleSubject = {
   title: string;
+  year: number | null;
   tmdbId: number | null;
   episode: { season: number; number: number } | null;
 };
 
-/** `page` starts at 1. */
-export type SubtitleQuery = SubtitleSubject & { language: string; page: number };
+/** `page` starts at 1. It has no year, because a wrong one would remove the results. */
+export type SubtitleQuery = Omit<SubtitleSubject, 'year'> & { language: string; page: number };
 
 export type SubtitleResult = {
   fileId: number;
   releaseName: string;
+  /** The title of the movie or series, if the service states it. */
+  title: string | null;
+  year: number | null;
   downloadCount: number;
   isHearingImpaired: boolean;
 };

@@ -5,6 +5,8 @@ import { syncObservable } from '@legendapp/state/sync';
 export type PlayerPreferences = {
   /** Null selects the stream's default audio track, and no subtitles. */
   languageNames: { audio: string | null; subtitle: string | null };
+  /** The last chosen tracks with their labels, such as `Türkçe · Forced`. */
+  trackNames: { audio: string | null; subtitle: string | null };
   subtitleScalePercent: number;
   /** The viewer has accepted that another app receives the password in a stream's URL. */
   allowsOtherApps: boolean;
@@ -13,6 +15,7 @@ export type PlayerPreferences = {
 export function getDefaultPlayerPreferences(): PlayerPreferences {
   return {
     languageNames: { audio: null, subtitle: null },
+    trackNames: { audio: null, subtitle: null },
     subtitleScalePercent: 100,
     allowsOtherApps: false,
   };

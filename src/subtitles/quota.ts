@@ -2,7 +2,7 @@ import dayjs from 'dayjs';
 import clamp from 'lodash/clamp';
 
 import type { Storage } from '~/db/storage';
-import { readSubtitleAccount } from '~/db/user/subtitleAccount';
+import { isSubtitleLoginRejected, readSubtitleAccount } from '~/db/user/subtitleAccount';
 import { findQuotaReport, getUsedDownloadCount } from '~/db/user/subtitleQuota';
 
 export const SIGNED_OUT_DAILY_LIMIT = 5;
@@ -12,6 +12,8 @@ export type SubtitleQuota = {
   signedIn: boolean;
   /** Null while signed out. */
   username: string | null;
+  /** The app signed out, because the service rejected the stored login. */
+  isLoginRejected: boolean;
   limit: number;
   remaining: number;
   /** Null unless the next download waits for the service's reset, and not for local midnight. */
@@ -43,6 +45,7 @@ export async function readSubtitleQuota(
   return {
     signedIn,
     username: account?.login.username ?? null,
+    isLoginRejected: await isSubtitleLoginRejected(secrets),
     limit,
     remaining: clamp(Math.min(localRemaining, report?.remaining ?? limit), 0, limit),
     serviceResetAt: waitsForService ? report.resetAt : null,

@@ -11,6 +11,8 @@ import {
   type SubtitledItem,
   type SubtitleFile,
 } from '~/db/user/subtitleFiles';
+import type { SubtitleLanguage } from '~/i18n/subtitleLanguages';
+import { parseUnlistedItemId } from '~/iptv/ids';
 import type { FileLocation, FileService } from '~/services/files';
 import { SubtitleError, type SubtitleLink } from '~/services/subtitles';
 import { decodeAllChunks } from '~/utils/decodeChunks';
@@ -50,24 +52,33 @@ export async function findAppliedSubtitle(
   return (await listSavedSubtitles(storage, item)).find(({ isApplied }) => isApplied);
 }
 
-export async function downloadSubtitle(
-  { userDatabase, catalogs, files }: Storage,
-  {
-    playlistId,
-    itemType,
-    itemId,
-    language,
-    ...choice
-  }: SubtitledItem & SubtitleChoice & { language: string },
-  link: SubtitleLink
-): Promise<void> {
+/** A download of a title that the provider has removed has only its stored reference. */
+async function saveItemReference(
+  { userDatabase, catalogs }: Storage,
+  { playlistId, itemType, itemId }: SubtitledItem
+): Promise<number> {
+  const unlistedReferenceId = parseUnlistedItemId(itemId);
+  if (unlistedReferenceId !== null) return unlistedReferenceId;
   const scope = createFullScope(await catalogs.getDatabase(playlistId));
   const target = await findItemTarget(scope, itemType, itemId);
   if (!target) throw new Error(`The catalog has no itemId=${itemId}`);
+  return saveReference(userDatabase, playlistId, target);
+}
 
+export async function downloadSubtitle(
+  storage: Storage,
+  {
+    fileId,
+    releaseName,
+    language,
+    ...item
+  }: SubtitledItem & SubtitleChoice & { language: SubtitleLanguage },
+  link: SubtitleLink
+): Promise<void> {
+  const { userDatabase, files } = storage;
   // Deleting a playlist deletes the files whose names start with its id.
-  const baseName = `${playlistId}-${uuid.v4()}`;
-  const file = { ...choice, baseName, offsetMs: 0, isApplied: false };
+  const baseName = `${item.playlistId}-${uuid.v4()}`;
+  const file = { fileId, releaseName, language, baseName, offsetMs: 0, isApplied: false };
   const location = getSubtitleLocation(file);
   try {
     await fetchLink(files, link, location);
@@ -76,7 +87,7 @@ export async function downloadSubtitle(
       throw new SubtitleError('invalid-file', `The file of fileId=${file.fileId} has no cue`);
     // Writing also removes invalid UTF-8, after which libVLC would decode the rest as Windows-1252.
     await files.writeText(location, language === 'tr' ? restoreTurkishLetters(text) : text);
-    const referenceId = await saveReference(userDatabase, playlistId, target);
+    const referenceId = await saveItemReference(storage, item);
     await upsertSubtitleFile(userDatabase, { ...file, referenceId });
   } catch (error) {
     await files.deleteFile(location);

@@ -1,6 +1,7 @@
 import type { Storage } from '~/db/storage';
 import {
   deleteSubtitleAccount,
+  markSubtitleLoginRejected,
   readSubtitleAccount,
   writeSubtitleAccount,
 } from '~/db/user/subtitleAccount';
@@ -77,7 +78,7 @@ function getValidSession(
     } catch (error) {
       if (!hasSubtitleErrorCode(error, 'invalid-login')) throw error;
       // The service requires that a rejected login is not sent again.
-      await deleteSubtitleAccount(secrets);
+      await markSubtitleLoginRejected(secrets);
       throw new SubtitleError('invalid-session', 'The stored login was rejected during renewal');
     }
   });

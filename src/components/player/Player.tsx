@@ -27,9 +27,10 @@ import { WaitingIndicator } from './WaitingIndicator';
 /** Everything above and around the video on the `player` route. */
 export function Player() {
   const { t } = useTranslator();
-  const { request, panelName } = usePlayerHost();
+  const { panelName } = usePlayerHost();
   const { isLandscape } = usePlayerLayout();
   const radioChannel = usePlayback(getRadioChannel);
+  const item = usePlayback((state) => state.item);
   const [isTouchLocked, setIsTouchLocked] = useState(false);
 
   if (isTouchLocked) return <TouchLock onUnlock={() => setIsTouchLocked(false)} />;
@@ -48,7 +49,7 @@ export function Player() {
       {panelName === 'guideChannel' && <GuideChannelPanel />}
       {panelName === 'subtitles' && (
         <PlayerPanel name="subtitles" title={t('subtitles.title')}>
-          <OnlineSubtitlesPanel itemType={request.itemType} itemId={request.itemId} />
+          {item && !('channel' in item) && <OnlineSubtitlesPanel content={item} />}
         </PlayerPanel>
       )}
     </PlayerToastProvider>
@@ -72,7 +73,7 @@ function PortraitPlayer() {
         collapsable={false}
         className="flex-1 bg-background"
         style={hasPanel && layerStyles.hidden}>
-        <NextEpisodeCard className="mx-4 mt-3" />
+        {!hasPanel && <NextEpisodeCard className="mx-4 mt-3" />}
         <PlayerDetails />
       </View>
     </>

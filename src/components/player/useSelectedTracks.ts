@@ -7,22 +7,21 @@ import { selectTrack } from '~/playback/tracks';
 import type { PlayerEngineProps } from '~/services/player';
 import { playerStore$ } from '~/store/store-player';
 
-import { usePlayerHost } from './usePlayerHost';
+import { useSubtitleTarget } from './subtitles/useSubtitleTarget';
 
 type SelectedTracks = Pick<PlayerEngineProps, 'audioTrackId' | 'subtitleTrackId' | 'subtitleUri'>;
 
 function useSelectedTrackId(kind: TrackKind): string | null {
   const languageName = useValue(playerStore$.languageNames[kind]);
-  return usePlayback(
-    ({ tracks, chosenTracks }) =>
-      selectTrack(tracks[kind], { chosenTrack: chosenTracks[kind], languageName })?.id ?? null
-  );
+  const trackName = useValue(playerStore$.trackNames[kind]);
+  const tracks = usePlayback((state) => state.tracks[kind]);
+  const chosenTrack = usePlayback((state) => state.chosenTracks[kind]);
+  return selectTrack(tracks, { chosenTrack, languageName, trackName })?.id ?? null;
 }
 
 export function useSelectedTracks(): SelectedTracks {
-  const { itemType, itemId } = usePlayerHost().request;
   const supportsFiles = usePlayback((state) => hasEngineCapability(state, 'subtitleFiles'));
-  const onlineSubtitle = useOnlineSubtitle({ itemType, itemId });
+  const onlineSubtitle = useOnlineSubtitle(useSubtitleTarget());
   const audioTrackId = useSelectedTrackId('audio');
   const subtitleTrackId = useSelectedTrackId('subtitle');
   const subtitleUri = supportsFiles ? onlineSubtitle.subtitleUri : null;

@@ -63,12 +63,15 @@ const DAILY_LIMITS = {
 function SubtitleAccountSummary({ quota }: { quota: SubtitleQuota }) {
   const { t } = useTranslator();
   const { username, remaining, limit } = quota;
+  const signInOffer = quota.isLoginRejected
+    ? { title: t('subtitles.signedOutTitle'), hint: t('subtitles.signedOutHint') }
+    : { title: t('subtitles.signInTitle'), hint: t('subtitles.signInHint', DAILY_LIMITS) };
   return (
     <>
       <StatusMessage
         icon="chatbox-ellipses-outline"
-        title={username ? t('subtitles.signedInTitle', { username }) : t('subtitles.signInTitle')}
-        hint={username ? t('subtitles.signedInHint') : t('subtitles.signInHint', DAILY_LIMITS)}
+        title={username ? t('subtitles.signedInTitle', { username }) : signInOffer.title}
+        hint={username ? t('subtitles.signedInHint') : signInOffer.hint}
       />
       <View accessible className="gap-2.5 rounded-card bg-surface p-4">
         <View className="flex-row flex-wrap items-center justify-between gap-x-3">

@@ -1,5 +1,7 @@
 import { integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
+import type { SubtitleLanguage } from '~/i18n/subtitleLanguages';
+
 import { itemReferences } from './schema.itemReferences';
 
 export const subtitleFiles = sqliteTable(
@@ -11,6 +13,8 @@ export const subtitleFiles = sqliteTable(
     /** The service's id of the file. */
     fileId: integer().notNull(),
     releaseName: text().notNull(),
+    /** Null for a file that version 1 saved. */
+    language: text().$type<SubtitleLanguage>(),
     /** `<playlistId>-<uuid>`. It starts the names of the download and of its shifted copy. */
     baseName: text().notNull(),
     /** Positive values display the subtitles later. */

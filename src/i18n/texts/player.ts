@@ -37,7 +37,7 @@ export const playerTexts = {
   off: { en: 'Off', tr: 'Kapalı' },
   noOtherTracks: { en: 'No other tracks', tr: 'Başka ses parçası yok' },
   numberedTrack: { en: 'Track {{number}}', tr: 'Parça {{number}}' },
-  downloadedSubtitle: { en: 'Downloaded subtitle', tr: 'İndirilen altyazı' },
+  downloadedSubtitle: { en: 'Downloaded', tr: 'İndirildi' },
   searchSubtitles: { en: 'Search online subtitles', tr: 'İnternette altyazı ara' },
   searchSubtitlesShort: { en: 'Find subtitles', tr: 'Altyazı ara' },
   sleepTimer: { en: 'Sleep timer', tr: 'Uyku zamanlayıcısı' },

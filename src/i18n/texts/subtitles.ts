@@ -80,6 +80,12 @@ export const subtitlesTexts = {
     en: 'Signing out deletes your login from this phone. Downloaded subtitles stay.',
     tr: 'Çıkış yapınca giriş bilgileriniz bu telefondan silinir. İndirilen altyazılar kalır.',
   },
+  signedOutTitle: { en: 'You were signed out', tr: 'Oturumunuz kapatıldı' },
+  signedOutHint: {
+    en: 'OpenSubtitles no longer accepts your saved login. Sign in again to use your account’s downloads.',
+    tr: 'OpenSubtitles kayıtlı giriş bilgilerinizi artık kabul etmiyor. Hesabınızın indirme haklarını kullanmak için yeniden giriş yapın.',
+  },
+  continueSignedOut: { en: 'Continue signed out', tr: 'Giriş yapmadan devam et' },
   signedOut: { en: 'Not signed in', tr: 'Giriş yapılmadı' },
   signIn: { en: 'Sign in', tr: 'Giriş yap' },
   signOut: { en: 'Sign out', tr: 'Çıkış yap' },

@@ -10,6 +10,7 @@ import {
   waitForConnection,
 } from '../../playerActions';
 import { installPlaylist, renderAppWithPlaylist } from '../../renderApp';
+import { LANDSCAPE, PORTRAIT, setWindow } from '../../setWindow';
 import { pressButton, queryButton } from '../../userActions';
 
 const playMovie = async () => startConnection(await launchPlayer('movie', 'movie:203'), 1, 3600);
@@ -70,6 +71,17 @@ describe('Player', () => {
     expect(screen.getByRole('heading', { name: 'Fog Signal' })).toBeOnTheScreen();
   });
 
+  it.each([PORTRAIT, LANDSCAPE])('cancels the countdown inside a panel in %j', async (window) => {
+    await setWindow(window);
+    const player = await playThirdEpisode();
+    await pressButton('Subtitles');
+    await player.emitProgress(80, 90);
+
+    await pressButton('Cancel');
+
+    expect(screen.queryByText(/^Next episode in/)).toBeNull();
+  });
+
   it('acceptance check 8: 2x and +15 set the rate to 2 and add 15 s to the position', async () => {
     const player = await playMovie();
     await player.emitProgress(100, 3600);
@@ -92,21 +104,22 @@ describe('Player', () => {
     expect(player.props.seekRequest).toMatchObject({ positionSec: 85 });
   });
 
-  it('selects the remembered audio language in the next episode', async () => {
+  it('selects the remembered audio language and label in the next episode', async () => {
     const player = await playThirdEpisode();
     await emitAudioTracks(player, [
       { id: '1', label: '', language: 'en' },
-      { id: '2', label: '', language: 'tr' },
+      { id: '2', label: '5.1', language: 'tr' },
     ]);
     await pressButton('Audio');
-    await selectOption('Audio', 'Türkçe');
+    await selectOption('Audio', 'Türkçe · 5.1');
     await pressButton('Close');
 
     await pressButton('Next episode');
     await waitForConnection(player, 2);
     await emitAudioTracks(player, [
-      { id: '7', label: '', language: 'English' },
-      { id: '8', label: '', language: 'Turkish' },
+      { id: '6', label: '5.1', language: 'English' },
+      { id: '7', label: '', language: 'Turkish' },
+      { id: '8', label: '5.1', language: 'Turkish' },
     ]);
 
     expect(player.props.audioTrackId).toBe('8');

@@ -23,6 +23,7 @@ export function installTitles() {
   const entries = [
     { name: `${MOVIE_TITLE} (2025) [1080p]`, kind: 'movie' },
     { name: 'Harbor Crossing (2023) S01E03', kind: 'series' },
+    { name: 'Harbor Crossing (2023) S01E04', kind: 'series' },
   ];
   return installPlaylist(serveBody(formatPlaylist(entries)));
 }
@@ -43,7 +44,7 @@ export async function renderPanel(prepare = () => {}) {
   const installation = await installTitles();
   await prepare(installation);
   const movie = await findItemByTitle(installation, 'movie', MOVIE_TITLE);
-  const PanelRoute = () => <OnlineSubtitlesPanel itemType="movie" itemId={movie.id} />;
+  const PanelRoute = () => <OnlineSubtitlesPanel content={{ kind: 'movie', movie }} />;
   await render(
     <AppProviders services={installation.services}>
       <RuntimeContext

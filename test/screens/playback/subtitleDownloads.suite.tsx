@@ -5,6 +5,7 @@ import { router } from 'expo-router';
 
 import { SubtitleError } from '~/services/subtitles';
 import { subtitleStore$ } from '~/store/store-subtitles';
+import { HttpStatusError } from '~/utils/errors';
 
 import {
   FIRST_RESULT,
@@ -15,7 +16,7 @@ import {
 } from './subtitleActions';
 import { createSubtitleLink, FAKE_SRT } from '../../fakes/createFakeSubtitleClient';
 import { openItem, waitForConnection } from '../../playerActions';
-import { findButton, pressButton, queryButton } from '../../userActions';
+import { findButton, pressButton, queryButton, selectOption } from '../../userActions';
 
 function expectDisplayedFile(player, expectedText) {
   return waitFor(() =>
@@ -58,6 +59,48 @@ describe('downloading a subtitle', () => {
 
     await findButton(/Applied$/);
     expect(client.requestLink).toHaveBeenCalledTimes(1);
+  });
+
+  it.each([
+    [410, 2],
+    [404, 2],
+    [503, 1],
+  ])('after a link answers %i, a retry has requested %i links', async (status, expectedCount) => {
+    const { services, client } = await renderPanel();
+    jest.spyOn(services.files, 'downloadFile').mockRejectedValueOnce(new HttpStatusError(status));
+    await pressButton(FIRST_RESULT);
+    await screen.findByText(/^OpenSubtitles refused/);
+
+    await pressButton(FIRST_RESULT);
+
+    await findButton(/Applied$/);
+    expect(client.requestLink).toHaveBeenCalledTimes(expectedCount);
+  });
+
+  it('names the language of a saved file among the results in another one', async () => {
+    const { client } = await renderPanel();
+    await pressButton(FIRST_RESULT);
+    await findButton(/Applied$/);
+    client.searchSubtitles.mockResolvedValue({ results: [], totalCount: 0, pageCount: 0 });
+
+    await pressButton('Language');
+    await selectOption('Turkish');
+
+    expect(await findButton('Release.1080p.WEB, English · Applied')).toBeOnTheScreen();
+  });
+
+  it('applies a saved file again from the subtitle list after Off', async () => {
+    const { player } = await openPanel();
+    await pressButton(FIRST_RESULT);
+    await expectDisplayedFile(player, FAKE_SRT);
+    await pressButton('Close');
+    await pressButton('Subtitles');
+    await selectOption('Off');
+    await waitFor(() => expect(player.props.subtitleUri).toBeNull());
+
+    await selectOption('English · Downloaded · Release.1080p.WEB');
+
+    await expectDisplayedFile(player, FAKE_SRT);
   });
 
   it('resumes with the shifted file, without contacting the service', async () => {
@@ -117,7 +160,7 @@ describe('downloading a subtitle', () => {
 
     await act(() => services.connectivity.setState({ isConnected: false }));
 
-    expect(await findButton('Release.1080p.WEB, Applied')).toBeOnTheScreen();
+    expect(await findButton('Release.1080p.WEB, English · Applied')).toBeOnTheScreen();
     expect(queryButton(/^Release\.720p/)).toBeNull();
   });
 });

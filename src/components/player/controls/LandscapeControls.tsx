@@ -96,7 +96,7 @@ export function LandscapeControls({ controls, onTouchLock }: Props) {
         </Fade>
       )}
       <View className="flex-1 items-end justify-end" style={layerStyles.transparent}>
-        <NextEpisodeCard className="w-60 max-w-full" />
+        {panelName === null && <NextEpisodeCard className="w-60" />}
       </View>
       {hasItemControls && (
         <Fade>

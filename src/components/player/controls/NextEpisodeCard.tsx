@@ -11,16 +11,22 @@ import { ProgressBar } from '../../common/ProgressBar';
 import { useAnnouncement } from '../../common/useAnnouncement';
 import { describeEpisode } from '../describeItem';
 
+function useAnnouncedCountdown(): number | undefined {
+  const { t } = useTranslator();
+  const remainingSec = usePlayback((state) => state.countdown?.remainingSec);
+  useAnnouncement(remainingSec ? t('player.countdown', { seconds: COUNTDOWN_SEC }) : undefined);
+  return remainingSec;
+}
+
 /** `className` sets the width and the margins. */
 export function NextEpisodeCard({ className }: { className: string }) {
   const translator = useTranslator();
   const { t } = translator;
   const playback = usePlaybackController();
   const item = usePlayback((state) => state.item);
-  const remainingSec = usePlayback((state) => state.countdown?.remainingSec);
+  const remainingSec = useAnnouncedCountdown();
   // A taller card would cover other controls, so the images are omitted with enlarged text.
   const hasImages = useWindowDimensions().fontScale <= 1;
-  useAnnouncement(remainingSec ? t('player.countdown', { seconds: COUNTDOWN_SEC }) : undefined);
   if (!remainingSec || item?.kind !== 'episode' || !item.nextEpisode) return null;
 
   const { series, nextEpisode } = item;
@@ -45,10 +51,7 @@ export function NextEpisodeCard({ className }: { className: string }) {
       </View>
       <ProgressBar ratio={remainingSec / COUNTDOWN_SEC} />
       <View className="flex-row flex-wrap gap-2">
-        <ControlPill
-          label={t('common.cancel')}
-          onPress={() => playback.dispatch({ type: 'cancel-countdown' })}
-        />
+        <CancelButton />
         <ControlPill
           isPrimary
           icon={hasImages ? 'play' : undefined}
@@ -57,5 +60,41 @@ export function NextEpisodeCard({ className }: { className: string }) {
         />
       </View>
     </View>
+  );
+}
+
+/** Replaces the card inside a panel, which covers the card or leaves it too little width. */
+export function NextEpisodeRow() {
+  const { t } = useTranslator();
+  const playback = usePlaybackController();
+  const remainingSec = useAnnouncedCountdown();
+  if (!remainingSec) return null;
+  return (
+    <View className="mx-4 mb-2 flex-row items-center gap-2 rounded-card bg-surface py-1.5 pl-4 pr-2">
+      <AppText variant="label" className="flex-1">
+        {t('player.countdown', { seconds: remainingSec })}
+      </AppText>
+      <View className="flex-row gap-2">
+        <CancelButton />
+        <ControlPill
+          isPrimary
+          isIconOnly
+          icon="play"
+          label={t('player.playNow')}
+          onPress={playback.playNextEpisode}
+        />
+      </View>
+    </View>
+  );
+}
+
+function CancelButton() {
+  const { t } = useTranslator();
+  const playback = usePlaybackController();
+  return (
+    <ControlPill
+      label={t('common.cancel')}
+      onPress={() => playback.dispatch({ type: 'cancel-countdown' })}
+    />
   );
 }

@@ -19,6 +19,7 @@ import { joinCaption } from '~/utils/text';
 import { ActionButton } from './ActionButton';
 import { useFavoriteAction, useOpenSubtitleSearch, useOptionsAction } from './usePlayerActions';
 import { usePlayerLayout } from '../layout';
+import { useSubtitleTarget } from '../subtitles/useSubtitleTarget';
 import { usePlayerHost } from '../usePlayerHost';
 
 /** An action that does not apply is omitted. Portrait fits five; the Playback panel has the rest. */
@@ -186,10 +187,9 @@ function RateAction() {
 
 function SubtitleSearchAction() {
   const { t } = useTranslator();
-  const { itemType, itemId } = usePlayerHost().request;
   const openSubtitleSearch = useOpenSubtitleSearch();
   const { isLandscape } = usePlayerLayout();
-  if (!useOnlineSubtitle({ itemType, itemId }).isAvailable) return null;
+  if (!useOnlineSubtitle(useSubtitleTarget()).isAvailable) return null;
   return (
     <ActionButton
       icon="search"

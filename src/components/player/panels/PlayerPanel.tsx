@@ -9,6 +9,7 @@ import { AppText } from '../../common/AppText';
 import { IconButton } from '../../common/IconButton';
 import { useHardwareBack } from '../../common/useHardwareBack';
 import { useIsKeyboardVisible } from '../../common/useIsKeyboardVisible';
+import { NextEpisodeRow } from '../controls/NextEpisodeCard';
 import { layerStyles, usePlayerLayout, type PanelName } from '../layout';
 import { usePlayerHost } from '../usePlayerHost';
 
@@ -49,6 +50,7 @@ export function PlayerPanel({ name, title, children }: Props) {
           style={padding}
           className={`flex-1 overflow-hidden bg-background ${isLandscape ? 'rounded-l-sheet' : 'rounded-t-sheet border-t border-border'}`}>
           {fitsHeader && <PanelHeader title={title} onClose={closePanel} />}
+          <NextEpisodeRow />
           {children}
         </View>
       </Animated.View>

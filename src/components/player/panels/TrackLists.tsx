@@ -1,14 +1,17 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { useTurnOffOnlineSubtitle } from '~/data/actions.subtitles';
-import { useOnlineSubtitle } from '~/data/query.subtitles';
+import { useSelectSavedSubtitle } from '~/data/actions.subtitles';
+import { useSavedSubtitles } from '~/data/query.subtitles';
 import { usePlayback, usePlaybackController } from '~/data/usePlayback';
+import { SUBTITLE_LANGUAGE_NAMES } from '~/i18n/subtitleLanguages';
 import { useTranslator } from '~/i18n/useTranslator';
+import { getEngineWith } from '~/playback/engineCapabilities';
 import type { TrackKind } from '~/playback/playbackState';
 import { getLanguageName, getTrackName } from '~/playback/tracks';
 import type { MediaTrack } from '~/services/player';
 import { playerStore$ } from '~/store/store-player';
+import { joinCaption } from '~/utils/text';
 
 import { ChoiceCard } from './ChoiceCard';
 import { ChoiceRow } from './ChoiceRow';
@@ -18,27 +21,36 @@ import { AppText } from '../../common/AppText';
 import { Icon } from '../../common/Icon';
 import { useOpenSubtitleSearch } from '../controls/usePlayerActions';
 import { usePlayerLayout } from '../layout';
-import { usePlayerHost } from '../usePlayerHost';
+import { useSubtitleTarget } from '../subtitles/useSubtitleTarget';
 import { useSelectedTracks } from '../useSelectedTracks';
+
+function saveTrackPreference(kind: TrackKind, track: MediaTrack | null): void {
+  const languageName = track && getLanguageName(track);
+  // A track without a language says nothing about the viewer's language.
+  if (track === null || languageName !== null) playerStore$.languageNames[kind].set(languageName);
+  playerStore$.trackNames[kind].set((track && getTrackName(track)) || null);
+}
 
 export function TrackLists() {
   const openSubtitleSearch = useOpenSubtitleSearch();
-  const { t } = useTranslator();
+  const { t, language: interfaceLanguage } = useTranslator();
   const { isLandscape } = usePlayerLayout();
   const playback = usePlaybackController();
-  const { request } = usePlayerHost();
-  const subtitleTarget = { itemType: request.itemType, itemId: request.itemId };
-  const onlineSubtitle = useOnlineSubtitle(subtitleTarget);
-  const turnOffOnlineSubtitle = useTurnOffOnlineSubtitle(subtitleTarget);
+  const subtitleTarget = useSubtitleTarget();
+  const { data: savedFiles = [], isEnabled: canSearch } = useSavedSubtitles(subtitleTarget);
+  const { mutate: selectFile } = useSelectSavedSubtitle(subtitleTarget);
   const tracks = usePlayback((state) => state.tracks);
   const { audioTrackId, subtitleTrackId, subtitleUri } = useSelectedTracks();
 
   function chooseTrack(kind: TrackKind, track: MediaTrack | null): void {
     playback.dispatch({ type: 'choose-track', kind, track });
-    const languageName = track && getLanguageName(track);
-    // A track without a language says nothing about the viewer's preference.
-    if (track === null || languageName !== null) playerStore$.languageNames[kind].set(languageName);
-    if (kind === 'subtitle' && onlineSubtitle.subtitleUri) turnOffOnlineSubtitle.mutate();
+    saveTrackPreference(kind, track);
+    if (kind === 'subtitle' && savedFiles.length > 0) selectFile(null);
+  }
+
+  function chooseFile(fileId: number): void {
+    selectFile(fileId);
+    playback.dispatch({ type: 'switch-engine', engine: getEngineWith('subtitleFiles') });
   }
 
   const renderTracks = (kind: TrackKind, selectedId: string | null | undefined) =>
@@ -68,14 +80,19 @@ export function TrackLists() {
           onPress={() => chooseTrack('subtitle', null)}
         />
         {renderTracks('subtitle', subtitleTrackId)}
-        {subtitleUri !== null && (
+        {savedFiles.map(({ fileId, language, releaseName, isApplied }) => (
           <ChoiceRow
-            isSelected
-            label={t('player.downloadedSubtitle')}
-            onPress={openSubtitleSearch}
+            key={fileId}
+            label={joinCaption([
+              language && SUBTITLE_LANGUAGE_NAMES[language][interfaceLanguage],
+              t('player.downloadedSubtitle'),
+            ])}
+            description={releaseName}
+            isSelected={isApplied && subtitleUri !== null}
+            onPress={() => chooseFile(fileId)}
           />
-        )}
-        {onlineSubtitle.isAvailable && (
+        ))}
+        {canSearch && (
           <AppPressable
             aria-label={t('player.searchSubtitles')}
             onPress={() => openSubtitleSearch()}

@@ -1,24 +1,23 @@
 import { useValue } from '@legendapp/state/react';
+import pick from 'lodash/pick';
 import { useState, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 
-import { useSubtitleQuota, type SubtitleTarget } from '~/data/query.subtitles';
-import {
-  useDetectedSubject,
-  useSubtitledTitle,
-  type SubtitledTitle,
-} from '~/data/query.subtitleSubject';
+import { useTitleDetails } from '~/data/query.details';
+import { useSubtitleQuota } from '~/data/query.subtitles';
 import {
   listSubtitleLanguages,
   SUBTITLE_LANGUAGE_NAMES,
   type SubtitleLanguage,
 } from '~/i18n/subtitleLanguages';
 import { useTranslator } from '~/i18n/useTranslator';
+import type { PlaybackContent } from '~/playback/playbackItem';
+import type { SubtitleSubject } from '~/services/subtitles';
 import { subtitleStore$ } from '~/store/store-subtitles';
-import type { SubtitleQuota } from '~/subtitles/quota';
 
 import { SubtitleResults } from './SubtitleResults';
 import { SubtitleTitleRow } from './SubtitleTitleRow';
+import { getSubtitleTarget } from './useSubtitleTarget';
 import { ListRow } from '../../common/ListRow';
 import { ListSection } from '../../common/ListSection';
 import { ReadError } from '../../common/ReadError';
@@ -30,36 +29,23 @@ import { SubtitleSignInForm } from '../../subtitles/SubtitleSignInForm';
 import { ChoiceCard } from '../panels/ChoiceCard';
 import { ChoiceRow } from '../panels/ChoiceRow';
 
-/** The body of the Player's sheet. It never navigates, so playback continues behind it. */
-export function OnlineSubtitlesPanel(target: SubtitleTarget) {
-  const title = useSubtitledTitle(target);
-  const quota = useSubtitleQuota();
+type TitleContent = Extract<PlaybackContent, { kind: 'movie' | 'episode' }>;
 
-  if (title.isPending || quota.isPending) return <RowSkeleton />;
-  if (!title.data || !quota.data)
-    return (
-      <ScrollingStatus>
-        <ReadError onRetry={title.data ? quota.refetch : title.refetch} />
-      </ScrollingStatus>
-    );
-  return (
-    <PanelPages
-      key={target.itemId}
-      target={target}
-      subtitledTitle={title.data}
-      quota={quota.data}
-    />
-  );
+function useDetectedSubject(content: TitleContent): SubtitleSubject {
+  const item = content.kind === 'movie' ? content.movie : content.series;
+  const { tmdbId, details } = useTitleDetails(item);
+  return {
+    title: item.cleanName,
+    year: item.year ?? details?.year ?? null,
+    tmdbId,
+    episode: content.kind === 'episode' ? pick(content.episode, ['season', 'number']) : null,
+  };
 }
 
-type PanelPagesProps = {
-  target: SubtitleTarget;
-  subtitledTitle: SubtitledTitle;
-  quota: SubtitleQuota;
-};
-
-function PanelPages({ target, subtitledTitle, quota }: PanelPagesProps) {
-  const detectedSubject = useDetectedSubject(subtitledTitle);
+/** The body of the Player's sheet. Its page and its typed text stay when the next episode starts. */
+export function OnlineSubtitlesPanel({ content }: { content: TitleContent }) {
+  const { data: quota, isPending, refetch } = useSubtitleQuota();
+  const detectedSubject = useDetectedSubject(content);
   const { t, language: interfaceLanguage } = useTranslator();
   const language = useValue(subtitleStore$.language) ?? interfaceLanguage;
   const [page, setPage] = useState<'results' | 'language' | 'signIn'>('results');
@@ -67,6 +53,14 @@ function PanelPages({ target, subtitledTitle, quota }: PanelPagesProps) {
   const isCorrected = title !== detectedSubject.title;
   const subject = isCorrected ? { ...detectedSubject, title, tmdbId: null } : detectedSubject;
   const showResults = () => setPage('results');
+
+  if (isPending) return <RowSkeleton />;
+  if (!quota)
+    return (
+      <ScrollingStatus>
+        <ReadError onRetry={refetch} />
+      </ScrollingStatus>
+    );
 
   if (page === 'language')
     return (
@@ -90,7 +84,7 @@ function PanelPages({ target, subtitledTitle, quota }: PanelPagesProps) {
 
   return (
     <SubtitleResults
-      target={target}
+      target={getSubtitleTarget(content)}
       subject={subject}
       language={language}
       quota={quota}

@@ -1,6 +1,7 @@
 import { memo } from 'react';
 import { View } from 'react-native';
 
+import { SUBTITLE_LANGUAGE_NAMES } from '~/i18n/subtitleLanguages';
 import { useTranslator } from '~/i18n/useTranslator';
 import { joinCaption } from '~/utils/text';
 
@@ -39,9 +40,10 @@ export const SubtitleResultRow = memo(function SubtitleResultRow({
   isDisabled,
   onPress,
 }: Props) {
-  const { t } = useTranslator();
-  const { releaseName, downloadCount, isHearingImpaired, status } = row;
+  const { t, language: interfaceLanguage } = useTranslator();
+  const { releaseName, language, downloadCount, isHearingImpaired, status } = row;
   const caption = joinCaption([
+    language && SUBTITLE_LANGUAGE_NAMES[language][interfaceLanguage],
     downloadCount !== undefined && t('subtitles.downloadCount', { count: downloadCount }),
     isHearingImpaired && t('subtitles.hearingImpaired'),
     status !== 'available' && t(`subtitles.${status}`),

@@ -1,39 +1,33 @@
-import { useEffect, useMemo, type ReactNode } from 'react';
+import { useEffect, useMemo, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useApplyOnlineSubtitle } from '~/data/actions.subtitles';
-import {
-  useSavedSubtitles,
-  useSubtitleSearch,
-  type SubtitleSearch,
-  type SubtitleTarget,
-} from '~/data/query.subtitles';
+import { useSavedSubtitles, useSubtitleSearch, type SubtitleTarget } from '~/data/query.subtitles';
 import { useNetworkState } from '~/data/useNetworkState';
 import { usePlayback, usePlaybackController } from '~/data/usePlayback';
+import type { SubtitleLanguage } from '~/i18n/subtitleLanguages';
 import { useTranslator } from '~/i18n/useTranslator';
 import { getEngineWith, hasCapability } from '~/playback/engineCapabilities';
 import { getCurrentAttempt } from '~/playback/playbackState';
 import { hasSubtitleErrorCode, type SubtitleSubject } from '~/services/subtitles';
-import { SIGNED_IN_DAILY_LIMIT, type SubtitleQuota } from '~/subtitles/quota';
+import type { SubtitleQuota } from '~/subtitles/quota';
 
+import { LimitNotice, SearchStatus, SignOutNotice } from './SubtitleNotices';
 import { SubtitleResultRow } from './SubtitleResultRow';
 import { createSubtitleRows } from './subtitleRows';
 import { SubtitleTimingBar } from './SubtitleTimingBar';
 import { AppText } from '../../common/AppText';
-import { Icon, type IconName } from '../../common/Icon';
+import { Icon } from '../../common/Icon';
 import { InlineError } from '../../common/InlineMessage';
 import { PagedList } from '../../common/PagedList';
 import { PillButton } from '../../common/PillButton';
-import { Spinner } from '../../common/Spinner';
-import { useAnnouncement } from '../../common/useAnnouncement';
 import { useIsKeyboardVisible } from '../../common/useIsKeyboardVisible';
-import { useIsCompactHeight } from '../../common/useTextScaleLayout';
 import { describeSubtitleError } from '../../subtitles/describeSubtitleError';
 
 type Props = {
   target: SubtitleTarget;
   subject: SubtitleSubject;
-  language: string;
+  language: SubtitleLanguage;
   quota: SubtitleQuota;
   onSignInPress: () => void;
   /** The search controls, which scroll with the list. */
@@ -76,11 +70,15 @@ export function SubtitleResults({
   );
   const pendingFileId = isPending ? variables.fileId : null;
   const appliedFile = savedFiles?.find(({ isApplied }) => isApplied);
-  const notice = isLimitReached ? (
-    <SubtitleLimitNotice quota={quota} onSignInPress={onSignInPress} />
-  ) : (
-    <SubtitleSearchStatus search={search} isConnected={isConnected} />
-  );
+
+  function renderNotice(): ReactElement {
+    if (quota.isLoginRejected && isLimitReached)
+      return <SignOutNotice onSignInPress={onSignInPress} />;
+    if (quota.isLoginRejected && hasSubtitleErrorCode(search.error, 'invalid-session'))
+      return <SignOutNotice onSignInPress={onSignInPress} onContinue={search.retry} />;
+    if (isLimitReached) return <LimitNotice quota={quota} onSignInPress={onSignInPress} />;
+    return <SearchStatus search={search} isConnected={isConnected} />;
+  }
 
   return (
     <>
@@ -105,8 +103,10 @@ export function SubtitleResults({
             <SubtitleQuotaHeading resultCount={search.totalCount} quota={quota} />
           </View>
         }
-        ListEmptyComponent={notice}
-        ListFooterComponent={rows.length > 0 ? <View className="pt-3">{notice}</View> : null}
+        ListEmptyComponent={renderNotice()}
+        ListFooterComponent={
+          rows.length > 0 ? <View className="pt-3">{renderNotice()}</View> : null
+        }
       />
       {error && !isQuotaError && (
         <View className="px-4 py-2">
@@ -144,114 +144,6 @@ function SubtitleQuotaHeading({
           {t('subtitles.quotaLeft', { remaining, limit })}
         </AppText>
       </View>
-    </View>
-  );
-}
-
-type SubtitleLimitNoticeProps = { quota: SubtitleQuota; onSignInPress: () => void };
-
-function SubtitleLimitNotice({
-  quota: { signedIn, serviceResetAt },
-  onSignInPress,
-}: SubtitleLimitNoticeProps) {
-  const { t, formatDate } = useTranslator();
-  const resetText = serviceResetAt
-    ? t('subtitles.resetAtTime', { time: formatDate(serviceResetAt, 'HH:mm') })
-    : t('subtitles.resetAtMidnight');
-  const signInOffer = t('subtitles.signInOffer', { limit: SIGNED_IN_DAILY_LIMIT });
-
-  return (
-    <SubtitleNotice
-      icon="hourglass-outline"
-      tone="warning"
-      title={t('subtitles.limitTitle')}
-      hint={signedIn ? resetText : `${resetText} ${signInOffer}`}>
-      <PillButton
-        variant="secondary"
-        icon="download-outline"
-        label={t('subtitles.download')}
-        isDisabled
-        onPress={() => undefined}
-      />
-      {!signedIn && <PillButton label={t('subtitles.signIn')} onPress={onSignInPress} />}
-    </SubtitleNotice>
-  );
-}
-
-type SubtitleSearchStatusProps = { search: SubtitleSearch; isConnected: boolean };
-
-/** The offline, loading, error or empty state below the results. */
-function SubtitleSearchStatus({ search, isConnected }: SubtitleSearchStatusProps) {
-  const { t } = useTranslator();
-
-  if (!isConnected)
-    return (
-      <SubtitleNotice
-        icon="cloud-offline-outline"
-        tone="warning"
-        title={t('common.offlineTitle')}
-        hint={t('subtitles.offlineHint')}
-      />
-    );
-
-  if (search.isLoading)
-    return (
-      <View className="py-8">
-        <Spinner />
-      </View>
-    );
-
-  if (search.error)
-    return (
-      <SubtitleNotice
-        icon="alert-circle-outline"
-        tone="danger"
-        title={t('subtitles.searchFailedTitle')}
-        hint={describeSubtitleError(t, search.error)}>
-        <PillButton icon="refresh" label={t('common.retry')} onPress={search.retry} />
-      </SubtitleNotice>
-    );
-
-  if (search.totalCount !== 0) return null;
-  return (
-    <SubtitleNotice
-      icon="search"
-      tone="primary"
-      title={t('subtitles.emptyTitle')}
-      hint={t('subtitles.emptyHint')}
-    />
-  );
-}
-
-type SubtitleNoticeProps = {
-  icon: IconName;
-  tone: 'primary' | 'warning' | 'danger';
-  title: string;
-  hint: string;
-  /** The actions. */
-  children?: ReactNode;
-};
-
-/** A status card for the Player's sheet. At a compact height, it has no icon. */
-function SubtitleNotice({ icon, tone, title, hint, children }: SubtitleNoticeProps) {
-  useAnnouncement(title);
-  const isCompact = useIsCompactHeight();
-  return (
-    <View className="gap-3">
-      <View className={`items-center gap-1 rounded-card bg-surface ${isCompact ? 'p-3' : 'p-6'}`}>
-        {!isCompact && (
-          <View className="mb-2 size-14 items-center justify-center rounded-full bg-surfaceRaised">
-            <Icon name={icon} size={26} color={tone} />
-          </View>
-        )}
-        <AppText role="heading" variant="headline" className="text-center">
-          {title}
-        </AppText>
-        <AppText variant="secondary" color="textMuted" className="text-center">
-          {hint}
-        </AppText>
-      </View>
-      {children}
     </View>
   );
 }

@@ -3,7 +3,10 @@ import type { SubtitleResult } from '~/services/subtitles';
 import type { SubtitleChoice } from '~/subtitles/savedFiles';
 
 export type SubtitleRow = SubtitleChoice &
-  Partial<SubtitleResult> & { id: string; status: 'available' | 'saved' | 'applied' };
+  Partial<SubtitleResult & Pick<SubtitleFile, 'language'>> & {
+    id: string;
+    status: 'available' | 'saved' | 'applied';
+  };
 
 /** Saved files that `results` lack come first, so they stay usable offline and at the limit. */
 export function createSubtitleRows(

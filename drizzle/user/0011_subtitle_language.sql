@@ -1,0 +1,1 @@
+ALTER TABLE `subtitle_files` ADD `language` text;
