@@ -22,6 +22,11 @@ function verifyAndroidProject(manifest: string, gradleProperties: string): void 
   assert.match(manifest, /android:usesCleartextTraffic="true"/);
   assert.match(manifest, /android:supportsPictureInPicture="true"/);
   assert.match(manifest, /android:screenOrientation="unspecified"/);
+  // Split screen needs a resizable activity, and a restart for a new size would close the stream.
+  assert.doesNotMatch(manifest, /android:resizeableActivity="false"/);
+  for (const change of ['orientation', 'screenSize', 'screenLayout', 'smallestScreenSize']) {
+    assert.match(manifest, new RegExp(`android:configChanges="[^"]*\\b${change}\\b`));
+  }
   assert.match(manifest, /android:allowBackup="false"/);
   // Android 12 ignores allowBackup for device-to-device transfers; these rules cover them.
   assert.match(manifest, /android:dataExtractionRules="@xml\/secure_store_data_extraction_rules"/);
@@ -54,6 +59,20 @@ function verifyIosProject(infoPlist: string, appDelegate: string): void {
   assert.deepEqual(listMatches(plist, /<key>(\w+)UsageDescription</g), ['NSLocalNetwork']);
 }
 
+/** Split View and Stage Manager require a launch storyboard and all four orientations. */
+function verifyIpadMultitasking(infoPlist: string, xcodeProject: string): void {
+  assert.match(xcodeProject, /TARGETED_DEVICE_FAMILY = "1,2";/);
+  assert.match(infoPlist, /UIRequiresFullScreen<\/key>\s*<false\/>/);
+  assert.match(infoPlist, /<key>UILaunchStoryboardName<\/key>/);
+  const [orientations = ''] = listMatches(infoPlist, /Orientations~ipad<\/key>(.*?)<\/array>/gs);
+  assert.deepEqual(listMatches(orientations, /UIInterfaceOrientation(\w+)/g).sort(), [
+    'LandscapeLeft',
+    'LandscapeRight',
+    'Portrait',
+    'PortraitUpsideDown',
+  ]);
+}
+
 /** Without `buildFromSource`, Android links a prebuilt expo-video that lacks the patch. */
 function verifyAutolinking(): void {
   const output = execFileSync(
@@ -80,6 +99,10 @@ verifyAndroidProject(
 verifyIosProject(
   readGeneratedFile('ios/Seyir/Info.plist'),
   readGeneratedFile('ios/Seyir/AppDelegate.swift')
+);
+verifyIpadMultitasking(
+  readGeneratedFile('ios/Seyir/Info.plist'),
+  readGeneratedFile('ios/Seyir.xcodeproj/project.pbxproj')
 );
 verifyAutolinking();
 console.log('The generated Android and iOS projects have the expected settings.');

@@ -3,7 +3,7 @@ import { TabScreen } from '~/components/shell/TabScreen';
 
 export default function SettingsRoute() {
   return (
-    <TabScreen>
+    <TabScreen isFullWidth={false}>
       <SettingsScreen />
     </TabScreen>
   );

@@ -1,10 +1,11 @@
 import { LegendList, type LegendListProps, type LegendListRef } from '@legendapp/list/react-native';
 import { useScrollToTop } from 'expo-router';
-import { useRef, type ReactElement, type RefObject } from 'react';
+import { use, useRef, type ReactElement, type RefObject } from 'react';
 import { Platform, type ScrollViewProps } from 'react-native';
 
 import type { PagedItems } from '~/data/useCatalogQuery';
 
+import { GutterContext } from './breakpoints';
 import { useScrollBottomPadding } from './useScrollBottomPadding';
 
 type Props<Item> = Pick<
@@ -27,6 +28,8 @@ type Props<Item> = Pick<
   renderItem: (props: { item: Item; index: number }) => ReactElement;
   estimatedItemSize: number;
   horizontalPadding?: number;
+  /** Defaults to `horizontalPadding`. */
+  leftPadding?: number;
   /** Lets the header extend under the status bar. */
   isEdgeToEdge?: boolean;
   ref?: RefObject<LegendListRef | null>;
@@ -63,11 +66,13 @@ const getItemKey = ({ id }: { id: string }) => id;
 export function PagedList<Item extends { id: string }>({
   pages,
   horizontalPadding = 0,
+  leftPadding = horizontalPadding,
   isEdgeToEdge = false,
   ref,
   ...listProps
 }: Props<Item>) {
   const paddingBottom = useScrollBottomPadding(isEdgeToEdge);
+  const gutter = use(GutterContext);
   const defaultRef = useRef<LegendListRef>(null);
   const listRef = ref ?? defaultRef;
   useScrollToTop(listRef);
@@ -82,10 +87,10 @@ export function PagedList<Item extends { id: string }>({
       onEndReachedThreshold={2}
       {...(isEdgeToEdge ? {} : LIST_SCROLL_PROPS)}
       // The library warns at a height of 0, which a rotation can cause for one frame.
-      style={{ flex: 1, minHeight: 1 }}
+      style={{ flex: 1, minHeight: 1, marginLeft: -gutter, marginRight: -gutter }}
       contentContainerStyle={{
-        paddingLeft: horizontalPadding,
-        paddingRight: horizontalPadding,
+        paddingLeft: gutter + leftPadding,
+        paddingRight: gutter + horizontalPadding,
         paddingBottom,
       }}
     />

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { useTranslator } from '~/i18n/useTranslator';
 
 import { AppText } from './AppText';
+import { MAX_COLUMN_WIDTH } from './breakpoints';
 import { IconButton } from './IconButton';
 import { goBack } from '../navigation/goBack';
 
@@ -18,7 +19,10 @@ type Props = {
 export function PickerSheet({ title, subtitle, onClose = goBack, children }: Props) {
   const { t } = useTranslator();
   return (
-    <View collapsable={false} className="flex-1 bg-background">
+    <View
+      collapsable={false}
+      className="w-full flex-1 self-center bg-background"
+      style={{ maxWidth: MAX_COLUMN_WIDTH }}>
       <View collapsable={false} className="flex-row items-center gap-3 px-4 pb-2 pt-6">
         <View className="flex-1">
           <AppText role="heading" variant="section" numberOfLines={3} maxFontSizeMultiplier={1.3}>

@@ -41,7 +41,7 @@ export function StatusMessage({
         {title}
       </AppText>
       {hint !== undefined && (
-        <AppText color="textMuted" className="text-center">
+        <AppText color="textMuted" className="max-w-[560px] text-center">
           {hint}
         </AppText>
       )}

@@ -1,9 +1,10 @@
-import { useState, type ReactNode } from 'react';
+import { use, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useTranslator } from '~/i18n/useTranslator';
 
 import { AppText } from './AppText';
+import { GutterContext, useExtraMargin } from './breakpoints';
 import { IconButton } from './IconButton';
 import { goBack } from '../navigation/goBack';
 
@@ -21,8 +22,12 @@ export function TitleBar({ title, leading = 'back', onLeadingPress = goBack, chi
   const { t } = useTranslator();
   // Equal sides keep the title centered.
   const [trailingWidth, setTrailingWidth] = useState(0);
+  // The bar spans the window above a centered column.
+  const marginHorizontal = Math.min(0, useExtraMargin() - use(GutterContext));
   return (
-    <View className="min-h-[60px] flex-row items-center gap-2 px-4 py-2">
+    <View
+      className="min-h-[60px] flex-row items-center gap-2 px-4 py-2"
+      style={{ marginHorizontal }}>
       <View className="min-w-11" style={{ width: trailingWidth }}>
         {leading !== 'none' && (
           <IconButton

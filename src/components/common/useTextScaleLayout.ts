@@ -1,5 +1,7 @@
 import { useWindowDimensions } from 'react-native';
 
+import { getPosterColumnCount, useContentWidth } from './breakpoints';
+
 const LARGE_FONT_SCALE = 1.5;
 const DEFAULT_MIN_HEIGHT = 660;
 
@@ -8,7 +10,7 @@ export function useHasLargeText(): boolean {
 }
 
 export function useColumnCount(): number {
-  return useHasLargeText() ? 2 : 3;
+  return getPosterColumnCount(useContentWidth(), useHasLargeText());
 }
 
 /** True when the window is shorter than `minHeight`, which grows with the system's text size. */

@@ -31,7 +31,7 @@ export function GuideScreen() {
 
   if (hasGuide) {
     return (
-      <Screen>
+      <Screen isFullWidth>
         <MaxFontScaleContext value={MAX_FONT_SCALE}>
           <GuideGrid key={geometry.timeline.startSec} geometry={geometry} />
         </MaxFontScaleContext>

@@ -30,7 +30,7 @@ export function PinPrompt({ categoryName, isModal, onAccepted }: Props) {
   const { t } = useTranslator();
   const attempts = usePinAttempts();
   return (
-    <Screen isModal={isModal}>
+    <Screen isModal={isModal} isFullWidth>
       <TitleBar leading="close" />
       {attempts.isSuccess && (
         <PinForm attempts={attempts.data} categoryName={categoryName} onAccepted={onAccepted} />

@@ -32,7 +32,7 @@ export function RadioPlayer({ channel }: { channel: LiveChannel }) {
   const { panelName } = usePlayerHost();
   const station = <Station channel={channel} />;
   return (
-    <Screen>
+    <Screen isFullWidth={isLandscape}>
       <View aria-hidden={panelName !== null} className="flex-1 flex-row">
         {isLandscape && <ScrollView className="w-[55%] grow-0">{station}</ScrollView>}
         <View className="flex-1">

@@ -9,11 +9,13 @@ import { tabBarTop$ } from '~/store/store-layout';
 import { IsInTabContext } from '../common/IsInTabContext';
 import { Screen } from '../common/Screen';
 
+type Props = { isFullWidth?: boolean; children: ReactNode };
+
 /**
  * Mounts a tab's content on its first focus, because NativeTabs mounts every tab at launch. A
  * playlist switch remounts it, which drops the filters and scroll position of the previous library.
  */
-export function TabScreen({ children }: { children: ReactNode }) {
+export function TabScreen({ isFullWidth = true, children }: Props) {
   const playlistId = useActivePlaylistId();
   const isFocused = useIsFocused();
   const [hasBeenFocused, setHasBeenFocused] = useState(isFocused);
@@ -29,7 +31,9 @@ export function TabScreen({ children }: { children: ReactNode }) {
   return (
     <IsInTabContext value>
       <View className="flex-1" onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}>
-        <Screen key={playlistId}>{hasBeenFocused && children}</Screen>
+        <Screen key={playlistId} isFullWidth={isFullWidth}>
+          {hasBeenFocused && children}
+        </Screen>
       </View>
     </IsInTabContext>
   );
