@@ -22,7 +22,7 @@ export async function prepareCategories(
   const { userDatabase } = storage;
   const categories = await listCategories(newCatalog);
   // `openCatalog` also records the categories of a version 1 catalog that no screen has opened.
-  const destinations = playlist.catalogGeneration
+  const lockedItemDestinations = playlist.catalogGeneration
     ? await openCatalog(storage, playlist.id)
         .then((previous) => listLockedItemDestinations(previous, newCatalog, categories))
         .catch(createErrorLogger('readPreviousCategories'))
@@ -31,22 +31,26 @@ export async function prepareCategories(
   await nameStoredPreferences(userDatabase, playlist.id, { categories, isFromVersion1: false });
   return createCategoryStatements(userDatabase, playlist.id, categories, {
     isNewCatalog: true,
-    // Without the previous catalog, any category can have received a locked item.
-    lockedItemDestinations: destinations ?? categories,
+    lockedItemDestinations,
   });
 }
 
-/** Returns the new or unreviewed `categories` that list an item which has left a locked one. */
+/** Returns the `categories` that list an item which has left a locked one, except established ones. */
 async function listLockedItemDestinations(
   previous: OpenCatalog,
   newCatalog: Database,
   categories: CatalogCategory[]
 ): Promise<CatalogCategory[]> {
-  const reviewedCategories = previous.categories.filter(({ needsReview }) => !needsReview);
+  // The uncategorized group is never established: it receives every item that loses its category.
+  const establishedCategories = previous.categories.filter(
+    ({ name, needsReview }) => name !== null && !needsReview
+  );
   const destinationIds = new Set(
     await listMoveDestinationIds(previous.database, newCatalog, {
       sourceIds: previous.categories.filter(locksStreamsEverywhere).map(({ id }) => id),
-      candidateIds: differenceBy(categories, reviewedCategories, formatAddress).map(({ id }) => id),
+      candidateIds: differenceBy(categories, establishedCategories, formatAddress).map(
+        ({ id }) => id
+      ),
     })
   );
   return categories.filter(({ id }) => destinationIds.has(id));

@@ -30,7 +30,7 @@ type Statement = BatchItem<'sqlite'>;
 
 type CatalogOrigin = {
   isNewCatalog: boolean;
-  /** The categories that can have received an item of a locked one. */
+  /** The categories that have received a locked item. Unknown without the previous catalog. */
   lockedItemDestinations?: CategoryAddress[];
 };
 
@@ -49,9 +49,10 @@ export async function createCategoryStatements(
   userDatabase: Database,
   playlistId: string,
   categories: CatalogCategory[],
-  { isNewCatalog, lockedItemDestinations = [] }: CatalogOrigin
+  { isNewCatalog, lockedItemDestinations }: CatalogOrigin
 ): Promise<Statement[]> {
   const listedAddresses = new Set(categories.map(formatAddress));
+  const destinationAddresses = new Set(lockedItemDestinations?.map(formatAddress));
   const histories = await listKindHistories(userDatabase, playlistId, [...listedAddresses]);
   const historiesByKind = keyBy(histories, 'kind');
   const importNumber = Math.max(0, ...histories.map((history) => history.importNumber ?? 0)) + 1;
@@ -72,7 +73,9 @@ export async function createCategoryStatements(
       };
       const stored = storedByAddress[formatAddress(category)];
       if (stored) {
-        const needsReview = canReplaceLock(stored, listed, historiesByKind[category.kind]);
+        const needsReview =
+          destinationAddresses.has(formatAddress(category)) ||
+          canReplaceLock(stored, listed, historiesByKind[category.kind]);
         keptCategories.push({ ...listed, needsReview });
       } else {
         addedCategories.push(listed);
@@ -90,7 +93,12 @@ export async function createCategoryStatements(
   }
   return [
     ...statements,
-    createRenamedLockUpdate(userDatabase, playlistId, importNumber, lockedItemDestinations),
+    createRenamedLockUpdate(
+      userDatabase,
+      playlistId,
+      importNumber,
+      lockedItemDestinations ?? categories
+    ),
   ];
 }
 

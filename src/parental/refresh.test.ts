@@ -45,6 +45,23 @@ it('fails a refresh without categories after a purge too', async () => {
   await expect(refresh).rejects.toMatchObject({ code: 'incomplete' });
 });
 
+it("locks an omitted adult category that has an open one's earlier id", async () => {
+  const { refreshGroups, listChannels } = await importGroups('api', { Kids: KIDS, XXX: ADULT });
+  const streams = [
+    { stream_id: 1, name: 'Pofuduk', category_id: 2 },
+    { stream_id: 2, name: 'Midnight', category_id: 1 },
+  ];
+  provider.bodiesByAction.set(
+    'get_live_categories',
+    '[{"category_id":2,"category_name":"TR | Kids"}]'
+  );
+  provider.bodiesByAction.set('get_live_streams', JSON.stringify(streams));
+
+  await refreshGroups();
+
+  expect(await listChannels()).toEqual(['Pofuduk']);
+});
+
 it('refreshes an API playlist that has never listed categories', async () => {
   const { refreshGroups, listChannels } = await importGroups('api', { '': KIDS });
 
@@ -123,6 +140,23 @@ describe.each(['m3u', 'api'])('a refresh of an %s playlist', (type) => {
     const library = await importGroups(type, { Kids: KIDS, XXX: ADULT, '': ['Kuzey'] });
 
     await library.refreshGroups({ Kids: KIDS, '': ['Kuzey', 'Midnight'] });
+
+    expect(await library.listChannels()).toEqual(['Pofuduk']);
+  });
+
+  it('locks the uncategorized channels when one locked channel loses its group', async () => {
+    const library = await importGroups(type, { Kids: KIDS, XXX: SPORTS, '': ['Kuzey'] });
+
+    await library.refreshGroups({ Kids: KIDS, XXX: ['Volta'], '': ['Ring'] });
+
+    expect(await library.listChannels()).toEqual(['Pofuduk']);
+  });
+
+  it('locks a group that returns with a locked channel', async () => {
+    const library = await importGroups(type, { Kids: KIDS, XXX: SPORTS, Late: ['Kuzey'] });
+    await library.refreshGroups({ Kids: KIDS, XXX: SPORTS });
+
+    await library.refreshGroups({ Kids: KIDS, XXX: ['Volta'], Late: ['Ring'] });
 
     expect(await library.listChannels()).toEqual(['Pofuduk']);
   });

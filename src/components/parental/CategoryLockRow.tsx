@@ -51,8 +51,7 @@ export const CategoryLockRow = memo(function CategoryLockRow({
           <AppText variant="caption" color="textMuted">
             {joinCaption([
               t(`categories.count-${kind}`, { count: itemCount }),
-              isAwaitingReview(category) && t('parental.unreviewed'),
-              locked && t('categories.locked'),
+              locked && t(isAwaitingReview(category) ? 'parental.unreviewed' : 'categories.locked'),
             ])}
           </AppText>
         </View>

@@ -93,7 +93,7 @@ export const parentalTexts = {
     tr: '{{count}} kategori onay bekliyor',
   },
   reviewBannerHint: {
-    en: 'Review in Parental Controls.',
+    en: 'Decide in Parental Controls.',
     tr: 'Ebeveyn Denetimi’nde gözden geçirin.',
   },
   reviewNames: { en: '{{names}} and {{count}} more', tr: '{{names}} ve {{count}} kategori daha' },

@@ -150,6 +150,23 @@ describe('a favorite channel whose id has another name', () => {
     expect(await listFavoritesAfter(ROWS, ...laterRowLists)).toEqual([]);
   });
 
+  it.each([
+    ['is unlisted after a purge when nothing shows that ids are stable', ['Kuzey'], []],
+    [
+      'is kept after a purge when another favorite has kept its id',
+      ['Kuzey', 'Volta 10'],
+      ['Poyraz', 'Volta 10'],
+    ],
+  ])('%s', async (_title, favoriteNames, expectedNames) => {
+    const library = await importApiRows(ROWS);
+    await addFavoriteVersions(library, favoriteNames);
+    await library.purgeCatalog();
+
+    await library.refreshRows([POYRAZ, ...OTHER_ROWS]);
+
+    expect(await listFavoriteNames(library)).toEqual(expectedNames);
+  });
+
   it('is unlisted when only another favorite shows the renumbering', async () => {
     const library = await importApiRows(ROWS);
     await addFavoriteVersions(library, ['Kuzey', 'Volta 10']);

@@ -1,6 +1,7 @@
 import { createNamedCategoryId, createProviderCategoryId } from '../ids';
 import { isAdultGroup } from '../keywords';
-import { parseCategoryName } from '../names/categories';
+import { parseCategoryName, type CategoryName } from '../names/categories';
+import { getNameKeyRange } from '../names/nameKeys';
 import type { CategoryRecord, ContentKind, ItemCategories, ParsedCategory } from '../types';
 import { readFlag, readList, readName, readObject, readText, type JsonObject } from './fields';
 
@@ -8,6 +9,8 @@ const ADULT_SUFFIX = '18+';
 
 /** The categories that hold the items which the provider leaves uncategorized. */
 export const UNCATEGORIZED_NAMES = ['', ADULT_SUFFIX];
+
+const getBareKey = ({ nameKey }: CategoryName) => getNameKeyRange(nameKey).start;
 
 export type CategoryIndex = {
   /** Returns null for a row without an id or a name. */
@@ -18,7 +21,7 @@ export type CategoryIndex = {
 
 /**
  * A provider can omit a category and still list its items. They then keep their category from
- * `previousCategories`, and with it their lock.
+ * `previousCategories`, and with it their lock, unless that category now has another id.
  */
 export function createCategoryIndex(
   kind: ContentKind,
@@ -26,6 +29,8 @@ export function createCategoryIndex(
 ): CategoryIndex {
   const categoriesByProviderId = new Map<string, ParsedCategory>();
   const previousCategoriesById = new Map(previousCategories.map((row) => [row.id, row]));
+  /** The bare keys of the categories whose id had another name before, or none. */
+  const changedKeys = new Set<string>();
   const uncategorized: ParsedCategory = {
     id: createNamedCategoryId(kind, null),
     kind,
@@ -45,7 +50,11 @@ export function createCategoryIndex(
     const category = categoriesByProviderId.get(providerId);
     if (category) return category;
     const previous = previousCategoriesById.get(createProviderCategoryId(kind, providerId));
-    return previous && addCategory(providerId, previous.name, previous.isAdult);
+    if (!previous) return undefined;
+    if (!changedKeys.has(getBareKey(parseCategoryName(kind, previous.name))))
+      return addCategory(providerId, previous.name, previous.isAdult);
+    previousCategoriesById.delete(previous.id);
+    return undefined;
   }
 
   function listRowCategories(itemRow: JsonObject): ParsedCategory[] {
@@ -63,7 +72,10 @@ export function createCategoryIndex(
       const providerId = readText(row.category_id);
       const name = readName(row.category_name);
       if (providerId === null || name === null) return null;
-      return addCategory(providerId, name, readFlag(row.is_adult) || isAdultGroup(name));
+      const category = addCategory(providerId, name, readFlag(row.is_adult) || isAdultGroup(name));
+      if (previousCategoriesById.get(category.id)?.name !== name)
+        changedKeys.add(getBareKey(category.parsedName));
+      return category;
     },
     getItemCategories(itemRow) {
       const categories = listRowCategories(itemRow);
