@@ -33,6 +33,9 @@ test('an episode', async ({ page }) => {
   await page.clock.setFixedTime(Date.now());
   await page.locator('video').evaluate((video) => (video.playbackRate = 0));
   await captureBothOrientations(page, 'player/countdown');
+  await clickButton(page, 'Subtitles');
+  await captureBothOrientations(page, 'player/countdown-in-panel');
+  await clickButton(page, 'Close');
   await clickButton(page, 'Pause');
 
   await clickButton(page, 'Playback options');

@@ -39,6 +39,9 @@ test('downloading subtitles', async ({ page }) => {
 
   for (const source of ['HDTV', 'x264', '2160p', 'x265']) await downloadRelease(page, source);
   await clickButton(page, 'Close');
+  await clickButton(page, 'Subtitles');
+  await captureBothOrientations(page, 'subtitles/saved-files');
+  await clickButton(page, 'Close');
   await leavePlayer(page);
   await navigateTo(page, '/player?itemType=movie&itemId=movie:203');
   await pauseVideo(page);

@@ -4,8 +4,8 @@ import { saveHistoryEntry } from '~/db/user/history';
 import { resolveTargets } from '~/db/user/resolveTargets';
 import type { LockPolicy } from '~/parental/lockPolicy';
 import { ALL_CHANNELS, findAdjacentChannelId } from '~/playback/channelLists';
-import type { PlaybackLibrary } from '~/playback/createPlaybackController';
 import { getCatchupTarget, getHistoryTarget } from '~/playback/playbackItem';
+import type { PlaybackLibrary } from '~/playback/playbackLibrary';
 import { saveCatchupProgress, saveProgress } from '~/playback/resume';
 import type { EngineName } from '~/services/player';
 

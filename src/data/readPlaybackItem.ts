@@ -59,14 +59,7 @@ export async function readPlaybackItem(
   if (!playlist || !stored) return null;
   const [secrets, entry] = await Promise.all([
     readPlaylistSecrets(storage.secrets, playlist),
-    stored.content.kind === 'catchup'
-      ? findCatchupEntry(storage.userDatabase, playlistId, getCatchupTarget(stored.content))
-      : findHistoryEntry(
-          storage.userDatabase,
-          playlistId,
-          getHistoryTarget(stored.content),
-          context.scope
-        ),
+    findSavedProgress(storage, playlistId, stored.content, context.scope),
   ]);
   if (!secrets)
     throw new ImportError('credentials-missing', `playlistId=${playlistId} has no secrets`);
@@ -111,12 +104,7 @@ export async function readLocalItem(
   uri: string
 ): Promise<PlaybackItem> {
   const { playlistId } = request;
-  const entry = await findHistoryEntry(
-    context.storage.userDatabase,
-    playlistId,
-    getHistoryTarget(content),
-    context
-  );
+  const entry = await findSavedProgress(context.storage, playlistId, content, context);
   const source = { uri, headers: {} };
   const engines = listEngines(source, await readStartEngine(context, request), context.platform);
   return {
@@ -128,6 +116,18 @@ export async function readLocalItem(
     expectedDurationSec: entry?.durationSec || null,
     streams: [{ source, engines, hasDrm: false, isLocal: true }],
   };
+}
+
+async function findSavedProgress(
+  { userDatabase }: Storage,
+  playlistId: string,
+  content: PlaybackContent,
+  merging: Merging
+): Promise<HistoryEntry | null> {
+  if (content.kind === 'live') return null;
+  return content.kind === 'catchup'
+    ? findCatchupEntry(userDatabase, playlistId, getCatchupTarget(content))
+    : findHistoryEntry(userDatabase, playlistId, getHistoryTarget(content), merging);
 }
 
 function getStartPosition(
@@ -234,6 +234,7 @@ async function readStartEngine(
   { storage, preferredEngine }: EngineContext,
   { playlistId, itemType, itemId }: PlaybackRequest
 ): Promise<EngineName> {
+  if (itemType === 'live') return preferredEngine;
   const subtitleFile = await findAppliedSubtitle(storage, { playlistId, itemType, itemId });
   return subtitleFile ? getEngineWith('subtitleFiles') : preferredEngine;
 }

@@ -5,7 +5,7 @@ import { findDownloadLock } from '~/downloads/downloadLock';
 import { getVideoLocation } from '~/downloads/mediaFiles';
 import { findSavedDownload, readSavedContent } from '~/downloads/savedContent';
 import type { LockPolicy } from '~/parental/lockPolicy';
-import type { PlaybackLibrary } from '~/playback/createPlaybackController';
+import type { PlaybackLibrary } from '~/playback/playbackLibrary';
 import type { ConnectivityService } from '~/services/connectivity';
 import type { EngineName } from '~/services/player';
 

@@ -41,6 +41,7 @@ it.each([
   [100, -1, 101],
   [0, 1, 149],
   [149, -1, 0],
+  [999, 1, 149],
 ])(
   'steps from channel %i by %i through 150 reversed favorites',
   async (number, direction, expected) => {

@@ -5,7 +5,7 @@ import { listItemPage, type ItemCursor } from '~/db/catalog/itemPages';
 import { findItem, type LiveChannel } from '~/db/catalog/items';
 import { getMergeKey } from '~/db/catalog/scope';
 import type { Page } from '~/db/paging';
-import { findCursorBefore, type FavoriteCursor } from '~/db/user/favorites';
+import { findFavoriteCursor, type FavoriteCursor } from '~/db/user/favorites';
 import { describeItem } from '~/db/user/itemTargets';
 import { listOwnChannelPage, type ListContext, type OwnList } from '~/db/user/ownChannels';
 
@@ -72,12 +72,10 @@ async function findInList(
   const isPlaying = (row: LiveChannel) =>
     channel !== null && getMergeKey(scope, row) === getMergeKey(scope, channel);
 
-  if (isOwnList(list))
-    return findInPages(
-      isPlaying,
-      direction,
-      (cursor: FavoriteCursor | null) => listOwnChannelPage(context, list, cursor),
-      channel && (await findStartCursor(context, list, channel))
+  if (list.listType === 'favorites') return findInFavorites(context, list, channel, direction);
+  if (list.listType === 'recent')
+    return findInPages(isPlaying, direction, (cursor: FavoriteCursor | null) =>
+      listOwnChannelPage(context, list, cursor)
     );
   const categoryId = list.categoryId ?? null;
   if (list.listType === 'search')
@@ -88,25 +86,35 @@ async function findInList(
   return (await findAdjacentChannel(scope, { fromPosition, direction, categoryId }))?.id ?? null;
 }
 
-async function findStartCursor(
-  { userDatabase, playlistId, scope: { mergesVersions } }: ListContext,
-  list: OwnList,
-  channel: LiveChannel
-): Promise<FavoriteCursor | null> {
-  if (list.listType !== 'favorites') return null;
+async function findInFavorites(
+  context: ListContext,
+  list: OwnList & { listType: 'favorites' },
+  channel: LiveChannel | null,
+  direction: ChannelStep['direction']
+): Promise<string | null> {
+  const {
+    userDatabase,
+    playlistId,
+    scope: { mergesVersions },
+  } = context;
   const favoriteList = { playlistId, listId: list.listId ?? null, mergesVersions };
-  return findCursorBefore(userDatabase, favoriteList, describeItem(channel));
+  const ownCursor =
+    channel && (await findFavoriteCursor(userDatabase, favoriteList, describeItem(channel)));
+  // A null cursor starts at the list's other end.
+  for (const cursor of [ownCursor, null]) {
+    const [adjacentChannel] = (await listOwnChannelPage(context, list, cursor, direction)).items;
+    if (adjacentChannel) return adjacentChannel.id;
+  }
+  return null;
 }
 
-/** Reads from `startCursor`, and from the first page only to wrap around. */
 async function findInPages<Cursor>(
   isPlaying: (channel: LiveChannel) => boolean,
   direction: ChannelStep['direction'],
-  readPage: (cursor: Cursor | null) => Promise<Page<LiveChannel, Cursor>>,
-  startCursor: Cursor | null = null
+  readPage: (cursor: Cursor | null) => Promise<Page<LiveChannel, Cursor>>
 ): Promise<string | null> {
   const channels: LiveChannel[] = [];
-  let cursor = startCursor;
+  let cursor: Cursor | null = null;
   do {
     const page: Page<LiveChannel, Cursor> = await readPage(cursor);
     channels.push(...page.items);
@@ -115,6 +123,5 @@ async function findInPages<Cursor>(
     if (adjacentChannel) return adjacentChannel.id;
     cursor = page.nextCursor;
   } while (cursor !== null);
-  if (startCursor !== null) return findInPages(isPlaying, direction, readPage);
   return channels.at(direction === 1 ? 0 : -1)?.id ?? null;
 }

@@ -135,6 +135,17 @@ describe('channels', () => {
     expect(getLastChannelRequest(playback.getState())?.itemId).toBe(expectedId);
   });
 
+  it('has no last channel after a refresh, which can have reused its id', async () => {
+    const { playback, playItem, library } = startController();
+    await playItem('live-1');
+    await playItem('live-2');
+    library.findCurrentItemId = async () => 'live-2';
+
+    await playback.applyCatalogChange('home');
+
+    expect(getLastChannelRequest(playback.getState())).toBeUndefined();
+  });
+
   it('has no last channel from another playlist', async () => {
     const { playback, playItem } = startController();
     await playItem('live-1');

@@ -2,17 +2,18 @@ import type { ObservablePrimitive } from '@legendapp/state';
 
 import type { LockPolicy } from '~/parental/lockPolicy';
 import type { ConnectivityService } from '~/services/connectivity';
-import type { EngineName } from '~/services/player';
 import { appState$ } from '~/store/store-appState';
 import type { Clock } from '~/utils/clock';
 import { createTaskQueue } from '~/utils/createTaskQueue';
 import { createErrorLogger, logError } from '~/utils/diagnostics';
 
+import { createChannelPrefetch } from './channelPrefetch';
 import type { ReserveConnection } from './connectionReservation';
 import { ENGINES } from './engineCapabilities';
-import { createHistoryRecorder, type SaveHistory } from './historyRecorder';
+import { createHistoryRecorder } from './historyRecorder';
 import { maintainReservation } from './maintainReservation';
 import type { PlaybackItem } from './playbackItem';
+import type { PlaybackLibrary } from './playbackLibrary';
 import {
   createSiblingRequest,
   isLiveRequest,
@@ -28,16 +29,8 @@ import {
 } from './playbackState';
 import { createPlaybackStore, type PlaybackStore } from './playbackStore';
 
-/** The controller's access to stored data. */
-export type PlaybackLibrary = {
-  /** Resolves to null when the item is absent or locked. */
-  readItem(request: PlaybackRequest, chosenEngine: EngineName | null): Promise<PlaybackItem | null>;
-  findProtectingCategory(request: PlaybackRequest): Promise<{ name: string | null } | null>;
-  findAdjacentChannelId(request: PlaybackRequest, direction: Direction): Promise<string | null>;
-  /** Resolves to the id that `item` has after a refresh, or null when it is no longer listed. */
-  findCurrentItemId(item: PlaybackItem): Promise<string | null>;
-  saveHistory: SaveHistory;
-};
+/** `category` is the one that protects the item. */
+type ReadResult = { item: PlaybackItem | null; category: { name: string | null } | null };
 
 type Dependencies = {
   activePlaylistId$: ObservablePrimitive<string | null>;
@@ -82,6 +75,10 @@ export function createPlaybackController({
   const { getState, dispatch } = store;
   const history = createHistoryRecorder(store, library.saveHistory);
   const enqueueStep = createTaskQueue();
+  const prefetch = createChannelPrefetch(store, async (currentRequest, direction) => {
+    const request = await findAdjacentRequest(currentRequest, direction);
+    return { request, result: await readRequest(request) };
+  });
   maintainReservation(store, reserveConnection);
 
   const isCurrent = (request: PlaybackRequest) => getState().request === request;
@@ -95,16 +92,21 @@ export function createPlaybackController({
     else await loadRequest({ ...request });
   }
 
+  async function readRequest(request: PlaybackRequest): Promise<ReadResult> {
+    await history.waitForWrites();
+    const [item, category] = await Promise.all([
+      library.readItem(request, getState().chosenEngine),
+      library.findProtectingCategory(request),
+    ]);
+    return { item, category };
+  }
+
   /** `request` must be a new object: a later load or a stop is detected by its identity. */
-  async function loadRequest(request: PlaybackRequest): Promise<void> {
+  async function loadRequest(request: PlaybackRequest, prefetched?: ReadResult): Promise<void> {
     // The engine closes the previous stream while the item is read.
     dispatch({ type: 'request', request });
     try {
-      await history.waitForWrites();
-      const [item, category] = await Promise.all([
-        library.readItem(request, getState().chosenEngine),
-        library.findProtectingCategory(request),
-      ]);
+      const { item, category } = prefetched ?? (await readRequest(request));
       if (!isCurrent(request)) return;
       if (category && lockPolicy.isLockActive()) refuseLockedRequest(category.name);
       else if (item) dispatch({ type: 'load', item, isProtected: category !== null });
@@ -126,15 +128,23 @@ export function createPlaybackController({
       dispatch({ type: 'request-failed', failure: { reason: 'error', error } });
   }
 
+  async function findAdjacentRequest(
+    request: PlaybackRequest,
+    direction: Direction
+  ): Promise<PlaybackRequest> {
+    const channelId = await library.findAdjacentChannelId(request, direction);
+    return createSiblingRequest(request, channelId ?? request.itemId);
+  }
+
   async function playAdjacentChannel(direction: Direction): Promise<void> {
     const { request } = getState();
     if (request?.itemType !== 'live') return;
     dispatch({ type: 'close' });
     try {
-      const channelId = await library.findAdjacentChannelId(request, direction);
+      const channel = await prefetch.takeChannel(direction);
+      const nextRequest = channel?.request ?? (await findAdjacentRequest(request, direction));
       // The read is not awaited, so that the next step supersedes it before its stream opens.
-      if (isCurrent(request))
-        void loadRequest(createSiblingRequest(request, channelId ?? request.itemId));
+      if (isCurrent(request)) void loadRequest(nextRequest, channel?.result);
     } catch (error) {
       failRequest(request, 'findAdjacentChannel', error);
     }
@@ -168,6 +178,7 @@ export function createPlaybackController({
 
   /** Synchronous up to the close, because the process may be suspended in the background. */
   function enforceLocks(): void {
+    prefetch.discardChannel();
     if (lockPolicy.isLockActive()) dispatch({ type: 'lock' });
     const { request, status, isProtected } = getState();
     if (!request) return;
@@ -204,6 +215,7 @@ export function createPlaybackController({
 
   async function applyCatalogChange(playlistId: string): Promise<void> {
     if (getState().request?.playlistId !== playlistId) return;
+    prefetch.discardChannel();
     await updateItemId().catch(createErrorLogger('updateItemId'));
     enforceLocks();
   }
@@ -212,8 +224,9 @@ export function createPlaybackController({
     const { request, item, status, chosenEngine } = getState();
     if (!request || !item || status === 'idle') return;
     const itemId = await library.findCurrentItemId(item);
-    // The other versions of a channel can have new ids too.
-    if (itemId === null || (itemId === request.itemId && item.streams.length === 1)) return;
+    // The other versions and the last channel can have new ids too.
+    const hasOtherIds = item.streams.length > 1 || item.kind === 'live';
+    if (itemId === null || (itemId === request.itemId && !hasOtherIds)) return;
     const newRequest = { ...request, itemId };
     const newItem = await library.readItem(newRequest, chosenEngine);
     if (isCurrent(request))

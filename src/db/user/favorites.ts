@@ -11,6 +11,7 @@ import {
   sql,
   type SQL,
 } from 'drizzle-orm';
+import minBy from 'lodash/minBy';
 import uniqBy from 'lodash/uniqBy';
 
 import type { ContentKind, ItemType } from '~/iptv/types';
@@ -117,38 +118,28 @@ function excludeRepeats({ mergesVersions }: FavoriteList): SQL {
   )`;
 }
 
-/** Returns the cursor of a page that has `target` near its middle, or null for the first page. */
-export async function findCursorBefore(
+/** Returns null when `list` does not have `target`. */
+export async function findFavoriteCursor(
   database: Database,
   list: FavoriteList,
   target: ItemTarget
 ): Promise<FavoriteCursor | null> {
-  const targetPosition = sql`(SELECT min(position) FROM favorites WHERE ${matchFavorite(list, target)})`;
-  const [cursor = null] = await database
+  const rows = await database
     .select({ position: favorites.position })
     .from(favorites)
-    .crossJoin(itemReferences)
-    .where(
-      and(
-        joinListedReferences(list.playlistId),
-        matchList(list.listId),
-        eq(itemReferences.itemType, target.itemType),
-        lt(favorites.position, targetPosition)
-      )
-    )
-    .orderBy(desc(favorites.position))
-    .limit(1)
-    .offset(PAGE_SIZE / 2);
-  return cursor;
+    .where(matchFavorite(list, target));
+  return minBy(rows, 'position') ?? null;
 }
 
-/** Returns the listed favorites in the viewer's order. `series` includes episodes. */
+/** Returns the listed favorites in the viewer's order, or its reverse. `series` includes episodes. */
 export async function listFavoritePage(
   database: Database,
   list: FavoriteList,
   kind: ContentKind,
-  cursor: FavoriteCursor | null
+  cursor: FavoriteCursor | null,
+  direction: 1 | -1 = 1
 ): Promise<Page<Favorite, FavoriteCursor>> {
+  const [compare, order] = direction === 1 ? [gt, asc] : [lt, desc];
   const columns = { ...getTableColumns(itemReferences), ...getTableColumns(favorites) };
   const query = database
     .select(columns)
@@ -160,11 +151,11 @@ export async function listFavoritePage(
         joinListedReferences(list.playlistId),
         matchList(list.listId),
         inArray(itemReferences.itemType, kind === 'series' ? ['series', 'episode'] : [kind]),
-        cursor ? gt(favorites.position, cursor.position) : undefined,
+        cursor ? compare(favorites.position, cursor.position) : undefined,
         excludeRepeats(list)
       )
     )
-    .orderBy(asc(favorites.position))
+    .orderBy(order(favorites.position))
     .limit(PAGE_SIZE);
   return createPage(await readRows(columns, query), ({ position }) => ({ position }));
 }

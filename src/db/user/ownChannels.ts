@@ -33,10 +33,12 @@ export function freezeRecentList(channels: OwnChannel[]): OwnList {
   };
 }
 
+/** A `direction` of -1 reads Favorites or a named list from its end. */
 export async function listOwnChannelPage(
   context: ListContext,
   list: OwnList,
-  cursor: FavoriteCursor | null
+  cursor: FavoriteCursor | null,
+  direction: 1 | -1 = 1
 ): Promise<Page<OwnChannel, FavoriteCursor>> {
   const { userDatabase, playlistId, scope } = context;
   const isMatch = createSearchMatcher(list.search ?? '');
@@ -48,7 +50,7 @@ export async function listOwnChannelPage(
   const favoriteList = { playlistId, listId: list.listId ?? null, mergesVersions };
   return readResolvedPage(
     cursor,
-    (pageCursor) => listFavoritePage(userDatabase, favoriteList, 'live', pageCursor),
+    (pageCursor) => listFavoritePage(userDatabase, favoriteList, 'live', pageCursor, direction),
     async (favorites) => (await resolveChannels(scope, favorites)).filter(isMatch)
   );
 }

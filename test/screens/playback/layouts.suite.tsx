@@ -32,6 +32,14 @@ async function playChannel(window, channelId = 'live;News;Kuzey') {
   return startConnection(await launchPlayer('live', channelId, { installation }), 1);
 }
 
+async function playFirstOfTwoFavorites() {
+  await renderApp(await installEntries());
+  for (const name of ['Kuzey', 'Harborview']) await fireEvent(await findButton(name), 'longPress');
+  await findButton('Harborview · Favorite');
+  await navigateTo('/favorites');
+  await pressButton('Kuzey');
+}
+
 function isInScrollView(element) {
   return element !== null && (element.type === 'RCTScrollView' || isInScrollView(element.parent));
 }
@@ -95,12 +103,7 @@ describe('Next channel follows', () => {
   });
 
   it('Favorites when playback started there', async () => {
-    await renderApp(await installEntries());
-    for (const name of ['Kuzey', 'Harborview'])
-      await fireEvent(await findButton(name), 'longPress');
-    await findButton('Harborview · Favorite');
-    await navigateTo('/favorites');
-    await pressButton('Kuzey');
+    await playFirstOfTwoFavorites();
 
     await pressButton('Next channel');
 
@@ -116,6 +119,15 @@ describe('the landscape Player', () => {
 
     expect(await findButton('Exit full screen')).toBeOnTheScreen();
     expect(player.connections).toHaveLength(1);
+  });
+
+  it('names the list and the position in it', async () => {
+    await playFirstOfTwoFavorites();
+    await setWindow(LANDSCAPE);
+
+    await pressButton('Next channel');
+
+    expect(await screen.findByText('Favorites · 2 of 2')).toBeOnTheScreen();
   });
 
   it('displays the programme with its times', async () => {

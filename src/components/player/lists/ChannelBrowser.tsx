@@ -31,8 +31,7 @@ export type ChannelSelection = {
 
 /** Shares its category with Live, and starts on the viewer's own list when playback did. */
 export function useChannelSelection(): ChannelSelection {
-  // A subscription would re-render every chip while the next channel is being read.
-  const channelList = usePlaybackController().getState().request?.channelList;
+  const channelList = usePlayback((state) => state.request?.channelList);
   const playingListId = channelList && isOwnList(channelList) ? getOwnListId(channelList) : null;
   const [selectedId, selectOption] = useState(playingListId);
   const options = useOwnListOptions();
@@ -94,8 +93,7 @@ export function SelectedChannelList({ selection: { filter, ownLists }, header }:
 
 /** While playback follows Recent, its rows keep the order in which Next and Previous visit them. */
 function useDisplayedOwnList({ selectedOption }: OwnListFilter): OwnList | null {
-  // A subscription would re-render every chip while the next channel is being read.
-  const channelList = usePlaybackController().getState().request?.channelList;
+  const channelList = usePlayback((state) => state.request?.channelList);
   const list = selectedOption?.list ?? null;
   return list?.listType === 'recent' && channelList?.listType === 'recent' ? channelList : list;
 }
@@ -110,7 +108,7 @@ function useListStart(categoryId: string | null): { categoryId: string | null; p
 }
 
 /** The list can have another version of the requested channel. */
-function usePlayingRowId(channels: LiveChannel[]): string | undefined {
+export function usePlayingRowId(channels: LiveChannel[]): string | undefined {
   const { itemId } = usePlayerHost().request;
   const playingGroupKey = usePlayback((state) => getLiveChannel(state)?.groupKey);
   const row =

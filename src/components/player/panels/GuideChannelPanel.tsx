@@ -3,18 +3,18 @@ import { ScrollView } from 'react-native';
 import { useHasGuideChannels } from '~/data/query.epg';
 import { usePlayback } from '~/data/usePlayback';
 import { useTranslator } from '~/i18n/useTranslator';
+import { getLiveChannel } from '~/playback/playbackState';
 
+import { PanelButton } from './PanelButton';
 import { PlayerPanel } from './PlayerPanel';
-import { AppPressable } from '../../common/AppPressable';
 import { AppText } from '../../common/AppText';
-import { Icon } from '../../common/Icon';
 import { GuideChannelPicker } from '../../epg/GuideChannelPicker';
 import { usePlayerHost } from '../usePlayerHost';
 
 export function GuideChannelPanel() {
   const { t } = useTranslator();
   const { setPanelName } = usePlayerHost();
-  const channel = usePlayback(({ item }) => (item?.kind === 'live' ? item.channel : null));
+  const channel = usePlayback(getLiveChannel);
   return (
     <PlayerPanel name="guideChannel" title={t('epg.chooseChannel')}>
       {channel && (
@@ -34,17 +34,16 @@ export function GuideChannelPanel() {
 }
 
 /** Renders nothing without an XMLTV guide. */
-export function GuideChannelButton({ className = '' }: { className?: string }) {
+export function GuideChannelButton({ className }: { className?: string }) {
   const { t } = useTranslator();
   const { setPanelName } = usePlayerHost();
   if (!useHasGuideChannels()) return null;
   return (
-    <AppPressable
-      aria-label={t('epg.chooseChannel')}
+    <PanelButton
+      label={t('epg.chooseChannel')}
+      icon="calendar-outline"
+      className={className}
       onPress={() => setPanelName('guideChannel')}
-      className={`min-h-[52px] flex-row items-center gap-2 rounded-card bg-surface px-4 py-2 ${className}`}>
-      <AppText className="flex-1">{t('epg.chooseChannel')}</AppText>
-      <Icon name="calendar-outline" color="textMuted" />
-    </AppPressable>
+    />
   );
 }

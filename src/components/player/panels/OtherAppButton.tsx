@@ -5,9 +5,7 @@ import { getCurrentAttempt } from '~/playback/playbackState';
 import { playerStore$ } from '~/store/store-player';
 import { logError } from '~/utils/diagnostics';
 
-import { AppPressable } from '../../common/AppPressable';
-import { AppText } from '../../common/AppText';
-import { Icon } from '../../common/Icon';
+import { PanelButton } from './PanelButton';
 import { useRequirePin } from '../../parental/useRequirePin';
 import { useShowPlayerToast } from '../PlayerToast';
 
@@ -45,12 +43,10 @@ export function OtherAppButton() {
   }
 
   return (
-    <AppPressable
-      aria-label={t('player.openInAnotherApp')}
-      onPress={() => void openInAnotherApp()}
-      className="min-h-[52px] flex-row items-center gap-2 rounded-card bg-surface px-4 py-2">
-      <AppText className="flex-1">{t('player.openInAnotherApp')}</AppText>
-      <Icon name="open-outline" color="textMuted" />
-    </AppPressable>
+    <PanelButton
+      label={t('player.openInAnotherApp')}
+      icon="open-outline"
+      onPress={openInAnotherApp}
+    />
   );
 }
