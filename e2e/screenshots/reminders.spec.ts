@@ -1,7 +1,7 @@
 import { captureScreen } from './captureScreen';
 import { navigateTo, waitForText } from './previewActions';
-import { addResellerChannels } from '../addPlaylist';
-import { clickButton, test } from '../fixtures';
+import { addM3uPlaylist, addResellerChannels } from '../addPlaylist';
+import { clickButton, fillField, test } from '../fixtures';
 
 /** Headless Chromium denies notifications. */
 function setPermission(page, permission) {
@@ -12,28 +12,33 @@ function setPermission(page, permission) {
 
 const clickFirstButton = (page, name) => page.getByRole('button', { name }).first().click();
 
-test('On TV and reminders', async ({ page }) => {
+test("On TV in a reseller's library", async ({ page }) => {
   await addResellerChannels(page);
-  await setPermission(page, 'granted');
-  await navigateTo(page, '/reminders');
-  await captureScreen(page, 'reminders/empty');
-  await clickButton(page, 'Follow a name');
-  await captureScreen(page, 'reminders/follow-name');
-  await clickButton(page, 'Close');
-
   await navigateTo(page, '/search?query=Poyrazspor');
   // The guide is imported after the movies and series.
   await page.getByRole('heading', { name: 'Later' }).waitFor({ timeout: 120_000 });
-  await clickFirstButton(page, /^Remind me · /);
   await captureScreen(page, 'reminders/search');
   await clickButton(page, /^On TV · /);
-  await clickButton(page, 'Follow “Poyrazspor”');
   await captureScreen(page, 'reminders/on-tv');
+});
 
-  await clickButton(page, 'Following “Poyrazspor”');
+test('reminders of a followed name', async ({ page }) => {
+  await addM3uPlaylist(page);
+  await setPermission(page, 'granted');
+  await navigateTo(page, '/reminders');
+  await waitForText(page, 'No reminders yet');
+  await captureScreen(page, 'reminders/empty');
+
+  await clickButton(page, 'Follow a name');
+  await fillField(page, 'Team, series or programme', 'Coast League');
+  await captureScreen(page, 'reminders/follow-name');
+  await clickButton(page, 'Follow');
+  await waitForText(page, /\d upcoming/);
   await captureScreen(page, 'reminders/list');
-  await clickFirstButton(page, /^Lodos SK - Poyrazspor/);
+
+  await clickFirstButton(page, /^Coast League Final/);
   await clickButton(page, 'Remove reminder');
+  await waitForText(page, 'Remind me');
   await captureScreen(page, 'reminders/programme');
 
   await setPermission(page, 'requestable');

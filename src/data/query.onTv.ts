@@ -20,15 +20,24 @@ export type OnTv = MatchCount & {
 };
 
 /** Regroups its results on each minute, and searches again on each hour. */
-export function useOnTv(search: string, options: ListOptions): OnTv {
+export function useOnTv(
+  search: string,
+  options: ListOptions & { limitPerPeriod: number },
+  enabled = true
+): OnTv {
   const epgAccess = useEpgAccess();
   const { nowSec } = useClock();
   const { data, isPending, error, refetch } = useCatalogQuery({
     area: 'epg',
     keyParts: ['onTv', epgAccess.getQueryKey(), search, options, floorTime(nowSec, HOUR_SEC)],
+    enabled,
     async read(scope) {
       const epgScope = await epgAccess.openScope();
-      const results = await searchOnTv(epgScope, applyListOptions(scope, options), search, nowSec);
+      const results = await searchOnTv(epgScope, applyListOptions(scope, options), {
+        text: search,
+        nowSec,
+        limitPerPeriod: options.limitPerPeriod,
+      });
       return { ...results, hasGuide: epgScope !== null };
     },
   });

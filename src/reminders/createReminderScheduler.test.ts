@@ -3,6 +3,8 @@ import range from 'lodash/range';
 
 import { createTranslator } from '~/i18n/translator';
 import { deletePlaylist } from '~/importer/deletePlaylist';
+import { importPlaylist } from '~/importer/importPlaylist';
+import { savePlaylist } from '~/importer/savePlaylist';
 import { updateCategories } from '~/parental/categories';
 import { createLockPolicy } from '~/parental/lockPolicy';
 
@@ -10,6 +12,7 @@ import { createReminderScheduler } from './createReminderScheduler';
 import { createFakeClock } from '../../test/fakes/createFakeClock';
 import { createFakeNotifications } from '../../test/fakes/createFakeNotifications';
 import { formatGuide, formatProgramme } from '../../test/formatGuide';
+import { formatPlaylist } from '../../test/formatPlaylist';
 import {
   createGuideFixture,
   formatScheduleGuide,
@@ -17,6 +20,7 @@ import {
   KUZEY_ENTRY,
   NOW_SEC,
 } from '../../test/guideFixture';
+import { serveBody } from '../../test/testProvider';
 import { purgeCatalog } from '../../test/testStorage';
 
 const VOLTA_ENTRY = { name: 'Volta', group: 'Sports', attributes: 'tvg-id="volta.tr"' };
@@ -136,6 +140,20 @@ describe('a reminder', () => {
     );
 
     expect(fixture.listNotifications()).toEqual(['17:55 Derbi']);
+  });
+
+  it('opens its channel after a refresh has renamed it', async () => {
+    const { storage, playlistId, scheduler, notifications } = fixture;
+    const m3uUrl = serveBody(
+      formatPlaylist([{ ...KUZEY_ENTRY, name: 'TR: KUZEY NEWS HD', group: 'Haber' }, VOLTA_ENTRY])
+    );
+    await savePlaylist(storage, { type: 'm3u', name: 'Home', m3uUrl }, playlistId);
+
+    await importPlaylist(storage, playlistId);
+
+    expect(await scheduler.findDestination(notifications.getAll()[0].id)).toMatchObject({
+      channelId: 'live;Haber;TR: KUZEY NEWS HD',
+    });
   });
 
   it('is cancelled by its removal', async () => {

@@ -15,16 +15,18 @@ export type OnTvResults = {
   hasMoreMatches: boolean;
 };
 
-const MAX_MATCHES_PER_PERIOD = 40;
+/** Matches per period. Each search reads the preview; only the On TV filter reads the list. */
+export const ON_TV_LIMITS = { preview: 5, list: 40 };
+
+type OnTvQuery = { text: string; nowSec: number; limitPerPeriod: number };
 
 /** Limits each period on its own, so that a title on many channels now does not hide later ones. */
 export async function searchOnTv(
   epgScope: EpgScope | null,
   catalogScope: CatalogScope,
-  text: string,
-  nowSec: number
+  { text, nowSec, limitPerPeriod }: OnTvQuery
 ): Promise<OnTvResults> {
-  const limit = MAX_MATCHES_PER_PERIOD + 1;
+  const limit = limitPerPeriod + 1;
   const nightEndSec = getNightEndSec(nowSec);
   const guideEndSec = nowSec + GUIDE_DAY_COUNT * DAY_SEC;
   const periodQueries = [
@@ -40,8 +42,8 @@ export async function searchOnTv(
   );
   const eventChannels = await searchEventChannels(catalogScope, text, limit);
   return {
-    matches: periods.flatMap((matches) => matches.slice(0, MAX_MATCHES_PER_PERIOD)),
-    eventChannels: eventChannels.slice(0, MAX_MATCHES_PER_PERIOD),
+    matches: periods.flatMap((matches) => matches.slice(0, limitPerPeriod)),
+    eventChannels: eventChannels.slice(0, limitPerPeriod),
     hasMoreMatches: [...periods, eventChannels].some(({ length }) => length === limit),
   };
 }

@@ -16,11 +16,11 @@ import { Icon } from '../common/Icon';
 export function FollowCard({ search }: { search: string }) {
   const { t } = useTranslator();
   const { data: followedNames = [] } = useFollowedNames();
-  const { mutate: setFollowed } = useSetFollowed(useChangeCallbacks());
+  const { mutate: setFollowed, isPending } = useSetFollowed(useChangeCallbacks());
   const name = createFollowFormSchema([]).safeParse({ name: search }).data?.name;
   if (name === undefined) return null;
 
-  const isFollowed = followedNames.map(foldText).includes(foldText(name));
+  const isFollowed = isPending || followedNames.map(foldText).includes(foldText(name));
   const textName = isFollowed ? 'followedSearch' : 'followSearch';
   const title = t(`reminders.${textName}`, { name });
   const hint = t(`reminders.${textName}Hint`);

@@ -3,10 +3,11 @@ import noop from 'lodash/noop';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import type { OnTv } from '~/data/query.onTv';
+import { useOnTv, type OnTv } from '~/data/query.onTv';
 import type { LiveChannel } from '~/db/catalog/items';
 import { useTranslator } from '~/i18n/useTranslator';
 import { parseCategoryName } from '~/iptv/names/categories';
+import { ON_TV_LIMITS } from '~/reminders/searchOnTv';
 import { joinCaption } from '~/utils/text';
 
 import { CatalogError } from '../catalog/CatalogError';
@@ -28,7 +29,6 @@ import { FollowCard } from '../reminders/FollowCard';
 type EventEntry = { id: string; channel: LiveChannel; isFirst: boolean };
 type OnTvEntry = BroadcastEntry | EventEntry;
 
-/** Event channels follow the running programmes, because they too can be played at once. */
 export function listOnTvEntries(
   { groups, eventChannels }: OnTv,
   maxCountPerGroup = Infinity
@@ -37,11 +37,7 @@ export function listOnTvEntries(
   const eventEntries = eventChannels
     .slice(0, maxCountPerGroup)
     .map((channel, index) => ({ id: channel.id, channel, isFirst: index === 0 }));
-  return [
-    ...broadcastEntries.filter(({ period }) => period === 'now'),
-    ...eventEntries,
-    ...broadcastEntries.filter(({ period }) => period !== 'now'),
-  ];
+  return [...broadcastEntries, ...eventEntries];
 }
 
 export function OnTvRow({ entry, search }: { entry: OnTvEntry; search: string }) {
@@ -66,10 +62,11 @@ function EventChannelRow({ entry, search }: { entry: EventEntry; search: string 
   );
 }
 
-type Props = { search: string; onTv: OnTv; hiddenRow: ReactElement | undefined };
+type Props = { search: string; includesHidden: boolean; hiddenRow?: ReactElement };
 
 /** Every programme and event channel that matches. */
-export function OnTvResults({ search, onTv, hiddenRow }: Props) {
+export function OnTvResults({ search, includesHidden, hiddenRow }: Props) {
+  const onTv = useOnTv(search, { includesHidden, limitPerPeriod: ON_TV_LIMITS.list });
   if (onTv.isPending) return <RowSkeleton />;
   if (onTv.error) {
     return (

@@ -53,7 +53,7 @@ export function SearchOverview({ search, previews, onTv, hiddenRow, onShowAll }:
   const paddingBottom = useScrollBottomPadding();
   const columnCount = useColumnCount();
 
-  if (previews.isPending || onTv.isPending) return <RowSkeleton />;
+  if (previews.isPending) return <RowSkeleton />;
   if (previews.isError) {
     return (
       <ScrollingStatus isAboveKeyboard>
@@ -66,6 +66,7 @@ export function SearchOverview({ search, previews, onTv, hiddenRow, onShowAll }:
     onTv.matchCount === 0 &&
     CONTENT_KINDS.every((kind) => previews.data[kind].matchCount === 0)
   ) {
+    if (onTv.isPending) return <RowSkeleton />;
     return (
       <>
         {followCard}

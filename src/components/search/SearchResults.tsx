@@ -5,6 +5,7 @@ import { useHiddenMatchCount, useItemPages, useSearchPreviews } from '~/data/que
 import { useOnTv } from '~/data/query.onTv';
 import { useTranslator } from '~/i18n/useTranslator';
 import { CONTENT_KINDS } from '~/iptv/types';
+import { ON_TV_LIMITS } from '~/reminders/searchOnTv';
 import { joinCaption } from '~/utils/text';
 
 import { formatMatchCount } from './formatMatchCount';
@@ -30,11 +31,15 @@ export function SearchResults({ search }: { search: string }) {
   const [selectedType, setSelectedType] = useState<ResultType | null>(null);
   const [includesHidden, setIncludesHidden] = useState(false);
   const previews = useSearchPreviews(search, { includesHidden });
-  const onTv = useOnTv(search, { includesHidden });
+  // These two wait for `previews`, which shares their database connection.
+  const { data: hiddenMatches } = useHiddenMatchCount(search, previews.isSuccess);
+  const onTv = useOnTv(
+    search,
+    { includesHidden, limitPerPeriod: ON_TV_LIMITS.preview },
+    previews.isSuccess
+  );
   const offersOnTv =
     Boolean(useGuideRange().data) || onTv.matchCount > 0 || selectedType === 'onTv';
-  // The count waits for the results, which share its database connection.
-  const { data: hiddenMatches } = useHiddenMatchCount(search, previews.isSuccess);
 
   const hiddenRow = hiddenMatches?.matchCount ? (
     <HiddenMatchesRow
@@ -80,9 +85,7 @@ export function SearchResults({ search }: { search: string }) {
           onShowAll={setSelectedType}
         />
       )}
-      {selectedType === 'onTv' && (
-        <OnTvResults key={search} search={search} onTv={onTv} hiddenRow={hiddenRow} />
-      )}
+      {selectedType === 'onTv' && <OnTvResults key={search} {...listProps} />}
       {selectedType === 'live' && <ChannelMatches key={search} {...listProps} />}
       {selectedType === 'movie' && <PosterMatches key={search} kind="movie" {...listProps} />}
       {selectedType === 'series' && <PosterMatches key={search} kind="series" {...listProps} />}

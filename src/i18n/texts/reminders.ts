@@ -3,7 +3,7 @@ import type { Texts } from '../types';
 export const remindersTexts = {
   title: { en: 'Reminders', tr: 'Hatırlatıcılar' },
   upcoming: { en: 'Upcoming', tr: 'Yaklaşanlar' },
-  leadTime: { en: '5 min before each', tr: '5 dk önce' },
+  leadTime: { en: '5 min before each', tr: 'Yayına 5 dk kala' },
   showAll: { en: 'Show all {{count}}', tr: 'Tümünü göster ({{count}})' },
   emptyTitle: { en: 'No reminders yet', tr: 'Henüz hatırlatıcı yok' },
   emptyHint: {
