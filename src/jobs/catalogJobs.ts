@@ -2,12 +2,20 @@ import { hasDefaultKeys } from '~/db/catalog/defaultKeys';
 import { findCatalogDatabase } from '~/db/storage';
 import type { Playlist } from '~/db/user/playlists';
 import { importWithFallback } from '~/importer/importWithFallback';
+import type { ImportErrorCode } from '~/utils/errors';
 
 import type { FindDueJob, ImportChoices, Job, JobEnvironment } from './job';
 
 const MAX_CATALOG_AGE_MS = 24 * 60 * 60_000;
 const RETRY_DELAY_MS = 60 * 60_000;
 const MISSING_ITEMS_RETRY_DELAY_MS = 60_000;
+
+/** After one of these, each retry downloads the library only to fail again. */
+const PERSISTENT_ERROR_CODES: ImportErrorCode[] = [
+  'text-encoding',
+  'size-limit-exceeded',
+  'storage-full',
+];
 
 /** A first import has its own key, so that the refresh that follows it does not replace its state. */
 export function getImportJobKey({ id, catalogGeneration }: Playlist): string {
@@ -50,14 +58,20 @@ export function createImportJob(
 
 export const findDueRefresh: FindDueJob = async (environment, playlist, conditions) => {
   const { storage } = environment;
-  const { id, catalogGeneration, lastRefreshedAt } = playlist;
+  const { id, catalogGeneration, lastRefreshedAt, lastError } = playlist;
   if (!catalogGeneration || !lastRefreshedAt) return null;
 
   const job = createImportJob(environment, playlist);
-  if (playlist.hasChannelsOnly) return { ...job, priority: 'normal' };
+  const missingItemsJob: Job = {
+    ...job,
+    priority: 'normal',
+    allowsMetered: !lastError || !PERSISTENT_ERROR_CODES.includes(lastError.code),
+    retryDelayMs: MISSING_ITEMS_RETRY_DELAY_MS,
+  };
+  if (playlist.hasChannelsOnly) return missingItemsJob;
   if (!conditions.isActivePlaylist) return null;
   const catalog = await findCatalogDatabase(storage, id);
-  if (!catalog) return { ...job, priority: 'normal', retryDelayMs: MISSING_ITEMS_RETRY_DELAY_MS };
+  if (!catalog) return missingItemsJob;
 
   if (playlist.type === 'file') return null;
 

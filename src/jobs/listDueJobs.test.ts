@@ -55,6 +55,23 @@ describe('a refresh', () => {
     });
   });
 
+  it.each([
+    { code: 'timeout', allowsMetered: true },
+    { code: 'text-encoding', allowsMetered: false },
+    { code: 'storage-full', allowsMetered: false },
+  ])(
+    'for missing movies has allowsMetered=$allowsMetered after $code',
+    async ({ code, allowsMetered }) => {
+      const playlistId = await addApiPlaylist(storage, provider.url, DEMO_ACCOUNT);
+      await updatePlaylist(storage.userDatabase, playlistId, {
+        hasChannelsOnly: true,
+        lastError: { code },
+      });
+
+      expect(await findDueJob('importPlaylist')).toMatchObject({ allowsMetered });
+    }
+  );
+
   it('of a purged catalog is due on any connection', async () => {
     await addApiPlaylist(storage, provider.url, DEMO_ACCOUNT);
     await purgeFiles('catalog');

@@ -81,7 +81,8 @@ export async function createCategoryStatements(
         addedCategories.push(listed);
       }
     }
-    statements.push(createCategoryUpsert(userDatabase, keptCategories));
+    if (keptCategories.length > 0)
+      statements.push(createCategoryUpsert(userDatabase, keptCategories));
   }
 
   const recording = { userDatabase, playlistId, listedAddresses, historiesByKind };
