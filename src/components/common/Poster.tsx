@@ -13,7 +13,7 @@ export function Poster({ title, posterUrl }: Props) {
       {/* `PosterOverlay` covers the top with a badge, and the bottom with a progress bar. */}
       <View className="size-full justify-end gap-1 px-2.5 pb-4">
         <Icon name="film-outline" color="textMuted" />
-        <AppText variant="tile" numberOfLines={4} allowFontScaling={false}>
+        <AppText variant="tile" numberOfLines={3} allowFontScaling={false}>
           {title}
         </AppText>
       </View>

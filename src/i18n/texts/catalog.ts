@@ -14,7 +14,7 @@ export const catalogTexts = {
   'sort-title': { en: 'Title', tr: 'Ad' },
   'sort-year': { en: 'Year', tr: 'Yıl' },
   unwatched: { en: 'Unwatched', tr: 'İzlenmemiş' },
-  unwatchedOnly: { en: 'Unwatched only', tr: 'Yalnızca izlenmeyenler' },
+  unwatchedOnly: { en: 'Unwatched only', tr: 'İzlenenleri gizle' },
   allWatchedTitle: { en: 'You have watched them all', tr: 'Hepsini izlediniz' },
   allWatchedHint: {
     en: 'This list shows only unwatched titles.',
