@@ -27,13 +27,15 @@ test('an episode', async ({ page }) => {
   await pauseVideo(page, 45);
   await captureBothOrientations(page, 'player/episode');
 
-  await page.locator('video').evaluate((video) => (video.currentTime = 80));
-  await clickButton(page, 'Play');
-  await waitForText(page, /^Next episode in/);
   await page.clock.setFixedTime(Date.now());
-  await page.locator('video').evaluate((video) => (video.playbackRate = 0));
+  await clickButton(page, 'Play');
+  await page
+    .locator('video')
+    .evaluate((video) => void Object.assign(video, { playbackRate: 0, currentTime: 81 }));
+  await waitForText(page, /^Next episode in/);
   await captureBothOrientations(page, 'player/countdown');
   await clickButton(page, 'Subtitles');
+  await waitForText(page, /^Next episode in/);
   await captureBothOrientations(page, 'player/countdown-in-panel');
   await clickButton(page, 'Close');
   await clickButton(page, 'Pause');

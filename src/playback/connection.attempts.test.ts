@@ -134,6 +134,16 @@ describe('a stream that was playing', () => {
     ]);
   });
 
+  it('stays on its engine in picture-in-picture', () => {
+    const driver = startItem(createMovie());
+    driver.dispatch({ type: 'app-state-changed', isInBackground: true });
+    driver.emitEvent('picture-in-picture-changed', { isActive: true });
+
+    failEveryAttempt(driver);
+
+    expect(describeConnections(driver)).toEqual(Array(5).fill('movie on native'));
+  });
+
   it('fails when it drops right after every reconnect', () => {
     const driver = startItem(createChannel());
 

@@ -62,6 +62,10 @@ function scheduleAttempt(state: PlaybackState, attemptIndex: number, nowMs: numb
   if (!isStreamReachable(state, attempt))
     return { ...closedState, status: 'offline', attemptIndex: 0, requiresForeground: false };
   if (!attempt || hasListTimedOut(state, nowMs)) return markFailed(state, nowMs);
+  // Another engine would remove the picture, and then pause in the background.
+  const needsWindow = state.isPictureInPicture && state.isInBackground;
+  if (needsWindow && !hasCapability(attempt.engine, 'pictureInPicture'))
+    return scheduleAttempt(state, attemptIndex + 1, nowMs);
   return {
     ...closedState,
     status: state.isReconnect ? 'reconnecting' : 'loading',

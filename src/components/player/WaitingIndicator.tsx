@@ -10,7 +10,8 @@ import {
   type PlaybackState,
 } from '~/playback/playbackState';
 
-import { layerStyles } from './layout';
+import { layerStyles, usePlayerLayout } from './layout';
+import { usePlayerHost } from './usePlayerHost';
 import { AppText } from '../common/AppText';
 import { Spinner } from '../common/Spinner';
 import { useAnnouncement } from '../common/useAnnouncement';
@@ -28,13 +29,15 @@ export function WaitingIndicator({ hasSpinner }: { hasSpinner: boolean }) {
   const translator = useTranslator();
   const isWaiting = usePlayback(isWaitingForVideo);
   const description = usePlayback((state) => describeAttempt(translator, state));
+  const { isLandscape } = usePlayerLayout();
+  const isBesidePanel = usePlayerHost().panelName !== null && isLandscape;
   useAnnouncement(description);
   if (!isWaiting) return null;
 
   return (
     <View className="absolute inset-0 items-center px-4" style={layerStyles.inert}>
       <View className="max-w-full flex-1 justify-end">
-        {description !== undefined && (
+        {description !== undefined && !isBesidePanel && (
           <View className="mb-2 rounded-full bg-scrim px-3 py-1">
             <AppText variant="label" numberOfLines={1}>
               {description}

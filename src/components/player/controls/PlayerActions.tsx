@@ -118,11 +118,13 @@ function LastChannelAction() {
   const { t } = useTranslator();
   const playback = usePlaybackController();
   const request = usePlayback(getLastChannelRequest);
+  const { isCompact } = usePlayerLayout();
   if (!request) return null;
   return (
     <ActionButton
       icon="swap-horizontal"
       label={t('player.lastChannel')}
+      isIconOnly={isCompact}
       onPress={() => playback.playRequest(request)}
     />
   );
@@ -133,6 +135,7 @@ function StartOverAction({ channel }: { channel: LiveChannel }) {
   const playback = usePlaybackController();
   const { request } = usePlayerHost();
   const { current, nowSec } = useNowNext(channel);
+  const { isCompact } = usePlayerLayout();
   const archiveVersion = useArchiveVersion(channel);
   if (!current || !isInArchive(archiveVersion, current, nowSec)) return null;
 
@@ -141,6 +144,7 @@ function StartOverAction({ channel }: { channel: LiveChannel }) {
     <ActionButton
       icon="play-skip-back-outline"
       label={t('epg.startOver')}
+      isIconOnly={isCompact}
       onPress={() =>
         playback.playRequest({ ...createSiblingRequest(request, channel.id), catchup, startSec: 0 })
       }
