@@ -21,8 +21,8 @@ export type BatchPipeline = {
  */
 export const INPUT_BYTES_PER_BATCH = 256 * 1024;
 
-// Bounds the duration of one JSON.stringify call.
-const ROWS_PER_STATEMENT = 2000;
+// Bounds one JSON.stringify call, and frees the rows before they reach the old generation.
+const ROWS_PER_FRAGMENT = 100;
 
 /** Inserts rows through `json_each(?)`: one native call binds many rows. */
 export function createBulkInsert(
@@ -36,23 +36,23 @@ export function createBulkInsert(
     WITH batch (row) AS MATERIALIZED (SELECT jsonb(value) FROM json_each(?))
     SELECT ${values.join()} FROM batch`;
   let rows: unknown[][] = [];
-  let parameters: string[] = [];
+  // Each is a JSON array of rows without its outer brackets.
+  const fragments: string[] = [];
 
   function serializeRows(): void {
-    if (rows.length > 0) parameters.push(JSON.stringify(rows));
+    if (rows.length > 0) fragments.push(JSON.stringify(rows).slice(1, -1));
     rows = [];
   }
 
   return {
     addRow(row) {
-      if (rows.push(row) === ROWS_PER_STATEMENT) serializeRows();
+      if (rows.push(row) === ROWS_PER_FRAGMENT) serializeRows();
     },
     takeBatch() {
       serializeRows();
-      const batchParameters = parameters;
-      parameters = [];
+      const rowsJson = fragments.splice(0).join();
       return async () => {
-        for (const json of batchParameters) await database.executeSql(statement, [json]);
+        if (rowsJson !== '') await database.executeSql(statement, [`[${rowsJson}]`]);
       };
     },
   };

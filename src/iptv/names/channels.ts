@@ -42,8 +42,8 @@ export type CleanChannelName = {
 
 const MAX_PREFIX_COUNT = 3;
 const PACKAGE_NAME_PATTERN = /^[A-Z+]{2,10}$/;
-// As in `Vadi_1`, `Vadi-HD` and `Vadi 1HD`.
-const WORD_JOINT_PATTERN = /_|(?:[.-]|(?<=\d))(?=(?:[FU]?HD|SD)$)/g;
+// As in `Vadi-HD` and `Vadi 1HD`.
+const JOINED_QUALITY_PATTERN = /(?:(\d)|[.-])([FU]?HD|SD)$/;
 const NUMBER_PATTERN = /^\d+$/;
 const COUNTRY_SUFFIX_PATTERN = /^ [[(]([A-Z]{2})[\])]/;
 const COUNTRY_SUFFIX_LENGTH = ' (TR)'.length;
@@ -130,7 +130,9 @@ export function cleanChannelName(name: string): CleanChannelName {
     rest = remainder;
   }
 
-  const { text, tagWords } = splitFeedTags(rest.replace(WORD_JOINT_PATTERN, ' '));
+  const { text, tagWords } = splitFeedTags(
+    rest.replaceAll('_', ' ').replace(JOINED_QUALITY_PATTERN, '$1 $2')
+  );
   const suffixCountry = findCountrySuffix(text);
   code ??= suffixCountry;
   const cleanText =
