@@ -112,7 +112,8 @@ export function canReplaceLock(
   // The provider can have given the locked category its earlier name again.
   if (stored.importNumber < lockImportNumber) return true;
   // The streams of a category that the API omits become uncategorized.
-  return listed.name === '' && listed.itemCount > stored.itemCount;
+  const isLockNewlyAbsent = stored.importNumber === lockImportNumber;
+  return listed.name === '' && (isLockNewlyAbsent || listed.itemCount > stored.itemCount);
 }
 
 function areKeysCompatible(first: CategoryKey, second: CategoryKey): boolean {

@@ -144,6 +144,15 @@ describe.each(['m3u', 'api'])('a refresh of an %s playlist', (type) => {
     expect(await library.listChannels()).toEqual(['Pofuduk']);
   });
 
+  it('locks as many uncategorized channels as before when a purged lock disappears', async () => {
+    const library = await importGroups(type, { Kids: KIDS, XXX: ADULT, '': ['Kuzey'] });
+    await library.purgeCatalog();
+
+    await library.refreshGroups({ Kids: KIDS, '': ADULT });
+
+    expect(await library.listChannels()).toEqual(['Pofuduk']);
+  });
+
   it('locks the uncategorized channels when one locked channel loses its group', async () => {
     const library = await importGroups(type, { Kids: KIDS, XXX: SPORTS, '': ['Kuzey'] });
 
