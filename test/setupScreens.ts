@@ -9,6 +9,7 @@ import { ScrollView, View } from 'react-native';
 import { lockPolicy } from '~/data/lockPolicy';
 import { getDefaultSortOrders, hidesWatched$, sortOrders$ } from '~/store/store-browsing';
 import { getDefaultPlayerPreferences, playerStore$ } from '~/store/store-player';
+import { reminderStore$ } from '~/store/store-reminders';
 import { getDefaultSettings, settingsStore$ } from '~/store/store-settings';
 import { subtitleStore$ } from '~/store/store-subtitles';
 import { versionStore$ } from '~/store/store-versions';
@@ -79,4 +80,5 @@ beforeEach(() => {
   hidesWatched$.set({ movie: false, series: false });
   subtitleStore$.language.set(null);
   versionStore$.preference.set(null);
+  reminderStore$.hasExplainedInexactAlarms.set(false);
 });

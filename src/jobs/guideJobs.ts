@@ -1,6 +1,6 @@
 import { listGuideSources } from '~/db/catalog/guideSources';
 import type { Database } from '~/db/database';
-import { endsBy, lacksSelectedChannels } from '~/db/epg/coverage';
+import { endsBy, isVersion1Guide, lacksSelectedChannels } from '~/db/epg/coverage';
 import { findEpgDatabase, type Storage } from '~/db/storage';
 import { listGuideChoices } from '~/db/user/channelPreferences';
 import { updatePlaylist, type Playlist } from '~/db/user/playlists';
@@ -82,16 +82,15 @@ export async function expireCountryGuides(
   );
 }
 
-/** True when the EPG file is purged or damaged, or lacks a channel that the viewer now needs. */
+/** True when the EPG file is purged, damaged or from version 1, or lacks a channel that is now needed. */
 async function isGuideLacking(
   storage: Storage,
   playlist: Playlist,
   database: Database | null
 ): Promise<boolean> {
   if (playlist.epgGeneration === null || isUnusableFile(playlist.epgError)) return false;
-  return (
-    !database || lacksSelectedChannels(database, await readGuideSelection(storage, playlist.id))
-  );
+  if (!database || (await isVersion1Guide(database))) return true;
+  return lacksSelectedChannels(database, await readGuideSelection(storage, playlist.id));
 }
 
 /** True without a guide, after a change of its sources, and when it is about to end. */

@@ -1,18 +1,22 @@
 import { createStream, loadItem } from '../../test/playbackDriver';
 
-/** Plays a programme of 3600 s up to `positionSec`. Each stream's URI is its offset. */
-function playArchive({ streamDurationSec, positionSec, startSec = -7200 }) {
-  const driver = loadItem({
+/** Loads a programme of 3600 s. Each stream's URI is its offset. */
+function loadArchive({ startPositionSec = 0, startSec = -7200 }) {
+  return loadItem({
     kind: 'catchup',
     channel: { id: 'channel' },
     streams: [createStream('archive')],
-    startPositionSec: 0,
+    startPositionSec,
     archive: {
       startSec,
       durationSec: 3600,
       getSource: (offsetSec) => ({ uri: `from-${offsetSec}` }),
     },
   });
+}
+
+function playArchive({ streamDurationSec, positionSec, ...options }) {
+  const driver = loadArchive(options);
   driver.emitEvent('started');
   driver.emitProgress(positionSec, streamDurationSec);
   return driver;
@@ -23,6 +27,23 @@ function seekTo(driver, positionSec) {
   driver.advanceTime(300);
   driver.emitEvent('started');
 }
+
+describe('a resume at 938 s', () => {
+  it('requests its minute, and starts the engine at its second', () => {
+    const driver = loadArchive({ startPositionSec: 938 });
+
+    expect(driver.connections[0]).toMatchObject({ uri: 'from-900', startPositionSec: 38 });
+  });
+
+  it('plays from its minute when the stream cannot seek', () => {
+    const driver = loadArchive({ startPositionSec: 938 });
+
+    driver.emitEvent('started');
+    driver.emitProgress(4, null);
+
+    expect(driver.state).toMatchObject({ status: 'started', positionSec: 904 });
+  });
+});
 
 describe('an archive without a duration', () => {
   const playRawArchive = (positionSec) => playArchive({ streamDurationSec: null, positionSec });

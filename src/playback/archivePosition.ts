@@ -41,7 +41,10 @@ export function getArchiveStart(
   nowMs: number
 ): ArchiveStart {
   const archiveOffsetSec = Math.floor(state.positionSec / ARCHIVE_STEP_SEC) * ARCHIVE_STEP_SEC;
-  const startPositionSec = isUnseekableArchive(state) ? 0 : state.positionSec - archiveOffsetSec;
+  // At a resume, no stream has reported a duration yet. An engine that cannot seek plays from 0.
+  const isResume = state.positionSec === state.item?.startPositionSec;
+  const maySeek = isResume || !isUnseekableArchive(state);
+  const startPositionSec = maySeek ? state.positionSec - archiveOffsetSec : 0;
   return {
     source: archive.getSource(archiveOffsetSec, Math.floor(nowMs / 1000)),
     archiveOffsetSec,

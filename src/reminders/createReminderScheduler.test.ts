@@ -124,11 +124,20 @@ describe('a reminder', () => {
     ['has already started', 'Derby -0.5..1', '15:00 Derby'],
     ['gains words, and has a repeat', 'Cup:Derby 2..3, Derby 9..10', '16:55 Cup:Derby'],
     ['is postponed for a preview', 'Derby-Preview 2..3, Derby 3..4', '17:55 Derby'],
+    ['is after the end of a shorter guide', 'Derby -1.5..1', '16:55 Derby'],
     ['leaves the guide', 'News 2..3', '16:55 Derby'],
   ])('follows a programme that %s', async (_, schedule, expectedNotification) => {
     await fixture.importSchedule(schedule);
 
     expect(fixture.listNotifications()).toEqual([expectedNotification]);
+  });
+
+  it("does not pass to the next day's episode when its programme ends early", async () => {
+    await fixture.clock.advanceTime(170 * MINUTE_MS);
+
+    await fixture.importSchedule('Derby 2..2.5, Derby 26..27');
+
+    expect(fixture.notifications.scheduleNotification).toHaveBeenCalledTimes(1);
   });
 
   it('follows the language', async () => {

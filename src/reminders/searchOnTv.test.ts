@@ -1,6 +1,6 @@
 import range from 'lodash/range';
 
-import { searchOnTv } from './searchOnTv';
+import { countHiddenProgrammes, searchOnTv } from './searchOnTv';
 import {
   createGuideFixture,
   formatScheduleGuide,
@@ -42,4 +42,19 @@ it('lists only the channels whose name states an event', async () => {
   const { eventChannels } = await searchLodos('News 0..1', entries);
 
   expect(eventChannels).toMatchObject([{ name: 'PPV 3: Lodos vs Poyraz' }]);
+});
+
+it.each([
+  [1, 'another channel', 'Volta'],
+  [0, 'a version of a visible channel', 'Kuzey News HD'],
+])('counts %i hidden programmes on %s', async (expectedCount, _, name) => {
+  const { storage, playlistId, channels, importGuides, openEpgScope } = await createGuideFixture([
+    { ...KUZEY_ENTRY, name, group: 'Sports' },
+    KUZEY_ENTRY,
+  ]);
+  await importGuides([formatScheduleGuide('Lodos 0..1')]);
+  const scope = { ...(await openScope(storage, playlistId)), hiddenCategoryIds: [channels[0].categoryId] };
+  const query = { text: 'lodos', nowSec: NOW_SEC, limitPerPeriod: 2 };
+
+  expect(await countHiddenProgrammes(await openEpgScope(), scope, query)).toBe(expectedCount);
 });

@@ -109,7 +109,10 @@ async function findNearestProgramme(
       programme.startSec === startSec && getTitleKey(programme.title).includes(titleKey)
   );
   const isExactMatchNear = exactMatch && getDistanceSec(exactMatch) <= MAX_NEAR_MOVE_SEC;
-  const nearest = isExactMatchNear ? exactMatch : (retitled ?? exactMatch);
+  // Where the programme can have ended, or the guide ends before it, a distant one is another episode.
+  const isDisplaced = startSec > nowSec && programmes.some(({ endSec }) => endSec > startSec);
+  const distantMatch = isDisplaced ? exactMatch : undefined;
+  const nearest = isExactMatchNear ? exactMatch : (retitled ?? distantMatch);
   return nearest ? findProgrammeDetails(epgScope, channel, nearest.startSec) : null;
 }
 

@@ -2,6 +2,7 @@ import { hasDefaultKeys } from '~/db/catalog/defaultKeys';
 import { findEpisode } from '~/db/catalog/episodes';
 import { listItemPage } from '~/db/catalog/itemPages';
 import { findItem } from '~/db/catalog/items';
+import { isVersion1Guide } from '~/db/epg/coverage';
 import { listProgrammes } from '~/db/epg/programmes';
 import { openEpgScope } from '~/db/epg/scope';
 import { searchProgrammes } from '~/db/epg/search';
@@ -105,6 +106,10 @@ describe('data stored by version 1.0.0', () => {
     });
 
     expect(programmes['live:1']).toMatchObject([{ title: 'Evening Bulletin', startSec }]);
+  });
+
+  it('has a guide that is recognized as due for an import', async () => {
+    expect(await isVersion1Guide(await storage.guides.getDatabase('home'))).toBe(true);
   });
 
   it('finds the programmes of its guide', async () => {

@@ -2,6 +2,7 @@ import type { ChangeCallbacks } from '~/data/actions.reminders';
 import { useRuntime } from '~/data/useRuntime';
 import { useServices } from '~/data/useServices';
 import { useTranslator } from '~/i18n/useTranslator';
+import { reminderStore$ } from '~/store/store-reminders';
 import { createErrorLogger } from '~/utils/diagnostics';
 
 import { showToast } from '../common/showToast';
@@ -17,6 +18,11 @@ export function useChangeCallbacks(): ChangeCallbacks {
       await reminders.requestPermission();
     const permission = await notifications.getPermission();
     if (permission === 'granted') return;
+    // An inexact reminder still arrives, so after one dialog only `PermissionBanner` mentions it.
+    if (permission === 'inexact') {
+      if (reminderStore$.hasExplainedInexactAlarms.peek()) return;
+      reminderStore$.hasExplainedInexactAlarms.set(true);
+    }
 
     const problem = permission === 'inexact' ? 'inexact' : 'denied';
     const isAccepted = await dialogs.requestConfirmation({

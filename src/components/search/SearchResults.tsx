@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 
 import { useGuideRange } from '~/data/query.epg';
 import { useHiddenMatchCount, useItemPages, useSearchPreviews } from '~/data/query.items';
-import { useOnTv } from '~/data/query.onTv';
+import { useHiddenProgrammeCount, useOnTv } from '~/data/query.onTv';
 import { useTranslator } from '~/i18n/useTranslator';
 import { CONTENT_KINDS } from '~/iptv/types';
 import { ON_TV_LIMITS } from '~/reminders/searchOnTv';
@@ -32,16 +32,21 @@ export function SearchResults({ search }: { search: string }) {
   const [includesHidden, setIncludesHidden] = useState(false);
   const previews = useSearchPreviews(search, { includesHidden });
   // These two wait for `previews`, which shares their database connection.
-  const { data: hiddenMatches } = useHiddenMatchCount(search, previews.isSuccess);
+  const { data: hiddenItems } = useHiddenMatchCount(search, previews.isSuccess);
   const onTv = useOnTv(
     search,
     { includesHidden, limitPerPeriod: ON_TV_LIMITS.preview },
     previews.isSuccess
   );
+  const hiddenProgrammeCount = useHiddenProgrammeCount(search, !onTv.isPending);
+  const hiddenMatches = {
+    matchCount: (hiddenItems?.matchCount ?? 0) + hiddenProgrammeCount,
+    hasMoreMatches: hiddenItems?.hasMoreMatches ?? false,
+  };
   const offersOnTv =
     Boolean(useGuideRange().data) || onTv.matchCount > 0 || selectedType === 'onTv';
 
-  const hiddenRow = hiddenMatches?.matchCount ? (
+  const hiddenRow = hiddenMatches.matchCount ? (
     <HiddenMatchesRow
       matches={hiddenMatches}
       isExpanded={includesHidden}

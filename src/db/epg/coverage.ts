@@ -12,6 +12,9 @@ const SELECT_SKIPPED_GROUP_KEYS = `
   SELECT json_group_array(DISTINCT group_key) FROM channels
   CROSS JOIN matches ON channel_position = channels.position WHERE NOT is_complete`;
 
+const SELECT_VERSION_1_CHANNEL = `
+  SELECT 1 FROM channels WHERE is_complete AND NOT EXISTS (SELECT 1 FROM matches) LIMIT 1`;
+
 // The parameter holds the keys of each choice.
 const SELECT_CHOSEN_PREVIEW_ENDS = `
   SELECT (SELECT max(end_sec) FROM programmes WHERE channel_position = position)
@@ -19,6 +22,11 @@ const SELECT_CHOSEN_PREVIEW_ENDS = `
     SELECT channel_position FROM json_each(choice.value) AS match_key
     CROSS JOIN channel_keys ON channel_keys.key = match_key.value ORDER BY match_key.key
   ) WHERE NOT is_complete`;
+
+/** Such a guide has no `matches`, so Search finds only the channels that it matches by id. */
+export async function isVersion1Guide(database: Database): Promise<boolean> {
+  return (await database.executeSql(SELECT_VERSION_1_CHANNEL)).length > 0;
+}
 
 /** True when the viewer has shown, favorited or chosen a channel whose programmes the import skipped. */
 export async function lacksSelectedChannels(

@@ -44,7 +44,9 @@ const MATCH_BY_GROUP = `
 
 const MARK_COMPLETE_CHANNELS = `
   UPDATE channels
-  SET is_complete = position IN (SELECT channel_position FROM matches WHERE is_needed)`;
+  SET is_complete = position IN (
+    SELECT channel_position FROM matches WHERE is_needed AND channel_position IS NOT NULL
+  )`;
 
 const STATEMENTS = [
   DELETE_KEYS_OF_SEVERAL_COUNTRIES,
@@ -53,7 +55,6 @@ const STATEMENTS = [
   INSERT_GROUP_KEYS,
   MATCH_BY_ID_OR_CHOICE,
   MATCH_BY_GROUP,
-  'DELETE FROM matches WHERE channel_position IS NULL',
   'DELETE FROM playlist_keys',
   MARK_COMPLETE_CHANNELS,
 ];
@@ -71,4 +72,8 @@ export function matchChannels(database: Database, nowSec: number): Promise<void>
     for (const statement of STATEMENTS) await database.executeSql(statement);
     await database.executeSql(REDUCE_TO_PREVIEWS, [startSec, endSec]);
   });
+}
+
+export async function deleteUnmatchedChannels(database: Database): Promise<void> {
+  await database.executeSql('DELETE FROM matches WHERE channel_position IS NULL');
 }

@@ -41,6 +41,12 @@ it.each([
   ['Grey’s Harbor', "grey's"],
   ["L'Avventura", 'avventura'],
   ['Новый День', 'новый'],
+  ['Ёлки', 'елки'],
+  ['Κεντρικές Ειδήσεις', 'ΕΙΔΗΣΕΙΣ'],
+  ['ΕΙΔΗΣΕΙΣ', 'ειδήσεις'],
+  ['저녁 뉴스', '뉴스'],
+  ['أخبار المساء', 'أخبار'],
+  ['Fußball', 'fuß'],
   ['Rock AND Roll', '"AND" roll* ('],
 ])('finds %j with %j', async (title, text) => {
   const { search } = await openSearch(formatGuide([formatCurrentProgramme('kuzey.tr', title)]));
@@ -128,4 +134,15 @@ it('finds a prefix that starts over 100 words', async () => {
   const { search } = await openSearch(formatScheduleGuide(titles.join(', ')));
 
   expect(await search('der', { hours: [0, 150], limit: 200 })).toHaveLength(120);
+});
+
+it('indexes a guide with a programme that ends in the year 9999', async () => {
+  const endSec = Date.parse('9999-12-31T00:00:00Z') / 1000;
+  const guide = formatGuide([
+    formatCurrentProgramme('kuzey.tr', 'Derby'),
+    formatProgramme({ title: 'Off air', startSec: getTimeSec(1), endSec }),
+  ]);
+  const { search } = await openSearch(guide);
+
+  expect(summarizeMatches(await search('derby'))).toBe('Derby 0..1');
 });

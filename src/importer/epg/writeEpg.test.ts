@@ -52,12 +52,46 @@ describe('stored programmes that the next guide omits', () => {
     expect(await readSchedule()).toBe(expectedSchedule);
   });
 
+  const OTHER_GUIDE = formatScheduleGuide('C 0..99').replaceAll('kuzey.tr', 'volta.tr');
+  const VOLTA_ENTRY = { name: 'Volta', attributes: 'tvg-id="volta.tr"' };
+
+  it.each([
+    ['stay within the archive', 12, 'A'],
+    ['go after the archive', 48, undefined],
+  ])('%s when two guides in turn lack their channel', async (_, lastImportHour, expectedTitle) => {
+    const { importGuides, openEpgScope, channels } = await createGuideFixture([createEntry(2), VOLTA_ENTRY]);
+    await importGuides([formatScheduleGuide('A -2..-1, B 0..1')]);
+
+    await importGuides([OTHER_GUIDE]);
+    await importGuides([OTHER_GUIDE], { nowSec: getTimeSec(lastImportHour) });
+
+    const programme = await findProgrammeDetails(await openEpgScope(), channels[0], getTimeSec(-2));
+    expect(programme?.title).toBe(expectedTitle);
+  });
+
+  it('do not let an outdated guide replace a current one', async () => {
+    const { importGuides } = await createGuideFixture([createEntry(2)]);
+    await importGuides([formatScheduleGuide('A -1..1, B 1..2')]);
+
+    await expect(importGuides([formatScheduleGuide('C -9..-8')])).rejects.toMatchObject({ code: 'incomplete' });
+  });
+
+  const formatNumberedGuide = (name, schedule, id = '7') =>
+    formatScheduleGuide(schedule)
+      .replaceAll('kuzey.tr', id)
+      .replace('<tv>', `<tv>${formatChannel(id, name)}`);
+
+  it('follow their channel to another id', async () => {
+    const { importGuides, readSchedule } = await createGuideFixture([createEntry(2)]);
+    await importGuides([formatNumberedGuide('Kuzey', 'A -2..-1')]);
+
+    await importGuides([formatNumberedGuide('Kuzey', 'B 0..1', '8')]);
+
+    expect(await readSchedule()).toBe('A -2..-1, B 0..1');
+  });
+
   it('do not pass to another channel that gets their numeric id', async () => {
-    const formatNumberedGuide = (name, schedule) =>
-      formatScheduleGuide(schedule)
-        .replaceAll('kuzey.tr', '7')
-        .replace('<tv>', `<tv>${formatChannel('7', name)}`);
-    const { importGuides, readSchedule } = await createGuideFixture([
+    const { importGuides, openEpgScope, channels } = await createGuideFixture([
       createEntry(2),
       { ...createEntry(2), name: 'Volta' },
     ]);
@@ -65,7 +99,7 @@ describe('stored programmes that the next guide omits', () => {
 
     await importGuides([formatNumberedGuide('Volta', 'B 0..1')]);
 
-    expect(await readSchedule()).toBe('B 0..1');
+    expect(await findProgrammeDetails(await openEpgScope(), channels[1], getTimeSec(-2))).toBeNull();
   });
 });
 

@@ -1,5 +1,5 @@
 import { copyArchivedProgrammes } from '~/db/epg/archivedProgrammes';
-import { matchChannels } from '~/db/epg/matchChannels';
+import { deleteUnmatchedChannels, matchChannels } from '~/db/epg/matchChannels';
 import { copyPlaylistKeys } from '~/db/epg/playlistKeys';
 import { countScheduledChannels } from '~/db/epg/programmes';
 import { channels } from '~/db/epg/schema';
@@ -29,6 +29,7 @@ export type EpgWriteOptions = {
 export type WrittenEpg = {
   /** Unmatched channels count, because the viewer can choose them. */
   hasChannels: boolean;
+  /** Does not count the programmes that were copied from the previous guide. */
   scheduledChannelCount: number;
   hasFailedSource: boolean;
 };
@@ -64,14 +65,16 @@ export async function writeEpg(
     if (errors.length === urls.length) throw errors[0];
 
     await matchChannels(database, nowSec);
+    const scheduledChannelCount = await countScheduledChannels(database, nowSec);
     // A damaged previous guide must not prevent its own replacement.
     await findEpgDatabase(storage, playlist.id)
       .then((previous) => previous && copyArchivedProgrammes(previous, database, nowSec))
       .catch(createErrorLogger('copyArchivedProgrammes'));
+    await deleteUnmatchedChannels(database);
     await buildSearchIndex(database, nowSec);
     return {
       hasChannels: (await database.select().from(channels).limit(1)).length > 0,
-      scheduledChannelCount: await countScheduledChannels(database, nowSec),
+      scheduledChannelCount,
       hasFailedSource: errors.length > 0,
     };
   } finally {

@@ -64,7 +64,7 @@ describe('Guide', () => {
     await expectStreamUri(services, 'http://tv.example/live/0.m3u8?from=2015&minutes=45');
   });
 
-  it('resumes a past programme from History, at the minute where it stopped', async () => {
+  it('resumes a past programme from History, at the second where it stopped', async () => {
     const { player } = await renderWithGuide('/guide');
     await pressButton(/^Tide Tables/);
     await pressButton('Play programme');
@@ -77,6 +77,7 @@ describe('Guide', () => {
 
     expect(await waitForConnection(player, 2)).toMatchObject({
       uri: 'http://tv.example/live/0.m3u8?from=2030&minutes=30',
+      startPositionSec: 38,
     });
   });
 

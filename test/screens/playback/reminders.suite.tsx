@@ -132,6 +132,19 @@ describe('Reminders', () => {
     );
   });
 
+  it('explains inexact alarms at the first reminder only', async () => {
+    const { notifications, dialogs } = await renderWithGuide('/search?query=debate');
+    notifications.permission = 'inexact';
+    await pressButton(/^Remind me/);
+    await pressButton(/^Remove reminder/);
+
+    await pressButton(/^Remind me/);
+    await findButton(/^Remove reminder/);
+    await expectNotificationTitles({ notifications }, ['Monday Debate']);
+
+    expect(dialogs.requestConfirmation).toHaveBeenCalledTimes(1);
+  });
+
   it('withdraws its warning once notifications are allowed in the settings', async () => {
     const { services } = await installReminder();
     services.notifications.permission = 'denied';
