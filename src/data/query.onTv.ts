@@ -2,7 +2,12 @@ import type { LiveChannel } from '~/db/catalog/items';
 import type { MatchCount } from '~/db/catalog/search';
 import { floorTime, HOUR_SEC } from '~/iptv/xmltv/programmes';
 import { groupByPeriod, type PeriodGroup } from '~/reminders/periods';
-import { countHiddenProgrammes, isWatchable, ON_TV_LIMITS, searchOnTv } from '~/reminders/searchOnTv';
+import {
+  countHiddenProgrammes,
+  isWatchable,
+  ON_TV_LIMITS,
+  searchOnTv,
+} from '~/reminders/searchOnTv';
 
 import { applyListOptions, type ListOptions } from './query.items';
 import { useCatalogQuery } from './useCatalogQuery';
@@ -63,7 +68,12 @@ export function useHiddenProgrammeCount(search: string, enabled: boolean): numbe
   const query = { text: search, nowSec, limitPerPeriod: ON_TV_LIMITS.preview };
   const { data = 0 } = useCatalogQuery({
     area: 'epg',
-    keyParts: ['hiddenProgrammeCount', epgAccess.getQueryKey(), search, floorTime(nowSec, HOUR_SEC)],
+    keyParts: [
+      'hiddenProgrammeCount',
+      epgAccess.getQueryKey(),
+      search,
+      floorTime(nowSec, HOUR_SEC),
+    ],
     enabled,
     read: async (scope) => countHiddenProgrammes(await epgAccess.openScope(), scope, query),
   });

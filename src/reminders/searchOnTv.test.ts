@@ -53,7 +53,10 @@ it.each([
     KUZEY_ENTRY,
   ]);
   await importGuides([formatScheduleGuide('Lodos 0..1')]);
-  const scope = { ...(await openScope(storage, playlistId)), hiddenCategoryIds: [channels[0].categoryId] };
+  const scope = {
+    ...(await openScope(storage, playlistId)),
+    hiddenCategoryIds: [channels[0].categoryId],
+  };
   const query = { text: 'lodos', nowSec: NOW_SEC, limitPerPeriod: 2 };
 
   expect(await countHiddenProgrammes(await openEpgScope(), scope, query)).toBe(expectedCount);

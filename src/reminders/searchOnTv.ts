@@ -4,7 +4,7 @@ import type { LiveChannel } from '~/db/catalog/items';
 import type { CatalogScope } from '~/db/catalog/scope';
 import { searchEventChannels } from '~/db/catalog/search';
 import type { EpgScope } from '~/db/epg/scope';
-import { searchProgrammes, type ProgrammeMatch } from '~/db/epg/search';
+import { searchRanges, type ProgrammeMatch } from '~/db/epg/search';
 import { DAY_SEC, GUIDE_DAY_COUNT } from '~/iptv/xmltv/programmes';
 import { isInArchive } from '~/playback/catchup';
 
@@ -52,7 +52,9 @@ export async function countHiddenProgrammes(
   const periods = await searchPeriods(epgScope, { ...catalogScope, hiddenCategoryIds: [] }, query);
   const hiddenMatches = periods
     .flat()
-    .filter((match) => hiddenCategoryIds.has(match.channel.categoryId) && isWatchable(match, query.nowSec));
+    .filter(
+      (match) => hiddenCategoryIds.has(match.channel.categoryId) && isWatchable(match, query.nowSec)
+    );
   if (hiddenMatches.length === 0) return 0;
   // A hidden channel can have a visible version.
   const visibleMatches = (await searchPeriods(epgScope, catalogScope, query)).flat();
@@ -67,15 +69,12 @@ function searchPeriods(
 ): Promise<ProgrammeMatch[][]> {
   const nightEndSec = getNightEndSec(nowSec);
   const guideEndSec = nowSec + GUIDE_DAY_COUNT * DAY_SEC;
-  const periodQueries = [
-    { range: { startSec: nowSec, endSec: nowSec + 1 } },
-    { range: { startSec: nowSec + 1, endSec: nightEndSec }, startsInRange: true },
-    { range: { startSec: nightEndSec, endSec: guideEndSec }, startsInRange: true },
-    { range: { startSec: 0, endSec: nowSec }, isReplay: true },
-  ];
-  return Promise.all(
-    periodQueries.map((query) => searchProgrammes(epgScope, catalogScope, { ...query, text, limit }))
-  );
+  return searchRanges(epgScope, catalogScope, text, [
+    { limit, range: { startSec: nowSec, endSec: nowSec + 1 } },
+    { limit, range: { startSec: nowSec + 1, endSec: nightEndSec }, startsInRange: true },
+    { limit, range: { startSec: nightEndSec, endSec: guideEndSec }, startsInRange: true },
+    { limit, range: { startSec: 0, endSec: nowSec }, isReplay: true },
+  ]);
 }
 
 /** False for a programme that has ended, and that no archive holds. */

@@ -24,7 +24,9 @@ const getVariantsByLetter = once(() => {
 /** Matches each word of `text` as a prefix, whatever its letter case and diacritics. */
 export async function createMatchExpression(database: Database, text: string): Promise<string> {
   // NFC restores what `foldText` only decomposes, such as Hangul. The tokenizer reads `ς` as `σ`.
-  const foldedText = foldText(text.slice(0, MAX_QUERY_LENGTH)).normalize('NFC').replaceAll('ς', 'σ');
+  const foldedText = foldText(text.slice(0, MAX_QUERY_LENGTH))
+    .normalize('NFC')
+    .replaceAll('ς', 'σ');
   const expression = createExactExpression(splitWords(foldedText).slice(0, MAX_WORD_COUNT));
   const expansionsByTerm = new Map<string, string>();
   for (const [term, prefix = ''] of expression.matchAll(PREFIX_TERM_PATTERN)) {

@@ -25,7 +25,8 @@ export type GuideSelection = {
 
 type PlaylistChannel = Awaited<ReturnType<typeof listChannelsAfter>>[number];
 
-const CHANNELS_PER_QUERY = 200;
+// Bounds the names that one task parses.
+const CHANNELS_PER_QUERY = 150;
 
 // A visible version can take its guide from the id of a hidden one.
 const EXTEND_NEED_TO_GROUPS = `

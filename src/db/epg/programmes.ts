@@ -86,17 +86,22 @@ const IS_MATCHED_PROGRAMME = and(
   eq(programmes.channelPosition, channels.position)
 );
 
+function createAllKeys(channel: MatchableChannel): string[] {
+  return [...createMatchKeys(channel), ...createVersion1Keys(channel)];
+}
+
 function serializeRequests(
   { offsetMinutes, language, choices }: EpgScope,
   epgChannels: readonly EpgChannel[],
-  { startSec, endSec }: TimeRange
+  { startSec, endSec }: TimeRange,
+  createKeys = createAllKeys
 ): string {
   return JSON.stringify(
     epgChannels.map((channel) => {
       const shiftSec = getShiftSec(channel.streamOptions) + offsetMinutes * 60;
       const choice = choices.get(channel.groupKey);
       const keys = choice ? createChoiceKeys(choice) : [];
-      if (choice !== 'none') keys.push(...createMatchKeys(channel), ...createVersion1Keys(channel));
+      if (choice !== 'none') keys.push(...createKeys(channel));
       return [channel.id, shiftSec, startSec - shiftSec, endSec - shiftSec, language, keys];
     })
   );
@@ -110,11 +115,12 @@ export function selectTitle({ language }: EpgScope): SQL<string> {
 /** Returns the `position` of the guide channel of each of `epgChannels` that has one, by its id. */
 export async function findGuidePositions(
   scope: EpgScope,
-  epgChannels: readonly EpgChannel[]
+  epgChannels: readonly EpgChannel[],
+  createKeys = createAllKeys
 ): Promise<Map<string, number>> {
   const rows = await scope.database.executeSql(
     `${REQUESTS} SELECT channel_id, position FROM requests WHERE position IS NOT NULL`,
-    [serializeRequests(scope, epgChannels, { startSec: 0, endSec: 0 })]
+    [serializeRequests(scope, epgChannels, { startSec: 0, endSec: 0 }, createKeys)]
   );
   return new Map(rows.map(([channelId, position]) => [String(channelId), Number(position)]));
 }

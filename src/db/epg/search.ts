@@ -5,6 +5,7 @@ import orderBy from 'lodash/orderBy';
 import uniq from 'lodash/uniq';
 import uniqBy from 'lodash/uniqBy';
 
+import { createIdAndGroupKeys } from '~/iptv/xmltv/matchKeys';
 import {
   getArchiveDurationSec,
   getShiftSec,
@@ -17,15 +18,15 @@ import { selectItems, type LiveChannel } from '../catalog/items';
 import { items } from '../catalog/schema';
 import { matchVisible, type CatalogScope } from '../catalog/scope';
 import { selectValues } from '../database';
+import { createMatchExpression } from './matchExpression';
 import { findGuidePositions } from './programmes';
 import { channels, matches } from './schema';
 import type { EpgScope } from './scope';
 import { listIndexHits } from './searchIndex';
 
-export type ProgrammeQuery = {
-  /** Matches titles in any language by word prefixes, in any order. */
-  text: string;
+type RangeQuery = {
   range: TimeRange;
+  /** Keeps the programmes that end first, sorted by start. `isReplay` reverses both. */
   limit: number;
   /** Selects the programmes that have ended by the end of `range`, on channels with an archive. */
   isReplay?: boolean;
@@ -43,25 +44,54 @@ export type ProgrammeMatch = {
 
 type GuidedGroup = Omit<ProgrammeMatch, 'programme'>;
 
+type Search = {
+  epgScope: EpgScope;
+  catalogScope: CatalogScope;
+  matchExpression: string;
+  minShiftSec: number;
+  maxShiftSec: number;
+};
+
 const HIT_SURPLUS_RATIO = 1.25;
 const MAX_GROWTH_FACTOR = 10;
 
-/**
- * Returns the programmes that overlap `range`, once for each channel group that is neither locked
- * nor hidden. `limit` keeps those that end first, and they are sorted by start. `isReplay` reverses
- * both.
- */
+/** Returns the result of one range of `searchRanges`. */
 export async function searchProgrammes(
   epgScope: EpgScope,
   catalogScope: CatalogScope,
-  { text, range, limit, isReplay = false, startsInRange = false }: ProgrammeQuery
+  { text, ...query }: RangeQuery & { text: string }
 ): Promise<ProgrammeMatch[]> {
-  const indexQuery = {
-    text,
-    isReplay,
-    startsInRange,
-    range: await getSourceRange(epgScope, range),
+  return (await searchRanges(epgScope, catalogScope, text, [query])).flat();
+}
+
+/**
+ * Returns, for each of `queries`, the programmes that overlap its range, once for each channel
+ * group that is neither locked nor hidden. `text` matches titles in any language by word prefixes.
+ */
+export async function searchRanges(
+  epgScope: EpgScope,
+  catalogScope: CatalogScope,
+  text: string,
+  queries: RangeQuery[]
+): Promise<ProgrammeMatch[][]> {
+  const search: Search = {
+    epgScope,
+    catalogScope,
+    matchExpression: await createMatchExpression(epgScope.database, text),
+    ...(await readShiftBounds(epgScope)),
   };
+  return Promise.all(queries.map((query) => searchRange(search, query)));
+}
+
+async function searchRange(
+  { epgScope, catalogScope, matchExpression, minShiftSec, maxShiftSec }: Search,
+  { range, limit, isReplay = false, startsInRange = false }: RangeQuery
+): Promise<ProgrammeMatch[]> {
+  const storedRange = {
+    startSec: range.startSec - maxShiftSec,
+    endSec: range.endSec - minShiftSec,
+  };
+  const indexQuery = { matchExpression, isReplay, startsInRange, range: storedRange };
   const groupsByPosition = new Map<number, GuidedGroup[]>();
   const isSelected = ({ programme, archiveChannel }: ProgrammeMatch) =>
     (startsInRange ? programme.startSec >= range.startSec : programme.endSec > range.startSec) &&
@@ -104,17 +134,16 @@ function getMatchKey({ channel, programme }: ProgrammeMatch): string {
   return `${programme.startSec} ${channel.groupKey}`;
 }
 
-/** Returns the stored times that the playlist's offset and any `tvg-shift` can move into `range`. */
-async function getSourceRange(
-  { database, offsetMinutes }: EpgScope,
-  range: TimeRange
-): Promise<TimeRange> {
+/** Returns the least and the most that the playlist's offset and a `tvg-shift` add to stored times. */
+async function readShiftBounds({ database, offsetMinutes }: EpgScope) {
   const shifts = await database
     .select({ minSec: min(matches.shiftSec), maxSec: max(matches.shiftSec) })
     .from(matches)
     .get();
-  const { startSec, endSec } = shiftRange(range, -offsetMinutes * 60);
-  return { startSec: startSec - (shifts?.maxSec ?? 0), endSec: endSec - (shifts?.minSec ?? 0) };
+  return {
+    minShiftSec: (shifts?.minSec ?? 0) + offsetMinutes * 60,
+    maxShiftSec: (shifts?.maxSec ?? 0) + offsetMinutes * 60,
+  };
 }
 
 /** Returns each of `positions` with the visible groups that display its programmes. */
@@ -125,7 +154,7 @@ async function listGuidedGroups(
 ): Promise<[number, GuidedGroup[]][]> {
   if (positions.length === 0) return [];
   const versions = await listCandidateVersions(epgScope, catalogScope, positions);
-  const guidePositions = await findGuidePositions(epgScope, versions);
+  const guidePositions = await findGuidePositions(epgScope, versions, createIdAndGroupKeys);
   const versionsByPosition = groupBy(versions, ({ id }) => guidePositions.get(id));
   const getArchiveRank = ({ streamOptions }: LiveChannel) =>
     getArchiveDurationSec(streamOptions) || undefined;

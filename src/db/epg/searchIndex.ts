@@ -3,7 +3,6 @@ import { sql } from 'drizzle-orm';
 import { DAY_SEC, type ProgrammeDetails, type TimeRange } from '~/iptv/xmltv/programmes';
 
 import { selectValues, type Database } from '../database';
-import { createMatchExpression } from './matchExpression';
 import { selectTitle } from './programmes';
 import type { EpgScope } from './scope';
 import { getCompleteRange } from './storedRanges';
@@ -12,7 +11,7 @@ import { getCompleteRange } from './storedRanges';
 export type IndexHit = { channelPosition: number; programme: ProgrammeDetails };
 
 type IndexQuery = {
-  text: string;
+  matchExpression: string;
   range: TimeRange;
   isReplay: boolean;
   startsInRange: boolean;
@@ -45,12 +44,11 @@ export async function buildSearchIndex(database: Database, nowSec: number): Prom
   await database.executeSql('INSERT INTO search_words SELECT term FROM programme_search_terms');
 }
 
-/** Lists the programmes that overlap `range` and have each word of `text` as a word prefix. */
+/** Lists the programmes that overlap `range` and whose titles match `matchExpression`. */
 export async function listIndexHits(
   scope: EpgScope,
-  { text, range, isReplay, startsInRange, excludedPositions, limit }: IndexQuery
+  { matchExpression, range, isReplay, startsInRange, excludedPositions, limit }: IndexQuery
 ): Promise<IndexHit[]> {
-  const matchExpression = await createMatchExpression(scope.database, text);
   if (matchExpression === '') return [];
 
   const position = sql`programme_search.rowid % ${ROWID_FACTOR}`;

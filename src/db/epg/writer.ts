@@ -48,6 +48,7 @@ type GuideChannel = XmltvChannel & {
 };
 
 const MAX_PREVIEW_PROGRAMME_COUNT = 200_000;
+// Bounds the names that one task parses. A chunk of input can hold 1,000 channels.
 const CHANNELS_PER_BATCH = 100;
 const CHUNKS_PER_BATCH = INPUT_BYTES_PER_BATCH / READ_CHUNK_BYTES;
 
@@ -92,6 +93,7 @@ export async function createEpgWriter(
   let previewCount = 0;
   let chunkCount = 0;
   let uncheckedKeys: { id: string; key: string }[] = [];
+  const newElements: XmltvChannel[] = [];
   const uncheckedProgrammes: XmltvProgramme[] = [];
 
   function addKeys(channel: GuideChannel, keys: string[]): void {
@@ -154,6 +156,16 @@ export async function createEpgWriter(
     ]);
   }
 
+  async function writeInBatches<Item>(
+    items: Item[],
+    writeItem: (item: Item) => void
+  ): Promise<void> {
+    for (const batch of chunk(items, CHANNELS_PER_BATCH)) {
+      batch.forEach(writeItem);
+      await pipeline.startBatch();
+    }
+  }
+
   async function checkNewKeys(): Promise<void> {
     if (uncheckedKeys.length === 0) return;
     const rows = await database.executeSql(SELECT_MATCHED_IDS, [JSON.stringify(uncheckedKeys)]);
@@ -170,6 +182,9 @@ export async function createEpgWriter(
   }
 
   async function flushRows(): Promise<void> {
+    await writeInBatches(newElements.splice(0), (element) =>
+      addKeys(getChannel(element.id), createNameKeys(element))
+    );
     await checkNewKeys();
     assertWithinLimit(limits, 'maxEntryCount', channelsById.size + programmeCount);
     await pipeline.startBatch();
@@ -187,7 +202,7 @@ export async function createEpgWriter(
     addChannel(element) {
       const channel = getChannel(element.id);
       if (channel.displayNames.length === 0) channel.displayNames = element.displayNames;
-      addKeys(channel, createNameKeys(element));
+      newElements.push(element);
     },
     skipProgramme,
     addProgramme(programme) {
@@ -213,10 +228,7 @@ export async function createEpgWriter(
       const channels = [...channelsById.values()].filter(
         (channel) => channel.hasProgrammes || channel.hasDroppedProgrammes
       );
-      for (const batch of chunk(channels, CHANNELS_PER_BATCH)) {
-        batch.forEach(writeChannel);
-        await pipeline.startBatch();
-      }
+      await writeInBatches(channels, writeChannel);
       await pipeline.waitForBatch();
       const irregularChannels = channels.filter(({ needsRepair }) => needsRepair);
       await repairSchedules(

@@ -19,6 +19,8 @@ import { readGuideText } from './readGuideText';
 export type XmltvSourceContext = {
   files: FileService;
   database: Database;
+  /** Resolves once `database` holds the playlist's keys. The download does not wait for it. */
+  keysCopy: Promise<void>;
   nowSec: number;
   maskPassword: MaskPassword;
 };
@@ -27,7 +29,7 @@ type ChannelHandlers = Pick<XmltvScannerOptions, 'isProgrammeSkipped' | 'onChann
 
 /** Downloads one guide into `context.database`. After a failure, it has added no programme. */
 export async function readXmltvSource(
-  { files, database, nowSec, maskPassword }: XmltvSourceContext,
+  { files, database, keysCopy, nowSec, maskPassword }: XmltvSourceContext,
   download: ProviderDownload
 ): Promise<void> {
   const { limits, signal, scheduler } = download;
@@ -83,7 +85,8 @@ export async function readXmltvSource(
     }
   }
 
-  await withDownloadedFile(files, download, ({ location }) =>
-    runTransaction(database, () => readFile(location))
-  );
+  await withDownloadedFile(files, download, async ({ location }) => {
+    await keysCopy;
+    await runTransaction(database, () => readFile(location));
+  });
 }

@@ -59,7 +59,10 @@ describe('stored programmes that the next guide omits', () => {
     ['stay within the archive', 12, 'A'],
     ['go after the archive', 48, undefined],
   ])('%s when two guides in turn lack their channel', async (_, lastImportHour, expectedTitle) => {
-    const { importGuides, openEpgScope, channels } = await createGuideFixture([createEntry(2), VOLTA_ENTRY]);
+    const { importGuides, openEpgScope, channels } = await createGuideFixture([
+      createEntry(2),
+      VOLTA_ENTRY,
+    ]);
     await importGuides([formatScheduleGuide('A -2..-1, B 0..1')]);
 
     await importGuides([OTHER_GUIDE]);
@@ -73,7 +76,9 @@ describe('stored programmes that the next guide omits', () => {
     const { importGuides } = await createGuideFixture([createEntry(2)]);
     await importGuides([formatScheduleGuide('A -1..1, B 1..2')]);
 
-    await expect(importGuides([formatScheduleGuide('C -9..-8')])).rejects.toMatchObject({ code: 'incomplete' });
+    await expect(importGuides([formatScheduleGuide('C -9..-8')])).rejects.toMatchObject({
+      code: 'incomplete',
+    });
   });
 
   const formatNumberedGuide = (name, schedule, id = '7') =>
@@ -99,7 +104,9 @@ describe('stored programmes that the next guide omits', () => {
 
     await importGuides([formatNumberedGuide('Volta', 'B 0..1')]);
 
-    expect(await findProgrammeDetails(await openEpgScope(), channels[1], getTimeSec(-2))).toBeNull();
+    expect(
+      await findProgrammeDetails(await openEpgScope(), channels[1], getTimeSec(-2))
+    ).toBeNull();
   });
 });
 

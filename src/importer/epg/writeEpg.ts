@@ -41,11 +41,12 @@ export async function writeEpg(
   location: FileLocation,
   { urls, nowSec, limits, maskPassword, signal, scheduler }: EpgWriteOptions
 ): Promise<WrittenEpg> {
+  const selection = await readGuideSelection(storage, playlist.id);
   const database = await openEpgFile(storage, location);
+  const keysCopy = copyPlaylistKeys(selection, database);
+  const settledKeysCopy = keysCopy.catch(createErrorLogger('copyPlaylistKeys'));
   try {
-    await copyPlaylistKeys(await readGuideSelection(storage, playlist.id), database);
-
-    const context = { files: storage.files, database, nowSec, maskPassword };
+    const context = { files: storage.files, database, keysCopy, nowSec, maskPassword };
     const errors: unknown[] = [];
     for (const url of urls) {
       const download = {
@@ -78,6 +79,7 @@ export async function writeEpg(
       hasFailedSource: errors.length > 0,
     };
   } finally {
+    await settledKeysCopy;
     await database.close();
   }
 }

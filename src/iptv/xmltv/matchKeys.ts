@@ -67,14 +67,19 @@ export function createNameKeys({ id, displayNames }: XmltvChannel): string[] {
   return [...new Set(keys)];
 }
 
-/** Returns the keys of a playlist channel, from the most to the least specific. */
-export function createMatchKeys(channel: MatchableChannel): string[] {
+/** These are enough for a channel that the import has seen, and need no parsing of its name. */
+export function createIdAndGroupKeys(channel: MatchableChannel): string[] {
   const id = channel.epgChannelId?.trim();
   const keys = id ? createIdKeys(id) : [];
   // iptv-org appends the feed, as in `Vadi.tr@SD`.
   if (id?.includes('@')) keys.push(createFoldedIdKey(splitOnce(id, '@')[0]));
   keys.push(GROUP_KEY_PREFIX + channel.groupKey);
+  return keys;
+}
 
+/** Returns the keys of a playlist channel, from the most to the least specific. */
+export function createMatchKeys(channel: MatchableChannel): string[] {
+  const keys = createIdAndGroupKeys(channel);
   const country = getCountry(channel.code);
   const countries = country ? [country, ''] : ['', ANY_COUNTRY];
   const names = listNames(channel).map((name) => parseGuideName(name, country));

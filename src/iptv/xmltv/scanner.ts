@@ -51,8 +51,8 @@ function parseTimeAttribute(value: string) {
 /** Creates a streaming XMLTV scanner. It skips an invalid element instead of rejecting the guide. */
 export function createXmltvScanner(options: XmltvScannerOptions): TextSink {
   const { limits, languages, isProgrammeSkipped, onChannel, onProgramme } = options;
-  // The same start and stop times recur on every channel.
-  const getTime = memoizeParser(parseTimeAttribute, MAX_CACHED_TIME_COUNT);
+  // A start repeats the previous stop, and the same times recur on every channel.
+  const getTime = memoizeLast(memoizeParser(parseTimeAttribute, MAX_CACHED_TIME_COUNT));
   const decodeChannelId = memoizeLast(decodeText);
   let unfinishedSection = '';
   let unfinishedElement = '';
