@@ -1,8 +1,14 @@
 import { readdirSync } from 'node:fs';
 import path from 'node:path';
 
-/** Loads every `*.suite.tsx` file of `directory` into the calling test file. */
+/** Returns the path of every `*.suite.tsx` file below `directory`. */
+export function listSuitePaths(directory) {
+  return readdirSync(directory, { recursive: true })
+    .filter((name) => name.endsWith('.suite.tsx'))
+    .map((name) => path.join(directory, name));
+}
+
+/** Loads every suite of `directory` into the calling test file. */
 export function loadSuites(directory) {
-  const suiteNames = readdirSync(directory).filter((name) => name.endsWith('.suite.tsx'));
-  for (const name of suiteNames) jest.requireActual(path.join(directory, name));
+  for (const suitePath of listSuitePaths(directory)) jest.requireActual(suitePath);
 }

@@ -13,8 +13,7 @@ export function createNodeSqlService(dataDirectory: string): SqlService {
       return {
         async executeSql(sql, parameters = []) {
           const statement = writeStatements.get(sql) ?? database.prepare(sql);
-          if (statement.columns().length > 0)
-            return statement.raw().all(parameters) as SqlValue[][];
+          if (statement.reader) return statement.raw().all(parameters) as SqlValue[][];
           statement.run(parameters);
           if (parameters.length > 0) writeStatements.set(sql, statement);
           return [];

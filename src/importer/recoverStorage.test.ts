@@ -8,8 +8,8 @@ import { deletePlaylist } from './deletePlaylist';
 import { importEpg } from './epg/importEpg';
 import { importPlaylist } from './importPlaylist';
 import { openRecoveredStorage } from './recoverStorage';
+import { createNodeStorageServices } from '../../dev/node/createNodeStorageServices';
 import userMigrations from '../../drizzle/user/migrations';
-import { createTestStorageServices } from '../../test/createTestStorageServices';
 import { createFullDiskServices, rewriteFile } from '../../test/storageFaults';
 import {
   createSubscription,
@@ -60,7 +60,7 @@ describe('on a full disk', () => {
 
   it('deletes the guides to apply a pending migration', async () => {
     const directory = createDataDirectory();
-    const services = createTestStorageServices(directory);
+    const services = createNodeStorageServices(directory);
     const { m0000 } = userMigrations.migrations;
     await openDatabase(services.sql, USER_DATABASE_LOCATION, { migrations: { m0000 } });
     await services.files.writeText({ directory: 'catalogs', name: 'epg-1.db' }, 'x'.repeat(1e6));

@@ -3,7 +3,7 @@ import path from 'node:path';
 
 import { openStorage } from '~/db/storage';
 
-import { createTestStorageServices } from '../createTestStorageServices';
+import { createNodeStorageServices } from '../../dev/node/createNodeStorageServices';
 import { createDataDirectory } from '../testStorage';
 
 // The file names are part of the stored format too.
@@ -18,7 +18,7 @@ const LOCATIONS_BY_DUMP = {
  * null omits that database.
  */
 export async function openStoredData(scriptsByDump = {}) {
-  const services = createTestStorageServices(createDataDirectory());
+  const services = createNodeStorageServices(createDataDirectory());
   for (const [dumpName, location] of Object.entries(LOCATIONS_BY_DUMP)) {
     const { [dumpName]: script = '' } = scriptsByDump;
     if (script === null) continue;

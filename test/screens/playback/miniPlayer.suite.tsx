@@ -38,7 +38,7 @@ describe('the mini player', () => {
     await pressButton('Categories');
     expect(queryButton('Stop playback')).toBeNull();
     await act(() => router.back());
-    await pressButton('Open player · Kuzey News');
+    await pressButton(/^Open player · Kuzey News/);
 
     expect(await findButton('Full screen')).toBeOnTheScreen();
     expect(player.connections).toMatchObject([{ engine }]);
