@@ -1,10 +1,14 @@
+import { reloadAppAsync } from 'expo';
 import Constants from 'expo-constants';
+import { registerDevMenuItems } from 'expo-dev-client';
+import { useEffect, useState } from 'react';
 import { App } from '~/App';
 import { createDeviceServices } from '~/device/createDeviceServices';
 import type { Services } from '~/services/services';
 import { splitOnce } from '~/utils/text';
 
 import { PORTS } from './ports';
+import { SelfTestApp } from './selfTest/SelfTestApp';
 import { createStandInSubtitleClient } from './subtitles/createStandInSubtitleClient';
 import { createStandInTmdbClient } from './tmdb/createStandInTmdbClient';
 
@@ -20,5 +24,20 @@ const services: Services = {
 };
 
 export function PhoneApp() {
-  return <App services={services} />;
+  const [isSelfTestOpen, setIsSelfTestOpen] = useState(false);
+
+  useEffect(() => {
+    void registerDevMenuItems([
+      { name: 'Self-test', callback: () => setIsSelfTestOpen(true), shouldCollapse: true },
+    ]);
+  }, []);
+
+  if (!isSelfTestOpen) return <App services={services} />;
+  return (
+    <SelfTestApp
+      services={services}
+      providerUrl={`http://${metroHost}:${PORTS.provider}`}
+      onClose={() => void reloadAppAsync()}
+    />
+  );
 }

@@ -35,6 +35,7 @@ function printAddresses(): void {
       '',
       `Browser preview    http://localhost:${PORTS.metro}`,
       `Development build  http://${lanAddress}:${PORTS.metro}`,
+      `Self-test          http://localhost:${PORTS.metro}/?self-test, or the phone's developer menu`,
       '',
       ...accountLines,
       'Subtitle service',

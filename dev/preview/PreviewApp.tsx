@@ -6,6 +6,8 @@ import { adaptScrollEvents } from './adaptScrollEvents';
 import { createPreviewServices } from './createPreviewServices';
 import { exposeControls } from './exposeControls';
 import { addPhoneFrame } from './PhoneFrame';
+import { PORTS } from '../ports';
+import { SelfTestApp } from '../selfTest/SelfTestApp';
 
 adaptScrollEvents();
 
@@ -17,6 +19,15 @@ exposeControls(services);
 const routeModules = addPhoneFrame(ROUTE_MODULES);
 
 export function PreviewApp() {
+  if (window.location.search === '?self-test') {
+    return (
+      <SelfTestApp
+        services={services}
+        providerUrl={`http://localhost:${PORTS.provider}`}
+        onClose={() => window.location.assign('/')}
+      />
+    );
+  }
   return (
     <>
       <App services={services} routeModules={routeModules} />

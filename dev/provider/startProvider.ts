@@ -33,6 +33,15 @@ export type ProviderState = {
   requests: { url: string; userAgent: string | undefined; range: string | undefined }[];
 };
 
+/** The response of `GET /activity/FILE_NAME`. The headers are those of the stream's last request. */
+export type StreamActivity = { isOpen: boolean; userAgent?: string; range?: string };
+
+function getStreamActivity(state: ProviderState, fileName: string): StreamActivity {
+  const request = state.requests.findLast(({ url }) => url.endsWith(`/${fileName}`));
+  const isOpen = state.openStreams.some((stream) => stream.fileName === fileName);
+  return { isOpen, userAgent: request?.userAgent, range: request?.range };
+}
+
 export type Provider = RunningServer & ProviderState;
 
 export async function startProvider(options?: ListenOptions): Promise<Provider> {
@@ -51,6 +60,9 @@ export async function startProvider(options?: ListenOptions): Promise<Provider> 
   const app = express()
     .use(cors({ exposedHeaders: ['Content-Range', 'ETag'] }))
     .use('/artwork', express.static(path.join(__dirname, '../artwork'), { maxAge: '1d' }))
+    .get('/activity/:fileName', ({ params }, response) => {
+      response.set('Cache-Control', 'no-store').json(getStreamActivity(state, params.fileName));
+    })
     .use((request, _response, next) => {
       state.requests.push({
         url: request.url,

@@ -59,10 +59,19 @@ export function createStreamRouter(
       else if (params.kind === 'live')
         response.type('application/vnd.apple.mpegurl').send(formatLiveManifest(Date.now()));
       else if (params.fileName === 'tracks.mkv') sendMedia(request, response, 'tracks.mkv');
+      else if (params.fileName.endsWith('.stalled.mp4')) sendStalledFilm(request, response);
       else if (params.kind === 'movie') sendMedia(request, response, 'film.mp4');
       else if (params.kind === 'series') sendMedia(request, response, 'episode.mp4');
       else next();
     });
+}
+
+/** Stalls in the middle of the film, unless the request resumes with a range. */
+function sendStalledFilm(request: Request, response: Response): void {
+  const film = readFileSync(path.join(MEDIA_DIRECTORY, 'film.mp4'));
+  const interruption = { type: 'stall', offset: Math.floor(film.length / 2) } as const;
+  response.set('Accept-Ranges', 'bytes');
+  sendFaultyMedia(request, response, film, request.get('Range') ? {} : { interruption });
 }
 
 function getSegmentPath(sequence: number): string {

@@ -1,13 +1,17 @@
 import assert from 'node:assert/strict';
-import { readFileSync, statSync } from 'node:fs';
+import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { PROJECT_DIRECTORY, runExpo } from './runExpo';
 import { createTemporaryDirectory } from '../node/createTemporaryDirectory';
+import { DEMO_ACCOUNT } from '../provider/accounts';
 
 type ExportMetadata = { fileMetadata: Record<string, { bundle: string }> };
 
 const FORBIDDEN_SOURCE_PATTERN = /^\/(?:dev|test|e2e)\/|\.test\.tsx?$|\/lodash\/lodash\.js$/;
+
+// Hermes keeps ASCII string literals as they are. These are the self-test's title and a test login.
+const FORBIDDEN_STRINGS = ['Self-test', DEMO_ACCOUNT.password];
 
 const outputDirectory = createTemporaryDirectory();
 const readJson = (filePath: string) =>
@@ -35,7 +39,14 @@ for (const [platform, { bundle }] of Object.entries(fileMetadata)) {
     []
   );
 
-  const megabytes = statSync(path.join(outputDirectory, bundle)).size / 1024 ** 2;
+  const bytecode = readFileSync(path.join(outputDirectory, bundle));
+  assert.ok(bytecode.includes('user.db'), `platform=${platform} has no readable string literals`);
+  assert.deepEqual(
+    FORBIDDEN_STRINGS.filter((text) => bytecode.includes(text)),
+    []
+  );
+
+  const megabytes = bytecode.length / 1024 ** 2;
   console.log(
     `${platform}: ${megabytes.toFixed(1)} MB of Hermes bytecode, with no development code.`
   );

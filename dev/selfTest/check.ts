@@ -1,0 +1,70 @@
+import type { ReactElement } from 'react';
+import type { Services } from '~/services/services';
+import { runWithTimeout } from '~/utils/runWithTimeout';
+
+export type CheckEnvironment = {
+  services: Services;
+  /** `Platform.OS`, or `node` under Jest. */
+  platform: string;
+  /** The origin of the stand-in provider. */
+  providerUrl: string;
+  /** The app's own name for its channel, so that a check does not rename it. */
+  notificationChannelName: string;
+  /** Displays a player engine. Null unmounts it. */
+  renderEngine(element: ReactElement | null): void;
+};
+
+export type CheckContext = CheckEnvironment & {
+  /** Aborts when the check has ended, timed out or been stopped. */
+  signal: AbortSignal;
+  /** Cleanups run after the check, the last one first, whatever its result. */
+  addCleanup(cleanup: () => unknown): void;
+};
+
+/** A check fails by throwing. It creates its own files and keys, and reads no others. */
+export type Check = { title: string; run(context: CheckContext): Promise<void> };
+
+/** What the app relies on from one service. */
+export type Contract = { title: string; checks: Check[] };
+
+export type CheckResult = { status: 'passed' | 'failed' | 'skipped'; message: string | null };
+
+/** Thrown by a check that cannot run here. `message` gives the reason. */
+export class SkippedCheckError extends Error {}
+
+const CHECK_TIMEOUT_MS = 30_000;
+
+export async function runCheck(
+  check: Check,
+  environment: CheckEnvironment,
+  stopSignal?: AbortSignal
+): Promise<CheckResult> {
+  const cleanups: (() => unknown)[] = [];
+  const addCleanup = (cleanup: () => unknown) => void cleanups.unshift(cleanup);
+  let isSettled = false;
+  let result: CheckResult = { status: 'passed', message: null };
+
+  try {
+    await runWithTimeout({ timeoutMs: CHECK_TIMEOUT_MS, signal: stopSignal }, (signal) =>
+      check.run({ ...environment, signal, addCleanup }).finally(() => (isSettled = !signal.aborted))
+    );
+  } catch (error) {
+    result = toResult(isSettled ? error : `No result within timeoutMs=${CHECK_TIMEOUT_MS}`);
+  }
+
+  for (const cleanup of cleanups) {
+    try {
+      await cleanup();
+    } catch (error) {
+      if (result.status !== 'failed') result = toResult(error);
+    }
+  }
+  return result;
+}
+
+function toResult(error: unknown): CheckResult {
+  return {
+    status: error instanceof SkippedCheckError ? 'skipped' : 'failed',
+    message: error instanceof Error ? error.message : String(error),
+  };
+}
