@@ -2,6 +2,7 @@ import { reloadAppAsync } from 'expo';
 import Constants from 'expo-constants';
 import { registerDevMenuItems } from 'expo-dev-client';
 import { useEffect, useState } from 'react';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { App } from '~/App';
 import { createDeviceServices } from '~/device/createDeviceServices';
 import type { Services } from '~/services/services';
@@ -34,10 +35,12 @@ export function PhoneApp() {
 
   if (!isSelfTestOpen) return <App services={services} />;
   return (
-    <SelfTestApp
-      services={services}
-      providerUrl={`http://${metroHost}:${PORTS.provider}`}
-      onClose={() => void reloadAppAsync()}
-    />
+    <SafeAreaProvider>
+      <SelfTestApp
+        services={services}
+        providerUrl={`http://${metroHost}:${PORTS.provider}`}
+        onClose={() => void reloadAppAsync()}
+      />
+    </SafeAreaProvider>
   );
 }

@@ -22,10 +22,10 @@ const OVERLAY_STYLE: CSSProperties = {
 };
 
 /** Provides the insets, and draws the notch and the home bar above the app. */
-function PhoneFrame({ children }: { children: ReactNode }) {
+export function PhoneFrame({ isSheet, children }: { isSheet?: boolean; children: ReactNode }) {
   const insets = useValue(safeAreaInsets$);
   // A browser presents a sheet full screen. On a phone it starts below the status bar.
-  const paddingTop = usePathname().startsWith('/sheets/') ? insets.top : 0;
+  const paddingTop = isSheet ? insets.top : 0;
   const overlayStyles = [
     insets.top > NOTCH_DEPTH && { inset: '0 0 auto', width: NOTCH_LENGTH, height: NOTCH_DEPTH },
     insets.left > NOTCH_DEPTH && { inset: '0 auto 0 0', width: NOTCH_DEPTH, height: NOTCH_LENGTH },
@@ -47,14 +47,14 @@ export function addPhoneFrame(routeModules: RouteModules): RouteModules {
   const rootLayoutPath = './_layout.tsx';
   const rootLayoutModule = routeModules<{ default: ComponentType }>(rootLayoutPath);
   const { default: RootLayout } = rootLayoutModule;
-  const framedModule = {
-    ...rootLayoutModule,
-    default: () => (
-      <PhoneFrame>
+  function FramedLayout() {
+    return (
+      <PhoneFrame isSheet={usePathname().startsWith('/sheets/')}>
         <RootLayout />
       </PhoneFrame>
-    ),
-  };
+    );
+  }
+  const framedModule = { ...rootLayoutModule, default: FramedLayout };
   const loadModule = (path: string) =>
     path === rootLayoutPath ? framedModule : routeModules(path);
   return Object.assign(loadModule, routeModules);

@@ -5,7 +5,7 @@ import { App, ROUTE_MODULES } from '~/App';
 import { adaptScrollEvents } from './adaptScrollEvents';
 import { createPreviewServices } from './createPreviewServices';
 import { exposeControls } from './exposeControls';
-import { addPhoneFrame } from './PhoneFrame';
+import { addPhoneFrame, PhoneFrame } from './PhoneFrame';
 import { PORTS } from '../ports';
 import { SelfTestApp } from '../selfTest/SelfTestApp';
 
@@ -21,11 +21,13 @@ const routeModules = addPhoneFrame(ROUTE_MODULES);
 export function PreviewApp() {
   if (window.location.search === '?self-test') {
     return (
-      <SelfTestApp
-        services={services}
-        providerUrl={`http://localhost:${PORTS.provider}`}
-        onClose={() => window.location.assign('/')}
-      />
+      <PhoneFrame>
+        <SelfTestApp
+          services={services}
+          providerUrl={`http://localhost:${PORTS.provider}`}
+          onClose={() => window.location.assign('/')}
+        />
+      </PhoneFrame>
     );
   }
   return (

@@ -1,7 +1,6 @@
 import { useFonts } from 'expo-font';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { useEffect } from 'react';
-import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { AppProviders } from '~/AppProviders';
 import { ICON_FONT_ASSETS } from '~/components/common/Icon';
 import type { Services } from '~/services/services';
@@ -17,9 +16,7 @@ export function SelfTestApp({ services, ...screenProps }: Props) {
   useEffect(() => hideSplashScreen(), []);
   return (
     <AppProviders services={services}>
-      <SafeAreaProvider>
-        {(areFontsLoaded || fontError !== null) && <SelfTestScreen {...screenProps} />}
-      </SafeAreaProvider>
+      {(areFontsLoaded || fontError !== null) && <SelfTestScreen {...screenProps} />}
     </AppProviders>
   );
 }

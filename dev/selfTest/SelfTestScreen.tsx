@@ -116,7 +116,7 @@ function NotificationPermissionSection() {
     <ListSection>
       <ListRow
         icon="notifications-outline"
-        title="Allow notifications to check them too"
+        title="Allow notifications"
         onPress={() => notifications.requestPermission().then(() => refetch())}
       />
     </ListSection>

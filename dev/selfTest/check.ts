@@ -33,6 +33,11 @@ export type CheckResult = { status: 'passed' | 'failed' | 'skipped'; message: st
 export class SkippedCheckError extends Error {}
 
 const CHECK_TIMEOUT_MS = 30_000;
+const PASSED_RESULT: CheckResult = { status: 'passed', message: null };
+const TIMEOUT_RESULT: CheckResult = {
+  status: 'failed',
+  message: `No result within timeoutMs=${CHECK_TIMEOUT_MS}`,
+};
 
 export async function runCheck(
   check: Check,
@@ -41,16 +46,10 @@ export async function runCheck(
 ): Promise<CheckResult> {
   const cleanups: (() => unknown)[] = [];
   const addCleanup = (cleanup: () => unknown) => void cleanups.unshift(cleanup);
-  let isSettled = false;
-  let result: CheckResult = { status: 'passed', message: null };
 
-  try {
-    await runWithTimeout({ timeoutMs: CHECK_TIMEOUT_MS, signal: stopSignal }, (signal) =>
-      check.run({ ...environment, signal, addCleanup }).finally(() => (isSettled = !signal.aborted))
-    );
-  } catch (error) {
-    result = toResult(isSettled ? error : `No result within timeoutMs=${CHECK_TIMEOUT_MS}`);
-  }
+  let result = await runWithTimeout({ timeoutMs: CHECK_TIMEOUT_MS, signal: stopSignal }, (signal) =>
+    check.run({ ...environment, signal, addCleanup }).then(() => PASSED_RESULT, toResult)
+  ).catch(() => TIMEOUT_RESULT);
 
   for (const cleanup of cleanups) {
     try {

@@ -46,7 +46,7 @@ export function OtherAppButton() {
     <PanelButton
       label={t('player.openInAnotherApp')}
       icon="open-outline"
-      onPress={openInAnotherApp}
+      onPress={() => void openInAnotherApp()}
     />
   );
 }
