@@ -51,14 +51,10 @@ async function startBackgroundRefresh({ storage, playlistId }, entries) {
 
 async function loadPages(pageCount) {
   const { loadNextPage } = pagedListModule.PagedList.mock.lastCall[0].pages;
-  const missingCount = pageCount - getLoadedRowCount() / PAGE_SIZE;
-  // One act() renders the list once, instead of after each page.
-  await act(async () => {
-    for (let index = 0; index < missingCount; index++) {
-      loadNextPage();
-      await waitForImmediate();
-    }
-  });
+  for (let loadedCount = getLoadedRowCount() / PAGE_SIZE; loadedCount < pageCount; loadedCount++) {
+    loadNextPage();
+    await waitForImmediate();
+  }
   await waitFor(() => expect(getLoadedRowCount()).toBe(pageCount * PAGE_SIZE));
 }
 
