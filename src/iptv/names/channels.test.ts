@@ -27,6 +27,29 @@ it.each([
 });
 
 it.each([
+  '001 - Vadi 1',
+  '12 | Vadi 1 HD',
+  '[1204] Vadi 1',
+  '7) Vadi 1',
+  '01. Vadi 1',
+  '001-Vadi 1',
+  '001 Vadi 1',
+  '001 - TR: Vadi 1',
+  'TR: 001 - Vadi 1 FHD',
+])('reads the numbered channel %j as a version of Vadi 1', (name) => {
+  expect(parseChannel(name)).toMatchObject({ displayName: 'Vadi 1', nameKey: 'live:vadi1|TR' });
+});
+
+it.each([
+  '360 Vadi',
+  '1. Lig',
+  '101.5 FM',
+  '007 Cinema',
+  '1990 - Hits',
+  '24/7 Vadi',
+  '01 | PPV',
+  '02: No event',
+  '03 - Lodos vs Poyraz',
   'HD Liman',
   'ALT Sahne',
   'AL-MINA',
@@ -47,6 +70,7 @@ it.each([
   ['Vadi Plus', 'Vadi+'],
   ['Vadi 01', 'Vadi 1'],
   ['VADI | HD', 'Vadi'],
+  ['24 | HD', '24'],
   ['Vadi INT', 'Vadi International'],
   ['LODO$', 'LODOⓢ'],
   ['Vadi 1', 'Vadi 1 (MAÇ ZAMANI)'],

@@ -45,13 +45,23 @@ const PACKAGE_NAME_PATTERN = /^[A-Z+]{2,10}$/;
 // As in `Vadi-HD` and `Vadi 1HD`.
 const JOINED_QUALITY_PATTERN = /(?:(\d)|[.-])([FU]?HD|SD)$/;
 const NUMBER_PATTERN = /^\d+$/;
+const CHANNEL_NUMBER_PATTERNS = [
+  // `12 - `, `12 | ` and `[12] `, but not the year of `1990 - Hits`.
+  /^[[(#]?(?!(?:19|20)\d\d)\d{1,4}(?:[\])](?: -)?| ?[-–|:]) /,
+  // `01. `, `101. ` and `001-`, but not `1. Lig` or `101.5 FM`.
+  /^(?:0\d{1,3}|\d{3})(?:\. |[.-](?=[A-Z]))/,
+  // `001 `, but not `360 TV` or `007 Cinema`.
+  /^(?!007 )0\d{2,3} /,
+];
 const COUNTRY_SUFFIX_PATTERN = /^ [[(]([A-Z]{2})[\])]/;
 const COUNTRY_SUFFIX_LENGTH = ' (TR)'.length;
 const SLOT_NUMBER_PATTERN = /\d ?[:|-]$/;
 const NO_EVENT_PATTERN =
   /\b(?:no (?:event|match|game)s?|sin eventos?|(?:etkinlik|yayin|mac) yok)\b/;
 const EVENT_PATTERN = /\d ?[:|] \D| vs?\.? | VS\.? | @ |\d:\d\d/;
-const SLOT_NAME_PATTERN = /^(?:ppv|events?|eventos?|live|feed|stream|match|game)+\d+$/;
+const SLOT_WORDS = '(?:(?:ppv|events?|eventos?|live|feed|stream|match|game) ?)+';
+const SLOT_WORD_PATTERN = new RegExp(`^${SLOT_WORDS}$`);
+const SLOT_NAME_PATTERN = new RegExp(`^${SLOT_WORDS}\\d+$`);
 const RADIO_PATTERN = /\b(?:radio(?! canada)|radyo(?:su)?|fm)\b/;
 const TELEVISION_PATTERN = /\btv\b/;
 // `Star TV` and `STAR` are one channel, but `ATV` and `A` are not.
@@ -114,7 +124,7 @@ export function isEventName(displayName: string): boolean {
 }
 
 export function cleanChannelName(name: string): CleanChannelName {
-  let rest = name;
+  let rest = removeChannelNumber(name);
   let code: RegionCode | null = null;
   let packageName = '';
   let prefixTags: string[] = [];
@@ -127,7 +137,7 @@ export function cleanChannelName(name: string): CleanChannelName {
     else if (!isKnownPrefix(prefix, code)) break;
     code = prefix.code ?? code;
     prefixTags = prefixTags.concat(prefix.words.filter(isFeedTag));
-    rest = remainder;
+    rest = removeChannelNumber(remainder);
   }
 
   const { text, tagWords } = splitFeedTags(
@@ -144,6 +154,17 @@ export function cleanChannelName(name: string): CleanChannelName {
     nameCode: code,
     tagWords: prefixTags.concat(tagWords),
   };
+}
+
+/** Keeps a number that is the name, as in `24 | HD`, or an event slot's, as in `01 | PPV`. */
+function removeChannelNumber(name: string): string {
+  const pattern = CHANNEL_NUMBER_PATTERNS.find((candidate) => candidate.test(name));
+  if (!pattern) return name;
+  const remainder = name.replace(pattern, '');
+  const words = foldWords(remainder);
+  const isSlot =
+    EVENT_PATTERN.test(remainder) || NO_EVENT_PATTERN.test(words) || SLOT_WORD_PATTERN.test(words);
+  return isSlot || remainder.split(' ').every(isFeedTag) ? name : remainder;
 }
 
 function isKnownPrefix(prefix: Prefix, earlierCode: RegionCode | null): boolean {

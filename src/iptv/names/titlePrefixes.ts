@@ -14,15 +14,22 @@ export type TitlePrefix = Prefix & {
 const LANGUAGE_CODE_PATTERN = /^[A-Z]{2}$/;
 // A longer code has no vowels, unlike the title in `DUNE - Part Two`.
 const PLATFORM_CODE_PATTERN = /^[A-Z](?:[A-Z]{0,2}|[^AEIOU]{3,4})\+?$/;
+const THREE_LETTER_PATTERN = /^[A-Z]{3}$/;
 const PLATFORM_NAME_PATTERN = /^[A-ZÇĞİÖŞÜ+]{2,}$/;
 
 // The form `WORD: ` also starts titles, so there a platform must be known or name the category.
 const PLATFORMS = new Set(
   'NF NETFLIX AMZ AMAZON PRIME APPLE+ DISNEY DISNEY+ D+ A+ HBO EXXEN TABII BLUTV GAIN'.split(' ')
 );
+// Any other three letters before a dash are a title's, as in `RRR - ` and `SAW - `.
+const THREE_LETTER_PLATFORMS = new Set(
+  'MAX SKY OSN BLU TOD TRT BBC ITV ATV NFX DIS DSC DSN UNV DWA PMT STZ TOP NEW VOD VIP DOC SOC'.split(
+    ' '
+  )
+);
 // These have the form of a prefix in `CSI - Miami`, `RE:BORN` and `WALL·E`.
 const TITLE_ACRONYMS = new Set(
-  'CSI NCIS FBI JFK SAS SWAT LOL UFC WWE AEW NBA REC WALL RE AI ET MI GI'.split(' ')
+  'CSI NCIS FBI JFK SAS SWAT LOL UFC WWE AEW NBA TMNT REC WALL UP RE AI ET MI GI'.split(' ')
 );
 
 /** `previousPrefix` is the prefix that was removed before `text`. */
@@ -59,10 +66,15 @@ function isPlatform(word: string, prefix: Prefix, isFirst: boolean, categoryName
   if (!PLATFORM_NAME_PATTERN.test(word)) return false;
   if (prefix.form === 'symbol') return true;
   if (!isFirst) return false;
-  const isCode =
-    PLATFORM_CODE_PATTERN.test(word) &&
-    (prefix.form !== 'punctuation' || prefix.unknownWords.length === 0);
-  return isCode || categoryName.toUpperCase() === word;
+  return isPlatformCode(word, prefix) || categoryName.toUpperCase() === word;
+}
+
+function isPlatformCode(word: string, { form, words, unknownWords }: Prefix): boolean {
+  if (!PLATFORM_CODE_PATTERN.test(word)) return false;
+  if (unknownWords.length === 0) return true;
+  if (form === 'dash' && words.length === 1 && THREE_LETTER_PATTERN.test(word))
+    return THREE_LETTER_PLATFORMS.has(word);
+  return form !== 'punctuation';
 }
 
 /** Returns true for the text before the title of `4K-TR - 1917`. */

@@ -41,6 +41,9 @@ it.each([
   '13: The Ferry',
   'RNLI: Night Shift',
   'CSI - Harbor',
+  'RRR - Rise of the Ferry',
+  'KGF - Chapter 2',
+  'SAW - The Ferry',
   'It: The Ferry',
   'DE-LIGHTFUL',
   'HUSH - Part Two',
@@ -53,7 +56,7 @@ it.each([
   'Harbor Raw',
   'Hush 3D',
   'Hush and H.D.',
-])('leaves %j as it is', (name) => {
+])('does not change %j', (name) => {
   expect(cleanTitle(name)).toMatchObject({ title: name, year: null, label: null });
 });
 
@@ -66,6 +69,8 @@ it.each([
   '4K-AMZ - Deep Hush (2023)',
   'D+ - Deep Hush (2023) DEFNE ARAL',
   'QX - Deep Hush (2023)',
+  'TOP - Deep Hush (2023)',
+  '4K-ZRV - Deep Hush (2023)',
   'ZIRVE:Deep Hush 2023 Korku',
   'ZRV : Deep Hush (2023)',
   '[Netflix] Deep Hush (2023)',
