@@ -7,6 +7,7 @@ import {
 } from '~/db/user/knownCategories';
 import { parseCategoryName } from '~/iptv/names/categories';
 import { getNameKeyRange } from '~/iptv/names/nameKeys';
+import { normalizeName } from '~/iptv/names/normalizeName';
 
 /** Bounds one JavaScript task: `createKnownCategory` parses a name, which is slow. */
 export const NAMES_PER_TASK = 25;
@@ -14,6 +15,8 @@ export const NAMES_PER_TASK = 25;
 export type MatchContext = {
   /** Includes every stored category with the name or the `baseKey` of the matched one. */
   storedCategories: KnownCategory[];
+  /** The result of `listEntityCategories`. */
+  entityCategories: KnownCategory[];
   /** The `formatAddress` of every category of the new catalog. */
   listedAddresses: ReadonlySet<string>;
   /** The categories of the new catalog that have the same `baseKey`, and a name not yet stored. */
@@ -67,16 +70,18 @@ export function filterByKey<Row extends CategoryKey>(rows: Row[], key: CategoryK
 
 /** Gives a category whose name is not stored the preferences of the one that it replaces. */
 export function matchAddedCategory(added: KnownCategory, context: MatchContext): CategoryMatch {
-  const { storedCategories, listedAddresses, addedCategories, history } = context;
+  const { storedCategories, entityCategories, listedAddresses, addedCategories, history } = context;
   const similarCategories = storedCategories.filter(
     (stored) => areKeysCompatible(stored, added) || isReclassified(stored, added)
   );
-  const absentCategories = similarCategories.filter(
-    (stored) => !listedAddresses.has(formatAddress(stored))
-  );
-  const renamedCategories = filterByKey(absentCategories, added).filter((stored) =>
-    filterByKey(addedCategories, stored).includes(added)
-  );
+  const isAbsent = (stored: KnownCategory) => !listedAddresses.has(formatAddress(stored));
+  const absentCategories = similarCategories.filter(isAbsent);
+  const renamedCategories = [
+    ...filterByKey(absentCategories, added).filter((stored) =>
+      filterByKey(addedCategories, stored).includes(added)
+    ),
+    ...entityCategories.filter((stored) => isAbsent(stored) && isTruncatedAtEntity(stored, added)),
+  ];
   const predecessors =
     renamedCategories.length > 0
       ? renamedCategories
@@ -125,4 +130,10 @@ function areKeysCompatible(first: CategoryKey, second: CategoryKey): boolean {
 
 function isReclassified(stored: KnownCategory, added: KnownCategory): boolean {
   return stored.name === added.name && stored.kind !== added.kind;
+}
+
+/** Version 1 split an M3U group at an entity's `;`, and stored `Kids &amp; Teens` as `Kids &amp`. */
+function isTruncatedAtEntity(stored: KnownCategory, added: KnownCategory): boolean {
+  const namePrefix = normalizeName(`${stored.name};`);
+  return stored.kind === added.kind && namePrefix !== '' && added.name.startsWith(namePrefix);
 }

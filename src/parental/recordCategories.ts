@@ -12,6 +12,7 @@ import {
   createRenamedLockUpdate,
   findKnownCategories,
   formatAddress,
+  listEntityCategories,
   listKindHistories,
   type CategoryAddress,
   type KindHistory,
@@ -108,6 +109,7 @@ async function createAdditionStatements(
   addedCategories: KnownCategory[]
 ): Promise<Statement[]> {
   const addedByBaseKey = groupBy(addedCategories, 'baseKey');
+  const entityCategories = await listEntityCategories(userDatabase, playlistId);
   const statements: Statement[] = [];
   const renamedCategories: KnownCategory[] = [];
   for (const page of chunk(addedCategories, NAMES_PER_TASK)) {
@@ -118,6 +120,7 @@ async function createAdditionStatements(
     const matches = page.map((added) =>
       matchAddedCategory(added, {
         storedCategories,
+        entityCategories,
         listedAddresses,
         addedCategories: addedByBaseKey[added.baseKey] ?? [],
         history: historiesByKind[added.kind],

@@ -2,6 +2,7 @@ import { findEpisode } from '~/db/catalog/episodes';
 import { listSubtitleFiles } from '~/db/user/subtitleFiles';
 import { importPlaylist } from '~/importer/importPlaylist';
 import { savePlaylist } from '~/importer/savePlaylist';
+import { openCatalog } from '~/parental/categories';
 
 import { openStoredData } from './openStoredData';
 import { formatPlaylist } from '../formatPlaylist';
@@ -83,6 +84,51 @@ describe('the references of version 1.0.0', () => {
       'Volta',
       'Kuzey News',
       'Yaban',
+    ]);
+  });
+});
+
+describe('an HTML entity that version 1.0.0 stored', () => {
+  const OTHER_ENTRIES = [
+    createEntry('live', 5, 'Volta', 'Sport'),
+    createEntry('movie', 2, 'Işık (2023) 4K', 'Drama'),
+    EPISODE,
+  ];
+
+  it.each([
+    ['live', 'live:1', 'Salt &amp; Ember', 'Salt & Ember'],
+    ['live', 'live;Food &amp;Salt &amp; Ember', 'Salt &amp; Ember', 'Salt & Ember'],
+    ['movie', 'movie:1', 'G&uuml;n&#039;s End', "Gün's End"],
+  ])('keeps the %s favorite with id=%s', async (kind, id, name, expectedName) => {
+    const library = await refreshStoredData(
+      {
+        user: `UPDATE favorites SET item_type = '${kind}', item_id = '${id}' WHERE position = 1;`,
+        catalog: `
+          UPDATE categories SET id = '${kind};Food &amp', kind = '${kind}', name = 'Food &amp' WHERE position = 1;
+          UPDATE items SET id = '${id}', kind = '${kind}', title = '${name}', epg_channel_id = NULL WHERE position = 1;`,
+      },
+      [createEntry(kind, 1, name, 'Food &amp; Drink'), ...OTHER_ENTRIES]
+    );
+
+    expect(await listFavoriteNames(library)).toEqual([expectedName, 'Ninety Pines (2022)']);
+  });
+
+  it.each([
+    ['live;Food &amp', 'Food &amp', 'Food &amp; Drink', 'Food & Drink'],
+    ['live;TR | M&uuml', 'TR | M&uuml', 'TR | M&uuml;zik', 'TR | Müzik'],
+    ['live:4', 'Food &amp; Drink', 'Food &amp; Drink', 'Food & Drink'],
+  ])('keeps the preferences of the category with id=%s', async (id, storedName, group, name) => {
+    const { storage } = await refreshStoredData(
+      {
+        user: `INSERT INTO category_preferences VALUES ('home', '${id}', NULL, 1, 1, 1);`,
+        catalog: `UPDATE categories SET id = '${id}', name = '${storedName}' WHERE position = 1;`,
+      },
+      [createEntry('live', 1, 'Kuzey News', group), ...OTHER_ENTRIES]
+    );
+
+    expect((await openCatalog(storage, playlistId)).categories.slice(0, 2)).toMatchObject([
+      { name, locked: true, hidden: true, pinned: true, needsReview: false },
+      { name: 'Sport', locked: false, hidden: false, pinned: false, needsReview: true },
     ]);
   });
 });

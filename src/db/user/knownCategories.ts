@@ -245,3 +245,17 @@ export async function listCategorizedKinds(
     .where(and(eq(knownCategories.playlistId, playlistId), notInArray(name, ignoredNames)));
   return rows.map((row) => row.kind);
 }
+
+/** Lists the categories whose name can end with an HTML entity that lacks its `;`. */
+export function listEntityCategories(
+  database: Database,
+  playlistId: string
+): Promise<KnownCategory[]> {
+  const { name } = knownCategories;
+  const hasOpenEntity = sql`${name} GLOB '*&[#A-Za-z]?*' AND ${name} NOT GLOB '*;*'`;
+  return database
+    .select()
+    .from(knownCategories)
+    .where(and(eq(knownCategories.playlistId, playlistId), hasOpenEntity))
+    .all();
+}
