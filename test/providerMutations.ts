@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 // An item's `code`, `title` and `year` identify it. The provider changes everything else.
 const ITEMS = [

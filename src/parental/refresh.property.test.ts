@@ -1,5 +1,5 @@
 import { observable } from '@legendapp/state';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import range from 'lodash/range';
 
 import { listItemPage } from '~/db/catalog/itemPages';
