@@ -3,9 +3,9 @@ import { parseBackup } from '~/backup/format';
 import { planRestore } from '~/backup/planRestore';
 import { restoreBackup } from '~/backup/restoreBackup';
 
-export async function createBackupText({ userDatabase }, appState = {}) {
+export async function createBackupText(storage, appState = {}) {
   const defaults = { hasParentalControls: false, activePlaylistId: null, preferences: {} };
-  return JSON.stringify(await createBackup(userDatabase, { ...defaults, ...appState }));
+  return JSON.stringify(await createBackup(storage, { ...defaults, ...appState }));
 }
 
 export async function restoreBackupText(storage, text) {

@@ -4,11 +4,11 @@ const URL_FORMATS = {
   series: (index) => `http://tv.example/series/${index}.mp4`,
 };
 
-/** Formats `{ name, group?, kind?, url?, attributes? }` entries as M3U text. */
+/** Formats `{ name, group?, kind?, url?, attributes?, durationSec? }` entries as M3U text. */
 export function formatPlaylist(entries) {
   const lines = entries.map(
-    ({ name, group = 'General', kind = 'live', url, attributes = '' }, index) =>
-      `#EXTINF:-1 ${attributes} group-title="${group}",${name}\n${url ?? URL_FORMATS[kind](index)}\n`
+    ({ name, group = 'General', kind = 'live', url, attributes = '', durationSec = -1 }, index) =>
+      `#EXTINF:${durationSec} ${attributes} group-title="${group}",${name}\n${url ?? URL_FORMATS[kind](index)}\n`
   );
   return `#EXTM3U\n${lines.join('')}`;
 }

@@ -4,6 +4,7 @@ import groupBy from 'lodash/groupBy';
 import memoize from 'lodash/memoize';
 
 import {
+  EPISODE_DURATION_SEC,
   formatEpisodeName,
   type ProviderChannel,
   type ProviderEpisode,
@@ -146,6 +147,7 @@ function getEpisodeRow(origin: string, series: ProviderSeries, episode: Provider
     container_extension: 'mp4',
     info: {
       movie_image: getBackdropUrl(origin, series),
+      duration_secs: EPISODE_DURATION_SEC,
       plot: episode.plot,
       releasedate: episode.airDate,
     },

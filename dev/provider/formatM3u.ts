@@ -1,5 +1,5 @@
 import type { ProviderAccount } from './accounts';
-import { formatEpisodeName } from './library';
+import { EPISODE_DURATION_SEC, formatEpisodeName } from './library';
 import { getArtworkUrl, getStreamUrl } from './urls';
 
 /** Yields the header, then one entry at a time, in the dialect of an Xtream `get.php`. */
@@ -8,10 +8,11 @@ export function* formatM3u(origin: string, account: ProviderAccount): Generator<
     name: string,
     { group, artwork }: { group: string; artwork: string | null },
     url: string,
-    attributes = 'tvg-id=""'
+    attributes = 'tvg-id=""',
+    durationSec = -1
   ) {
     const logoUrl = getArtworkUrl(origin, artwork);
-    return `#EXTINF:-1 ${attributes} tvg-name="${name}" tvg-logo="${logoUrl}" group-title="${group}",${name}\n${url}\n`;
+    return `#EXTINF:${durationSec} ${attributes} tvg-name="${name}" tvg-logo="${logoUrl}" group-title="${group}",${name}\n${url}\n`;
   }
 
   yield '#EXTM3U\n';
@@ -32,7 +33,13 @@ export function* formatM3u(origin: string, account: ProviderAccount): Generator<
   for (const series of account.library.listSeries()) {
     for (const episode of series.episodes) {
       const url = getStreamUrl(origin, account, 'series', episode.streamId);
-      yield formatEntry(formatEpisodeName(series, episode), series, url);
+      yield formatEntry(
+        formatEpisodeName(series, episode),
+        series,
+        url,
+        undefined,
+        EPISODE_DURATION_SEC
+      );
     }
   }
 }

@@ -47,6 +47,9 @@ export type ProviderLibrary = {
 
 const padNumber = (value: number) => String(value).padStart(2, '0');
 
+/** The duration of `episode.mp4`. Unlisted, it would be that of a refusal clip. */
+export const EPISODE_DURATION_SEC = 90;
+
 export function formatEpisodeName(
   series: ProviderSeries,
   { season, number, title }: ProviderEpisode

@@ -1,6 +1,7 @@
-import type { Database } from '~/db/database';
+import type { Storage } from '~/db/storage';
 import { listKnownCategories } from '~/db/user/knownCategories';
 import { listPlaylists, type Playlist } from '~/db/user/playlists';
+import { readPlaylistSecrets } from '~/db/user/playlistSecrets';
 
 import { BACKUP_APP, BACKUP_VERSION, backupSchema, type Backup, type SectionRow } from './format';
 import { listReferences } from './referenceRows';
@@ -10,21 +11,22 @@ import { SECTIONS } from './sections';
 /** What user.db does not hold. */
 export type AppState = Pick<Backup, 'hasParentalControls' | 'activePlaylistId' | 'preferences'>;
 
-/** Reads only user.db, which holds no password, full link, stream URL or PIN. */
-export async function createBackup(userDatabase: Database, appState: AppState): Promise<Backup> {
-  const playlists = await listPlaylists(userDatabase);
+/** Copies only from user.db, which holds no password, full link, stream URL or PIN. */
+export async function createBackup(storage: Storage, appState: AppState): Promise<Backup> {
+  const playlists = await listPlaylists(storage.userDatabase);
   return backupSchema.parse({
     ...appState,
     app: BACKUP_APP,
     version: BACKUP_VERSION,
     createdAt: new Date().toISOString(),
-    playlists: await Promise.all(
-      playlists.map((playlist) => readPlaylistData(userDatabase, playlist))
-    ),
+    playlists: await Promise.all(playlists.map((playlist) => readPlaylistData(storage, playlist))),
   });
 }
 
-async function readPlaylistData(database: Database, playlist: Playlist): Promise<object> {
+async function readPlaylistData(
+  { userDatabase: database, secrets }: Storage,
+  playlist: Playlist
+): Promise<object> {
   const sections: Record<string, SectionRow[]> = {};
   for (const [name, section] of Object.entries(SECTIONS))
     sections[name] = await readSectionRows(database, playlist.id, section);
@@ -36,6 +38,7 @@ async function readPlaylistData(database: Database, playlist: Playlist): Promise
   return {
     // A file's username is read from its stream URLs, so it can be a token.
     playlist: playlist.type === 'file' ? { ...playlist, username: null } : playlist,
+    hasCustomGuide: Boolean((await readPlaylistSecrets(secrets, playlist))?.epgUrl),
     references: references.filter(({ id }) => usedIds.has(id)),
     // Those without preferences too: any other category is new, and awaits the guardian's review.
     categories: await listKnownCategories(database, playlist.id),

@@ -71,6 +71,18 @@ describe('parseBackup', () => {
     expect(() => parseBackup(getText())).toThrow(expect.objectContaining({ code }));
   });
 
+  it.each([
+    ['playlist.id', '0f8fad5b'],
+    ['playlist.name', '\u200b'],
+    ['playlist.serverUrl', null],
+    ['playlist.epgOffsetMinutes', 9e15],
+    ['sections.favorites[0].listName', 'Deleted list'],
+  ])('refuses a file that was edited to %s=%j', (path, value) => {
+    expect(() => parseBackup(changeField(`playlists[0].${path}`, value))).toThrow(
+      expect.objectContaining({ code: 'damaged-backup' })
+    );
+  });
+
   it('drops parentalEnabled and unknown values from the settings', () => {
     const settings = { parentalEnabled: false, language: 'xx', theme: 'light' };
 

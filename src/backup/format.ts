@@ -1,6 +1,7 @@
 import mapValues from 'lodash/mapValues';
 import { z } from 'zod';
 
+import { normalizeName } from '~/iptv/names/normalizeName';
 import { TEXT_ENCODINGS } from '~/iptv/textEncodings';
 import { CONTENT_KINDS } from '~/iptv/types';
 import { logError } from '~/utils/diagnostics';
@@ -14,11 +15,15 @@ export const BACKUP_APP = 'seyir';
 export const BACKUP_VERSION = 1;
 export const MAX_BACKUP_BYTES = 50 * 1024 ** 2;
 
+const MAX_PLAYLIST_COUNT = 200;
+const MAX_OFFSET_MINUTES = 24 * 60;
+const UUID_PREFIX_PATTERN = /^[\da-f]{8}(?:-[\da-f]{4}){0,3}$/;
 const APP_FIELD_PATTERN = new RegExp(`"app"\\s*:\\s*"${BACKUP_APP}"`);
 
 const textSchema = z.string().nullable();
 const numberSchema = z.number().nullable();
 const flagSchema = z.boolean().nullable();
+const offsetSchema = z.int().min(-MAX_OFFSET_MINUTES).max(MAX_OFFSET_MINUTES);
 const addressSchema = z
   .url({ protocol: /^https?$/ })
   .regex(/^[^@?#]*$/)
@@ -63,9 +68,12 @@ function createRowsSchema({ fields }: Section): z.ZodType<SectionRow[]> {
 
 // `z.object` drops every other column, so the file holds only what these schemas name.
 const playlistSchema = z.object({
-  /** It becomes part of file names. */
-  id: z.string().regex(/^[\w-]{1,64}$/),
-  name: z.string().trim().min(1),
+  /** It starts the names of the playlist's files, so it must not be a prefix of another id. */
+  id: z
+    .string()
+    .regex(/^[\w-]{1,64}$/)
+    .refine((id) => !UUID_PREFIX_PATTERN.test(id)),
+  name: z.string().refine((name) => normalizeName(name) !== ''),
   type: z.enum(['api', 'm3u', 'file']),
   serverUrl: addressSchema,
   /** The link's origin only. */
@@ -76,13 +84,15 @@ const playlistSchema = z.object({
     .regex(/^[ -~]*$/)
     .nullable(),
   textEncoding: z.enum<readonly string[]>(TEXT_ENCODINGS),
-  epgOffsetMinutes: z.int(),
-  catchupOffsetMinutes: z.int(),
+  epgOffsetMinutes: offsetSchema,
+  catchupOffsetMinutes: offsetSchema,
   createdAt: timeSchema,
 });
 
 const playlistBackupSchema = z.object({
   playlist: playlistSchema,
+  /** The guide's URL is omitted, because it can hold a password. */
+  hasCustomGuide: z.boolean().default(false),
   references: z.array(referenceSchema),
   categories: z.array(categorySchema),
   sections: z.object(mapValues(SECTIONS, (section) => createRowsSchema(section))),
@@ -96,7 +106,8 @@ export const backupSchema = headerSchema.extend({
   activePlaylistId: textSchema,
   preferences: preferencesSchema,
   playlists: z
-    .array(playlistBackupSchema)
+    .array(playlistBackupSchema.refine(isConsistent))
+    .max(MAX_PLAYLIST_COUNT)
     .refine(
       (entries) => new Set(entries.map(({ playlist }) => playlist.id)).size === entries.length
     ),
@@ -104,6 +115,15 @@ export const backupSchema = headerSchema.extend({
 
 export type Backup = z.infer<typeof backupSchema>;
 export type PlaylistBackup = z.infer<typeof playlistBackupSchema>;
+
+/** False for an edited file whose rows contradict each other. */
+function isConsistent({ playlist, sections }: PlaylistBackup): boolean {
+  const listNames = new Set([null, ...sections.lists.map(({ name }) => name)]);
+  return (
+    (playlist.type !== 'api' || Boolean(playlist.serverUrl && playlist.username)) &&
+    sections.favorites.every(({ listName }) => listNames.has(listName))
+  );
+}
 
 /** Throws `FileError` unless all of `text` is a valid backup. */
 export function parseBackup(text: string): Backup {

@@ -244,6 +244,21 @@ it('keeps the address of a playlist that the backup has with another one', async
   ]);
 });
 
+it.each([
+  { itemType: 'episode', seriesId: null, episodeKey: null, season: null, number: null },
+  { itemType: 'live', itemId: '', providerName: '', categoryName: null },
+  { itemId: "'); DROP TABLE favorites; --", providerName: '__proto__' },
+])('refreshes after a restore of references that were edited to %j', async (changes) => {
+  const { storage, playlistId } = oldPhone;
+  const backup = JSON.parse(await createBackupText(storage));
+  for (const reference of backup.playlists[0].references) Object.assign(reference, changes);
+  await restoreBackupText(storage, JSON.stringify(backup));
+
+  await importPlaylist(storage, playlistId);
+
+  expect(await readViewerData(storage, playlistId)).toEqual(VIEWER_DATA);
+});
+
 it('adds another account whose name is taken under a numbered name', async () => {
   const storage = await createTestStorage();
   await addApiPlaylist(storage, provider.url, DEMO_ACCOUNT);

@@ -59,7 +59,7 @@ export function useShareBackup(): UseMutationResult<void, Error, void> {
   const { storage } = useRuntime();
   return useMutation({
     async mutationFn() {
-      const backup = await createBackup(storage.userDatabase, {
+      const backup = await createBackup(storage, {
         hasParentalControls: lockPolicy.isEnabled(),
         activePlaylistId: settingsStore$.activePlaylistId.peek(),
         preferences: mapValues(STORES, (store$) => store$.peek()),

@@ -1,6 +1,7 @@
 import { useMutation, useQueryClient, type UseMutationResult } from '@tanstack/react-query';
 
 import { deletePlaylist } from '~/importer/deletePlaylist';
+import { discardPlaylistTransfers } from '~/jobs/downloadJobs';
 import { deleteSelectedCategories } from '~/store/store-browsing';
 import { settingsStore$ } from '~/store/store-settings';
 
@@ -16,12 +17,15 @@ export function activatePlaylist(playlistId: string): void {
 /** After the active playlist is deleted, `useActivePlaylistId` returns the oldest one left. */
 export function useDeletePlaylist(): UseMutationResult<void, Error, string> {
   const queryClient = useQueryClient();
-  const { storage, jobs, playback } = useRuntime();
+  const { storage, jobs, jobEnvironment, playback } = useRuntime();
   return useMutation({
     async mutationFn(playlistId) {
       if (playback.getState().request?.playlistId === playlistId) await playback.stopPlayback();
       try {
-        await jobs.runWithoutJobs(playlistId, () => deletePlaylist(storage, playlistId));
+        await jobs.runWithoutJobs(playlistId, async () => {
+          await discardPlaylistTransfers(jobEnvironment, playlistId);
+          await deletePlaylist(storage, playlistId);
+        });
       } finally {
         await reloadQueries(queryClient, queryKeys.playlists);
       }

@@ -5,8 +5,9 @@ import {
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import { useEffect, useEffectEvent } from 'react';
 
-import { openFile, type OpenedFile } from '~/importer/openedFiles';
+import { discardStagedFile, openFile, type OpenedFile } from '~/importer/openedFiles';
 import type { FileLocation } from '~/services/files';
 import { incomingFile$ } from '~/store/store-incomingFile';
 import { FileError } from '~/utils/fileError';
@@ -52,4 +53,22 @@ export function useFileSize(location: FileLocation | undefined): number | undefi
     gcTime: 0,
     queryFn: () => (location ? files.getFileSize(location) : 0),
   }).data;
+}
+
+/**
+ * Deletes an opened file, which can hold a password, when it is replaced or its screen closes. With
+ * `isSubmitted`, the next screen has taken it over.
+ */
+export function useStagedFileCleanup(
+  location: FileLocation | undefined,
+  { isSubmitted = false } = {}
+): void {
+  const { files } = useServices();
+  const { directory, name } = location ?? {};
+  const discardFile = useEffectEvent((unusedLocation: FileLocation) => {
+    if (!isSubmitted) void discardStagedFile(files, unusedLocation);
+  });
+  useEffect(() => {
+    if (directory && name) return () => discardFile({ directory, name });
+  }, [directory, name]);
 }

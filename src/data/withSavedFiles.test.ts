@@ -53,6 +53,7 @@ function servePlaylist(entries) {
       name,
       group,
       url: `${provider.url}/${kind}/demo/seyir-demo/${id}.mp4`,
+      durationSec: 90,
       attributes: `tvg-logo="${serveBody('poster', '/poster.jpg')}"`,
     }))
   );

@@ -1,11 +1,12 @@
 import { Platform } from 'react-native';
 
+import { discardPlaylistTransfers } from '~/jobs/downloadJobs';
 import { appState$ } from '~/store/store-appState';
 
 import { createDeviceMediaTransfers } from './createDeviceMediaTransfers';
 import { ONE_CONNECTION_ACCOUNT } from '../../dev/provider/accounts';
 import { downloadTasks, Paths } from '../../test/doubles/expoFileSystem';
-import { createDownloadFixture, FILM, readMedia, waitUntil } from '../../test/downloadFixture';
+import { createDownloadFixture, FILM, waitUntil } from '../../test/downloadFixture';
 import { listFiles } from '../../test/subscription';
 import { provider } from '../../test/testProvider';
 import { createDataDirectory } from '../../test/testStorage';
@@ -27,6 +28,9 @@ function createFixture(platform, account) {
 
 /** Undefined when the transfer started over. */
 const getLastRange = () => provider.requests.at(-1).range;
+
+const listPartialFiles = ({ dataDirectory }) =>
+  listFiles(dataDirectory).filter((name) => /CFNetworkDownload|\.mp4$/.test(name));
 
 afterEach(() => appState$.set('active'));
 
@@ -54,7 +58,7 @@ describe.each(['android', 'ios'])('on %s', (platform) => {
   });
 
   it.each([
-    ['another size', false, readMedia('episode.mp4')],
+    ['another size', false, Buffer.concat([SAME_SIZE_FILM, Buffer.alloc(8)])],
     ['the same size', false, SAME_SIZE_FILM],
     ['the same size and no validator', true, SAME_SIZE_FILM],
   ])('starts over when the file has changed to one of %s', async (_, omitsValidator, newFile) => {
@@ -87,10 +91,8 @@ describe.each(['android', 'ios'])('on %s', (platform) => {
 
   it('stops a transfer of unknown size when the disk fills, and frees its space', async () => {
     const fixture = await createFixture(platform);
-    const listPartialFiles = () =>
-      listFiles(fixture.dataDirectory).filter((name) => /CFNetworkDownload|\.mp4$/.test(name));
     fixture.storage.files.getDiskSpace = async () => ({
-      availableBytes: listPartialFiles().length > 0 ? 0 : 2 ** 35,
+      availableBytes: listPartialFiles(fixture).length > 0 ? 0 : 2 ** 35,
     });
     Object.assign(provider.mediaFaults, {
       ignoresRanges: true,
@@ -101,7 +103,26 @@ describe.each(['android', 'ios'])('on %s', (platform) => {
     await fixture.queueMovie();
 
     expect((await fixture.waitForOutcome()).failure).toEqual({ code: 'storage-full' });
-    expect(listPartialFiles()).toEqual([]);
+    expect(listPartialFiles(fixture)).toEqual([]);
+  });
+
+  it('frees the partial data of a cancelled download', async () => {
+    const fixture = await createFixture(platform);
+    await fixture.startStalledTransfer();
+
+    await fixture.deleteDownload();
+
+    expect(listPartialFiles(fixture)).toEqual([]);
+  });
+
+  it("frees the partial data of a playlist's paused download", async () => {
+    const fixture = await createFixture(platform);
+    await fixture.startStalledTransfer();
+    await fixture.pauseDownload();
+
+    await discardPlaylistTransfers(fixture.environment, fixture.playlistId);
+
+    expect(listPartialFiles(fixture)).toEqual([]);
   });
 
   function startTransfer(signal = new AbortController().signal) {

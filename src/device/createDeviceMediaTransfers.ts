@@ -1,6 +1,7 @@
 import {
   DownloadTask,
   File,
+  Paths,
   type DownloadTaskOptions,
   type NetworkTaskSessionType,
 } from 'expo-file-system';
@@ -16,6 +17,8 @@ import { getFile } from './directories';
 
 type PausedTransfer = { url: string; resumeData: string | undefined };
 
+const TEMPORARY_FILE_PATTERN = /CFNetworkDownload_\w+\.tmp/;
+
 /** A background session moves to mobile data while the app is suspended, and has no option against it. */
 function getSessionType({ allowsMetered }: MediaTransferRequest): NetworkTaskSessionType {
   return allowsMetered ? 'background' : 'foreground';
@@ -25,6 +28,18 @@ function getSessionType({ allowsMetered }: MediaTransferRequest): NetworkTaskSes
 function pausesInBackground(request: MediaTransferRequest): boolean {
   const isForegroundSession = Platform.OS === 'ios' && getSessionType(request) === 'foreground';
   return isForegroundSession && request.validator !== null;
+}
+
+/**
+ * Frees the partial data of a paused iOS transfer, which is in the temporary file that its resume
+ * data names. Resuming and cancelling it would take the provider's connection from playback.
+ */
+function deletePartialData(paused: PausedTransfer | undefined): void {
+  if (Platform.OS !== 'ios' || !paused?.resumeData) return;
+  const [name] = TEMPORARY_FILE_PATTERN.exec(atob(paused.resumeData)) ?? [];
+  if (!name) return;
+  const file = new File(Paths.document.parentDirectory, 'tmp', name);
+  if (file.exists) file.delete();
 }
 
 export function createDeviceMediaTransfers(): MediaTransferService {
@@ -40,7 +55,9 @@ export function createDeviceMediaTransfers(): MediaTransferService {
       return size > 0 ? String(size) : undefined;
     }
     // iOS repeats the request inside the resume data, and ignores the task's URL.
-    return paused?.url === url ? paused.resumeData : undefined;
+    if (paused?.url === url) return paused.resumeData;
+    deletePartialData(paused);
+    return undefined;
   }
 
   function createTask(
@@ -104,8 +121,9 @@ export function createDeviceMediaTransfers(): MediaTransferService {
     supportsBackground: Platform.OS === 'ios',
     transferFile,
     discardTransfer(destination) {
-      // Only a cancel frees the partial data, which iOS keeps in a file of its own.
+      // iOS keeps the partial data in a file of its own, which a cancel deletes.
       if (Platform.OS === 'ios') activeTasksByName.get(destination.name)?.cancel();
+      deletePartialData(pausedTransfersByName.get(destination.name));
       pausedTransfersByName.delete(destination.name);
       return deviceFileService.deleteFile(destination);
     },

@@ -1,8 +1,7 @@
 import groupBy from 'lodash/groupBy';
 import sortBy from 'lodash/sortBy';
 
-import { findItem } from '~/db/catalog/items';
-import { createFullScope } from '~/db/catalog/scope';
+import { findItems, type Movie, type Series } from '~/db/catalog/items';
 import { findCatalogDatabase, type Storage } from '~/db/storage';
 import { listPlaylistDownloads, type Download } from '~/db/user/downloads';
 import { getCatalogItemId } from '~/db/user/itemTargets';
@@ -10,7 +9,7 @@ import type { LockPolicy } from '~/parental/lockPolicy';
 
 import { getDownloadType, getTitleKey, isListed, parseDownloadName } from './downloadItem';
 import { findDownloadLock } from './downloadLock';
-import { findPosterUri } from './mediaFiles';
+import { getPosterLocation } from './mediaFiles';
 
 /** For an episode, the three fields are those of its series. */
 export type ListedDownload = Download & {
@@ -23,20 +22,26 @@ type ListContext = { storage: Storage; lockPolicy: LockPolicy; isLockActive: boo
 
 /** Returns the playlist's downloads in queue order, without the locked ones. It needs no catalog. */
 export async function listDownloads(
-  { storage, lockPolicy, isLockActive }: ListContext,
+  context: ListContext,
   playlistId: string
 ): Promise<ListedDownload[]> {
-  const downloadsByTitle = groupBy(
-    await listPlaylistDownloads(storage.userDatabase, playlistId),
-    getTitleKey
-  );
+  const { storage, lockPolicy, isLockActive } = context;
+  const { files, userDatabase } = storage;
+  const allDownloads = await listPlaylistDownloads(userDatabase, playlistId);
+  const openItemsById = await findOpenItems(context, playlistId, allDownloads.filter(isListed));
+  const fileNames = new Set(await files.listFileNames('media'));
+
   const listedDownloads: ListedDownload[] = [];
-  for (const downloads of Object.values(downloadsByTitle)) {
+  for (const downloads of Object.values(groupBy(allDownloads, getTitleKey))) {
     const [first] = downloads;
-    if (!first || (isLockActive && (await findDownloadLock(storage, lockPolicy, first)))) continue;
+    if (!first) continue;
+    const item = isListed(first) ? openItemsById.get(getCatalogItemId(first.reference)) : undefined;
+    if (!item && isLockActive && (await findDownloadLock(storage, lockPolicy, first))) continue;
     const { title, label } = parseDownloadName(first);
-    const posterUrl =
-      (await findPosterUri(storage.files, first)) ?? (await findCatalogPosterUrl(storage, first));
+    const poster = getPosterLocation(first);
+    const posterUrl = fileNames.has(poster.name)
+      ? files.getFileUri(poster)
+      : (item?.posterUrl ?? null);
     listedDownloads.push(
       ...downloads.map((download) => ({ ...download, title, label, posterUrl }))
     );
@@ -44,11 +49,21 @@ export async function listDownloads(
   return sortBy(listedDownloads, 'queuePosition');
 }
 
-async function findCatalogPosterUrl(storage: Storage, download: Download): Promise<string | null> {
-  const { reference } = download;
-  const catalog = isListed(download) && (await findCatalogDatabase(storage, reference.playlistId));
-  if (!catalog) return null;
-  const kind = getDownloadType(download) === 'movie' ? 'movie' : 'series';
-  const item = await findItem(createFullScope(catalog), kind, getCatalogItemId(reference));
-  return item?.posterUrl ?? null;
+/** Returns the movies and series of `downloads` that the catalog has and no lock hides, by id. */
+async function findOpenItems(
+  { storage, lockPolicy, isLockActive }: ListContext,
+  playlistId: string,
+  downloads: Download[]
+): Promise<Map<string, Movie | Series>> {
+  if (downloads.length === 0 || !(await findCatalogDatabase(storage, playlistId))) return new Map();
+  const scope = await lockPolicy.openScope(storage, playlistId, { ignoresUnlock: isLockActive });
+  const listIds = (type: 'movie' | 'episode') =>
+    downloads
+      .filter((download) => getDownloadType(download) === type)
+      .map(({ reference }) => getCatalogItemId(reference));
+  const items = [
+    ...(await findItems(scope, 'movie', listIds('movie'))),
+    ...(await findItems(scope, 'series', listIds('episode'))),
+  ];
+  return new Map(items.map((item) => [item.id, item]));
 }

@@ -10,11 +10,12 @@ import { runWithTimeout } from '~/utils/runWithTimeout';
 
 import { detectContainer, isManifest, type Container } from './containers/detectContainer';
 import type { MediaFile } from './containers/mediaFile';
+import { getDownloadType } from './downloadItem';
 import { readDownloadSource, type DownloadSource } from './downloadSource';
 import { DownloadError, toDownloadFailure } from './errors';
 import { findPosterUri, getPosterLocation, getVideoLocation } from './mediaFiles';
 import { readRemoteRange, type RemoteRequest } from './remoteFile';
-import { isFileComplete, rejectRefusalClip } from './verifyMedia';
+import { assertVerifiable, rejectIncompleteFile, rejectRefusalClip } from './verifyMedia';
 
 export type TransferContext = {
   storage: Storage;
@@ -42,17 +43,22 @@ export async function transferDownload(
   const { storage, signal } = context;
   const { files, userDatabase } = storage;
   const source = await rejectOnAbort(readDownloadSource(storage, download), signal);
-  const { listedDurationSec } = source;
   await savePoster(context, download, source);
 
   const remote = await openRemoteFile(source, signal);
   const { container, totalBytes, validator } = remote;
+  const expectation = {
+    kind: getDownloadType(download),
+    expectedDurationSec: source.listedDurationSec,
+    container,
+    totalBytes,
+  };
+  assertVerifiable(expectation);
   const identity = { extension: container.extension, totalBytes, validator };
   const location = getVideoLocation({ ...download, ...identity });
   if (!(await canResume(download, await openLocalFile(files, location), remote))) {
     // A refusal must not cost the partial data.
-    if (totalBytes !== null)
-      await rejectRefusalClip(container, { ...remote, size: totalBytes }, listedDurationSec);
+    if (totalBytes !== null) await rejectRefusalClip({ ...remote, size: totalBytes }, expectation);
     await discardFile(context, getVideoLocation(download));
     await discardFile(context, location);
   }
@@ -72,12 +78,8 @@ export async function transferDownload(
       `size=${file.size}, totalBytes=${totalBytes}`
     );
   try {
-    if (!(await isFileComplete(container, file, { totalBytes, listedDurationSec })))
-      throw new DownloadError(
-        { code: 'incomplete' },
-        `size=${file.size}, totalBytes=${totalBytes}`
-      );
-    await rejectRefusalClip(container, file, listedDurationSec);
+    await rejectIncompleteFile(file, expectation);
+    await rejectRefusalClip(file, expectation);
   } catch (error) {
     if (error instanceof DownloadError) await discardFile(context, location);
     throw error;

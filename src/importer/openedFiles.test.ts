@@ -89,6 +89,18 @@ describe('a playlist from a file', () => {
     ]);
   });
 
+  it("keeps a second provider's password out of the files that are backed up", async () => {
+    const otherEntry = '#EXTINF:-1,\nhttp://other.example/live/ada/Qw7m3/9.ts\n';
+    await importPlaylist(storage, playlistId, {
+      editedForm: await createForm(formatChannels('News', 'Sport') + otherEntry),
+    });
+
+    await addFavoriteVersions({ storage, playlistId }, await listNames());
+
+    const names = listFilesContaining(dataDirectory, 'Qw7m3');
+    expect(names.filter((name) => !/^(?:playlists|catalogs)\//.test(name))).toEqual([]);
+  });
+
   it('is imported again from the private copy after a purge and a launch', async () => {
     await purgeCatalog(storage, playlistId);
     await recoverStorage(storage);

@@ -26,6 +26,10 @@ export function getStagedLocation(fileId: string): FileLocation {
   return { directory: 'downloads', name: `${fileId}.opened` };
 }
 
+export function getOpenedLocation(opened: OpenedFile): FileLocation {
+  return opened.type === 'playlist' ? opened.file.location : getStagedLocation(opened.fileId);
+}
+
 /** The private copy from which a purged catalog is imported again. */
 export function getPlaylistFileLocation(playlistId: string): FileLocation {
   return { directory: 'playlists', name: `${playlistId}-playlist.m3u` };

@@ -137,7 +137,7 @@ describe('verification', () => {
     ['a refusal clip', 'refusal-clip', { body: REFUSAL_CLIP }],
     [
       'a refusal clip of undeclared size',
-      'refusal-clip',
+      'unverifiable',
       { body: REFUSAL_CLIP, ...UNDECLARED_SIZE },
     ],
     ['a file that is truncated on the server', 'incomplete', { body: FILM.subarray(0, 500_000) }],

@@ -4,6 +4,7 @@ import { findCatalogDatabase, type Storage } from '~/db/storage';
 import {
   deleteDownloadRow,
   findDownload,
+  listPlaylistDownloads,
   listQueuedDownloads,
   updateDownload,
   type Download,
@@ -88,4 +89,15 @@ export async function deleteDownload(
   await mediaTransfers.discardTransfer(getVideoLocation(download));
   await storage.files.deleteFile(getPosterLocation(download));
   await deleteDownloadRow(storage.userDatabase, downloadId);
+}
+
+/** iOS keeps partial data outside the playlist's files. No job of the playlist may be running. */
+export async function discardPlaylistTransfers(
+  { storage, mediaTransfers }: JobEnvironment,
+  playlistId: string
+): Promise<void> {
+  for (const download of await listPlaylistDownloads(storage.userDatabase, playlistId)) {
+    if (download.status !== 'saved')
+      await mediaTransfers.discardTransfer(getVideoLocation(download));
+  }
 }

@@ -1,7 +1,7 @@
 import { createEpisode, createMovie, loadItem, startItem } from '../../test/playbackDriver';
 
-function playToEnd({ durationSec, expectedDurationSec }) {
-  const driver = loadItem(createEpisode({ expectedDurationSec }));
+function playToEnd({ durationSec, expectedDurationSec }, createItem = createEpisode) {
+  const driver = loadItem(createItem({ expectedDurationSec }));
   driver.emitEvent('started');
   driver.emitProgress(0, durationSec);
   driver.advanceTime(10_000);
@@ -31,8 +31,12 @@ describe('a 20 s clip in place of a 45-minute episode', () => {
   });
 });
 
-describe('a 20 s file without an expected duration', () => {
-  const playClip = () => playToEnd({ durationSec: 20, expectedDurationSec: null });
+describe.each([
+  ['an episode', 20, createEpisode],
+  ['an episode', 239, createEpisode],
+  ['a movie', 599, createMovie],
+])('%s of %i s without an expected duration', (_, durationSec, createItem) => {
+  const playClip = () => playToEnd({ durationSec, expectedDurationSec: null }, createItem);
 
   it('enters the history without progress', () => {
     expect(playClip().checkpoints.at(-1)).toMatchObject({ positionSec: 0, durationSec: 0 });
@@ -45,7 +49,7 @@ describe('a 20 s file without an expected duration', () => {
 
 it.each([
   { durationSec: 20, expectedDurationSec: 21 },
-  { durationSec: 90, expectedDurationSec: null },
+  { durationSec: 240, expectedDurationSec: null },
   { durationSec: 600, expectedDurationSec: 2700 },
 ])('finishes an episode with %j', (durations) => {
   expect(playToEnd(durations).state).toMatchObject({

@@ -1,3 +1,4 @@
+import type { PlaybackItem } from './playbackItem';
 import type { PlaybackState } from './playbackState';
 
 type Timeline = Pick<PlaybackState, 'positionSec' | 'durationSec'>;
@@ -5,7 +6,8 @@ type Timeline = Pick<PlaybackState, 'positionSec' | 'durationSec'>;
 // Some providers refuse a file by sending a short clip, for example at their connection limit.
 const MAX_CLIP_DURATION_SEC = 600;
 const MAX_CLIP_RATIO = 0.5;
-const MIN_UNVERIFIED_DURATION_SEC = 60;
+/** Applies where no duration is listed. Children's series have episodes of five minutes. */
+const MIN_DURATIONS_SEC = { movie: MAX_CLIP_DURATION_SEC, episode: 240, catchup: 0, live: 0 };
 const START_TOLERANCE_SEC = 5;
 
 function isFarTooShort(
@@ -36,18 +38,21 @@ export function isErrorClip(state: PlaybackState): boolean {
   return state.durationSec !== null && isFarTooShort(state, state.durationSec);
 }
 
-/** True for a very short file that no duration of its item confirms or contradicts. */
+/** True for a short stream that no duration of its item confirms or contradicts. */
 export function isUnverifiedClip({ item, positionSec, durationSec }: PlaybackState): boolean {
-  if (item?.expectedDurationSec) return false;
+  if (!item || item.expectedDurationSec) return false;
   // Without a duration, a dropped connection also looks like the end.
-  return durationSec === null
-    ? positionSec < MAX_CLIP_DURATION_SEC
-    : durationSec < MIN_UNVERIFIED_DURATION_SEC;
+  if (durationSec === null) return positionSec < MAX_CLIP_DURATION_SEC;
+  // A saved file was verified when it was downloaded.
+  return !item.streams[0]?.isLocal && isRefusalClip(item, durationSec);
 }
 
-/** Judges a whole file of `durationSec`, such as a download. */
-export function isRefusalClip(durationSec: number, expectedDurationSec: number | null): boolean {
+/** True when a file of `durationSec`, played or downloaded, is too short to be the item. */
+export function isRefusalClip(
+  { kind, expectedDurationSec }: Pick<PlaybackItem, 'kind' | 'expectedDurationSec'>,
+  durationSec: number
+): boolean {
   return expectedDurationSec
     ? isFarTooShort({ expectedDurationSec }, durationSec)
-    : durationSec < MIN_UNVERIFIED_DURATION_SEC;
+    : durationSec < MIN_DURATIONS_SEC[kind];
 }

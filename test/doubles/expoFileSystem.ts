@@ -9,7 +9,12 @@ import { Platform } from 'react-native';
 // Follows NetworkTasks.ts, FileSystemDownloadTask.kt and FileSystemDownloadTask.swift of
 // expo-file-system 58, on real files and HTTP. URLSession's part follows Apple's documentation.
 
-export const Paths = { document: { uri: '' }, availableDiskSpace: Infinity };
+// The document directory stands for the app's container too.
+const document = { uri: '' };
+export const Paths = {
+  document: Object.assign(document, { parentDirectory: document }),
+  availableDiskSpace: Infinity,
+};
 
 /** Every task that was created, oldest first. */
 export const downloadTasks = [];
@@ -26,8 +31,8 @@ export class Directory {
 export class File {
   static createDownloadTask = (url, file, options) => new DownloadTask(url, file.uri, options);
 
-  constructor(parent, name) {
-    this.uri = path.join(parent.uri, name);
+  constructor(parent, ...names) {
+    this.uri = path.join(parent.uri, ...names);
   }
   get exists() {
     return fs.existsSync(this.uri);
@@ -78,8 +83,12 @@ function createIosTransfer(task) {
     : {
         url: task.url,
         headers: task.options.headers,
-        systemPath: path.join(Paths.document.uri, `CFNetworkDownload_${randomUUID()}`),
+        systemPath: path.join(
+          Paths.document.uri,
+          `tmp/CFNetworkDownload_${randomUUID().slice(0, 6)}.tmp`
+        ),
       };
+  fs.mkdirSync(path.dirname(state.systemPath), { recursive: true });
   return {
     getResumeData: () => (state.validator ? btoa(JSON.stringify(state)) : undefined),
     finishCancel() {

@@ -6,7 +6,7 @@ import type { PlannedPlaylist } from '~/backup/planRestore';
 import { parseSecret } from '~/backup/secretForm';
 import { useRestoreBackup, type OpenedBackup } from '~/data/actions.backup';
 import { useTranslator } from '~/i18n/useTranslator';
-import { findPastedMessage } from '~/iptv/messages/formChanges';
+import { findPastedMessage, getFormChanges } from '~/iptv/messages/formChanges';
 import type { PlaylistForm, PlaylistFormErrorCode } from '~/iptv/playlistForm';
 import { hasLock } from '~/parental/categoryMatching';
 import { isStorageFullError } from '~/utils/storageFull';
@@ -69,6 +69,9 @@ export function RestoreForm({ backup, plan }: OpenedBackup) {
           <View key={planned.target.id} className="gap-3 rounded-card bg-surface p-3.5">
             <PlaylistSummary planned={planned} countsLocks={backup.hasParentalControls} />
             <SecretRequest planned={planned} index={index} control={control} />
+            {planned.needsSecrets && planned.source.hasCustomGuide && (
+              <InlineNote icon="information-circle" message={t('backup.guideNote')} />
+            )}
           </View>
         ))}
         {plan.some(({ needsSecrets, target }) => needsSecrets && target.type !== 'file') && (
@@ -146,6 +149,13 @@ function SecretField({ planned, index, control }: PlaylistProps) {
     rules: { validate: (text) => text.trim() === '' || parseSecret(planned, text).errorCode },
   });
   const fieldName = planned.target.type === 'api' ? 'password' : 'm3uUrl';
+
+  function handleChangeText(text: string): void {
+    const message = findPastedMessage(fieldName, value, text);
+    const pastedValue = message && getFormChanges(message, { keepsLinkType: true })[fieldName];
+    onChange(pastedValue ?? text);
+  }
+
   return (
     <FormField
       ref={ref}
@@ -155,9 +165,7 @@ function SecretField({ planned, index, control }: PlaylistProps) {
       inputMode={fieldName === 'password' ? 'text' : 'url'}
       returnKeyType="done"
       value={value}
-      onChangeText={(text) =>
-        onChange(findPastedMessage(fieldName, value, text)?.[fieldName] ?? text)
-      }
+      onChangeText={handleChangeText}
       onBlur={onBlur}
       errorMessage={error && t(`editor.${error.message as PlaylistFormErrorCode}`)}
     />

@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import noop from 'lodash/noop';
 import xor from 'lodash/xor';
 import { useCallback, useState } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { useDownloads } from '~/data/query.downloads';
 import { useServices } from '~/data/useServices';
@@ -36,11 +36,15 @@ export function DownloadsScreen() {
   const { t } = useTranslator();
   const { data: rows = [], status, refetch } = useDownloads(createDownloadRows);
   const [isEditing, setIsEditing] = useState(false);
+  const { fontScale } = useWindowDimensions();
+  const editIcon = isEditing ? 'checkmark' : 'create-outline';
   return (
     <Screen>
       <TitleBar title={t('downloads.title')}>
         {rows.length > 0 && (
           <CompactButton
+            // With large text, the icon replaces the label, which would break the title.
+            icon={fontScale > 1 ? editIcon : undefined}
             label={t(isEditing ? 'downloads.done' : 'downloads.edit')}
             variant={isEditing ? 'soft' : 'surface'}
             onPress={() => setIsEditing(!isEditing)}

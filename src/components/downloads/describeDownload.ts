@@ -23,8 +23,9 @@ export function formatDownloadCode(
   translator: Translator,
   download: ListedDownload
 ): string | null {
-  const isEpisode = getDownloadType(download) === 'episode';
-  return isEpisode ? formatEpisodeCode(translator, getNumbering(download.reference)) : null;
+  if (getDownloadType(download) !== 'episode') return null;
+  const code = formatEpisodeCode(translator, getNumbering(download.reference));
+  return code.replace(' ', NO_BREAK_SPACE);
 }
 
 export function formatDownloadTitle(translator: Translator, download: ListedDownload): string {

@@ -25,9 +25,7 @@ export function EditorField({ name, ...fieldProps }: Props) {
   } = useController<PlaylistFormValues, TextFieldName>({ name });
 
   function handleChangeText(text: string): void {
-    // TextInput has no paste event. A keystroke changes the length by one.
-    const isPaste = Math.abs(text.length - value.length) !== 1;
-    const message = isPaste && findPastedMessage(name, value, text);
+    const message = findPastedMessage(name, value, text);
     if (message) fillFromMessage(message);
     else onChange(text);
   }

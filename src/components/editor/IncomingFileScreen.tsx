@@ -1,6 +1,7 @@
-import { useIncomingFile } from '~/data/query.files';
+import { useIncomingFile, useStagedFileCleanup } from '~/data/query.files';
 import { describeFileError } from '~/i18n/describeFileError';
 import { useTranslator } from '~/i18n/useTranslator';
+import { getOpenedLocation } from '~/importer/openedFiles';
 
 import { PlaylistEditorScreen } from './PlaylistEditorScreen';
 import { RestoreScreen } from '../backup/RestoreScreen';
@@ -14,6 +15,7 @@ import { TitleBar } from '../common/TitleBar';
 export function IncomingFileScreen() {
   const translator = useTranslator();
   const { data: opened, error } = useIncomingFile();
+  useStagedFileCleanup(opened && getOpenedLocation(opened));
 
   if (opened?.type === 'playlist')
     return <PlaylistEditorScreen key={opened.file.location.name} openedPlaylist={opened} />;

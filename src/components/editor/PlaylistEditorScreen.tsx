@@ -1,3 +1,5 @@
+import omit from 'lodash/omit';
+
 import { usePlaylist, usePlaylists, usePlaylistSecrets } from '~/data/query.playlists';
 import { useJobState } from '~/data/useJobState';
 import type { Playlist } from '~/db/user/playlists';
@@ -59,6 +61,8 @@ function StoredPlaylistForm({
   const { t } = useTranslator();
   const { data: secrets, isError, refetch } = usePlaylistSecrets(playlist.id);
   const editedForm = useJobState(getImportJobKey(playlist))?.job.importChoices?.editedForm;
+  // Loading has deleted the file that failed.
+  const editedValues = omit(editedForm, 'file');
 
   if (secrets === undefined) {
     return (
@@ -77,7 +81,7 @@ function StoredPlaylistForm({
   return (
     <PlaylistForm
       editedPlaylistId={playlist.id}
-      defaultValues={{ ...getFormValues(playlist, secrets), ...(resumesEdit && editedForm) }}
+      defaultValues={{ ...getFormValues(playlist, secrets), ...(resumesEdit && editedValues) }}
       areSecretsMissing={secrets === null}
     />
   );

@@ -1,20 +1,18 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { router } from 'expo-router';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useState } from 'react';
 import { FormProvider, useForm, useWatch, type FieldErrors } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 
 import { useSubmitPlaylistForm } from '~/data/actions.editor';
 import { useStartImport } from '~/data/actions.imports';
+import { useStagedFileCleanup } from '~/data/query.files';
 import { usePlaylists } from '~/data/query.playlists';
-import { useServices } from '~/data/useServices';
 import { useTranslator } from '~/i18n/useTranslator';
-import { discardStagedFile } from '~/importer/openedFiles';
 import type { Submission } from '~/importer/savePlaylist';
 import { createPlaylistFormSchema, type PlaylistFormValues } from '~/iptv/playlistForm';
 import { MAX_PLAYLIST_NAME_LENGTH } from '~/iptv/playlistNames';
-import type { FileLocation } from '~/services/files';
 
 import { AdvancedSection, hasAdvancedSettings } from './AdvancedSection';
 import { EditorField } from './EditorField';
@@ -157,21 +155,6 @@ export function PlaylistForm({ defaultValues, editedPlaylistId, areSecretsMissin
       </ScreenFooter>
     </FormProvider>
   );
-}
-
-/** Deletes an opened file that the viewer replaces or does not save, because it can hold a password. */
-function useStagedFileCleanup(
-  location: FileLocation | undefined,
-  { isSubmitted }: { isSubmitted: boolean }
-): void {
-  const { files } = useServices();
-  const { directory, name } = location ?? {};
-  const discardFile = useEffectEvent((unusedLocation: FileLocation) => {
-    if (!isSubmitted) void discardStagedFile(files, unusedLocation);
-  });
-  useEffect(() => {
-    if (directory && name) return () => discardFile({ directory, name });
-  }, [directory, name]);
 }
 
 function LinkField({ onSubmit }: { onSubmit: () => void }) {

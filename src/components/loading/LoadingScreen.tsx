@@ -9,6 +9,7 @@ import { useRuntime } from '~/data/useRuntime';
 import { EMPTY_COUNTS } from '~/db/catalog/counts';
 import type { Playlist } from '~/db/user/playlists';
 import { useTranslator } from '~/i18n/useTranslator';
+import { discardStagedFile } from '~/importer/openedFiles';
 import { getImportJobKey } from '~/jobs/catalogJobs';
 import { toImportError } from '~/utils/errors';
 
@@ -40,7 +41,7 @@ export function LoadingScreen({ playlistId }: { playlistId: string }) {
 
 function PlaylistImport({ playlist }: { playlist: Playlist }) {
   const { t } = useTranslator();
-  const { jobs } = useRuntime();
+  const { jobs, storage } = useRuntime();
   const startImport = useStartImport();
   const [playlistBeforeImport] = useState(playlist);
   const isFirstImport = playlistBeforeImport.catalogGeneration === null;
@@ -50,8 +51,9 @@ function PlaylistImport({ playlist }: { playlist: Playlist }) {
   // After the refresh of an inactive playlist, Home would display another library.
   const opensHome = useActivePlaylistId() === playlist.id || isFirstImport;
   const doneDurationMs = playlist.hasChannelsOnly ? 0 : DONE_DISPLAY_DURATION_MS;
+  const editedForm = state?.job.importChoices?.editedForm;
   // A first import switches the library when it ends, and only Loading reports a failed edit.
-  const canRunInBackground = !isFirstImport && !state?.job.importChoices?.editedForm;
+  const canRunInBackground = !isFirstImport && !editedForm;
 
   useEffect(() => {
     if (!isDone) return;
@@ -61,10 +63,14 @@ function PlaylistImport({ playlist }: { playlist: Playlist }) {
   }, [isDone, opensHome, doneDurationMs]);
 
   // Android's Back leaves the screen without Cancel.
-  const handleUnmount = useEffectEvent(() => {
-    if (!canRunInBackground) void jobs.cancelJob(jobKey);
+  const handleUnmount = useEffectEvent(async () => {
+    if (canRunInBackground) return;
+    await jobs.cancelJob(jobKey);
+    // The file of an unsaved edit can hold a password, and was kept only for Retry.
+    if (editedForm?.type === 'file' && editedForm.file)
+      await discardStagedFile(storage.files, editedForm.file.location);
   });
-  useEffect(() => () => handleUnmount(), []);
+  useEffect(() => () => void handleUnmount(), []);
 
   function cancelImport(): void {
     void jobs.cancelJob(jobKey);
@@ -106,10 +112,7 @@ function PlaylistImport({ playlist }: { playlist: Playlist }) {
         {failedImport?.error.code === 'text-encoding' ? (
           <TextEncodingChoices {...failedImport} />
         ) : (
-          <ImportStages
-            state={state}
-            isFile={(state.job.importChoices?.editedForm ?? playlist).type === 'file'}
-          />
+          <ImportStages state={state} isFile={(editedForm ?? playlist).type === 'file'} />
         )}
         {!error && (
           <AppText variant="secondary" color="textMuted" className="text-center">

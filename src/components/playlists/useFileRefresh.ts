@@ -4,6 +4,7 @@ import type { Playlist } from '~/db/user/playlists';
 import { readPlaylistSecrets } from '~/db/user/playlistSecrets';
 import { describeFileError } from '~/i18n/describeFileError';
 import { useTranslator } from '~/i18n/useTranslator';
+import { discardStagedFile, getOpenedLocation } from '~/importer/openedFiles';
 import { getFormValues } from '~/importer/savePlaylist';
 import { FileError } from '~/utils/fileError';
 
@@ -14,7 +15,7 @@ import { useRequirePin } from '../parental/useRequirePin';
 /** Returns a function that asks for the newer file, and imports it. As an edit, it needs the PIN. */
 export function useFileRefresh(playlist: Playlist): () => Promise<void> {
   const translator = useTranslator();
-  const { secrets } = useStorage();
+  const { files, secrets } = useStorage();
   const requirePin = useRequirePin();
   const openImport = useOpenImport();
   const { mutateAsync: pickFile, isPending } = usePickFile();
@@ -24,7 +25,10 @@ export function useFileRefresh(playlist: Playlist): () => Promise<void> {
     try {
       const opened = await pickFile();
       if (!opened) return;
-      if (opened.type !== 'playlist') throw new FileError('not-playlist', 'File is JSON');
+      if (opened.type !== 'playlist') {
+        await discardStagedFile(files, getOpenedLocation(opened));
+        throw new FileError('not-playlist', 'File is JSON');
+      }
       const storedForm = getFormValues(playlist, await readPlaylistSecrets(secrets, playlist));
       openImport(playlist.id, { editedForm: { ...storedForm, type: 'file', file: opened.file } });
     } catch (error) {

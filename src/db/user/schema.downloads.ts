@@ -17,6 +17,7 @@ export type DownloadFailure = {
     | 'not-video'
     | 'refusal-clip'
     | 'incomplete'
+    | 'unverifiable'
     | 'storage-full'
     | 'file-missing'
     | 'unexpected';

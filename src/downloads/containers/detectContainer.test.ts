@@ -37,12 +37,13 @@ describe.each([
   ['an MP4 with a trailing index', 'mp4', 7200, MP4_WITH_TRAILING_INDEX],
   ['a Matroska file', 'mkv', 5400, MATROSKA],
   ['an AVI', 'avi', 100, AVI],
+  ['an AVI of two RIFF chunks', 'avi', 100, Buffer.concat([AVI, AVI])],
   ['a transport stream', 'ts', 4, TRANSPORT_STREAM],
   ['a transport stream that starts inside a packet', 'ts', 4, TRANSPORT_STREAM.subarray(50)],
 ])('%s', (_, expectedExtension, expectedDurationSec, bytes) => {
   it('has its extension and duration', async () => {
     expect(detectContainer(bytes).extension).toBe(expectedExtension);
-    expect(await inspectBytes(bytes)).toEqual({
+    expect(await inspectBytes(bytes)).toMatchObject({
       durationSec: expect.closeTo(expectedDurationSec, 0),
       isTruncated: false,
     });

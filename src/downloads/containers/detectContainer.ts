@@ -11,6 +11,7 @@ export type Container = {
 
 const SIGNATURE_BYTES = 512;
 const M2TS_PACKET_BYTES = 192;
+const RIFF_ID = 0x52494646;
 const MANIFEST_PATTERN = /#EXTM3U|<MPD\b|<SmoothStreamingMedia\b/;
 
 const SIGNATURES: [RegExp, Container][] = [
@@ -32,9 +33,18 @@ async function inspectAvi(file: MediaFile): Promise<ContainerInfo> {
   const header = await readView(file, 0, 52);
   const frameDurationSec = header.getUint32(32, true) / 1e6;
   const frameCount = header.getUint32(48, true);
+  // A file above 1 GB is a sequence of RIFF chunks.
+  let endOffset = 0;
+  for (
+    let chunk = header;
+    chunk.getUint32(0) === RIFF_ID;
+    chunk = await readView(file, endOffset, 8)
+  )
+    endOffset += 8 + chunk.getUint32(4, true);
   return {
     durationSec: frameCount * frameDurationSec || null,
-    isTruncated: 8 + header.getUint32(4, true) > file.size,
+    isTruncated: endOffset > file.size,
+    declaresSize: endOffset >= file.size,
   };
 }
 

@@ -59,10 +59,11 @@ function readDurationSec(view: DataView, info: Element): number | null {
 export async function inspectMatroska(file: MediaFile): Promise<ContainerInfo> {
   const view = await readView(file, 0, HEADER_BYTES);
   const segment = findElement(view, { contentOffset: 0, size: file.size }, ELEMENT_IDS.segment);
-  if (!segment) return { durationSec: null, isTruncated: true };
+  if (!segment) return { durationSec: null, isTruncated: true, declaresSize: false };
   const info = findElement(view, segment, ELEMENT_IDS.info);
   return {
     durationSec: info && readDurationSec(view, info),
     isTruncated: segment.contentOffset + (segment.size ?? 0) > file.size,
+    declaresSize: segment.size !== null,
   };
 }

@@ -10,6 +10,8 @@ export type ContainerInfo = {
   durationSec: number | null;
   /** True when the container declares more data than the file has. */
   isTruncated: boolean;
+  /** False when the container does not state where it ends, so that `isTruncated` can miss a cut. */
+  declaresSize: boolean;
 };
 
 /** Pads with zeros, so that no read of a truncated file is out of bounds. */

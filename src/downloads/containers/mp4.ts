@@ -1,6 +1,6 @@
 import { readView, type ContainerInfo, type MediaFile } from './mediaFile';
 
-type Box = { contentOffset: number; endOffset: number };
+type Box = { contentOffset: number; endOffset: number; isOpenEnded?: boolean };
 
 const MAX_SIBLING_COUNT = 64;
 
@@ -13,7 +13,11 @@ async function findBox(file: MediaFile, parent: Box, expectedType: string): Prom
     const size = hasLargeSize ? Number(header.getBigUint64(8)) : header.getUint32(0);
     const endOffset = size === 0 ? parent.endOffset : offset + size;
     if (String.fromCharCode(...new Uint8Array(header.buffer, 4, 4)) === expectedType)
-      return { contentOffset: offset + (hasLargeSize ? 16 : 8), endOffset };
+      return {
+        contentOffset: offset + (hasLargeSize ? 16 : 8),
+        endOffset,
+        isOpenEnded: size === 0,
+      };
     offset = endOffset;
   }
   return null;
@@ -34,8 +38,10 @@ export async function inspectMp4(file: MediaFile): Promise<ContainerInfo> {
   const root = { contentOffset: 0, endOffset: file.size };
   const movieBox = await findBox(file, root, 'moov');
   const dataBox = await findBox(file, root, 'mdat');
+  const isFragmented = movieBox && (await findBox(file, movieBox, 'mvex'));
   return {
     durationSec: movieBox && (await readDurationSec(file, movieBox)),
     isTruncated: [movieBox, dataBox].some((box) => !box || box.endOffset > file.size),
+    declaresSize: !isFragmented && !dataBox?.isOpenEnded,
   };
 }

@@ -43,5 +43,6 @@ export async function inspectTransportStream(file: MediaFile): Promise<Container
   return {
     durationSec: endSec >= startSec ? endSec - startSec : null,
     isTruncated: (tail.length - (findPacketOffset(tail) ?? 0)) % PACKET_BYTES !== 0,
+    declaresSize: false,
   };
 }

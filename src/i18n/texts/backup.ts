@@ -9,8 +9,8 @@ export const backupTexts = {
     tr: 'Listeleriniz, favorileriniz, geçmişiniz, kategori ve rehber seçimleriniz ile ayarlarınız.',
   },
   secretsNote: {
-    en: 'The file holds no password, full link or PIN. It does show your usernames and what you watched.',
-    tr: 'Dosyada şifre, tam bağlantı veya PIN yer almaz; kullanıcı adlarınız ve izledikleriniz ise görünür.',
+    en: 'The file holds no password, full link, guide address or PIN. It does show your usernames and what you watched.',
+    tr: 'Dosyada şifre, tam bağlantı, rehber adresi veya PIN yer almaz; kullanıcı adlarınız ve izledikleriniz ise görünür.',
   },
   newPhoneNote: {
     en: 'On a new phone, tap Add playlist, then Open a file.',
@@ -63,6 +63,10 @@ export const backupTexts = {
   fileNote: {
     en: 'Seyir will ask for its M3U file when you open this playlist.',
     tr: 'Bu listeyi açtığınızda Seyir M3U dosyasını soracak.',
+  },
+  guideNote: {
+    en: 'Your guide address is not in the backup. Enter it again under Edit, then Advanced.',
+    tr: 'Rehber adresiniz yedekte yok. Düzenle’deki Gelişmiş bölümüne yeniden girin.',
   },
   enterLaterNote: {
     en: 'A backup holds no passwords or links. Leave a field empty to enter it later.',

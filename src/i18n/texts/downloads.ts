@@ -41,6 +41,10 @@ export const downloadsTexts = {
     tr: 'Sağlayıcı yalnızca kısa bir klip gönderdi',
   },
   incomplete: { en: 'The file arrived incomplete', tr: 'Dosya eksik geldi' },
+  unverifiable: {
+    en: 'The provider doesn’t state the file’s size',
+    tr: 'Sağlayıcı dosyanın boyutunu bildirmiyor',
+  },
   'storage-full': { en: 'Not enough space', tr: 'Yeterli alan yok' },
   'missing-space': { en: 'Needs {{size}} more space', tr: '{{size}} daha boş alan gerekiyor' },
   'file-missing': { en: 'The file is no longer on this device', tr: 'Dosya artık bu cihazda yok' },

@@ -10,6 +10,8 @@ export function findPastedMessage(
   previousText: string,
   text: string
 ): ProviderMessage | null {
+  // TextInput has no paste event. A keystroke changes the length by one.
+  if (Math.abs(text.length - previousText.length) === 1) return null;
   const insertedText = getInsertedText(previousText, text).trim();
   // A guide's address can hold a login too.
   if (fieldName === 'epgUrl' && !/\s|\/get\.php/.test(insertedText)) return null;

@@ -1,4 +1,4 @@
-import maxBy from 'lodash/maxBy';
+import sortBy from 'lodash/sortBy';
 import sum from 'lodash/sum';
 
 import { trimTrailing } from '~/utils/text';
@@ -8,17 +8,26 @@ import type { Address } from './addresses';
 const FIELDS = ['username', 'password', 'port'] as const;
 
 type Field = (typeof FIELDS)[number];
-type Candidate = { field: Field; value: string; score: number; endIndex: number };
+type Candidate = {
+  field: Field;
+  value: string;
+  score: number;
+  isAmbiguous: boolean;
+  endIndex: number;
+};
 
 const LABELS: Record<Field, string> = {
   username:
-    'kullan[ıiİ]c[ıiİ](?: ?ad[ıiİ](?:n[ıiİ]z)?| [iİ]sm[iİ])?|k\\. ?ad[ıiİ]|user(?:[ _-]?(?:name|id))?|login|benutzer(?:name)?|nutzername',
-  password: '[şs][iİ]fre(?:n[iİ]z)?|parola(?:n[ıiİ]z)?|pass(?: ?wor[dt]|wd)?|pwd?|kennwort',
+    'kullan[ıiİ]c[ıiİ](?: ?ad[ıiİ](?:n[ıiİ]z)?| [iİ]sm[iİ]| kodu)?|k(?:ull?)?\\. ?ad[ıiİ]|user(?:[ _-]?(?:name|id))?|benutzer(?:name)?|nutzername|login|line|account|hesap|konto|u',
+  password:
+    '[şs][iİ]fre(?:n[iİ]z|s[iİ])?|parola(?:n[ıiİ]z|s[ıiİ])?|pass(?: ?wor[dt]|wd)?|pwd?|kennwort|p',
   port: 'port(?:u| no)?',
 };
 const LABEL = String.raw`(?:${FIELDS.map((field) => `(${LABELS[field]})`).join('|')})(?![\p{L}\p{N}])`;
 // "Adult password" labels a provider's own PIN.
-const PIN_QUALIFIER = '(?:adult|parental|xxx|yeti[şs]kin|jugendschutz)[ -]';
+const PIN_QUALIFIER = String.raw`(?:adult|parental|xxx|yeti[şs]kin|ebeveyn|jugendschutz|\+18|18\+)(?: kanal| channels?)?[ -]`;
+// These also occur in headings, and in rows such as "Account: Premium".
+const AMBIGUOUS_LABEL_PATTERN = /^(?:login|line|account|hesap|konto|u|p)$/i;
 const LABEL_PATTERN = new RegExp(String.raw`(?<![\p{L}\p{N}]|${PIN_QUALIFIER})${LABEL}`, 'giu');
 // "User/Pass: deniz / secret"
 const PAIR_PATTERN = new RegExp(
@@ -35,12 +44,14 @@ const LABEL_WITH_COLON_PATTERN = new RegExp(`${NEXT_LABEL_PATTERN.source}(?: url
 // Arrows, box drawing, dingbats and emoji.
 const SYMBOL = String.raw`[»•\u2190-\u2bff\ufe0f\u{1f000}-\u{1faff}]`;
 const VERB = String.raw` (?:is|ist|lautet)(?![^\s:])`;
-const SEPARATOR = String.raw`[ )\]*_.]*(?:[=-]+>|[:=\t]|[-–—|>](?=\s)|${SYMBOL})`;
+// "Password (case-sensitive):"
+const NOTE = String.raw` ?\([^()\n]{1,40}\)`;
+const SEPARATOR = String.raw`(?:${NOTE})?[ )\]*_."]*(?:[=-]+>|:-(?=\s)|[:=\t]|[-–—|>;](?=\s)|${SYMBOL})`;
 const VALUE_PATTERN = new RegExp(
   String.raw`^(${VERB})?(?:(${SEPARATOR})|\s)(?:\s|${SYMBOL})*(?::\s+)?((?:(?!${SYMBOL})\S)+)`,
   'iu'
 );
-const QUOTED_PATTERN = /^["'“„‘](.+)["'”“’]$/;
+const QUOTED_PATTERN = /^["'“„‘[](.+)["'”“’\]]$/;
 const CONJUNCTION_PATTERN = /^(?:and|or|ve|veya|ile|und|oder|[&/+,])$/i;
 const SENTENCE_END_PATTERN = /^[\p{L}-]+[.!?]$/u;
 const WORD_CHARACTER_PATTERN = /[\p{L}\p{N}]/u;
@@ -70,14 +81,19 @@ export function findLabelledValues(
     if (candidate) candidates.push(candidate);
   }
 
-  const findValue = (field: Field) =>
-    maxBy(
+  const findBest = (field: Field, nearIndex = 0) =>
+    sortBy(
       candidates.filter((other) => other.field === field && other.score >= MIN_SCORE),
-      'score'
-    )?.value;
-  const [, username = findValue('username'), password = findValue('password')] =
+      ({ isAmbiguous }) => isAmbiguous,
+      ({ score }) => -score,
+      ({ endIndex }) => Math.abs(endIndex - nearIndex)
+    )[0];
+  const usernameRow = findBest('username');
+  // A mail can also hold the password of the provider's shop.
+  const passwordRow = findBest('password', usernameRow?.endIndex);
+  const [, username = usernameRow?.value, password = passwordRow?.value] =
     PAIR_PATTERN.exec(text) ?? [];
-  return { username, password, port: findValue('port') };
+  return { username, password, port: findBest('port')?.value };
 }
 
 function readCandidate(text: string, label: RegExpExecArray, startsRow: boolean): Candidate | null {
@@ -88,8 +104,8 @@ function readCandidate(text: string, label: RegExpExecArray, startsRow: boolean)
   const endIndex = labelEndIndex + match.length;
   const isWordLabel =
     word.endsWith(':') || LABEL_WITH_COLON_PATTERN.test(text.slice(endIndex - word.length));
-  // "Login details" is a heading.
-  if (isWordLabel || (/^login$/i.test(label[0]) && !separator)) return null;
+  const isAmbiguous = AMBIGUOUS_LABEL_PATTERN.test(label[0]);
+  if (isWordLabel || (isAmbiguous && (!separator || word.includes('://')))) return null;
 
   const [restOfLine = ''] = text.slice(endIndex).split('\n', 1);
   const endsLine = !WORD_CHARACTER_PATTERN.test(restOfLine);
@@ -106,5 +122,5 @@ function readCandidate(text: string, label: RegExpExecArray, startsRow: boolean)
     /\d/.test(value) || QUOTED_PATTERN.test(word) ? 1 : 0,
     SENTENCE_END_PATTERN.test(word) ? -1 : 0,
   ]);
-  return { field, value, score, endIndex };
+  return { field, value, score, isAmbiguous, endIndex };
 }

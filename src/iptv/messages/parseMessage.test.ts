@@ -27,7 +27,28 @@ const MESSAGES = [
   `Ihre Zugangsdaten\nBenutzername: „deniz“\nPasswort:\nZx9k2\nServeradresse: ${SERVER}\nPasswort vergessen? Schreiben Sie uns.`,
   `Benutzername: deniz\nPasswort: Zx9k2\nEPG URL: ${SERVER}/xmltv.php?username=deniz&password=Zx9k2`,
   `\u200eUsername:\u00a0deniz\u200b\nPassword：Zx9k2\nM3U Linki:\n${LINK}`,
+  `Kul. Adı: deniz\nKullanıcı Şifresi: Zx9k2\nUrl: ${SERVER}`,
+  `+18 şifresi: 0000\nKullanıcı Kodu; deniz\nŞifre; Zx9k2\nAdres: ${SERVER}`,
+  `Hesap: deniz\nŞifre: Zx9k2\nUrl: ${SERVER}`,
+  `Account: Premium12\nUsername: deniz\nPassword: Zx9k2\nUrl: ${SERVER}`,
+  `U: deniz\nP: Zx9k2\n${SERVER}`,
+  `╭─● ʜᴏsᴛ ➤ ${SERVER}\n├● ᴜsᴇʀ ➤ deniz\n├● ᴘᴀss ➤ Zx9k2`,
+  `Username:- [deniz]\nPassword:- ||Zx9k2||\nURL:- ${SERVER}`,
+  `Username (case sensitive): deniz\nPassword (case sensitive): Zx9k2\nURL: ${SERVER}`,
+  `Client area: https://shop.example/login\nPassword: shop1\n\nYour IPTV details\nUsername: deniz\nPassword: Zx9k2\nServer: ${SERVER}`,
+  `Your playlist:\n${LINK.replace('Zx9', 'Zx9\n')}\nThanks`,
 ];
+
+it.each([
+  `Merhaba, bilgileriniz\n${SERVER}\ndeniz\nZx9k2\nİyi seyirler`,
+  `👤 deniz\n🔑 Zx9k2\n🌐 ${SERVER}`,
+])('reads the unlabelled lines of %j', (text) => {
+  expect(parseMessage(text)).toMatchObject(LOGIN);
+});
+
+it('takes no greeting for a login', () => {
+  expect(parseMessage(`Hello\nDeniz\n${SERVER}`)).toEqual({ serverUrl: SERVER });
+});
 
 it.each(MESSAGES)('reads the login of %j', (text) => {
   expect(parseMessage(text)).toMatchObject(LOGIN);

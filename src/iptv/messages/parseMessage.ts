@@ -9,9 +9,22 @@ export type ProviderMessage = Partial<XtreamLogin & { m3uUrl: string; epgUrl: st
 /** Longer text is truncated, which bounds the cost of every pattern. */
 const MAX_MESSAGE_LENGTH = 10_000;
 
-const EMPHASIS_PATTERN = /(?<!\S)(\*{1,2}|`{1,3})(\S(?:.{0,300}?\S)??)\1(?![^\s:,.])/g;
+const EMPHASIS_PATTERN = /(?<!\S)(\*{1,2}|`{1,3}|\|\|)(\S(?:.{0,300}?\S)??)\1(?![^\s:,.])/g;
 const WRAPPED_LINK_PATTERN = /^https?:\/\/\S+\?\S*(?:\n[^\s:]+)+$/i;
 const UNLABELLED_LOGIN_PATTERN = /^(https?:\/\/[^\s/]+\/?|[\w.-]+:\d+\/?)\s+([^\s:]+)\s+(\S+)$/i;
+// A link that a mail app has wrapped, and whose next line continues its query.
+const WRAPPED_QUERY_PATTERN = /(\/get\.php\?\S*)\s(?=[^\s:]*&(?:type|output)=)/gi;
+const BULLET = String.raw`(?:[^\w\s]+ )?`;
+// Two lines of one word each, before or after a server's line. The digit tells them from a greeting.
+const VALUE_LINES = String.raw`^${BULLET}([\w.-]+)\n${BULLET}((?=\S*\d)[^\s:]+)$`;
+const SERVER_LINE = String.raw`^${BULLET}https?://[^\s/]+/?$`;
+const UNLABELLED_LINES_PATTERN = new RegExp(
+  String.raw`(?<=${SERVER_LINE}\n)${VALUE_LINES}|${VALUE_LINES}(?=\n${SERVER_LINE})`,
+  'im'
+);
+// NFKC does not fold small capitals. They have no x.
+const SMALL_CAPITALS = 'ᴀʙᴄᴅᴇꜰɢʜɪᴊᴋʟᴍɴᴏᴘǫʀꜱᴛᴜᴠᴡxʏᴢ';
+const LETTERS = 'abcdefghijklmnopqrstuvwxyz';
 const PORT_PATTERN = /^https?:\/\/[^/]+:\d+/i;
 const PATH_PATTERN = /^https?:\/\/[^/]+\/./i;
 
@@ -32,7 +45,9 @@ function cleanMessage(rawText: string): string {
   const text = visibleText
     .normalize('NFKC')
     .replace(/\r\n?/g, '\n')
+    .replace(/[^ -~]/g, (character) => LETTERS[SMALL_CAPITALS.indexOf(character)] ?? character)
     .replace(EMPHASIS_PATTERN, '$2')
+    .replace(WRAPPED_QUERY_PATTERN, '$1')
     .trim();
   return WRAPPED_LINK_PATTERN.test(text) && /\n.*[=&]/.test(text)
     ? text.replaceAll('\n', '')
@@ -63,7 +78,10 @@ function readLinkSource(text: string, addresses: Address[]): ProviderMessage | n
 }
 
 function readLabelledSource(text: string, addresses: Address[]): ProviderMessage | null {
-  const { username, password, port } = findLabelledValues(text, addresses);
+  const { port, ...labelledLogin } = findLabelledValues(text, addresses);
+  const { username, password } = labelledLogin.password
+    ? labelledLogin
+    : (findUnlabelledLogin(text) ?? labelledLogin);
   const [playlistUrl] = listUrls(addresses, 'playlist');
   const [portalUrl] = listUrls(addresses, 'portal');
   const otherUrls = listUrls(addresses, 'generic', 'unlabelled');
@@ -87,6 +105,11 @@ function readLabelledSource(text: string, addresses: Address[]): ProviderMessage
   const m3uUrl = otherUrls.find((url) => PATH_PATTERN.test(url));
   if (m3uUrl && !username) return { m3uUrl };
   return server ? { serverUrl: addPort(server, port), username } : null;
+}
+
+function findUnlabelledLogin(text: string): Partial<XtreamLogin> | null {
+  const [username, password] = UNLABELLED_LINES_PATTERN.exec(text)?.slice(1).filter(Boolean) ?? [];
+  return password ? { username, password } : null;
 }
 
 function addPort(url: string | undefined, port: string | undefined): string | undefined {

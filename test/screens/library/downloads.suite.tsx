@@ -1,5 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { lockPolicy } from '~/data/lockPolicy';
 import { listPlaylistDownloads } from '~/db/user/downloads';
 import { saveWatchedMarks } from '~/db/user/watchedMarks';
 import { retainDownloadedFiles } from '~/importer/downloadedFiles';
@@ -10,6 +11,7 @@ import { installLockedPlaylist, listLockedContent } from '../../lockedLibrary';
 import { waitForConnection } from '../../playerActions';
 import { installPlaylist, renderApp } from '../../renderApp';
 import { saveDownloads, saveEpisodes, saveMovie } from '../../saveDownloads';
+import { leaveAppAndReturn } from '../../setAppState';
 import { describeFirstEpisode } from '../../subscription';
 import { provider, serveBody } from '../../testProvider';
 import { purgeCatalog } from '../../testStorage';
@@ -158,17 +160,37 @@ describe('downloads', () => {
     await waitFor(() => expect(screen.getByText('0 KB in Seyir')).toBeOnTheScreen());
   });
 
-  it('omits a locked download', async () => {
+  async function installLockedDownload() {
     const installation = await installLockedPlaylist([
       { name: 'Harbor Film', group: 'Drama', url: getMovieUrl(1) },
       { name: 'Midnight Film', group: 'XXX', url: getMovieUrl(2) },
     ]);
-    await saveMovie(installation, 'Harbor Film');
     await saveMovie(installation, 'Midnight Film');
+    await saveMovie(installation, 'Harbor Film');
+    return installation;
+  }
 
-    await openDownloads(installation);
+  it('omits a locked download when the unlock ends', async () => {
+    lockPolicy.startUnlock();
+    await openDownloads(await installLockedDownload());
+    await screen.findByText('Midnight Film');
+
+    await leaveAppAndReturn();
 
     await screen.findByText('Harbor Film');
+    expect(listLockedContent()).toEqual([]);
+  });
+
+  it('closes a locked file when the unlock ends', async () => {
+    lockPolicy.startUnlock();
+    const { player } = await openDownloads(await installLockedDownload());
+    await pressButton(/^Play.+Midnight Film/);
+    await waitForConnection(player, 1);
+
+    await leaveAppAndReturn();
+
+    await screen.findByText('Enter your PIN');
+    expect(player.props).toBeNull();
     expect(listLockedContent()).toEqual([]);
   });
 });

@@ -1,10 +1,16 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { lockPolicy } from '~/data/lockPolicy';
+import { updateCategories } from '~/parental/categories';
 import { hidesWatched$ } from '~/store/store-browsing';
 
 import { formatPlaylist } from '../../formatPlaylist';
 import { serveRows } from '../../importApiRows';
+import { listLockedContent } from '../../lockedLibrary';
+import { enableParentalControls } from '../../parentalActions';
 import { installApiPlaylist, renderApp, renderAppWithPlaylist } from '../../renderApp';
+import { leaveAppAndReturn } from '../../setAppState';
+import { findByTitle } from '../../subscription';
 import { serveBody } from '../../testProvider';
 import {
   findButton,
@@ -45,6 +51,29 @@ describe('Recently Added and Top Rated', () => {
       'Film Amber · Rated 7.2 out of 10',
     ]);
   });
+
+  it.each(['/movies', '/ranking?sortOrder=added', '/ranking?sortOrder=rating'])(
+    'omit a locked title at %s when the unlock ends',
+    async (initialUrl) => {
+      const { services, storage, playlistId } = await installMovies([
+        ...MOVIES,
+        { id: 3, name: 'Film Midnight', group: 'Horror', rating: '9', added: '1700000300' },
+      ]);
+      const { categoryId } = await findByTitle(storage, playlistId, 'movie', 'Film Midnight');
+      await updateCategories(storage, playlistId, [categoryId], { locked: true });
+      await enableParentalControls(services);
+      lockPolicy.startUnlock();
+      await renderApp({ services, initialUrl });
+      await screen.findAllByLabelText(/^Film Midnight/);
+
+      await leaveAppAndReturn();
+
+      await screen.findAllByLabelText(
+        initialUrl === '/movies' ? /^Film Cedar · Rated/ : /^Film Cedar/
+      );
+      expect(listLockedContent()).toEqual([]);
+    }
+  );
 
   it('open their whole list from the heading', async () => {
     await openMovies(await installMovies());

@@ -4,6 +4,7 @@ import { redirectSystemPath } from '~/app/+native-intent';
 
 import { createTestServices } from '../../createTestServices';
 import { enableParentalControls, enterPin } from '../../parentalActions';
+import { pickFileInBackground } from '../../pickFileInBackground';
 import { installPlaylist, renderApp } from '../../renderApp';
 import { findButton, navigateTo, pressButton, queryButton } from '../../userActions';
 
@@ -24,6 +25,16 @@ describe('an M3U file', () => {
     await pressButton('Add playlist');
     await pressButton('Open a file');
   }
+
+  async function renderLockedApp(initialUrl) {
+    ({ services } = await installPlaylist());
+    services.documents.offerFile('Summer house.m3u', formatChannel('Ayvalık TV'));
+    await enableParentalControls(services);
+    await renderApp({ services, initialUrl });
+  }
+
+  const waitForEmptyCache = () =>
+    waitFor(async () => expect(await services.files.listFileNames('downloads')).toEqual([]));
 
   async function saveOpenedFile() {
     await screen.findByDisplayValue('Summer house');
@@ -57,7 +68,39 @@ describe('an M3U file', () => {
 
     await pressButton('Close');
 
-    await waitFor(async () => expect(await services.files.listFileNames('downloads')).toEqual([]));
+    await waitForEmptyCache();
+  });
+
+  it('is deleted from the cache when the viewer leaves its failed refresh', async () => {
+    await openInEditor();
+    await saveOpenedFile();
+    services.documents.offerFile('new.m3u', '#EXTM3U\n');
+    await navigateTo('/playlists');
+    await pressButton('Refresh: Summer house');
+    await findButton('Retry');
+
+    await pressButton('Close');
+
+    await waitForEmptyCache();
+  });
+
+  it("is deleted from the cache when the PIN prompt for another app's file is closed", async () => {
+    await renderLockedApp(redirectSystemPath({ path: INCOMING_URL }));
+    await findButton('1');
+
+    await pressButton('Close');
+
+    await waitForEmptyCache();
+  });
+
+  it("stays in the editor through the PIN prompt that follows Android's picker", async () => {
+    await renderLockedApp('/modals/playlist-editor');
+    await enterPin();
+    await pickFileInBackground(services);
+
+    await enterPin();
+
+    await saveOpenedFile();
   });
 
   it('is refused when it is no playlist', async () => {
@@ -69,10 +112,7 @@ describe('an M3U file', () => {
   });
 
   it('is imported after the PIN when another app starts Seyir with it', async () => {
-    ({ services } = await installPlaylist());
-    services.documents.offerFile('Summer house.m3u', formatChannel('Ayvalık TV'));
-    await enableParentalControls(services);
-    await renderApp({ services, initialUrl: redirectSystemPath({ path: INCOMING_URL }) });
+    await renderLockedApp(redirectSystemPath({ path: INCOMING_URL }));
     await findButton('1');
     expect(queryButton('Save')).toBeNull();
 

@@ -1,12 +1,15 @@
 import { screen } from '@testing-library/react-native';
 import omit from 'lodash/omit';
 
+import { lockPolicy } from '~/data/lockPolicy';
+import { savePlaylist } from '~/importer/savePlaylist';
 import { playerStore$ } from '~/store/store-player';
 import { settingsStore$ } from '~/store/store-settings';
 
 import { DEMO_ACCOUNT } from '../../../dev/provider/accounts';
 import { createBackupText } from '../../backupFixture';
 import { enableParentalControls, enterPin } from '../../parentalActions';
+import { pickFileInBackground } from '../../pickFileInBackground';
 import {
   installApiPlaylist,
   installPlaylist,
@@ -54,9 +57,10 @@ describe('Backup', () => {
   it.each([
     ['/backup', 'Save or share the file'],
     ['/modals/restore', 'Open a file'],
-  ])('opens %s only after the PIN', async (initialUrl, buttonName) => {
+  ])('opens %s only after the PIN, even during an unlock', async (initialUrl, buttonName) => {
     const { services } = await installPlaylist();
     await enableParentalControls(services);
+    lockPolicy.startUnlock();
     await renderApp({ services, initialUrl });
     await findButton('1');
     expect(queryButton(buttonName)).toBeNull();
@@ -119,6 +123,29 @@ describe('Backup', () => {
     await navigateTo('/favorites');
     expect(await findButton(/^Kuzey News/)).toBeOnTheScreen();
     expect(settingsStore$.palette.peek()).toBe(3);
+  });
+
+  it("keeps the file through the PIN prompt that follows Android's picker", async () => {
+    const { services, storage } = await installPlaylist();
+    services.documents.offerFile('seyir-backup.json', await createBackupText(storage));
+    await enableParentalControls(services);
+    await renderApp({ services, initialUrl: '/modals/restore' });
+    await enterPin();
+    await pickFileInBackground(services);
+
+    await enterPin();
+
+    expect(await findButton('Restore this backup')).toBeOnTheScreen();
+  });
+
+  it('says that a guide address has to be entered again', async () => {
+    const { storage, playlistId } = await installPlaylist();
+    const urls = { m3uUrl: 'http://tv.example/a.m3u', epgUrl: 'http://tv.example/a.xml' };
+    await savePlaylist(storage, { name: 'Home', type: 'm3u', ...urls }, playlistId);
+
+    await openOnNewPhone(await createBackupText(storage));
+
+    expect(await screen.findByText(/^Your guide address is not in the backup/)).toBeOnTheScreen();
   });
 
   it('names a damaged file', async () => {

@@ -1,14 +1,21 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { getDetailHref, getPlayerHref } from '~/components/navigation/hrefs';
+import { saveNamedList } from '~/db/user/namedLists';
+import { logError } from '~/utils/diagnostics';
 
 import { findPinPrompt, renderLink, startPlayback, startUnlock } from './lockActions';
-import { installLockedPlaylist, listLockedContent } from '../../lockedLibrary';
+import {
+  installLockedLibrary,
+  installLockedPlaylist,
+  listLockedContent,
+} from '../../lockedLibrary';
 import { enterPin } from '../../parentalActions';
 import { waitForConnection } from '../../playerActions';
 import { renderApp } from '../../renderApp';
 import { leaveAppAndReturn, setAppState } from '../../setAppState';
 import { findButton, pressButton } from '../../userActions';
+import { addFavoriteVersions } from '../../viewerLibrary';
 
 describe('lock rule 1: no locked title or poster is displayed', () => {
   it.each([
@@ -47,6 +54,33 @@ describe('lock rule 1: no locked title or poster is displayed', () => {
     expect(listLockedContent()).toEqual([]);
   });
 
+  it('in a named list', async () => {
+    const installation = await installLockedLibrary();
+    const { services, storage, playlistId } = installation;
+    const list = await saveNamedList(storage.userDatabase, { playlistId, name: 'Evening' });
+    await addFavoriteVersions(installation, ['Harbor TV', 'Midnight Harbor TV'], list.id);
+    startUnlock();
+    await renderApp({ services });
+    await pressButton('Evening');
+    await screen.findAllByLabelText(/^Midnight Harbor TV/);
+
+    await leaveAppAndReturn();
+
+    await screen.findAllByLabelText(/^Harbor TV/);
+    expect(listLockedContent()).toEqual([]);
+  });
+
+  it('in the diagnostics', async () => {
+    logError('readPlaybackItem', new Error('No row has id=movie;XXX;Midnight Harbor Film'));
+    const { clipboard } = await renderApp({ initialUrl: '/about' });
+
+    await pressButton('Copy diagnostics');
+
+    const diagnostics = await clipboard.readText();
+    expect(diagnostics).toContain('readPlaybackItem');
+    expect(diagnostics).not.toContain('Midnight');
+  });
+
   it("in the Player's channel list", async () => {
     startUnlock();
     await startPlayback('live', 'Harbor TV');
@@ -76,6 +110,16 @@ describe('lock rule 2: nothing opens a locked item', () => {
 
     await enterPin();
     expect(await waitForConnection(player, 1)).toMatchObject({ startPositionSec: 300 });
+  });
+
+  it('asks for the PIN at a link to its archive', async () => {
+    const archive = { catchupStartSec: 1_700_000_000, catchupDurationSec: 3600 };
+    const { player } = await renderLink((ids) =>
+      getPlayerHref('live', ids['Midnight Harbor TV'], archive)
+    );
+
+    await findPinPrompt();
+    expect(player.connections).toEqual([]);
   });
 
   it('does not advance to the next episode after the unlock has ended', async () => {

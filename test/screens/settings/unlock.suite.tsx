@@ -41,6 +41,16 @@ describe("lock rule 3: the guardian's actions need the PIN, even during an unloc
     expect(screen.queryByLabelText('Name', { includeHiddenElements: true })).toBeNull();
   });
 
+  it('passes no stream to another app without it', async () => {
+    const player = await startPlayback('movie', 'Midnight Harbor Film');
+    await pressButton('Playback options');
+
+    await pressButton('Open in another app');
+
+    await findPinPrompt();
+    expect(player.openInAnotherApp).not.toHaveBeenCalled();
+  });
+
   it('does not delete a playlist without it', async () => {
     const { services } = await renderScreen('/playlists');
 
