@@ -65,7 +65,7 @@ export function PlayerToastProvider({ children }: { children: ReactNode }) {
 
 function ToastCard({ toast, onDismiss }: { toast: Toast; onDismiss: () => void }) {
   const { t } = useTranslator();
-  const { insets, isLandscape, videoHeight } = usePlayerLayout();
+  const { insets, isLandscape } = usePlayerLayout();
   const { messageKey, values, action } = toast;
   const message = t(messageKey, values);
   useAnnouncement(message);
@@ -73,13 +73,13 @@ function ToastCard({ toast, onDismiss }: { toast: Toast; onDismiss: () => void }
     <Fade
       style={{
         position: 'absolute',
-        top: insets.top + (isLandscape ? HEADER_HEIGHT : videoHeight + 8),
+        ...(isLandscape ? { top: insets.top + HEADER_HEIGHT } : { bottom: insets.bottom + 16 }),
         left: insets.left,
         right: insets.right,
         alignItems: 'center',
         paddingHorizontal: 16,
       }}>
-      <View className="max-w-full flex-row flex-wrap items-center gap-x-4 rounded-card bg-surfaceRaised px-4">
+      <View className="max-w-full flex-row flex-wrap items-center gap-x-4 rounded-card border border-border bg-surfaceRaised px-4">
         <AppText role="alert" variant="secondary" className="max-w-full py-3">
           {message}
         </AppText>
