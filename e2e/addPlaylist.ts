@@ -57,15 +57,15 @@ export async function addApiPlaylist(page, account = DEMO_ACCOUNT) {
 }
 
 /** Resolves when Home opens, before the movies and series have arrived. */
-export async function addResellerChannels(page) {
+export async function addResellerChannels(page, account = RESELLER_ACCOUNT) {
   await openEditor(page);
-  await submitApiForm(page, RESELLER_ACCOUNT);
+  await submitApiForm(page, account);
   await page.getByRole('button', { name: /^Keep all/ }).click({ timeout: 120_000 });
   await waitForHome(page);
 }
 
-/** Its first channels, movies and series are the demo library's, in several versions each. */
-export async function addResellerPlaylist(page) {
-  await addResellerChannels(page);
+/** Keeps every country. The default account starts with the demo's items, in several versions each. */
+export async function addResellerPlaylist(page, account = RESELLER_ACCOUNT) {
+  await addResellerChannels(page, account);
   await waitForMoviesAndSeries(page);
 }

@@ -7,7 +7,7 @@ import {
   waitForText,
 } from './previewActions';
 import { DEMO_ACCOUNT, LARGE_ACCOUNT, LONG_TITLE_ACCOUNT } from '../../dev/provider/accounts';
-import { addApiPlaylist, addM3uPlaylist } from '../addPlaylist';
+import { addApiPlaylist, addM3uPlaylist, addResellerPlaylist } from '../addPlaylist';
 import { clickButton, selectOption, test } from '../fixtures';
 
 const LIBRARIES = {
@@ -16,6 +16,7 @@ const LIBRARIES = {
     channel: /^Kuzey News/,
     movie: /^Salt and Ember/,
     series: /^Harbor Crossing/,
+    episode: /^(?:2\. |Episode 2 )/,
     query: 'harbor',
   },
   'long-titles': {
@@ -23,6 +24,7 @@ const LIBRARIES = {
     channel: /^Letters/,
     movie: /^Letters/,
     series: /^Letters/,
+    episode: /^999\. /,
     query: 'the long way round the golden horn in eleven',
   },
 };
@@ -54,8 +56,11 @@ for (const [name, library] of Object.entries(LIBRARIES)) {
     }
 
     await clickPoster(page, library.series);
-    await page.getByRole('button', { name: /^(?:2\. |Episode 2 )/ }).click({ delay: 700 });
+    await page.getByRole('button', { name: library.episode }).click({ delay: 700 });
     await clickButton(page, 'Mark watched');
+    // The Undo bar keeps the language in which it opened.
+    await clickButton(page, 'Back');
+    await clickPoster(page, library.series);
     const watchedButton = page.getByRole('button', { name: /· (?:Watched|İzlendi)$/ });
     await captureScreen(page, `${name}/episodes`, {
       prepare: () =>
@@ -81,7 +86,7 @@ for (const [name, library] of Object.entries(LIBRARIES)) {
 }
 
 test('the 300,000-item library', async ({ page }) => {
-  await addApiPlaylist(page, LARGE_ACCOUNT);
+  await addResellerPlaylist(page, LARGE_ACCOUNT);
   await page.getByRole('button', { name: 'Guide' }).waitFor();
   await captureScreen(page, 'demo/large-live');
 
