@@ -203,16 +203,21 @@ async function listMatches(
   const query = getSearchWords(filter.search ?? '').join('');
   const title = sql`replace(items.search_text, ' ', '')`;
   // iOS binds every number as REAL, and FTS5 ignores a rowid constraint that is not an INTEGER.
-  const rows = await scope.database.values<[number, string, number]>(sql`
-    SELECT items.position, ${getMergeKey<Column>(scope, items)},
-      CASE WHEN ${title} = ${query} THEN 1 WHEN instr(${title}, ${query}) = 1 THEN 2 ELSE 3 END
+  const matches = sql`
+    SELECT items.position, ${getMergeKey<Column>(scope, items)} AS merge_key,
+      CASE WHEN ${title} = ${query} THEN 1 WHEN instr(${title}, ${query}) = 1 THEN 2 ELSE 3 END AS title_rank
     FROM item_search CROSS JOIN items ON items.position = item_search.rowid
     WHERE item_search MATCH ${`${matchExpression} AND "${filterToken}"`}
       AND item_search.rowid > CAST(${lastPosition} AS INTEGER)
       AND ${matchCategoryFilter(scope, filter, items)} AND ${matchUnlocked(scope, items)}
     ORDER BY item_search.rowid
-    LIMIT ${MATCH_BATCH_SIZE}`);
-  return rows.map((row) => ({ position: row[0], mergeKey: row[1], rank: row[2] }));
+    LIMIT ${MATCH_BATCH_SIZE}`;
+  // One JSON value crosses from SQLite to JavaScript faster than hundreds of rows.
+  const [json] = await scope.database.get<[string]>(sql`
+    SELECT json_group_array(
+      json_object('position', position, 'mergeKey', merge_key, 'rank', title_rank) ORDER BY position)
+    FROM (${matches})`);
+  return JSON.parse(json);
 }
 
 async function listExactTitles(scope: CatalogScope, filter: SearchFilter): Promise<Match[]> {
