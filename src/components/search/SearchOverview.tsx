@@ -18,6 +18,7 @@ import { CatalogError } from '../catalog/CatalogError';
 import { CatalogPoster } from '../catalog/CatalogPoster';
 import { ChannelCodesProvider } from '../catalog/ChannelBadges';
 import { formatItemCaption } from '../catalog/formatItemCaption';
+import { useCategoryName } from '../catalog/useCategoryName';
 import { AppPressable } from '../common/AppPressable';
 import { AppText } from '../common/AppText';
 import { Artwork } from '../common/Artwork';
@@ -165,7 +166,10 @@ function ResultSection({ type, matches, onShowAll, className, children }: Result
 
 function SeriesResultRow({ series, search }: { series: Series; search: string }) {
   const prefetchDetails = usePrefetchDetails();
-  const caption = joinCaption([formatItemCaption(useTranslator(), series), series.categoryName]);
+  const caption = joinCaption([
+    formatItemCaption(useTranslator(), series),
+    useCategoryName(series),
+  ]);
   return (
     <Link asChild href={getDetailHref('series', series.id)}>
       <AppPressable
