@@ -14,7 +14,11 @@ let readItem;
 
 beforeEach(async () => {
   const copy = { name: 'Liman S01E01', kind: 'series' };
-  const { storage, playlistId } = await importEntries([copy, copy]);
+  const { storage, playlistId } = await importEntries([
+    copy,
+    copy,
+    { name: 'Liman S00E01', kind: 'series' },
+  ]);
   history = await openWatchHistory({ storage, playlistId });
   library = createPlaybackLibrary({
     storage,
@@ -33,6 +37,12 @@ it('gives an episode the streams of all its copies', async () => {
     'http://tv.example/series/0.mp4',
     'http://tv.example/series/1.mp4',
   ]);
+});
+
+it('gives the last special no next episode', async () => {
+  [target] = await history.listEpisodeTargets('Liman', 0);
+
+  expect((await readItem()).nextEpisode).toBeNull();
 });
 
 it('resumes an episode at the position of its other copy', async () => {

@@ -5,6 +5,7 @@ import type { Series } from '~/db/catalog/items';
 import { ensureSeriesEpisodes } from '~/importer/providerInfo';
 import type { SeriesProgress } from '~/playback/seriesProgress';
 import { readSeriesProgress } from '~/playback/seriesRecords';
+import { findUpcomingVersion, type VersionEpisode } from '~/playback/versionEpisodes';
 
 import { useActivePlaylistId } from './query.playlists';
 import { useCatalogPages, type PagedItems } from './useCatalogQuery';
@@ -18,6 +19,13 @@ export function useSeriesProgress(series: Series): UseQueryResult<SeriesProgress
     await ensureSeriesEpisodes(storage, context.playlistId, series.id);
     return readSeriesProgress(context, series);
   });
+}
+
+export function useUpcomingVersion(versions: Series[]): VersionEpisode | null {
+  const { data } = useWatchQuery(['upcomingVersion', versions.map(({ id }) => id)], (context) =>
+    findUpcomingVersion(context, versions)
+  );
+  return data ?? null;
 }
 
 /** Lists the episodes of `season` from `startNumber` on. */

@@ -30,6 +30,7 @@ import {
 import type { PlaybackRequest } from '~/playback/playbackRequest';
 import { getResumePositionSec } from '~/playback/resume';
 import { createStreamSource, type StoredStream } from '~/playback/streamSource';
+import { findNextInOtherVersion } from '~/playback/versionEpisodes';
 import type { EngineName } from '~/services/player';
 import { findAppliedSubtitle } from '~/subtitles/savedFiles';
 import { ImportError } from '~/utils/errors';
@@ -162,7 +163,7 @@ async function findMovieContent(
 }
 
 async function findEpisodeContent(
-  { storage, scope }: ReadContext,
+  { storage, scope, unprotectedScope }: ReadContext,
   { playlistId, itemId }: PlaybackRequest
 ): Promise<StoredContent | null> {
   const { seriesId } = parseEpisodeId(itemId);
@@ -170,7 +171,9 @@ async function findEpisodeContent(
   await ensureSeriesEpisodes(storage, playlistId, seriesId);
   const match = await findEpisode(scope, itemId);
   if (!match) return null;
-  const nextEpisode = await findNextEpisode(scope, match.episode);
+  const nextEpisode =
+    (await findNextEpisode(scope, match.episode)) ??
+    (await findNextInOtherVersion(unprotectedScope, match));
   return {
     content: { kind: 'episode', ...match, nextEpisode },
     streams: [match.episode, ...(await listOtherCopies(scope, match.episode))],

@@ -87,6 +87,17 @@ it("keeps an episode's id across a refresh", async () => {
   expect(match.episode).toMatchObject({ season: 1, number: 2, title: 'Fog Signal' });
 });
 
+it('stores the episodes in a catalog that became active during their fetch', async () => {
+  // A fetch reads the login after it has opened the catalog.
+  jest.spyOn(storage.secrets, 'getSecret').mockImplementationOnce(async (key) => {
+    await importPlaylist(storage, playlistId);
+    return storage.secrets.getSecret(key);
+  });
+
+  expect(await openSeries()).toEqual(SEASONS);
+  expect(provider.requests.filter(({ url }) => url.includes('get_series_info'))).toHaveLength(2);
+});
+
 it("fetches episodes with the catalog's login after an edit that imported nothing", async () => {
   const otherAccount = { username: 'ada', password: 'other' };
   await savePlaylist(storage, createPlaylistForm('api', provider.url, otherAccount), playlistId);

@@ -84,6 +84,18 @@ describe('the schedule', () => {
 
     expect(provider.requests).toHaveLength(30);
   });
+
+  it.each([
+    ['unauthorized', { auth: 0 }],
+    ['expired', { auth: 1, status: 'Expired' }],
+  ])('sends no second request for an account that is %s', async (code, userInfo) => {
+    await addFavoriteVersions(library, ['Liman', 'Poyraz']);
+    provider.bodiesByAction.set('get_series_info', JSON.stringify({ user_info: userInfo }));
+
+    await expect(runLaunchCheck()).rejects.toMatchObject({ code });
+
+    expect(provider.requests).toHaveLength(1);
+  });
 });
 
 describe('a new episode', () => {

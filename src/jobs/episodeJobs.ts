@@ -6,7 +6,7 @@ import type { Playlist } from '~/db/user/playlists';
 import { listCheckedSeries } from '~/db/user/seriesHistory';
 import { checkSeriesEpisodes, isApiSeries } from '~/importer/providerInfo';
 import { logError } from '~/utils/diagnostics';
-import { throwIfCancelled } from '~/utils/errors';
+import { ImportError, throwIfCancelled, type ImportErrorCode } from '~/utils/errors';
 import { rejectOnAbort } from '~/utils/rejectOnAbort';
 
 import { getImportJobKey } from './catalogJobs';
@@ -16,16 +16,22 @@ const CHECK_INTERVAL_MS = 2 * 60 * 60_000;
 const RETRY_DELAY_MS = 5 * 60_000;
 // Providers block clients that send many requests. The remaining series follow after the delay.
 const MAX_SERIES_PER_RUN = 30;
+const ACCOUNT_ERROR_CODES: ImportErrorCode[] = [
+  'unauthorized',
+  'expired',
+  'refused',
+  'unreachable',
+];
 
 /** Creates the check that a series' screen starts. */
 export function createSeriesCheckJob(
   environment: JobEnvironment,
   playlist: Playlist,
-  seriesId: string
+  seriesIds: string[]
 ): Job {
   return {
-    ...createCheckJob(environment, playlist, [seriesId]),
-    key: `episodes:${playlist.id}:${seriesId}`,
+    ...createCheckJob(environment, playlist, seriesIds),
+    key: `episodes:${playlist.id}:${seriesIds.join()}`,
     priority: 'high',
   };
 }
@@ -72,6 +78,7 @@ function createCheckJob(
           rejectOnAbort(checkAndReport(seriesId), transferSignal)
         ).catch((error: unknown) => {
           throwIfCancelled(signal);
+          if (affectsEverySeries(error)) throw error;
           logError('checkSeriesEpisodes', error);
           errors.push(error);
         });
@@ -84,4 +91,13 @@ function createCheckJob(
     if (await checkSeriesEpisodes(storage, playlist.id, seriesId))
       await reportChange(playlist.id, 'episodes');
   }
+}
+
+function affectsEverySeries(error: unknown): boolean {
+  // Status 404 can mean that the provider has removed one series.
+  return (
+    error instanceof ImportError &&
+    ACCOUNT_ERROR_CODES.includes(error.code) &&
+    error.failure.httpStatus !== 404
+  );
 }

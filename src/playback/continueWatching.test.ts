@@ -1,4 +1,7 @@
+import range from 'lodash/range';
+
 import { listContinueWatching } from './continueWatching';
+import { readUpcomingRecords } from './seriesRecords';
 import { importEntries } from '../../test/importEntries';
 import { getDemoPlaylistUrl } from '../../test/testProvider';
 import { addM3uPlaylist, createTestStorage } from '../../test/testStorage';
@@ -121,6 +124,46 @@ describe('with S2 E4 half watched', () => {
     expect(await listItems('series')).toMatchObject([
       { episode: { season: 2, number: 4 }, progress: { positionSec: 1800 } },
     ]);
+  });
+});
+
+describe('with 12 specials and three seasons of 12 episodes', () => {
+  const TITLE = 'Liman';
+
+  beforeEach(async () => {
+    const entries = range(4).flatMap((season) =>
+      range(1, 13).map((number) => ({ name: `${TITLE} S0${season}E${number}`, kind: 'series' }))
+    );
+    history = await openWatchHistory(await importEntries(entries));
+  });
+
+  it('reads five episodes, from the one that was viewed last', async () => {
+    await history.playEpisode(TITLE, { season: 1, number: 10 });
+    const series = await history.findByTitle('series', TITLE);
+
+    const [record] = await readUpcomingRecords(history.context, [{ series }]);
+
+    expect(record.episodes.map(({ number }) => number)).toEqual([10, 11, 12, 1, 2]);
+  });
+
+  it('skips a marked season that follows the viewed episode', async () => {
+    await history.playEpisode(TITLE, { season: 1, number: 12 });
+    await history.markSeasonWatched(TITLE, 2);
+
+    expect(await listItems('series')).toMatchObject([{ episode: { season: 3, number: 1 } }]);
+  });
+
+  it('offers S1 E1 after only a special is finished', async () => {
+    await history.playEpisode(TITLE, { season: 0, number: 1 });
+
+    expect(await listItems('series')).toMatchObject([{ episode: { season: 1, number: 1 } }]);
+  });
+
+  it('offers the next episode without mergesVersions', async () => {
+    await history.playEpisode(TITLE, { season: 2, number: 3 });
+    history.context.scope.mergesVersions = false;
+
+    expect(await listItems('series')).toMatchObject([{ episode: { season: 2, number: 4 } }]);
   });
 });
 

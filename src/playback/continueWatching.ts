@@ -1,6 +1,5 @@
 import max from 'lodash/max';
 import orderBy from 'lodash/orderBy';
-import sortBy from 'lodash/sortBy';
 
 import { listExtendedSeriesKeys } from '~/db/catalog/episodeOutlines';
 import type { Movie, Series } from '~/db/catalog/items';
@@ -8,10 +7,11 @@ import type { Progress } from '~/db/user/history';
 import { listStartedMovieEntries } from '~/db/user/historyPages';
 import { resolveTargets } from '~/db/user/resolveTargets';
 import { listFollowedSeries, listRecentSeriesKeys } from '~/db/user/seriesHistory';
+import { DAY_SEC, getNowSec } from '~/iptv/xmltv/programmes';
 
 import { getResumableProgress, MIN_RESUME_POSITION_SEC } from './resume';
 import { getSeriesProgress, type EpisodeProgress, type SeriesRecord } from './seriesProgress';
-import { readSeriesRecords, type WatchContext } from './seriesRecords';
+import { readUpcomingRecords, type WatchContext } from './seriesRecords';
 
 export type ContinueWatchingItem = {
   item: Movie | Series;
@@ -23,7 +23,8 @@ export type ContinueWatchingItem = {
 };
 
 const RECENT_MOVIE_COUNT = 20;
-const EXTENDED_SERIES_COUNT = 50;
+/** How long a new episode lists a series that is not among the recently watched ones. */
+const NEW_EPISODE_PERIOD_SEC = 30 * DAY_SEC;
 
 /** Returns first the title that was watched last, or that gained an episode last. */
 export function listContinueWatching(
@@ -50,7 +51,10 @@ async function listMovieItems(context: WatchContext): Promise<ContinueWatchingIt
 async function listSeriesItems(context: WatchContext): Promise<ContinueWatchingItem[]> {
   const { scope, userDatabase, playlistId } = context;
   const recentKeys = await listRecentSeriesKeys(userDatabase, playlistId);
-  const extendedKeys = await listExtendedSeriesKeys(scope.database, EXTENDED_SERIES_COUNT);
+  const extendedKeys = await listExtendedSeriesKeys(
+    scope.database,
+    getNowSec() - NEW_EPISODE_PERIOD_SEC
+  );
   const targets = await listFollowedSeries(userDatabase, playlistId, {
     groupKeys: [...recentKeys, ...extendedKeys],
     mergesVersions: scope.mergesVersions,
@@ -58,16 +62,12 @@ async function listSeriesItems(context: WatchContext): Promise<ContinueWatchingI
   const followedSeries = (await resolveTargets(scope, targets)).flatMap(({ target, item }) =>
     item.kind === 'series' ? { series: item, followedAt: target.followedAt } : []
   );
-  const getRecord = await readSeriesRecords(
-    context,
-    followedSeries.map(({ series }) => series)
-  );
 
-  const items = followedSeries.flatMap(({ series, followedAt }) => {
-    const record = addPlayedEpisodes(getRecord(series, followedAt));
-    const { episodes, upcomingEpisodes, isStarted } = getSeriesProgress(record);
+  const items = (await readUpcomingRecords(context, followedSeries)).flatMap((record) => {
+    const { series, start, followedAt } = record;
+    const { episodes, upcomingEpisodes } = getSeriesProgress(addStartEpisode(record));
     const newEpisodes = episodes.filter(({ isNew }) => isNew);
-    const episode = (isStarted ? upcomingEpisodes[0] : undefined) ?? newEpisodes[0];
+    const episode = (start && upcomingEpisodes[0]) ?? newEpisodes[0];
     const isListed = newEpisodes.length > 0 || recentKeys.includes(series.groupKey);
     if (!episode || !isListed) return [];
     const extendedAtSec = max(newEpisodes.map(({ addedAtSec }) => addedAtSec)) ?? 0;
@@ -76,21 +76,17 @@ async function listSeriesItems(context: WatchContext): Promise<ContinueWatchingI
       episode,
       progress: episode.progress,
       newEpisodeCount: newEpisodes.length,
-      sortTimeMs: Math.max(Date.parse(followedAt), extendedAtSec * 1000),
+      sortTimeMs: Math.max(followedAt ? Date.parse(followedAt) : 0, extendedAtSec * 1000),
     };
   });
   return orderBy(items, 'sortTimeMs', 'desc');
 }
 
-/** Until the episodes of an API series have been fetched, the played ones stand in for them. */
-function addPlayedEpisodes(record: SeriesRecord): SeriesRecord {
-  if (record.episodes.length > 0) return record;
-  const episodes = record.entries.map(({ itemId, season, number }) => ({
-    id: itemId,
-    season,
-    number,
-    title: '',
-    addedAtSec: null,
-  }));
-  return { ...record, episodes: sortBy(episodes, ['season', 'number']) };
+/** Until the episodes of an API series have been fetched, `start` stands in for them. */
+function addStartEpisode(record: SeriesRecord): SeriesRecord {
+  const { episodes, start } = record;
+  if (episodes.length > 0 || !start) return record;
+  const { itemId: id, season, number } = start;
+  const episode = { id, season, number, title: '', addedAtSec: null };
+  return { ...record, episodes: [episode], entries: [start] };
 }

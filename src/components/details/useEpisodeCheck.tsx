@@ -1,8 +1,8 @@
-import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { RefreshControl, type RefreshControlProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useStartEpisodeCheck } from '~/data/actions.episodes';
+import { useSeriesCheck } from '~/data/actions.episodes';
 import { useNetworkState } from '~/data/useNetworkState';
 import { useTranslator } from '~/i18n/useTranslator';
 import { useTheme } from '~/theme/ThemeProvider';
@@ -23,13 +23,8 @@ export function useEpisodeCheck(seriesId: string): EpisodeCheck {
   const { colors } = useTheme();
   const { top } = useSafeAreaInsets();
   const { isConnected } = useNetworkState();
-  const startCheck = useStartEpisodeCheck(seriesId);
+  const startCheck = useSeriesCheck([seriesId]);
   const [isRefreshing, setIsRefreshing] = useState(false);
-
-  const checkSilently = useEffectEvent(() => void startCheck?.());
-  useEffect(() => {
-    if (isConnected) checkSilently();
-  }, [seriesId, isConnected]);
 
   async function refreshEpisodes(): Promise<void> {
     setIsRefreshing(true);

@@ -1,9 +1,9 @@
-import { and, inArray, sql } from 'drizzle-orm';
+import { and, inArray, sql, type SQL } from 'drizzle-orm';
 
 import { createEpisodeId } from '~/iptv/ids';
 
 import { selectValues, type Database } from '../database';
-import { excludeCopies, type Episode } from './episodes';
+import { excludeCopies, type Episode, type EpisodeNumbering } from './episodes';
 import type { CatalogScope, Series } from './items';
 import { items } from './schema';
 import { episodes } from './schema.episodes';
@@ -21,12 +21,43 @@ type OutlineRow = [
   addedAtSec: number | null,
 ];
 
-/** Returns the episodes in playing order, by series id. Omits a series without stored episodes. */
-export async function listEpisodeOutlines(
+/** By series id, in playing order. A series without a selected episode is absent. */
+export type OutlinesBySeries = Map<string, EpisodeOutline[]>;
+
+export type EpisodeWindow = { seriesId: string; start?: EpisodeNumbering; addedAfterSec: number };
+
+export function listEpisodeOutlines(
   scope: CatalogScope,
   seriesList: Series[]
-): Promise<Map<string, EpisodeOutline[]>> {
+): Promise<OutlinesBySeries> {
   const seriesIds = seriesList.map(({ id }) => id);
+  return selectOutlines(scope, inArray(episodes.seriesId, selectValues(seriesIds)));
+}
+
+/** Selects `windowLength` episodes from each `start`, and those added after `addedAfterSec`. */
+export function listWindowOutlines(
+  scope: CatalogScope,
+  windows: EpisodeWindow[],
+  windowLength: number
+): Promise<OutlinesBySeries> {
+  const positions = sql`(
+    WITH windows AS MATERIALIZED (
+      SELECT value->>'seriesId' AS id, value->>'addedAfterSec' AS added_after_sec,
+        value->>'$.start.season' AS start_season, value->>'$.start.number' AS start_number
+      FROM json_each(${JSON.stringify(windows)})
+    )
+    SELECT position FROM windows CROSS JOIN episodes WHERE position IN (
+      SELECT position FROM episodes
+      WHERE series_id = windows.id
+        AND ${and(sql`(season, number) >= (start_season, start_number)`, excludeCopies(scope))}
+      ORDER BY season, number, position LIMIT ${windowLength})
+    UNION ALL
+    SELECT position FROM windows CROSS JOIN episodes INDEXED BY episodes_by_added
+    WHERE added_at_sec > added_after_sec AND series_id = windows.id)`;
+  return selectOutlines(scope, inArray(episodes.position, positions));
+}
+
+async function selectOutlines(scope: CatalogScope, condition: SQL): Promise<OutlinesBySeries> {
   const rows = await scope.database
     .select({
       seriesId: episodes.seriesId,
@@ -35,7 +66,7 @@ export async function listEpisodeOutlines(
         json_array(key, season, number, title, added_at_sec) ORDER BY season, number, position)`,
     })
     .from(episodes)
-    .where(and(inArray(episodes.seriesId, selectValues(seriesIds)), excludeCopies(scope)))
+    .where(and(condition, excludeCopies(scope)))
     .groupBy(episodes.seriesId);
   return new Map(rows.map(({ seriesId, json }) => [seriesId, parseOutlines(seriesId, json)]));
 }
@@ -67,11 +98,13 @@ export async function saveAddedTimes(
     WHERE episodes.position = outline.position`);
 }
 
-/** Returns the group keys of the `limit` series that gained an episode last, locked ones included. */
-export async function listExtendedSeriesKeys(database: Database, limit: number): Promise<string[]> {
+/** Returns the group keys of the series that gained an episode after `startSec`, even locked ones. */
+export async function listExtendedSeriesKeys(
+  database: Database,
+  startSec: number
+): Promise<string[]> {
   const seriesIds = sql`(
-    SELECT DISTINCT series_id FROM episodes INDEXED BY episodes_by_added
-    WHERE added_at_sec IS NOT NULL ORDER BY added_at_sec DESC LIMIT ${limit})`;
+    SELECT series_id FROM episodes INDEXED BY episodes_by_added WHERE added_at_sec > ${startSec})`;
   const rows = await database
     .select({ groupKey: items.groupKey })
     .from(items)

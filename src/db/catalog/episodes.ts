@@ -1,6 +1,7 @@
 import { and, asc, count, eq, ne, notLike, sql, type SQL } from 'drizzle-orm';
 
 import { createEpisodeId, parseEpisodeId } from '~/iptv/ids';
+import { SPECIALS_SEASON } from '~/iptv/types';
 
 import { createPage, PAGE_SIZE, type Page } from '../paging';
 import { findItem, type CatalogScope, type Series } from './items';
@@ -90,7 +91,10 @@ export async function listOtherCopies(scope: CatalogScope, episode: Episode): Pr
   return rows.map(toEpisode);
 }
 
-/** Returns the next higher number, or the first episode of the next season. Gaps are skipped. */
+/**
+ * Returns the next higher number, or the first episode of the next season. Gaps are skipped. The
+ * last special has no next episode, because season 1 does not continue it.
+ */
 export async function findNextEpisode(
   scope: CatalogScope,
   { seriesId, season, number }: Pick<Episode, 'seriesId' | 'season' | 'number'>
@@ -102,7 +106,8 @@ export async function findNextEpisode(
     .where(
       and(
         eq(episodes.seriesId, seriesId),
-        sql`(${episodes.season}, ${episodes.number}) > (${season}, ${number})`
+        sql`(${episodes.season}, ${episodes.number}) > (${season}, ${number})`,
+        season === SPECIALS_SEASON ? eq(episodes.season, SPECIALS_SEASON) : undefined
       )
     )
     .orderBy(asc(episodes.season), asc(episodes.number), asc(episodes.position))

@@ -1,4 +1,17 @@
-import { and, desc, eq, getTableColumns, inArray, isNotNull, max, or, sql } from 'drizzle-orm';
+import {
+  and,
+  desc,
+  eq,
+  getTableColumns,
+  inArray,
+  isNotNull,
+  max,
+  or,
+  sql,
+  type SQL,
+} from 'drizzle-orm';
+
+import { SPECIALS_SEASON } from '~/iptv/types';
 
 import { selectValues, type Database } from '../database';
 import { joinCurrentEntries, type HistoryEntry } from './history';
@@ -25,20 +38,54 @@ const RECENT_SERIES_COUNT = 20;
 const MAX_FAVORITE_SERIES_COUNT = 200;
 
 /** Reads one JSON array, because mapping thousands of rows would block the JavaScript thread. */
-export async function listEpisodeEntries(
-  database: Database,
-  playlistId: string,
-  filter: SeriesFilter
-): Promise<EpisodeEntry[]> {
+async function selectEntries(database: Database, condition: SQL): Promise<EpisodeEntry[]> {
   const [json] = await database.get<[string]>(sql`
     SELECT json_group_array(json_object(
       'itemId', item_id, 'groupKey', group_key, 'seriesId', series_id, 'episodeKey', episode_key,
       'season', season, 'number', number, 'positionSec', position_sec, 'durationSec', duration_sec,
       'finished', json(iif(finished, 'true', 'false')), 'updatedAt', updated_at, 'viewedAt', viewed_at
     ))
-    FROM item_references CROSS JOIN history
-    WHERE group_key IN ${selectValues(filter.groupKeys)} AND ${joinCurrentEntries(playlistId, filter)}`);
+    FROM item_references CROSS JOIN history ON reference_id = id WHERE ${condition}`);
   return JSON.parse(json);
+}
+
+export function listEpisodeEntries(
+  database: Database,
+  playlistId: string,
+  filter: SeriesFilter & { episodeKeys: string[] }
+): Promise<EpisodeEntry[]> {
+  return selectEntries(
+    database,
+    sql`group_key IN ${selectValues(filter.groupKeys)}
+      AND episode_key IN ${selectValues(filter.episodeKeys)}
+      AND ${joinCurrentEntries(playlistId, filter)}`
+  );
+}
+
+/**
+ * Returns the entry from which each series continues: the one that was viewed last, or else the
+ * highest marked one, or else the last brief playback. A finished special comes after all of them.
+ * An entry that was played to `finishedRatio` and then marked as unwatched does not count.
+ */
+export function listStartEntries(
+  database: Database,
+  playlistId: string,
+  filter: Merging & { seriesList: { id: string; groupKey: string }[]; finishedRatio: number }
+): Promise<EpisodeEntry[]> {
+  const seriesRows = filter.seriesList.map(({ id, groupKey }) => ({ id, groupKey }));
+  const startReferenceId = sql`(
+    SELECT reference_id FROM item_references CROSS JOIN history
+    WHERE group_key = series.value->>'groupKey'
+      AND ${filter.mergesVersions ? sql`series_id IS NOT NULL` : sql`series_id = series.value->>'id'`}
+      AND (finished OR duration_sec = 0 OR position_sec < duration_sec * ${filter.finishedRatio})
+      AND ${joinCurrentEntries(playlistId, filter)}
+    ORDER BY finished AND season = ${SPECIALS_SEASON}, viewed_at DESC,
+      iif(finished, season, NULL) DESC, iif(finished, number, NULL) DESC, updated_at DESC
+    LIMIT 1)`;
+  return selectEntries(
+    database,
+    sql`id IN (SELECT ${startReferenceId} FROM json_each(${JSON.stringify(seriesRows)}) AS series)`
+  );
 }
 
 /** Returns the group keys of the series that were watched last, newest first. */
