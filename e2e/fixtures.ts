@@ -9,7 +9,8 @@ const IGNORED_WARNING = 'Failed to load resource';
 export const PROVIDER_URL = `http://localhost:${PORTS.provider}`;
 
 export const test = base.extend({
-  async page({ page }, runTest) {
+  expectedWarnings: [[], { option: true }],
+  async page({ page, expectedWarnings }, runTest) {
     await page.route(
       (url) => !LOOPBACK_HOSTS.includes(url.hostname),
       (route) => route.abort()
@@ -18,7 +19,9 @@ export const test = base.extend({
     page.on('pageerror', (error) => warnings.push(error.message));
     page.on('console', (message) => {
       const text = message.text();
-      const isIgnored = text.startsWith(IGNORED_WARNING);
+      const isIgnored = [IGNORED_WARNING, ...expectedWarnings].some((prefix) =>
+        text.startsWith(prefix)
+      );
       if (['warning', 'error'].includes(message.type()) && !isIgnored) warnings.push(text);
     });
 

@@ -60,3 +60,26 @@ test('the mini player has its frame after a rotation, and leaves the last row vi
     expect(y + height).toBeLessThanOrEqual(712);
   }).toPass();
 });
+
+test('a tablet requests one stream across its panes, full screen and a split view', async ({
+  page,
+}) => {
+  await page.setViewportSize({ width: 1024, height: 768 });
+  // The guide's import would wait for the stream's connection.
+  await page.getByRole('button', { name: 'Guide', exact: true }).waitFor({ timeout: 60_000 });
+  await page.evaluate(recordStreamLoads);
+  await clickButton(page, /^Kuzey News/);
+  await expectVideoFrame(page, { x: 408, y: 60, width: 592, height: 333 });
+
+  await clickButton(page, 'Full screen');
+  await expectVideoFrame(page, { width: 1024, height: 768 });
+  await clickButton(page, 'Exit full screen');
+  await page.setViewportSize({ width: 320, height: 768 });
+  await expectVideoFrame(page, { width: 85, height: 48 });
+  await page.setViewportSize({ width: 1024, height: 768 });
+  await clickButton(page, 'Guide');
+
+  await expectVideoFrame(page, { x: 716, y: 60, width: 284, height: 160 });
+  await expectVideoToAdvance(page);
+  expect(await page.evaluate(() => window.streamUrls)).toHaveLength(1);
+});

@@ -27,10 +27,14 @@ const TEXTS_JSON = JSON.stringify(Object.values(TEXTS_BY_AREA).flatMap(Object.va
  * Saves the current screen in each size and language, with alternating themes, as one image, and
  * checks its text. `prepare` runs for each variant, because a variant moves the scroll position.
  */
-export async function captureScreen(page, name, { sizes = PORTRAIT_SIZES, prepare } = {}) {
+export async function captureScreen(
+  page,
+  name,
+  { sizes = PORTRAIT_SIZES, languages, prepare } = {}
+) {
   await page.waitForTimeout(LOAD_DELAY_MS - LAYOUT_DELAY_MS);
   const images = [];
-  for (const variant of listVariants(sizes)) {
+  for (const variant of listVariants(sizes, languages)) {
     await applyVariant(page, variant);
     if (prepare) {
       await prepare(page);
@@ -50,9 +54,9 @@ export async function captureBothOrientations(page, name) {
   await captureScreen(page, `${name}-landscape`, { sizes: LANDSCAPE_SIZES });
 }
 
-function listVariants(sizes) {
+function listVariants(sizes, languages = LANGUAGES) {
   return sizes.flatMap((size, sizeIndex) =>
-    LANGUAGES.map((language, languageIndex) => ({
+    languages.map((language, languageIndex) => ({
       size,
       insets: getInsets(size),
       language,

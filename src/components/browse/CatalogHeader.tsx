@@ -7,6 +7,7 @@ import { useTranslator } from '~/i18n/useTranslator';
 import { CategoryChips } from '../categories/CategoryChips';
 import type { CategoryFilter } from '../categories/useCategoryFilter';
 import type { OwnListFilter } from '../categories/useOwnListFilter';
+import { useBreakpoint } from '../common/breakpoints';
 import { CompactButton } from '../common/CompactButton';
 import { DebouncedSearchField } from '../common/DebouncedSearchField';
 import { OfflineBanner } from '../common/OfflineBanner';
@@ -24,10 +25,23 @@ type Props = {
   onSearch: (search: string) => void;
 };
 
-/** Everything above the list of the Live, Movies and Series tabs. */
-export function CatalogHeader({ filter, ownLists, channelCount = 0, onSearch }: Props) {
+/** The title row of the Live, Movies and Series tabs. */
+export function CatalogHeader({ kind }: Pick<CategoryFilter, 'kind'>) {
+  const { t } = useTranslator();
+  return (
+    <ScreenHeader title={t(`common.${kind}`)}>
+      {kind === 'live' && <GuideButton />}
+      <HistoryButton />
+      <PlaylistButton />
+    </ScreenHeader>
+  );
+}
+
+/** The search field, the chips and the banners above a tab's list. */
+export function CatalogFilters({ filter, ownLists, channelCount = 0, onSearch }: Props) {
   const { t } = useTranslator();
   const { kind, selectedCategory } = filter;
+  const isCompact = useBreakpoint() === 'compact';
   useCountryOffer();
 
   function getSearchLabel(): string {
@@ -40,15 +54,12 @@ export function CatalogHeader({ filter, ownLists, channelCount = 0, onSearch }: 
 
   return (
     <>
-      <ScreenHeader title={t(`common.${kind}`)}>
-        {kind === 'live' && <GuideButton />}
-        <HistoryButton />
-        <PlaylistButton />
-      </ScreenHeader>
-      <View className="px-4 pb-1.5">
+      <View className="max-w-[768px] px-4 pb-1.5">
         <DebouncedSearchField label={getSearchLabel()} onSearch={onSearch} />
       </View>
-      <CategoryChips filter={filter} ownLists={ownLists} />
+      <View className={isCompact ? 'pr-0' : 'pr-4'}>
+        <CategoryChips filter={filter} ownLists={ownLists} />
+      </View>
       <OfflineBanner />
       <MissingSecretsBanner />
       <ReviewBanner />

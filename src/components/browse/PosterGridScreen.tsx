@@ -9,7 +9,7 @@ import { hidesWatched$, sortOrders$, type SortOrder } from '~/store/store-browsi
 import { joinCaption } from '~/utils/text';
 
 import { CatalogEmpty } from './CatalogEmpty';
-import { CatalogHeader } from './CatalogHeader';
+import { CatalogFilters, CatalogHeader } from './CatalogHeader';
 import { RankingRow } from './RankingRow';
 import { SearchEverywhereRow } from './SearchEverywhereRow';
 import { useTitleCounts } from './useTitleCounts';
@@ -56,7 +56,8 @@ export function PosterGridScreen({ kind }: { kind: 'movie' | 'series' }) {
 
   return (
     <>
-      <CatalogHeader filter={filter} onSearch={setSearch} />
+      <CatalogHeader kind={kind} />
+      <CatalogFilters filter={filter} onSearch={setSearch} />
       <PosterGrid
         // Each filter starts at the top of its list.
         key={[categoryId, search, sortOrder, hidesWatched].join()}

@@ -14,7 +14,7 @@ export function RankingScreen({ kind, sortOrder }: Ranking) {
   const { t } = useTranslator();
   const pages = useRankingPages({ kind, sortOrder });
   return (
-    <Screen>
+    <Screen isFullWidth>
       <TitleBar title={t(`catalog.ranking-${sortOrder}`)} />
       <OfflineBanner />
       <PosterGrid

@@ -1,6 +1,6 @@
 import { LegendList, type LegendListProps, type LegendListRef } from '@legendapp/list/react-native';
 import { useScrollToTop } from 'expo-router';
-import { use, useRef, type ReactElement, type RefObject } from 'react';
+import { use, useEffect, useRef, type ReactElement, type RefObject } from 'react';
 import { Platform, type ScrollViewProps } from 'react-native';
 
 import type { PagedItems } from '~/data/useCatalogQuery';
@@ -69,6 +69,7 @@ export function PagedList<Item extends { id: string }>({
   leftPadding = horizontalPadding,
   isEdgeToEdge = false,
   ref,
+  onScroll,
   ...listProps
 }: Props<Item>) {
   const paddingBottom = useScrollBottomPadding(isEdgeToEdge);
@@ -76,6 +77,14 @@ export function PagedList<Item extends { id: string }>({
   const defaultRef = useRef<LegendListRef>(null);
   const listRef = ref ?? defaultRef;
   useScrollToTop(listRef);
+
+  // Another column count puts other items at the same scroll offset.
+  const firstVisibleIndexRef = useRef(0);
+  useEffect(() => {
+    const index = firstVisibleIndexRef.current;
+    if (index > 0) void listRef.current?.scrollToIndex({ index, animated: false });
+  }, [listProps.numColumns, listRef]);
+
   return (
     <LegendList
       {...listProps}
@@ -83,6 +92,10 @@ export function PagedList<Item extends { id: string }>({
       data={pages.items}
       keyExtractor={getItemKey}
       recycleItems
+      onScroll={(event) => {
+        firstVisibleIndexRef.current = listRef.current?.getState().start ?? 0;
+        onScroll?.(event);
+      }}
       onEndReached={pages.loadNextPage}
       onEndReachedThreshold={2}
       {...(isEdgeToEdge ? {} : LIST_SCROLL_PROPS)}

@@ -8,12 +8,13 @@ import type { TitleDetails } from '~/iptv/titleDetails';
 import { useTheme } from '~/theme/ThemeProvider';
 import { joinCaption } from '~/utils/text';
 
+import { DetailPoster, useDetailLayout } from './DetailSidebar';
 import { TOP_BAR_HEIGHT } from './DetailTopBar';
 import { getCaptionLabel } from '../catalog/formatItemCaption';
 import { AppText } from '../common/AppText';
 import { Artwork } from '../common/Artwork';
+import { useBreakpoint } from '../common/breakpoints';
 import { Icon } from '../common/Icon';
-import { Poster } from '../common/Poster';
 import { useHasLargeText } from '../common/useTextScaleLayout';
 
 type Props = {
@@ -24,28 +25,42 @@ type Props = {
   lengthText: string | null;
 };
 
-const POSTER_OFFSET_ON_BACKDROP = 140;
+const SIZES = {
+  compact: { backdropHeight: 210, posterWidth: 104 },
+  medium: { backdropHeight: 300, posterWidth: 160 },
+  expanded: { backdropHeight: 250, posterWidth: 0 },
+};
+const BACKDROP_OVERLAP = 70;
 const MAX_GENRE_COUNT = 3;
 
 export function DetailHeading({ item, details, hasBackdrop, lengthText }: Props) {
   const { top } = useSafeAreaInsets();
+  const breakpoint = useBreakpoint();
+  const { backdropHeight, posterWidth } = SIZES[breakpoint];
+  const { hasSidebar } = useDetailLayout();
   const hasLargeText = useHasLargeText();
   const posterUrl = item.posterUrl ?? details?.posterUrl ?? null;
   const genreText = details?.genres.slice(0, MAX_GENRE_COUNT).join(', ') || item.categoryName;
   const caption = joinCaption([item.year ?? details?.year, lengthText]);
-  const paddingTop = top + (hasBackdrop ? POSTER_OFFSET_ON_BACKDROP : TOP_BAR_HEIGHT + 8);
+  const paddingTop = top + (hasBackdrop ? backdropHeight - BACKDROP_OVERLAP : TOP_BAR_HEIGHT + 8);
 
   return (
-    <View style={{ paddingTop }}>
-      {hasBackdrop && <Backdrop backdropUrl={details?.backdropUrl ?? null} posterUrl={posterUrl} />}
+    <View style={{ paddingTop, paddingBottom: hasSidebar ? 12 : 0 }}>
+      {hasBackdrop && (
+        <Backdrop
+          backdropUrl={details?.backdropUrl ?? null}
+          posterUrl={posterUrl}
+          height={top + backdropHeight}
+        />
+      )}
       <View className="flex-row gap-4 px-4">
-        <View className="w-[104px]">
-          <Poster title={item.title} posterUrl={posterUrl} />
-          <View className="absolute inset-x-0 top-0 aspect-[2/3] rounded-poster border border-border" />
-        </View>
+        {!hasSidebar && <DetailPoster item={item} details={details} width={posterWidth} />}
         {/* The padding prevents a long title from overlapping the backdrop. */}
         <View className={`flex-1 justify-end gap-1 ${hasBackdrop ? 'pt-11' : 'pt-0'}`}>
-          <AppText role="heading" variant="title" maxFontSizeMultiplier={1.3}>
+          <AppText
+            role="heading"
+            variant={breakpoint === 'compact' ? 'title' : 'largeTitle'}
+            maxFontSizeMultiplier={1.3}>
             {item.title}
           </AppText>
           <AppText variant="secondary" color="textMuted">
@@ -77,18 +92,17 @@ function Rating({ rating }: { rating: number }) {
   );
 }
 
-type BackdropProps = { backdropUrl: string | null; posterUrl: string | null };
+type BackdropProps = { backdropUrl: string | null; posterUrl: string | null; height: number };
 
-const HEIGHT_BELOW_STATUS_BAR = 210;
 const POSTER_BLUR_RADIUS = 40;
 const STATUS_BAR_SCRIM_COLORS = ['#00000099', '#00000000'] as const;
 
-/** Fills the top of its parent. The blurred poster is displayed until `backdropUrl` has loaded. */
-function Backdrop({ backdropUrl, posterUrl }: BackdropProps) {
+/** Fills the top of the screen. The blurred poster is displayed until `backdropUrl` has loaded. */
+function Backdrop({ backdropUrl, posterUrl, height }: BackdropProps) {
   const { colors } = useTheme();
-  const { top } = useSafeAreaInsets();
+  const { paddingLeft, paddingRight } = useDetailLayout();
   return (
-    <View className="absolute inset-x-0 top-0" style={{ height: top + HEIGHT_BELOW_STATUS_BAR }}>
+    <View className="absolute top-0" style={{ height, left: -paddingLeft, right: -paddingRight }}>
       <Artwork url={posterUrl} blurRadius={POSTER_BLUR_RADIUS} className="size-full">
         <View className="size-full bg-primary opacity-30" />
       </Artwork>

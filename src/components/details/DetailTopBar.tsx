@@ -10,6 +10,7 @@ import { ThemeProvider, useTheme } from '~/theme/ThemeProvider';
 
 import { FavoriteButton } from '../catalog/FavoriteButton';
 import { AppText } from '../common/AppText';
+import { useExtraMargin } from '../common/breakpoints';
 import { IconButton } from '../common/IconButton';
 import { goBack } from '../navigation/goBack';
 
@@ -22,11 +23,12 @@ export function DetailTopBar({ item, hasBackdrop, isScrolled }: Props) {
   const { t } = useTranslator();
   const { mode, palette, colors } = useTheme();
   const { top } = useSafeAreaInsets();
+  const paddingHorizontal = useExtraMargin();
   const isOverArtwork = hasBackdrop && !isScrolled;
   const buttonBackground = isOverArtwork ? 'scrim' : 'surface';
 
   return (
-    <View className="absolute inset-x-0 top-0 z-10" style={{ paddingTop: top }}>
+    <View className="absolute inset-x-0 top-0 z-10" style={{ paddingTop: top, paddingHorizontal }}>
       <Stack.Screen
         options={{ statusBarStyle: isOverArtwork || mode === 'dark' ? 'light' : 'dark' }}
       />

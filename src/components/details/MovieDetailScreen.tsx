@@ -15,6 +15,7 @@ import { joinCaption } from '~/utils/text';
 
 import { DetailHeading } from './DetailHeading';
 import { DetailSections } from './DetailSections';
+import { DetailSidebar, useDetailLayout } from './DetailSidebar';
 import { DetailTopBar, TOP_BAR_HEIGHT } from './DetailTopBar';
 import { ItemFallback } from './ItemFallback';
 import { PlayActions } from './PlayActions';
@@ -54,6 +55,20 @@ function MovieDetail({ movie, versions }: { movie: Movie; versions: Movie[] }) {
   const entry = useHistoryEntry(describeItem(movie)).data ?? null;
   const { isScrolled, onScroll } = useIsScrolled();
   const paddingBottom = useScrollBottomPadding(true);
+  const { hasSidebar, paddingLeft, paddingRight } = useDetailLayout();
+  const actions = (
+    <>
+      <VersionChips versions={versions} selectedId={movie.id} />
+      <PlayActions
+        label={getPlayLabel(translator, entry)}
+        itemType="movie"
+        itemId={movie.id}
+        progress={getResumableProgress(entry)}
+        trailerKey={details?.trailerKey}>
+        <MovieDownloadButton movie={movie} />
+      </PlayActions>
+    </>
+  );
 
   return (
     <View className="flex-1 bg-background">
@@ -61,12 +76,12 @@ function MovieDetail({ movie, versions }: { movie: Movie; versions: Movie[] }) {
       <ScrollView
         onScroll={onScroll}
         scrollEventThrottle={16}
-        contentContainerStyle={{ paddingBottom }}>
-        {hasBackdrop ? (
+        contentContainerStyle={{ paddingLeft, paddingRight, paddingBottom }}>
+        {hasBackdrop || hasSidebar ? (
           <DetailHeading
             item={movie}
             details={details}
-            hasBackdrop
+            hasBackdrop={hasBackdrop}
             lengthText={
               details?.durationSec ? translator.formatDuration(details.durationSec) : null
             }
@@ -74,21 +89,18 @@ function MovieDetail({ movie, versions }: { movie: Movie; versions: Movie[] }) {
         ) : (
           <PosterHeading movie={movie} />
         )}
-        <VersionChips versions={versions} selectedId={movie.id} />
-        <PlayActions
-          label={getPlayLabel(translator, entry)}
-          itemType="movie"
-          itemId={movie.id}
-          progress={getResumableProgress(entry)}
-          trailerKey={details?.trailerKey}>
-          <MovieDownloadButton movie={movie} />
-        </PlayActions>
+        {!hasSidebar && actions}
         <OfflineBanner />
         {details?.synopsis ? (
           <Synopsis text={details.synopsis} collapsedLength={COLLAPSED_SYNOPSIS_LENGTH} />
         ) : null}
         {details && <DetailSections item={movie} details={details} />}
       </ScrollView>
+      {hasSidebar && (
+        <DetailSidebar item={movie} details={details}>
+          {actions}
+        </DetailSidebar>
+      )}
     </View>
   );
 }

@@ -36,7 +36,7 @@ export function PlayActions({ label, itemType, itemId, progress, trailerKey, chi
   }
 
   return (
-    <View className={`px-4 pt-4 ${description ? 'pb-0' : 'pb-3'}`}>
+    <View className={`max-w-[592px] px-4 pt-4 ${description ? 'pb-0' : 'pb-3'}`}>
       <View className="flex-row flex-wrap gap-2">
         <View className={children ? 'w-full' : 'max-w-full grow-[99]'}>
           {itemId === null ? (

@@ -18,6 +18,7 @@ import type { SeriesProgress } from '~/playback/seriesProgress';
 import { ActionMenu, type Menu } from './ActionMenu';
 import { DetailHeading } from './DetailHeading';
 import { DetailSections } from './DetailSections';
+import { DetailSidebar, useDetailLayout } from './DetailSidebar';
 import { DetailTopBar } from './DetailTopBar';
 import { EPISODE_CELL_HEIGHT, EpisodeCell } from './EpisodeCell';
 import { ItemFallback } from './ItemFallback';
@@ -69,6 +70,7 @@ function SeriesDetail({ series, versions }: { series: Series; versions: Series[]
   const pages = useEpisodePages(series.id, selection?.season, selection?.startNumber);
   const tmdbEpisodes = useTmdbEpisodes(details?.tmdbId, selection?.season);
   const { isScrolled, onScroll } = useIsScrolled();
+  const { hasSidebar, paddingLeft, paddingRight } = useDetailLayout();
   const [menu, setMenu] = useState<Menu | null>(null);
   const undoState = useUndoState();
   const saveMarks = useWatchedMarks(series, undoState.setOffer);
@@ -105,6 +107,20 @@ function SeriesDetail({ series, versions }: { series: Series; versions: Series[]
   const error = progressQuery.error ?? pages.error;
   const hasNoEpisodes =
     !progressQuery.isFetching && (error !== null || progress?.episodes.length === 0);
+  const actions = (
+    <>
+      <VersionChips versions={versions} selectedId={series.id} />
+      {!hasNoEpisodes && (
+        <PlayActions
+          label={getPlayLabel(translator, progress)}
+          itemType="episode"
+          itemId={progress && (progress.currentEpisode?.id ?? null)}
+          progress={progress?.currentEpisode?.progress ?? null}
+          trailerKey={details?.trailerKey}
+        />
+      )}
+    </>
+  );
   const header = (
     <View>
       <DetailHeading
@@ -113,20 +129,11 @@ function SeriesDetail({ series, versions }: { series: Series; versions: Series[]
         hasBackdrop={hasBackdrop}
         lengthText={formatSeasonCount(translator, progress)}
       />
-      <VersionChips versions={versions} selectedId={series.id} />
+      {!hasSidebar && actions}
       {hasNoEpisodes ? (
         <MissingEpisodes error={error} onRetry={refetchSeries} />
       ) : (
-        <>
-          <PlayActions
-            label={getPlayLabel(translator, progress)}
-            itemType="episode"
-            itemId={progress && (progress.currentEpisode?.id ?? null)}
-            progress={progress?.currentEpisode?.progress ?? null}
-            trailerKey={details?.trailerKey}
-          />
-          <OfflineBanner />
-        </>
+        <OfflineBanner />
       )}
       {details?.synopsis ? (
         <Synopsis text={details.synopsis} collapsedLength={COLLAPSED_SYNOPSIS_LENGTH} />
@@ -156,6 +163,8 @@ function SeriesDetail({ series, versions }: { series: Series; versions: Series[]
       <DetailTopBar item={series} hasBackdrop={hasBackdrop} isScrolled={isScrolled} />
       <PagedList
         isEdgeToEdge
+        horizontalPadding={paddingRight}
+        leftPadding={paddingLeft}
         pages={pages}
         estimatedItemSize={EPISODE_CELL_HEIGHT}
         renderItem={renderEpisode}
@@ -166,6 +175,11 @@ function SeriesDetail({ series, versions }: { series: Series; versions: Series[]
         ListEmptyComponent={hasNoEpisodes ? null : <EpisodeSkeleton />}
         ListFooterComponent={details && <DetailSections item={series} details={details} />}
       />
+      {hasSidebar && (
+        <DetailSidebar item={series} details={details}>
+          {actions}
+        </DetailSidebar>
+      )}
       <UndoBar {...undoState} />
       {menu && <ActionMenu menu={menu} onClose={() => setMenu(null)} />}
     </View>

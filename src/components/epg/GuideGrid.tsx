@@ -2,7 +2,7 @@ import { LegendList } from '@legendapp/list/react-native';
 import { router } from 'expo-router';
 import inRange from 'lodash/inRange';
 import range from 'lodash/range';
-import { useCallback, useMemo } from 'react';
+import { useCallback, useMemo, useState, type ReactNode } from 'react';
 import { Animated, Platform, View } from 'react-native';
 
 import type { PagedItems } from '~/data/useCatalogQuery';
@@ -23,6 +23,7 @@ import {
   type GuideLayout,
 } from './guideLayout';
 import { GuideRow } from './GuideRow';
+import { SelectedProgramme, SelectionContext, type ProgrammeSelection } from './SelectedProgramme';
 import { useGuideScroll, type GuideViewport } from './useGuideScroll';
 import { CatalogEmpty } from '../browse/CatalogEmpty';
 import { OwnListEmpty } from '../browse/OwnListEmpty';
@@ -34,14 +35,17 @@ import { useCategoryFilter } from '../categories/useCategoryFilter';
 import { useOwnListFilter } from '../categories/useOwnListFilter';
 import { AppPressable } from '../common/AppPressable';
 import { AppText } from '../common/AppText';
+import { GUIDE_HEADER_HEIGHT, useBreakpoint } from '../common/breakpoints';
 import { CompactButton } from '../common/CompactButton';
 import { Icon } from '../common/Icon';
+import { IconButton } from '../common/IconButton';
 import { OfflineBanner } from '../common/OfflineBanner';
 import { ScrollingStatus } from '../common/ScrollingStatus';
 import { RowSkeleton } from '../common/Skeleton';
 import { TitleBar } from '../common/TitleBar';
 import { useScrollBottomPadding } from '../common/useScrollBottomPadding';
-import { ChannelListContext } from '../navigation/usePlayChannel';
+import { goBack } from '../navigation/goBack';
+import { ChannelListContext, PlayInPaneContext, usePlayInPane } from '../navigation/usePlayChannel';
 
 /** A vertical list inside a horizontal scroll view. Both scroll natively. */
 export function GuideGrid({ geometry }: { geometry: GuideGeometry }) {
@@ -57,17 +61,21 @@ export function GuideGrid({ geometry }: { geometry: GuideGeometry }) {
   const offersTonight =
     isNowVisible && includesTime(viewport.renderedRange, nowSec) && nowSec < tonightSec;
   const hasRows = channels.pages.items.length > 0;
+  const isExpanded = useBreakpoint() === 'expanded';
+  const playInPane = usePlayInPane();
+  const [selection, setSelection] = useState<ProgrammeSelection | null>(null);
+  const selectionState = useMemo(() => ({ selection, setSelection }), [selection]);
 
   return (
     <ChannelListContext value={channels.channelList}>
-      <TitleBar title={t('epg.guide')}>
+      <GuideHeader chips={<CategoryChips filter={filter} ownLists={ownLists} />}>
         <CompactButton
           variant="soft"
           label={t(offersTonight ? 'epg.tonight' : 'epg.now')}
           onPress={() => scrollToTime(offersTonight ? tonightSec : getNowSec())}
         />
-      </TitleBar>
-      <CategoryChips filter={filter} ownLists={ownLists} />
+      </GuideHeader>
+      {isExpanded && <SelectedProgramme channels={channels.pages.items} selection={selection} />}
       <OfflineBanner />
       <View className="flex-1">
         <Animated.ScrollView
@@ -83,12 +91,16 @@ export function GuideGrid({ geometry }: { geometry: GuideGeometry }) {
             <TimeRuler viewport={viewport} nowSec={nowSec} />
             {hasRows && (
               <ChannelCodesProvider channels={channels.pages.items}>
-                <GuideRows
-                  key={channels.listKey}
-                  pages={channels.pages}
-                  viewport={viewport}
-                  nowSec={nowSec}
-                />
+                <PlayInPaneContext value={isExpanded ? playInPane : null}>
+                  <SelectionContext value={isExpanded ? selectionState : null}>
+                    <GuideRows
+                      key={channels.listKey}
+                      pages={channels.pages}
+                      viewport={viewport}
+                      nowSec={nowSec}
+                    />
+                  </SelectionContext>
+                </PlayInPaneContext>
               </ChannelCodesProvider>
             )}
           </View>
@@ -101,6 +113,28 @@ export function GuideGrid({ geometry }: { geometry: GuideGeometry }) {
         )}
       </View>
     </ChannelListContext>
+  );
+}
+
+/** `children` is the trailing control. A wide window has room for `chips` in the title's row. */
+function GuideHeader({ chips, children }: { chips: ReactNode; children: ReactNode }) {
+  const { t } = useTranslator();
+  if (useBreakpoint() === 'compact')
+    return (
+      <>
+        <TitleBar title={t('epg.guide')}>{children}</TitleBar>
+        {chips}
+      </>
+    );
+  return (
+    <View className="flex-row items-center gap-3 px-4" style={{ height: GUIDE_HEADER_HEIGHT }}>
+      <IconButton icon="chevron-back" label={t('common.back')} onPress={goBack} />
+      <AppText role="heading" variant="title">
+        {t('epg.guide')}
+      </AppText>
+      <View className="flex-1">{chips}</View>
+      {children}
+    </View>
   );
 }
 

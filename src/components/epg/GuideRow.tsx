@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { memo } from 'react';
-import { Animated, useWindowDimensions, View, type ViewStyle } from 'react-native';
+import { Animated, View, type ViewStyle } from 'react-native';
 
 import { useHasGuideChannels, useProgrammes } from '~/data/query.epg';
 import { useArchiveVersion } from '~/data/query.playback';
@@ -14,7 +14,7 @@ import { joinCaption } from '~/utils/text';
 import { GuideCell } from './GuideCell';
 import { getQueryRange, listGaps, type GuideGeometry } from './guideLayout';
 import { ProgrammeCell } from './ProgrammeCell';
-import type { GuideViewport } from './useGuideScroll';
+import { useGridWidth, type GuideViewport } from './useGuideScroll';
 import { Badge, useChannelBadges } from '../catalog/ChannelBadges';
 import { useFavoriteToggle } from '../catalog/useFavoriteToggle';
 import { AppPressable, type AppPressableProps } from '../common/AppPressable';
@@ -91,7 +91,7 @@ type EmptyRowCellProps = CellProps & { isLoading: boolean; isUnmatched: boolean 
 
 function EmptyRowCell({ channel, geometry, scrollX, isLoading, isUnmatched }: EmptyRowCellProps) {
   const { t } = useTranslator();
-  const { width } = useWindowDimensions();
+  const width = useGridWidth();
   const { channelColumnWidth, cellGap } = geometry.layout;
   const canChoose = useHasGuideChannels() && isUnmatched;
   const playChannel = usePlayChannel(channel.id);
@@ -124,30 +124,37 @@ const GuideChannelCell = memo(function GuideChannelCell({ channel, geometry, scr
   const { actionLabel, toggleFavorite } = useFavoriteToggle(describeItem(channel), {
     showsConfirmation: true,
   });
+  const { channelColumnWidth, hasNameBesideLogo } = geometry.layout;
   const { code } = useChannelBadges(channel);
   const playChannel = usePlayChannel(channel.id);
   return (
     <PinnedButton
       scrollX={scrollX}
-      style={{ left: 0, width: geometry.layout.channelColumnWidth, zIndex: 1 }}
+      style={{ left: 0, width: channelColumnWidth, zIndex: 1 }}
       aria-label={joinCaption([channel.name, code])}
       accessibilityActions={[{ name: 'longpress', label: actionLabel }]}
       onAccessibilityAction={toggleFavorite}
       onPress={playChannel}
       onLongPress={toggleFavorite}
       pressedClassName="active:bg-surface"
-      className="flex-1 items-center justify-center gap-0.5 bg-background px-1">
+      className={`flex-1 items-center bg-background ${hasNameBesideLogo ? 'flex-row gap-2.5 pl-4 pr-2' : 'justify-center gap-0.5 px-1'}`}>
       <View className="flex-row items-center gap-1">
         <ChannelLogo
           name={channel.name}
           logoUrl={channel.logoUrl}
-          className="size-8 rounded-thumbnail"
+          className={hasNameBesideLogo ? 'size-11 rounded-still' : 'size-8 rounded-thumbnail'}
         />
         {code !== null && <Badge label={code} />}
       </View>
-      <AppText variant="caption" color="textMuted" numberOfLines={2} className="text-center">
-        {channel.name}
-      </AppText>
+      {hasNameBesideLogo ? (
+        <AppText variant="label" numberOfLines={2} className="flex-1">
+          {channel.name}
+        </AppText>
+      ) : (
+        <AppText variant="caption" color="textMuted" numberOfLines={2} className="text-center">
+          {channel.name}
+        </AppText>
+      )}
     </PinnedButton>
   );
 });

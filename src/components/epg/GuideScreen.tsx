@@ -7,8 +7,9 @@ import { useTranslator } from '~/i18n/useTranslator';
 import { getNowSec } from '~/iptv/xmltv/programmes';
 
 import { GuideGrid } from './GuideGrid';
-import { getTimeline, MAX_FONT_SCALE, PHONE_LAYOUT } from './guideLayout';
+import { EXPANDED_LAYOUT, getTimeline, MAX_FONT_SCALE, PHONE_LAYOUT } from './guideLayout';
 import { MaxFontScaleContext } from '../common/AppText';
+import { useBreakpoint } from '../common/breakpoints';
 import { PillButton } from '../common/PillButton';
 import { ReadError } from '../common/ReadError';
 import { Screen } from '../common/Screen';
@@ -24,9 +25,10 @@ export function GuideScreen() {
   const hasGuide = useHasGuide();
   const { data: guideRange = null, status, refetch } = useGuideRange();
   const [openedAtSec] = useState(getNowSec);
+  const layout = useBreakpoint() === 'expanded' ? EXPANDED_LAYOUT : PHONE_LAYOUT;
   const geometry = useMemo(
-    () => ({ layout: PHONE_LAYOUT, timeline: getTimeline(guideRange, openedAtSec) }),
-    [guideRange, openedAtSec]
+    () => ({ layout, timeline: getTimeline(guideRange, openedAtSec) }),
+    [layout, guideRange, openedAtSec]
   );
 
   if (hasGuide) {

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { memo } from 'react';
+import { memo, use } from 'react';
 import { View, type Animated } from 'react-native';
 
 import type { LiveChannel } from '~/db/catalog/items';
@@ -11,6 +11,7 @@ import { joinCaption } from '~/utils/text';
 import { formatClockTime, formatTimeRange } from './formatGuideTime';
 import { GuideCell, type CellSize } from './GuideCell';
 import type { GuideGeometry } from './guideLayout';
+import { SelectionContext } from './SelectedProgramme';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 import { getProgrammeHref } from '../navigation/hrefs';
@@ -44,6 +45,15 @@ export const ProgrammeCell = memo(function ProgrammeCell({
   const canReplay = !isCurrent && isInArchive(archiveVersion, programme, nowSec);
   const playChannel = usePlayChannel(channel.id);
   const openDetails = () => router.navigate(getProgrammeHref(channel.id, startSec));
+  const selectionState = use(SelectionContext);
+  const selection = selectionState?.selection;
+  const isSelected = selection?.channelId === channel.id && selection.startSec === startSec;
+
+  function handlePress(): void {
+    selectionState?.setSelection({ channelId: channel.id, startSec });
+    if (isCurrent) playChannel();
+    else if (!selectionState) openDetails();
+  }
 
   function renderContent(size: CellSize) {
     const color = isCurrent ? 'primary' : 'textMuted';
@@ -72,7 +82,8 @@ export const ProgrammeCell = memo(function ProgrammeCell({
       scrollX={scrollX}
       elapsedEndSec={isCurrent ? nowSec : undefined}
       renderContent={renderContent}
-      className={isCurrent ? 'bg-primarySoft' : 'bg-surface'}
+      className={`border-primary ${isCurrent ? 'bg-primarySoft' : 'bg-surface'} ${isSelected ? 'border-2' : 'border-0'}`}
+      aria-selected={isSelected}
       aria-label={joinCaption([
         title,
         channel.name,
@@ -83,7 +94,7 @@ export const ProgrammeCell = memo(function ProgrammeCell({
       ])}
       accessibilityActions={[{ name: 'longpress', label: t('epg.details') }]}
       onAccessibilityAction={openDetails}
-      onPress={isCurrent ? playChannel : openDetails}
+      onPress={handlePress}
       onLongPress={openDetails}
     />
   );

@@ -8,7 +8,12 @@ import { useArchiveVersion } from '~/data/query.playback';
 import { useClock } from '~/data/useClock';
 import type { LiveChannel } from '~/db/catalog/items';
 import { useTranslator } from '~/i18n/useTranslator';
-import { DAY_SEC, includesTime, type ProgrammeDetails } from '~/iptv/xmltv/programmes';
+import {
+  DAY_SEC,
+  includesTime,
+  type ProgrammeDetails,
+  type TimeRange,
+} from '~/iptv/xmltv/programmes';
 import { isInArchive } from '~/playback/catchup';
 import { joinCaption } from '~/utils/text';
 
@@ -127,6 +132,15 @@ function ProgrammeFallback({ query }: { query: UseQueryResult }) {
   );
 }
 
+/** A running programme starts over, and a finished one resumes. */
+export function getCatchupStart(programme: TimeRange, nowSec: number): PlayerStart {
+  return {
+    catchupStartSec: programme.startSec,
+    catchupDurationSec: programme.endSec - programme.startSec,
+    ...(includesTime(programme, nowSec) && { startSec: 0 }),
+  };
+}
+
 type ProgrammeActionsProps = { channel: LiveChannel; programme: ProgrammeDetails; nowSec: number };
 
 function ProgrammeActions({ channel, programme, nowSec }: ProgrammeActionsProps) {
@@ -151,13 +165,7 @@ function ProgrammeActions({ channel, programme, nowSec }: ProgrammeActionsProps)
           variant={isCurrent ? 'soft' : 'primary'}
           icon={isCurrent ? 'play-skip-back' : 'play'}
           label={t(isCurrent ? 'epg.startOver' : 'epg.replay')}
-          onPress={() =>
-            openPlayer({
-              catchupStartSec: startSec,
-              catchupDurationSec: endSec - startSec,
-              ...(isCurrent && { startSec: 0 }),
-            })
-          }
+          onPress={() => openPlayer(getCatchupStart(programme, nowSec))}
         />
       )}
       <PillButton

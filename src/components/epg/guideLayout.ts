@@ -17,6 +17,7 @@ export type GuideLayout = {
   channelColumnWidth: number;
   rulerHeight: number;
   cellGap: number;
+  hasNameBesideLogo: boolean;
 };
 
 /** Everything that converts between times and positions. */
@@ -28,6 +29,15 @@ export const PHONE_LAYOUT: GuideLayout = {
   channelColumnWidth: 96,
   rulerHeight: 44,
   cellGap: 4,
+  hasNameBesideLogo: false,
+};
+
+export const EXPANDED_LAYOUT: GuideLayout = {
+  ...PHONE_LAYOUT,
+  pointsPerMinute: 5,
+  rowHeight: 64,
+  channelColumnWidth: 200,
+  hasNameBesideLogo: true,
 };
 
 export const MAX_FONT_SCALE = 1.3;

@@ -1,5 +1,13 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import { useEffect, useEffectEvent, useMemo, useRef, useState, type RefObject } from 'react';
+import {
+  useEffect,
+  useEffectEvent,
+  useLayoutEffect,
+  useMemo,
+  useRef,
+  useState,
+  type RefObject,
+} from 'react';
 import {
   Animated,
   useWindowDimensions,
@@ -8,6 +16,7 @@ import {
   type ScrollViewInstance,
   type ScrollViewProps,
 } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { getNowSec, type TimeRange } from '~/iptv/xmltv/programmes';
 
@@ -18,6 +27,7 @@ import {
   isTimeVisible,
   type GuideGeometry,
 } from './guideLayout';
+import { useExtraMargin } from '../common/breakpoints';
 
 /** The horizontal state that the ruler and every row share. */
 export type GuideViewport = {
@@ -37,15 +47,22 @@ type GuideScroll = {
   scrollToTime: (timeSec: number) => void;
 };
 
+/** Returns the width that `Screen` leaves the grid, between the side safe areas. */
+export function useGridWidth(): number {
+  const { left, right } = useSafeAreaInsets();
+  const extraMargin = useExtraMargin();
+  return useWindowDimensions().width - Math.max(left, extraMargin) - Math.max(right, extraMargin);
+}
+
 /**
  * Starts at the current time, and scrolls to each new `timeSec`. The native driver moves the pinned
  * views in the frame of the scroll, which Reanimated does not while React commits new cells.
  */
 export function useGuideScroll(geometry: GuideGeometry): GuideScroll {
-  const { width } = useWindowDimensions();
+  const width = useGridWidth();
   const ref = useRef<ScrollViewInstance>(null);
-  const hasContentSize = useRef(false);
   const [initialOffset] = useState(() => getScrollOffset(geometry, getNowSec()));
+  const pendingOffsetRef = useRef<number | null>(initialOffset);
   const [scrollX] = useState(() => new Animated.Value(initialOffset));
   const [slotStartSec, setSlotStartSec] = useState(getSlotStartSec(geometry, initialOffset));
   const [isNowVisible, setIsNowVisible] = useState(true);
@@ -78,9 +95,15 @@ export function useGuideScroll(geometry: GuideGeometry): GuideScroll {
   const scrollToTime = (timeSec: number) => scrollToOffset(getScrollOffset(geometry, timeSec));
   useRequestedTime(scrollToTime);
 
+  // Another layout has another scale, so the same time needs a new offset.
+  const requestSlotOffset = useEffectEvent(() => {
+    pendingOffsetRef.current ??= getScrollOffset(geometry, slotStartSec);
+  });
+  useLayoutEffect(() => requestSlotOffset(), [geometry.layout]);
+
   function onContentSizeChange(): void {
-    if (!hasContentSize.current) scrollToOffset(initialOffset);
-    hasContentSize.current = true;
+    if (pendingOffsetRef.current !== null) scrollToOffset(pendingOffsetRef.current);
+    pendingOffsetRef.current = null;
   }
 
   return {

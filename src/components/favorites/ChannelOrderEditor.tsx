@@ -39,7 +39,7 @@ export function ChannelOrderEditor({ namedList, onFooterLayout }: Props) {
   const marginBottom = usePinnedBottomOffset();
   return (
     <>
-      <View className="flex-1 overflow-hidden">
+      <View className="max-w-[592px] flex-1 overflow-hidden">
         {query.isPending && <RowSkeleton />}
         {query.isError && (
           <ScrollingStatus>
@@ -49,7 +49,7 @@ export function ChannelOrderEditor({ namedList, onFooterLayout }: Props) {
         {query.isSuccess && <SortableChannels namedList={namedList} storedChannels={query.data} />}
       </View>
       <View
-        className="px-4 pt-2"
+        className="max-w-[592px] px-4 pt-2"
         style={{ marginBottom }}
         onLayout={({ nativeEvent }) => onFooterLayout(nativeEvent.layout.height)}>
         <PillButton

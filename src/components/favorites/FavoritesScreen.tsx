@@ -49,7 +49,7 @@ export function FavoritesScreen() {
           </>
         )}
       </ScreenHeader>
-      <View className="px-4 pb-2">
+      <View className="max-w-[592px] px-4 pb-2">
         <SegmentPicker
           label={t('common.favorites')}
           options={CONTENT_KINDS.map((value) => ({ value, label: t(`common.${value}`) }))}

@@ -1,23 +1,30 @@
-import { useState } from 'react';
+import { use, useState, type ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { useHasCurrentGuide } from '~/data/query.epg';
 import { useAllCount } from '~/data/query.items';
 import { useActivePlaylist } from '~/data/query.playlists';
+import { livePaneTop$ } from '~/store/store-layout';
 
 import { ChannelList } from './ChannelList';
 import { ChannelRow } from './ChannelRow';
 import { CatalogEmpty } from '../browse/CatalogEmpty';
-import { CatalogHeader } from '../browse/CatalogHeader';
+import { CatalogFilters, CatalogHeader } from '../browse/CatalogHeader';
 import { OwnListEmpty } from '../browse/OwnListEmpty';
 import { SearchEverywhereRow } from '../browse/SearchEverywhereRow';
 import { useChannelRows } from '../browse/useChannelRows';
 import { useCategoryFilter } from '../categories/useCategoryFilter';
 import { useOwnListFilter } from '../categories/useOwnListFilter';
-import { ChannelListContext } from '../navigation/usePlayChannel';
+import { LIVE_LIST_WIDTH, useBreakpoint } from '../common/breakpoints';
+import { MiniPlayerInsetContext } from '../common/MiniPlayerInsetContext';
+import { usePinnedBottomOffset } from '../common/useScrollBottomPadding';
+import { VideoPlaceholder } from '../common/VideoPlaceholder';
+import { ChannelListContext, PlayInPaneContext, usePlayInPane } from '../navigation/usePlayChannel';
 import { GuideFailureBanner } from '../playlists/GuideFailureBanner';
 
 export function LiveScreen() {
   const [search, setSearch] = useState('');
+  const hasPane = useBreakpoint() === 'expanded';
   const filter = useCategoryFilter('live');
   const ownLists = useOwnListFilter();
   const { pages, channelList, listKey } = useChannelRows(filter, ownLists, search);
@@ -27,26 +34,57 @@ export function LiveScreen() {
 
   return (
     <ChannelListContext value={channelList}>
-      <CatalogHeader
-        filter={filter}
-        ownLists={ownLists}
-        channelCount={channelCount}
-        onSearch={setSearch}
-      />
-      <ChannelList
-        key={listKey}
-        pages={pages}
-        renderChannel={(channel) => <ChannelRow channel={channel} search={search} />}
-        header={search === '' ? <MissingGuideBanner /> : <SearchEverywhereRow query={search} />}
-        emptyState={
-          ownList && search === '' ? (
-            <OwnListEmpty list={ownList} />
-          ) : (
-            <CatalogEmpty kind="live" search={search} />
-          )
-        }
-      />
+      <CatalogHeader kind="live" />
+      <PaneLayout hasPane={hasPane}>
+        <CatalogFilters
+          filter={filter}
+          ownLists={ownLists}
+          channelCount={channelCount}
+          onSearch={setSearch}
+        />
+        <ChannelList
+          key={listKey}
+          isSingleColumn={hasPane}
+          pages={pages}
+          renderChannel={(channel) => <ChannelRow channel={channel} search={search} />}
+          header={search === '' ? <MissingGuideBanner /> : <SearchEverywhereRow query={search} />}
+          emptyState={
+            ownList && search === '' ? (
+              <OwnListEmpty list={ownList} />
+            ) : (
+              <CatalogEmpty kind="live" search={search} />
+            )
+          }
+        />
+      </PaneLayout>
     </ChannelListContext>
+  );
+}
+
+/** Puts the video pane beside `children`, which stay mounted when it appears. */
+function PaneLayout({ hasPane, children }: { hasPane: boolean; children: ReactNode }) {
+  const playInPane = usePlayInPane();
+  const miniPlayerInset = use(MiniPlayerInsetContext);
+  return (
+    <MiniPlayerInsetContext value={hasPane ? 0 : miniPlayerInset}>
+      <View
+        className="flex-1 flex-row"
+        onLayout={({ nativeEvent }) => livePaneTop$.set(nativeEvent.layout.y)}>
+        <View style={{ width: hasPane ? LIVE_LIST_WIDTH : '100%' }}>
+          <PlayInPaneContext value={hasPane ? playInPane : null}>{children}</PlayInPaneContext>
+        </View>
+        {hasPane && <EmptyPane />}
+      </View>
+    </MiniPlayerInsetContext>
+  );
+}
+
+function EmptyPane() {
+  const paddingBottom = usePinnedBottomOffset();
+  return (
+    <View className="flex-1 pr-4" style={{ paddingBottom }}>
+      <VideoPlaceholder />
+    </View>
   );
 }
 

@@ -15,6 +15,7 @@ import { createErrorLogger } from '~/utils/diagnostics';
 
 import { PinKeypad } from './PinKeypad';
 import { AppText } from '../common/AppText';
+import { useBreakpoint } from '../common/breakpoints';
 import { IconBadge } from '../common/IconBadge';
 import { useAnnouncement } from '../common/useAnnouncement';
 import { useScrollBottomPadding } from '../common/useScrollBottomPadding';
@@ -60,8 +61,7 @@ export function PinEntry({
   const isSubmitting = digits.length === PIN_LENGTH;
   const hasCompactKeys = height < MIN_REGULAR_WINDOW_HEIGHT;
   const hasBadge = !useIsCompactHeight(MIN_REGULAR_WINDOW_HEIGHT);
-  // The Player is the only screen that rotates, and its gate rotates with it.
-  const isLandscape = width > height;
+  const isSideBySide = useBreakpoint() !== 'expanded' && width > height;
 
   // The message of a lockout changes every second.
   useAnnouncement(isLockedOut ? title : (errorMessage ?? title));
@@ -91,8 +91,8 @@ export function PinEntry({
       contentInsetAdjustmentBehavior="automatic"
       contentContainerStyle={{ paddingHorizontal: 16, paddingBottom }}>
       <View
-        className={`items-center ${isLandscape ? 'flex-row px-8' : ''} ${hasCompactKeys ? 'gap-2' : 'gap-5'}`}>
-        <View className={`items-center gap-1 ${isLandscape ? 'flex-1' : ''}`}>
+        className={`items-center ${isSideBySide ? 'flex-row px-8' : ''} ${hasCompactKeys ? 'gap-2' : 'gap-5'}`}>
+        <View className={`items-center gap-1 ${isSideBySide ? 'flex-1' : ''}`}>
           {hasBadge && (
             <IconBadge
               icon={isLockedOut ? 'hourglass-outline' : 'lock-closed'}
@@ -114,7 +114,7 @@ export function PinEntry({
             className="min-h-5 text-center">
             {errorMessage}
           </AppText>
-          {isLandscape && children}
+          {isSideBySide && children}
         </View>
         <PinKeypad
           keySize={hasCompactKeys ? COMPACT_KEY_SIZE : REGULAR_KEY_SIZE}
@@ -122,7 +122,7 @@ export function PinEntry({
           onDigit={appendDigit}
           onDelete={deleteDigit}
         />
-        {!isLandscape && children}
+        {!isSideBySide && children}
       </View>
     </ScrollView>
   );

@@ -27,7 +27,7 @@ export function PersonScreen({ id, name }: PersonLookup) {
   }
 
   return (
-    <Screen>
+    <Screen isFullWidth>
       <TitleBar title={person?.name ?? name} />
       {renderBody()}
     </Screen>

@@ -30,7 +30,7 @@ export function GestureSurface({ controls }: { controls: ControlsVisibility }) {
   const { t } = useTranslator();
   const { panelName, setPanelName } = usePlayerHost();
   const playback = usePlaybackController();
-  const { width, isLandscape } = usePlayerLayout();
+  const { pane, width, isLandscape } = usePlayerLayout();
   const isSkipEnabled = usePlayback(canSkip);
   const [skippedSec, setSkippedSec] = useState(0);
 
@@ -54,7 +54,7 @@ export function GestureSurface({ controls }: { controls: ControlsVisibility }) {
     numberOfTaps: 2,
     maxDelay: DOUBLE_TAP_MAX_DELAY_MS,
     onActivate({ absoluteX }) {
-      const direction = absoluteX < width / 2 ? -1 : 1;
+      const direction = absoluteX - (pane?.left ?? 0) < width / 2 ? -1 : 1;
       playback.dispatch({ type: 'skip', direction });
       setSkippedSec(
         (totalSec) => (Math.sign(totalSec) === direction ? totalSec : 0) + direction * SKIP_SEC

@@ -16,7 +16,8 @@ import {
 import { joinCaption } from '~/utils/text';
 
 import { describeItem } from './describeItem';
-import { MINI_VIDEO_WIDTH, type Frame } from './frames';
+import { MINI_VIDEO_WIDTH } from './frames';
+import type { Frame } from './layout';
 import { AppPressable } from '../common/AppPressable';
 import { AppText } from '../common/AppText';
 import { ChannelLogo } from '../common/ChannelLogo';

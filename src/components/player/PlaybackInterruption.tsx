@@ -6,6 +6,7 @@ import { useTranslator } from '~/i18n/useTranslator';
 import { getCurrentAttempt, getOtherEngine } from '~/playback/playbackState';
 
 import { ControlPill } from './controls/ControlPill';
+import { usePlayerLayout } from './layout';
 import { PlayerMessage } from './PlayerMessage';
 import { usePlayerHost } from './usePlayerHost';
 import { getEditorHref } from '../navigation/hrefs';
@@ -69,6 +70,7 @@ function StreamFailure() {
   const otherEngine = usePlayback(getOtherEngine);
   const accountProblem = useAccountProblem();
   const { playlistId } = usePlayerHost().request;
+  const openRoute = usePlayerLayout().pane ? router.navigate : router.replace;
   const isLoginRejected = accountProblem === 'rejected';
   const streamHint = t(otherEngine ? 'player.failedHint' : 'player.unreachableHint');
 
@@ -83,7 +85,7 @@ function StreamFailure() {
           isPrimary
           icon="create-outline"
           label={t('editor.editTitle')}
-          onPress={() => router.replace(getEditorHref(playlistId))}
+          onPress={() => openRoute(getEditorHref(playlistId))}
         />
       )}
       <ControlPill

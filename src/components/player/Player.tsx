@@ -24,7 +24,7 @@ import { useControlsVisibility } from './useControlsVisibility';
 import { usePlayerHost } from './usePlayerHost';
 import { WaitingIndicator } from './WaitingIndicator';
 
-/** Everything above and around the video on the `player` route. */
+/** Everything above and around the video on the `player` route and in a pane. */
 export function Player() {
   const { t } = useTranslator();
   const { panelName } = usePlayerHost();
@@ -57,7 +57,7 @@ export function Player() {
 }
 
 function PortraitPlayer() {
-  const { insets, videoHeight } = usePlayerLayout();
+  const { insets, height, videoHeight } = usePlayerLayout();
   const hasPanel = usePlayerHost().panelName !== null;
   const controls = useControlsVisibility();
   return (
@@ -74,7 +74,7 @@ function PortraitPlayer() {
         className="flex-1 bg-background"
         style={hasPanel && layerStyles.hidden}>
         {!hasPanel && <NextEpisodeCard className="mx-4 mt-3" />}
-        <PlayerDetails />
+        {height > videoHeight && <PlayerDetails />}
       </View>
     </>
   );

@@ -1,6 +1,7 @@
 import { useValue } from '@legendapp/state/react';
 import { useKeepAwake } from 'expo-keep-awake';
-import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
+import { useGlobalSearchParams } from 'expo-router';
+import { useEffect, useEffectEvent, useMemo, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
 
@@ -10,14 +11,22 @@ import type { PlaybackRequest } from '~/playback/playbackRequest';
 import { needsScreen } from '~/playback/playbackState';
 import type { PlayerEngineHandle } from '~/services/player';
 import { tabBarTop$ } from '~/store/store-layout';
-import { DarkScope } from '~/theme/ThemeProvider';
+import { DarkScope, useTheme } from '~/theme/ThemeProvider';
 
 import { EngineView } from './EngineView';
-import { getMiniPlayerFrame, getMiniVideoFrame, getPlayerVideoFrame, type Frame } from './frames';
-import { layerStyles, MAX_FONT_SCALE, usePlayerLayout, type PanelName } from './layout';
+import { getMiniPlayerFrame, getMiniVideoFrame, getPlayerVideoFrame } from './frames';
+import {
+  layerStyles,
+  MAX_FONT_SCALE,
+  PlayerViewportContext,
+  usePlayerLayout,
+  type Frame,
+  type PanelName,
+} from './layout';
 import { MiniPlayer } from './MiniPlayer';
 import { Player } from './Player';
 import { RequestFailureScreen } from './RequestFailureScreen';
+import { usePaneFrame } from './usePaneFrame';
 import { PlayerHostContext } from './usePlayerHost';
 import { MaxFontScaleContext } from '../common/AppText';
 import { showToast } from '../common/showToast';
@@ -29,12 +38,26 @@ const FRAME_TRANSITION_MS = 250;
 export function PlayerHost() {
   const request = usePlayback((state) => state.request);
   useSaveFailureToast();
-  return request && <PlayerLayers request={request} />;
+  return (
+    request && (
+      <ViewportProvider>
+        <PlayerLayers request={request} />
+      </ViewportProvider>
+    )
+  );
+}
+
+function ViewportProvider({ children }: { children: ReactNode }) {
+  const pane = usePaneFrame();
+  const { orientation } = useGlobalSearchParams<{ orientation?: string }>();
+  const viewport = useMemo(() => ({ pane, orientation }), [pane, orientation]);
+  return <PlayerViewportContext value={viewport}>{children}</PlayerViewportContext>;
 }
 
 function PlayerLayers({ request }: { request: PlaybackRequest }) {
   const layout = usePlayerLayout();
   const { screenName, hasOverlay } = useVisibleScreen();
+  const { palette } = useTheme();
   const tabBarTop = useValue(tabBarTop$);
   const failure = usePlayback((state) => state.requestFailure);
   const keepsScreenOn = usePlayback(needsScreen);
@@ -45,8 +68,10 @@ function PlayerLayers({ request }: { request: PlaybackRequest }) {
     [request, panelName]
   );
 
-  const isMini = screenName !== 'player';
-  if (isMini && panelName !== null) setPanelName(null);
+  const { pane } = layout;
+  const isMini = screenName !== 'player' && !pane;
+  const fitsPanel = !isMini && screenName !== 'guide';
+  if (!fitsPanel && panelName !== null) setPanelName(null);
   const miniFrame = getMiniPlayerFrame(layout, screenName === '(tabs)' ? tabBarTop : null);
   const videoFrame = isMini ? getMiniVideoFrame(miniFrame) : getPlayerVideoFrame(layout, panelName);
 
@@ -63,11 +88,18 @@ function PlayerLayers({ request }: { request: PlaybackRequest }) {
             hasOverlay ? layerStyles.hidden : layerStyles.transparent,
           ]}>
           {isMini && <MiniPlayer frame={miniFrame} />}
+          {pane && (
+            <View
+              style={[pane, { position: 'absolute', backgroundColor: palette.dark.background }]}
+            />
+          )}
           <Video frame={videoFrame} />
           {!isMini && (
-            <DarkScope className="flex-1 overflow-hidden">
-              {failure ? <RequestFailureScreen failure={failure} /> : <Player />}
-            </DarkScope>
+            <View className="absolute overflow-hidden" style={pane ?? StyleSheet.absoluteFill}>
+              <DarkScope className="flex-1">
+                {failure ? <RequestFailureScreen failure={failure} /> : <Player />}
+              </DarkScope>
+            </View>
           )}
         </View>
         {keepsScreenOn && <WakeLock />}

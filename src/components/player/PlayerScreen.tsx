@@ -6,13 +6,14 @@ import { useActivePlaylistId } from '~/data/query.playlists';
 import { usePlaybackController } from '~/data/usePlayback';
 import type { PlaybackLink } from '~/playback/playbackRequest';
 
-import { usePlayerLayout } from './layout';
+import { useIsLandscape } from './layout';
+import { useIsTablet } from '../common/breakpoints';
 import { goBack } from '../navigation/goBack';
 
 type Props = {
   /** Null displays what is already playing. */
   link: PlaybackLink | null;
-  /** Overrides the device's orientation and its rotation lock. */
+  /** Overrides a phone's orientation and its rotation lock. */
   orientation?: string;
 };
 
@@ -22,7 +23,8 @@ const FIXED_ORIENTATIONS = ['portrait_up', 'landscape'] as const;
 export function PlayerScreen({ link, orientation }: Props) {
   const playback = usePlaybackController();
   const playlistId = useActivePlaylistId();
-  const { isLandscape } = usePlayerLayout();
+  const isLandscape = useIsLandscape(orientation);
+  const isTablet = useIsTablet();
 
   const linkKey = JSON.stringify(link);
   const openLink = useEffectEvent(() => {
@@ -43,7 +45,9 @@ export function PlayerScreen({ link, orientation }: Props) {
     <View className="flex-1 bg-black">
       <Stack.Screen
         options={{
-          orientation: FIXED_ORIENTATIONS.find((name) => name === orientation) ?? 'default',
+          ...(!isTablet && {
+            orientation: FIXED_ORIENTATIONS.find((name) => name === orientation) ?? 'default',
+          }),
           statusBarStyle: 'light',
           statusBarHidden: isLandscape,
         }}

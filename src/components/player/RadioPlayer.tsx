@@ -26,11 +26,13 @@ import { Icon } from '../common/Icon';
 import { IconButton } from '../common/IconButton';
 import { Screen } from '../common/Screen';
 import { Spinner } from '../common/Spinner';
+import { ChannelSchedule } from './details/ChannelSchedule';
 
 export function RadioPlayer({ channel }: { channel: LiveChannel }) {
-  const { isLandscape } = usePlayerLayout();
+  const { pane, isLandscape } = usePlayerLayout();
   const { panelName } = usePlayerHost();
   const station = <Station channel={channel} />;
+  if (pane) return <ChannelSchedule channel={channel}>{station}</ChannelSchedule>;
   return (
     <Screen isFullWidth={isLandscape}>
       <View aria-hidden={panelName !== null} className="flex-1 flex-row">
@@ -46,8 +48,8 @@ export function RadioPlayer({ channel }: { channel: LiveChannel }) {
 function Station({ channel }: { channel: LiveChannel }) {
   const { t } = useTranslator();
   const playback = usePlaybackController();
-  const { scrollsDetails, isLandscape } = usePlayerLayout();
-  const isScrollable = scrollsDetails || isLandscape;
+  const { pane, scrollsDetails, isLandscape } = usePlayerLayout();
+  const isScrollable = scrollsDetails || isLandscape || pane !== null;
   const hasInterruption = usePlayback(isInterrupted);
   const { current } = useNowNext(channel);
   const swipe = usePlayerSwipe(!isScrollable);

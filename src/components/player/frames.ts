@@ -1,14 +1,13 @@
-import type { PanelName, PlayerLayout } from './layout';
+import type { Frame, PanelName, PlayerLayout } from './layout';
+import {
+  GUIDE_HEADER_HEIGHT,
+  GUIDE_VIDEO_SIZE,
+  LIVE_LIST_WIDTH,
+  ROW_MARGIN,
+  WIDE_MARGIN,
+} from '../common/breakpoints';
 
-/** A rectangle in window coordinates. */
-export type Frame = {
-  top: number;
-  left: number;
-  width: number;
-  height: number;
-  borderRadius?: number;
-};
-
+const PANE_RADIUS = 18;
 const MINI_HEIGHT = 64;
 const MINI_MAX_WIDTH = 560;
 const MINI_SIDE_MARGIN = 16;
@@ -19,11 +18,28 @@ export const MINI_VIDEO_WIDTH = 85;
 export const MINI_PLAYER_INSET = MINI_HEIGHT + MINI_PADDING;
 
 export function getPlayerVideoFrame(layout: PlayerLayout, panelName: PanelName | null): Frame {
-  const { width, height, insets, isLandscape, videoHeight } = layout;
+  const { pane, width, height, insets, isLandscape, videoHeight } = layout;
+  if (pane) return { ...pane, height: videoHeight };
   if (!isLandscape) return { top: insets.top, left: 0, width, height: videoHeight };
   // The viewer needs the whole subtitle line while shifting its time.
   const panelWidth = panelName === 'subtitles' ? layout.getPanelWidth(panelName) : 0;
   return { top: 0, left: 0, width: width - panelWidth, height };
+}
+
+/** `top` and `bottom` are the y coordinates of the area between Live's header and the tab bar. */
+export function getLivePaneFrame(windowWidth: number, top: number, bottom: number): Frame {
+  const left = WIDE_MARGIN - ROW_MARGIN + LIVE_LIST_WIDTH;
+  const width = windowWidth - left - WIDE_MARGIN;
+  return { top, left, width, height: bottom - ROW_MARGIN - top, borderRadius: PANE_RADIUS };
+}
+
+export function getGuidePaneFrame(windowWidth: number, topInset: number): Frame {
+  return {
+    ...GUIDE_VIDEO_SIZE,
+    top: topInset + GUIDE_HEADER_HEIGHT,
+    left: windowWidth - WIDE_MARGIN - GUIDE_VIDEO_SIZE.width,
+    borderRadius: PANE_RADIUS,
+  };
 }
 
 /** `tabBarTop` is null on a screen without the tab bar. */

@@ -1,12 +1,32 @@
+import { createContext, use } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets, type EdgeInsets } from 'react-native-safe-area-context';
 
+import { useIsTablet } from '../common/breakpoints';
 import { useIsCompactHeight } from '../common/useTextScaleLayout';
 
 export type PanelName =
   'playback' | 'tracks' | 'quality' | 'channels' | 'subtitles' | 'guideChannel';
 
-export type PlayerLayout = {
+/** A rectangle in window coordinates. */
+export type Frame = {
+  top: number;
+  left: number;
+  width: number;
+  height: number;
+  borderRadius?: number;
+};
+
+type PlayerViewport = {
+  /** The part of Live or the Guide that the Player occupies. Null for the whole window. */
+  pane: Frame | null;
+  /** The parameter of the `player` route that the full screen button sets. */
+  orientation?: string;
+};
+
+export const PlayerViewportContext = createContext<PlayerViewport>({ pane: null });
+
+export type PlayerLayout = Pick<PlayerViewport, 'pane'> & {
   width: number;
   height: number;
   insets: EdgeInsets;
@@ -24,6 +44,8 @@ export type PlayerLayout = {
 export const MAX_FONT_SCALE = 1.3;
 
 const VIDEO_ASPECT_RATIO = 16 / 9;
+const MAX_VIDEO_HEIGHT_RATIO = 0.55;
+const NO_INSETS = { top: 0, right: 0, bottom: 0, left: 0 };
 const MIN_REGULAR_LENGTH = 660;
 const MIN_HEIGHT_FOR_FIXED_DETAILS = 700;
 const PANEL_WIDTHS: Record<PanelName, number> = {
@@ -42,18 +64,29 @@ export const layerStyles = StyleSheet.create({
   hidden: { pointerEvents: 'none', opacity: 0 },
 });
 
-export function usePlayerLayout(): PlayerLayout {
+/** A phone rotates to `orientation`. A tablet keeps its window, so the layout alone follows it. */
+export function useIsLandscape(orientation: string | undefined): boolean {
   const { width, height } = useWindowDimensions();
-  const insets = useSafeAreaInsets();
-  const isLandscape = width > height;
+  return useIsTablet() && orientation ? orientation === 'landscape' : width > height;
+}
+
+export function usePlayerLayout(): PlayerLayout {
+  const { pane, orientation } = use(PlayerViewportContext);
+  const window = useWindowDimensions();
+  const windowInsets = useSafeAreaInsets();
+  const { width, height } = pane ?? window;
+  const insets = pane ? NO_INSETS : windowInsets;
+  const isLandscape = useIsLandscape(orientation) && !pane;
+  const maxVideoHeight = pane ? height : height * MAX_VIDEO_HEIGHT_RATIO;
   return {
+    pane,
     width,
     height,
     insets,
     isLandscape,
     isCompact: Math.max(width, height) < MIN_REGULAR_LENGTH,
     scrollsDetails: useIsCompactHeight(MIN_HEIGHT_FOR_FIXED_DETAILS) && !isLandscape,
-    videoHeight: Math.round(width / VIDEO_ASPECT_RATIO),
+    videoHeight: Math.round(Math.min(width / VIDEO_ASPECT_RATIO, maxVideoHeight)),
     getPanelWidth: (panelName) => Math.min(width, PANEL_WIDTHS[panelName] + insets.right),
   };
 }

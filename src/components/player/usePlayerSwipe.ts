@@ -13,6 +13,8 @@ const SWIPE_MIN_DISTANCE = 60;
 const SYSTEM_GESTURE_MARGIN = 32;
 
 export function dockPlayer(playback: PlaybackController): void {
+  // A pane is docked already, and has no route to leave.
+  if (playback.getState().isDocked) return;
   playback.dispatch({ type: 'set-docked', isDocked: true });
   goBack();
 }

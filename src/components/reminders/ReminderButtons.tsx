@@ -15,7 +15,7 @@ import type { UndoOffer } from '../common/UndoBar';
 
 export type OfferUndo = (offer: UndoOffer) => void;
 
-function useReminderToggle(broadcast: Broadcast, offerUndo?: OfferUndo) {
+export function useReminderToggle(broadcast: Broadcast, offerUndo?: OfferUndo) {
   const { t } = useTranslator();
   const { mutate, mutateAsync } = useSetReminder(useChangeCallbacks());
   const reminder = useChannelReminders(broadcast.channel.groupKey).find(

@@ -8,6 +8,7 @@ import {
 } from 'expo-router';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect, useMemo, type ReactNode } from 'react';
+import { Platform } from 'react-native';
 
 import { useHasPlaylist } from '~/data/query.playlists';
 import { usePlayback } from '~/data/usePlayback';
@@ -15,8 +16,9 @@ import type { Colors, ThemeMode } from '~/theme/palettes';
 import { useTheme } from '~/theme/ThemeProvider';
 import { splitOnce } from '~/utils/text';
 
+import { useIsTablet } from '../common/breakpoints';
 import { MiniPlayerInsetContext } from '../common/MiniPlayerInsetContext';
-import { isOverlayRoute } from '../navigation/useVisibleScreen';
+import { isOverlayRoute, useVisibleScreen } from '../navigation/useVisibleScreen';
 import { MINI_PLAYER_INSET } from '../player/frames';
 
 function createNavigationTheme(
@@ -43,7 +45,19 @@ const OPTIONS_BY_DIRECTORY: Record<string, NativeStackNavigationOptions> = {
 /** A route's directory selects its presentation. */
 function getScreenOptions(routeName: string): NativeStackNavigationOptions {
   const [directory] = splitOnce(routeName, '/');
-  return { headerShown: false, orientation: 'portrait_up', ...OPTIONS_BY_DIRECTORY[directory] };
+  return { headerShown: false, ...OPTIONS_BY_DIRECTORY[directory] };
+}
+
+// On Android, `all` would ignore the rotation lock. On iOS, `default` omits upside down.
+const TABLET_ORIENTATION = Platform.OS === 'ios' ? 'all' : 'default';
+
+/** A phone rotates in the Guide, and in the sheets and modals above it. The Player sets its own. */
+function getPhoneOrientation(
+  routeName: string,
+  visibleScreenName: string | undefined
+): 'default' | 'portrait_up' {
+  const screenName = isOverlayRoute(routeName) ? visibleScreenName : routeName;
+  return screenName === 'guide' ? 'default' : 'portrait_up';
 }
 
 function MiniPlayerInsetProvider({
@@ -61,6 +75,8 @@ function MiniPlayerInsetProvider({
 export function RootStack() {
   const { mode, colors } = useTheme();
   const hasPlaylist = useHasPlaylist();
+  const { screenName } = useVisibleScreen();
+  const isTablet = useIsTablet();
   const navigationTheme = useMemo(() => createNavigationTheme(mode, colors), [mode, colors]);
 
   useEffect(() => {
@@ -73,6 +89,7 @@ export function RootStack() {
       <Stack
         screenOptions={({ route }) => ({
           ...getScreenOptions(route.name),
+          orientation: isTablet ? TABLET_ORIENTATION : getPhoneOrientation(route.name, screenName),
           // iOS ignores `<StatusBar>` under react-native-screens.
           statusBarStyle: mode === 'dark' ? 'light' : 'dark',
           statusBarHidden: false,
@@ -107,7 +124,7 @@ export function RootStack() {
           <Stack.Screen
             name="player"
             options={{
-              orientation: 'default',
+              orientation: isTablet ? TABLET_ORIENTATION : 'default',
               animation: 'fade',
               gestureEnabled: false,
               autoHideHomeIndicator: true,

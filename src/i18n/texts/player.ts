@@ -25,6 +25,7 @@ export const playerTexts = {
   dock: { en: 'Continue in the mini player', tr: 'Mini oynatıcıda devam et' },
   openPlayer: { en: 'Open player', tr: 'Oynatıcıyı aç' },
   stop: { en: 'Stop playback', tr: 'Oynatmayı durdur' },
+  chooseChannel: { en: 'Choose a channel to watch', tr: 'İzlemek için bir kanal seçin' },
   miniFailed: { en: 'Won’t play', tr: 'Açılmıyor' },
   miniStopped: { en: 'Stopped', tr: 'Durduruldu' },
 

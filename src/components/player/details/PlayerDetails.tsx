@@ -9,6 +9,7 @@ import { useTranslator } from '~/i18n/useTranslator';
 import type { PlaybackItem } from '~/playback/playbackItem';
 import { joinCaption } from '~/utils/text';
 
+import { ChannelSchedule } from './ChannelSchedule';
 import { DetailsHeading } from './DetailsHeading';
 import { EpisodeDetails } from './EpisodeDetails';
 import { AppText } from '../../common/AppText';
@@ -21,6 +22,7 @@ import { formatTimeRange } from '../../epg/formatGuideTime';
 import { ProgrammeProgress } from '../../epg/ProgrammeProgress';
 import { PlayerActions } from '../controls/PlayerActions';
 import { describeItem } from '../describeItem';
+import { usePlayerLayout } from '../layout';
 import { ChannelBrowser } from '../lists/ChannelBrowser';
 import { GuideChannelButton } from '../panels/GuideChannelPanel';
 
@@ -34,6 +36,7 @@ export function PlayerDetails() {
 
 const ItemDetails = memo(function ItemDetails({ item }: { item: PlaybackItem }) {
   const translator = useTranslator();
+  const { pane } = usePlayerLayout();
   const { title, subtitle } = describeItem(translator, item);
   if ('storedTarget' in item) {
     const { posterUrl } = item.kind === 'movie' ? item.movie : item.series;
@@ -42,22 +45,23 @@ const ItemDetails = memo(function ItemDetails({ item }: { item: PlaybackItem }) 
   if (item.kind === 'movie') return <MovieDetails movie={item.movie} caption={subtitle} />;
   if (item.kind === 'episode')
     return <EpisodeDetails key={item.series.id} series={item.series} episode={item.episode} />;
-  return (
-    <ChannelBrowser>
-      <View className="gap-3 py-3">
-        {item.kind === 'live' ? (
-          <CurrentProgramme channel={item.channel} />
-        ) : (
-          <DetailsHeading
-            title={title}
-            caption={subtitle}
-            artwork={<Logo channel={item.channel} />}
-          />
-        )}
-        <PlayerActions />
-      </View>
-    </ChannelBrowser>
+  const summary = (
+    <View className="gap-3 py-3">
+      {item.kind === 'live' ? (
+        <CurrentProgramme channel={item.channel} />
+      ) : (
+        <DetailsHeading
+          title={title}
+          caption={subtitle}
+          artwork={<Logo channel={item.channel} />}
+        />
+      )}
+      <PlayerActions />
+    </View>
   );
+  // Live's own list is beside the pane.
+  if (pane) return <ChannelSchedule channel={item.channel}>{summary}</ChannelSchedule>;
+  return <ChannelBrowser>{summary}</ChannelBrowser>;
 });
 
 function Logo({ channel: { name, logoUrl } }: { channel: LiveChannel }) {

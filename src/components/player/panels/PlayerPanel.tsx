@@ -26,7 +26,7 @@ const DISMISS_DISTANCE = 40;
 export function PlayerPanel({ name, title, children }: Props) {
   const { setPanelName } = usePlayerHost();
   const closePanel = () => setPanelName(null);
-  const { isLandscape, insets, videoHeight, getPanelWidth } = usePlayerLayout();
+  const { pane, isLandscape, insets, videoHeight, getPanelWidth } = usePlayerLayout();
   const isKeyboardVisible = useIsKeyboardVisible();
   useHardwareBack(closePanel);
 
@@ -43,6 +43,7 @@ export function PlayerPanel({ name, title, children }: Props) {
   return (
     <KeyboardAvoidingView
       behavior="padding"
+      keyboardVerticalOffset={pane?.top}
       style={[StyleSheet.absoluteFill, layerStyles.transparent]}>
       <Animated.View entering={isLandscape ? FadeInRight : FadeInDown} style={[{ flex: 1 }, frame]}>
         <View

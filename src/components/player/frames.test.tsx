@@ -1,4 +1,10 @@
-import { getMiniPlayerFrame, getMiniVideoFrame, getPlayerVideoFrame } from './frames';
+import {
+  getGuidePaneFrame,
+  getLivePaneFrame,
+  getMiniPlayerFrame,
+  getMiniVideoFrame,
+  getPlayerVideoFrame,
+} from './frames';
 
 const PORTRAIT = { width: 390, height: 844, insets: { top: 47, bottom: 34 }, videoHeight: 219 };
 const LANDSCAPE = { width: 844, height: 390, isLandscape: true, getPanelWidth: () => 400 };
@@ -29,5 +35,23 @@ it('puts a video of 85 by 48 points inside the mini player', () => {
     left: 24,
     width: 85,
     height: 48,
+  });
+});
+
+it("puts Live's pane between the list, the margin and the tab bar", () => {
+  expect(getLivePaneFrame(1024, 80, 708)).toMatchObject({
+    top: 80,
+    left: 408,
+    width: 592,
+    height: 612,
+  });
+});
+
+it("puts the Guide's pane under the end of its header", () => {
+  expect(getGuidePaneFrame(1024, 20)).toMatchObject({
+    top: 80,
+    left: 716,
+    width: 284,
+    height: 160,
   });
 });

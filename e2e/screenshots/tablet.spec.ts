@@ -1,0 +1,113 @@
+import { expect } from '@playwright/test';
+
+import { captureScreen, LANDSCAPE_SIZES } from './captureScreen';
+import { navigateTo, openTab, pauseVideo } from './previewActions';
+import { addResellerPlaylist } from '../addPlaylist';
+import { clickButton, test } from '../fixtures';
+
+/** Landscape, half of a split view, and portrait. */
+const TABLET_SIZES = [
+  { width: 1024, height: 768 },
+  { width: 678, height: 768 },
+  { width: 768, height: 1024 },
+];
+
+// Covers the time until a new screen has mounted its skeleton.
+const NAVIGATION_DELAY_MS = 500;
+
+const ROUTES = [
+  'downloads',
+  'playlists',
+  'reminders',
+  'ranking?kind=movie&sortOrder=rating',
+  'about',
+  'backup',
+  'parental-controls',
+  'subtitle-account',
+  'modals/playlist-editor',
+  'modals/add-channels',
+  'modals/list-editor',
+  'modals/follow-name',
+  'modals/restore',
+  'sheets/categories?kind=live',
+  'sheets/countries',
+  'sheets/sort-order?kind=movie',
+];
+
+async function captureTablet(page, name, language = 'en') {
+  await page.waitForTimeout(NAVIGATION_DELAY_MS);
+  await expect(page.getByLabel('Loading', { exact: true }).filter({ visible: true })).toHaveCount(
+    0
+  );
+  await captureScreen(page, `tablet/${name}`, { sizes: TABLET_SIZES, languages: [language] });
+}
+
+const clickFirstButton = (page, name) => page.getByRole('button', { name }).first().click();
+const goBack = (page) => page.evaluate(() => window.preview.router.back());
+
+async function captureRoutes(page, routes, language) {
+  for (const route of routes) {
+    await navigateTo(page, `/${route}`);
+    await captureTablet(page, route.split('?')[0].replace('/', '-'), language);
+    await goBack(page);
+  }
+}
+
+// A list sizes its pool of cells when it mounts, and warns when a larger window extends it.
+test.use({ expectedWarnings: ['[legend-list] No unused container'] });
+
+test('Live, the Guide and the Player on a tablet', async ({ page }) => {
+  await addResellerPlaylist(page);
+  await page.getByRole('button', { name: 'Guide', exact: true }).waitFor({ timeout: 120_000 });
+  await captureTablet(page, 'live');
+  await clickFirstButton(page, /^Kuzey News/);
+  await pauseVideo(page);
+  await clickButton(page, 'Add to Favorites');
+  await captureTablet(page, 'player');
+  await goBack(page);
+  await captureTablet(page, 'live-playing');
+
+  await clickButton(page, 'Guide');
+  await captureTablet(page, 'guide');
+  await clickButton(page, 'Stop playback');
+  await captureScreen(page, 'tablet/guide-on-a-phone', { sizes: LANDSCAPE_SIZES });
+  await page
+    .getByRole('button', { name: /On now$/ })
+    .first()
+    .click({ delay: 700 });
+  await captureTablet(page, 'programme');
+});
+
+test('the library on a tablet', async ({ page }) => {
+  await addResellerPlaylist(page);
+  for (const [tabName, title] of [
+    ['Movies', /^The Last Harbor Light/],
+    ['Series', /^Harbor Crossing/],
+  ]) {
+    const name = tabName.toLowerCase();
+    await openTab(page, tabName);
+    await captureTablet(page, name);
+    await page.getByRole('searchbox').filter({ visible: true }).fill(title.source.slice(1));
+    await clickFirstButton(page, title);
+    await clickButton(page, 'Add to Favorites');
+    await captureTablet(page, `${name}-detail`);
+    await clickButton(page, /^Play/);
+    await pauseVideo(page, 45);
+    await captureTablet(page, `${name}-player`);
+    await goBack(page);
+    await goBack(page);
+  }
+  await captureRoutes(page, ['history', 'search?query=harbor', 'person-detail?name=Defne Aksoylu']);
+  for (const tabName of ['Favorites', 'Settings']) {
+    await openTab(page, tabName);
+    await captureTablet(page, tabName.toLowerCase());
+  }
+});
+
+test('the other screens on a tablet', async ({ page }) => {
+  await page.goto('/');
+  await page.getByRole('button', { name: 'Add playlist' }).waitFor({ timeout: 120_000 });
+  await captureTablet(page, 'welcome');
+  await addResellerPlaylist(page);
+  await captureRoutes(page, ROUTES, 'tr');
+});
