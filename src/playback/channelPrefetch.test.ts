@@ -14,10 +14,11 @@ async function stepChannel({ playback, clock }, direction) {
 }
 
 it.each([
-  [1, 'live-6'],
-  [-1, 'live-4'],
-])('steps in direction=%i without waiting for a read', async (direction, uri) => {
+  [1, 'live-7'],
+  [-1, 'live-3'],
+])('opens a second step in direction=%i without waiting for a read', async (direction, uri) => {
   const driver = await playChannel();
+  await stepChannel(driver, direction);
   driver.library.readItem.mockReturnValue(new Promise(() => {}));
 
   await stepChannel(driver, direction);

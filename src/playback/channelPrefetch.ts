@@ -5,32 +5,21 @@ import { isLive, type Direction, type PlaybackState } from './playbackState';
 import type { PlaybackStore } from './playbackStore';
 
 type ChannelPrefetch<Channel> = {
-  /** Resolves to null when the channel in `direction` has not been read, or its read failed. */
-  getChannel(direction: Direction): Promise<Channel | null>;
-  discardChannels(): void;
-};
-
-type Prefetch<Channel> = {
-  state: PlaybackState;
-  next: Promise<Channel | null>;
-  previous: Promise<Channel | null>;
+  /** Resolves to null unless the channel beside the current one was read in `direction`. */
+  takeChannel(direction: Direction): Promise<Channel | null>;
+  discardChannel(): void;
 };
 
 /**
- * Reads the next and the previous channel while a channel plays. It keeps nothing for the mini
- * player, beside which the viewer can change lists and settings.
+ * Reads the adjacent channel, in the direction of the last step, while a channel plays. It keeps
+ * nothing for the mini player, beside which the viewer can change lists and settings.
  */
 export function createChannelPrefetch<Channel>(
   store: PlaybackStore,
   readChannel: (request: PlaybackRequest, direction: Direction) => Promise<Channel>
 ): ChannelPrefetch<Channel> {
-  let prefetch: Prefetch<Channel> | null = null;
-
-  const prefetchChannel = (request: PlaybackRequest, direction: Direction) =>
-    readChannel(request, direction).catch((error) => {
-      logError('prefetchChannel', error);
-      return null;
-    });
+  let lastDirection: Direction = 1;
+  let prefetch: { state: PlaybackState; channel: Promise<Channel | null> } | null = null;
 
   store.subscribe(() => {
     const state = store.getState();
@@ -39,13 +28,21 @@ export function createChannelPrefetch<Channel>(
       prefetch?.state.request === request && prefetch.state.chosenEngine === chosenEngine;
     if (!isCurrent || isDocked) prefetch = null;
     if (prefetch || isDocked || !request || !source || !isLive(state)) return;
-    const next = prefetchChannel(request, 1);
-    prefetch = { state, next, previous: next.then(() => prefetchChannel(request, -1)) };
+    const channel = readChannel(request, lastDirection).catch((error) => {
+      logError('prefetchChannel', error);
+      return null;
+    });
+    prefetch = { state, channel };
   });
 
   return {
-    getChannel: async (direction) => prefetch?.[direction === 1 ? 'next' : 'previous'] ?? null,
-    discardChannels() {
+    async takeChannel(direction) {
+      const channel = direction === lastDirection ? prefetch?.channel : null;
+      lastDirection = direction;
+      prefetch = null;
+      return channel ?? null;
+    },
+    discardChannel() {
       prefetch = null;
     },
   };

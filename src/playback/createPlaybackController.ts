@@ -141,7 +141,7 @@ export function createPlaybackController({
     if (request?.itemType !== 'live') return;
     dispatch({ type: 'close' });
     try {
-      const channel = await prefetch.getChannel(direction);
+      const channel = await prefetch.takeChannel(direction);
       const nextRequest = channel?.request ?? (await findAdjacentRequest(request, direction));
       // The read is not awaited, so that the next step supersedes it before its stream opens.
       if (isCurrent(request)) void loadRequest(nextRequest, channel?.result);
@@ -178,7 +178,7 @@ export function createPlaybackController({
 
   /** Synchronous up to the close, because the process may be suspended in the background. */
   function enforceLocks(): void {
-    prefetch.discardChannels();
+    prefetch.discardChannel();
     if (lockPolicy.isLockActive()) dispatch({ type: 'lock' });
     const { request, status, isProtected } = getState();
     if (!request) return;
@@ -215,7 +215,7 @@ export function createPlaybackController({
 
   async function applyCatalogChange(playlistId: string): Promise<void> {
     if (getState().request?.playlistId !== playlistId) return;
-    prefetch.discardChannels();
+    prefetch.discardChannel();
     await updateItemId().catch(createErrorLogger('updateItemId'));
     enforceLocks();
   }
