@@ -4,6 +4,7 @@ import { deletePlaylist } from '~/importer/deletePlaylist';
 import { discardPlaylistTransfers } from '~/jobs/downloadJobs';
 import { deleteSelectedCategories } from '~/store/store-browsing';
 import { settingsStore$ } from '~/store/store-settings';
+import { clearPreferredItemId } from '~/store/store-versions';
 
 import { reloadQueries } from './queryClient';
 import { queryKeys } from './queryKeys';
@@ -30,6 +31,7 @@ export function useDeletePlaylist(): UseMutationResult<void, Error, string> {
         await reloadQueries(queryClient, queryKeys.playlists);
       }
       deleteSelectedCategories(playlistId);
+      clearPreferredItemId();
       queryClient.removeQueries({ queryKey: queryKeys.getPlaylistKey(playlistId) });
     },
   });

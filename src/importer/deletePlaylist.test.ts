@@ -1,6 +1,7 @@
 import { findPlaylist } from '~/db/user/playlists';
 import { favorites } from '~/db/user/schema.favorites';
 import { history } from '~/db/user/schema.history';
+import { getMatchEntry } from '~/db/user/tmdbCache';
 
 import { deletePlaylist } from './deletePlaylist';
 import { importEpg } from './epg/importEpg';
@@ -36,6 +37,16 @@ it('deletes favorites and history', async () => {
 
   expect(await storage.userDatabase.select().from(favorites)).toEqual([]);
   expect(await storage.userDatabase.select().from(history)).toEqual([]);
+});
+
+it('deletes the TMDB lookups of opened titles', async () => {
+  const { storage, playlistId } = await createSubscription('api');
+  const entry = getMatchEntry(storage.userDatabase, 'Deep Hush');
+  await entry.write(7);
+
+  await deletePlaylist(storage, playlistId);
+
+  expect(await entry.read()).toBeUndefined();
 });
 
 it('deletes the secrets', async () => {

@@ -15,3 +15,8 @@ export const versionStore$ = observable<{ preference: VersionPreference | null }
 });
 
 syncObservable(versionStore$, { persist: { name: 'versions', plugin: ObservablePersistMMKV } });
+
+/** The id of an M3U item holds its title, which must not outlive the playlist. */
+export function clearPreferredItemId(): void {
+  versionStore$.preference.set((preference) => preference && { ...preference, itemId: '' });
+}

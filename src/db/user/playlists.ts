@@ -5,6 +5,7 @@ import { ImportError } from '~/utils/errors';
 
 import type { Database } from '../database';
 import { playlists } from './schema.playlists';
+import { tmdbCache, tmdbMatches } from './schema.tmdbCache';
 
 export type Playlist = typeof playlists.$inferSelect;
 export type NewPlaylist = typeof playlists.$inferInsert;
@@ -80,5 +81,10 @@ export async function activateCatalog(
 
 /** Foreign keys delete the playlist's rows in every other table. */
 export async function deletePlaylistRow(database: Database, playlistId: string): Promise<void> {
-  await database.delete(playlists).where(eq(playlists.id, playlistId));
+  await database.batch([
+    database.delete(playlists).where(eq(playlists.id, playlistId)),
+    // The TMDB cache names the titles that the viewer opened, without their playlist.
+    database.delete(tmdbCache),
+    database.delete(tmdbMatches),
+  ]);
 }
