@@ -36,6 +36,14 @@ describe('a body of undeclared size', () => {
     expect(await findFailureCode(rejectIncompleteFile, bytes)).toBe('unverifiable');
   });
 
+  it('is unverifiable when only its header has the listed duration', async () => {
+    const bytes = fromHex('1a45dfa3 80 18538067 ff 1549a966 87 4489 84 4aa4cb80');
+
+    expect(await findFailureCode(rejectIncompleteFile, bytes, { expectedDurationSec: 5400 })).toBe(
+      'unverifiable'
+    );
+  });
+
   it.each([
     [8, undefined],
     [9, 'incomplete'],

@@ -67,7 +67,9 @@ async function findCompletenessFault(
   }
   if (isTruncated) return 'incomplete';
   if (declaresSize) return null;
-  if (durationSec === null || expectedDurationSec === null) return 'unverifiable';
+  // Only a transport stream's duration is measured. A header's stays the same after a cut.
+  if (container.extension !== 'ts' || durationSec === null || expectedDurationSec === null)
+    return 'unverifiable';
   return isFinished({ positionSec: durationSec, durationSec: expectedDurationSec })
     ? null
     : 'incomplete';
