@@ -13,7 +13,7 @@ test.beforeEach(async ({ page }) => {
 test('a current programme plays its channel', async ({ page }) => {
   await clickButton(page, /· Kuzey News · .* · On now$/);
 
-  await expect(page.getByText(/· Next: /)).toBeAttached();
+  await expect(page.getByText(/^Next: /).last()).toBeVisible();
   await expectVideoToAdvance(page);
 });
 

@@ -12,7 +12,7 @@ import {
   submitM3uForm,
   waitForHome,
 } from '../addPlaylist';
-import { clickButton, fillField, PROVIDER_URL, selectOption, test } from '../fixtures';
+import { clickButton, expectVideoToAdvance, fillField, PROVIDER_URL, selectOption, test } from '../fixtures';
 
 const LONG_PRESS = { delay: 800 };
 
@@ -71,6 +71,32 @@ test('programmes that are not on now', async ({ page }) => {
   await navigateTo(page, '/sheets/programme?itemId=live:101&startSec=1');
   await waitForText(page, 'Programme not available');
   await captureScreen(page, 'states/programme-missing');
+});
+
+test('a catch-up programme in History', async ({ page }) => {
+  await addM3uPlaylist(page);
+  await clickButton(page, 'Guide');
+  await clickButton(page, 'Choose a day');
+  await selectOption(page, /^Yesterday/);
+  await page.getByRole('button', { name: /On now$/ }).first().waitFor({ state: 'detached' });
+  await page.getByRole('button', { name: /Available to replay$/ }).first().dispatchEvent('click');
+  await clickButton(page, 'Play programme');
+  await expectVideoToAdvance(page);
+  await page.locator('video').evaluate((video) => (video.currentTime = 35));
+  await expectVideoToAdvance(page);
+
+  await page.goBack();
+  await navigateTo(page, '/history');
+  await captureScreen(page, 'states/history-catchup');
+});
+
+test('the catch-up offset', async ({ page }) => {
+  await openEditor(page);
+  await clickButton(page, 'Advanced');
+  await clickButton(page, 'Start recordings later');
+  await captureScreen(page, 'states/editor-catchup-offset', {
+    prepare: () => page.getByRole('button', { name: /recordings later|daha geç başlat/ }).scrollIntoViewIfNeeded(),
+  });
 });
 
 async function addPlaylistWithGuideUrl(page, guideUrl) {
