@@ -12,7 +12,14 @@ import {
   submitM3uForm,
   waitForHome,
 } from '../addPlaylist';
-import { clickButton, expectVideoToAdvance, fillField, PROVIDER_URL, selectOption, test } from '../fixtures';
+import {
+  clickButton,
+  expectVideoToAdvance,
+  fillField,
+  PROVIDER_URL,
+  selectOption,
+  test,
+} from '../fixtures';
 
 const LONG_PRESS = { delay: 800 };
 
@@ -78,8 +85,14 @@ test('a catch-up programme in History', async ({ page }) => {
   await clickButton(page, 'Guide');
   await clickButton(page, 'Choose a day');
   await selectOption(page, /^Yesterday/);
-  await page.getByRole('button', { name: /On now$/ }).first().waitFor({ state: 'detached' });
-  await page.getByRole('button', { name: /Available to replay$/ }).first().dispatchEvent('click');
+  await page
+    .getByRole('button', { name: /On now$/ })
+    .first()
+    .waitFor({ state: 'detached' });
+  await page
+    .getByRole('button', { name: /Available to replay$/ })
+    .first()
+    .dispatchEvent('click');
   await clickButton(page, 'Play programme');
   await expectVideoToAdvance(page);
   await page.locator('video').evaluate((video) => (video.currentTime = 35));
@@ -95,7 +108,10 @@ test('the catch-up offset', async ({ page }) => {
   await clickButton(page, 'Advanced');
   await clickButton(page, 'Start recordings later');
   await captureScreen(page, 'states/editor-catchup-offset', {
-    prepare: () => page.getByRole('button', { name: /recordings later|daha geç başlat/ }).scrollIntoViewIfNeeded(),
+    prepare: () =>
+      page
+        .getByRole('button', { name: /recordings later|daha geç başlat/ })
+        .scrollIntoViewIfNeeded(),
   });
 });
 

@@ -29,11 +29,14 @@ import { ScrollBody } from '../common/ScrollBody';
 import { ScrollingStatus } from '../common/ScrollingStatus';
 import { RowSkeleton } from '../common/Skeleton';
 import { StatusMessage } from '../common/StatusMessage';
+import { Synopsis } from '../details/Synopsis';
 import { getGuideChannelHref, getPlayerHref, type PlayerStart } from '../navigation/hrefs';
 import { ReminderPillButton } from '../reminders/ReminderButtons';
 
 /** The sheet's header holds this many characters at 320 points, with large text. It does not scroll. */
 const MAX_HEADER_TITLE_LENGTH = 36;
+/** Keeps the first button within the sheet's lower detent. */
+const COLLAPSED_DESCRIPTION_LENGTH = 120;
 
 export function ProgrammeSheet({ channelId, startSec }: { channelId: string; startSec: number }) {
   const channelQuery = useItem('live', channelId);
@@ -83,10 +86,14 @@ function ProgrammeContent({ channel, startSec }: { channel: LiveChannel; startSe
             )}
           </View>
         </View>
+        {programme.description ? (
+          <View className="-mx-4 -mb-2">
+            <Synopsis text={programme.description} collapsedLength={COLLAPSED_DESCRIPTION_LENGTH} />
+          </View>
+        ) : (
+          <AppText color="textMuted">{translator.t('epg.noDescription')}</AppText>
+        )}
         <ProgrammeActions channel={channel} programme={programme} nowSec={nowSec} />
-        <AppText color={programme.description ? 'text' : 'textMuted'}>
-          {programme.description ?? translator.t('epg.noDescription')}
-        </AppText>
         <GuideChannelLink channelId={channel.id} />
       </ScrollBody>
     </PickerSheet>
