@@ -11,6 +11,7 @@ import { joinCaption } from '~/utils/text';
 import { DetailPoster, useDetailLayout } from './DetailSidebar';
 import { TOP_BAR_HEIGHT } from './DetailTopBar';
 import { getCaptionLabel } from '../catalog/formatItemCaption';
+import { useCategoryName } from '../catalog/useCategoryName';
 import { AppText } from '../common/AppText';
 import { Artwork } from '../common/Artwork';
 import { useBreakpoint } from '../common/breakpoints';
@@ -40,7 +41,8 @@ export function DetailHeading({ item, details, hasBackdrop, lengthText }: Props)
   const { hasSidebar } = useDetailLayout();
   const hasLargeText = useHasLargeText();
   const posterUrl = item.posterUrl ?? details?.posterUrl ?? null;
-  const genreText = details?.genres.slice(0, MAX_GENRE_COUNT).join(', ') || item.categoryName;
+  const categoryName = useCategoryName(item);
+  const genreText = details?.genres.slice(0, MAX_GENRE_COUNT).join(', ') || categoryName;
   const caption = joinCaption([item.year ?? details?.year, lengthText]);
   const paddingTop = top + (hasBackdrop ? backdropHeight - BACKDROP_OVERLAP : TOP_BAR_HEIGHT + 8);
 

@@ -24,6 +24,7 @@ import { useHasBackdrop } from './useHasBackdrop';
 import { useIsScrolled } from './useIsScrolled';
 import { VersionChips } from './VersionChips';
 import { getCaptionLabel } from '../catalog/formatItemCaption';
+import { useCategoryName } from '../catalog/useCategoryName';
 import { AppText } from '../common/AppText';
 import { OfflineBanner } from '../common/OfflineBanner';
 import { Poster } from '../common/Poster';
@@ -117,6 +118,7 @@ const SMALL_POSTER_WIDTH = 104;
 
 /** The heading of a movie that has no details. */
 function PosterHeading({ movie }: { movie: Movie }) {
+  const categoryName = useCategoryName(movie);
   const { top } = useSafeAreaInsets();
   const { height } = useWindowDimensions();
   const isSmall = useIsCompactHeight() || movie.posterUrl === null;
@@ -130,7 +132,7 @@ function PosterHeading({ movie }: { movie: Movie }) {
         {movie.title}
       </AppText>
       <AppText variant="secondary" color="textMuted" className="text-center">
-        {joinCaption([movie.year, movie.categoryName, getCaptionLabel(movie)])}
+        {joinCaption([movie.year, categoryName, getCaptionLabel(movie)])}
       </AppText>
     </View>
   );

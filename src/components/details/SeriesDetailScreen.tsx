@@ -23,6 +23,7 @@ import { DetailTopBar } from './DetailTopBar';
 import { EPISODE_CELL_HEIGHT, EpisodeCell } from './EpisodeCell';
 import { ItemFallback } from './ItemFallback';
 import { MissingEpisodes } from './MissingEpisodes';
+import { OtherVersionButton } from './OtherVersionButton';
 import { PlayActions } from './PlayActions';
 import { SeasonPicker } from './SeasonPicker';
 import { Synopsis } from './Synopsis';
@@ -118,6 +119,9 @@ function SeriesDetail({ series, versions }: { series: Series; versions: Series[]
           progress={progress?.currentEpisode?.progress ?? null}
           trailerKey={details?.trailerKey}
         />
+      )}
+      {progress?.upcomingEpisodes.length === 0 && (
+        <OtherVersionButton series={series} versions={versions} />
       )}
     </>
   );

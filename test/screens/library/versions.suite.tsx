@@ -1,4 +1,4 @@
-import { waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { getDetailHref } from '~/components/navigation/hrefs';
 import { updateCategories } from '~/parental/categories';
@@ -22,12 +22,13 @@ import { openWatchHistory } from '../../watchHistory';
 
 // The index of an entry is the name of its file.
 const ENTRIES = [
-  { name: 'Kum (2021) Dublaj', kind: 'movie' },
+  { name: 'Kum (2021) Dublaj', kind: 'movie', group: 'TR | Macera' },
   { name: 'Kum (2021) Altyazılı', kind: 'movie' },
   { name: 'Kum (2021) 4K', kind: 'movie', group: 'Salon' },
   { name: 'Liman (2020) Dublaj S01E01', kind: 'series' },
   { name: 'Liman (2020) Dublaj S01E01', kind: 'series' },
   { name: 'Liman (2020) Altyazılı S01E01', kind: 'series' },
+  { name: 'Liman (2020) Altyazılı S01E02', kind: 'series' },
 ];
 
 describe('the versions of a title', () => {
@@ -68,6 +69,15 @@ describe('the versions of a title', () => {
     await expectPlayback(installation, '5.mp4', 0);
   });
 
+  it('offer the episode that only another one has', async () => {
+    await history.playEpisode('Liman Dublaj', { season: 1, number: 1 });
+    await openDetails(installation, 'series', 'Liman Dublaj');
+
+    await pressButton('Play S1 E2 · Altyazılı');
+
+    await expectPlayback(installation, '6.mp4', 0);
+  });
+
   it('omit a locked one, even when it was played last', async () => {
     const { storage, playlistId, services } = installation;
     await history.playMovie('Kum 4K', 300);
@@ -90,6 +100,16 @@ describe('the versions of a title', () => {
     await openDetails(installation, 'series', 'Liman Dublaj');
 
     await waitFor(() => expect(listButtonLabels(/^Episode 1 ·/)).toHaveLength(rowCount));
+  });
+
+  it.each([
+    [true, 'Macera'],
+    [false, 'TR | Macera'],
+  ])('with mergesVersions=%s name their category %j', async (isOn, expected) => {
+    settingsStore$.mergesVersions.set(isOn);
+    await openDetails(installation, 'movie', 'Kum Dublaj');
+
+    expect(await screen.findByText(expected)).toBeOnTheScreen();
   });
 
   describe('without Merge duplicates', () => {
