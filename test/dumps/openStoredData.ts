@@ -2,9 +2,17 @@ import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { openStorage } from '~/db/storage';
+import { createIndexedSecretStore } from '~/db/user/secretIndex';
 
-import { createNodeStorageServices } from '../../dev/node/createNodeStorageServices';
+import {
+  createMemorySecretStore,
+  createNodeStorageServices,
+} from '../../dev/node/createNodeStorageServices';
 import { createDataDirectory } from '../testStorage';
+
+const DIRECTORIES_BY_VERSION = { '1.0.0': __dirname, '1.1.0': path.join(__dirname, '1.1.0') };
+
+export const DUMPED_VERSIONS = Object.keys(DIRECTORIES_BY_VERSION);
 
 // The file names are part of the stored format too.
 const LOCATIONS_BY_DUMP = {
@@ -13,20 +21,33 @@ const LOCATIONS_BY_DUMP = {
   epg: { directory: 'catalogs', name: 'epg-home-1.db' },
 };
 
+function readDump(version, fileName) {
+  return readFileSync(path.join(DIRECTORIES_BY_VERSION[version], fileName), 'utf8');
+}
+
+/** Returns the strings that `version` stored in `mmkv` or `secrets`, by key. */
+export function readStoredValues(version, storeName) {
+  return new Map(Object.entries(JSON.parse(readDump(version, `${storeName}.json`))));
+}
+
 /**
- * Opens the databases that version 1.0.0 stored. `scriptsByDump` adds SQL to a dump, and a value of
- * null omits that database.
+ * Returns storage services with the databases and secrets that `version` stored. `scriptsByDump`
+ * adds SQL to a dump, and a value of null omits that database.
  */
-export async function openStoredData(scriptsByDump = {}) {
+export async function installStoredData(version, scriptsByDump = {}) {
   const services = createNodeStorageServices(createDataDirectory());
   for (const [dumpName, location] of Object.entries(LOCATIONS_BY_DUMP)) {
     const { [dumpName]: script = '' } = scriptsByDump;
     if (script === null) continue;
     const connection = await services.sql.openConnection(location);
-    await connection.executeScript(
-      readFileSync(path.join(__dirname, `${dumpName}.sql`), 'utf8') + script
-    );
+    await connection.executeScript(readDump(version, `${dumpName}.sql`) + script);
     await connection.close();
   }
-  return openStorage(services);
+  const secrets = createMemorySecretStore(readStoredValues(version, 'secrets'));
+  return { ...services, secrets: createIndexedSecretStore(secrets) };
+}
+
+/** Opens the data of version 1.0.0. */
+export async function openStoredData(scriptsByDump = {}) {
+  return openStorage(await installStoredData('1.0.0', scriptsByDump));
 }
