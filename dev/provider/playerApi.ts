@@ -1,4 +1,5 @@
 import { Router } from 'express';
+import { DAY_SEC } from '~/iptv/xmltv/programmes';
 
 import { findAccount, type ProviderAccount } from './accounts';
 import { formatList, getMovieInfo, getSeriesInfo } from './formatApi';
@@ -8,7 +9,6 @@ import { getRequestOrigin } from './urls';
 
 const SERVER_TIME_ZONE = 'Europe/Istanbul';
 
-const DAY_SEC = 24 * 60 * 60;
 const DEFAULT_REMAINING_DAYS = 180;
 
 /** Serves `player_api.php` of an Xtream panel. */

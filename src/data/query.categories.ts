@@ -7,7 +7,7 @@ import { useActivePlaylistId } from './query.playlists';
 import { queryKeys } from './queryKeys';
 import { useStorage } from './useStorage';
 
-export function getCategoriesQuery(
+function getCategoriesQuery(
   storage: Storage,
   playlistId: string
 ): { queryKey: QueryKey; queryFn: () => Promise<Category[]> } {

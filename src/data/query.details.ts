@@ -1,12 +1,16 @@
-import type { Movie, Series } from '~/db/catalog/items';
+import type { UseQueryResult } from '@tanstack/react-query';
+
+import { findItem, type Movie, type Series } from '~/db/catalog/items';
 import { resolveTmdbTitles, type ResolvedTitle } from '~/db/catalog/tmdbTitles';
+import { loadProviderDetails } from '~/importer/providerInfo';
 import { mergeDetails, type TitleDetails } from '~/iptv/titleDetails';
+import type { ProviderDetails } from '~/iptv/xtream/details';
 import type { TmdbTitle } from '~/services/tmdb';
 
-import { useActivePlaylist } from './query.playlists';
-import { useProviderDetails } from './query.providerDetails';
+import { useActivePlaylist, useActivePlaylistId } from './query.playlists';
 import { useTmdbDetails } from './query.tmdb';
 import { useCatalogQuery } from './useCatalogQuery';
+import { useStorage } from './useStorage';
 
 export type DetailsState = {
   /** Null until TMDB or the provider has answered with details. A failure is not reported. */
@@ -40,6 +44,23 @@ export function useTitleDetails(item: Movie | Series): DetailsState {
       void tmdb.refetch();
     },
   };
+}
+
+/** The result is null for an M3U playlist, a locked item, and an item that has no details. */
+function useProviderDetails(
+  kind: 'movie' | 'series',
+  itemId: string
+): UseQueryResult<ProviderDetails | null> {
+  const storage = useStorage();
+  const playlistId = useActivePlaylistId();
+  return useCatalogQuery({
+    area: 'details',
+    keyParts: ['provider', kind, itemId],
+    async read(scope) {
+      if (!(await findItem(scope, kind, itemId))) return null;
+      return loadProviderDetails(storage, playlistId, { kind, itemId });
+    },
+  });
 }
 
 export function useSimilarTitles(item: Movie | Series, titles: TmdbTitle[]): ResolvedTitle[] {

@@ -3,6 +3,7 @@ import { useQuery } from '@tanstack/react-query';
 import { diagnoseAccount, type AccountProblem } from '~/api/xtreamAccount';
 import type { LiveChannel } from '~/db/catalog/items';
 import { findArchiveVersion } from '~/playback/channelVersions';
+import { waitMs } from '~/utils/clock';
 
 import { lockPolicy } from './lockPolicy';
 import { useActivePlaylistId } from './query.playlists';
@@ -21,7 +22,7 @@ export function useAccountProblem(): AccountProblem | null {
     queryKey: queryKeys.getAreaKey(playlistId, 'details', 'accountProblem'),
     gcTime: 0,
     async queryFn() {
-      await new Promise<void>((resolve) => setTimeout(resolve, DIAGNOSIS_DELAY_MS));
+      await waitMs(DIAGNOSIS_DELAY_MS);
       return diagnoseAccount(storage, playlistId);
     },
   });

@@ -141,7 +141,7 @@ describe('submitting the edit of a playlist with a library', () => {
     { userAgent: '' },
     { textEncoding: 'utf-8' },
     { type: 'm3u', m3uUrl: 'http://lists.example/a.m3u' },
-  ])('leaves %j to the import', async (changes) => {
+  ])('defers %j to the import', async (changes) => {
     expect(await submitEdit(changes)).toMatchObject({ needsImport: true, editedForm: changes });
     expect(await readFormValues()).toEqual(API_FORM);
   });

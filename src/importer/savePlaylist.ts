@@ -79,7 +79,7 @@ export async function savePlaylist(
     ...newSecrets,
     providerOrigin: getProviderOrigin(columns),
     replacedAccount:
-      playlist && !isSameAccount(playlist, columns)
+      playlist && !hasSameServerAndUsername(playlist, columns)
         ? getCatalogAccount(playlist, previousSecrets)
         : previousSecrets?.replacedAccount,
   });
@@ -120,7 +120,7 @@ export function getFormColumns(form: PlaylistForm, playlist: Playlist | undefine
     textEncoding: form.textEncoding ?? DEFAULT_TEXT_ENCODING,
     epgOffsetMinutes: form.epgOffsetMinutes ?? 0,
     catchupOffsetMinutes: form.catchupOffsetMinutes ?? 0,
-    ...(playlist && !isSameAccount(playlist, account) && UNKNOWN_ACCOUNT_DETAILS),
+    ...(playlist && !hasSameServerAndUsername(playlist, account) && UNKNOWN_ACCOUNT_DETAILS),
   };
 }
 
@@ -137,7 +137,7 @@ function findFormCredentials(form: PlaylistForm): Credentials | null {
   return form.type === 'api' ? form : findUrlCredentials(form.m3uUrl);
 }
 
-function isSameAccount(first: Account, second: Account): boolean {
+function hasSameServerAndUsername(first: Account, second: Account): boolean {
   const getServer = ({ serverUrl, m3uUrl }: Account) => serverUrl ?? m3uUrl;
   return first.username === second.username && getServer(first) === getServer(second);
 }

@@ -98,7 +98,7 @@ describe('the queue', () => {
     await fixture.expectSavedFile(FILM);
   });
 
-  it('gives up after the second temporary failure', async () => {
+  it('stops retrying after the second temporary failure', async () => {
     const fixture = await createDownloadFixture();
     provider.faults.push('503', '503');
     await fixture.queueMovie();

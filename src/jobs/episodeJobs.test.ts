@@ -169,7 +169,7 @@ describe('a half-watched favorite episode that the provider removes', () => {
   it.each([
     ['Favorites', listFavorites],
     ['History', listHistory],
-  ])('leaves %s', async (_name, listRows) => {
+  ])('is omitted from %s', async (_name, listRows) => {
     expect(await listRows(library)).toEqual([]);
   });
 

@@ -25,7 +25,7 @@ describe('a group that was moved to Movies', () => {
     await moveGroup('Arşiv', 'movie');
   });
 
-  it('leaves Live', async () => {
+  it('is omitted from Live', async () => {
     expect(await library.listChannels()).toEqual(['Kuzey']);
   });
 

@@ -4,7 +4,7 @@ import { selectItems } from '~/db/catalog/items';
 import { addFavorites } from '~/db/user/favorites';
 import { describeItem } from '~/db/user/itemTargets';
 
-import { createChannelList, FAVORITE_CHANNELS, findAdjacentChannelId } from './channelLists';
+import { createChannelList, findAdjacentChannelId } from './channelLists';
 import { importEntries } from '../../test/importEntries';
 
 const ENTRIES = [
@@ -26,7 +26,7 @@ it.each([
     'live;Sports;Lodos Spor',
   ],
   ['All when the category is gone', createChannelList('live;Kids'), 1, 'live;Sports;Volta'],
-  ['All when no favorite is left', FAVORITE_CHANNELS, 1, 'live;Sports;Volta'],
+  ['All when no favorite is left', { listType: 'favorites' }, 1, 'live;Sports;Volta'],
 ])('steps from the first channel through %s', async (_, list, direction, expectedId) => {
   const { storage, playlistId, scope } = await importEntries(ENTRIES);
   const context = { userDatabase: storage.userDatabase, playlistId, scope };
@@ -54,7 +54,7 @@ it.each([
 
     const channelId = await findAdjacentChannelId(
       { userDatabase, playlistId, scope },
-      FAVORITE_CHANNELS,
+      { listType: 'favorites' },
       step
     );
 

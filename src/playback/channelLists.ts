@@ -32,7 +32,6 @@ const channelListSchema = z.discriminatedUnion('listType', [
 export type ChannelList = z.infer<typeof channelListSchema>;
 
 export const ALL_CHANNELS: ChannelList = { listType: 'category' };
-export const FAVORITE_CHANNELS: ChannelList = { listType: 'favorites' };
 
 type ChannelStep = { channelId: string; direction: 1 | -1 };
 

@@ -17,7 +17,7 @@ function createTagPattern(words: string): RegExp {
 }
 
 /** Equal for `Live: Lodos - Poyraz` and `LODOS – POYRAZ`. */
-export function getTitleKey(title: string): string {
+export function foldProgrammeTitle(title: string): string {
   return getSearchWords(foldText(title).replace(PREMIERE_TAG_PATTERN, '')).join(' ');
 }
 
@@ -29,10 +29,10 @@ export function createRepeatFilter(
   knownProgrammes: ProgrammeDetails[]
 ): (programme: ProgrammeDetails) => boolean {
   const programmesByKey = new Map(
-    Object.entries(groupBy(knownProgrammes, ({ title }) => getTitleKey(title)))
+    Object.entries(groupBy(knownProgrammes, ({ title }) => foldProgrammeTitle(title)))
   );
   return (programme) => {
-    const key = getTitleKey(programme.title);
+    const key = foldProgrammeTitle(programme.title);
     const recordedProgrammes = programmesByKey.get(key) ?? [];
     const isRepeat =
       recordedProgrammes.some((recorded) => hasSameContent(recorded, programme)) ||

@@ -34,7 +34,7 @@ import {
   MAX_NOTIFICATION_COUNT,
   type Broadcast,
 } from './reminder';
-import { createRepeatFilter, getTitleKey } from './repeats';
+import { createRepeatFilter, foldProgrammeTitle } from './repeats';
 
 type GuideContext = {
   userDatabase: Database;
@@ -96,17 +96,17 @@ async function findNearestProgramme(
 ): Promise<ProgrammeDetails | null> {
   const range = getUpcomingRange(nowSec);
   const schedules = await listProgrammes({ ...epgScope, language }, [channel], range);
-  const titleKey = getTitleKey(title);
+  const titleKey = foldProgrammeTitle(title);
   const programmes = schedules[channel.id] ?? [];
   const getDistanceSec = (programme: TimeRange) => Math.abs(programme.startSec - startSec);
   const exactMatch = minBy(
-    programmes.filter((programme) => getTitleKey(programme.title) === titleKey),
+    programmes.filter((programme) => foldProgrammeTitle(programme.title) === titleKey),
     getDistanceSec
   );
   // A guide can add words to a title, while a distant exact match can be a repeat.
   const retitled = programmes.find(
     (programme) =>
-      programme.startSec === startSec && getTitleKey(programme.title).includes(titleKey)
+      programme.startSec === startSec && foldProgrammeTitle(programme.title).includes(titleKey)
   );
   const isExactMatchNear = exactMatch && getDistanceSec(exactMatch) <= MAX_NEAR_MOVE_SEC;
   // Where the programme can have ended, or the guide ends before it, a distant one is another episode.

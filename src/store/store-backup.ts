@@ -6,6 +6,8 @@ import { syncObservable } from '@legendapp/state/sync';
  * The share sheet does not report a cancel, so `lastSharedAt` is when it last closed. Legend State
  * loads a stored ISO string as a `Date`.
  */
-export const backupStore$ = observable<{ lastSharedAt: string | Date | null }>({ lastSharedAt: null });
+export const backupStore$ = observable<{ lastSharedAt: string | Date | null }>({
+  lastSharedAt: null,
+});
 
 syncObservable(backupStore$, { persist: { name: 'backup', plugin: ObservablePersistMMKV } });

@@ -1,3 +1,4 @@
+import { waitMs } from './clock';
 import { createTaskQueue } from './createTaskQueue';
 import { throwIfCancelled } from './errors';
 
@@ -12,7 +13,7 @@ export function createRateLimiter(delayMs: number): RunRateLimited {
   return (task, signal) =>
     enqueueTask(async () => {
       throwIfCancelled(signal);
-      await new Promise((resolve) => setTimeout(resolve, delayMs));
+      await waitMs(delayMs);
       throwIfCancelled(signal);
       return task();
     });

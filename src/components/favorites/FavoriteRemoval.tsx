@@ -8,6 +8,7 @@ import { useFavoriteList } from '~/data/query.favorites';
 import type { ListId } from '~/db/user/favorites';
 import type { ItemTarget } from '~/db/user/itemTargets';
 import { useTranslator } from '~/i18n/useTranslator';
+import { waitMs } from '~/utils/clock';
 import { logError } from '~/utils/diagnostics';
 
 import { showToast } from '../common/showToast';
@@ -20,8 +21,6 @@ const FADE_DURATION_MS = 200;
 const DOUBLE_TAP_GUARD_MS = 400;
 
 const RemovalContext = createContext<Removal>({ removedItemId: null, startRemoval: noop });
-
-const waitMs = (delayMs: number) => new Promise<void>((resolve) => setTimeout(resolve, delayMs));
 
 type Props = { listId: ListId; footerHeight?: number; children: ReactNode };
 

@@ -8,7 +8,7 @@ import { IconButton } from '../common/IconButton';
 
 type Props = { channel: LiveChannel; namedList: NamedList | null; background: 'soft' | 'none' };
 
-/** A heart stands for Favorites alone, so a named list has another icon. */
+/** The `heart` icon means Favorites, so a named list has another icon. */
 export function RemoveChannelButton({ channel, namedList, background }: Props) {
   const { t } = useTranslator();
   const startRemoval = useStartRemoval();

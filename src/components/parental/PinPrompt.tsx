@@ -1,4 +1,5 @@
 import truncate from 'lodash/truncate';
+import { useCallback, useSyncExternalStore } from 'react';
 
 import { useVerifyPin } from '~/data/actions.parental';
 import { lockPolicy } from '~/data/lockPolicy';
@@ -8,7 +9,6 @@ import { MAX_ATTEMPT_COUNT, type PinAttempts } from '~/parental/pin';
 
 import { ForgotPinButton } from './ForgotPinButton';
 import { PinEntry } from './PinEntry';
-import { useRemainingSeconds } from './useRemainingSeconds';
 import { PillButton } from '../common/PillButton';
 import { Screen } from '../common/Screen';
 import { ScrollingStatus } from '../common/ScrollingStatus';
@@ -24,6 +24,7 @@ type Props = {
 
 // A longer name would push the keypad off a small phone.
 const CATEGORY_NAME_TRUNCATION = { length: 32, omission: '…' };
+const POLL_INTERVAL_MS = 250;
 
 /** A whole screen that asks for the PIN. */
 export function PinPrompt({ categoryName, isModal, onAccepted }: Props) {
@@ -88,5 +89,22 @@ function PinForm({ attempts, categoryName, onAccepted }: Props & { attempts: Pin
       onSubmit={submitPin}>
       <ForgotPinButton />
     </PinEntry>
+  );
+}
+
+/** Counts the whole seconds until the Unix time `endMs` down to 0. */
+function useRemainingSeconds(endMs: number): number {
+  const subscribeToClock = useCallback(
+    (onTick: () => void) => {
+      const timer = setInterval(() => {
+        if (Date.now() >= endMs) clearInterval(timer);
+        onTick();
+      }, POLL_INTERVAL_MS);
+      return () => clearInterval(timer);
+    },
+    [endMs]
+  );
+  return useSyncExternalStore(subscribeToClock, () =>
+    Math.max(0, Math.ceil((endMs - Date.now()) / 1000))
   );
 }

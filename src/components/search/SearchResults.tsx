@@ -3,19 +3,22 @@ import { useState, type ReactElement } from 'react';
 import { useGuideRange } from '~/data/query.epg';
 import { useHiddenMatchCount, useItemPages, useSearchPreviews } from '~/data/query.items';
 import { useHiddenProgrammeCount, useOnTv } from '~/data/query.onTv';
+import type { MatchCount } from '~/db/catalog/search';
 import { useTranslator } from '~/i18n/useTranslator';
 import { CONTENT_KINDS } from '~/iptv/types';
 import { ON_TV_LIMITS } from '~/reminders/searchOnTv';
 import { joinCaption } from '~/utils/text';
 
 import { formatMatchCount } from './formatMatchCount';
-import { HiddenMatchesRow } from './HiddenMatchesRow';
 import { OnTvResults } from './OnTvResults';
 import { SearchOverview, type ResultType } from './SearchOverview';
 import { CatalogPoster } from '../catalog/CatalogPoster';
 import { PosterGrid } from '../catalog/PosterGrid';
+import { AppPressable } from '../common/AppPressable';
+import { AppText } from '../common/AppText';
 import { Chip } from '../common/Chip';
 import { ChipRow } from '../common/ChipRow';
+import { Icon } from '../common/Icon';
 import { NoResults } from '../common/NoResults';
 import { OfflineBanner } from '../common/OfflineBanner';
 import { ChannelList } from '../live/ChannelList';
@@ -95,6 +98,29 @@ export function SearchResults({ search }: { search: string }) {
       {selectedType === 'movie' && <PosterMatches key={search} kind="movie" {...listProps} />}
       {selectedType === 'series' && <PosterMatches key={search} kind="series" {...listProps} />}
     </>
+  );
+}
+
+type HiddenRowProps = { matches: MatchCount; isExpanded: boolean; onPress: () => void };
+
+/** Adds the matches of hidden categories to the results, or removes them again. */
+function HiddenMatchesRow({ matches, isExpanded, onPress }: HiddenRowProps) {
+  const { t } = useTranslator();
+  const label = t(isExpanded ? 'search.hiddenIncluded' : 'search.hiddenMatches', {
+    total: formatMatchCount(matches),
+  });
+  return (
+    <AppPressable
+      aria-label={label}
+      aria-expanded={isExpanded}
+      onPress={() => onPress()}
+      className="min-h-[52px] flex-row items-center gap-3 px-4 py-2">
+      <Icon name={isExpanded ? 'eye-outline' : 'eye-off-outline'} color="textMuted" />
+      <AppText variant="secondary" color="textMuted" className="flex-1">
+        {label}
+      </AppText>
+      <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={18} color="textMuted" />
+    </AppPressable>
   );
 }
 

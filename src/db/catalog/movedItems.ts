@@ -1,3 +1,4 @@
+import { runWithPreviousDatabase } from '../attach';
 import type { Database } from '../database';
 
 type Move = {
@@ -29,12 +30,9 @@ export async function listMoveDestinationIds(
   newCatalog: Database,
   { sourceIds, candidateIds }: Move
 ): Promise<string[]> {
-  const [row] = await previousCatalog.executeSql('SELECT file FROM pragma_database_list');
-  await newCatalog.executeSql('ATTACH ? AS previous', [String(row?.[0])]);
-  try {
-    const parameters = [JSON.stringify(sourceIds), JSON.stringify(candidateIds)];
-    return (await newCatalog.executeSql(SELECT_DESTINATION_IDS, parameters)).flat().map(String);
-  } finally {
-    await newCatalog.executeSql('DETACH previous');
-  }
+  const parameters = [JSON.stringify(sourceIds), JSON.stringify(candidateIds)];
+  const rows = await runWithPreviousDatabase(newCatalog, previousCatalog, () =>
+    newCatalog.executeSql(SELECT_DESTINATION_IDS, parameters)
+  );
+  return rows.flat().map(String);
 }

@@ -128,7 +128,7 @@ describe('a manual match', () => {
   it.each([
     [null, 'kuzey.tr'],
     ['none', null],
-  ])('that is replaced with %j leaves the title %j', async (choice, expectedTitle) => {
+  ])('that is replaced with %j gives the title %j', async (choice, expectedTitle) => {
     const { saveChoice, importGuides, readCurrentTitles } = await openGuide([
       { name: 'Kuzey News' },
     ]);

@@ -23,12 +23,12 @@ async function openSearch(guide, entries = [KUZEY_ENTRY]) {
   const fixture = await createGuideFixture(entries);
   await fixture.importGuides([guide]);
   const scope = await openScope(fixture.storage, fixture.playlistId);
-  async function search(text, { hours = [0, 24], exclusions = {}, ...options } = {}) {
+  async function searchGuide(text, { hours = [0, 24], exclusions = {}, ...options } = {}) {
     const [startSec, endSec] = hours.map(getTimeSec);
     const query = { text, range: { startSec, endSec }, limit: 10, ...options };
     return searchProgrammes(await fixture.openEpgScope(), { ...scope, ...exclusions }, query);
   }
-  return { ...fixture, search };
+  return { ...fixture, searchGuide };
 }
 
 const summarizeMatches = (matches) => summarizeSchedule(matches.map(({ programme }) => programme));
@@ -49,34 +49,38 @@ it.each([
   ['Fußball', 'fuß'],
   ['Rock AND Roll', '"AND" roll* ('],
 ])('finds %j with %j', async (title, text) => {
-  const { search } = await openSearch(formatGuide([formatCurrentProgramme('kuzey.tr', title)]));
+  const { searchGuide } = await openSearch(
+    formatGuide([formatCurrentProgramme('kuzey.tr', title)])
+  );
 
-  expect(await search(text)).toMatchObject([{ programme: { title } }]);
+  expect(await searchGuide(text)).toMatchObject([{ programme: { title } }]);
 });
 
 it.each(['', '*', 'erby', 'derby final'])('finds nothing with %j', async (text) => {
-  const { search } = await openSearch(DERBY_GUIDE);
+  const { searchGuide } = await openSearch(DERBY_GUIDE);
 
-  expect(await search(text)).toEqual([]);
+  expect(await searchGuide(text)).toEqual([]);
 });
 
 it('lists the programmes that overlap the range, earliest first', async () => {
-  const { search } = await openSearch(formatScheduleGuide('A 3..4, A -2..-1, A -1..1, A 24..25'));
+  const { searchGuide } = await openSearch(
+    formatScheduleGuide('A 3..4, A -2..-1, A -1..1, A 24..25')
+  );
 
-  expect(summarizeMatches(await search('a'))).toBe('A -1..1, A 3..4');
+  expect(summarizeMatches(await searchGuide('a'))).toBe('A -1..1, A 3..4');
 });
 
 it('adds tvg-shift before it applies the range', async () => {
   const entry = { name: 'Kuzey', attributes: 'tvg-id="kuzey.tr" tvg-shift="2"' };
-  const { search } = await openSearch(formatScheduleGuide('A -2..-1, A 23..24'), [entry]);
+  const { searchGuide } = await openSearch(formatScheduleGuide('A -2..-1, A 23..24'), [entry]);
 
-  expect(summarizeMatches(await search('a'))).toBe('A 0..1');
+  expect(summarizeMatches(await searchGuide('a'))).toBe('A 0..1');
 });
 
 it('lists a group once, with the version that has an archive', async () => {
-  const { search } = await openSearch(DERBY_GUIDE, [KUZEY_ENTRY, ARCHIVE_ENTRY]);
+  const { searchGuide } = await openSearch(DERBY_GUIDE, [KUZEY_ENTRY, ARCHIVE_ENTRY]);
 
-  expect(await search('derby')).toMatchObject([
+  expect(await searchGuide('derby')).toMatchObject([
     { channel: { providerName: 'Kuzey News' }, archiveChannel: { providerName: 'Kuzey News HD' } },
   ]);
 });
@@ -85,19 +89,23 @@ it.each([
   ['an archive', ARCHIVE_ENTRY, 'A -2..-1, A -50..-49'],
   ['no archive', KUZEY_ENTRY, ''],
 ])('lists the replays of a channel with %s, latest first', async (_, entry, expected) => {
-  const { search } = await openSearch(formatScheduleGuide('A -50..-49, A -2..-1, A -1..1'), [
+  const { searchGuide } = await openSearch(formatScheduleGuide('A -50..-49, A -2..-1, A -1..1'), [
     entry,
   ]);
 
-  expect(summarizeMatches(await search('a', { hours: [-99, 0], isReplay: true }))).toBe(expected);
+  expect(summarizeMatches(await searchGuide('a', { hours: [-99, 0], isReplay: true }))).toBe(
+    expected
+  );
 });
 
 it.each(['lockedCategoryIds', 'unreviewedCategoryIds', 'hiddenCategoryIds'])(
   'omits the channels of %s',
   async (field) => {
-    const { search, channels } = await openSearch(DERBY_GUIDE, [KUZEY_ENTRY, VOLTA_ENTRY]);
+    const { searchGuide, channels } = await openSearch(DERBY_GUIDE, [KUZEY_ENTRY, VOLTA_ENTRY]);
 
-    const matches = await search('derby', { exclusions: { [field]: [channels[0].categoryId] } });
+    const matches = await searchGuide('derby', {
+      exclusions: { [field]: [channels[0].categoryId] },
+    });
 
     expect(listChannelNames(matches)).toEqual(['Volta']);
   }
@@ -108,14 +116,14 @@ it('reads past more locked hits than the limit', async () => {
     ...range(20).map((hour) => formatProgramme({ title: 'Derby', startSec: getTimeSec(hour) })),
     formatProgramme({ channelId: 'volta.tr', title: 'Derby', startSec: getTimeSec(22) }),
   ]);
-  const { search, channels } = await openSearch(guide, [KUZEY_ENTRY, VOLTA_ENTRY]);
+  const { searchGuide, channels } = await openSearch(guide, [KUZEY_ENTRY, VOLTA_ENTRY]);
   const exclusions = { lockedCategoryIds: [channels[0].categoryId] };
 
-  expect(listChannelNames(await search('derby', { limit: 2, exclusions }))).toEqual(['Volta']);
+  expect(listChannelNames(await searchGuide('derby', { limit: 2, exclusions }))).toEqual(['Volta']);
 });
 
 it('follows manual matches that are newer than the import', async () => {
-  const { search, storage, playlistId, channels } = await openSearch(DERBY_GUIDE, [
+  const { searchGuide, storage, playlistId, channels } = await openSearch(DERBY_GUIDE, [
     KUZEY_ENTRY,
     { name: 'Vadi' },
   ]);
@@ -126,14 +134,14 @@ it('follows manual matches that are newer than the import', async () => {
     name: 'kuzey.tr',
   });
 
-  expect(listChannelNames(await search('derby'))).toEqual(['Vadi']);
+  expect(listChannelNames(await searchGuide('derby'))).toEqual(['Vadi']);
 });
 
 it('finds a prefix that starts over 100 words', async () => {
   const titles = range(120).map((index) => `Derby${index} ${index}..${index + 1}`);
-  const { search } = await openSearch(formatScheduleGuide(titles.join(', ')));
+  const { searchGuide } = await openSearch(formatScheduleGuide(titles.join(', ')));
 
-  expect(await search('der', { hours: [0, 150], limit: 200 })).toHaveLength(120);
+  expect(await searchGuide('der', { hours: [0, 150], limit: 200 })).toHaveLength(120);
 });
 
 it('indexes a guide with a programme that ends in the year 9999', async () => {
@@ -142,7 +150,7 @@ it('indexes a guide with a programme that ends in the year 9999', async () => {
     formatCurrentProgramme('kuzey.tr', 'Derby'),
     formatProgramme({ title: 'Off air', startSec: getTimeSec(1), endSec }),
   ]);
-  const { search } = await openSearch(guide);
+  const { searchGuide } = await openSearch(guide);
 
-  expect(summarizeMatches(await search('derby'))).toBe('Derby 0..1');
+  expect(summarizeMatches(await searchGuide('derby'))).toBe('Derby 0..1');
 });

@@ -25,7 +25,7 @@ it.each([
   ['m3uUrl', 'https://lists.example/my list.m3u'],
   ['userAgent', 'Box/1.0 (+http://box.example/about)'],
   ['epgUrl', 'http://tv.example/xmltv.php?username=deniz&password=Zx9'],
-])('leaves the field %s its own value %j', (fieldName, text) => {
+])('does not change the field %s for its own value %j', (fieldName, text) => {
   expect(findPastedMessage(fieldName, '', text)).toBeNull();
 });
 

@@ -57,7 +57,7 @@ it.each([
   'Brazil - Chile',
   'TRT 4K',
   'PPV 2: A vs B',
-])('displays %j as it is', (name) => {
+])('displays %j unchanged', (name) => {
   expect(parseChannel(name).displayName).toBe(name);
 });
 

@@ -57,7 +57,7 @@ const INITIALS_PATTERN = /^[A-Z]\.[A-Z]\b/i;
 const FRAME_RATE_PATTERN = /^\d{2,3}fps$/;
 const NUMBERED_BACKUP_PATTERN = /^(?:op|opc|opcion|option|backup|bk|yedek|alt)\d{1,2}$/;
 
-// Unicode normalization leaves small capitals as they are.
+// Unicode normalization does not change small capitals.
 const SMALL_CAPITALS = 'ᴀʙᴄᴅᴇғꜰʜᴋʟᴘʀꜱᴜᴠᴡ';
 const SMALL_CAPITAL_LETTERS = 'ABCDEFFHKLPRSUVW';
 const SMALL_CAPITAL_PATTERN = new RegExp(`[${SMALL_CAPITALS}]`, 'g');

@@ -168,7 +168,7 @@ export function isReleaseYear(word: string): boolean {
   );
 }
 
-/** Turns `Son.Vapur.2019.x264.mkv` into words, and leaves `S.W.A.T.` and `Dr. No` as they are. */
+/** Turns `Son.Vapur.2019.x264.mkv` into words, and does not change `S.W.A.T.` or `Dr. No`. */
 function replaceFileNameDots(name: string): string {
   if (!name.includes('.')) return name;
   const baseName = name.replace(FILE_EXTENSION_PATTERN, '');

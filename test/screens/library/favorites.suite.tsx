@@ -58,7 +58,7 @@ describe('Favorites', () => {
     expect(await findButton('Remove Deep Hush from Favorites')).toBeOnTheScreen();
   });
 
-  it('acceptance check 5: tapping the heart of the only favorite removes its card', async () => {
+  it('acceptance check 5: tapping the remove button of the only favorite removes its card', async () => {
     const { services, storage, playlistId } = await installPlaylist(servePlaylist());
     await addFavoriteByTitle(storage, playlistId, 'movie', 'Deep Hush');
     await renderApp({ services, initialUrl: '/favorites' });
@@ -71,7 +71,7 @@ describe('Favorites', () => {
   });
 
   describe('with three channels', () => {
-    const HEART_PATTERN = /^Remove .* from Favorites$/;
+    const REMOVE_BUTTON_PATTERN = /^Remove .* from Favorites$/;
     const NAMES = ['Kuzey', 'Volta', 'Yaban'];
 
     let installation;
@@ -83,7 +83,8 @@ describe('Favorites', () => {
       await findButton('Undo');
     }
 
-    const listNames = () => listButtonLabels(HEART_PATTERN).map((label) => label.split(' ')[1]);
+    const listNames = () =>
+      listButtonLabels(REMOVE_BUTTON_PATTERN).map((label) => label.split(' ')[1]);
 
     beforeEach(async () => {
       installation = await installPlaylist(
@@ -95,7 +96,7 @@ describe('Favorites', () => {
       fakeTimeouts();
     });
 
-    it('ignores a tap on the next heart 320 ms after a removal', async () => {
+    it('ignores a tap on the next remove button 320 ms after a removal', async () => {
       await pressButton('Remove Kuzey from Favorites');
       await advanceTimeouts(320);
 

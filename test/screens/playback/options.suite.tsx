@@ -63,7 +63,7 @@ describe('the Quality sheet', () => {
     expect(screen.getByRole('radio', { name: 'FHD · TR: Kuzey FHD · Playing' })).not.toBeChecked();
   });
 
-  it('remembers a choice for the channel', async () => {
+  it('stores a choice for the channel', async () => {
     const { player } = await playChannel();
     await pressButton(/^Quality/);
     await chooseOption(/^SD/);
