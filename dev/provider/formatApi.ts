@@ -15,7 +15,7 @@ import {
 } from './library';
 import { getArtworkUrl } from './urls';
 
-export type ApiSource = { origin: string; library: ProviderLibrary };
+type ApiSource = { origin: string; library: ProviderLibrary };
 
 type ListedItem = { name: string; group: string; artwork: string | null };
 

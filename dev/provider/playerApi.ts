@@ -1,5 +1,5 @@
 import { Router } from 'express';
-import { DAY_SEC } from '~/iptv/xmltv/programmes';
+import { DAY_SEC } from '~/utils/clock';
 
 import { findAccount, type ProviderAccount } from './accounts';
 import { formatList, getMovieInfo, getSeriesInfo } from './formatApi';

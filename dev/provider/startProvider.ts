@@ -15,7 +15,7 @@ import { getRequestOrigin } from './urls';
 import { startServer, type ListenOptions, type RunningServer } from '../node/startServer';
 
 /** Tests change the provider's behavior by mutating these collections. */
-export type ProviderState = {
+type ProviderState = {
   accounts: ProviderAccount[];
   faults: Fault[];
   /** The same for `xmltv.php` and `get_short_epg`. */

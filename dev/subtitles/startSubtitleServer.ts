@@ -14,7 +14,7 @@ type SubtitleServerState = SubtitleApiState & {
   requests: { url: string; headers: IncomingHttpHeaders }[];
 };
 
-export type SubtitleServer = RunningServer & SubtitleServerState;
+type SubtitleServer = RunningServer & SubtitleServerState;
 
 /**
  * A stand-in for OpenSubtitles. `POST /faults/429` fails the next request with that status, and

@@ -1,7 +1,7 @@
 import type { Language } from '~/i18n/types';
 
 /** An empty string stands for a missing translation. */
-export type Translated = Record<Language, string>;
+type Translated = Record<Language, string>;
 
 export const GENRES = {
   adventure: { id: 12, en: 'Adventure', tr: 'Macera' },

@@ -13,7 +13,7 @@ const USER_AGENT_REFUSAL_STATUSES = [403, 512];
 const BUSY_STATUSES = [408, 429, 458];
 const SERVER_REFUSAL_STATUSES = [512, 513];
 
-export type ProviderResponse<Result> = {
+type ProviderResponse<Result> = {
   result: Result;
   /** The user-agent that the provider accepted. */
   userAgent: string;

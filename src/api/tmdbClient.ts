@@ -13,7 +13,7 @@ import {
   parseTranslatedTitles,
 } from './tmdbResponses';
 
-export type TmdbClientOptions = {
+type TmdbClientOptions = {
   /** The v3 API key, not the read access token. */
   apiKey: string;
   apiBaseUrl?: string;

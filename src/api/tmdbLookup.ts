@@ -16,7 +16,7 @@ import type { TmdbClient, TmdbDetails, TmdbEpisode, TmdbTitle, TmdbType } from '
 
 export type TmdbContext = { client: TmdbClient; database: Database; language: Language };
 
-export type TmdbLookup = LocalTitle & { type: TmdbType; providerTmdbId: number | null };
+type TmdbLookup = LocalTitle & { type: TmdbType; providerTmdbId: number | null };
 
 // Each candidate needs one request for its translations.
 const MAX_TRANSLATION_CHECK_COUNT = 3;

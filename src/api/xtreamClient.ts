@@ -36,7 +36,7 @@ export type XtreamClient = {
   getShortEpg(streamId: string, limit: number): Promise<ProgrammeDetails[]>;
 };
 
-export type XtreamClientOptions = {
+type XtreamClientOptions = {
   login: XtreamLogin;
   userAgent: string;
   /** Called when the provider refused `userAgent` and accepted the alternate one. */

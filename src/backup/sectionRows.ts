@@ -14,7 +14,7 @@ import type { SectionRow } from './format';
 import type { Section } from './sections';
 
 /** The `referenceId` of each row is the `id` of one of `references`. */
-export type SectionContent = { rows: SectionRow[]; references: ItemReference[] };
+type SectionContent = { rows: SectionRow[]; references: ItemReference[] };
 
 type Entry = { row: SectionRow; reference: ItemReference | undefined };
 

@@ -42,7 +42,7 @@ type Store = { peek(): object; assign(values: object): unknown };
 export type OpenedBackup = { backup: Backup; plan: PlannedPlaylist[] };
 
 /** `forms` has the playlists whose password or link the viewer entered, by their planned id. */
-export type RestoreRequest = { backup: Backup; forms: Map<string, PlaylistForm> };
+type RestoreRequest = { backup: Backup; forms: Map<string, PlaylistForm> };
 
 const STORES: Record<keyof Preferences, Store> = {
   settings: settingsStore$,

@@ -8,7 +8,7 @@ import { deleteDownload, pauseDownload } from '~/jobs/downloadJobs';
 import { useActivePlaylistId } from './query.playlists';
 import { useRuntime } from './useRuntime';
 
-export type DownloadActions = {
+type DownloadActions = {
   queueDownloads(targets: ItemTarget[]): Promise<void>;
   pauseDownload(download: Download): Promise<void>;
   /** Also retries a failed download. */

@@ -16,10 +16,8 @@ import {
   type GuideRange,
 } from '~/db/epg/programmes';
 import {
-  DAY_SEC,
   findNowNext,
   floorTime,
-  getNowSec,
   GUIDE_DAY_COUNT,
   removeOverlaps,
   type NowNext,
@@ -27,6 +25,7 @@ import {
   type ProgrammeDetails,
   type TimeRange,
 } from '~/iptv/xmltv/programmes';
+import { DAY_SEC, getNowSec } from '~/utils/clock';
 
 import { getCachedShortEpg, useHasShortEpg, useShortEpg } from './query.shortEpg';
 import { useCatalogAccess } from './useCatalogAccess';

@@ -1,6 +1,6 @@
 import type { LiveChannel } from '~/db/catalog/items';
 import type { MatchCount } from '~/db/catalog/search';
-import { floorTime, HOUR_SEC } from '~/iptv/xmltv/programmes';
+import { floorTime } from '~/iptv/xmltv/programmes';
 import { groupByPeriod, type PeriodGroup } from '~/reminders/periods';
 import {
   countHiddenProgrammes,
@@ -8,6 +8,7 @@ import {
   ON_TV_LIMITS,
   searchOnTv,
 } from '~/reminders/searchOnTv';
+import { HOUR_SEC } from '~/utils/clock';
 
 import { applyListOptions, type ListOptions } from './query.items';
 import { useCatalogQuery } from './useCatalogQuery';

@@ -5,12 +5,8 @@ import { openXtreamClient } from '~/api/xtreamAccount';
 import type { LiveChannel } from '~/db/catalog/items';
 import { listVersions } from '~/db/catalog/versions';
 import { getStreamId } from '~/iptv/ids';
-import {
-  getNowSec,
-  removeOverlaps,
-  shiftRange,
-  type ProgrammeDetails,
-} from '~/iptv/xmltv/programmes';
+import { removeOverlaps, shiftRange, type ProgrammeDetails } from '~/iptv/xmltv/programmes';
+import { getNowSec } from '~/utils/clock';
 import { createRateLimiter } from '~/utils/createRateLimiter';
 import { logError } from '~/utils/diagnostics';
 import { ImportError } from '~/utils/errors';

@@ -10,7 +10,7 @@ import { useActivePlaylistId } from './query.playlists';
 import { queryKeys, type QueryArea } from './queryKeys';
 import { useStorage } from './useStorage';
 
-export type CatalogAccess = {
+type CatalogAccess = {
   /** The key holds the lock state, so rows read while unlocked are never displayed while locked. */
   getQueryOptions(
     area: QueryArea,

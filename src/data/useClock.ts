@@ -1,8 +1,7 @@
 import { useEffect, useState } from 'react';
 
-import { getNowSec } from '~/iptv/xmltv/programmes';
 import { appState$ } from '~/store/store-appState';
-import { systemClock } from '~/utils/clock';
+import { systemClock, getNowSec } from '~/utils/clock';
 import { createTicker, type Ticker } from '~/utils/createTicker';
 
 const ticker = createTicker(systemClock);

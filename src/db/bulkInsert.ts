@@ -9,7 +9,7 @@ export type BulkInsert = {
   takeBatch(): () => Promise<void>;
 };
 
-export type BatchPipeline = {
+type BatchPipeline = {
   /** Waits for the previous batch, and starts inserting the rows that were added since. */
   startBatch(): Promise<void>;
   waitForBatch(): Promise<void>;

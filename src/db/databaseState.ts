@@ -3,7 +3,7 @@ import type { StorageServices } from '~/services/services';
 import { logError } from '~/utils/diagnostics';
 
 /** `empty` is a file that is missing, has zero bytes or has no migration applied. */
-export type DatabaseState = 'empty' | 'corrupt' | 'valid';
+type DatabaseState = 'empty' | 'corrupt' | 'valid';
 
 // SQLite's messages for SQLITE_CORRUPT and SQLITE_NOTADB, and for an invalid schema format number.
 const CORRUPTION_PATTERN = /malformed|not a database|unsupported file format/;

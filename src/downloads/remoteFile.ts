@@ -5,7 +5,7 @@ import { encodeUrl } from '~/utils/urls';
 
 export type RemoteRequest = { url: string; headers: Record<string, string>; signal: AbortSignal };
 
-export type RemoteRange = {
+type RemoteRange = {
   /** Empty when the server cannot start at the requested offset. */
   bytes: Uint8Array;
   /** The size of the whole file. Null when the server does not declare it. */

@@ -24,7 +24,7 @@ import {
 import { findDownloadLock } from './downloadLock';
 import { findPosterUri } from './mediaFiles';
 
-export type SavedContext = { storage: Storage; lockPolicy: LockPolicy; isOnline: boolean };
+type SavedContext = { storage: Storage; lockPolicy: LockPolicy; isOnline: boolean };
 
 /** A saved episode waits only this long for the provider to name the next one. */
 const EPISODE_LIST_TIMEOUT_MS = 1500;

@@ -6,7 +6,7 @@ import type { ContainerInfo, MediaFile } from './containers/mediaFile';
 import { DownloadError } from './errors';
 
 /** What the catalog and the server state about a file. */
-export type Expectation = {
+type Expectation = {
   kind: 'movie' | 'episode';
   expectedDurationSec: number | null;
   container: Container;

@@ -12,10 +12,10 @@ import { getMissingSourceCode, readPlaylistSecrets } from '~/db/user/playlistSec
 import { DEFAULT_IMPORT_LIMITS, type ImportLimits } from '~/iptv/limits';
 import type { PlaylistForm } from '~/iptv/playlistForm';
 import type { CategoryRecord, ContentKind } from '~/iptv/types';
-import { getNowSec } from '~/iptv/xmltv/programmes';
 import { UNCATEGORIZED_NAMES } from '~/iptv/xtream/categories';
 import { readMoveTargets } from '~/parental/categoryMoves';
 import type { FileLocation } from '~/services/files';
+import { getNowSec } from '~/utils/clock';
 import { createErrorLogger } from '~/utils/diagnostics';
 import { ImportError, throwIfCancelled } from '~/utils/errors';
 

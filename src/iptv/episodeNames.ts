@@ -128,7 +128,7 @@ export function splitSeasonSuffix(name: string): { name: string; season: number 
     : { name, season: null };
 }
 
-export type EpisodeRemainder = { title: string; languageLabel: string | null };
+type EpisodeRemainder = { title: string; languageLabel: string | null };
 
 const EMPTY_REMAINDER: EpisodeRemainder = { title: '', languageLabel: null };
 

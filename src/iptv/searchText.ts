@@ -2,7 +2,7 @@ import { foldText, isAscii } from '~/utils/text';
 
 import type { ItemRecord } from './types';
 
-export type TitleSegment = { text: string; isMatch: boolean };
+type TitleSegment = { text: string; isMatch: boolean };
 
 /** A private-use character. It starts the kind and category tokens in the search index. */
 export const FILTER_TOKEN_PREFIX = '\ue000';

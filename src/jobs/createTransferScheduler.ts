@@ -32,7 +32,7 @@ type TransferOwner = {
 };
 
 /** The part of the runner that shares the network between playback and jobs. */
-export type TransferScheduler = {
+type TransferScheduler = {
   reserveConnection: ReserveConnection;
   findWaitReason(job: Job): WaitReason | null;
   runTransfer<Result>(owner: TransferOwner, transfer: Transfer<Result>): Promise<Result>;

@@ -8,8 +8,8 @@ import { readPlaylistSecrets } from '~/db/user/playlistSecrets';
 import { readGuideSelection } from '~/importer/epg/guideSelection';
 import { listGuideUrls } from '~/importer/epg/guideUrls';
 import { importEpg, isEpgStale, isUnusableFile } from '~/importer/epg/importEpg';
-import { HOUR_SEC } from '~/iptv/xmltv/programmes';
 import { DEFAULT_GUIDE_COUNT } from '~/iptv/xmltv/selectGuideUrls';
+import { HOUR_SEC } from '~/utils/clock';
 import { createErrorLogger } from '~/utils/diagnostics';
 
 import { getImportJobKey } from './catalogJobs';

@@ -12,7 +12,7 @@ import { normalizeName } from '~/iptv/names/normalizeName';
 /** Bounds one JavaScript task: `createKnownCategory` parses a name, which is slow. */
 export const NAMES_PER_TASK = 25;
 
-export type MatchContext = {
+type MatchContext = {
   /** Includes every stored category with the name or the `baseKey` of the matched one. */
   storedCategories: KnownCategory[];
   /** The result of `listEntityCategories`. */
@@ -24,7 +24,7 @@ export type MatchContext = {
   history: KindHistory | undefined;
 };
 
-export type CategoryMatch = {
+type CategoryMatch = {
   category: KnownCategory;
   /** The stored categories of the same kind that `category` is the new name of. */
   renamedCategories: KnownCategory[];

@@ -11,12 +11,12 @@ import { appState$ } from '~/store/store-appState';
 import { categoryRevision$, openCatalog, type Category } from './categories';
 import { createKnownCategory, hasLock } from './categoryMatching';
 
-export type ScopeOptions = {
+type ScopeOptions = {
   /** For what opens without the viewer's choice, or outlasts the unlock. */
   ignoresUnlock?: boolean;
 };
 
-export type ItemAddress = { playlistId: string; itemType: ItemType; itemId: string };
+type ItemAddress = { playlistId: string; itemType: ItemType; itemId: string };
 
 type Lockable = Pick<Category, 'locked' | 'needsReview'>;
 

@@ -1,6 +1,7 @@
 import type { LiveChannel } from '~/db/catalog/items';
 import { escapePlaceholder, PASSWORD_PLACEHOLDER } from '~/iptv/credentials';
-import { DAY_SEC, getArchiveDurationSec, HOUR_SEC, type Programme } from '~/iptv/xmltv/programmes';
+import { getArchiveDurationSec, type Programme } from '~/iptv/xmltv/programmes';
+import { DAY_SEC, HOUR_SEC } from '~/utils/clock';
 import { splitOnce } from '~/utils/text';
 
 import { formatServerTime, type ServerClock } from './catchupServerTime';

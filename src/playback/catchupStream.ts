@@ -6,7 +6,7 @@ import { findProgrammeDetails } from '~/db/epg/programmes';
 import { openEpgScope } from '~/db/epg/scope';
 import type { Storage } from '~/db/storage';
 import { findPlaylist, updatePlaylist, type Playlist } from '~/db/user/playlists';
-import { getNowSec } from '~/iptv/xmltv/programmes';
+import { getNowSec } from '~/utils/clock';
 import { logError } from '~/utils/diagnostics';
 
 import { getCatchupUrl, type CatchupRange } from './catchup';

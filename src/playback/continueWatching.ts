@@ -7,7 +7,7 @@ import type { Progress } from '~/db/user/history';
 import { listStartedMovieEntries } from '~/db/user/historyPages';
 import { resolveTargets } from '~/db/user/resolveTargets';
 import { listFollowedSeries, listRecentSeriesKeys } from '~/db/user/seriesHistory';
-import { DAY_SEC, getNowSec } from '~/iptv/xmltv/programmes';
+import { DAY_SEC, getNowSec } from '~/utils/clock';
 
 import { getResumableProgress, MIN_RESUME_POSITION_SEC } from './resume';
 import { getSeriesProgress, type EpisodeProgress, type SeriesRecord } from './seriesProgress';

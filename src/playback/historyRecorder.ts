@@ -7,7 +7,7 @@ import type { PlaybackStore } from './playbackStore';
 /** A channel has no `progress`. */
 export type SaveHistory = (item: PlaybackItem, progress?: Progress) => Promise<void>;
 
-export type HistoryRecorder = { waitForWrites(): Promise<void> };
+type HistoryRecorder = { waitForWrites(): Promise<void> };
 
 /** Writes each checkpoint and each started channel to the history, in order. */
 export function createHistoryRecorder(

@@ -14,7 +14,7 @@ import type { PlaybackRequest } from './playbackRequest';
  * - `started`: the stream is playing, buffering or paused.
  * - `stopped`: the stream was closed for `stopReason`.
  */
-export type PlaybackStatus =
+type PlaybackStatus =
   'idle' | 'loading' | 'reconnecting' | 'started' | 'ended' | 'stopped' | 'offline' | 'failed';
 
 export const SKIP_SEC = 15;
@@ -23,7 +23,7 @@ export type Direction = 1 | -1;
 
 export type TrackKind = 'audio' | 'subtitle';
 
-export type Tracks = Record<TrackKind, MediaTrack[]> & { defaultAudioTrackId: string | null };
+type Tracks = Record<TrackKind, MediaTrack[]> & { defaultAudioTrackId: string | null };
 
 /** Why a request has no item. */
 export type RequestFailure =

@@ -7,7 +7,7 @@ import type { VersionPreference } from '~/store/store-versions';
 
 import type { WatchContext } from './seriesRecords';
 
-export type TitleVersions<Version> = {
+type TitleVersions<Version> = {
   /** The usable versions, in provider order. */
   versions: Version[];
   playedVersionId: string | undefined;

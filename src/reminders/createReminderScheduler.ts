@@ -35,7 +35,7 @@ type Dependencies = {
 };
 
 /** What a tap on a notification opens. */
-export type ReminderDestination = {
+type ReminderDestination = {
   playlistId: string;
   channelId: string;
   /** The start of the programme when it has ended and its channel is not protected. */

@@ -1,7 +1,8 @@
 import groupBy from 'lodash/groupBy';
 
 import { getSearchWords } from '~/iptv/searchText';
-import { DAY_SEC, type ProgrammeDetails } from '~/iptv/xmltv/programmes';
+import type { ProgrammeDetails } from '~/iptv/xmltv/programmes';
+import { DAY_SEC } from '~/utils/clock';
 import { foldText } from '~/utils/text';
 
 /** Under a week, so that a weekly programme without a description is not its own repeat. */

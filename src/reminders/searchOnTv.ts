@@ -5,8 +5,9 @@ import type { CatalogScope } from '~/db/catalog/scope';
 import { searchEventChannels } from '~/db/catalog/search';
 import type { EpgScope } from '~/db/epg/scope';
 import { searchRanges, type ProgrammeMatch } from '~/db/epg/search';
-import { DAY_SEC, GUIDE_DAY_COUNT } from '~/iptv/xmltv/programmes';
+import { GUIDE_DAY_COUNT } from '~/iptv/xmltv/programmes';
 import { isInArchive } from '~/playback/catchup';
+import { DAY_SEC } from '~/utils/clock';
 
 import { getNightEndSec } from './periods';
 import { getBroadcastKey } from './reminder';

@@ -17,13 +17,8 @@ import {
   updateReminder,
   type StoredReminder,
 } from '~/db/user/reminders';
-import {
-  DAY_SEC,
-  GUIDE_DAY_COUNT,
-  HOUR_SEC,
-  type ProgrammeDetails,
-  type TimeRange,
-} from '~/iptv/xmltv/programmes';
+import { GUIDE_DAY_COUNT, type ProgrammeDetails, type TimeRange } from '~/iptv/xmltv/programmes';
+import { DAY_SEC, HOUR_SEC } from '~/utils/clock';
 
 import { findReminderChannels } from './listReminders';
 import {

@@ -55,7 +55,7 @@ export type TmdbEpisode = {
   stillUrl: string | null;
 };
 
-export type TmdbSearch = { type: TmdbType; query: string; year: number | null; language: Language };
+type TmdbSearch = { type: TmdbType; query: string; year: number | null; language: Language };
 
 /** Every call rejects on a timeout or a network failure, and with `HttpStatusError` on a refusal. */
 export type TmdbClient = {

@@ -2,7 +2,7 @@ import { observable } from '@legendapp/state';
 import { ObservablePersistMMKV } from '@legendapp/state/persist-plugins/mmkv';
 import { syncObservable } from '@legendapp/state/sync';
 
-export type PlayerPreferences = {
+type PlayerPreferences = {
   /** Null selects the stream's default audio track, and no subtitles. */
   languageNames: { audio: string | null; subtitle: string | null };
   /** The last chosen tracks with their labels, such as `Türkçe · Forced`. */

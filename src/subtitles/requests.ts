@@ -11,7 +11,7 @@ import { getQuotaDate, readSubtitleQuota } from './quota';
 import { requestWithSession, type SubtitleContext } from './session';
 
 /** `nextQuery` is null on the last page. */
-export type SubtitleSearchPage = SubtitlePage & { nextQuery: SubtitleQuery | null };
+type SubtitleSearchPage = SubtitlePage & { nextQuery: SubtitleQuery | null };
 
 /** Searches by title when `query.tmdbId` finds nothing: providers also supply wrong ids. */
 export async function searchSubtitlePage(

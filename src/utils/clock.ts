@@ -4,6 +4,9 @@ export type Clock = {
   startTimer(callback: () => void, delayMs: number): () => void;
 };
 
+export const HOUR_SEC = 3600;
+export const DAY_SEC = 24 * HOUR_SEC;
+
 export const systemClock: Clock = {
   getNowMs: () => Date.now(),
   startTimer(callback, delayMs) {
@@ -11,6 +14,10 @@ export const systemClock: Clock = {
     return () => clearTimeout(timer);
   },
 };
+
+export function getNowSec(): number {
+  return Math.floor(Date.now() / 1000);
+}
 
 export function waitMs(delayMs: number): Promise<void> {
   return new Promise((resolve) => setTimeout(resolve, delayMs));

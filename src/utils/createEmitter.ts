@@ -1,4 +1,4 @@
-export type Emitter = {
+type Emitter = {
   /** Returns a function that unsubscribes `listener`. */
   subscribe(listener: () => void): () => void;
   emit(): void;

@@ -2,10 +2,7 @@ import { waitMs } from './clock';
 import { createTaskQueue } from './createTaskQueue';
 import { throwIfCancelled } from './errors';
 
-export type RunRateLimited = <Result>(
-  task: () => Promise<Result>,
-  signal: AbortSignal
-) => Promise<Result>;
+type RunRateLimited = <Result>(task: () => Promise<Result>, signal: AbortSignal) => Promise<Result>;
 
 /** Returns a function that runs tasks one at a time, each after `delayMs`. It skips aborted tasks. */
 export function createRateLimiter(delayMs: number): RunRateLimited {

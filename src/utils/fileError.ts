@@ -1,4 +1,4 @@
-export type FileErrorCode =
+type FileErrorCode =
   | 'unreadable'
   | 'too-large'
   | 'not-playlist'

@@ -1,5 +1,5 @@
 import { Router } from 'express';
-import { DAY_SEC, getNowSec } from '~/iptv/xmltv/programmes';
+import { DAY_SEC, getNowSec } from '~/utils/clock';
 
 import { findAccount, type ProviderAccount } from '../accounts';
 import { createFaultRouter, type Fault } from '../faults';

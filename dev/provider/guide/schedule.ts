@@ -1,10 +1,11 @@
-import { DAY_SEC, type Programme, type TimeRange } from '~/iptv/xmltv/programmes';
+import type { Programme, TimeRange } from '~/iptv/xmltv/programmes';
+import { DAY_SEC } from '~/utils/clock';
 
 import type { GuideChannel } from '../library';
 import { LONG_GROUP } from '../longTitleLibrary';
 import { createRandom } from '../random';
 
-export type ScheduledProgramme = Programme & { description: string };
+type ScheduledProgramme = Programme & { description: string };
 
 const DURATIONS_MINUTES = [30, 30, 45, 45, 60, 60, 90, 120];
 const MIN_DURATION_SEC = 30 * 60;

@@ -1,4 +1,4 @@
-import { DAY_SEC, getNowSec } from '~/iptv/xmltv/programmes';
+import { DAY_SEC, getNowSec } from '~/utils/clock';
 
 import { DEMO_MOVIES, DEMO_SERIES, EPISODE_TITLES } from '../demoLibrary';
 import { generateTitle } from '../generateLibrary';

@@ -10,7 +10,7 @@ import { createChannelList, type ChannelList } from '~/playback/channelLists';
 import type { CategoryFilter } from '../categories/useCategoryFilter';
 import type { OwnListFilter } from '../categories/useOwnListFilter';
 
-export type ChannelRows = {
+type ChannelRows = {
   pages: PagedItems<LiveChannel>;
   /** What Next and Previous follow after one of the rows is played. */
   channelList: ChannelList;

@@ -9,7 +9,7 @@ import { selectedOwnListIds$ } from '~/store/store-browsing';
 
 import type { IconName } from '../common/Icon';
 
-export type OwnListOption = { id: string; label: string; icon?: IconName; list: OwnList };
+type OwnListOption = { id: string; label: string; icon?: IconName; list: OwnList };
 
 export type OwnListFilter = {
   /** Favorites, the named lists and Recent. */

@@ -2,7 +2,7 @@ import { createContext, use } from 'react';
 import { Dimensions, useWindowDimensions } from 'react-native';
 
 /** `medium` widens the margins and the grids. `expanded` also puts panes side by side. */
-export type Breakpoint = 'compact' | 'medium' | 'expanded';
+type Breakpoint = 'compact' | 'medium' | 'expanded';
 
 const MEDIUM_MIN_WIDTH = 600;
 const EXPANDED_MIN_WIDTH = 840;

@@ -8,7 +8,7 @@ import { describeItem } from '~/db/user/itemTargets';
 import { useTranslator } from '~/i18n/useTranslator';
 import { ThemeProvider, useTheme } from '~/theme/ThemeProvider';
 
-import { FavoriteButton } from '../catalog/FavoriteButton';
+import { useFavoriteToggle } from '../catalog/useFavoriteToggle';
 import { AppText } from '../common/AppText';
 import { useExtraMargin } from '../common/breakpoints';
 import { IconButton } from '../common/IconButton';
@@ -24,6 +24,7 @@ export function DetailTopBar({ item, hasBackdrop, isScrolled }: Props) {
   const { mode, palette, colors } = useTheme();
   const { top } = useSafeAreaInsets();
   const paddingHorizontal = useExtraMargin();
+  const { isFavorite, actionLabel, toggleFavorite } = useFavoriteToggle(describeItem(item));
   const isOverArtwork = hasBackdrop && !isScrolled;
   const buttonBackground = isOverArtwork ? 'scrim' : 'surface';
 
@@ -58,7 +59,13 @@ export function DetailTopBar({ item, hasBackdrop, isScrolled }: Props) {
               </AppText>
             )}
           </View>
-          <FavoriteButton target={describeItem(item)} background={buttonBackground} />
+          <IconButton
+            icon={isFavorite ? 'heart' : 'heart-outline'}
+            label={actionLabel}
+            color={isFavorite ? 'primary' : 'text'}
+            background={buttonBackground}
+            onPress={toggleFavorite}
+          />
         </View>
       </ThemeProvider>
     </View>

@@ -1,17 +1,20 @@
 import { router } from 'expo-router';
+import { openBrowserAsync } from 'expo-web-browser';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { Progress } from '~/db/user/history';
+import type { Translator } from '~/i18n/translator';
 import { useTranslator } from '~/i18n/useTranslator';
+import { logError } from '~/utils/diagnostics';
 
-import { openTrailer } from './openTrailer';
 import { TextButton } from './TextButton';
 import { describeProgress } from '../catalog/describeProgress';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 import { PillButton } from '../common/PillButton';
 import { ProgressBar } from '../common/ProgressBar';
+import { showToast } from '../common/showToast';
 import { getPlayerHref, type PlayerStart } from '../navigation/hrefs';
 
 type Props = {
@@ -86,4 +89,14 @@ function PlayPlaceholder({ label }: { label: string }) {
       </AppText>
     </View>
   );
+}
+
+async function openTrailer({ t }: Translator, trailerKey: string): Promise<void> {
+  try {
+    await openBrowserAsync(`https://www.youtube.com/watch?v=${encodeURIComponent(trailerKey)}`);
+  } catch (error) {
+    // Android rejects when no browser is installed.
+    logError('openTrailer', error);
+    showToast(t('details.trailerFailed'));
+  }
 }

@@ -5,7 +5,7 @@ import type { EpisodeProgress, SeriesProgress } from '~/playback/seriesProgress'
 /** The list displays `season` from the episode with `startNumber` on. */
 export type SeasonSelection = { season: number; startNumber: number };
 
-export type SeasonSelectionState = {
+type SeasonSelectionState = {
   /** Undefined while the series has no episodes. */
   selection: SeasonSelection | undefined;
   setSelection: (selection: SeasonSelection | undefined) => void;

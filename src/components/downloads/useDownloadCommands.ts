@@ -13,7 +13,7 @@ import { showToast } from '../common/showToast';
 import { useConfirmedDeletion } from '../common/useConfirmedDeletion';
 
 /** The download actions with their haptics, confirmations and failure messages. */
-export type DownloadCommands = {
+type DownloadCommands = {
   queueDownloads(targets: ItemTarget[]): void;
   pauseDownload(download: ListedDownload): void;
   resumeDownload(download: ListedDownload): void;

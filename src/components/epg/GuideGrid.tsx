@@ -10,7 +10,8 @@ import { useClock } from '~/data/useClock';
 import type { LiveChannel } from '~/db/catalog/items';
 import type { OwnList } from '~/db/user/ownChannels';
 import { useTranslator } from '~/i18n/useTranslator';
-import { getNowSec, includesTime } from '~/iptv/xmltv/programmes';
+import { includesTime } from '~/iptv/xmltv/programmes';
+import { getNowSec } from '~/utils/clock';
 
 import { EpgPageProvider } from './EpgPageProvider';
 import { formatClockTime, formatDay } from './formatGuideTime';

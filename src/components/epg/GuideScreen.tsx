@@ -4,7 +4,7 @@ import { useMemo, useState } from 'react';
 import { useGuideRange, useHasGuide } from '~/data/query.epg';
 import { useActivePlaylistId } from '~/data/query.playlists';
 import { useTranslator } from '~/i18n/useTranslator';
-import { getNowSec } from '~/iptv/xmltv/programmes';
+import { getNowSec } from '~/utils/clock';
 
 import { GuideGrid } from './GuideGrid';
 import { EXPANDED_LAYOUT, getTimeline, MAX_FONT_SCALE, PHONE_LAYOUT } from './guideLayout';

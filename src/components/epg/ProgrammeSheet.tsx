@@ -8,13 +8,9 @@ import { useArchiveVersion } from '~/data/query.playback';
 import { useClock } from '~/data/useClock';
 import type { LiveChannel } from '~/db/catalog/items';
 import { useTranslator } from '~/i18n/useTranslator';
-import {
-  DAY_SEC,
-  includesTime,
-  type ProgrammeDetails,
-  type TimeRange,
-} from '~/iptv/xmltv/programmes';
+import { includesTime, type ProgrammeDetails, type TimeRange } from '~/iptv/xmltv/programmes';
 import { isInArchive } from '~/playback/catchup';
+import { DAY_SEC } from '~/utils/clock';
 import { joinCaption } from '~/utils/text';
 
 import { formatProgrammeDay, formatTimeRange } from './formatGuideTime';

@@ -2,13 +2,8 @@ import dayjs from 'dayjs';
 import clamp from 'lodash/clamp';
 import range from 'lodash/range';
 
-import {
-  DAY_SEC,
-  floorTime,
-  GUIDE_DAY_COUNT,
-  HOUR_SEC,
-  type TimeRange,
-} from '~/iptv/xmltv/programmes';
+import { floorTime, GUIDE_DAY_COUNT, type TimeRange } from '~/iptv/xmltv/programmes';
+import { DAY_SEC, HOUR_SEC } from '~/utils/clock';
 import { countCalendarDays } from '~/utils/countCalendarDays';
 
 export type GuideLayout = {

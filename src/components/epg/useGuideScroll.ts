@@ -18,7 +18,8 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { getNowSec, type TimeRange } from '~/iptv/xmltv/programmes';
+import type { TimeRange } from '~/iptv/xmltv/programmes';
+import { getNowSec } from '~/utils/clock';
 
 import {
   getRenderedRange,

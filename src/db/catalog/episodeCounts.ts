@@ -4,7 +4,7 @@ import { selectValues, type Database } from '../database';
 import { episodes } from './schema.episodes';
 
 /** `lastOrder` is the `selectEpisodeOrder` of the last episode. */
-export type EpisodeCount = { count: number; lastOrder: string | null };
+type EpisodeCount = { count: number; lastOrder: string | null };
 
 /** Returns text that sorts by season and number, and is equal for the copies of an episode. */
 export function selectEpisodeOrder(table: Record<'season' | 'number', Column>): SQL<string> {

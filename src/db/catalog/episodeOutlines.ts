@@ -24,7 +24,7 @@ type OutlineRow = [
 /** By series id, in playing order. A series without a selected episode is absent. */
 export type OutlinesBySeries = Map<string, EpisodeOutline[]>;
 
-export type EpisodeWindow = { seriesId: string; start?: EpisodeNumbering; addedAfterSec: number };
+type EpisodeWindow = { seriesId: string; start?: EpisodeNumbering; addedAfterSec: number };
 
 export function listEpisodeOutlines(
   scope: CatalogScope,

@@ -11,7 +11,7 @@ import { providerDetails } from './schema.providerDetails';
 /** A movie has no episodes. */
 export type ProviderInfo = { details: ProviderDetails | null; episodes: XtreamEpisode[] };
 
-export type FetchedInfo = ProviderInfo & { itemId: string; fetchedAtMs: number };
+type FetchedInfo = ProviderInfo & { itemId: string; fetchedAtMs: number };
 
 export function findProviderDetails(
   database: Database,

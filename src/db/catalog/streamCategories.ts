@@ -7,7 +7,7 @@ import type { Database } from '../database';
 import { categories, items } from './schema';
 import { selectStreamCategories } from './scope';
 
-export type ItemCategoryIds = {
+type ItemCategoryIds = {
   /** The categories that list the item under its id. */
   ownCategoryIds: string[];
   /** Those, and the categories that list one of its URLs under another id. */

@@ -8,11 +8,11 @@ import {
 } from '~/iptv/xmltv/matchKeys';
 import {
   getShiftSec,
-  HOUR_SEC,
   type Programme,
   type ProgrammeDetails,
   type TimeRange,
 } from '~/iptv/xmltv/programmes';
+import { HOUR_SEC } from '~/utils/clock';
 
 import type { Database } from '../database';
 import { channels, programmes } from './schema';

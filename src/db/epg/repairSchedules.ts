@@ -1,4 +1,4 @@
-import { DAY_SEC, HOUR_SEC } from '~/iptv/xmltv/programmes';
+import { DAY_SEC, HOUR_SEC } from '~/utils/clock';
 
 import type { Database } from '../database';
 

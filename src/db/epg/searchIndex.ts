@@ -1,6 +1,7 @@
 import { sql } from 'drizzle-orm';
 
-import { DAY_SEC, type ProgrammeDetails, type TimeRange } from '~/iptv/xmltv/programmes';
+import type { ProgrammeDetails, TimeRange } from '~/iptv/xmltv/programmes';
+import { DAY_SEC } from '~/utils/clock';
 
 import { selectValues, type Database } from '../database';
 import { selectTitle } from './programmes';
@@ -8,7 +9,7 @@ import type { EpgScope } from './scope';
 import { getCompleteRange } from './storedRanges';
 
 /** Its times are as the source states them. */
-export type IndexHit = { channelPosition: number; programme: ProgrammeDetails };
+type IndexHit = { channelPosition: number; programme: ProgrammeDetails };
 
 type IndexQuery = {
   matchExpression: string;

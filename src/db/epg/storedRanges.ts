@@ -1,4 +1,5 @@
-import { DAY_SEC, GUIDE_DAY_COUNT, HOUR_SEC, type TimeRange } from '~/iptv/xmltv/programmes';
+import { GUIDE_DAY_COUNT, type TimeRange } from '~/iptv/xmltv/programmes';
+import { DAY_SEC, HOUR_SEC } from '~/utils/clock';
 
 /** A preview lasts until the next import, which is due after 12 hours. */
 const PREVIEW_DURATION_SEC = 14 * HOUR_SEC;

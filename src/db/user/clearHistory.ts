@@ -7,7 +7,7 @@ import { deleteUnusedReferences } from './itemReferences';
 import type { ItemTarget } from './itemTargets';
 import { resolveTargets } from './resolveTargets';
 
-export type HistoryLock = {
+type HistoryLock = {
   scope: CatalogScope;
   /** Judges an unlisted target by its stored category. */
   isUnlistedTargetLocked(target: ItemTarget): Promise<boolean>;

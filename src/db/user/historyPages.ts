@@ -2,7 +2,8 @@ import { and, desc, eq, gt, gte, isNotNull, or, sql, type SQL } from 'drizzle-or
 import orderBy from 'lodash/orderBy';
 
 import type { ContentKind } from '~/iptv/types';
-import { getArchiveDurationSec, getNowSec } from '~/iptv/xmltv/programmes';
+import { getArchiveDurationSec } from '~/iptv/xmltv/programmes';
+import { getNowSec } from '~/utils/clock';
 
 import type { CatalogScope, ItemByKind } from '../catalog/items';
 import { listVersions } from '../catalog/versions';

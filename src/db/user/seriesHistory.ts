@@ -30,7 +30,7 @@ export type EpisodeEntry = EpisodeNumbering &
   >;
 
 /** A series with history or a favorite. `followedAt` is its newest entry's time, or the favorite's. */
-export type FollowedSeries = ItemTarget & { followedAt: string };
+type FollowedSeries = ItemTarget & { followedAt: string };
 
 type SeriesFilter = Merging & { groupKeys: string[] };
 

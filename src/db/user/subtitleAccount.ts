@@ -7,7 +7,7 @@ export const SUBTITLE_ACCOUNT_KEY = 'subtitle-account';
 const REJECTED_MARKER = 'rejected';
 
 /** Holds the login, because the service renews a token only through a new sign-in. */
-export type SubtitleAccount = {
+type SubtitleAccount = {
   login: SubtitleLogin;
   session: SubtitleSession;
   signedInAtMs: number;

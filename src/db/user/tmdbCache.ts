@@ -7,7 +7,7 @@ import type { Database } from '../database';
 import { tmdbCache, tmdbMatches } from './schema.tmdbCache';
 
 /** Reads and writes one cached value. */
-export type CacheEntry<Value> = {
+type CacheEntry<Value> = {
   read(): Promise<{ value: Value; fetchedAt: string } | undefined>;
   write(value: Value): Promise<void>;
 };

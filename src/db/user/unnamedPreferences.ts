@@ -4,7 +4,7 @@ import type { BatchItem } from 'drizzle-orm/batch';
 import { selectValues, type Database } from '../database';
 import { unnamedPreferences } from './schema.categories';
 
-export type UnnamedPreference = typeof unnamedPreferences.$inferSelect;
+type UnnamedPreference = typeof unnamedPreferences.$inferSelect;
 
 const { playlistId: playlistIdColumn, categoryId } = unnamedPreferences;
 

@@ -7,7 +7,7 @@ import type { ItemTarget } from './itemTargets';
 import { history } from './schema.history';
 import { itemReferences } from './schema.itemReferences';
 
-export type WatchedUpdate = Merging & { targets: ItemTarget[]; isWatched: boolean };
+type WatchedUpdate = Merging & { targets: ItemTarget[]; isWatched: boolean };
 
 /** Changes no position and no time of an entry, so the opposite update restores it. */
 export function saveWatchedMarks(

@@ -1,6 +1,6 @@
 export type Timeline = { positionSec: number; durationSec: number | null };
 
-export type StartCheck = 'reached' | 'seek-needed' | 'waiting';
+type StartCheck = 'reached' | 'seek-needed' | 'waiting';
 
 const START_TOLERANCE_SEC = 2;
 const MAX_WAIT_FOR_DURATION_SEC = 3;

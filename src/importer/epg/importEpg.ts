@@ -7,7 +7,7 @@ import { getPlaylist, updatePlaylist, type Playlist } from '~/db/user/playlists'
 import { readPlaylistSecrets } from '~/db/user/playlistSecrets';
 import { createPasswordMasker } from '~/iptv/credentials';
 import { DEFAULT_IMPORT_LIMITS, type ImportLimits } from '~/iptv/limits';
-import { getNowSec, HOUR_SEC } from '~/iptv/xmltv/programmes';
+import { getNowSec, HOUR_SEC } from '~/utils/clock';
 import { createErrorLogger } from '~/utils/diagnostics';
 import { ImportError, throwIfCancelled, toImportError, type ImportFailure } from '~/utils/errors';
 
@@ -15,7 +15,7 @@ import type { Scheduler } from '../scheduler';
 import { listGuideUrls } from './guideUrls';
 import { writeEpg, type WrittenEpg } from './writeEpg';
 
-export type EpgImportOptions = {
+type EpgImportOptions = {
   /** Selects among many sources, where the viewer has not chosen countries. */
   deviceCountries?: string[];
   /** Replaces the playlist's own sources. */

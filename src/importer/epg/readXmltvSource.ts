@@ -16,7 +16,7 @@ import { throwIfCancelled } from '~/utils/errors';
 import { withDownloadedFile, type ProviderDownload } from '../download';
 import { readGuideText } from './readGuideText';
 
-export type XmltvSourceContext = {
+type XmltvSourceContext = {
   files: FileService;
   database: Database;
   /** Resolves once `database` holds the playlist's keys. The download does not wait for it. */

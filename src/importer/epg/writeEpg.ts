@@ -17,7 +17,7 @@ import type { Scheduler } from '../scheduler';
 import { readGuideSelection } from './guideSelection';
 import { readXmltvSource } from './readXmltvSource';
 
-export type EpgWriteOptions = {
+type EpgWriteOptions = {
   urls: string[];
   nowSec: number;
   limits: ImportLimits;

@@ -5,8 +5,7 @@ import { ARCHIVE_DAYS_ATTRIBUTES } from './streamOptions';
 import type { StreamUrlInfo } from './streamUrls';
 import { isReleaseYear } from '../names/titles';
 
-export type Classification =
-  { type: 'live' | 'movie' } | { type: 'episode'; episodeName: EpisodeName };
+type Classification = { type: 'live' | 'movie' } | { type: 'episode'; episodeName: EpisodeName };
 
 const LIVE: Classification = { type: 'live' };
 const MOVIE: Classification = { type: 'movie' };

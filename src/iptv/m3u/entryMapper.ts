@@ -21,7 +21,7 @@ import { findStreamId, parseStreamUrl } from './streamUrls';
  * Returns null for an entry that is no item, such as a heading. It overwrites `entry.name` and
  * `entry.url` with their stored forms, which saves a copy of every entry.
  */
-export type MapM3uEntry = (entry: M3uEntry, headerAttributes: Attributes) => CatalogEntry | null;
+type MapM3uEntry = (entry: M3uEntry, headerAttributes: Attributes) => CatalogEntry | null;
 
 type SeriesSource = { seriesName: string; group: Group; episodeLanguage: string | null };
 type ParsedSeries = SeriesSource & { item: ItemRecord; season: number | null };

@@ -3,7 +3,7 @@ import { parseHeading } from '../names/headings';
 import type { ContentKind } from '../types';
 
 /** In a list without groups, a heading names the category of the entries that follow it. */
-export type HeadingGroups = {
+type HeadingGroups = {
   /** Returns true when `name` is a heading. One inside a group starts no category. */
   readHeading(name: string, group: string): boolean;
   /** Returns the entry's own `group`, or else that of the last heading. */

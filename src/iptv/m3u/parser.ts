@@ -26,7 +26,7 @@ export type M3uEntry = {
   hasDrm: boolean;
 };
 
-export type M3uSummary = {
+type M3uSummary = {
   headerAttributes: Attributes;
   /** Number of `#EXTINF` entries without a URL. */
   skippedCount: number;

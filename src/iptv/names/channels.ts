@@ -14,7 +14,7 @@ import {
 } from './regions';
 import { getQuality, getTag, joinTags, type Quality } from './tags';
 
-export type ChannelName = {
+type ChannelName = {
   displayName: string;
   code: RegionCode | null;
   quality: Quality | null;
@@ -32,7 +32,7 @@ export type ChannelName = {
 const MANIFEST_NAME_PATTERN = /^[a-z]+(?:m3u8|mpd)$/;
 
 /** What a name says without its category. */
-export type CleanChannelName = {
+type CleanChannelName = {
   displayName: string;
   /** The folded words that identify the channel, in one spelling. */
   words: string;

@@ -23,7 +23,7 @@ import {
 /** A country (`TR`), a language in lower case (`ar`) or a group of countries (`EXYU`). */
 export type RegionCode = string;
 
-export type RegionWord = {
+type RegionWord = {
   code: RegionCode;
   type: 'country' | 'ambiguousCountry' | 'adjective' | 'language' | 'area';
 };

@@ -22,7 +22,7 @@ import {
   type TitlePrefix,
 } from './titlePrefixes';
 
-export type CleanTitle = {
+type CleanTitle = {
   title: string;
   year: number | null;
   /** Language, origin, dubbing and subtitle tags, such as `TR Dublaj`. */

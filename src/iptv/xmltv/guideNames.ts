@@ -6,7 +6,7 @@ import { normalizeName } from '../names/normalizeName';
 import { findRegionWords, getCountry } from '../names/regions';
 
 /** A playlist's or a guide's name for a channel, in the forms in which the two are compared. */
-export type GuideName = {
+type GuideName = {
   /** Folded, without the provider's prefixes and tags. */
   cleanName: string;
   /** Also without filler words, notes in parentheses and the name of its own country. */

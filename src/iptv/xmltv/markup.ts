@@ -2,7 +2,7 @@ import { decodeHTMLStrict } from 'entities/decode';
 
 import { memoizeParser } from '~/utils/memoizeParser';
 
-export type XmlAttributes = Record<string, string | undefined>;
+type XmlAttributes = Record<string, string | undefined>;
 
 export type XmlElement = {
   attributes: XmlAttributes;

@@ -2,6 +2,8 @@ import findLast from 'lodash/findLast';
 import sortBy from 'lodash/sortBy';
 import uniqBy from 'lodash/uniqBy';
 
+import { DAY_SEC, HOUR_SEC } from '~/utils/clock';
+
 import type { StreamOptions } from '../types';
 
 /** Unix seconds. Includes `startSec` and excludes `endSec`. */
@@ -21,9 +23,6 @@ export type ProgrammeDetails = Programme & {
 
 export type NowNext = { current: Programme | null; next: Programme | null };
 
-export const HOUR_SEC = 3600;
-export const DAY_SEC = 24 * HOUR_SEC;
-
 /** A source is read for this many days before and after the current time. */
 export const GUIDE_DAY_COUNT = 7;
 
@@ -35,10 +34,6 @@ export function getArchiveDurationSec(streamOptions: StreamOptions | null): numb
 /** Returns the channel's `tvg-shift`. */
 export function getShiftSec(streamOptions: StreamOptions | null): number {
   return Math.round((streamOptions?.epgShiftHours ?? 0) * HOUR_SEC);
-}
-
-export function getNowSec(): number {
-  return Math.floor(Date.now() / 1000);
 }
 
 export function floorTime(timeSec: number, stepSec: number): number {

@@ -1,3 +1,5 @@
+import { DAY_SEC, getNowSec } from '~/utils/clock';
+
 import { createPasswordMasker } from '../credentials';
 import { createStreamItemId } from '../ids';
 import { createChannelRecord, createTitleRecord } from '../itemRecords';
@@ -18,7 +20,6 @@ import {
   type JsonObject,
 } from './fields';
 import { getMaskedStreamUrlPrefix, type XtreamLogin } from './urls';
-import { DAY_SEC, getNowSec } from '../xmltv/programmes';
 
 type ItemSource = {
   kind: ContentKind;
@@ -28,7 +29,7 @@ type ItemSource = {
 };
 
 /** Returns null for a heading, and for a row without an id or a name. */
-export type MapItemRow = (row: unknown) => ItemRecord | null;
+type MapItemRow = (row: unknown) => ItemRecord | null;
 
 export function createItemMapper({
   kind,

@@ -7,9 +7,9 @@ import { parseJson, readObject } from './fields';
  * The JSON type of the response. PHP encodes an array with gaps in its indexes as an object of
  * rows, and some panels send `null` or `false` instead of a list.
  */
-export type ListType = 'array' | 'object' | 'null' | 'false';
+type ListType = 'array' | 'object' | 'null' | 'false';
 
-export type ListParser = { write(text: string): void; end(): ListType };
+type ListParser = { write(text: string): void; end(): ListType };
 
 const LIST_TYPES_BY_OPENING: [string, ListType][] = [
   ['[', 'array'],

@@ -50,7 +50,7 @@ describe('the versions of a title', () => {
     await expectPlayback(installation, '2.mp4', 300);
   });
 
-  it('share one heart', async () => {
+  it('share one favorite', async () => {
     await addFavoriteVersions(installation, ['Kum (2021) 4K']);
 
     await openDetails(installation, 'movie', 'Kum Dublaj');

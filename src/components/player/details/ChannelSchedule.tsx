@@ -7,8 +7,9 @@ import { useArchiveVersion } from '~/data/query.playback';
 import { useClock } from '~/data/useClock';
 import type { LiveChannel } from '~/db/catalog/items';
 import { useTranslator } from '~/i18n/useTranslator';
-import { floorTime, HOUR_SEC, includesTime, type Programme } from '~/iptv/xmltv/programmes';
+import { floorTime, includesTime, type Programme } from '~/iptv/xmltv/programmes';
 import { isInArchive } from '~/playback/catchup';
+import { HOUR_SEC } from '~/utils/clock';
 import { joinCaption } from '~/utils/text';
 
 import { AppPressable } from '../../common/AppPressable';

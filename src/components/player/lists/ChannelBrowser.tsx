@@ -24,7 +24,7 @@ import { EpgPageProvider } from '../../epg/EpgPageProvider';
 import { usePlayerLayout } from '../layout';
 import { usePlayerHost } from '../usePlayerHost';
 
-export type ChannelSelection = {
+type ChannelSelection = {
   filter: CategoryFilter;
   ownLists: OwnListFilter;
 };

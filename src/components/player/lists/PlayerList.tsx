@@ -11,7 +11,7 @@ import { RowSkeleton } from '../../common/Skeleton';
 import { usePlayerLayout } from '../layout';
 import { usePlayerHost } from '../usePlayerHost';
 
-export type PlayerListProps<Item> = {
+type PlayerListProps<Item> = {
   header?: ReactElement;
   /** Identifies the filter of `pages`. */
   listKey: string;
