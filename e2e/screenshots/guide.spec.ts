@@ -100,6 +100,7 @@ test('a catch-up programme in History', async ({ page }) => {
 
   await page.goBack();
   await navigateTo(page, '/history');
+  await page.getByRole('button', { name: /left, Resume$/ }).waitFor();
   await captureScreen(page, 'states/history-catchup');
 });
 
