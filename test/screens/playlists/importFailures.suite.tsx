@@ -6,6 +6,7 @@ import { ImportError } from '~/utils/errors';
 
 import { DEMO_ACCOUNT } from '../../../dev/provider/accounts';
 import { submitM3uForm } from '../../editorActions';
+import { fakeTimeouts } from '../../fakeTimeouts';
 import { formatPlaylist } from '../../formatPlaylist';
 import { installApiPlaylist, renderApp, renderAppWithPlaylist } from '../../renderApp';
 import { getDemoPlaylistUrl, provider, serveBody } from '../../testProvider';
@@ -119,7 +120,9 @@ describe('Loading', () => {
 
   it('opens with Cancel disabled, so that a double tap on Save cancels nothing', async () => {
     await renderApp();
+    await findButton('Add playlist');
     provider.faults.push('stall');
+    fakeTimeouts();
 
     await submitM3uForm(getDemoPlaylistUrl());
 
