@@ -28,6 +28,12 @@ export function waitForHome(page) {
   return expect(page.getByRole('heading', { name: 'Live' })).toBeVisible({ timeout: 120_000 });
 }
 
+/** Waits for the first import of a playlist with several countries, and then for Home. */
+export async function keepAllCountries(page) {
+  await page.getByRole('button', { name: /^Keep all/ }).click({ timeout: 180_000 });
+  await waitForHome(page);
+}
+
 function waitForMoviesAndSeries(page) {
   const listPendingPlaylists = () =>
     page.evaluate(async () => {
@@ -60,8 +66,7 @@ export async function addApiPlaylist(page, account = DEMO_ACCOUNT) {
 export async function addResellerChannels(page, account = RESELLER_ACCOUNT) {
   await openEditor(page);
   await submitApiForm(page, account);
-  await page.getByRole('button', { name: /^Keep all/ }).click({ timeout: 120_000 });
-  await waitForHome(page);
+  await keepAllCountries(page);
 }
 
 /** Keeps every country. The default account starts with the demo's items, in several versions each. */

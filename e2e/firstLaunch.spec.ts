@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 
-import { addM3uPlaylist } from './addPlaylist';
+import { addM3uPlaylist, keepAllCountries, openEditor, submitM3uForm } from './addPlaylist';
 import { clickButton, expectVideoToAdvance, test } from './fixtures';
 import { LARGE_ACCOUNT } from '../dev/provider/accounts';
 
@@ -14,7 +14,11 @@ test('the demo link plays a live channel', async ({ page }) => {
 
 test('the 300,000-item link imports and scrolls across pages', async ({ page }) => {
   const fifthPageChannel = [...LARGE_ACCOUNT.library.listChannels()][250];
-  await addM3uPlaylist(page, LARGE_ACCOUNT);
+  await openEditor(page);
+  await submitM3uForm(page, LARGE_ACCOUNT);
+  await keepAllCountries(page);
+  // Unmerged rows have the provider's names and positions.
+  await page.evaluate(() => window.preview.settingsStore$.mergesVersions.set(false));
   await page.mouse.move(200, 500);
 
   await expect(async () => {
