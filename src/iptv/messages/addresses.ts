@@ -14,6 +14,11 @@ const ADDRESS_PATTERN = new RegExp(
   String.raw`https?://${URL_TEXT}+|(?<![\w@./-])${HOST}(?::\d{2,5})?(?![\w@])(?:/${URL_TEXT}*)?`,
   'gi'
 );
+// Requires a scheme or a server's label, because the row "K.adi: 12345" has the same form.
+const SPACED_PORT_PATTERN = new RegExp(
+  String.raw`((?:https?://|(?:server|sunucu|host|dns|url) ?: ?)${HOST}) *: *(\d{2,5})(?![^\s/,])`,
+  'gi'
+);
 const MAX_LABEL_LENGTH = 100;
 const MAX_LABEL_WORD_COUNT = 4;
 
@@ -33,6 +38,10 @@ const ROLES_BY_WORD: [AddressRole, RegExp][] = [
   ],
 ];
 const GENERIC_WORD_PATTERN = /^(?:url|link|add?res|baglanti|panel)/;
+
+export function removeSpacesBeforePorts(text: string): string {
+  return text.replace(SPACED_PORT_PATTERN, '$1:$2');
+}
 
 /** Lists the web addresses of `text`, each with the role that its form or its label gives it. */
 export function listAddresses(text: string): Address[] {

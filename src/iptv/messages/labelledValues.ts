@@ -29,6 +29,7 @@ const PIN_QUALIFIER = String.raw`(?:adult|parental|xxx|yeti[şs]kin|ebeveyn|juge
 // These also occur in headings, and in rows such as "Account: Premium".
 const AMBIGUOUS_LABEL_PATTERN = /^(?:login|line|account|hesap|konto|u|p)$/i;
 const LABEL_PATTERN = new RegExp(String.raw`(?<![\p{L}\p{N}]|${PIN_QUALIFIER})${LABEL}`, 'giu');
+const WHOLE_LABEL_PATTERN = new RegExp(`^${LABEL}$`, 'iu');
 // "User/Pass: deniz / secret"
 const PAIR_PATTERN = new RegExp(
   String.raw`(?:${LABELS.username}) ?/ ?(?:${LABELS.password}) ?:\s*([^\s/]+) ?/ ?(\S+)`,
@@ -96,8 +97,14 @@ export function findLabelledValues(
   return { username, password, port: findBest('port')?.value };
 }
 
+/** Returns the field that the whole of `text` is a label of. */
+export function findLabelField(text: string): Field | undefined {
+  const match = WHOLE_LABEL_PATTERN.exec(text);
+  return FIELDS.find((_, index) => match?.[index + 1]);
+}
+
 function readCandidate(text: string, label: RegExpExecArray, startsRow: boolean): Candidate | null {
-  const field = FIELDS.find((_, index) => label[index + 1]);
+  const field = findLabelField(label[0]);
   const labelEndIndex = label.index + label[0].length;
   const [match = '', verb, separator, word] = VALUE_PATTERN.exec(text.slice(labelEndIndex)) ?? [];
   if (!field || !word || CONJUNCTION_PATTERN.test(word)) return null;

@@ -37,7 +37,35 @@ const MESSAGES = [
   `Username (case sensitive): deniz\nPassword (case sensitive): Zx9k2\nURL: ${SERVER}`,
   `Client area: https://shop.example/login\nPassword: shop1\n\nYour IPTV details\nUsername: deniz\nPassword: Zx9k2\nServer: ${SERVER}`,
   `Your playlist:\n${LINK.replace('Zx9', 'Zx9\n')}\nThanks`,
+  JSON.stringify(LOGIN),
+  `Your login:\n${JSON.stringify(LOGIN, null, 2).replaceAll('/', '\\/')}`,
+  '{"user_info":{"username":"deniz","password":"Zx9k2"},"server_info":{"url":"tv.example","https_port":443,"port":8080}}',
+  `${SERVER}\nusername=deniz&password=Zx9k2&type=m3u_plus`,
+  `Server: ${SERVER}\n?password=Zx9k%32&username=deniz`,
+  'http://tv.example :8080\nUser: deniz\nPass: Zx9k2',
+  'Host: tv.example : 8080\nUser: deniz\nPass: Zx9k2',
+  LINK.replace(':8080', ': 8080'),
 ];
+
+it.each([
+  `Server\tUsername\tPassword\n${SERVER}\tdeniz\tZx9k2`,
+  `| Kullanıcı Adı | Şifre | Sunucu |\n|---|---|---|\n| deniz | Zx9k2 | ${SERVER} |`,
+  `URL: ${SERVER}\nUsername   Password   Expiry date\ndeniz      Zx9k2      1 May 2028`,
+  `Host Port User Pass\ntv.example 8080 deniz Zx9k2`,
+])('reads the table %j', (text) => {
+  expect(parseMessage(text)).toEqual(LOGIN);
+});
+
+it.each(['Username\tPassword\tExpiry\ndeniz\t2028', '{"username":"deniz","password":""}'])(
+  'reads no password from the incomplete login %j',
+  (text) => {
+    expect(parseMessage(text)).toBeNull();
+  }
+);
+
+it('does not take a numeric username for a port', () => {
+  expect(parseMessage('K.adi : 12345\nSifre : Zx9k2').username).toBe('12345');
+});
 
 it.each([
   `Merhaba, bilgileriniz\n${SERVER}\ndeniz\nZx9k2\nİyi seyirler`,

@@ -1,5 +1,11 @@
-import { listAddresses, type Address, type AddressRole } from './addresses';
+import {
+  listAddresses,
+  removeSpacesBeforePorts,
+  type Address,
+  type AddressRole,
+} from './addresses';
 import { findLabelledValues } from './labelledValues';
+import { convertToLabelledLines } from './structuredLogins';
 import { removeInvisibleCharacters } from '../formUrls';
 import { findLinkLogin, normalizeServerUrl, type XtreamLogin } from '../xtream/urls';
 
@@ -30,7 +36,8 @@ const PATH_PATTERN = /^https?:\/\/[^/]+\/./i;
 
 /** Reads a login or link from a message in Turkish, English or German. Null when it has neither. */
 export function parseMessage(rawText: string): ProviderMessage | null {
-  const text = cleanMessage(rawText).replace(UNLABELLED_LOGIN_PATTERN, '$1\nUser: $2\nPass: $3');
+  const plainText = removeSpacesBeforePorts(convertToLabelledLines(cleanMessage(rawText)));
+  const text = plainText.replace(UNLABELLED_LOGIN_PATTERN, '$1\nUser: $2\nPass: $3');
   const addresses = listAddresses(text);
   const source = readLinkSource(text, addresses) ?? readLabelledSource(text, addresses);
   if (!source) return null;
