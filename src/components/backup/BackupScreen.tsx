@@ -25,7 +25,7 @@ export function BackupScreen() {
             hint={t('backup.backUpHint')}
           />
           <InlineNote icon="lock-closed" message={t('backup.secretsNote')} />
-          <InlineNote icon="phone-portrait" message={t('backup.newPhoneNote')} />
+          <InlineNote icon="phone-portrait" message={t('backup.newDeviceNote')} />
         </ScrollBody>
         <ScreenFooter>
           {error && (

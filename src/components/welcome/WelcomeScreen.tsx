@@ -16,7 +16,7 @@ import { getEditorHref } from '../navigation/hrefs';
 
 const NOTES = [
   { icon: 'key-outline', textKey: 'welcome.bringLogin' },
-  { icon: 'phone-portrait-outline', textKey: 'welcome.storedOnPhone' },
+  { icon: 'phone-portrait-outline', textKey: 'welcome.storedOnDevice' },
   { icon: 'information-circle-outline', textKey: 'welcome.noContent' },
 ] as const;
 

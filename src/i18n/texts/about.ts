@@ -7,7 +7,7 @@ export const aboutTexts = {
     en: 'A player for your own IPTV subscription. Seyir supplies no channels or content.',
     tr: 'Kendi IPTV aboneliğiniz için bir oynatıcı. Seyir kanal veya içerik sunmaz.',
   },
-  dataHeading: { en: 'What leaves your phone', tr: 'Telefonunuzdan çıkan veriler' },
+  dataHeading: { en: 'What leaves your device', tr: 'Cihazınızdan çıkan veriler' },
   nothingToUs: { en: 'Nothing goes to us', tr: 'Bize hiçbir şey gönderilmez' },
   noAnalytics: {
     en: 'Seyir has no accounts, servers, ads or analytics.',

@@ -12,9 +12,9 @@ export const backupTexts = {
     en: 'The file holds no password, full link, guide address or PIN. It does show your usernames and what you watched.',
     tr: 'Dosyada şifre, tam bağlantı, rehber adresi veya PIN yer almaz; kullanıcı adlarınız ve izledikleriniz ise görünür.',
   },
-  newPhoneNote: {
-    en: 'On a new phone, tap Add playlist, then Open a file.',
-    tr: 'Yeni telefonunuzda önce Liste ekle’ye, sonra Dosya aç’a dokunun.',
+  newDeviceNote: {
+    en: 'On a new device, tap Add playlist, then Open a file.',
+    tr: 'Yeni cihazınızda önce Liste ekle’ye, sonra Dosya aç’a dokunun.',
   },
   saveFile: { en: 'Save or share the file', tr: 'Dosyayı kaydet veya paylaş' },
   saveFailed: {
@@ -34,10 +34,10 @@ export const backupTexts = {
   createdOn: { en: 'Backup of {{date}}', tr: '{{date}} tarihli yedek' },
   contents: {
     en: {
-      one: 'It holds your settings and 1 playlist. Nothing on this phone is deleted.',
-      other: 'It holds your settings and {{count}} playlists. Nothing on this phone is deleted.',
+      one: 'It holds your settings and 1 playlist. Nothing on this device is deleted.',
+      other: 'It holds your settings and {{count}} playlists. Nothing on this device is deleted.',
     },
-    tr: 'İçinde ayarlarınız ve {{count}} liste var. Bu telefondaki hiçbir şey silinmez.',
+    tr: 'İçinde ayarlarınız ve {{count}} liste var. Bu cihazdaki hiçbir şey silinmez.',
   },
   favoriteCount: {
     en: { one: '1 favorite', other: '{{count}} favorites' },
@@ -57,8 +57,8 @@ export const backupTexts = {
     tr: '{{count}} kilitli kategori',
   },
   mergeNote: {
-    en: 'This playlist is already on this phone. What it lacks will be added.',
-    tr: 'Bu liste telefonunuzda zaten var. Eksik olanlar eklenecek.',
+    en: 'This playlist is already on this device. What it lacks will be added.',
+    tr: 'Bu liste cihazınızda zaten var. Eksik olanlar eklenecek.',
   },
   fileNote: {
     en: 'Seyir will ask for its M3U file when you open this playlist.',

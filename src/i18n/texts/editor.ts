@@ -11,8 +11,8 @@ export const editorTexts = {
   'short-m3u': { en: 'Link', tr: 'Bağlantı' },
   'short-file': { en: 'File', tr: 'Dosya' },
   fileNote: {
-    en: 'Seyir keeps a private copy on this phone, outside your backups. Refresh asks for a newer file.',
-    tr: 'Seyir bu telefonda, yedeklere girmeyen özel bir kopya saklar. Yenilediğinizde güncel dosyayı sorar.',
+    en: 'Seyir keeps a private copy on this device, outside your backups. Refresh asks for a newer file.',
+    tr: 'Seyir bu cihazda, yedeklere girmeyen özel bir kopya saklar. Yenilediğinizde güncel dosyayı sorar.',
   },
   paste: { en: 'Paste', tr: 'Yapıştır' },
   pasteFilled: {
@@ -33,17 +33,17 @@ export const editorTexts = {
   username: { en: 'Username', tr: 'Kullanıcı adı' },
   password: { en: 'Password', tr: 'Şifre' },
   passwordNote: {
-    en: 'Your password stays in this phone’s secure storage and is sent only to your provider.',
-    tr: 'Şifreniz bu telefonun güvenli alanında saklanır ve yalnızca sağlayıcınıza gönderilir.',
+    en: 'Your password stays in this device’s secure storage and is sent only to your provider.',
+    tr: 'Şifreniz bu cihazın güvenli alanında saklanır ve yalnızca sağlayıcınıza gönderilir.',
   },
   m3uUrl: { en: 'M3U URL', tr: 'M3U adresi' },
   linkNote: {
-    en: 'Your link stays in this phone’s secure storage and is sent only to your provider.',
-    tr: 'Bağlantınız bu telefonun güvenli alanında saklanır ve yalnızca sağlayıcınıza gönderilir.',
+    en: 'Your link stays in this device’s secure storage and is sent only to your provider.',
+    tr: 'Bağlantınız bu cihazın güvenli alanında saklanır ve yalnızca sağlayıcınıza gönderilir.',
   },
   secretsMissing: {
-    en: 'Passwords and links are not copied to a new phone, so enter yours again. Your favorites and history are safe.',
-    tr: 'Şifreler ve bağlantılar yeni telefona aktarılmaz; lütfen yeniden girin. Favorileriniz ve geçmişiniz yerinde duruyor.',
+    en: 'Passwords and links are not copied to a new device, so enter yours again. Your favorites and history are safe.',
+    tr: 'Şifreler ve bağlantılar yeni cihaza aktarılmaz; lütfen yeniden girin. Favorileriniz ve geçmişiniz yerinde duruyor.',
   },
   advanced: { en: 'Advanced', tr: 'Gelişmiş' },
   advancedNote: {

@@ -4,8 +4,8 @@ export const filesTexts = {
   open: { en: 'Open a file', tr: 'Dosya aç' },
   unreadable: { en: 'The file could not be read', tr: 'Dosya okunamadı' },
   'unreadable-hint': {
-    en: 'Save it to this phone, then open it again.',
-    tr: 'Dosyayı bu telefona kaydedip yeniden açın.',
+    en: 'Save it to this device, then open it again.',
+    tr: 'Dosyayı bu cihaza kaydedip yeniden açın.',
   },
   'too-large': { en: 'The file is larger than {{limit}}', tr: 'Dosya {{limit}} sınırını aşıyor' },
   'too-large-hint': {

@@ -22,21 +22,21 @@ export const parentalTexts = {
   },
   readErrorTitle: { en: 'Your PIN could not be read', tr: 'PIN’iniz okunamadı' },
   readErrorHint: {
-    en: 'Everything stays locked. Try again, or restart your phone.',
-    tr: 'Her şey kilitli kalacak. Yeniden deneyin veya telefonunuzu kapatıp açın.',
+    en: 'Everything stays locked. Try again, or restart your device.',
+    tr: 'Her şey kilitli kalacak. Yeniden deneyin veya cihazınızı kapatıp açın.',
   },
   forgotPin: { en: 'Forgot PIN?', tr: 'PIN’imi unuttum' },
   resetTitle: { en: 'Erase all playlists?', tr: 'Tüm listeler silinsin mi?' },
   resetMessage: {
-    en: 'Resetting the PIN erases all playlists, saved logins, favorites and history from this phone. You will need your provider’s details to start again. This cannot be undone.',
-    tr: 'PIN’i sıfırlarsanız tüm listeler, kayıtlı giriş bilgileri, favoriler ve geçmiş bu telefondan silinir. Yeniden başlamak için sağlayıcınızın verdiği bilgiler gerekir. Bu işlem geri alınamaz.',
+    en: 'Resetting the PIN erases all playlists, saved logins, favorites and history from this device. You will need your provider’s details to start again. This cannot be undone.',
+    tr: 'PIN’i sıfırlarsanız tüm listeler, kayıtlı giriş bilgileri, favoriler ve geçmiş bu cihazdan silinir. Yeniden başlamak için sağlayıcınızın verdiği bilgiler gerekir. Bu işlem geri alınamaz.',
   },
   resetConfirm: { en: 'Erase and reset', tr: 'Sil ve sıfırla' },
   choosePin: { en: 'Choose a new PIN', tr: 'Yeni bir PIN belirleyin' },
   repeatPin: { en: 'Enter it again', tr: 'PIN’i tekrar girin' },
   restoredHint: {
-    en: 'Your PIN and playlist logins do not move to a new phone. Your favorites and history are still here.',
-    tr: 'PIN’iniz ve giriş bilgileriniz yeni telefona taşınmaz. Favorileriniz ve geçmişiniz yerinde.',
+    en: 'Your PIN and playlist logins do not move to a new device. Your favorites and history are still here.',
+    tr: 'PIN’iniz ve giriş bilgileriniz yeni cihaza taşınmaz. Favorileriniz ve geçmişiniz yerinde.',
   },
   pinMismatch: {
     en: 'The PINs did not match. Start again.',
@@ -52,8 +52,8 @@ export const parentalTexts = {
   changePin: { en: 'Change PIN', tr: 'PIN’i değiştir' },
   disableTitle: { en: 'Turn off the PIN?', tr: 'PIN kapatılsın mı?' },
   disableMessage: {
-    en: 'Anyone using this phone will see every category, adult ones too.',
-    tr: 'Bu telefonu kullanan herkes, yetişkin içerik dahil tüm kategorileri görebilir.',
+    en: 'Anyone using this device will see every category, adult ones too.',
+    tr: 'Bu cihazı kullanan herkes, yetişkin içerik dahil tüm kategorileri görebilir.',
   },
   disableConfirm: { en: 'Turn off', tr: 'PIN’i kapat' },
   lockExplanation: {

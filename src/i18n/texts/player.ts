@@ -78,8 +78,8 @@ export const playerTexts = {
   otherAppConfirm: { en: 'Continue', tr: 'Devam et' },
   otherAppTitle: { en: 'Sent to another app', tr: 'Başka uygulamaya gönderildi' },
   otherAppMissing: {
-    en: 'No app on this phone can open the stream.',
-    tr: 'Bu telefonda yayını açabilecek bir uygulama yok.',
+    en: 'No app on this device can open the stream.',
+    tr: 'Bu cihazda yayını açabilecek bir uygulama yok.',
   },
   watchHere: { en: 'Watch here', tr: 'Burada izle' },
 
@@ -104,8 +104,8 @@ export const playerTexts = {
 
   pictureInPicture: { en: 'Picture-in-picture', tr: 'Resim içinde resim' },
   pictureInPictureDenied: {
-    en: 'Allow picture-in-picture in your phone’s settings.',
-    tr: 'Telefon ayarlarından resim içinde resim özelliğini açın.',
+    en: 'Allow picture-in-picture in your device’s settings.',
+    tr: 'Cihaz ayarlarından resim içinde resim özelliğini açın.',
   },
   openSettings: { en: 'Open settings', tr: 'Ayarları aç' },
   pictureInPictureUnsupported: {

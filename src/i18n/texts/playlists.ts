@@ -33,8 +33,8 @@ export const playlistsTexts = {
   refreshPlaylist: { en: 'Refresh playlist', tr: 'Listeyi yenile' },
   missingTitle: { en: 'This playlist needs loading', tr: 'Bu listenin yüklenmesi gerekiyor' },
   missingHint: {
-    en: 'Its library is not on this phone. Your favorites and history are safe.',
-    tr: 'Kitaplığı bu telefonda yok. Favorileriniz ve geçmişiniz yerinde duruyor.',
+    en: 'Its library is not on this device. Your favorites and history are safe.',
+    tr: 'Kitaplığı bu cihazda yok. Favorileriniz ve geçmişiniz yerinde duruyor.',
   },
   reloadingTitle: { en: 'Loading your library', tr: 'Kitaplığınız yükleniyor' },
   enterDetails: { en: 'Enter details', tr: 'Bilgileri gir' },

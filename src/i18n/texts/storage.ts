@@ -3,8 +3,8 @@ import type { Texts } from '../types';
 export const storageTexts = {
   errorTitle: { en: 'Seyir could not open your data', tr: 'Seyir verilerinizi açamadı' },
   errorHint: {
-    en: 'Nothing was deleted. Free up some space on your phone, then try again.',
-    tr: 'Hiçbir şey silinmedi. Telefonunuzda yer açıp yeniden deneyin.',
+    en: 'Nothing was deleted. Free up some space on your device, then try again.',
+    tr: 'Hiçbir şey silinmedi. Cihazınızda yer açıp yeniden deneyin.',
   },
   corruptTitle: { en: 'Your data is damaged', tr: 'Verileriniz zarar görmüş' },
   restoreHint: {

@@ -23,7 +23,7 @@ export const subtitlesTexts = {
   },
   hearingImpaired: { en: 'Hearing impaired', tr: 'İşitme engelliler için' },
   applied: { en: 'Applied', tr: 'Kullanılıyor' },
-  saved: { en: 'On this phone', tr: 'Bu telefonda' },
+  saved: { en: 'On this device', tr: 'Bu cihazda' },
   download: { en: 'Download', tr: 'İndir' },
   emptyTitle: { en: 'No subtitles found', tr: 'Altyazı bulunamadı' },
   emptyHint: {
@@ -77,8 +77,8 @@ export const subtitlesTexts = {
   },
   signedInTitle: { en: 'Signed in as {{username}}', tr: '{{username}} olarak giriş yapıldı' },
   signedInHint: {
-    en: 'Signing out deletes your login from this phone. Downloaded subtitles stay.',
-    tr: 'Çıkış yapınca giriş bilgileriniz bu telefondan silinir. İndirilen altyazılar kalır.',
+    en: 'Signing out deletes your login from this device. Downloaded subtitles stay.',
+    tr: 'Çıkış yapınca giriş bilgileriniz bu cihazdan silinir. İndirilen altyazılar kalır.',
   },
   signedOutTitle: { en: 'You were signed out', tr: 'Oturumunuz kapatıldı' },
   signedOutHint: {
@@ -92,8 +92,8 @@ export const subtitlesTexts = {
   username: { en: 'Username', tr: 'Kullanıcı adı' },
   password: { en: 'Password', tr: 'Şifre' },
   loginNote: {
-    en: 'Use your opensubtitles.com login, not your IPTV provider’s. It stays in this phone’s secure storage.',
-    tr: 'IPTV sağlayıcınızın değil, opensubtitles.com hesabınızın bilgilerini girin. Bilgiler bu telefonun güvenli alanında saklanır.',
+    en: 'Use your opensubtitles.com login, not your IPTV provider’s. It stays in this device’s secure storage.',
+    tr: 'IPTV sağlayıcınızın değil, opensubtitles.com hesabınızın bilgilerini girin. Bilgiler bu cihazın güvenli alanında saklanır.',
   },
   usernameRequired: { en: 'Enter your username', tr: 'Kullanıcı adınızı yazın' },
   usernameIsEmail: {
@@ -135,7 +135,7 @@ export const subtitlesTexts = {
     tr: 'Bu altyazı dosyası boş veya bozuk. Başka birini seçin.',
   },
   storageFailed: {
-    en: 'Seyir could not use this phone’s storage. Free up some space and try again.',
-    tr: 'Seyir telefonun depolama alanını kullanamadı. Yer açıp yeniden deneyin.',
+    en: 'Seyir could not use this device’s storage. Free up some space and try again.',
+    tr: 'Seyir cihazın depolama alanını kullanamadı. Yer açıp yeniden deneyin.',
   },
 } satisfies Texts;

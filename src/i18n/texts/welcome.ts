@@ -10,9 +10,9 @@ export const welcomeTexts = {
     en: 'Bring your provider login or M3U link',
     tr: 'Giriş bilgileriniz veya M3U bağlantınız yeterli',
   },
-  storedOnPhone: {
-    en: 'Your details are stored only on this phone',
-    tr: 'Bilgileriniz yalnızca bu telefonda saklanır',
+  storedOnDevice: {
+    en: 'Your details are stored only on this device',
+    tr: 'Bilgileriniz yalnızca bu cihazda saklanır',
   },
   noContent: { en: 'Seyir supplies no channels or content', tr: 'Seyir kanal veya içerik sunmaz' },
 } satisfies Texts;

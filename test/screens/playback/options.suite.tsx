@@ -217,7 +217,7 @@ describe('Open in another app', () => {
     await pressOpen();
 
     expect(await waitForConnection(player, 2)).toMatchObject({ startPositionSec: 300 });
-    expect(screen.getByText('No app on this phone can open the stream.')).toBeOnTheScreen();
+    expect(screen.getByText('No app on this device can open the stream.')).toBeOnTheScreen();
   });
 });
 

@@ -128,6 +128,6 @@ describe('a full disk', () => {
 
     await pressButton(/^Refresh/);
 
-    expect(await screen.findByText('Your phone is out of space')).toBeOnTheScreen();
+    expect(await screen.findByText('Your device is out of space')).toBeOnTheScreen();
   });
 });
