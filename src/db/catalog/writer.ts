@@ -17,7 +17,7 @@ export type CatalogWriter = CatalogRows & {
 export const ENTRIES_PER_TRANSACTION = 5000;
 
 /** Bounds one JavaScript task, which parses the name of every entry and new category of a chunk. */
-export const CATALOG_CHUNK_BYTES = 16 * 1024;
+export const CATALOG_CHUNK_BYTES = 8 * 1024;
 
 const CHUNKS_PER_BATCH = INPUT_BYTES_PER_BATCH / CATALOG_CHUNK_BYTES;
 
