@@ -34,7 +34,7 @@ export async function keepAllCountries(page) {
   await waitForHome(page);
 }
 
-function waitForMoviesAndSeries(page) {
+export function waitForMoviesAndSeries(page) {
   const listPendingPlaylists = () =>
     page.evaluate(async () => {
       const { sql } = window.preview.services;

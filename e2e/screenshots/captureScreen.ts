@@ -16,6 +16,7 @@ export const LANDSCAPE_SIZES = PORTRAIT_SIZES.map(({ width, height }) => ({
 }));
 const THEMES = ['dark', 'light'];
 const LANGUAGES = ['en', 'tr'];
+export const [DEFAULT_VARIANT] = listVariants(PORTRAIT_SIZES);
 // Covers the screen's queries, the 150 ms delay of a skeleton and the 200 ms fade of an image.
 const LOAD_DELAY_MS = 400;
 // Covers the frames in which a list measures and positions its rows.
@@ -44,7 +45,7 @@ export async function captureScreen(
     images.push(await page.screenshot({ type: 'jpeg', quality: 95 }));
   }
   await Promise.all([
-    applyVariant(page, listVariants(PORTRAIT_SIZES)[0]),
+    applyVariant(page, DEFAULT_VARIANT),
     saveContactSheet(page.context().browser(), images, `${OUTPUT_DIRECTORY}/${name}.png`),
   ]);
 }
@@ -72,7 +73,7 @@ function getInsets({ width, height }) {
   return { top: height > width ? 20 : 0, right: 0, bottom: 0, left: 0 };
 }
 
-async function applyVariant(page, variant) {
+export async function applyVariant(page, variant) {
   await page.setViewportSize(variant.size);
   await page.evaluate(({ insets, theme, language }) => {
     window.preview.safeAreaInsets$.set(insets);

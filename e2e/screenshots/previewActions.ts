@@ -3,6 +3,8 @@ import { expect } from '@playwright/test';
 import { clickButton, expectVideoToAdvance } from '../fixtures';
 
 export const PIN = '2580';
+// Covers the time until a new screen has mounted its skeleton.
+const NAVIGATION_DELAY_MS = 500;
 
 export function navigateTo(page, href) {
   return page.evaluate((destination) => window.preview.router.navigate(destination), href);
@@ -14,6 +16,13 @@ export function openTab(page, name) {
 
 export function waitForText(page, text) {
   return expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
+}
+
+export async function waitForContent(page) {
+  await page.waitForTimeout(NAVIGATION_DELAY_MS);
+  await expect(page.getByLabel('Loading', { exact: true }).filter({ visible: true })).toHaveCount(
+    0
+  );
 }
 
 export async function scrollToEnd(page) {

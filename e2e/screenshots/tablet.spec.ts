@@ -1,7 +1,5 @@
-import { expect } from '@playwright/test';
-
 import { captureScreen, LANDSCAPE_SIZES } from './captureScreen';
-import { navigateTo, openTab, pauseVideo } from './previewActions';
+import { navigateTo, openTab, pauseVideo, waitForContent } from './previewActions';
 import { addResellerPlaylist } from '../addPlaylist';
 import { clickButton, test } from '../fixtures';
 
@@ -11,9 +9,6 @@ const TABLET_SIZES = [
   { width: 678, height: 768 },
   { width: 768, height: 1024 },
 ];
-
-// Covers the time until a new screen has mounted its skeleton.
-const NAVIGATION_DELAY_MS = 500;
 
 const ROUTES = [
   'downloads',
@@ -35,10 +30,7 @@ const ROUTES = [
 ];
 
 async function captureTablet(page, name, language = 'en') {
-  await page.waitForTimeout(NAVIGATION_DELAY_MS);
-  await expect(page.getByLabel('Loading', { exact: true }).filter({ visible: true })).toHaveCount(
-    0
-  );
+  await waitForContent(page);
   await captureScreen(page, `tablet/${name}`, { sizes: TABLET_SIZES, languages: [language] });
 }
 
