@@ -2,7 +2,7 @@ import range from 'lodash/range';
 
 import { listCategories } from './categories';
 import { countCatalog } from './counts';
-import { createCatalogWriter } from './writer';
+import { CATALOG_CHUNK_BYTES, createCatalogWriter } from './writer';
 import { formatPlaylist } from '../../../test/formatPlaylist';
 import { mapM3u } from '../../../test/parseM3u';
 import { createTestStorage } from '../../../test/testStorage';
@@ -91,18 +91,20 @@ it('commits after 5,000 entries', async () => {
   const entries = range(5001).map((index) => ({ name: `Channel ${index}` }));
 
   mapM3u(formatPlaylist(entries)).forEach(writer.addEntry);
-  for (let index = 0; index < 32; index++) await writer.waitForCapacity();
+  for (let index = 0; index < (512 * 1024) / CATALOG_CHUNK_BYTES; index++)
+    await writer.waitForCapacity();
 
   const otherConnection = await openCatalogFile(storage, LOCATION);
   expect(await countCatalog(otherConnection)).toMatchObject({ live: 5000 });
 });
 
-it('holds the rows of at most 32 chunks in memory, however few they are', async () => {
+it('holds the rows of at most 512 KB of input in memory, however few they are', async () => {
   const database = await createCatalog();
   const writer = createCatalogWriter(database);
 
   mapM3u(formatPlaylist([{ name: 'A' }])).forEach(writer.addEntry);
-  for (let index = 0; index < 32; index++) await writer.waitForCapacity();
+  for (let index = 0; index < (512 * 1024) / CATALOG_CHUNK_BYTES; index++)
+    await writer.waitForCapacity();
 
   expect(await database.executeSql('SELECT title FROM items')).toEqual([['A']]);
 });
