@@ -22,7 +22,7 @@ import { createMatchExpression } from './matchExpression';
 import { findGuidePositions } from './programmes';
 import { channels, matches } from './schema';
 import type { EpgScope } from './scope';
-import { listIndexHits } from './searchIndex';
+import { listIndexHits, type IndexHit } from './searchIndex';
 
 type RangeQuery = {
   range: TimeRange;
@@ -46,10 +46,18 @@ type GuidedGroup = Omit<ProgrammeMatch, 'programme'>;
 
 type Search = {
   epgScope: EpgScope;
-  catalogScope: CatalogScope;
   matchExpression: string;
   minShiftSec: number;
   maxShiftSec: number;
+  /** The guide channels that were looked up. A locked or hidden one has no groups. */
+  groupsByPosition: Map<number, GuidedGroup[]>;
+};
+
+type RangeSearch = {
+  query: RangeQuery;
+  hitLimit: number;
+  hits: IndexHit[];
+  results: ProgrammeMatch[];
 };
 
 const HIT_SURPLUS_RATIO = 1.25;
@@ -76,58 +84,79 @@ export async function searchRanges(
 ): Promise<ProgrammeMatch[][]> {
   const search: Search = {
     epgScope,
-    catalogScope,
     matchExpression: await createMatchExpression(epgScope.database, text),
     ...(await readShiftBounds(epgScope)),
+    groupsByPosition: new Map(),
   };
-  return Promise.all(queries.map((query) => searchRange(search, query)));
+  const rangeSearches = queries.map((query): RangeSearch => {
+    return { query, hitLimit: getHitLimit(query.limit), hits: [], results: [] };
+  });
+
+  // Only the catalog knows which hits are locked or hidden, so more are read until enough remain.
+  let openSearches = rangeSearches;
+  while (openSearches.length > 0) {
+    for (const rangeSearch of openSearches) rangeSearch.hits = await listHits(search, rangeSearch);
+    const newPositions = uniq(
+      openSearches.flatMap(({ hits }) => hits.map((hit) => hit.channelPosition))
+    ).filter((position) => !search.groupsByPosition.has(position));
+    for (const [position, groups] of await listGuidedGroups(epgScope, catalogScope, newPositions))
+      search.groupsByPosition.set(position, groups);
+
+    for (const rangeSearch of openSearches) rangeSearch.results = listMatches(search, rangeSearch);
+    openSearches = openSearches.filter(
+      ({ query, hitLimit, hits, results }) =>
+        results.length < query.limit && hits.length === hitLimit
+    );
+    for (const rangeSearch of openSearches) {
+      const { query, hitLimit, results } = rangeSearch;
+      const growthFactor = Math.min(query.limit / results.length, MAX_GROWTH_FACTOR);
+      rangeSearch.hitLimit = getHitLimit(hitLimit * growthFactor);
+    }
+  }
+  return rangeSearches.map(({ query: { isReplay, limit }, results }) =>
+    orderBy(results, ({ programme }) => programme.startSec, isReplay ? 'desc' : 'asc').slice(
+      0,
+      limit
+    )
+  );
 }
 
-async function searchRange(
-  { epgScope, catalogScope, matchExpression, minShiftSec, maxShiftSec }: Search,
-  { range, limit, isReplay = false, startsInRange = false }: RangeQuery
-): Promise<ProgrammeMatch[]> {
-  const storedRange = {
-    startSec: range.startSec - maxShiftSec,
-    endSec: range.endSec - minShiftSec,
-  };
-  const indexQuery = { matchExpression, isReplay, startsInRange, range: storedRange };
-  const groupsByPosition = new Map<number, GuidedGroup[]>();
+function getHitLimit(expectedHitCount: number): number {
+  return Math.ceil(expectedHitCount * HIT_SURPLUS_RATIO);
+}
+
+function listHits(
+  { epgScope, matchExpression, minShiftSec, maxShiftSec, groupsByPosition }: Search,
+  { query: { range, isReplay = false, startsInRange = false }, hitLimit }: RangeSearch
+): Promise<IndexHit[]> {
+  return listIndexHits(epgScope, {
+    matchExpression,
+    isReplay,
+    startsInRange,
+    range: { startSec: range.startSec - maxShiftSec, endSec: range.endSec - minShiftSec },
+    excludedPositions: [...groupsByPosition.keys()].filter(
+      (position) => groupsByPosition.get(position)?.length === 0
+    ),
+    limit: hitLimit,
+  });
+}
+
+function listMatches(
+  { epgScope, groupsByPosition }: Search,
+  { query: { range, isReplay, startsInRange }, hits }: RangeSearch
+): ProgrammeMatch[] {
+  const candidates = hits.flatMap(({ channelPosition, programme }) =>
+    (groupsByPosition.get(channelPosition) ?? []).map(({ channel, archiveChannel }) => {
+      const shiftSec = getShiftSec(channel.streamOptions) + epgScope.offsetMinutes * 60;
+      return { channel, archiveChannel, programme: shiftRange(programme, shiftSec) };
+    })
+  );
   const isSelected = ({ programme, archiveChannel }: ProgrammeMatch) =>
     (startsInRange ? programme.startSec >= range.startSec : programme.endSec > range.startSec) &&
     (isReplay
       ? programme.endSec <= range.endSec && archiveChannel !== null
       : programme.startSec < range.endSec);
-
-  // Only the catalog knows which hits are locked or hidden, so more are read until enough remain.
-  let expectedHitCount = limit;
-  for (;;) {
-    const hitLimit = Math.ceil(expectedHitCount * HIT_SURPLUS_RATIO);
-    const excludedPositions = [...groupsByPosition.keys()].filter(
-      (position) => groupsByPosition.get(position)?.length === 0
-    );
-    const hits = await listIndexHits(epgScope, {
-      ...indexQuery,
-      excludedPositions,
-      limit: hitLimit,
-    });
-    const newPositions = uniq(hits.map((hit) => hit.channelPosition)).filter(
-      (position) => !groupsByPosition.has(position)
-    );
-    for (const [position, groups] of await listGuidedGroups(epgScope, catalogScope, newPositions))
-      groupsByPosition.set(position, groups);
-
-    const candidates = hits.flatMap(({ channelPosition, programme }) =>
-      (groupsByPosition.get(channelPosition) ?? []).map((group) => {
-        const shiftSec = getShiftSec(group.channel.streamOptions) + epgScope.offsetMinutes * 60;
-        return { ...group, programme: shiftRange(programme, shiftSec) };
-      })
-    );
-    const results = uniqBy(candidates.filter(isSelected), getMatchKey);
-    if (results.length >= limit || hits.length < hitLimit)
-      return orderBy(results, 'programme.startSec', isReplay ? 'desc' : 'asc').slice(0, limit);
-    expectedHitCount = hitLimit * Math.min(limit / results.length, MAX_GROWTH_FACTOR);
-  }
+  return uniqBy(candidates.filter(isSelected), getMatchKey);
 }
 
 function getMatchKey({ channel, programme }: ProgrammeMatch): string {

@@ -9,7 +9,7 @@ import type { EpgScope } from './scope';
 import { getCompleteRange } from './storedRanges';
 
 /** Its times are as the source states them. */
-type IndexHit = { channelPosition: number; programme: ProgrammeDetails };
+export type IndexHit = { channelPosition: number; programme: ProgrammeDetails };
 
 type IndexQuery = {
   matchExpression: string;
