@@ -1,12 +1,12 @@
 import { and, asc, eq, inArray, not, sql, type SQL } from 'drizzle-orm';
-import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
+import memoize from 'lodash/memoize';
 import uniqBy from 'lodash/uniqBy';
 
 import type { Quality, Translation } from '~/iptv/names/tags';
 import { SPECIALS_SEASON, type ContentKind, type StreamOptions } from '~/iptv/types';
 
 import { selectValues } from '../database';
-import { readRows } from '../readRows';
+import { createJsonSelection, readJsonRows } from '../jsonRows';
 import { categories, items } from './schema';
 import { episodes } from './schema.episodes';
 import { getMergeKey, matchUnlocked, matchVisible, type CatalogScope } from './scope';
@@ -99,14 +99,20 @@ const titledColumns = {
 };
 const seasonCount = sql<number>`(SELECT count(DISTINCT ${episodes.season}) FROM ${episodes} WHERE ${episodes.seriesId} = ${items.id} AND ${episodes.season} <> ${SPECIALS_SEASON})`;
 
-function getColumnsByKind({ mergesVersions }: CatalogScope) {
-  const displayName = mergesVersions ? items.title : items.providerName;
+const getSelections = memoize((mergesVersions: boolean) => {
+  const name = mergesVersions ? items.title : items.providerName;
+  const playable = { ...baseColumns, ...playableColumns };
   return {
-    live: { ...baseColumns, ...playableColumns, ...channelColumns, name: displayName },
-    movie: { ...baseColumns, ...playableColumns, ...titledColumns, title: displayName },
-    series: { ...baseColumns, ...titledColumns, title: displayName, seasonCount },
-  } satisfies { [Kind in ContentKind]: Record<keyof ItemRow<Kind>, unknown> };
-}
+    live: createJsonSelection<ItemRow<'live'>>({ ...playable, ...channelColumns, name }),
+    movie: createJsonSelection<ItemRow<'movie'>>({ ...playable, ...titledColumns, title: name }),
+    series: createJsonSelection<ItemRow<'series'>>({
+      ...baseColumns,
+      ...titledColumns,
+      title: name,
+      seasonCount,
+    }),
+  };
+});
 
 /** The base of every query that returns channels, movies or series. It omits locked rows. */
 export async function selectItems<Kind extends ContentKind>(
@@ -114,20 +120,22 @@ export async function selectItems<Kind extends ContentKind>(
   kind: Kind,
   { where, orderBy = [], limit = UNLIMITED }: ItemSelection
 ): Promise<ItemByKind[Kind][]> {
-  const columns: Record<string, SQLiteColumn | SQL> = getColumnsByKind(scope)[kind];
+  const selection: { row: SQL<ItemRow<ContentKind>> } = getSelections(scope.mergesVersions)[kind];
   const query = scope.database
-    .select(columns)
+    .select(selection)
     .from(items)
     // CROSS JOIN keeps `items` as the outer loop, so that its index provides the order.
     .crossJoin(categories)
     .where(and(where, matchUnlocked(scope, items), eq(categories.position, items.categoryPosition)))
     .orderBy(...orderBy)
     .limit(limit);
-  const rows = (await readRows(columns, query)) as ItemRow<ContentKind>[];
+  const rows = await readJsonRows(query);
 
   const getKey = (row: ItemRow<ContentKind>) => getMergeKey(scope, row);
   const summaries = await summarizeVersions(scope, rows.map(getKey));
-  return rows.map((row) => ({ ...row, versions: summaries.get(getKey(row)) }) as ItemByKind[Kind]);
+  return rows.map(
+    (row) => Object.assign(row, { versions: summaries.get(getKey(row)) }) as ItemByKind[Kind]
+  );
 }
 
 /**

@@ -17,8 +17,8 @@ import uniqBy from 'lodash/uniqBy';
 import type { ContentKind, ItemType } from '~/iptv/types';
 
 import type { Database } from '../database';
+import { createJsonSelection, readJsonRows } from '../jsonRows';
 import { createPage, PAGE_SIZE, type Page } from '../paging';
-import { readRows } from '../readRows';
 import { saveReferences, selectGroupReferenceIds } from './itemReferences';
 import type { ItemTarget } from './itemTargets';
 import { favorites } from './schema.favorites';
@@ -131,6 +131,11 @@ export async function findFavoriteCursor(
   return minBy(rows, 'position') ?? null;
 }
 
+const FAVORITE_SELECTION = createJsonSelection<Favorite>({
+  ...getTableColumns(itemReferences),
+  ...getTableColumns(favorites),
+});
+
 /** Returns the listed favorites in the viewer's order, or its reverse. `series` includes episodes. */
 export async function listFavoritePage(
   database: Database,
@@ -140,9 +145,8 @@ export async function listFavoritePage(
   direction: 1 | -1 = 1
 ): Promise<Page<Favorite, FavoriteCursor>> {
   const [compare, order] = direction === 1 ? [gt, asc] : [lt, desc];
-  const columns = { ...getTableColumns(itemReferences), ...getTableColumns(favorites) };
   const query = database
-    .select(columns)
+    .select(FAVORITE_SELECTION)
     .from(favorites)
     // CROSS JOIN keeps `favorites` as the outer loop, so that its index provides the order.
     .crossJoin(itemReferences)
@@ -157,5 +161,5 @@ export async function listFavoritePage(
     )
     .orderBy(order(favorites.position))
     .limit(PAGE_SIZE);
-  return createPage(await readRows(columns, query), ({ position }) => ({ position }));
+  return createPage(await readJsonRows(query), ({ position }) => ({ position }));
 }

@@ -8,8 +8,8 @@ import { getNowSec } from '~/utils/clock';
 import type { CatalogScope, ItemByKind } from '../catalog/items';
 import { listVersions } from '../catalog/versions';
 import type { Database } from '../database';
+import { createJsonSelection, readJsonRows } from '../jsonRows';
 import { createPage, PAGE_SIZE, readResolvedPage, type Page } from '../paging';
-import { readRows } from '../readRows';
 import { listCatchupEntries } from './catchupHistory';
 import { ENTRY_COLUMNS, joinCurrentEntries, type HistoryEntry } from './history';
 import { MERGED, type Merging } from './itemReferences';
@@ -21,6 +21,8 @@ import { itemReferences } from './schema.itemReferences';
 export type HistoryItem = { id: string; entry: HistoryEntry; item: ItemByKind[ContentKind] };
 
 export type HistoryCursor = Pick<HistoryEntry, 'updatedAt' | 'referenceId'>;
+
+const ENTRY_SELECTION = createJsonSelection<Omit<HistoryEntry, 'programme'>>(ENTRY_COLUMNS);
 
 /** Returns played items, newest first, without those that have no version in `scope`. */
 export function listHistoryPage(
@@ -86,14 +88,14 @@ export async function listEntryPage(
     ? sql`(${history.updatedAt}, ${history.referenceId}) < (${cursor.updatedAt}, ${cursor.referenceId})`
     : undefined;
   const query = database
-    .select(ENTRY_COLUMNS)
+    .select(ENTRY_SELECTION)
     .from(history)
     // CROSS JOIN keeps `history` as the outer loop, so that its index provides the order.
     .crossJoin(itemReferences)
     .where(and(isAfterCursor, condition, joinCurrentEntries(playlistId, merging)))
     .orderBy(desc(history.updatedAt), desc(history.referenceId))
     .limit(PAGE_SIZE);
-  return createPage(await readRows(ENTRY_COLUMNS, query), getCursor);
+  return createPage(await readJsonRows(query), getCursor);
 }
 
 /** Like `listEntryPage`, with every catch-up programme among the entries. */
