@@ -81,3 +81,20 @@ it.each(['<programme>', '<!--', '<![CDATA['])(
     );
   }
 );
+
+it.each([
+  '<title lang="tr"> Salt &amp; Ember </title>',
+  '\n  <title>News</title>\n  <sub-title>2</sub-title>\n  <desc>Today</desc>\n  <icon src="a" />\n',
+  '<title>News</title><desc></desc>',
+  '<title> </title><desc>Today</desc>',
+  '<title></title><title>News</title>',
+  '<title lang="tr">Haber</title><category>a</category><title lang="en">News</title>',
+  '<title>News</title><desc lang="tr">Bugün</desc><desc lang="en">Today</desc>',
+  '<title>News</title><description>Today</description>',
+])('reads %j alike in the usual and in another attribute order', (content) => {
+  const attributes = 'start="19700101010000" stop="19700101020000" start_timestamp="1" channel="a"';
+
+  const { programmes } = scanGuide([`<tv><programme ${attributes}>${content}</programme></tv>`]);
+
+  expect(programmes[0]).toEqual(scanProgramme(content));
+});

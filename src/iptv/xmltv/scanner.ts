@@ -10,6 +10,7 @@ import {
   TITLE_TAG,
   type ChildText,
 } from './childTexts';
+import { matchCommonProgramme, type CommonProgramme } from './commonProgramme';
 import { decodeText, isTagAt, normalizeMarkup, readElement, type XmlElement } from './markup';
 import { parseUtcOffsetMinutes, parseXmltvTime } from './time';
 import type { TextSink } from '../m3u/lineSplitter';
@@ -58,29 +59,48 @@ export function createXmltvScanner(options: XmltvScannerOptions): TextSink {
   let unfinishedElement = '';
   let rootState: 'absent' | 'open' | 'closed' = 'absent';
 
-  function emitProgramme({ attributes, content }: XmlElement): void {
-    const channelId = decodeChannelId(attributes.channel ?? '');
-    const { timeSec: startSec, utcOffsetMinutes } = getTime(attributes.start ?? '');
-    if (channelId === '' || startSec === null) return;
-    const stopSec = getTime(attributes.stop ?? '').timeSec;
+  /** Returns a programme without texts, or null for an invalid or skipped one. */
+  function createProgramme(channel = '', start = '', stop = ''): XmltvProgramme | null {
+    const channelId = decodeChannelId(channel);
+    const { timeSec: startSec, utcOffsetMinutes } = getTime(start);
+    if (channelId === '' || startSec === null) return null;
+    const stopSec = getTime(stop).timeSec;
     const endSec = stopSec !== null && stopSec > startSec ? stopSec : null;
-    if (isProgrammeSkipped(channelId, startSec, endSec ?? startSec)) return;
-
-    const titles = listChildTexts(content, TITLE_TAG);
-    if (!titles[0]) return;
-    const descriptions = listChildTexts(content, DESCRIPTION_TAG);
-    const hasTranslations = titles.length > 1 || descriptions.length > 1;
-    const catchupId = attributes['catchup-id'];
-    onProgramme({
+    if (isProgrammeSkipped(channelId, startSec, endSec ?? startSec)) return null;
+    return {
       channelId,
       startSec,
       endSec,
-      title: titles[0].text,
-      description: descriptions[0]?.text ?? null,
-      catchupId: (catchupId && decodeText(catchupId)) || null,
-      translations: hasTranslations ? readTranslations(content, titles, descriptions) : null,
+      title: '',
+      description: null,
+      catchupId: null,
+      translations: null,
       utcOffsetMinutes,
-    });
+    };
+  }
+
+  function emitProgramme({ attributes, content }: XmlElement): void {
+    const programme = createProgramme(attributes.channel, attributes.start, attributes.stop);
+    if (!programme) return;
+    const titles = listChildTexts(content, TITLE_TAG);
+    if (!titles[0]) return;
+    const descriptions = listChildTexts(content, DESCRIPTION_TAG);
+    programme.title = titles[0].text;
+    programme.description = descriptions[0]?.text ?? null;
+    programme.catchupId = decodeText(attributes['catchup-id'] ?? '') || null;
+    if (titles.length > 1 || descriptions.length > 1)
+      programme.translations = readTranslations(content, titles, descriptions);
+    onProgramme(programme);
+  }
+
+  function emitCommonProgramme(match: CommonProgramme): void {
+    // Array destructuring would create an iterator for each programme.
+    const { 1: start, 2: stop, 3: channel, 4: title, 5: description = '' } = match;
+    const programme = createProgramme(channel, start, stop);
+    if (!programme) return;
+    programme.title = decodeText(title);
+    programme.description = decodeText(description) || null;
+    if (programme.title !== '') onProgramme(programme);
   }
 
   function readTranslations(
@@ -108,6 +128,11 @@ export function createXmltvScanner(options: XmltvScannerOptions): TextSink {
 
   /** Returns the index after the tag or element at `index`, or null when `markup` ends inside it. */
   function scanTag(markup: string, index: number): number | null {
+    const match = matchCommonProgramme(markup, index);
+    if (match) {
+      emitCommonProgramme(match);
+      return index + match[0].length;
+    }
     if (isTagAt(markup, '<programme', index)) {
       const element = readElement(markup, index + '<programme'.length, '</programme');
       if (element) emitProgramme(element);
