@@ -1,4 +1,5 @@
 import type { Database } from '../database';
+import { dropIndexes } from '../dropIndexes';
 
 export const IMPORT_PRAGMAS = [
   // A failed import deletes its file, so it needs no journal, and only its last commit must be durable.
@@ -8,8 +9,7 @@ export const IMPORT_PRAGMAS = [
   'PRAGMA temp_store = FILE',
 ];
 
-// For text keys in random order, sorting once is several times faster than inserting. The other
-// indexes grow while JavaScript parses, so the viewer does not wait for them.
+// The other indexes grow while JavaScript parses, so the viewer does not wait for them.
 const DEFERRED_INDEX_NAMES = [
   'items_by_id',
   'items_by_name_key',
@@ -20,10 +20,5 @@ const DEFERRED_INDEX_NAMES = [
 /** Prepares a new, empty catalog for its rows. Returns the statements that create its deferred indexes. */
 export async function prepareCatalog(database: Database): Promise<string[]> {
   for (const pragma of IMPORT_PRAGMAS) await database.executeSql(pragma);
-  const indexes = await database.executeSql(
-    'SELECT name, sql FROM sqlite_schema WHERE name IN (SELECT value FROM json_each(?))',
-    [JSON.stringify(DEFERRED_INDEX_NAMES)]
-  );
-  for (const [name] of indexes) await database.executeSql(`DROP INDEX ${name}`);
-  return indexes.map(([, statement]) => String(statement));
+  return dropIndexes(database, DEFERRED_INDEX_NAMES);
 }

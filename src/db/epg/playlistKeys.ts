@@ -6,6 +6,7 @@ import {
   GROUP_KEY_PREFIX,
   type GuideChoice,
   type GuideChoices,
+  type MatchableChannel,
 } from '~/iptv/xmltv/matchKeys';
 import { getArchiveDurationSec, getShiftSec } from '~/iptv/xmltv/programmes';
 
@@ -13,6 +14,8 @@ import { createBatchPipeline, createBulkInsert } from '../bulkInsert';
 import { categories, items } from '../catalog/schema';
 import type { CatalogScope } from '../catalog/scope';
 import type { Database } from '../database';
+import { dropIndexes } from '../dropIndexes';
+import { createJsonSelection, readJsonRows } from '../jsonRows';
 import { runTransaction } from '../transaction';
 
 /** Decides which channels need their programmes. Locks do not count, as an unlock is immediate. */
@@ -23,7 +26,18 @@ export type GuideSelection = {
   choices: GuideChoices;
 };
 
-type PlaylistChannel = Awaited<ReturnType<typeof listChannelsAfter>>[number];
+type PlaylistChannel = MatchableChannel & { position: number; categoryId: string };
+
+const CHANNEL_SELECTION = createJsonSelection<PlaylistChannel>({
+  position: items.position,
+  providerName: items.providerName,
+  groupKey: items.groupKey,
+  code: items.code,
+  isRadio: items.isRadio,
+  epgChannelId: items.epgChannelId,
+  streamOptions: items.streamOptions,
+  categoryId: categories.id,
+});
 
 // Bounds the names that one task parses.
 const CHANNELS_PER_QUERY = 150;
@@ -72,6 +86,7 @@ export function copyPlaylistKeys(selection: GuideSelection, database: Database):
   }
 
   return runTransaction(database, async () => {
+    const indexStatements = await dropIndexes(database, ['playlist_keys_by_key']);
     let lastPosition: number | undefined = 0;
     while (lastPosition !== undefined) {
       const channels = await listChannelsAfter(selection.catalogScope, lastPosition);
@@ -85,32 +100,24 @@ export function copyPlaylistKeys(selection: GuideSelection, database: Database):
       lastPosition = channels.at(-1)?.position;
     }
     await pipeline.waitForBatch();
-    await database.executeSql(EXTEND_NEED_TO_GROUPS);
+    for (const statement of [...indexStatements, EXTEND_NEED_TO_GROUPS])
+      await database.executeSql(statement);
   });
 }
 
-function listChannelsAfter(scope: CatalogScope, lastPosition: number) {
-  const { position, providerName, groupKey, code, isRadio, epgChannelId, streamOptions } = items;
-  return scope.database
-    .select({
-      position,
-      providerName,
-      groupKey,
-      code,
-      isRadio,
-      epgChannelId,
-      streamOptions,
-      categoryId: categories.id,
-    })
+function listChannelsAfter(scope: CatalogScope, lastPosition: number): Promise<PlaylistChannel[]> {
+  const query = scope.database
+    .select(CHANNEL_SELECTION)
     .from(items)
     .crossJoin(categories)
     .where(
       and(
         eq(items.kind, 'live'),
-        gt(position, lastPosition),
+        gt(items.position, lastPosition),
         eq(categories.position, items.categoryPosition)
       )
     )
-    .orderBy(asc(position))
+    .orderBy(asc(items.position))
     .limit(CHANNELS_PER_QUERY);
+  return readJsonRows(query);
 }

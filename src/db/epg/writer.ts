@@ -9,7 +9,6 @@ import {
   getGuideCountry,
 } from '~/iptv/xmltv/matchKeys';
 import type { XmltvChannel, XmltvProgramme } from '~/iptv/xmltv/scanner';
-import { READ_CHUNK_BYTES } from '~/services/files';
 
 import { createBatchPipeline, createBulkInsert, INPUT_BYTES_PER_BATCH } from '../bulkInsert';
 import type { Database } from '../database';
@@ -27,7 +26,7 @@ export type EpgWriter = {
    */
   takeLateMatchedIds(): Set<string>;
   /** Await it after each chunk of input. */
-  flushIfNeeded(): Promise<void>;
+  flushIfNeeded(chunkLength: number): Promise<void>;
   /** Starts writing the rows added so far. */
   flushRows(): Promise<void>;
   waitForBatch(): Promise<void>;
@@ -50,12 +49,13 @@ type GuideChannel = XmltvChannel & {
 const MAX_PREVIEW_PROGRAMME_COUNT = 200_000;
 // Bounds the names that one task parses. A chunk of input can hold 1,000 channels.
 const CHANNELS_PER_BATCH = 100;
-const CHUNKS_PER_BATCH = INPUT_BYTES_PER_BATCH / READ_CHUNK_BYTES;
 
 const SELECT_MATCHED_IDS = `
-  SELECT value->>'id', max(is_needed) FROM json_each(?)
-  CROSS JOIN playlist_keys ON playlist_keys.key = value->>'key'
-  CROSS JOIN matches ON matches.position = item_position
+  SELECT value->>'id', max(EXISTS (
+    SELECT 1 FROM playlist_keys CROSS JOIN matches ON matches.position = item_position
+    WHERE playlist_keys.key = value->>'key' AND is_needed
+  ))
+  FROM json_each(?) WHERE value->>'key' IN (SELECT key FROM playlist_keys)
   GROUP BY 1`;
 
 /** Writes one XMLTV source. `database` must already hold the playlist's keys. */
@@ -91,7 +91,7 @@ export async function createEpgWriter(
   const channelsById = new Map<string, GuideChannel>();
   let programmeCount = 0;
   let previewCount = 0;
-  let chunkCount = 0;
+  let unflushedLength = 0;
   let uncheckedKeys: { id: string; key: string }[] = [];
   const newElements: XmltvChannel[] = [];
   const uncheckedProgrammes: XmltvProgramme[] = [];
@@ -182,6 +182,7 @@ export async function createEpgWriter(
   }
 
   async function flushRows(): Promise<void> {
+    unflushedLength = 0;
     await writeInBatches(newElements.splice(0), (element) =>
       addKeys(getChannel(element.id), createNameKeys(element))
     );
@@ -219,8 +220,9 @@ export async function createEpgWriter(
       }
       return ids;
     },
-    async flushIfNeeded() {
-      if (++chunkCount % CHUNKS_PER_BATCH === 0) await flushRows();
+    async flushIfNeeded(chunkLength) {
+      unflushedLength += chunkLength;
+      if (unflushedLength >= INPUT_BYTES_PER_BATCH) await flushRows();
     },
     flushRows,
     waitForBatch: pipeline.waitForBatch,

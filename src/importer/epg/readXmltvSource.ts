@@ -55,7 +55,7 @@ export async function readXmltvSource(
     });
     for await (const text of readGuideText(files, location, limits)) {
       scanner.write(text);
-      await writer.flushIfNeeded();
+      await writer.flushIfNeeded(text.length);
       await scheduler?.waitForNextChunk();
       throwIfCancelled(signal);
     }

@@ -1,4 +1,4 @@
-import { memoizeParser } from '~/utils/memoizeParser';
+import { memoizeLast, memoizeParser } from '~/utils/memoizeParser';
 import { splitOnce } from '~/utils/text';
 
 import type { CategoryName } from './categories';
@@ -45,6 +45,7 @@ const PACKAGE_NAME_PATTERN = /^[A-Z+]{2,10}$/;
 // As in `Vadi-HD` and `Vadi 1HD`.
 const JOINED_QUALITY_PATTERN = /(?:(\d)|[.-])([FU]?HD|SD)$/;
 const NUMBER_PATTERN = /^\d+$/;
+const NUMBER_START_PATTERN = /^[[(#]?\d/;
 const CHANNEL_NUMBER_PATTERNS = [
   // `12 - `, `12 | ` and `[12] `, but not the year of `1990 - Hits`.
   /^[[(#]?(?!(?:19|20)\d\d)\d{1,4}(?:[\])](?: -)?| ?[-–|:]) /,
@@ -158,6 +159,7 @@ export function cleanChannelName(name: string): CleanChannelName {
 
 /** Keeps a number that is the name, as in `24 | HD`, or an event slot's, as in `01 | PPV`. */
 function removeChannelNumber(name: string): string {
+  if (!NUMBER_START_PATTERN.test(name)) return name;
   const pattern = CHANNEL_NUMBER_PATTERNS.find((candidate) => candidate.test(name));
   if (!pattern) return name;
   const remainder = name.replace(pattern, '');
@@ -190,9 +192,10 @@ function findCountrySuffix(text: string): string | null {
   return code && isBareCode(code) ? getCountry(parseRegionCode(code)) : null;
 }
 
-export function foldChannelWords(text: string): string {
-  return text.split(' ').map(foldChannelWord).filter(Boolean).join(' ');
-}
+// A guide name folds the same text twice.
+export const foldChannelWords = memoizeLast((text) =>
+  text.split(' ').map(foldChannelWord).filter(Boolean).join(' ')
+);
 
 // Some providers disguise brands, as in `E$PN`.
 const foldChannelWord = memoizeParser((word) => {

@@ -1,0 +1,14 @@
+import type { Database } from './database';
+
+/**
+ * Returns the statements that create the indexes again. For text keys in random order, sorting
+ * once is several times faster than inserting each.
+ */
+export async function dropIndexes(database: Database, indexNames: string[]): Promise<string[]> {
+  const indexes = await database.executeSql(
+    'SELECT name, sql FROM sqlite_schema WHERE name IN (SELECT value FROM json_each(?))',
+    [JSON.stringify(indexNames)]
+  );
+  for (const [name] of indexes) await database.executeSql(`DROP INDEX ${name}`);
+  return indexes.map(([, statement]) => String(statement));
+}
