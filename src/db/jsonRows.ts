@@ -28,6 +28,7 @@ export async function readJsonRows<Row>(
 
 function toJsonValue(column: Column | SQL): Column | SQL {
   const dataType = is(column, Column) ? column.dataType : null;
-  if (dataType === 'boolean') return sql`json(iif(${column}, 'true', 'false'))`;
+  if (dataType === 'boolean')
+    return sql`json(CASE ${column} WHEN 1 THEN 'true' WHEN 0 THEN 'false' END)`;
   return dataType === 'json' ? sql`json(${column})` : column;
 }

@@ -1,11 +1,9 @@
 import type { BatchItem } from 'drizzle-orm/batch';
-import differenceBy from 'lodash/differenceBy';
 
 import { listCategories, type CatalogCategory } from '~/db/catalog/categories';
 import { listMoveDestinationIds } from '~/db/catalog/movedItems';
 import type { Database } from '~/db/database';
 import type { Storage } from '~/db/storage';
-import { formatAddress } from '~/db/user/knownCategories';
 import type { Playlist } from '~/db/user/playlists';
 import { openCatalog, type OpenCatalog } from '~/parental/categories';
 import { locksStreamsEverywhere } from '~/parental/lockPolicy';
@@ -41,16 +39,12 @@ async function listLockedItemDestinations(
   newCatalog: Database,
   categories: CatalogCategory[]
 ): Promise<CatalogCategory[]> {
-  // The uncategorized group is never established: it receives every item that loses its category.
-  const establishedCategories = previous.categories.filter(
-    ({ name, needsReview }) => name !== null && !needsReview
-  );
   const destinationIds = new Set(
     await listMoveDestinationIds(previous.database, newCatalog, {
       sourceIds: previous.categories.filter(locksStreamsEverywhere).map(({ id }) => id),
-      candidateIds: differenceBy(categories, establishedCategories, formatAddress).map(
-        ({ id }) => id
-      ),
+      unreviewedIds: previous.categories
+        .filter(({ needsReview }) => needsReview)
+        .map(({ id }) => id),
     })
   );
   return categories.filter(({ id }) => destinationIds.has(id));

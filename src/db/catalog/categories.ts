@@ -1,8 +1,9 @@
-import { asc, eq, gt } from 'drizzle-orm';
+import { asc, eq, getTableColumns, gt } from 'drizzle-orm';
 
 import type { CategoryRecord } from '~/iptv/types';
 
 import type { Database } from '../database';
+import { createJsonSelection, readJsonRows } from '../jsonRows';
 import { categories } from './schema';
 
 export type CatalogCategory = Pick<CategoryRecord, 'id' | 'kind' | 'name' | 'isAdult'> & {
@@ -11,6 +12,7 @@ export type CatalogCategory = Pick<CategoryRecord, 'id' | 'kind' | 'name' | 'isA
   groupCount: number;
 };
 
+const CATEGORY_SELECTION = createJsonSelection<CatalogCategory>(getTableColumns(categories));
 // Bounds one JavaScript task when a playlist has thousands of categories.
 const CATEGORIES_PER_READ = 500;
 
@@ -25,12 +27,13 @@ export function findCategory(
 export async function listCategories(database: Database): Promise<CatalogCategory[]> {
   const result: CatalogCategory[] = [];
   for (;;) {
-    const page = await database
-      .select()
+    const query = database
+      .select(CATEGORY_SELECTION)
       .from(categories)
       .where(gt(categories.position, result.at(-1)?.position ?? 0))
       .orderBy(asc(categories.position))
       .limit(CATEGORIES_PER_READ);
+    const page = await readJsonRows(query);
     result.push(...page);
     if (page.length < CATEGORIES_PER_READ) return result;
   }

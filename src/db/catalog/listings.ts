@@ -4,6 +4,7 @@ import { getNameKeyRange } from '~/iptv/names/nameKeys';
 import type { ContentKind } from '~/iptv/types';
 
 import { selectValues, type Database } from '../database';
+import { createJsonSelection, readJsonRows } from '../jsonRows';
 import { categories, items } from './schema';
 
 // These queries serve the matching of references. They ignore locks, so screens must not use them.
@@ -22,15 +23,26 @@ export type Listing = {
   epgChannelId: string | null;
 };
 
+const LISTING_SELECTION = createJsonSelection<Listing>({
+  id: items.id,
+  kind: items.kind,
+  groupKey: items.groupKey,
+  nameKey: items.nameKey,
+  providerName: items.providerName,
+  categoryName: categories.name,
+  year: items.year,
+  tmdbId: items.tmdbId,
+  epgChannelId: items.epgChannelId,
+});
+
 function selectListings(catalog: Database, condition: SQL | undefined): Promise<Listing[]> {
-  const { id, kind, groupKey, nameKey, providerName, year, tmdbId, epgChannelId } = items;
-  const categoryName = categories.name;
-  return catalog
-    .select({ id, kind, groupKey, nameKey, providerName, categoryName, year, tmdbId, epgChannelId })
-    .from(items)
-    .crossJoin(categories)
-    .where(and(condition, eq(categories.position, items.categoryPosition)))
-    .all();
+  return readJsonRows(
+    catalog
+      .select(LISTING_SELECTION)
+      .from(items)
+      .crossJoin(categories)
+      .where(and(condition, eq(categories.position, items.categoryPosition)))
+  );
 }
 
 export function findListings(

@@ -1,15 +1,12 @@
 import { runWithPreviousDatabase } from '../attach';
 import type { Database } from '../database';
 
-type Move = {
-  /** Categories of the previous catalog. */
-  sourceIds: string[];
-  /** Categories of the new catalog. */
-  candidateIds: string[];
-};
+/** Both list categories of the previous catalog. */
+type Move = { sourceIds: string[]; unreviewedIds: string[] };
 
 // Items are compared by name, because a refresh can change every id and URL. The `title` of a
-// channel of version 1.0 is its `provider_name`.
+// channel of version 1.0 is its `provider_name`. The uncategorized group is never established: it
+// receives every item that loses its category.
 const SELECT_DESTINATION_IDS = `
   WITH sources AS (
     SELECT position, name FROM previous.categories WHERE id IN (SELECT value FROM json_each(?))
@@ -18,19 +15,25 @@ const SELECT_DESTINATION_IDS = `
     EXCEPT
     SELECT title FROM main.items WHERE category_position IN (
       SELECT position FROM main.categories WHERE name IN (SELECT name FROM sources))
+  ), established AS (
+    SELECT kind || ';' || name FROM previous.categories
+    WHERE name IS NOT NULL AND id NOT IN (SELECT value FROM json_each(?))
   )
   SELECT id FROM main.categories AS candidate
-  WHERE id IN (SELECT value FROM json_each(?)) AND EXISTS (
+  WHERE kind || ';' || coalesce(name, '') NOT IN established AND EXISTS (
     SELECT 1 FROM main.items WHERE category_position = candidate.position
       AND (title IN removed_titles OR provider_name IN removed_titles))`;
 
-/** Returns the `candidateIds` that list an item which has left the categories of `sourceIds`. */
+/**
+ * Returns the categories of `newCatalog` that list an item which has left those of `sourceIds`,
+ * except the established ones: those that `previousCatalog` has too, outside `unreviewedIds`.
+ */
 export async function listMoveDestinationIds(
   previousCatalog: Database,
   newCatalog: Database,
-  { sourceIds, candidateIds }: Move
+  { sourceIds, unreviewedIds }: Move
 ): Promise<string[]> {
-  const parameters = [JSON.stringify(sourceIds), JSON.stringify(candidateIds)];
+  const parameters = [JSON.stringify(sourceIds), JSON.stringify(unreviewedIds)];
   const rows = await runWithPreviousDatabase(newCatalog, previousCatalog, () =>
     newCatalog.executeSql(SELECT_DESTINATION_IDS, parameters)
   );

@@ -14,7 +14,7 @@ export type Merging = { mergesVersions: boolean };
 export const MERGED: Merging = { mergesVersions: true };
 
 // Bounds the duration of one JavaScript task.
-const REFERENCES_PER_BATCH = 100;
+const REFERENCES_PER_BATCH = 50;
 
 // Statements bind their targets as one JSON array, because a season can have thousands of episodes.
 const TARGET_COLUMNS = sql`

@@ -3,6 +3,7 @@ import {
   between,
   eq,
   exists,
+  getTableColumns,
   inArray,
   isNull,
   max,
@@ -16,6 +17,7 @@ import type { BatchItem } from 'drizzle-orm/batch';
 import type { ContentKind } from '~/iptv/types';
 
 import { selectValues, type Database } from '../database';
+import { createJsonSelection, readJsonRows } from '../jsonRows';
 import { knownCategories } from './schema.categories';
 
 export type KnownCategory = typeof knownCategories.$inferSelect;
@@ -40,6 +42,7 @@ export type KindHistory = {
 };
 
 const { kind, name, baseKey, code, importNumber, isAdult, locked } = knownCategories;
+const CATEGORY_SELECTION = createJsonSelection<KnownCategory>(getTableColumns(knownCategories));
 const ADDRESS = sql`${kind} || ';' || ${name}`;
 const HAS_LOCK = sql`coalesce(${locked}, ${isAdult})`;
 
@@ -68,16 +71,17 @@ export function findKnownCategories(
 ): Promise<KnownCategory[]> {
   const selectRows = (...conditions: (SQL | undefined)[]) =>
     database
-      .select()
+      .select(CATEGORY_SELECTION)
       .from(knownCategories)
       .where(and(eq(knownCategories.playlistId, playlistId), ...conditions));
   const fullKeys = selectValues(keys.map((key) => key.baseKey + (key.code ?? '')));
-  return selectRows(inArray(name, selectValues(names))).union(
+  const query = selectRows(inArray(name, selectValues(names))).union(
     selectRows(
       inArray(baseKey, selectValues(keys.map((key) => key.baseKey))),
       or(isNull(code), inArray(baseKey, fullKeys), inArray(sql`${baseKey} || ${code}`, fullKeys))
     )
   );
+  return readJsonRows(query);
 }
 
 /** `listedAddresses` holds the `formatAddress` of each category that is listed now. */
