@@ -27,8 +27,19 @@ export function createNodeFileService(dataDirectory: string): FileService {
         await file.close();
       }
     },
-    readChunks: (location, chunkBytes = READ_CHUNK_BYTES) =>
-      createReadStream(getFilePath(dataDirectory, location), { highWaterMark: chunkBytes }),
+    // One read for each chunk, as on a phone. A stream would add its own time to the benchmarks.
+    async *readChunks(location, chunkBytes = READ_CHUNK_BYTES) {
+      const file = await open(getFilePath(dataDirectory, location));
+      try {
+        for (;;) {
+          const { buffer: bytes, bytesRead } = await file.read(new Uint8Array(chunkBytes));
+          if (bytesRead === 0) return;
+          yield bytes.subarray(0, bytesRead);
+        }
+      } finally {
+        await file.close();
+      }
+    },
     readRange: (location, start, byteCount) =>
       buffer(
         createReadStream(getFilePath(dataDirectory, location), {
