@@ -22,7 +22,7 @@ const CLOSING_QUOTES: Record<string, string | undefined> = { '"': '"', "'": "'",
 const MAX_INNER_QUOTE_COUNT = 16;
 // An `=` after the comma can belong to one more attribute.
 const XTREAM_LINE_PATTERN =
-  /^#EXTINF:-1 tvg-id="([^"]*)" tvg-name="([^"]*)" tvg-logo="([^"]*)" group-title="([^"]*)",([^=]*)$/;
+  /^#EXTINF:-?\d+ tvg-id="([^"]*)" tvg-name="([^"]*)" tvg-logo="([^"]*)" group-title="([^"]*)",([^=]*)$/;
 
 /** The duration, or a word without a value, can precede the key. */
 const parseKey = memoizeParser((text) => {
