@@ -16,8 +16,6 @@ import catalogMigrations from '../../drizzle/catalog/migrations';
 import epgMigrations from '../../drizzle/epg/migrations';
 import userMigrations from '../../drizzle/user/migrations';
 
-const MAX_MAPPED_BYTES = 256 * 1024 * 1024;
-
 /** The storage services and the databases that are open on them. */
 export type Storage = StorageServices & {
   userDatabase: Database;
@@ -102,12 +100,6 @@ async function openUserDatabase(services: StorageServices): Promise<Database> {
   return openUserFile(services, USER_DATABASE_LOCATION);
 }
 
-/** A list or a search reads scattered pages, and each would otherwise be a system call. */
-async function enableMemoryMapping(database: Database): Promise<Database> {
-  await database.executeSql(`PRAGMA mmap_size = ${MAX_MAPPED_BYTES}`);
-  return database;
-}
-
 export async function openStorage(services: StorageServices): Promise<Storage> {
   const { sql, files, secrets } = services;
   const userDatabase = await openUserDatabase(services);
@@ -121,7 +113,7 @@ export async function openStorage(services: StorageServices): Promise<Storage> {
     const location = getCatalogLocation(playlistId, playlist.catalogGeneration);
     if (!(await isValidFile(location))) throw new CatalogMissingError(playlistId);
     await escapeStoredPlaceholders(sql, location, playlist);
-    return enableMemoryMapping(await openCatalogFile(services, location));
+    return openCatalogFile(services, location);
   });
 
   const guides = createDatabasePool(async (playlistId) => {
@@ -129,7 +121,7 @@ export async function openStorage(services: StorageServices): Promise<Storage> {
     const location = generation ? getEpgLocation(playlistId, generation) : null;
     if (!location || !(await isValidFile(location)))
       throw new EpgMissingError(`No EPG file exists for playlistId=${playlistId}`);
-    return enableMemoryMapping(await openEpgFile(services, location));
+    return openEpgFile(services, location);
   });
 
   return {
