@@ -1,6 +1,7 @@
 import { and, desc, eq, getTableColumns, inArray, sql, type SQL } from 'drizzle-orm';
 
 import type { Database } from '../database';
+import { createJsonSelection, readJsonRows } from '../jsonRows';
 import { PAGE_SIZE } from '../paging';
 import type { HistoryEntry, Progress } from './history';
 import type { HistoryCursor } from './historyPages';
@@ -18,6 +19,14 @@ export type CatchupTarget = ItemTarget & { programme: CatchupProgramme };
 const { programmeStartSec, programmeDurationSec, programmeTitle, ...progressColumns } =
   getTableColumns(catchupHistory);
 
+const ENTRY_SELECTION = createJsonSelection<HistoryEntry>({
+  ...getTableColumns(itemReferences),
+  ...progressColumns,
+  viewedAt: catchupHistory.updatedAt,
+  programme: sql`json_object(
+    'startSec', ${programmeStartSec}, 'durationSec', ${programmeDurationSec}, 'title', ${programmeTitle})`,
+});
+
 function matchProgramme(playlistId: string, target: CatchupTarget): SQL | undefined {
   return and(
     inArray(catchupHistory.referenceId, selectGroupReferenceIds(playlistId, [target])),
@@ -26,33 +35,21 @@ function matchProgramme(playlistId: string, target: CatchupTarget): SQL | undefi
 }
 
 function selectEntries(database: Database, condition: SQL | undefined): Promise<HistoryEntry[]> {
-  return (
-    database
-      .select({
-        ...getTableColumns(itemReferences),
-        ...progressColumns,
-        itemType: sql<'live'>`${itemReferences.itemType}`,
-        viewedAt: catchupHistory.updatedAt,
-        programme: {
-          startSec: programmeStartSec,
-          durationSec: programmeDurationSec,
-          title: programmeTitle,
-        },
-      })
-      .from(catchupHistory)
-      .crossJoin(itemReferences)
-      // A refresh can reclassify a channel as a movie.
-      .where(
-        and(
-          eq(itemReferences.id, catchupHistory.referenceId),
-          eq(itemReferences.itemType, 'live'),
-          condition
-        )
+  const query = database
+    .select(ENTRY_SELECTION)
+    .from(catchupHistory)
+    .crossJoin(itemReferences)
+    // A refresh can reclassify a channel as a movie.
+    .where(
+      and(
+        eq(itemReferences.id, catchupHistory.referenceId),
+        eq(itemReferences.itemType, 'live'),
+        condition
       )
-      .orderBy(desc(catchupHistory.updatedAt), desc(catchupHistory.referenceId))
-      .limit(PAGE_SIZE)
-      .all()
-  );
+    )
+    .orderBy(desc(catchupHistory.updatedAt), desc(catchupHistory.referenceId))
+    .limit(PAGE_SIZE);
+  return readJsonRows(query);
 }
 
 export async function findCatchupEntry(
