@@ -7,7 +7,7 @@ import {
   MAX_COLUMN_WIDTH,
   ROW_MARGIN,
   useBreakpoint,
-  useExtraMargin,
+  useSidePadding,
 } from './breakpoints';
 
 type Props = {
@@ -24,14 +24,14 @@ const SHEET_STYLE = { paddingTop: 12, maxWidth: MAX_COLUMN_WIDTH };
 export function Screen({ isModal = false, isFullWidth = false, children }: Props) {
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
-  const extraMargin = useExtraMargin();
+  const { paddingLeft, paddingRight } = useSidePadding();
   const isSheet = isModal && Platform.OS === 'ios';
   const hasGutter = useBreakpoint() !== 'compact' && !isFullWidth && !isSheet;
   const gutter = hasGutter ? (width - MAX_COLUMN_WIDTH) / 2 - ROW_MARGIN : 0;
   const padding = {
     paddingTop: insets.top,
-    paddingLeft: Math.max(insets.left, extraMargin, gutter),
-    paddingRight: Math.max(insets.right, extraMargin, gutter),
+    paddingLeft: Math.max(paddingLeft, gutter),
+    paddingRight: Math.max(paddingRight, gutter),
   };
   return (
     <View

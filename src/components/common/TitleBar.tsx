@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { useTranslator } from '~/i18n/useTranslator';
 
 import { AppText } from './AppText';
-import { GutterContext, useExtraMargin } from './breakpoints';
+import { GutterContext, useSidePadding } from './breakpoints';
 import { IconButton } from './IconButton';
 import { goBack } from '../navigation/goBack';
 
@@ -22,12 +22,15 @@ export function TitleBar({ title, leading = 'back', onLeadingPress = goBack, chi
   const { t } = useTranslator();
   // Equal sides keep the title centered.
   const [trailingWidth, setTrailingWidth] = useState(0);
+  const { paddingLeft, paddingRight } = useSidePadding();
+  const gutter = use(GutterContext);
   // The bar spans the window above a centered column.
-  const marginHorizontal = Math.min(0, useExtraMargin() - use(GutterContext));
+  const margins = {
+    marginLeft: Math.min(0, paddingLeft - gutter),
+    marginRight: Math.min(0, paddingRight - gutter),
+  };
   return (
-    <View
-      className="min-h-[60px] flex-row items-center gap-2 px-4 py-2"
-      style={{ marginHorizontal }}>
+    <View className="min-h-[60px] flex-row items-center gap-2 px-4 py-2" style={margins}>
       <View className="min-w-11" style={{ width: trailingWidth }}>
         {leading !== 'none' && (
           <IconButton

@@ -1,5 +1,6 @@
 import { createContext, use } from 'react';
 import { Dimensions, useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 /** `medium` widens the margins and the grids. `expanded` also puts panes side by side. */
 type Breakpoint = 'compact' | 'medium' | 'expanded';
@@ -11,7 +12,7 @@ const EXPANDED_MIN_HEIGHT = 600;
 
 /** The side margin that rows and headers apply themselves, with `px-4`. */
 export const ROW_MARGIN = 16;
-export const WIDE_MARGIN = 24;
+const WIDE_MARGIN = 24;
 export const MAX_COLUMN_WIDTH = 560;
 export const LIVE_LIST_WIDTH = 400;
 export const GUIDE_HEADER_HEIGHT = 60;
@@ -34,9 +35,11 @@ export function useBreakpoint(): Breakpoint {
   return getBreakpoint(useWindowDimensions());
 }
 
-/** Returns the padding that widens `ROW_MARGIN` to the margin of the current breakpoint. */
-export function useExtraMargin(): number {
-  return useBreakpoint() === 'compact' ? 0 : WIDE_MARGIN - ROW_MARGIN;
+/** Returns the padding that clears the safe area and widens `ROW_MARGIN` to the breakpoint's margin. */
+export function useSidePadding(): { paddingLeft: number; paddingRight: number } {
+  const { left, right } = useSafeAreaInsets();
+  const extraMargin = useBreakpoint() === 'compact' ? 0 : WIDE_MARGIN - ROW_MARGIN;
+  return { paddingLeft: Math.max(left, extraMargin), paddingRight: Math.max(right, extraMargin) };
 }
 
 /** Returns the width of the screen's centered column, or of the window without one. */

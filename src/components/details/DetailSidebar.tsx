@@ -6,7 +6,7 @@ import type { Movie, Series } from '~/db/catalog/items';
 import type { TitleDetails } from '~/iptv/titleDetails';
 
 import { TOP_BAR_HEIGHT } from './DetailTopBar';
-import { ROW_MARGIN, useBreakpoint, useExtraMargin, WIDE_MARGIN } from '../common/breakpoints';
+import { ROW_MARGIN, useBreakpoint, useSidePadding } from '../common/breakpoints';
 import { Poster } from '../common/Poster';
 import { useScrollBottomPadding } from '../common/useScrollBottomPadding';
 
@@ -21,9 +21,9 @@ const ACTIONS_HEIGHT = 220;
 /** The paddings are those of the scrolling content, which stays mounted across breakpoints. */
 export function useDetailLayout(): DetailLayout {
   const hasSidebar = useBreakpoint() === 'expanded';
-  const extraMargin = useExtraMargin();
-  const paddingLeft = hasSidebar ? WIDE_MARGIN + SIDEBAR_WIDTH : extraMargin;
-  return { hasSidebar, paddingLeft, paddingRight: extraMargin };
+  const { paddingLeft, paddingRight } = useSidePadding();
+  const sidebarPadding = hasSidebar ? ROW_MARGIN + SIDEBAR_WIDTH : 0;
+  return { hasSidebar, paddingLeft: paddingLeft + sidebarPadding, paddingRight };
 }
 
 export function DetailPoster({ item, details, width }: PosterProps & { width: number }) {
@@ -38,6 +38,7 @@ export function DetailPoster({ item, details, width }: PosterProps & { width: nu
 /** The left column of an expanded window. The poster shrinks to keep `children` visible. */
 export function DetailSidebar({ item, details, children }: PosterProps & { children: ReactNode }) {
   const top = useSafeAreaInsets().top + TOP_BAR_HEIGHT;
+  const left = useSidePadding().paddingLeft + ROW_MARGIN;
   const paddingBottom = useScrollBottomPadding(true);
   const maxPosterHeight = useWindowDimensions().height - top - ACTIONS_HEIGHT;
   const posterWidth = Math.min(COLUMN_WIDTH, (maxPosterHeight * 2) / 3);
@@ -46,7 +47,7 @@ export function DetailSidebar({ item, details, children }: PosterProps & { child
       scrollsToTop={false}
       alwaysBounceVertical={false}
       showsVerticalScrollIndicator={false}
-      style={{ position: 'absolute', top, bottom: 0, left: WIDE_MARGIN, width: SIDEBAR_WIDTH }}
+      style={{ position: 'absolute', top, bottom: 0, left, width: SIDEBAR_WIDTH }}
       contentContainerStyle={{ paddingBottom }}>
       <View className="items-center pt-2">
         <DetailPoster item={item} details={details} width={posterWidth} />

@@ -10,7 +10,7 @@ import { ThemeProvider, useTheme } from '~/theme/ThemeProvider';
 
 import { useFavoriteToggle } from '../catalog/useFavoriteToggle';
 import { AppText } from '../common/AppText';
-import { useExtraMargin } from '../common/breakpoints';
+import { useSidePadding } from '../common/breakpoints';
 import { IconButton } from '../common/IconButton';
 import { goBack } from '../navigation/goBack';
 
@@ -23,13 +23,13 @@ export function DetailTopBar({ item, hasBackdrop, isScrolled }: Props) {
   const { t } = useTranslator();
   const { mode, palette, colors } = useTheme();
   const { top } = useSafeAreaInsets();
-  const paddingHorizontal = useExtraMargin();
+  const sidePadding = useSidePadding();
   const { isFavorite, actionLabel, toggleFavorite } = useFavoriteToggle(describeItem(item));
   const isOverArtwork = hasBackdrop && !isScrolled;
   const buttonBackground = isOverArtwork ? 'scrim' : 'surface';
 
   return (
-    <View className="absolute inset-x-0 top-0 z-10" style={{ paddingTop: top, paddingHorizontal }}>
+    <View className="absolute inset-x-0 top-0 z-10" style={{ paddingTop: top, ...sidePadding }}>
       <Stack.Screen
         options={{ statusBarStyle: isOverArtwork || mode === 'dark' ? 'light' : 'dark' }}
       />

@@ -15,6 +15,8 @@ type Props = Omit<AppPressableProps, 'children'> & {
   scrollX: Animated.Value;
   /** The cell is tinted up to this time. */
   elapsedEndSec?: number;
+  /** The content loses this width, so that its text ends with an ellipsis instead of being clipped. */
+  coveredWidth: number;
   renderContent: (size: CellSize) => ReactNode;
 };
 
@@ -36,6 +38,7 @@ export function GuideCell({
   geometry,
   scrollX,
   elapsedEndSec,
+  coveredWidth,
   renderContent,
   className,
   ...pressableProps
@@ -44,7 +47,7 @@ export function GuideCell({
   const left = getTimeX(geometry, Math.max(range.startSec, timeline.startSec));
   const right = getTimeX(geometry, Math.min(range.endSec, timeline.endSec));
   const width = Math.max(1, right - left - layout.cellGap);
-  const size = getCellSize(width);
+  const size = getCellSize(width - coveredWidth);
   const startOffset = left - layout.channelColumnWidth;
   const stickyStyle = useMemo(
     () => createStickyStyle(scrollX, startOffset, width),
@@ -63,7 +66,8 @@ export function GuideCell({
         />
       )}
       {width >= MIN_ICON_WIDTH && (
-        <Animated.View style={{ ...CONTENT_STYLES[size], ...stickyStyle }}>
+        <Animated.View
+          style={{ ...CONTENT_STYLES[size], ...stickyStyle, marginRight: coveredWidth }}>
           {renderContent(size)}
         </Animated.View>
       )}

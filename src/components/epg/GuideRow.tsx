@@ -12,7 +12,7 @@ import { includesTime, type TimeRange } from '~/iptv/xmltv/programmes';
 import { joinCaption } from '~/utils/text';
 
 import { GuideCell } from './GuideCell';
-import { getQueryRange, listGaps, type GuideGeometry } from './guideLayout';
+import { getCoveredWidth, getQueryRange, listGaps, type GuideGeometry } from './guideLayout';
 import { ProgrammeCell } from './ProgrammeCell';
 import { useGridWidth, type GuideViewport } from './useGuideScroll';
 import { Badge, useChannelBadges } from '../catalog/ChannelBadges';
@@ -28,7 +28,7 @@ type Props = { channel: LiveChannel; viewport: GuideViewport; nowSec: number };
 type CellProps = { channel: LiveChannel; geometry: GuideGeometry; scrollX: Animated.Value };
 
 export const GuideRow = memo(function GuideRow({ channel, viewport, nowSec }: Props) {
-  const { geometry, renderedRange, scrollX } = viewport;
+  const { geometry, renderedRange, scrollX, idleOffset } = viewport;
   const cellProps = { channel, geometry, scrollX };
   const archiveVersion = useArchiveVersion(channel);
   const reminderStartTimes = useChannelReminders(channel.groupKey)
@@ -47,6 +47,7 @@ export const GuideRow = memo(function GuideRow({ channel, viewport, nowSec }: Pr
           key={programme.startSec}
           {...programme}
           {...cellProps}
+          coveredWidth={getCoveredWidth(geometry, programme, idleOffset)}
           archiveVersion={archiveVersion}
           hasReminder={reminderStartTimes.includes(programme.startSec)}
           nowSec={nowSec}
@@ -54,7 +55,12 @@ export const GuideRow = memo(function GuideRow({ channel, viewport, nowSec }: Pr
       ))}
       {renderedProgrammes.length > 0 ? (
         listGaps(renderedProgrammes, renderedRange).map((gap) => (
-          <GapCell key={gap.startSec} {...cellProps} range={gap} />
+          <GapCell
+            key={gap.startSec}
+            {...cellProps}
+            range={gap}
+            coveredWidth={getCoveredWidth(geometry, gap, idleOffset)}
+          />
         ))
       ) : (
         <EmptyRowCell
@@ -67,7 +73,10 @@ export const GuideRow = memo(function GuideRow({ channel, viewport, nowSec }: Pr
   );
 });
 
-function GapCell({ channel, ...cellProps }: CellProps & { range: TimeRange }) {
+function GapCell({
+  channel,
+  ...cellProps
+}: CellProps & { range: TimeRange; coveredWidth: number }) {
   const { t } = useTranslator();
   const playChannel = usePlayChannel(channel.id);
   return (

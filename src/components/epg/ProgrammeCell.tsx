@@ -24,6 +24,7 @@ type Props = Programme & {
   hasReminder: boolean;
   geometry: GuideGeometry;
   scrollX: Animated.Value;
+  coveredWidth: number;
   nowSec: number;
 };
 
@@ -34,6 +35,7 @@ export const ProgrammeCell = memo(function ProgrammeCell({
   hasReminder,
   geometry,
   scrollX,
+  coveredWidth,
   nowSec,
   ...programme
 }: Props) {
@@ -80,6 +82,7 @@ export const ProgrammeCell = memo(function ProgrammeCell({
       range={programme}
       geometry={geometry}
       scrollX={scrollX}
+      coveredWidth={coveredWidth}
       elapsedEndSec={isCurrent ? nowSec : undefined}
       renderContent={renderContent}
       className={`border-primary ${isCurrent ? 'bg-primarySoft' : 'bg-surface'} ${isSelected ? 'border-2' : 'border-0'}`}

@@ -1,4 +1,5 @@
 import {
+  getCoveredWidth,
   getRenderedRange,
   getScrollOffset,
   getSlotStartSec,
@@ -107,4 +108,17 @@ describe('scrolling', () => {
     expect(getTimeX(geometry, startSec)).toBeLessThan(scrollOffset);
     expect(getTimeX(geometry, endSec)).toBeGreaterThan(scrollOffset + 390);
   });
+});
+
+it.each([
+  ['beside the channel column', 150, 0],
+  ['partly under the channel column', 240, 60],
+  ['wholly under the channel column', 400, 0],
+  ['during a scroll', null, 0],
+])('returns the covered width of a cell %s', (_, scrollOffset, expectedWidth) => {
+  const geometry = { layout: PHONE_LAYOUT, timeline: createRange('10T00:00', '12T00:00') };
+
+  const width = getCoveredWidth(geometry, createRange('10T01:00', '10T02:00'), scrollOffset);
+
+  expect(width).toBe(expectedWidth);
 });

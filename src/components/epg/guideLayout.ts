@@ -68,11 +68,28 @@ export function getScrollOffset({ layout, timeline }: GuideGeometry, timeSec: nu
   );
 }
 
+/** Returns the time that is at the anchor for `scrollOffset`. */
+export function getAnchorSec({ layout, timeline }: GuideGeometry, scrollOffset: number): number {
+  // Android rounds an offset to pixels, which can put it just before the requested time.
+  return timeline.startSec + convertToSeconds(layout, Math.round(scrollOffset)) + ANCHOR_INSET_SEC;
+}
+
 /** Returns the start of the slot that is at the anchor for `scrollOffset`. */
-export function getSlotStartSec({ layout, timeline }: GuideGeometry, scrollOffset: number): number {
-  // Android rounds an offset to pixels, which can put it just before the requested slot.
-  const elapsedSec = convertToSeconds(layout, Math.round(scrollOffset)) + ANCHOR_INSET_SEC;
-  return timeline.startSec + floorTime(elapsedSec, SLOT_SEC);
+export function getSlotStartSec(geometry: GuideGeometry, scrollOffset: number): number {
+  const { startSec } = geometry.timeline;
+  return startSec + floorTime(getAnchorSec(geometry, scrollOffset) - startSec, SLOT_SEC);
+}
+
+/** Returns the width of the part of `range` that is under the channel column, or 0 for all or none. */
+export function getCoveredWidth(
+  geometry: GuideGeometry,
+  { startSec, endSec }: TimeRange,
+  scrollOffset: number | null
+): number {
+  if (scrollOffset === null) return 0;
+  const columnEndX = scrollOffset + geometry.layout.channelColumnWidth;
+  const left = getTimeX(geometry, Math.max(startSec, geometry.timeline.startSec));
+  return columnEndX < getTimeX(geometry, endSec) ? Math.max(0, columnEndX - left) : 0;
 }
 
 /** True when `timeSec` is between the channel column and the edge of the screen. */

@@ -2,7 +2,7 @@ import { useValue } from '@legendapp/state/react';
 import { useKeepAwake } from 'expo-keep-awake';
 import { useGlobalSearchParams } from 'expo-router';
 import { useEffect, useEffectEvent, useMemo, useRef, useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
 
 import { usePlayback } from '~/data/usePlayback';
@@ -27,7 +27,8 @@ import { MiniPlayer } from './MiniPlayer';
 import { Player } from './Player';
 import { RequestFailureScreen } from './RequestFailureScreen';
 import { usePaneFrame } from './usePaneFrame';
-import { PlayerHostContext } from './usePlayerHost';
+import { PlayerHostContext, usePlayerHost } from './usePlayerHost';
+import { useSelectedTracks } from './useSelectedTracks';
 import { MaxFontScaleContext } from '../common/AppText';
 import { showToast } from '../common/showToast';
 import { useVisibleScreen } from '../navigation/useVisibleScreen';
@@ -73,19 +74,19 @@ function PlayerLayers({ request }: { request: PlaybackRequest }) {
   const fitsPanel = !isMini && screenName !== 'guide';
   if (!fitsPanel && panelName !== null) setPanelName(null);
   const miniFrame = getMiniPlayerFrame(layout, screenName === '(tabs)' ? tabBarTop : null);
-  const videoFrame = isMini ? getMiniVideoFrame(miniFrame) : getPlayerVideoFrame(layout, panelName);
+  // Only iOS presents a sheet or a modal above this view.
+  const isHidden = hasOverlay && Platform.OS !== 'ios';
 
   return (
     <PlayerHostContext value={hostValue}>
       <MaxFontScaleContext value={MAX_FONT_SCALE}>
-        {/* On Android, this view would cover a sheet or a modal. */}
         <View
           aria-hidden={hasOverlay}
           // A flattened view would give the video another native parent when its opacity changes.
           collapsable={false}
           style={[
             StyleSheet.absoluteFill,
-            hasOverlay ? layerStyles.hidden : layerStyles.transparent,
+            isHidden ? layerStyles.hidden : layerStyles.transparent,
           ]}>
           {isMini && <MiniPlayer frame={miniFrame} />}
           {pane && (
@@ -93,7 +94,7 @@ function PlayerLayers({ request }: { request: PlaybackRequest }) {
               style={[pane, { position: 'absolute', backgroundColor: palette.dark.background }]}
             />
           )}
-          <Video frame={videoFrame} />
+          <Video miniFrame={isMini ? miniFrame : null} />
           {!isMini && (
             <View className="absolute overflow-hidden" style={pane ?? StyleSheet.absoluteFill}>
               <DarkScope className="flex-1">
@@ -109,7 +110,14 @@ function PlayerLayers({ request }: { request: PlaybackRequest }) {
 }
 
 /** The video changes its frame and never its parent: VLC reconnects when its view is detached. */
-function Video({ frame }: { frame: Frame }) {
+function Video({ miniFrame }: { miniFrame: Frame | null }) {
+  const layout = usePlayerLayout();
+  const { panelName } = usePlayerHost();
+  const { subtitleTrackId, subtitleUri } = useSelectedTracks();
+  const hasSubtitles = subtitleTrackId !== null || subtitleUri !== null;
+  const frame = miniFrame
+    ? getMiniVideoFrame(miniFrame)
+    : getPlayerVideoFrame(layout, panelName, hasSubtitles);
   const isRadio = usePlayback((state) => state.isRadio);
   const prefersReducedMotion = useReducedMotion();
   return (

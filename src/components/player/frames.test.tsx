@@ -10,11 +10,23 @@ const PORTRAIT = { width: 390, height: 844, insets: { top: 47, bottom: 34 }, vid
 const LANDSCAPE = { width: 844, height: 390, isLandscape: true, getPanelWidth: () => 400 };
 
 it.each([
-  ['portrait', PORTRAIT, null, { top: 47, width: 390, height: 219 }],
-  ['landscape', LANDSCAPE, 'channels', { top: 0, width: 844, height: 390 }],
-  ['landscape beside the subtitles', LANDSCAPE, 'subtitles', { top: 0, width: 444, height: 390 }],
-])("returns the Player's video frame in %s", (_, layout, panelName, expectedFrame) => {
-  expect(getPlayerVideoFrame(layout, panelName)).toEqual({ left: 0, ...expectedFrame });
+  { panelName: null, hasSubtitles: true, width: 844 },
+  { panelName: 'playback', hasSubtitles: false, width: 844 },
+  { panelName: 'playback', hasSubtitles: true, width: 444 },
+  { panelName: 'subtitles', hasSubtitles: false, width: 444 },
+])(
+  'makes the landscape video $width wide for panelName=$panelName, hasSubtitles=$hasSubtitles',
+  ({ panelName, hasSubtitles, width }) => {
+    const frame = getPlayerVideoFrame(LANDSCAPE, panelName, hasSubtitles);
+
+    expect(frame).toEqual({ top: 0, left: 0, width, height: 390 });
+  }
+);
+
+it('puts the portrait video under the status bar', () => {
+  const frame = getPlayerVideoFrame(PORTRAIT, null, false);
+
+  expect(frame).toEqual({ top: 47, left: 0, width: 390, height: 219 });
 });
 
 it.each([
@@ -39,7 +51,7 @@ it('puts a video of 85 by 48 points inside the mini player', () => {
 });
 
 it("puts Live's pane between the list, the margin and the tab bar", () => {
-  expect(getLivePaneFrame(1024, 80, 708)).toMatchObject({
+  expect(getLivePaneFrame({ top: 80, bottom: 708, left: 8, right: 1016 })).toMatchObject({
     top: 80,
     left: 408,
     width: 592,
@@ -48,7 +60,7 @@ it("puts Live's pane between the list, the margin and the tab bar", () => {
 });
 
 it("puts the Guide's pane under the end of its header", () => {
-  expect(getGuidePaneFrame(1024, 20)).toMatchObject({
+  expect(getGuidePaneFrame({ top: 20, right: 1016 })).toMatchObject({
     top: 80,
     left: 716,
     width: 284,

@@ -4,8 +4,10 @@ import {
   GUIDE_VIDEO_SIZE,
   LIVE_LIST_WIDTH,
   ROW_MARGIN,
-  WIDE_MARGIN,
 } from '../common/breakpoints';
+
+/** The window coordinates of the edges of a screen's content. */
+type Bounds = { top: number; bottom: number; left: number; right: number };
 
 const PANE_RADIUS = 18;
 const MINI_HEIGHT = 64;
@@ -17,27 +19,36 @@ const MINI_VIDEO_HEIGHT = MINI_HEIGHT - 2 * MINI_PADDING;
 export const MINI_VIDEO_WIDTH = 85;
 export const MINI_PLAYER_INSET = MINI_HEIGHT + MINI_PADDING;
 
-export function getPlayerVideoFrame(layout: PlayerLayout, panelName: PanelName | null): Frame {
+export function getPlayerVideoFrame(
+  layout: PlayerLayout,
+  panelName: PanelName | null,
+  hasSubtitles: boolean
+): Frame {
   const { pane, width, height, insets, isLandscape, videoHeight } = layout;
   if (pane) return { ...pane, height: videoHeight };
   if (!isLandscape) return { top: insets.top, left: 0, width, height: videoHeight };
-  // The viewer needs the whole subtitle line while shifting its time.
-  const panelWidth = panelName === 'subtitles' ? layout.getPanelWidth(panelName) : 0;
+  // The engine draws the subtitle line inside the video, where a panel would cover it.
+  const isBesidePanel = panelName !== null && (hasSubtitles || panelName === 'subtitles');
+  const panelWidth = isBesidePanel ? layout.getPanelWidth(panelName) : 0;
   return { top: 0, left: 0, width: width - panelWidth, height };
 }
 
-/** `top` and `bottom` are the y coordinates of the area between Live's header and the tab bar. */
-export function getLivePaneFrame(windowWidth: number, top: number, bottom: number): Frame {
-  const left = WIDE_MARGIN - ROW_MARGIN + LIVE_LIST_WIDTH;
-  const width = windowWidth - left - WIDE_MARGIN;
-  return { top, left, width, height: bottom - ROW_MARGIN - top, borderRadius: PANE_RADIUS };
+/** The bounds are those of the area between Live's header and the tab bar. */
+export function getLivePaneFrame({ top, bottom, left, right }: Bounds): Frame {
+  return {
+    top,
+    left: left + LIVE_LIST_WIDTH,
+    width: right - left - LIVE_LIST_WIDTH - ROW_MARGIN,
+    height: bottom - top - ROW_MARGIN,
+    borderRadius: PANE_RADIUS,
+  };
 }
 
-export function getGuidePaneFrame(windowWidth: number, topInset: number): Frame {
+export function getGuidePaneFrame({ top, right }: Pick<Bounds, 'top' | 'right'>): Frame {
   return {
     ...GUIDE_VIDEO_SIZE,
-    top: topInset + GUIDE_HEADER_HEIGHT,
-    left: windowWidth - WIDE_MARGIN - GUIDE_VIDEO_SIZE.width,
+    top: top + GUIDE_HEADER_HEIGHT,
+    left: right - ROW_MARGIN - GUIDE_VIDEO_SIZE.width,
     borderRadius: PANE_RADIUS,
   };
 }

@@ -9,7 +9,7 @@ import { livePaneTop$, tabBarTop$ } from '~/store/store-layout';
 
 import { getGuidePaneFrame, getLivePaneFrame } from './frames';
 import type { Frame } from './layout';
-import { useBreakpoint } from '../common/breakpoints';
+import { useBreakpoint, useSidePadding } from '../common/breakpoints';
 import { useVisibleScreen } from '../navigation/useVisibleScreen';
 
 /** Returns null where the visible screen has no video pane that can display the playback's state. */
@@ -17,6 +17,8 @@ export function usePaneFrame(): Frame | null {
   const { screenName, isLiveTab } = useVisibleScreen();
   const { width, height } = useWindowDimensions();
   const topInset = useSafeAreaInsets().top;
+  const { paddingLeft: left, paddingRight } = useSidePadding();
+  const right = width - paddingRight;
   const isExpanded = useBreakpoint() === 'expanded';
   const livePaneTop = useValue(livePaneTop$);
   const tabBarTop = useValue(tabBarTop$) ?? height;
@@ -27,7 +29,7 @@ export function usePaneFrame(): Frame | null {
   const hasGuidePane = allowsPane && screenName === 'guide' && hasVideo;
 
   return useMemo(() => {
-    if (hasLivePane) return getLivePaneFrame(width, livePaneTop, tabBarTop);
-    return hasGuidePane ? getGuidePaneFrame(width, topInset) : null;
-  }, [hasLivePane, hasGuidePane, width, livePaneTop, tabBarTop, topInset]);
+    if (hasLivePane) return getLivePaneFrame({ top: livePaneTop, bottom: tabBarTop, left, right });
+    return hasGuidePane ? getGuidePaneFrame({ top: topInset, right }) : null;
+  }, [hasLivePane, hasGuidePane, left, right, livePaneTop, tabBarTop, topInset]);
 }

@@ -12,6 +12,7 @@ import {
 import { enableParentalControls } from '../../parentalActions';
 import { startConnection, waitForConnection } from '../../playerActions';
 import { renderApp } from '../../renderApp';
+import { setTabletWindow, TABLET_LANDSCAPE, TABLET_PORTRAIT } from '../../setWindow';
 import {
   findButton,
   listButtonLabels,
@@ -26,6 +27,9 @@ async function chooseTomorrow() {
   await selectOption('Tomorrow · 11 Mar');
   await findButton(/^Monday Debate/);
 }
+
+const findTimeline = (element) =>
+  element.props.horizontal ? element : findTimeline(element.parent);
 
 describe('Guide', () => {
   beforeEach(fakeScheduleDate);
@@ -109,6 +113,18 @@ describe('Guide', () => {
 
     await findButton(/^Warm-up/);
     expect(queryButton('Now')).toBeOnTheScreen();
+  });
+
+  it('keeps its time when a rotation changes its scale', async () => {
+    await setTabletWindow(TABLET_PORTRAIT);
+    await renderWithGuide('/guide');
+    const timeline = findTimeline(await findButton(/^Cup Final/));
+
+    await setTabletWindow(TABLET_LANDSCAPE);
+    await fireEvent(timeline, 'contentSizeChange', 0, 0);
+
+    // 20:58 is at the channel column, at 5 points per minute.
+    expect(ScrollView.prototype.scrollTo).toHaveBeenCalledWith({ x: 6290, animated: false });
   });
 
   it('names the gaps before and after the programmes', async () => {
