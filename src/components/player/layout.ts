@@ -2,7 +2,7 @@ import { createContext, use } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets, type EdgeInsets } from 'react-native-safe-area-context';
 
-import { useIsTablet } from '../common/breakpoints';
+import { useBreakpoint, useIsTablet } from '../common/breakpoints';
 import { useIsCompactHeight } from '../common/useTextScaleLayout';
 
 export type PanelName =
@@ -64,10 +64,19 @@ export const layerStyles = StyleSheet.create({
   hidden: { pointerEvents: 'none', opacity: 0 },
 });
 
+/** A tablet's narrow window cannot rotate, and has no room for the landscape controls. */
+export function useHasFullScreen(): boolean {
+  const isNarrow = useBreakpoint() === 'compact';
+  return !useIsTablet() || !isNarrow;
+}
+
 /** A phone rotates to `orientation`. A tablet keeps its window, so the layout alone follows it. */
 export function useIsLandscape(orientation: string | undefined): boolean {
   const { width, height } = useWindowDimensions();
-  return useIsTablet() && orientation ? orientation === 'landscape' : width > height;
+  const hasFullScreen = useHasFullScreen();
+  return useIsTablet() && hasFullScreen && orientation
+    ? orientation === 'landscape'
+    : width > height;
 }
 
 export function usePlayerLayout(): PlayerLayout {

@@ -143,4 +143,14 @@ describe('rotation', () => {
 
     expect(await findButton('Exit full screen')).toBeOnTheScreen();
   });
+
+  it('has no full screen layout in a narrow split view', async () => {
+    await setTabletWindow(TABLET_PORTRAIT);
+    await startConnection(await launchPlayer('movie', 'movie:203'), 1, 3600);
+    await pressButton('Full screen');
+
+    await setTabletWindow(SPLIT_VIEW);
+
+    expect(listButtonLabels(/full screen|Lock screen/i)).toEqual([]);
+  });
 });

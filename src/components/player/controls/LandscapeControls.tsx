@@ -35,11 +35,17 @@ type Props = { controls: ControlsVisibility; onTouchLock: () => void };
 
 const MARGIN = 16;
 const SCRIM_COLORS = ['#000000b3', '#0000001a', '#0000001a', '#000000b3'] as const;
-const SCRIM_LOCATIONS = [0.12, 0.38, 0.45, 0.68] as const;
+const PHONE_HEIGHT = 390;
+
+/** A tablet's scrims keep a phone's heights, so that they darken only the area of the controls. */
+function getScrimLocations(windowHeight: number): [number, number, number, number] {
+  const scale = Math.min(1, PHONE_HEIGHT / windowHeight);
+  return [0.12 * scale, 0.38 * scale, 1 - 0.55 * scale, 1 - 0.32 * scale];
+}
 
 export function LandscapeControls({ controls, onTouchLock }: Props) {
   const { t } = useTranslator();
-  const { insets } = usePlayerLayout();
+  const { insets, height } = usePlayerLayout();
   const { panelName } = usePlayerHost();
   const hasItem = usePlayback((state) => state.item !== null);
   const channel = usePlayback(getLiveChannel);
@@ -75,7 +81,7 @@ export function LandscapeControls({ controls, onTouchLock }: Props) {
           <Fade style={StyleSheet.absoluteFill}>
             <LinearGradient
               colors={SCRIM_COLORS}
-              locations={SCRIM_LOCATIONS}
+              locations={getScrimLocations(height)}
               style={[StyleSheet.absoluteFill, layerStyles.inert]}
             />
           </Fade>

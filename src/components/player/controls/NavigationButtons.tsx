@@ -8,7 +8,7 @@ import { OverlayButton } from './OverlayButton';
 import { useBreakpoint } from '../../common/breakpoints';
 import { Icon } from '../../common/Icon';
 import { goBack } from '../../navigation/goBack';
-import { usePlayerLayout } from '../layout';
+import { useHasFullScreen, usePlayerLayout } from '../layout';
 import { usePlayerHost } from '../usePlayerHost';
 import { dockPlayer } from '../usePlayerSwipe';
 
@@ -38,6 +38,7 @@ export function FullScreenButton() {
   const { request } = usePlayerHost();
   const playback = usePlaybackController();
   const docksOnExit = useBreakpoint() === 'expanded' && request.itemType === 'live';
+  if (!useHasFullScreen()) return null;
 
   function toggleFullScreen(): void {
     if (pane) router.navigate({ pathname: '/player', params: { orientation: 'landscape' } });
