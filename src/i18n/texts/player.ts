@@ -123,6 +123,7 @@ export const playerTexts = {
   backToLive: { en: 'Back to live', tr: 'Canlı yayına dön' },
   catchup: { en: 'Catch-up', tr: 'Geçmiş yayın' },
   channels: { en: 'Channels', tr: 'Kanallar' },
+  showFromTop: { en: 'Show from the first channel', tr: 'İlk kanaldan itibaren göster' },
   nextChannel: { en: 'Next channel', tr: 'Sonraki kanal' },
   previousChannel: { en: 'Previous channel', tr: 'Önceki kanal' },
   lastChannel: { en: 'Last channel', tr: 'Son kanal' },

@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { settingsStore$ } from '~/store/store-settings';
 
-import { fakeScheduleDate, PLAYER_URL, renderWithGuide } from './guideSchedule';
+import { createCopies, fakeScheduleDate, PLAYER_URL, renderWithGuide } from './guideSchedule';
 import { formatPlaylist } from '../../formatPlaylist';
 import { performGesture } from '../../performGesture';
 import {
@@ -88,6 +88,26 @@ describe('the portrait Player', () => {
     await findButton('Volta');
 
     expect(isInScrollView(await findButton('Playback options'))).toBe(expected);
+  });
+
+  describe('on a small phone', () => {
+    beforeEach(async () => {
+      await setWindow({ ...PORTRAIT, width: 320, height: 568 });
+      const installation = await installPlaylist(serveBody(formatPlaylist(createCopies(50))));
+      await launchPlayer('live', 'live;News;Copy 40', { installation });
+    });
+
+    it('starts its list at the playing channel', async () => {
+      await findButton('Copy 41');
+
+      expect(queryButton('Copy 39')).toBeNull();
+    });
+
+    it('lists the earlier channels on request', async () => {
+      await pressButton('Show from the first channel');
+
+      expect(await findButton('Copy 0')).toBeOnTheScreen();
+    });
   });
 });
 

@@ -2,6 +2,7 @@ import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useChannelPagesAround } from '~/data/query.channelPages';
+import type { PagedItems } from '~/data/useCatalogQuery';
 import { usePlayback, usePlaybackController } from '~/data/usePlayback';
 import type { LiveChannel } from '~/db/catalog/items';
 import type { OwnList } from '~/db/user/ownChannels';
@@ -20,6 +21,7 @@ import {
   useOwnListOptions,
   type OwnListFilter,
 } from '../../categories/useOwnListFilter';
+import { TextButton } from '../../details/TextButton';
 import { EpgPageProvider } from '../../epg/EpgPageProvider';
 import { usePlayerLayout } from '../layout';
 import { usePlayerHost } from '../usePlayerHost';
@@ -58,9 +60,8 @@ type ListProps = { selection: ChannelSelection; header?: ReactElement };
 export function SelectedChannelList({ selection: { filter, ownLists }, header }: ListProps) {
   const { t } = useTranslator();
   const { categoryId } = filter;
-  const startsAtTop = usePlayerLayout().scrollsDetails && header !== undefined;
-  const start = useListStart(categoryId);
-  const categoryPages = useChannelPagesAround(startsAtTop ? 0 : start.position, start.categoryId);
+  const scrollsHeader = usePlayerLayout().scrollsDetails && header !== undefined;
+  const { categoryPages, showFromTop } = useCategoryPages(categoryId, scrollsHeader);
   const ownList = useDisplayedOwnList(ownLists);
   const ownRows = useOwnChannelRows(ownList);
   const categoryList = useMemo(() => createChannelList(categoryId), [categoryId]);
@@ -80,7 +81,18 @@ export function SelectedChannelList({ selection: { filter, ownLists }, header }:
     <ChannelCodesProvider channels={pages.items}>
       <PlayerList
         playingRowId={playingRowId}
-        header={header}
+        header={
+          header && (
+            <>
+              {header}
+              {showFromTop && !ownList && (
+                <View className="px-4">
+                  <TextButton label={t('player.showFromTop')} onPress={showFromTop} />
+                </View>
+              )}
+            </>
+          )
+        }
         listKey={ownLists.selectedOption?.id ?? String(categoryId)}
         pages={pages}
         rowHeight={ROW_HEIGHT}
@@ -98,21 +110,46 @@ function useDisplayedOwnList({ selectedOption }: OwnListFilter): OwnList | null 
   return list?.listType === 'recent' && channelList?.listType === 'recent' ? channelList : list;
 }
 
-/** Holds the position of the channel that played when `categoryId` was selected. */
-function useListStart(categoryId: string | null): { categoryId: string | null; position: number } {
+type CategoryPages = {
+  categoryPages: PagedItems<LiveChannel>;
+  /** Null unless rows are omitted. */
+  showFromTop: (() => void) | null;
+};
+
+const MAX_LEADING_ROW_COUNT = 3;
+
+/**
+ * Reads around the channel that played when `categoryId` was selected. With `scrollsHeader`, the
+ * earlier rows are omitted, because a scroll past them would move the header out of view.
+ */
+function useCategoryPages(categoryId: string | null, scrollsHeader: boolean): CategoryPages {
   const playback = usePlaybackController();
-  return useMemo(
-    () => ({ categoryId, position: getLiveChannel(playback.getState())?.position ?? 0 }),
+  const start = useMemo(
+    () => ({ categoryId, channel: getLiveChannel(playback.getState()) }),
     [playback, categoryId]
   );
+  const [dismissedStart, setDismissedStart] = useState<typeof start | null>(null);
+  const startChannel = scrollsHeader && start === dismissedStart ? null : start.channel;
+  const pages = useChannelPagesAround(startChannel?.position ?? 0, categoryId);
+  const startIndex = findRowIndex(pages.items, startChannel?.id, startChannel?.groupKey);
+  const laterItems = useMemo(() => pages.items.slice(startIndex), [pages.items, startIndex]);
+
+  if (!scrollsHeader || startIndex <= MAX_LEADING_ROW_COUNT)
+    return { categoryPages: pages, showFromTop: null };
+  return {
+    categoryPages: { ...pages, items: laterItems },
+    showFromTop: () => setDismissedStart(start),
+  };
 }
 
-/** The list can have another version of the requested channel. */
+/** `channels` can have another version of the channel. Returns -1 when it has none. */
+function findRowIndex(channels: LiveChannel[], id?: string, groupKey?: string): number {
+  const index = channels.findIndex((channel) => channel.id === id);
+  return index >= 0 ? index : channels.findIndex((channel) => channel.groupKey === groupKey);
+}
+
 export function usePlayingRowId(channels: LiveChannel[]): string | undefined {
   const { itemId } = usePlayerHost().request;
   const playingGroupKey = usePlayback((state) => getLiveChannel(state)?.groupKey);
-  const row =
-    channels.find(({ id }) => id === itemId) ??
-    channels.find(({ groupKey }) => groupKey === playingGroupKey);
-  return row?.id;
+  return channels[findRowIndex(channels, itemId, playingGroupKey)]?.id;
 }
