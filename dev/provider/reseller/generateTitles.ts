@@ -6,6 +6,7 @@ import type { ProviderEpisode, ProviderMovie, ProviderSeries, ProviderTitle } fr
 import { createRandom } from '../random';
 
 type Title = { title: string; year: number; genre: string };
+type Listing = { artwork: string | null; isFeatured?: boolean };
 type FormatVersion = (title: Title) => [name: string, group: string];
 
 const MOVIE_COUNT = 40_000;
@@ -14,6 +15,7 @@ const ADULT_TITLE_COUNT = 20;
 const FIRST_MOVIE_ID = 100_001;
 const FIRST_SERIES_ID = 10_001;
 const EPISODES_PER_SEASON = 8;
+const FEATURED_AGE_DAYS = 7;
 const MAX_AGE_DAYS = 900;
 
 const GENRES = ['DRAM', 'AKSİYON', 'KOMEDİ', 'GERİLİM', 'ANİMASYON', 'BELGESEL', 'BİLİM KURGU'];
@@ -76,7 +78,10 @@ export function generateSeries(): ProviderSeries[] {
   }));
 }
 
-/** The titles of `demoTitles` come first, in five versions each. */
+/**
+ * The titles of `demoTitles` come first, in five versions each. Those with a poster are also the
+ * newest and the best rated, because the other titles only borrow these posters.
+ */
 function generateTitles(
   rowCount: number,
   demoTitles: ProviderTitle[],
@@ -85,31 +90,40 @@ function generateTitles(
   const random = createRandom(rowCount);
   const todaySec = Math.floor(getNowSec() / DAY_SEC) * DAY_SEC;
   const rows: ProviderTitle[] = [];
+  const pickOrdinaryRating = () => (random.getInteger(0, 9) === 0 ? 0 : random.getInteger(35, 79));
 
-  function addTitle(title: string, year: number, artwork: string | null, formats: FormatVersion[]) {
+  function addTitle(
+    title: string,
+    year: number,
+    { artwork, isFeatured }: Listing,
+    formats: FormatVersion[]
+  ) {
     const genre = random.pickItem(GENRES);
-    const rating = random.getInteger(0, 9) === 0 ? 0 : random.getInteger(35, 92) / 10;
-    const addedAtSec = todaySec - random.getInteger(0, MAX_AGE_DAYS * DAY_SEC);
+    const rating = (isFeatured ? random.getInteger(80, 92) : pickOrdinaryRating()) / 10;
+    const ageSec = isFeatured
+      ? random.getInteger(0, FEATURED_AGE_DAYS * DAY_SEC)
+      : random.getInteger(FEATURED_AGE_DAYS * DAY_SEC, MAX_AGE_DAYS * DAY_SEC);
     for (const formatVersion of formats) {
       const [name, group] = formatVersion({ title, year, genre });
-      rows.push({ name, group, artwork, rating, addedAtSec });
+      rows.push({ name, group, artwork, rating, addedAtSec: todaySec - ageSec });
     }
   }
 
   for (const { name, group, artwork } of demoTitles) {
     const [title = '', year] = name.split(/ \((\d{4})\)/);
-    if (!group.startsWith('Adult')) addTitle(title, Number(year), artwork, versions.slice(0, 5));
+    const listing = { artwork, isFeatured: artwork !== null };
+    if (!group.startsWith('Adult')) addTitle(title, Number(year), listing, versions.slice(0, 5));
   }
-  while (rows.length < rowCount - ADULT_TITLE_COUNT) {
+  for (let index = 0; rows.length < rowCount - ADULT_TITLE_COUNT; index++) {
     const formats = Array.from({ length: random.pickItem([1, 1, 1, 2, 3, 5]) }, () =>
       random.pickItem(random.getInteger(0, 3) ? versions : versions.slice(0, 2))
     );
     const title = generateTitle(random, random.getInteger(1, 4));
-    const { artwork } = random.pickItem(demoTitles);
-    addTitle(title, random.getInteger(1970, 2026), artwork, [...new Set(formats)]);
+    const { artwork } = demoTitles[index % demoTitles.length]!;
+    addTitle(title, random.getInteger(1970, 2026), { artwork }, [...new Set(formats)]);
   }
   for (let number = 1; rows.length < rowCount; number++)
-    addTitle(`Tax Returns Explained ${number}`, 2021, null, [
+    addTitle(`Tax Returns Explained ${number}`, 2021, { artwork: null }, [
       ({ title, year }) => [`XXX - ${title} (${year})`, 'XXX | Adults +18'],
     ]);
   return rows;

@@ -1,4 +1,6 @@
+import sortBy from 'lodash/sortBy';
 import uniq from 'lodash/uniq';
+import uniqBy from 'lodash/uniqBy';
 import { parseCategoryName } from '~/iptv/names/categories';
 import { parseChannelName } from '~/iptv/names/channels';
 import { parseTitleName } from '~/iptv/names/titles';
@@ -36,4 +38,10 @@ it('starts with five versions of one movie', () => {
     .map(({ name, group }) => parseTitleName(name, parseCategoryName('movie', group)).nameKey);
 
   expect(uniq(keys)).toEqual(['movie:thelastharborlight|2024']);
+});
+
+it('gives its eight newest movies different posters', () => {
+  const movies = uniqBy(sortBy(library.listMovies(), 'addedAtSec'), 'addedAtSec').slice(-8);
+
+  expect(uniqBy(movies, 'artwork')).toHaveLength(8);
 });
