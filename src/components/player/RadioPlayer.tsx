@@ -21,12 +21,15 @@ import { usePlayerHost } from './usePlayerHost';
 import { usePlayerSwipe } from './usePlayerSwipe';
 import { AppPressable } from '../common/AppPressable';
 import { AppText } from '../common/AppText';
+import { MAX_COLUMN_WIDTH } from '../common/breakpoints';
 import { ChannelLogo } from '../common/ChannelLogo';
 import { Icon } from '../common/Icon';
 import { IconButton } from '../common/IconButton';
 import { Screen } from '../common/Screen';
 import { Spinner } from '../common/Spinner';
 import { ChannelSchedule } from './details/ChannelSchedule';
+
+const MIN_HEIGHT_FOR_LARGE_LOGO = 500;
 
 export function RadioPlayer({ channel }: { channel: LiveChannel }) {
   const { pane, isLandscape } = usePlayerLayout();
@@ -48,8 +51,9 @@ export function RadioPlayer({ channel }: { channel: LiveChannel }) {
 function Station({ channel }: { channel: LiveChannel }) {
   const { t } = useTranslator();
   const playback = usePlaybackController();
-  const { pane, scrollsDetails, isLandscape } = usePlayerLayout();
+  const { pane, height, scrollsDetails, isLandscape } = usePlayerLayout();
   const isScrollable = scrollsDetails || isLandscape || pane !== null;
+  const hasLargeLogo = !scrollsDetails && height >= MIN_HEIGHT_FOR_LARGE_LOGO;
   const hasInterruption = usePlayback(isInterrupted);
   const { current } = useNowNext(channel);
   const swipe = usePlayerSwipe(!isScrollable);
@@ -61,8 +65,8 @@ function Station({ channel }: { channel: LiveChannel }) {
           <ChannelLogo
             name={channel.name}
             logoUrl={channel.logoUrl}
-            isLarge={!isScrollable}
-            className={isScrollable ? 'size-16 rounded-card' : 'mb-2 mt-4 size-28 rounded-sheet'}
+            isLarge={hasLargeLogo}
+            className={hasLargeLogo ? 'mb-2 mt-4 size-28 rounded-sheet' : 'size-16 rounded-card'}
           />
           <AppText role="heading" variant="title" numberOfLines={1}>
             {channel.name}
@@ -92,10 +96,10 @@ function Station({ channel }: { channel: LiveChannel }) {
       {hasInterruption ? (
         <PlaybackInterruption />
       ) : (
-        <>
+        <View className="w-full gap-3 self-center" style={{ maxWidth: MAX_COLUMN_WIDTH }}>
           <StationButtons channel={channel} />
           <SleepTimerPicker />
-        </>
+        </View>
       )}
     </View>
   );

@@ -2,7 +2,7 @@ import { createContext, use } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets, type EdgeInsets } from 'react-native-safe-area-context';
 
-import { useBreakpoint, useIsTablet } from '../common/breakpoints';
+import { GUIDE_VIDEO_SIZE, useBreakpoint, useIsTablet } from '../common/breakpoints';
 import { useIsCompactHeight } from '../common/useTextScaleLayout';
 
 export type PanelName =
@@ -45,6 +45,7 @@ export const MAX_FONT_SCALE = 1.3;
 
 const VIDEO_ASPECT_RATIO = 16 / 9;
 const MAX_VIDEO_HEIGHT_RATIO = 0.55;
+const MIN_PANE_DETAILS_HEIGHT = 240;
 const NO_INSETS = { top: 0, right: 0, bottom: 0, left: 0 };
 const MIN_REGULAR_LENGTH = 660;
 const MIN_HEIGHT_FOR_FIXED_DETAILS = 700;
@@ -86,7 +87,9 @@ export function usePlayerLayout(): PlayerLayout {
   const { width, height } = pane ?? window;
   const insets = pane ? NO_INSETS : windowInsets;
   const isLandscape = useIsLandscape(orientation) && !pane;
-  const maxVideoHeight = pane ? height : height * MAX_VIDEO_HEIGHT_RATIO;
+  const maxVideoHeight = pane
+    ? Math.max(height - MIN_PANE_DETAILS_HEIGHT, GUIDE_VIDEO_SIZE.height)
+    : height * MAX_VIDEO_HEIGHT_RATIO;
   return {
     pane,
     width,

@@ -41,6 +41,15 @@ describe('a tablet in landscape', () => {
     expect(screen.getByRole('heading', { name: 'Live' })).toBeOnTheScreen();
   });
 
+  it('leaves room for the actions under the video in a wide, short window', async () => {
+    await setTabletWindow({ ...TABLET_LANDSCAPE, width: 1280, height: 600 });
+    await playInPane('/', /^Kuzey News/);
+
+    await act(async () => tabBarTop$.set(480));
+
+    expect(await findButton('Playback options')).toBeOnTheScreen();
+  });
+
   it('keeps one stream across full screen and a split view', async () => {
     const player = await playInPane('/', /^Kuzey News/);
 
