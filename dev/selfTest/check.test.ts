@@ -45,3 +45,12 @@ it('fails a check whose cleanup fails', async () => {
 
   expect(result).toEqual({ status: 'failed', message: 'SQLITE_BUSY' });
 });
+
+it('fails a check whose cleanup never settles', async () => {
+  jest.useFakeTimers();
+  const result = runFunction(async ({ addCleanup }) => addCleanup(() => new Promise(() => {})));
+
+  await jest.advanceTimersByTimeAsync(30_000);
+
+  expect(await result).toEqual({ status: 'failed', message: 'No result within timeoutMs=30000' });
+});

@@ -47,18 +47,26 @@ export async function runCheck(
   const cleanups: (() => unknown)[] = [];
   const addCleanup = (cleanup: () => unknown) => void cleanups.unshift(cleanup);
 
-  let result = await runWithTimeout({ timeoutMs: CHECK_TIMEOUT_MS, signal: stopSignal }, (signal) =>
-    check.run({ ...environment, signal, addCleanup }).then(() => PASSED_RESULT, toResult)
-  ).catch(() => TIMEOUT_RESULT);
+  let result = await runStep(
+    (signal) => check.run({ ...environment, signal, addCleanup }),
+    stopSignal
+  );
 
   for (const cleanup of cleanups) {
-    try {
-      await cleanup();
-    } catch (error) {
-      if (result.status !== 'failed') result = toResult(error);
-    }
+    const cleanupResult = await runStep(async () => cleanup());
+    if (result.status !== 'failed' && cleanupResult.status === 'failed') result = cleanupResult;
   }
   return result;
+}
+
+/** Has a timeout, because a native call that never settles would block the remaining checks. */
+function runStep(
+  step: (signal: AbortSignal) => Promise<unknown>,
+  stopSignal?: AbortSignal
+): Promise<CheckResult> {
+  return runWithTimeout({ timeoutMs: CHECK_TIMEOUT_MS, signal: stopSignal }, (signal) =>
+    step(signal).then(() => PASSED_RESULT, toResult)
+  ).catch(() => TIMEOUT_RESULT);
 }
 
 function toResult(error: unknown): CheckResult {
