@@ -1,5 +1,5 @@
 import { captureBothOrientations, captureScreen, LANDSCAPE_SIZES } from './captureScreen';
-import { pauseVideo, waitForText } from './previewActions';
+import { navigateTo, pauseVideo, waitForContent, waitForText } from './previewActions';
 import { LONG_TITLE_ACCOUNT } from '../../dev/provider/accounts';
 import { addM3uPlaylist, addResellerChannels } from '../addPlaylist';
 import { clickButton, selectOption, test } from '../fixtures';
@@ -24,6 +24,13 @@ test('the options of a merged channel', async ({ page }) => {
   await selectOption(page, '4:3');
   await clickButton(page, 'Audio delay: increase');
   await captureBothOrientations(page, 'player/adjustments');
+});
+
+test('a channel far down the list', async ({ page }) => {
+  await addResellerChannels(page);
+  await navigateTo(page, '/player?itemType=live&itemId=live:50');
+  await pauseVideo(page);
+  await captureScreen(page, 'player/later-channel', { prepare: waitForContent });
 });
 
 test('a rejected password', async ({ page }) => {

@@ -25,6 +25,14 @@ export async function waitForContent(page) {
   );
 }
 
+/** Until an API playlist's guide is imported, its short EPG lists no past programme. */
+export function waitForImportedGuide(page) {
+  return page
+    .getByRole('button', { name: /Available to replay$/ })
+    .first()
+    .waitFor({ timeout: 120_000 });
+}
+
 export async function scrollToEnd(page) {
   const { width, height } = page.viewportSize();
   await page.mouse.move(width * 0.75, height * 0.7);

@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 
 import { applyVariant, DEFAULT_VARIANT } from './captureScreen';
-import { openTab, waitForContent } from './previewActions';
+import { openTab, waitForContent, waitForImportedGuide } from './previewActions';
 import { RESELLER_ACCOUNT } from '../../dev/provider/accounts';
 import { openEditor, submitApiForm, waitForHome, waitForMoviesAndSeries } from '../addPlaylist';
 import { clickButton, expectVideoToAdvance, test } from '../fixtures';
@@ -36,6 +36,7 @@ test('the screens of docs/screenshots.webp', async ({ page }) => {
   await saveImage(page, '1-live');
   await clickButton(page, 'Stop playback');
   await clickButton(page, 'Guide');
+  await waitForImportedGuide(page);
   await saveImage(page, '3-guide');
   await clickButton(page, 'Back');
 

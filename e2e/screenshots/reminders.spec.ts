@@ -17,9 +17,11 @@ test("On TV in a reseller's library", async ({ page }) => {
   await navigateTo(page, '/search?query=Poyrazspor');
   // The guide is imported after the movies and series.
   await page.getByRole('heading', { name: 'Later' }).waitFor({ timeout: 120_000 });
-  await captureScreen(page, 'reminders/search');
+  // Each language searches again.
+  const prepare = () => waitForText(page, /^(Follow|Takip et:) “/);
+  await captureScreen(page, 'reminders/search', { prepare });
   await clickButton(page, /^On TV · /);
-  await captureScreen(page, 'reminders/on-tv');
+  await captureScreen(page, 'reminders/on-tv', { prepare });
 });
 
 test('reminders of a followed name', async ({ page }) => {
