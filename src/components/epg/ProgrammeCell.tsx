@@ -61,9 +61,10 @@ export const ProgrammeCell = memo(function ProgrammeCell({
     const color = isCurrent ? 'primary' : 'textMuted';
     if (size === 'icon') return <Icon name="information-circle-outline" size={18} color={color} />;
     const isCompact = size === 'compact';
+    const lineCount = isCompact && coveredWidth === 0 ? 2 : 1;
     return (
       <>
-        <AppText variant={isCompact ? 'badge' : 'label'} numberOfLines={isCompact ? 2 : 1}>
+        <AppText variant={isCompact ? 'badge' : 'label'} numberOfLines={lineCount}>
           {title}
         </AppText>
         <View className="flex-row items-center gap-1">
