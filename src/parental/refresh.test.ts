@@ -298,6 +298,15 @@ describe('a renamed category', () => {
     expect(await library.listChannels()).toEqual(['Volta']);
   });
 
+  it('inherits from the first name when no predecessor has its tags', async () => {
+    const library = await importGroups('m3u', { Kids: KIDS, 'Sport HD': SPORTS, Sport: SPORTS });
+    await library.updateGroup('Sport', { hidden: true });
+
+    await library.refreshGroups({ Kids: KIDS, 'Sport 4K': SPORTS });
+
+    expect(await library.listChannels()).toEqual(['Pofuduk']);
+  });
+
   it.each(['SPORTS', 'World Cup'])('stays locked when %s gets its earlier name', async (name) => {
     const library = await importGroups('m3u', { Kids: KIDS, Sports: SPORTS });
     await library.refreshGroups({ Kids: KIDS, [name]: SPORTS });

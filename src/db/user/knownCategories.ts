@@ -13,6 +13,7 @@ import {
   type SQL,
 } from 'drizzle-orm';
 import type { BatchItem } from 'drizzle-orm/batch';
+import sortBy from 'lodash/sortBy';
 
 import type { ContentKind } from '~/iptv/types';
 
@@ -62,9 +63,9 @@ export function listKnownCategories(
 
 /**
  * Returns the categories of any kind that have one of `names`, and those that have one of `keys`
- * apart from a code that only one side has.
+ * apart from a code that only one side has. They are sorted by kind and name.
  */
-export function findKnownCategories(
+export async function findKnownCategories(
   database: Database,
   playlistId: string,
   { names, keys = [] }: { names: string[]; keys?: CategoryKey[] }
@@ -81,7 +82,7 @@ export function findKnownCategories(
       or(isNull(code), inArray(baseKey, fullKeys), inArray(sql`${baseKey} || ${code}`, fullKeys))
     )
   );
-  return readJsonRows(query);
+  return sortBy(await readJsonRows(query), ['kind', 'name']);
 }
 
 /** `listedAddresses` holds the `formatAddress` of each category that is listed now. */
