@@ -18,6 +18,8 @@ export type Database = Omit<SqliteRemoteDatabase, 'transaction'> & {
 
 type Statement = { sql: string; params: SqlValue[]; method: string };
 
+export const COLUMN_CASING = 'snake_case';
+
 const SIDECAR_SUFFIXES = ['-journal', '-wal', '-shm'];
 
 /** Opens or creates the file at `location`, and applies its pending migrations. */
@@ -71,7 +73,7 @@ function wrapConnection(connection: SqlConnection): Database {
   const orm = drizzle(
     (text, params, method) => enqueueTask(() => runStatement({ sql: text, params, method })),
     (statements) => enqueueTask(() => runTransaction(connection, () => runStatements(statements))),
-    { casing: 'snake_case' }
+    { casing: COLUMN_CASING }
   );
   return Object.assign(orm, {
     executeSql: (text: string, parameters?: SqlValue[]) =>

@@ -1,8 +1,8 @@
 import type { Database } from './database';
 
 /**
- * Returns the statements that create the indexes again. For text keys in random order, sorting
- * once is several times faster than inserting each.
+ * Drops `indexNames`, and returns the statements that create them again. For text keys in random
+ * order, sorting once is several times faster than inserting each.
  */
 export async function dropIndexes(database: Database, indexNames: string[]): Promise<string[]> {
   const indexes = await database.executeSql(

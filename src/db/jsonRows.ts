@@ -1,14 +1,19 @@
 import { Column, is, sql, type SQL } from 'drizzle-orm';
 import { SQLiteSyncDialect } from 'drizzle-orm/sqlite-core';
 
+import { COLUMN_CASING } from './database';
+
 // Converting each value of a wide row, natively and then in Drizzle, takes longer than SQLite takes
 // to find the row. So a page selects each row as one JSON object.
 
 type JsonSelection<Row> = { row: SQL<Row> };
 
-const dialect = new SQLiteSyncDialect({ casing: 'snake_case' });
+const dialect = new SQLiteSyncDialect({ casing: COLUMN_CASING });
 
-/** Returns the selection of `columns` for `readJsonRows`. Create it once: it renders its SQL. */
+/**
+ * Returns the selection of `columns` for `readJsonRows`. Create it once: it renders its SQL. The
+ * compiler checks the keys of `Row`, but not its value types. A REAL can be rounded to 15 digits.
+ */
 export function createJsonSelection<Row>(
   columns: Record<keyof Row, Column | SQL>
 ): JsonSelection<Row> {

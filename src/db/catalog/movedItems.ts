@@ -15,14 +15,15 @@ const SELECT_DESTINATION_IDS = `
     EXCEPT
     SELECT title FROM main.items WHERE category_position IN (
       SELECT position FROM main.categories WHERE name IN (SELECT name FROM sources))
-  ), established AS (
-    SELECT kind || ';' || name FROM previous.categories
+  ), established AS MATERIALIZED (
+    SELECT kind, name FROM previous.categories
     WHERE name IS NOT NULL AND id NOT IN (SELECT value FROM json_each(?))
   )
   SELECT id FROM main.categories AS candidate
-  WHERE kind || ';' || coalesce(name, '') NOT IN established AND EXISTS (
-    SELECT 1 FROM main.items WHERE category_position = candidate.position
-      AND (title IN removed_titles OR provider_name IN removed_titles))`;
+  WHERE position NOT IN (SELECT position FROM main.categories JOIN established USING (kind, name))
+    AND EXISTS (
+      SELECT 1 FROM main.items WHERE category_position = candidate.position
+        AND (title IN removed_titles OR provider_name IN removed_titles))`;
 
 /**
  * Returns the categories of `newCatalog` that list an item which has left those of `sourceIds`,

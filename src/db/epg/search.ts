@@ -1,26 +1,19 @@
-import { and, asc, eq, inArray, max, min } from 'drizzle-orm';
-import groupBy from 'lodash/groupBy';
-import maxBy from 'lodash/maxBy';
+import { max, min } from 'drizzle-orm';
 import orderBy from 'lodash/orderBy';
 import uniq from 'lodash/uniq';
 import uniqBy from 'lodash/uniqBy';
 
-import { createIdAndGroupKeys } from '~/iptv/xmltv/matchKeys';
 import {
-  getArchiveDurationSec,
   getShiftSec,
   shiftRange,
   type ProgrammeDetails,
   type TimeRange,
 } from '~/iptv/xmltv/programmes';
 
-import { selectItems, type LiveChannel } from '../catalog/items';
-import { items } from '../catalog/schema';
-import { matchVisible, type CatalogScope } from '../catalog/scope';
-import { selectValues } from '../database';
+import type { CatalogScope } from '../catalog/scope';
+import { listGuidedGroups, type GuidedGroup } from './guidedGroups';
 import { createMatchExpression } from './matchExpression';
-import { findGuidePositions } from './programmes';
-import { channels, matches } from './schema';
+import { matches } from './schema';
 import type { EpgScope } from './scope';
 import { listIndexHits, type IndexHit } from './searchIndex';
 
@@ -34,18 +27,11 @@ type RangeQuery = {
   startsInRange?: boolean;
 };
 
-export type ProgrammeMatch = {
-  programme: ProgrammeDetails;
-  /** The first version of the group that has the programme. */
-  channel: LiveChannel;
-  /** The version with the longest archive. Null when none has one. */
-  archiveChannel: LiveChannel | null;
-};
-
-type GuidedGroup = Omit<ProgrammeMatch, 'programme'>;
+export type ProgrammeMatch = GuidedGroup & { programme: ProgrammeDetails };
 
 type Search = {
   epgScope: EpgScope;
+  catalogScope: CatalogScope;
   matchExpression: string;
   minShiftSec: number;
   maxShiftSec: number;
@@ -84,41 +70,53 @@ export async function searchRanges(
 ): Promise<ProgrammeMatch[][]> {
   const search: Search = {
     epgScope,
+    catalogScope,
     matchExpression: await createMatchExpression(epgScope.database, text),
     ...(await readShiftBounds(epgScope)),
     groupsByPosition: new Map(),
   };
-  const rangeSearches = queries.map((query): RangeSearch => {
-    return { query, hitLimit: getHitLimit(query.limit), hits: [], results: [] };
-  });
+  const rangeSearches = queries.map((query): RangeSearch => ({
+    query,
+    hitLimit: getHitLimit(query.limit),
+    hits: [],
+    results: [],
+  }));
 
   // Only the catalog knows which hits are locked or hidden, so more are read until enough remain.
+  // One lookup serves all ranges of a round.
   let openSearches = rangeSearches;
   while (openSearches.length > 0) {
     for (const rangeSearch of openSearches) rangeSearch.hits = await listHits(search, rangeSearch);
-    const newPositions = uniq(
-      openSearches.flatMap(({ hits }) => hits.map((hit) => hit.channelPosition))
-    ).filter((position) => !search.groupsByPosition.has(position));
-    for (const [position, groups] of await listGuidedGroups(epgScope, catalogScope, newPositions))
-      search.groupsByPosition.set(position, groups);
-
-    for (const rangeSearch of openSearches) rangeSearch.results = listMatches(search, rangeSearch);
-    openSearches = openSearches.filter(
-      ({ query, hitLimit, hits, results }) =>
-        results.length < query.limit && hits.length === hitLimit
+    await addGuidedGroups(
+      search,
+      openSearches.flatMap(({ hits }) => hits)
     );
-    for (const rangeSearch of openSearches) {
-      const { query, hitLimit, results } = rangeSearch;
-      const growthFactor = Math.min(query.limit / results.length, MAX_GROWTH_FACTOR);
-      rangeSearch.hitLimit = getHitLimit(hitLimit * growthFactor);
-    }
+    for (const rangeSearch of openSearches) rangeSearch.results = listMatches(search, rangeSearch);
+    openSearches = openSearches.filter(needsMoreHits);
+    for (const rangeSearch of openSearches) rangeSearch.hitLimit = getNextHitLimit(rangeSearch);
   }
   return rangeSearches.map(({ query: { isReplay, limit }, results }) =>
-    orderBy(results, ({ programme }) => programme.startSec, isReplay ? 'desc' : 'asc').slice(
-      0,
-      limit
-    )
+    orderBy(results, 'programme.startSec', isReplay ? 'desc' : 'asc').slice(0, limit)
   );
+}
+
+function needsMoreHits({ query, hitLimit, hits, results }: RangeSearch): boolean {
+  return results.length < query.limit && hits.length === hitLimit;
+}
+
+function getNextHitLimit({ query, hitLimit, results }: RangeSearch): number {
+  return getHitLimit(hitLimit * Math.min(query.limit / results.length, MAX_GROWTH_FACTOR));
+}
+
+async function addGuidedGroups(
+  { epgScope, catalogScope, groupsByPosition }: Search,
+  hits: IndexHit[]
+): Promise<void> {
+  const newPositions = uniq(hits.map((hit) => hit.channelPosition)).filter(
+    (position) => !groupsByPosition.has(position)
+  );
+  for (const [position, groups] of await listGuidedGroups(epgScope, catalogScope, newPositions))
+    groupsByPosition.set(position, groups);
 }
 
 function getHitLimit(expectedHitCount: number): number {
@@ -173,54 +171,4 @@ async function readShiftBounds({ database, offsetMinutes }: EpgScope) {
     minShiftSec: (shifts?.minSec ?? 0) + offsetMinutes * 60,
     maxShiftSec: (shifts?.maxSec ?? 0) + offsetMinutes * 60,
   };
-}
-
-/** Returns each of `positions` with the visible groups that display its programmes. */
-async function listGuidedGroups(
-  epgScope: EpgScope,
-  catalogScope: CatalogScope,
-  positions: number[]
-): Promise<[number, GuidedGroup[]][]> {
-  if (positions.length === 0) return [];
-  const versions = await listCandidateVersions(epgScope, catalogScope, positions);
-  const guidePositions = await findGuidePositions(epgScope, versions, createIdAndGroupKeys);
-  const versionsByPosition = groupBy(versions, ({ id }) => guidePositions.get(id));
-  const getArchiveRank = ({ streamOptions }: LiveChannel) =>
-    getArchiveDurationSec(streamOptions) || undefined;
-
-  return positions.map((position) => {
-    const guidedVersions = versionsByPosition[position] ?? [];
-    const versionsByGroup = groupBy(guidedVersions, 'groupKey');
-    const groups = uniqBy(guidedVersions, 'groupKey').map((channel) => ({
-      channel,
-      archiveChannel: maxBy(versionsByGroup[channel.groupKey], getArchiveRank) ?? null,
-    }));
-    return [position, groups];
-  });
-}
-
-/** The viewer can have matched a group by hand since the import, so every such group is included. */
-async function listCandidateVersions(
-  { database, choices }: EpgScope,
-  catalogScope: CatalogScope,
-  positions: number[]
-): Promise<LiveChannel[]> {
-  const rows = await database
-    .selectDistinct({ id: channels.id, groupKey: matches.groupKey })
-    .from(channels)
-    .leftJoin(matches, eq(matches.channelPosition, channels.position))
-    .where(inArray(channels.position, selectValues(positions)));
-  const groupKeys = rows.flatMap(({ groupKey }) => groupKey ?? []);
-  // A guide that version 1 imported has no `matches` until its next import.
-  const isCandidate =
-    groupKeys.length > 0
-      ? inArray(items.groupKey, selectValues([...groupKeys, ...choices.keys()]))
-      : and(
-          eq(items.kind, 'live'),
-          inArray(items.epgChannelId, selectValues(rows.map(({ id }) => id)))
-        );
-  return selectItems(catalogScope, 'live', {
-    where: and(isCandidate, matchVisible(catalogScope, items)),
-    orderBy: [asc(items.position)],
-  });
 }

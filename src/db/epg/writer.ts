@@ -25,7 +25,7 @@ export type EpgWriter = {
    * programmes from now on. Call it after `flushRows`.
    */
   takeLateMatchedIds(): Set<string>;
-  /** Await it after each chunk of input. */
+  /** Await it after each chunk of input. A guide has about one byte for each character. */
   flushIfNeeded(chunkLength: number): Promise<void>;
   /** Starts writing the rows added so far. */
   flushRows(): Promise<void>;
@@ -50,6 +50,7 @@ const MAX_PREVIEW_PROGRAMME_COUNT = 200_000;
 // Bounds the names that one task parses. A chunk of input can hold 1,000 channels.
 const CHANNELS_PER_BATCH = 100;
 
+// Thousands of playlist channels can share a key, and each lookup stops at its first row.
 const SELECT_MATCHED_IDS = `
   SELECT value->>'id', max(EXISTS (
     SELECT 1 FROM playlist_keys CROSS JOIN matches ON matches.position = item_position

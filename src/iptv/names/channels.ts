@@ -45,6 +45,7 @@ const PACKAGE_NAME_PATTERN = /^[A-Z+]{2,10}$/;
 // As in `Vadi-HD` and `Vadi 1HD`.
 const JOINED_QUALITY_PATTERN = /(?:(\d)|[.-])([FU]?HD|SD)$/;
 const NUMBER_PATTERN = /^\d+$/;
+// Each of `CHANNEL_NUMBER_PATTERNS` starts like this, so one test rules out most names.
 const NUMBER_START_PATTERN = /^[[(#]?\d/;
 const CHANNEL_NUMBER_PATTERNS = [
   // `12 - `, `12 | ` and `[12] `, but not the year of `1990 - Hits`.
