@@ -10,12 +10,12 @@ import {
   type TimeRange,
 } from '~/iptv/xmltv/programmes';
 
-import type { CatalogScope } from '../catalog/scope';
 import { listGuidedGroups, type GuidedGroup } from './guidedGroups';
 import { createMatchExpression } from './matchExpression';
 import { matches } from './schema';
 import type { EpgScope } from './scope';
 import { listIndexHits, type IndexHit } from './searchIndex';
+import type { CatalogScope } from '../catalog/scope';
 
 type RangeQuery = {
   range: TimeRange;
