@@ -17,7 +17,9 @@ function readEntriesOnDemand(files) {
   let resumeReading;
   files.readChunks = async function* readEntries(location) {
     for await (const chunk of readChunks(location)) {
-      for (const text of chunk.toString().split(/(?=#EXTINF)/)) {
+      for (const text of Buffer.from(chunk)
+        .toString()
+        .split(/(?=#EXTINF)/)) {
         yield Buffer.from(text);
         await new Promise((resolve) => (resumeReading = resolve));
       }
