@@ -3,11 +3,12 @@ const { readFileSync } = require('node:fs');
 const path = require('node:path');
 
 const babelJest = require('babel-jest');
+const noxcturnal = require('noxcturnal');
 const sucrase = require('sucrase');
 
-// Code that relies on a Babel plugin: inlined constants, generated view configs and worklets.
-const LIBRARY_PLUGIN_PATTERN = /process\.env\.EXPO_|import\.meta|codegenNativeComponent</;
-const PROJECT_PLUGIN_PATTERN = /process\.env\.EXPO_OS|'react-native-(reanimated|gesture-handler)'/;
+// Code that relies on a Babel plugin: `import.meta`, generated view configs and worklets.
+const LIBRARY_PLUGIN_PATTERN = /import\.meta|codegenNativeComponent</;
+const PROJECT_PLUGIN_PATTERN = /'react-native-(reanimated|gesture-handler)'/;
 
 const SYNTAX_BY_EXTENSION = { '.ts': ['typescript'], '.tsx': ['typescript', 'jsx'] };
 
@@ -19,12 +20,20 @@ const TOOLCHAIN_HASH = hashValues(
   )
 );
 
+/** Sucrase cannot parse Flow's newer syntax. Noxcturnal is the transformer of Expo's Metro config. */
+function stripFlowTypes(source, filePath) {
+  const emptyPipeline = noxcturnal.defineNativePipeline({ phases: [] });
+  const result = noxcturnal.transform(source, filePath, emptyPipeline);
+  if (result.status !== 'complete') throw new Error(`Cannot strip the types of ${filePath}`);
+  return result.code;
+}
+
 function transformWithSucrase(source, filePath, jsxImportSource) {
   const syntax = SYNTAX_BY_EXTENSION[path.extname(filePath)] ?? ['jsx'];
   const isFlow = source.includes('@flow');
-  return sucrase.transform(source, {
+  return sucrase.transform(isFlow ? stripFlowTypes(source, filePath) : source, {
     filePath,
-    transforms: [...(isFlow ? ['flow', 'jsx'] : syntax), 'imports', 'jest'],
+    transforms: [...syntax, 'imports', 'jest'],
     // Flow's annotation of an inherited property would remain as a class field, and reset it.
     disableESTransforms: !isFlow,
     jsxRuntime: 'automatic',
@@ -64,9 +73,10 @@ exports.createTransformer = ({ platform }) => {
         : projectSettings;
       if (pluginPattern.test(source)) return babel.process(source, filePath, options);
       try {
-        return transformWithSucrase(source, filePath, jsxImportSource);
+        const platformSource = source.replaceAll('process.env.EXPO_OS', `'${platform}'`);
+        return transformWithSucrase(platformSource, filePath, jsxImportSource);
       } catch {
-        // Sucrase cannot parse Flow's newer syntax. Babel reports a real syntax error again.
+        // Babel parses more syntax than Sucrase, and reports a real syntax error again.
         return babel.process(source, filePath, options);
       }
     },
