@@ -22,20 +22,8 @@ const createProject = (displayName, config) => ({
   displayName,
   roots: ['<rootDir>/src', '<rootDir>/test', '<rootDir>/dev'],
   moduleNameMapper: { '^~/(.*)$': '<rootDir>/src/$1' },
-  // Each read of a global goes through the sandbox's interceptor, unless it is listed here.
-  sandboxInjectedGlobals: [
-    'Array',
-    'Error',
-    'JSON',
-    'Map',
-    'Math',
-    'Number',
-    'Object',
-    'Promise',
-    'Set',
-    'String',
-    'Symbol',
-  ],
+  testEnvironment: '<rootDir>/test/jest/Environment.js',
+  setupFiles: ['<rootDir>/test/jest/shareLibraries.js'],
   transform: {
     '\\.[jt]sx?$': ['<rootDir>/test/jest/sourceTransformer.js', { platform: displayName }],
     '\\.sql$': '<rootDir>/test/jest/sqlTransformer.js',
@@ -66,9 +54,8 @@ module.exports = {
   workerGracefulExitTimeout: 5000,
   projects: [
     createProject('node', {
-      testEnvironment: '<rootDir>/test/jest/NodeEnvironment.js',
+      testEnvironmentOptions: { customExportConditions: ['node', 'node-addons'] },
       testMatch: ['**/*.test.ts'],
-      setupFiles: ['<rootDir>/test/jest/shareLibraries.js'],
     }),
     // iOS runs every screen suite, and Android those that android.test.tsx selects.
     createScreenProject('ios', '/test/screens/android\\.test\\.tsx$'),

@@ -4,6 +4,7 @@ import { format } from 'node:util';
 
 import { timeoutManager } from '@tanstack/react-query';
 import { configure } from '@testing-library/react-native';
+import once from 'lodash/once';
 import { ScrollView, View } from 'react-native';
 
 import { lockPolicy } from '~/data/lockPolicy';
@@ -32,6 +33,12 @@ configure({ asyncUtilTimeout: 15_000 });
 // This clock follows `advanceClock`, and ignores a fake date.
 const SystemDate = Date;
 performance.now = () => SystemDate.now();
+
+// Each export is a getter that calls `require`, which is slow in Jest, and each render reads several.
+const reactNative = jest.requireActual('react-native');
+for (const [name, { get }] of Object.entries(Object.getOwnPropertyDescriptors(reactNative))) {
+  if (get) Object.defineProperty(reactNative, name, { get: once(get) });
+}
 
 // Legend List renders rows, and accepts presses on them, only after layout events.
 function emitLayoutOnMount(Component, height) {

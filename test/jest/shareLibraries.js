@@ -2,6 +2,7 @@
 
 // Jest would compile these again for each test file. They keep no state that a test changes.
 const SHARED_LIBRARIES = [
+  'cors',
   'drizzle-orm',
   'drizzle-orm/sqlite-core',
   'drizzle-orm/sqlite-proxy',
