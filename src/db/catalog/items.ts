@@ -102,22 +102,19 @@ const seasonCount = sql<number>`(SELECT count(DISTINCT ${episodes.season}) FROM 
 const getSelections = memoize((mergesVersions: boolean) => {
   const name = mergesVersions ? items.title : items.providerName;
   const playable = { ...baseColumns, ...playableColumns };
-  return {
-    live: createJsonSelection<ItemRow<'live'>>({ ...playable, ...channelColumns, name }),
-    movie: createJsonSelection<ItemRow<'movie'>>({ ...playable, ...titledColumns, title: name }),
-    series: createJsonSelection<ItemRow<'series'>>({
-      ...baseColumns,
-      ...titledColumns,
-      title: name,
-      seasonCount,
-    }),
-  };
+  const live = createJsonSelection<ItemRow<'live'>>({ ...playable, ...channelColumns, name });
+  const titled = { ...titledColumns, title: name };
+  const movie = createJsonSelection<ItemRow<'movie'>>({ ...playable, ...titled });
+  const series = createJsonSelection<ItemRow<'series'>>({ ...baseColumns, ...titled, seasonCount });
+  const row = sql<ItemRow<ContentKind>>`CASE ${items.kind}
+    WHEN 'live' THEN ${live.row} WHEN 'movie' THEN ${movie.row} ELSE ${series.row} END`;
+  return { live, movie, series, any: { row } };
 });
 
 /** The base of every query that returns channels, movies or series. It omits locked rows. */
 export async function selectItems<Kind extends ContentKind>(
   scope: CatalogScope,
-  kind: Kind,
+  kind: Kind | 'any',
   { where, orderBy = [], limit = UNLIMITED }: ItemSelection
 ): Promise<ItemByKind[Kind][]> {
   const selection: { row: SQL<ItemRow<ContentKind>> } = getSelections(scope.mergesVersions)[kind];

@@ -1,7 +1,7 @@
 import { asc, inArray } from 'drizzle-orm';
 import groupBy from 'lodash/groupBy';
 
-import { CONTENT_KINDS, type ContentKind } from '~/iptv/types';
+import type { ContentKind } from '~/iptv/types';
 
 import { listRemovedEpisodeIds } from '../catalog/episodes';
 import { selectItems, type CatalogScope, type ItemByKind } from '../catalog/items';
@@ -13,7 +13,6 @@ import {
   describeItem,
   getCatalogItemId,
   getNumbering,
-  getTargetKind,
   type ItemTarget,
 } from './itemTargets';
 
@@ -34,15 +33,12 @@ export async function resolveTargets<Target extends ItemTarget>(
   scope: CatalogScope,
   targets: Target[]
 ): Promise<ResolvedTarget<Target>[]> {
-  const versions: Item[] = [];
-  for (const kind of CONTENT_KINDS) {
-    const groupKeys = targets.flatMap((target) =>
-      getTargetKind(target) === kind ? (target.groupKey ?? []) : []
-    );
-    if (groupKeys.length === 0) continue;
-    const where = inArray(items.groupKey, selectValues(groupKeys));
-    versions.push(...(await selectItems(scope, kind, { where, orderBy: [asc(items.position)] })));
-  }
+  const groupKeys = targets.flatMap(({ groupKey }) => groupKey ?? []);
+  if (groupKeys.length === 0) return [];
+  const versions = await selectItems(scope, 'any', {
+    where: inArray(items.groupKey, selectValues(groupKeys)),
+    orderBy: [asc(items.position)],
+  });
   const versionsByGroup = groupBy(versions, 'groupKey');
   const hiddenCategoryIds = new Set(scope.hiddenCategoryIds);
 
