@@ -71,7 +71,7 @@ const DELETE_EMPTY_CATEGORIES = 'DELETE FROM categories WHERE item_count = 0';
 const STORE_SEARCH_WORDS = `
   INSERT INTO search_words (word)
   SELECT term FROM item_search_terms
-  WHERE length(term) >= ${MIN_CORRECTED_WORD_LENGTH} AND term NOT GLOB '*[0-9${FILTER_TOKEN_PREFIX}]*'`;
+  WHERE length(term) >= ${MIN_CORRECTED_WORD_LENGTH} AND term NOT GLOB '${FILTER_TOKEN_PREFIX}*'`;
 
 const STATEMENTS = [
   NUMBER_REPEATED_ITEMS,

@@ -15,11 +15,42 @@ const MAX_CORRECTED_WORD_COUNT = 8;
 const MAX_JOINED_WORD_COUNT = 8;
 const MIN_SPLIT_LENGTH = 2;
 
+/** With more completions, a prefix term is faster than one term for each. */
+const MAX_COMPLETION_COUNT = 8;
+
+const PREFIX_TERM_PATTERN = /"([^"]+)"\*/g;
 const NUMBERED_WORD_PATTERN = /^(\D+)(\d+)$/;
 
 /** Matches each of `words` as a prefix, in any order. */
-export function createExactExpression(words: string[]): string {
+export function createPrefixExpression(words: string[]): string {
   return joinTerms(words.map((_, index) => listSpellings(words, index)));
+}
+
+/**
+ * Replaces each prefix term of `expression` with the terms that `listTerms` returns for it, if any.
+ * FTS5 reads every hit of a prefix term before it returns the first.
+ */
+export async function expandPrefixes(
+  expression: string,
+  listTerms: (prefix: string) => Promise<string[]>
+): Promise<string> {
+  const expansionsByPrefix = new Map<string, string>();
+  for (const [term, prefix = ''] of expression.matchAll(PREFIX_TERM_PATTERN)) {
+    if (expansionsByPrefix.has(prefix)) continue;
+    const terms = await listTerms(prefix);
+    expansionsByPrefix.set(prefix, terms.length > 0 ? `(${terms.join(' OR ')})` : term);
+  }
+  return expression.replace(
+    PREFIX_TERM_PATTERN,
+    (term, prefix) => expansionsByPrefix.get(prefix) ?? term
+  );
+}
+
+/** Matches what `createPrefixExpression` matches in the catalog of `database`. */
+export function createExactExpression(database: Database, words: string[]): Promise<string> {
+  return expandPrefixes(createPrefixExpression(words), (prefix) =>
+    listCompletions(database, prefix)
+  );
 }
 
 /** Also accepts one wrong, missing or extra letter, or a missing space, in each longer word. */
@@ -38,7 +69,17 @@ export async function createTolerantExpression(
       : [];
     terms.push([...listSpellings(words, index), ...corrections]);
   }
-  return joinTerms(terms);
+  return expandPrefixes(joinTerms(terms), (prefix) => listCompletions(database, prefix));
+}
+
+/** Returns none for a prefix with too many, and for a short one, which the index has itself. */
+async function listCompletions(database: Database, prefix: string): Promise<string[]> {
+  if ([...prefix].length < MIN_CORRECTED_WORD_LENGTH) return [];
+  const rows = await database.executeSql(
+    `SELECT word FROM search_words WHERE word BETWEEN ? AND ? LIMIT ${MAX_COMPLETION_COUNT + 1}`,
+    [prefix, `${prefix}\u{10ffff}`]
+  );
+  return rows.length > MAX_COMPLETION_COUNT ? [] : rows.map(([word]) => `"${word}"`);
 }
 
 function joinTerms(terms: string[][]): string {
@@ -79,7 +120,8 @@ async function listSimilarWords(database: Database, word: string): Promise<strin
   // One edit leaves the start or the end intact. That test is cheaper than the patterns.
   const isCandidate = and(
     between(sql`length(word)`, characters.length - 1, characters.length + 1),
-    sql`(word GLOB ${`${characters.slice(0, 2).join('')}*`} OR word GLOB ${`*${characters.slice(-2).join('')}`})`
+    sql`(word GLOB ${`${characters.slice(0, 2).join('')}*`} OR word GLOB ${`*${characters.slice(-2).join('')}`})`,
+    sql`word NOT GLOB '*[0-9]*'`
   );
   const rows = await database
     .select()

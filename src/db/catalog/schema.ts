@@ -116,7 +116,7 @@ export const sharedUrlCategories = sqliteTable(
   (table) => [primaryKey({ columns: [table.streamUrl, table.categoryPosition] })]
 );
 
-/** The longer words of `item_search`, in which a misspelled search word finds its corrections. */
+/** The longer words of `item_search`, in which a search word finds its completions and corrections. */
 export const searchWords = sqliteTable('search_words', { word: text().primaryKey() });
 
 /** The `url-tvg` guides of an M3U playlist, with the password masked. */

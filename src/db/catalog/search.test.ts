@@ -26,6 +26,12 @@ describe('matching', () => {
     expect(await searchChannels(scope, 'spo vol')).toEqual(['Volta Sport Extra']);
   });
 
+  it.each([3, 20])('finds each of %i words that start with the query', async (wordCount) => {
+    const names = ['Sport', 'Sporçu', ...range(wordCount - 2).map((index) => `Sport${index}`)];
+
+    expect(await searchChannels(await importChannels(names), 'spor')).toEqual(names);
+  });
+
   it('does not match the middle of a word', async () => {
     expect(await searchChannels(await importChannels(['Harborview']), 'view')).toEqual([]);
   });

@@ -47,7 +47,11 @@ const PREVIEW_SIZE = 3;
 /** Reads the first batch. It tolerates misspelled words only when nothing else matches. */
 export async function startSearch(scope: CatalogScope, filter: SearchFilter): Promise<SearchState> {
   const words = getSearchWords(filter.search ?? '');
-  const search = await readFirstBatch(scope, filter, createExactExpression(words));
+  const search = await readFirstBatch(
+    scope,
+    filter,
+    await createExactExpression(scope.database, words)
+  );
   if (search.positions.length > 0) return search;
   return readFirstBatch(scope, filter, await createTolerantExpression(scope.database, words));
 }
@@ -111,7 +115,7 @@ export async function readSearchPreviews(
   });
 
   const words = getSearchWords(query);
-  const previews = await readPreviews(createExactExpression(words));
+  const previews = await readPreviews(await createExactExpression(scope.database, words));
   if (Object.values(previews).some(({ matchCount }) => matchCount > 0)) return previews;
   return readPreviews(await createTolerantExpression(scope.database, words));
 }
@@ -126,7 +130,7 @@ export async function searchEventChannels(
   const { positions } = await readFirstBatch(
     scope,
     filter,
-    createExactExpression(getSearchWords(query))
+    await createExactExpression(scope.database, getSearchWords(query))
   );
   const rows = await scope.database
     .select({ position: items.position, title: items.title })
@@ -162,7 +166,7 @@ export async function countHiddenMatches(scope: CatalogScope, query: string): Pr
   }
 
   const words = getSearchWords(query);
-  const exactCount = await countMatches(createExactExpression(words));
+  const exactCount = await countMatches(await createExactExpression(scope.database, words));
   if (exactCount.matchCount > 0 || exactCount.hasVisibleMatch) return exactCount;
   return countMatches(await createTolerantExpression(scope.database, words));
 }

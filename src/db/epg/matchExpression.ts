@@ -5,13 +5,12 @@ import range from 'lodash/range';
 import { splitWords } from '~/iptv/searchText';
 import { foldText } from '~/utils/text';
 
-import { createExactExpression } from '../catalog/matchExpressions';
+import { createPrefixExpression, expandPrefixes } from '../catalog/matchExpressions';
 import type { Database } from '../database';
 
 const MAX_COMPLETION_COUNT = 100;
 const MAX_WORD_COUNT = 10;
 const MAX_QUERY_LENGTH = 200;
-const PREFIX_TERM_PATTERN = /"([^"]+)"\*/g;
 
 const MATCHING_WORDS = `search_words WHERE word BETWEEN ? AND ? AND word GLOB ? LIMIT ${MAX_COMPLETION_COUNT}`;
 
@@ -22,23 +21,18 @@ const getVariantsByLetter = once(() => {
 });
 
 /** Matches each word of `text` as a prefix, whatever its letter case and diacritics. */
-export async function createMatchExpression(database: Database, text: string): Promise<string> {
+export function createMatchExpression(database: Database, text: string): Promise<string> {
   // NFC restores what `foldText` only decomposes, such as Hangul. The tokenizer reads `ς` as `σ`.
   const foldedText = foldText(text.slice(0, MAX_QUERY_LENGTH))
     .normalize('NFC')
     .replaceAll('ς', 'σ');
-  const expression = createExactExpression(splitWords(foldedText).slice(0, MAX_WORD_COUNT));
-  const expansionsByTerm = new Map<string, string>();
-  for (const [term, prefix = ''] of expression.matchAll(PREFIX_TERM_PATTERN)) {
-    const terms = await listIndexedTerms(database, prefix);
-    if (terms.length > 0) expansionsByTerm.set(term, `(${terms.join(' OR ')})`);
-  }
-  return expression.replace(PREFIX_TERM_PATTERN, (term) => expansionsByTerm.get(term) ?? term);
+  const expression = createPrefixExpression(splitWords(foldedText).slice(0, MAX_WORD_COUNT));
+  return expandPrefixes(expression, (prefix) => listIndexedTerms(database, prefix));
 }
 
 /**
- * Returns the indexed words that start with `prefix`, because FTS5 reads every hit of a prefix term
- * before it returns the first. For too many words, returns a prefix term for each indexed spelling.
+ * Returns the indexed words that start with `prefix`. For too many words, returns a prefix term for
+ * each indexed spelling.
  */
 async function listIndexedTerms(database: Database, prefix: string): Promise<string[]> {
   const variants = [...prefix].map((letter) => getVariantsByLetter()[letter] ?? [letter]);
