@@ -10,6 +10,7 @@ import { listCategorizedKinds } from '~/db/user/knownCategories';
 import type { Playlist } from '~/db/user/playlists';
 import { getMissingSourceCode, readPlaylistSecrets } from '~/db/user/playlistSecrets';
 import { DEFAULT_IMPORT_LIMITS, type ImportLimits } from '~/iptv/limits';
+import { loadRegionNames } from '~/iptv/names/regions';
 import type { PlaylistForm } from '~/iptv/playlistForm';
 import type { CategoryRecord, ContentKind } from '~/iptv/types';
 import { UNCATEGORIZED_NAMES } from '~/iptv/xtream/categories';
@@ -176,6 +177,7 @@ async function writeCatalog(
   const { limits = DEFAULT_IMPORT_LIMITS, timeoutMs, signal, scheduler, onProgress } = options;
   const { playlist, activeCategories } = source;
   const writer = createCatalogWriter(database);
+  loadRegionNames();
   // An API import downloads its later lists during the `processing` stage.
   let stage: ImportProgress['stage'] = 'downloading';
   let receivedBytes = 0;
@@ -205,10 +207,10 @@ async function writeCatalog(
       receivedBytes = byteCount;
       reportProgress();
     },
-    async onChunkProcessed() {
+    async onChunkProcessed(chunkLength) {
       stage = 'processing';
       reportProgress();
-      await writer.waitForCapacity();
+      await writer.waitForCapacity(chunkLength);
       await scheduler?.waitForNextChunk();
       throwIfCancelled(signal);
     },

@@ -32,7 +32,7 @@ export type CatalogSourceContext = {
   onKindStart: (kind: ContentKind) => void;
   onDownloadProgress: (receivedBytes: number) => void;
   /** Reports progress, applies back-pressure and throws after a cancel. Await it after each chunk. */
-  onChunkProcessed: () => Promise<void>;
+  onChunkProcessed: (chunkLength: number) => Promise<void>;
 };
 
 export type CatalogSourceResult = {

@@ -1,4 +1,3 @@
-import { CATALOG_CHUNK_BYTES } from '~/db/catalog/writer';
 import type { FileLocation } from '~/services/files';
 import { decodeChunks } from '~/utils/decodeChunks';
 import { ImportError } from '~/utils/errors';
@@ -7,6 +6,12 @@ import type { CatalogSourceContext } from './catalogSource';
 import { readBodyChunks } from './readBodyChunks';
 
 type TextParser<Result> = { write(text: string): void; end(): Result };
+
+/**
+ * One JavaScript task parses the names of one chunk. Each size holds at most about 100 entries: an
+ * M3U entry or a category can have 80 bytes, and an API item has more than 200.
+ */
+export const CHUNK_BYTES = { m3u: 8 * 1024, categories: 8 * 1024, items: 24 * 1024 };
 
 const REPLACEMENT_CHARACTER = '\ufffd';
 // Up to both limits, replacement characters are damaged bytes and not a wrong encoding.
@@ -23,14 +28,15 @@ const NON_ASCII_START_PATTERN = /^[^\s -~]/;
 export async function parseBody<Result>(
   { files, playlist: { textEncoding }, limits, onChunkProcessed }: CatalogSourceContext,
   location: FileLocation,
-  parser: TextParser<Result>
+  parser: TextParser<Result>,
+  chunkBytes: number
 ): Promise<Result> {
   let byteCount = 0;
   let characterCount = 0;
   let replacementCount = 0;
 
   async function* readChunks(): AsyncGenerator<Uint8Array> {
-    for await (const chunk of readBodyChunks(files, location, limits, CATALOG_CHUNK_BYTES)) {
+    for await (const chunk of readBodyChunks(files, location, limits, chunkBytes)) {
       byteCount += chunk.length;
       yield chunk;
     }
@@ -42,7 +48,7 @@ export async function parseBody<Result>(
     characterCount += text.length;
     replacementCount += text.split(REPLACEMENT_CHARACTER).length - 1;
     parser.write(text);
-    await onChunkProcessed();
+    await onChunkProcessed(text.length);
   }
   // The parser's error comes first: no encoding turns a video into a playlist.
   const result = parser.end();

@@ -9,7 +9,7 @@ import { ImportError, UnexpectedBodyError } from '~/utils/errors';
 import type { CatalogSourceContext, CatalogSourceResult } from './catalogSource';
 import { withDownloadedFile, type DownloadedFile } from './download';
 import { getPlaylistFileLocation } from './openedFiles';
-import { parseBody } from './parseBody';
+import { CHUNK_BYTES, parseBody } from './parseBody';
 
 /** A guide import selects a few of them. */
 const MAX_GUIDE_COUNT = 300;
@@ -60,7 +60,7 @@ async function readM3uFile(
     if (catalogEntry) writer.addEntry(catalogEntry);
     else unmappedCount++;
   });
-  const summary = await parseBody(context, location, parser);
+  const summary = await parseBody(context, location, parser, CHUNK_BYTES.m3u);
   if (entryCount === 0) throw new UnexpectedBodyError('empty-playlist', 'Body has entryCount=0');
 
   for (const guideUrl of getGuideUrls(summary.headerAttributes))

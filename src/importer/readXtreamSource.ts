@@ -19,7 +19,7 @@ import { ImportError, type ImportErrorCode } from '~/utils/errors';
 
 import type { CatalogSourceContext, CatalogSourceResult } from './catalogSource';
 import { withDownloadedFile } from './download';
-import { parseBody } from './parseBody';
+import { CHUNK_BYTES, parseBody } from './parseBody';
 import { runTransfer } from './scheduler';
 
 export const LIST_ACTIONS: Record<ContentKind, { categories: string; items: string }> = {
@@ -126,7 +126,7 @@ async function readKind(
 
   const categoryIndex = createCategoryIndex(kind, activeCategories);
   let categoryRowCount = 0;
-  const categoryCount = await readList(state, LIST_ACTIONS[kind].categories, (row) => {
+  const categoryCount = await readList(state, kind, 'categories', (row) => {
     assertWithinLimit(limits, 'maxEntryCount', ++categoryRowCount);
     const category = categoryIndex.addCategoryRow(row);
     if (category) writer.addCategory(category);
@@ -135,7 +135,7 @@ async function readKind(
 
   const mapRow = createItemMapper({ kind, login: state.login, liveExtension, categoryIndex });
   const previousEntryCount = state.entryCount;
-  const itemCount = await readList(state, LIST_ACTIONS[kind].items, (row) => {
+  const itemCount = await readList(state, kind, 'items', (row) => {
     assertWithinLimit(limits, 'maxEntryCount', ++state.entryCount);
     const item = mapRow(row);
     if (item) writer.addEntry({ item });
@@ -151,10 +151,12 @@ async function readKind(
 /** `addRow` returns false for a row that it skips. Resolves to the number of added rows. */
 async function readList(
   state: XtreamImport,
-  action: string,
+  kind: ContentKind,
+  list: 'categories' | 'items',
   addRow: (row: unknown) => boolean
 ): Promise<number> {
   const { context, login, userAgent, receivedBytes } = state;
+  const action = LIST_ACTIONS[kind][list];
   let addedCount = 0;
   let hasSkippedRow = false;
   function readRow(row: unknown): void {
@@ -176,7 +178,8 @@ async function readList(
     },
   };
   const listType = await withDownloadedFile(context.files, download, async (file) => {
-    const type = await parseBody(context, file.location, createListParser(context.limits, readRow));
+    const parser = createListParser(context.limits, readRow);
+    const type = await parseBody(context, file.location, parser, CHUNK_BYTES[list]);
     state.userAgent = file.userAgent;
     return type;
   });

@@ -2,7 +2,7 @@ import range from 'lodash/range';
 
 import { listCategories } from './categories';
 import { countCatalog } from './counts';
-import { CATALOG_CHUNK_BYTES, createCatalogWriter } from './writer';
+import { createCatalogWriter } from './writer';
 import { formatPlaylist } from '../../../test/formatPlaylist';
 import { mapM3u } from '../../../test/parseM3u';
 import { createTestStorage } from '../../../test/testStorage';
@@ -91,8 +91,7 @@ it('commits after 5,000 entries', async () => {
   const entries = range(5001).map((index) => ({ name: `Channel ${index}` }));
 
   mapM3u(formatPlaylist(entries)).forEach(writer.addEntry);
-  for (let index = 0; index < (512 * 1024) / CATALOG_CHUNK_BYTES; index++)
-    await writer.waitForCapacity();
+  for (let index = 0; index < 64; index++) await writer.waitForCapacity(8 * 1024);
 
   const otherConnection = await openCatalogFile(storage, LOCATION);
   expect(await countCatalog(otherConnection)).toMatchObject({ live: 5000 });
@@ -103,8 +102,7 @@ it('holds the rows of at most 512 KB of input in memory, however few they are', 
   const writer = createCatalogWriter(database);
 
   mapM3u(formatPlaylist([{ name: 'A' }])).forEach(writer.addEntry);
-  for (let index = 0; index < (512 * 1024) / CATALOG_CHUNK_BYTES; index++)
-    await writer.waitForCapacity();
+  for (let index = 0; index < 64; index++) await writer.waitForCapacity(8 * 1024);
 
   expect(await database.executeSql('SELECT title FROM items')).toEqual([['A']]);
 });

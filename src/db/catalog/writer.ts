@@ -10,16 +10,11 @@ import { createCatalogRows, type CatalogRows } from './rows';
 
 export type CatalogWriter = CatalogRows & {
   /** Resolves when at most one batch is pending. Await it after each chunk of input. */
-  waitForCapacity(): Promise<void>;
+  waitForCapacity(chunkLength: number): Promise<void>;
   finishWriting(): Promise<void>;
 };
 
 export const ENTRIES_PER_TRANSACTION = 5000;
-
-/** Bounds one JavaScript task, which parses the name of every entry and new category of a chunk. */
-export const CATALOG_CHUNK_BYTES = 8 * 1024;
-
-const CHUNKS_PER_BATCH = INPUT_BYTES_PER_BATCH / CATALOG_CHUNK_BYTES;
 
 /** `database` must be a new, empty catalog that nothing else uses. A failure leaves it invalid. */
 export function createCatalogWriter(database: Database): CatalogWriter {
@@ -31,7 +26,7 @@ export function createCatalogWriter(database: Database): CatalogWriter {
   });
 
   let entryCount = 0;
-  let chunkCount = 0;
+  let unbatchedLength = 0;
   let previousBatch = Promise.resolve();
   const indexStatements = prepareCatalog(database);
   let lastBatch = indexStatements.then(noop);
@@ -41,6 +36,7 @@ export function createCatalogWriter(database: Database): CatalogWriter {
    * the caller parses the next rows.
    */
   function startBatch(statements: string[] = []): void {
+    unbatchedLength = 0;
     const batches = inserts.map((insert) => insert.takeBatch());
     previousBatch = lastBatch;
     lastBatch = previousBatch.then(async () => {
@@ -59,8 +55,9 @@ export function createCatalogWriter(database: Database): CatalogWriter {
       rows.addEntry(entry);
       if (++entryCount % ENTRIES_PER_TRANSACTION === 0) startBatch(['COMMIT', 'BEGIN']);
     },
-    waitForCapacity() {
-      if (++chunkCount % CHUNKS_PER_BATCH === 0) startBatch();
+    waitForCapacity(chunkLength) {
+      unbatchedLength += chunkLength;
+      if (unbatchedLength >= INPUT_BYTES_PER_BATCH) startBatch();
       return previousBatch;
     },
     async finishWriting() {

@@ -8,6 +8,7 @@ import { findEpgDatabase, openEpgFile, type Storage } from '~/db/storage';
 import type { Playlist } from '~/db/user/playlists';
 import type { MaskPassword } from '~/iptv/credentials';
 import type { ImportLimits } from '~/iptv/limits';
+import { loadRegionNames } from '~/iptv/names/regions';
 import { getUserAgent } from '~/iptv/userAgents';
 import type { FileLocation } from '~/services/files';
 import { createErrorLogger, logError } from '~/utils/diagnostics';
@@ -43,6 +44,7 @@ export async function writeEpg(
 ): Promise<WrittenEpg> {
   const selection = await readGuideSelection(storage, playlist.id);
   const database = await openEpgFile(storage, location);
+  loadRegionNames();
   const keysCopy = copyPlaylistKeys(selection, database);
   const settledKeysCopy = keysCopy.catch(createErrorLogger('copyPlaylistKeys'));
   try {

@@ -88,6 +88,11 @@ export function parseGuideIdCountry(epgChannelId: string): string | null {
   return suffix && !NON_REGION_CODES.has(suffix) ? parseCountryCode(suffix) : null;
 }
 
+/** Builds the table of region names, which would otherwise lengthen an import's first parsing task. */
+export function loadRegionNames(): void {
+  getRegionWords();
+}
+
 /** Returns the countries, languages and areas that `text` names, from left to right. */
 export function findRegionWords(text: string): RegionMatch[] {
   const words = foldWords(text).split(' ');
