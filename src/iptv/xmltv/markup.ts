@@ -19,8 +19,6 @@ export const NAME_TERMINATORS = ' >/\n\r\t';
 
 // A property key that the engine has seen before is faster than an equal new string.
 const parseAttributeName = memoizeParser((text) => text.trim());
-// A title recurs every day, and the decoder runs in JavaScript.
-const decodeEntities = memoizeParser(decodeHTMLStrict);
 
 /**
  * Removes comments and rewrites CDATA sections as escaped text, so that every `<` in `markup`
@@ -107,5 +105,5 @@ export function readElement(
 
 /** Guides use HTML entities without declaring them. An unescaped `&` stays as it is. */
 export function decodeText(text: string): string {
-  return (text.includes('&') ? decodeEntities(text) : text).trim();
+  return (text.includes('&') ? decodeHTMLStrict(text) : text).trim();
 }
