@@ -1,13 +1,17 @@
 import { Gunzip } from 'fflate';
+import range from 'lodash/range';
 
 import { assertWithinLimit, type ImportLimits } from '~/iptv/limits';
 import { READ_CHUNK_BYTES, type FileLocation, type FileService } from '~/services/files';
 import { createErrorLogger } from '~/utils/diagnostics';
-import { toImportError } from '~/utils/errors';
+import { ImportError, toImportError } from '~/utils/errors';
 
 // Inflating runs in JavaScript. Small reads keep each task short, because every read yields.
 const GZIP_CHUNK_BYTES = 2048;
 const GZIP_SIGNATURE = [0x1f, 0x8b];
+const SIZE_FIELD_BYTES = 4;
+/** The size field, and up to three bytes that fflate ignores after it, such as a line break. */
+const TAIL_BYTES = SIZE_FIELD_BYTES + 3;
 
 /**
  * Yields the content of a plain or gzip file. `limits` applies to the decompressed size, and
@@ -56,12 +60,15 @@ async function* inflateChunks(
 ): AsyncGenerator<Uint8Array> {
   const inflatedChunks: Uint8Array[] = [];
   let byteCount = 0;
+  let memberStartCount = 0;
+  let tail: number[] = [];
   const gunzip = new Gunzip((inflatedChunk) => {
     // One read can inflate to 2 MB.
     for (let index = 0; index < inflatedChunk.length; index += READ_CHUNK_BYTES)
       inflatedChunks.push(inflatedChunk.subarray(index, index + READ_CHUNK_BYTES));
     byteCount += inflatedChunk.length;
   });
+  gunzip.onmember = () => (memberStartCount = byteCount);
 
   function inflateChunk(chunk: Uint8Array, isLast: boolean): Uint8Array[] {
     try {
@@ -73,6 +80,23 @@ async function* inflateChunks(
     return inflatedChunks.splice(0);
   }
 
-  for await (const chunk of chunks) yield* inflateChunk(chunk, false);
+  for await (const chunk of chunks) {
+    tail = [...tail, ...chunk.subarray(-TAIL_BYTES)].slice(-TAIL_BYTES);
+    yield* inflateChunk(chunk, false);
+  }
   yield* inflateChunk(new Uint8Array(), true);
+  assertSizeField(tail, byteCount - memberStartCount);
+}
+
+/** A gzip file ends with the size of its last member. fflate accepts a cut between two codes. */
+function assertSizeField(tail: number[], memberByteCount: number): void {
+  const view = new DataView(Uint8Array.from(tail).buffer);
+  const sizes = range(0, tail.length - SIZE_FIELD_BYTES + 1, 1).map((offset) =>
+    view.getUint32(offset, true)
+  );
+  if (!sizes.includes(memberByteCount % 2 ** 32))
+    throw new ImportError(
+      'incomplete',
+      `gzip file does not end with memberByteCount=${memberByteCount}`
+    );
 }
